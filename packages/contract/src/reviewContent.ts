@@ -1,0 +1,137 @@
+import {z} from 'zod';
+import {Rate, Tone} from './common';
+import {Depth, MatchId, Position, Result} from './game';
+
+/** The team's chance just before a moment and 30 s after it. */
+const PricedMoment = z.object({
+  timeSec: z.int(),
+  wpBefore: Rate,
+  wpAfter: Rate,
+});
+
+export const Severity = z.enum(['minor', 'mistake', 'blunder']);
+export type Severity = z.infer<typeof Severity>;
+
+export const Mistake = PricedMoment.extend({
+  rank: z.int(),
+  /** Starts with `death` when the moment is the player's own death. */
+  kind: z.string(),
+  /** Percentage points of win chance lost. */
+  wpDelta: z.number(),
+  severity: Severity,
+  title: z.string(),
+  happened: z.string(),
+  advice: z.string(),
+  /** `happened`, then `advice`. */
+  text: z.string(),
+});
+export type Mistake = z.infer<typeof Mistake>;
+
+export const Strength = z.object({
+  kind: z.string(),
+  title: z.string(),
+  text: z.string(),
+  /** Null for a strength of the whole game. `wpGain` is in percentage points. */
+  moment: PricedMoment.extend({wpGain: z.number()}).nullable(),
+});
+export type Strength = z.infer<typeof Strength>;
+
+/** A cost with no single moment, such as slow farm. Its points are an estimate. */
+export const Leak = z.object({
+  kind: z.string(),
+  title: z.string(),
+  text: z.string(),
+  estimatedPoints: z.number(),
+});
+export type Leak = z.infer<typeof Leak>;
+
+export const HabitPlan = z.object({
+  title: z.string(),
+  evidence: z.string(),
+  /** Such as "Third time in your last five games." */
+  recurrence: z.string().nullable(),
+  drill: z.string(),
+});
+export type HabitPlan = z.infer<typeof HabitPlan>;
+
+export const BuildCheck = z.object({
+  kind: z.string(),
+  tone: Tone,
+  text: z.string(),
+});
+export type BuildCheck = z.infer<typeof BuildCheck>;
+
+export const Outcome = z.enum(['won', 'even', 'lost']);
+export type Outcome = z.infer<typeof Outcome>;
+
+export const LaneReport = z.object({
+  /** Null where the player had no lane opponent. */
+  outcome: Outcome.nullable(),
+  summary: z.string(),
+  /** Figures at 10:00, each beside that of the player's peers. */
+  figures: z.array(
+    z.object({
+      label: z.string(),
+      value: z.number(),
+      benchmark: z.number().nullable(),
+      tone: Tone,
+    }),
+  ),
+});
+export type LaneReport = z.infer<typeof LaneReport>;
+
+export const FightReport = z.object({
+  startSec: z.int(),
+  endSec: z.int(),
+  outcome: Outcome,
+  kills: z.int(),
+  losses: z.int(),
+  /** Percentage points of win chance, positive for a gain. */
+  wpSwing: z.number(),
+  /** The player's part in it. */
+  part: z.string(),
+});
+export type FightReport = z.infer<typeof FightReport>;
+
+/** All that the coach says about one player's game; also a line of `gma review --json`. */
+export const ReviewContent = z.object({
+  matchId: MatchId,
+  slot: z.int(),
+  heroId: z.int(),
+  heroName: z.string(),
+  position: Position,
+  imp: z.int(),
+  /** Null for a game that was not scored. */
+  result: Result.nullable(),
+  durationSec: z.int(),
+  depth: Depth,
+  /** The game in one line. */
+  verdict: z.string(),
+  /** What limits this review: an abandon, a missing replay, deaths without a time. */
+  caveats: z.array(z.string()),
+  /** The player's team, in time order. Empty without a timeline. */
+  winProbability: z.array(z.object({timeSec: z.int(), p: Rate})),
+  mistakes: z.array(Mistake).max(5),
+  strengths: z.array(Strength),
+  /** The text of each strength. */
+  positives: z.array(z.string()),
+  /** In a win: what nearly lost it. */
+  whatLostTheGame: z.string(),
+  /** The stretch of the chart that `whatLostTheGame` is about. */
+  turningPoint: z.object({fromSec: z.int(), toSec: z.int()}).nullable(),
+  leaks: z.array(Leak),
+  habitKind: z.string(),
+  habitPlan: HabitPlan,
+  /** `habitPlan` as one paragraph. */
+  habit: z.string(),
+  buildChecks: z.array(BuildCheck),
+  /** `buildChecks` as one paragraph, or why there are none. */
+  buildNotes: z.string(),
+  lane: LaneReport.nullable(),
+  /** `lane` as one paragraph, or why it is null. */
+  laneNotes: z.string(),
+  fights: z.array(FightReport),
+  /** The fights taken together, or why there are none. */
+  fightNotes: z.string(),
+});
+export type ReviewContent = z.infer<typeof ReviewContent>;
