@@ -1,0 +1,33 @@
+/** The game clock: `23:41`, or `-0:29` before the horn. */
+export function clock(timeSec: number): string {
+  const seconds = Math.abs(Math.round(timeSec));
+  const rest = seconds % 60;
+  return `${timeSec < 0 ? '-' : ''}${(seconds - rest) / 60}:${rest < 10 ? '0' : ''}${rest}`;
+}
+
+/** A whole number with thousands separators; `Intl` is several times slower. */
+export function whole(value: number): string {
+  const digits = String(Math.round(value) + 0);
+  return digits.length > 3 ? digits.replace(/\B(?=(\d{3})+$)/g, ',') : digits;
+}
+
+/** A chance as a whole percentage that never claims certainty. */
+export function chance(p: number): string {
+  return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;
+}
+
+/** `1 death`, `3 deaths`. */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${whole(count)} ${Math.round(count) === 1 ? one : many}`;
+}
+
+/** `a`, `a and b`, `a, b and c`. */
+export function listed(parts: readonly string[], joiner = 'and'): string {
+  return parts.length < 2
+    ? parts.join('')
+    : `${parts.slice(0, -1).join(', ')} ${joiner} ${parts.at(-1)}`;
+}
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,5 @@
+export * from './abilities';
+export * from './heroes';
+export * from './items';
+export * from './levels';
+export * from './ranks';

@@ -1,0 +1,4 @@
+export * from './format';
+export * from './game';
+export * from './match';
+export * from './numbers';

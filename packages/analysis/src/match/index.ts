@@ -1,0 +1,4 @@
+export {confirmedDeaths, type ConfirmedDeath} from './confirmedDeaths';
+export {readMatch, UnusableMatchError} from './readMatch';
+export {otherSide, resultOf, sideOf, SLOTS, teamOf} from './sides';
+export type * from './types';

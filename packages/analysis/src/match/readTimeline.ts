@@ -1,0 +1,166 @@
+import {at} from '../numbers';
+import type {MatchPayload, PlayerPayload} from './payload';
+import {readDeaths} from './readDeaths';
+import {readObjectives} from './readObjectives';
+import {byTime} from './samples';
+import type {
+  Fight,
+  Lane,
+  Match,
+  PlayerTimeline,
+  Purchase,
+  Timeline,
+} from './types';
+
+const LANES: Record<number, Lane> = {1: 'bottom', 2: 'middle', 3: 'top'};
+/** Some parses begin mid-game with their clock at zero; nobody earns this much, even in Turbo. */
+const MAX_STARTING_GOLD = 5000;
+const MAX_GOLD_PER_SEC = 30;
+/** The game calls it an abandon after this long away, or without experience. */
+const ABANDON_AFTER_SEC = 300;
+
+/** `payload.players` is in slot order. */
+export function readTimeline(
+  payload: MatchPayload,
+  match: Match,
+): Timeline | null {
+  const sampleTimes = readSampleTimes(payload);
+  if (sampleTimes === null) {
+    return null;
+  }
+  const players = payload.players.map((player, index) =>
+    readPlayerTimeline(
+      player,
+      sampleTimes,
+      match.durationSec,
+      at(match.players, index).abandoned,
+    ),
+  );
+  const objectives = readObjectives(payload.objectives ?? []);
+  return {
+    sampleTimes,
+    players,
+    hasLogs: payload.players.some(
+      player => player.kills_log ?? player.deaths_log,
+    ),
+    deaths: readDeaths(payload.players, match, {
+      sampleTimes,
+      players,
+      aegises: objectives.aegises,
+    }),
+    buybacks: payload.players
+      .flatMap((player, index) =>
+        timesOf(player.buyback_log).map(timeSec => ({timeSec, player: index})),
+      )
+      .sort(byTime),
+    ...objectives,
+    fights: readFights(payload),
+  };
+}
+
+function readSampleTimes({players, duration}: MatchPayload): number[] | null {
+  const first = at(players, 0);
+  const stated =
+    first.times ?? first.gold_t?.map((_, minute) => minute * 60) ?? [];
+  const complete = Math.min(
+    ...players.flatMap(player => [
+      player.gold_t?.length ?? 0,
+      player.xp_t?.length ?? 0,
+      player.lh_t?.length ?? 0,
+    ]),
+  );
+  const times = stated.slice(0, complete).filter(time => time <= duration);
+  const [start] = times;
+  if (
+    start === undefined ||
+    times.some((time, index) => index > 0 && time <= at(times, index - 1))
+  ) {
+    return null;
+  }
+  const plausibleGold =
+    MAX_STARTING_GOLD + MAX_GOLD_PER_SEC * Math.max(0, start);
+  return players.every(player => (player.gold_t?.[0] ?? 0) <= plausibleGold)
+    ? times
+    : null;
+}
+
+function readPlayerTimeline(
+  player: PlayerPayload,
+  sampleTimes: number[],
+  durationSec: number,
+  abandoned: boolean,
+): PlayerTimeline {
+  const sampled = (totals: number[] | null | undefined): number[] =>
+    sampleTimes.map((_, index) => totals?.[index] ?? totals?.at(-1) ?? 0);
+  const xp = sampled(player.xp_t);
+  const purchases: Purchase[] = [];
+  for (const {time, key} of player.purchase_log ?? []) {
+    if (key && time <= durationSec) {
+      purchases.push({timeSec: Math.round(time), item: key});
+    }
+  }
+  return {
+    gold: sampled(player.gold_t),
+    netWorth: player.networth_t?.length ? sampled(player.networth_t) : null,
+    xp,
+    lastHits: sampled(player.lh_t),
+    denies: sampled(player.dn_t),
+    lane: LANES[player.lane ?? 0] ?? null,
+    purchases: purchases.sort(byTime),
+    observerTimes: timesOf(player.obs_log),
+    sentryTimes: timesOf(player.sen_log),
+    // One bounty rune can be logged several times.
+    runeTimes: [...new Set(timesOf(player.runes_log))],
+    observersKilled: player.observer_kills ?? 0,
+    campsStacked: player.camps_stacked ?? 0,
+    stunSec:
+      player.stuns == null || player.stuns < 0
+        ? null
+        : Math.round(player.stuns),
+    leftAtSec: abandoned
+      ? (longDisconnect(player) ?? experienceStall(xp, sampleTimes))
+      : null,
+  };
+}
+
+function timesOf(log: {time: number}[] | null | undefined): number[] {
+  return log?.map(entry => Math.round(entry.time)).sort((a, b) => a - b) ?? [];
+}
+
+function longDisconnect(player: PlayerPayload): number | null {
+  const log = player.connection_log ?? [];
+  const left = log.find(
+    (entry, index) =>
+      entry.event === 'disconnect' &&
+      (log[index + 1]?.time ?? Infinity) - entry.time >= ABANDON_AFTER_SEC,
+  );
+  return left ? Math.round(left.time) : null;
+}
+
+function experienceStall(xp: number[], sampleTimes: number[]): number | null {
+  const minutes = ABANDON_AFTER_SEC / 60;
+  return (
+    sampleTimes.find((_, index) => xp[index + minutes] === xp[index]) ?? null
+  );
+}
+
+function readFights({teamfights, duration}: MatchPayload): Fight[] {
+  return (teamfights ?? [])
+    .filter(
+      fight =>
+        fight.players.length === 10 &&
+        fight.start < Math.min(fight.end, duration),
+    )
+    .map(fight => ({
+      startSec: Math.round(fight.start),
+      endSec: Math.min(Math.round(fight.end), duration),
+      players: fight.players.map(part => ({
+        deaths: part.deaths ?? 0,
+        damage: part.damage ?? 0,
+        healing: part.healing ?? 0,
+        goldDelta: part.gold_delta ?? 0,
+        itemsUsed: Object.keys(part.item_uses ?? {}),
+      })),
+    }))
+    .sort((a, b) => a.startSec - b.startSec);
+}

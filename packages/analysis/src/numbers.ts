@@ -1,0 +1,46 @@
+/** Indexes a list where a miss would be a bug, not a case. */
+export function at<T>(list: ArrayLike<T>, index: number): T {
+  const value = list[index];
+  if (value === undefined) {
+    throw new RangeError(`No entry ${index} in a list of ${list.length}`);
+  }
+  return value;
+}
+
+export function sumBy<T>(
+  list: readonly T[],
+  value: (entry: T) => number,
+): number {
+  let total = 0;
+  for (const entry of list) {
+    total += value(entry);
+  }
+  return total;
+}
+
+/** The first entry with the highest value. */
+export function maxBy<T>(
+  list: readonly T[],
+  value: (entry: T) => number,
+): T | undefined {
+  let best: T | undefined;
+  let highest = -Infinity;
+  for (const entry of list) {
+    const candidate = value(entry);
+    if (candidate > highest) {
+      best = entry;
+      highest = candidate;
+    }
+  }
+  return best;
+}
+
+export function clamp(value: number, low: number, high: number): number {
+  return Math.min(high, Math.max(low, value));
+}
+
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  // Adding 0 turns -0 into 0.
+  return Math.round(value * scale) / scale + 0;
+}

@@ -1,0 +1,2 @@
+export {listMatchFiles} from './listMatchFiles';
+export {MatchFileError, readMatchFile} from './readMatchFile';

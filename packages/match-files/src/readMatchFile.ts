@@ -1,0 +1,68 @@
+import {readFileSync, statSync} from 'node:fs';
+import {gunzipSync} from 'node:zlib';
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {readMatch, UnusableMatchError, type Match} from '@gma/analysis';
+
+const MAX_BYTES = 20 * 1024 * 1024;
+const TOO_LARGE = 'it is larger than the limit of 20 MB (unpacked)';
+/** One chunk holds a usual match, which saves joining a dozen. */
+const UNPACK_CHUNK_BYTES = 512 * 1024;
+
+const CAUSES: Record<string, string> = {
+  ENOENT: 'there is no such file',
+  EACCES: 'there is no permission to read it',
+  ERR_BUFFER_TOO_LARGE: TOO_LARGE,
+  Z_BUF_ERROR: 'the gzip data is cut short',
+  Z_DATA_ERROR: 'it is named .gz, but is not valid gzip data',
+};
+
+/** Its message names the file and the cause. */
+export class MatchFileError extends Error {
+  override name = 'MatchFileError';
+
+  constructor(path: string, cause: unknown) {
+    super(`${path}: ${describe(cause)}`, {cause});
+  }
+}
+
+/** Reads a `.json` or `.json.gz` file that holds one match. */
+export function readMatchFile(path: string): Match {
+  try {
+    return readMatch(JSON.parse(readText(path)));
+  } catch (cause) {
+    throw new MatchFileError(path, cause);
+  }
+}
+
+function readText(path: string): string {
+  const stats = statSync(path);
+  if (!stats.isFile() || stats.size === 0) {
+    throw new UnusableMatchError(
+      stats.isFile() ? 'the file is empty' : 'it is not a file',
+    );
+  }
+  if (stats.size > MAX_BYTES) {
+    throw new UnusableMatchError(TOO_LARGE);
+  }
+  const stored = readFileSync(path);
+  const bytes = /\.gz$/i.test(path)
+    ? gunzipSync(stored, {
+        maxOutputLength: MAX_BYTES,
+        chunkSize: UNPACK_CHUNK_BYTES,
+      })
+    : stored;
+  return legacyHookDecode(bytes, 'utf-8');
+}
+
+function describe(cause: unknown): string {
+  if (cause instanceof SyntaxError) {
+    return `it is not valid JSON, or is cut short (${cause.message.replace(/\s+/g, ' ')})`;
+  }
+  if (cause instanceof Error) {
+    return (
+      ('code' in cause ? CAUSES[String(cause.code)] : undefined) ??
+      cause.message
+    );
+  }
+  return String(cause);
+}
