@@ -1,0 +1,53 @@
+import type {Queue} from '@gma/contract';
+
+/** Every fitted weight is a straight line between these minutes, and flat outside them. */
+export const KNOT_MINUTES: readonly number[] = [0, 5, 10, 17, 25, 35, 45, 60];
+
+/** A Turbo minute does the work of this many normal ones. */
+const TURBO_PACE = 1.6;
+/** At the same stage of the game, Turbo heroes have this much more gold and XP. */
+const TURBO_WEALTH = 1.4;
+/** The purse that heroes start with. It also keeps the first minute's ratios tame. */
+export const HEAD_START = 600;
+
+/** The minute of a normal game that is at the same stage; 0 before the horn. */
+export function normalMinute(timeSec: number, queue: Queue): number {
+  return timeSec > 0
+    ? (timeSec / 60) * (queue === 'turbo' ? TURBO_PACE : 1)
+    : 0;
+}
+
+export function wealthOf(queue: Queue): number {
+  return queue === 'turbo' ? TURBO_WEALTH : 1;
+}
+
+/** What an average hero has by a minute. Only a yardstick: the weights absorb its error. */
+export function usualGold(minute: number): number {
+  return HEAD_START + minute * (270 + 5 * minute);
+}
+
+export function usualXp(minute: number): number {
+  return HEAD_START + minute * (330 + 7 * minute);
+}
+
+/** Where a minute lies among the knots: 2.5 is halfway from the third to the fourth. */
+export function knotPosition(minute: number): number {
+  let from = 0;
+  for (let knot = 1; knot < KNOT_MINUTES.length; knot++) {
+    const to = KNOT_MINUTES[knot] ?? 0;
+    if (minute < to) {
+      return knot - 1 + (minute - from) / (to - from);
+    }
+    from = to;
+  }
+  return KNOT_MINUTES.length - 1;
+}
+
+/** Reads a curve that is given by its value at each knot. */
+export function curveAt(curve: readonly number[], position: number): number {
+  const knot = Math.floor(position);
+  const low = curve[knot] ?? 0;
+  return position === knot
+    ? low
+    : low + ((curve[knot + 1] ?? 0) - low) * (position - knot);
+}

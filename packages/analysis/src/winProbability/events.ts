@@ -1,0 +1,166 @@
+import type {Queue} from '@gma/contract';
+import {aegisLifeSec, levelAtXp, respawnSec} from '../game/levels';
+import {byTime, totalAt} from '../match/samples';
+import {otherSide, sideOf, teamOf} from '../match/sides';
+import type {Death, Timeline} from '../match/types';
+import {at} from '../numbers';
+
+/** How often a logged death that could have been a revival was a real one. */
+const REAL_SHARE = {aegis: 0.8, reincarnation: 0.3};
+export const BUYBACK_COOLDOWN_SEC = 480;
+/** A death after a buyback lasts this much longer. */
+const BUYBACK_PENALTY_SEC = 25;
+/** A hero earns nothing on the way back from the fountain either. */
+const WALK_BACK_SEC = 15;
+
+export interface Absence {
+  timeSec: number;
+  player: number;
+  respawnAtSec: number;
+  /** Infinity where there was none. Nothing before this second may depend on it. */
+  buybackAtSec: number;
+  /** The hero's buyback was on cooldown. */
+  stranded: boolean;
+  /** The chance that it was a real death. */
+  certainty: number;
+}
+
+export const CAUSES = [
+  'kill',
+  'teamKill',
+  'secondsOut',
+  'tower',
+  'barracks',
+  'roshan',
+  'tormentor',
+] as const;
+export type Cause = (typeof CAUSES)[number];
+
+/** Something that changes players' gold and XP: at once, or evenly until `endSec`. */
+export interface Payout {
+  timeSec: number;
+  endSec: number;
+  cause: Cause;
+  players: readonly number[];
+  /** In the units of the cause's fitted rate: per event, or per second where it lasts. */
+  size: number;
+}
+
+export interface AegisHold {
+  timeSec: number;
+  endSec: number;
+  expiresAtSec: number;
+  player: number;
+}
+
+const ALONE = Array.from({length: 10}, (_, player) => [player]);
+
+export function certaintyOf({possibleRevival}: Death): number {
+  return possibleRevival === null ? 1 : REAL_SHARE[possibleRevival];
+}
+
+/** One for each logged death. None depends on another, so that one more death never shortens any. */
+export function absencesOf(timeline: Timeline, queue: Queue): Absence[] {
+  return timeline.deaths.map(death => {
+    const {timeSec, player} = death;
+    let stranded = false;
+    let buybackAtSec = Infinity;
+    for (const buyback of timeline.buybacks) {
+      if (buyback.player !== player) {
+        continue;
+      }
+      if (buyback.timeSec >= timeSec) {
+        buybackAtSec = buyback.timeSec;
+        break;
+      }
+      stranded = timeSec - buyback.timeSec < BUYBACK_COOLDOWN_SEC;
+    }
+    const xp = totalAt(
+      at(timeline.players, player).xp,
+      timeline.sampleTimes,
+      timeSec,
+    );
+    return {
+      timeSec,
+      player,
+      respawnAtSec:
+        timeSec +
+        respawnSec(levelAtXp(xp), queue) +
+        (stranded ? BUYBACK_PENALTY_SEC : 0),
+      buybackAtSec,
+      stranded,
+      certainty: certaintyOf(death),
+    };
+  });
+}
+
+export function aegisHoldsOf(timeline: Timeline, queue: Queue): AegisHold[] {
+  return timeline.aegises.map(({timeSec, player}) => {
+    const expiresAtSec = timeSec + aegisLifeSec(queue);
+    const death = timeline.deaths.find(
+      next => next.player === player && next.timeSec >= timeSec,
+    );
+    return {
+      timeSec,
+      endSec: Math.min(expiresAtSec, death?.timeSec ?? Infinity),
+      expiresAtSec,
+      player,
+    };
+  });
+}
+
+/** In time order. */
+export function payoutsOf(
+  timeline: Timeline,
+  absences: readonly Absence[],
+): Payout[] {
+  const payouts: Payout[] = [];
+  const pay = (
+    timeSec: number,
+    cause: Cause,
+    players: readonly number[],
+    size = 1,
+    endSec = timeSec,
+  ): void => {
+    payouts.push({timeSec, endSec, cause, players, size});
+  };
+  timeline.deaths.forEach(({timeSec, player, killer}, index) => {
+    const {certainty, respawnAtSec, buybackAtSec} = at(absences, index);
+    const backAtSec = Math.min(respawnAtSec, buybackAtSec) + WALK_BACK_SEC;
+    pay(timeSec, 'secondsOut', at(ALONE, player), -certainty, backAtSec);
+    if (killer !== null) {
+      pay(timeSec, 'kill', at(ALONE, killer), certainty);
+      pay(timeSec, 'teamKill', teamOf(otherSide(sideOf(player))), certainty);
+    }
+  });
+  for (const {timeSec, kind, owner} of timeline.buildings) {
+    if (kind !== 'ancient') {
+      pay(
+        timeSec,
+        kind === 'tower' ? 'tower' : 'barracks',
+        teamOf(otherSide(owner)),
+      );
+    }
+  }
+  for (const {timeSec, side} of timeline.roshanKills) {
+    pay(timeSec, 'roshan', teamOf(side));
+  }
+  for (const {timeSec, side} of timeline.tormentorKills) {
+    pay(timeSec, 'tormentor', teamOf(side));
+  }
+  return payouts.sort(byTime);
+}
+
+/** How much of a payout falls after one second and up to another. */
+export function paidBetween(
+  {timeSec, endSec, size}: Payout,
+  fromSec: number,
+  toSec: number,
+): number {
+  if (endSec === timeSec) {
+    return timeSec > fromSec && timeSec <= toSec ? size : 0;
+  }
+  return (
+    size * Math.max(0, Math.min(endSec, toSec) - Math.max(timeSec, fromSec))
+  );
+}
