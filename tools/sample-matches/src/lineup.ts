@@ -1,0 +1,65 @@
+import {at, HEROES, sideOf, SLOTS, type Hero} from '@gma/analysis';
+import type {Position} from '@gma/contract';
+import {laneOf, type Player} from './game';
+import type {Fixture} from './schedule';
+
+const POSITIONS: readonly Position[] = [1, 2, 3, 4, 5];
+const ROLES = ['Carry', 'Nuker', 'Initiator', 'Support', 'Support'];
+
+/** Ten different heroes, one for each position of each side. */
+export function lineupOf({dice, party}: Fixture): Player[] {
+  const partySide = dice.chance(0.5) ? 'radiant' : 'dire';
+  const positions = [...dice.shuffled(POSITIONS), ...dice.shuffled(POSITIONS)];
+  const taken = new Set(party.flatMap(persona => persona.pool));
+  const radiantEdge = {
+    bot: dice.around(0, 0.3),
+    mid: dice.around(0, 0.3),
+    top: dice.around(0, 0.3),
+  };
+  return positions.map((position, index) => {
+    const side = sideOf(index);
+    const persona = party.find(
+      member => side === partySide && member.position === position,
+    );
+    const hero = persona
+      ? dice.pick(
+          HEROES.filter(({key}) => persona.pool.includes(key)),
+          ({key}) => 1 / (1 + persona.pool.indexOf(key)),
+        )
+      : dice.pick(heroesFor(position).filter(({key}) => !taken.has(key)));
+    if (!hero) {
+      throw new Error(`No hero is left for position ${position}`);
+    }
+    taken.add(hero.key);
+    const player: Player = {
+      slot: at(SLOTS, index),
+      side,
+      hero,
+      position,
+      persona,
+      laneForm: dice.around(1, 0.15),
+      form: dice.around(1, 0.3),
+      gold: 0,
+      xp: 0,
+      lastHits: 0,
+      denies: 0,
+      samples: [],
+      deadUntilSec: 0,
+      kills: [],
+      deaths: [],
+      assists: 0,
+      buybackTimes: [],
+      heroDamage: 0,
+      towerDamage: 0,
+    };
+    player.laneForm +=
+      radiantEdge[laneOf(player)] * (side === 'radiant' ? 1 : -1);
+    return player;
+  });
+}
+
+function heroesFor(position: Position): Hero[] {
+  return HEROES.filter(hero =>
+    hero.roles.slice(0, 2).includes(at(ROLES, position - 1)),
+  );
+}
