@@ -1,0 +1,82 @@
+import {at, clamp} from '../numbers';
+import type {PeerContext} from './context';
+
+/** What to expect of one measure that is never negative: level x hero x game length. Plain JSON. */
+export interface Norm {
+  /** Variance grows as the mean to this power. */
+  power: number;
+  /** Position 1 first. */
+  positions: PositionNorm[];
+  /** By hero ID: a multiplier for each position. */
+  heroes: Record<string, number[] | undefined>;
+}
+
+export interface PositionNorm {
+  /** Herald to Immortal, then lobbies without ranks, then Turbo. */
+  groups: GroupNorm[];
+  /** The log of the mean is `slope * x + bend * x * x` higher at `x = lengthOf(context)`. */
+  slope: number;
+  bend: number;
+  /** Where the median lies, in standard deviations from the mean. */
+  medianZ: number;
+}
+
+export interface GroupNorm {
+  /** The mean on an average hero in a game of 40 minutes. */
+  level: number;
+  /** Variance over the mean to the norm's `power`. */
+  dispersion: number;
+  samples: number;
+}
+
+export interface Expectation {
+  mean: number;
+  median: number;
+  /** The standard deviation. */
+  spread: number;
+  /** Players seen of this position and bracket; in Turbo, of this position in Turbo. */
+  samples: number;
+}
+
+export const BRACKETS = 8;
+export const UNRANKED_GROUP = BRACKETS;
+export const TURBO_GROUP = BRACKETS + 1;
+
+const USUAL_LENGTH_SEC = 2400;
+/** The curve is not trusted past the lengths that it was fitted on. */
+const SHORTEST_SEC = 600;
+const LONGEST_SEC = 5400;
+
+export function groupOf({turbo, ranked, bracket}: PeerContext): number {
+  if (turbo) {
+    return TURBO_GROUP;
+  }
+  return ranked ? clamp(Math.round(bracket), 1, BRACKETS) - 1 : UNRANKED_GROUP;
+}
+
+export function lengthOf({durationSec}: PeerContext): number {
+  return Math.log(
+    clamp(durationSec, SHORTEST_SEC, LONGEST_SEC) / USUAL_LENGTH_SEC,
+  );
+}
+
+export function expectationOf(norm: Norm, context: PeerContext): Expectation {
+  const column = context.position - 1;
+  const {groups, slope, bend, medianZ} = at(norm.positions, column);
+  const {level, dispersion, samples} = at(groups, groupOf(context));
+  const length = lengthOf(context);
+  const mean =
+    level *
+    (norm.heroes[context.heroId]?.[column] ?? 1) *
+    Math.exp(length * (slope + bend * length));
+  const spread = Math.sqrt(dispersion * raised(mean, norm.power));
+  return {mean, median: Math.max(0, mean + medianZ * spread), spread, samples};
+}
+
+/** `base ** power` for a power of 1, 1.5 or 2, several times faster. */
+export function raised(base: number, power: number): number {
+  if (power === 1) {
+    return base;
+  }
+  return base * (power === 2 ? base : Math.sqrt(base));
+}

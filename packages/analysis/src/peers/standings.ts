@@ -1,0 +1,38 @@
+import type {Match} from '../match/types';
+import type {Benchmarks} from './benchmarks';
+import {comparisonsOf, type Standing} from './comparisons';
+import type {PeerContext} from './context';
+import {mapMetrics, METRICS, type MetricName} from './metrics';
+
+export type Standings = Record<MetricName, Standing | null>;
+
+/** Ten entries: each player against their peers, on every metric. */
+export function standingsOf(
+  match: Match,
+  contexts: readonly PeerContext[],
+  {norms}: Pick<Benchmarks, 'norms'>,
+): Standings[] {
+  const {players} = match;
+  const hasLeaver = players.some(line => line.abandoned);
+  const columns = mapMetrics(name => {
+    const {measure} = METRICS[name];
+    const values = players.map((line, player) =>
+      line.heroId === 0 ? null : measure(match, player),
+    );
+    const everyone = comparisonsOf(norms[name], contexts, values);
+    if (!hasLeaver) {
+      return everyone;
+    }
+    // A leaver's part of a game must not lower the bar for those who stayed.
+    return comparisonsOf(
+      norms[name],
+      contexts,
+      values.map((value, player) =>
+        players[player]?.abandoned ? null : value,
+      ),
+    ).map((standing, player) => standing ?? everyone[player]);
+  });
+  return players.map((_, player) =>
+    mapMetrics(name => columns[name][player] ?? null),
+  );
+}

@@ -1,0 +1,2 @@
+export {POSITIONS} from './lineups';
+export {positionsOf} from './positionsOf';

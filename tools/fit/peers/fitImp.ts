@@ -1,0 +1,80 @@
+import {at, resultOf, roundTo, sumBy} from '@gma/analysis';
+import {Matrix, solve} from 'ml-matrix';
+import {
+  standingsOf,
+  type Benchmarks,
+} from '../../../packages/analysis/src/peers';
+import {
+  IMP_METRICS,
+  meritOf,
+  unroundedImps,
+  type ImpModel,
+} from '../../../packages/analysis/src/peers/imp';
+import {POSITIONS} from '../../../packages/analysis/src/position';
+import type {RealLobby} from './lobbies';
+
+const IMP_SPREAD = 22;
+/** Strong, because the metrics overlap and plain regression would reward little but tower damage. */
+const RIDGE = 1;
+/** Damage, healing and presence help a team even where they do not tell winners from losers. */
+const LEAST_WEIGHT = 0.05;
+
+/** Weights are each position's ridge regression of the result on its standings. */
+export function fitImp(lobbies: RealLobby[], benchmarks: Benchmarks): ImpModel {
+  const games = lobbies.map(lobby => ({
+    ...lobby,
+    standings: standingsOf(lobby.match, lobby.contexts, benchmarks),
+  }));
+  const unscaled = POSITIONS.map(position => {
+    const players = games.flatMap(({match, contexts, standings}) =>
+      contexts.flatMap((context, player) =>
+        context.position === position
+          ? {
+              merits: IMP_METRICS.map(
+                name => meritOf(at(standings, player), name) ?? 0,
+              ),
+              result: resultOf(match, player) === 'win' ? 1 : -1,
+            }
+          : [],
+      ),
+    );
+    const merits = new Matrix(players.map(player => player.merits));
+    const results = Matrix.columnVector(players.map(player => player.result));
+    const slopes = solve(
+      merits
+        .transpose()
+        .mmul(merits)
+        .add(Matrix.eye(IMP_METRICS.length).mul(RIDGE * players.length)),
+      merits.transpose().mmul(results),
+    ).to1DArray();
+    const total = sumBy(slopes, slope => Math.max(0, slope));
+    const weights = slopes.map(slope =>
+      roundTo(Math.max(LEAST_WEIGHT, slope / total), 3),
+    );
+    return {weights, centre: 0, scale: 1};
+  });
+  const scores = games.flatMap(({contexts, standings}) =>
+    unroundedImps(contexts, standings, unscaled).map((score, player) => ({
+      score,
+      position: at(contexts, player).position,
+    })),
+  );
+  return unscaled.map(({weights}, column) => {
+    const {mean, sd} = momentsOf(
+      scores
+        .filter(({position}) => position === column + 1)
+        .map(({score}) => score),
+    );
+    return {
+      weights,
+      centre: roundTo(mean, 3),
+      scale: roundTo(IMP_SPREAD / sd, 1),
+    };
+  });
+}
+
+export function momentsOf(values: number[]): {mean: number; sd: number} {
+  const mean = sumBy(values, value => value) / values.length;
+  const variance = sumBy(values, value => (value - mean) ** 2) / values.length;
+  return {mean, sd: Math.sqrt(variance)};
+}

@@ -1,0 +1,12 @@
+import {fitBenchmarks} from '../../../packages/analysis/src/peers/benchmarks';
+import type {RealMatch} from '../../data/realMatches';
+import {fitImp} from './fitImp';
+import {fittingLobbies} from './lobbies';
+import {writeFitted} from './writeFitted';
+
+export function fitPeers(real: RealMatch[]): void {
+  const lobbies = fittingLobbies(real);
+  const benchmarks = fitBenchmarks(lobbies);
+  writeFitted('benchmarks', benchmarks);
+  writeFitted('imp', fitImp(lobbies, benchmarks));
+}
