@@ -31,3 +31,36 @@ export function listed(parts: readonly string[], joiner = 'and'): string {
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+const ORDINALS = [
+  'first',
+  'second',
+  'third',
+  'fourth',
+  'fifth',
+  'sixth',
+  'seventh',
+  'eighth',
+  'ninth',
+  'tenth',
+];
+
+export function ordinal(place: number): string {
+  return ORDINALS[place - 1] ?? `number ${place}`;
+}
+
+/** Kills for and against: `1-4`. */
+export function score({
+  kills,
+  losses,
+}: {
+  kills: number;
+  losses: number;
+}): string {
+  return `${kills}-${losses}`;
+}
+
+/** Joins the sentences that are there. */
+export function sentences(...parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(' ');
+}

@@ -3,3 +3,4 @@ export * from './heroes';
 export * from './items';
 export * from './levels';
 export * from './ranks';
+export * from './roles';

@@ -1,0 +1,45 @@
+import {sentences} from '../../format';
+import {otherSide, sideOf} from '../../match/sides';
+import {named, takenBetween} from '../../study/objectives';
+import {detector} from '../detector';
+
+const EFFECT_SEC = 60;
+
+export const idleBuyback = detector({
+  kind: 'idle_buyback',
+  title: 'Bought back for nothing',
+  find: ({replay, player, side, match}) =>
+    replay.timeline.buybacks.flatMap(({player: buyer, timeSec}) => {
+      const untilSec = timeSec + EFFECT_SEC;
+      // With the Ancient about to fall there is nothing to save the gold for.
+      if (buyer !== player || untilSec + EFFECT_SEC > match.durationSec) {
+        return [];
+      }
+      const killed = replay.deaths.some(
+        death =>
+          sideOf(death.player) !== side &&
+          death.timeSec >= timeSec &&
+          death.timeSec <= untilSec,
+      );
+      const conceded = takenBetween(
+        replay.objectives,
+        otherSide(side),
+        timeSec,
+        untilSec,
+      );
+      // A buyback that made them walk away did its job.
+      return !killed &&
+        conceded.length > 0 &&
+        takenBetween(replay.objectives, side, timeSec, untilSec).length === 0
+        ? {timeSec, conceded}
+        : [];
+    }),
+  happened: ({conceded}) =>
+    sentences(
+      `You bought back, but no enemy died in the next ${EFFECT_SEC} s and they still took ${named(conceded)}.`,
+    ),
+  advice: () => [
+    'Buy back when it gives your team the numbers to fight. If it does not, let the building go and keep the gold for the next push.',
+    'Ask who else has buyback before you spend yours.',
+  ],
+});

@@ -1,0 +1,39 @@
+import {score, whole} from '../../format';
+import {outcomeFor, scoreFor} from '../../study/fights';
+import {shareIn} from '../../study/fightShare';
+import {detector} from '../detector';
+import {teamFights} from './missedFight';
+
+/** A carry or mid usually deals about a quarter. */
+const QUIET_SHARE = 0.1;
+/** Below this the whole team barely fought back. */
+const MIN_TEAM_DAMAGE = 2000;
+
+export const quietFight = detector({
+  kind: 'quiet_fight',
+  title: 'Little damage in a lost fight',
+  find: view =>
+    (view.position <= 2 ? teamFights(view) : []).flatMap(fight => {
+      const {presence, died, kills, damage, teamDamage} = shareIn(fight, view);
+      const quiet =
+        presence === 'present' &&
+        !died &&
+        kills === 0 &&
+        teamDamage >= MIN_TEAM_DAMAGE &&
+        damage < QUIET_SHARE * teamDamage;
+      return quiet && outcomeFor(fight, view.side) === 'lost'
+        ? {
+            timeSec: fight.firstDeathSec,
+            ...scoreFor(fight, view.side),
+            damage,
+            teamDamage,
+          }
+        : [];
+    }),
+  happened: fight =>
+    `You survived a fight that went ${score(fight)}, but dealt only ${whole(fight.damage)} of your team's ${whole(fight.teamDamage)} damage.`,
+  advice: () => [
+    'Your team fights around your damage. Be in range when it starts, or tell them beforehand that you are not ready.',
+    'Hit whoever is closest and safe instead of waiting for the perfect target.',
+  ],
+});

@@ -1,0 +1,52 @@
+import type {StudiedFight} from '../study/fights';
+import type {ReplayView, Role} from '../study/playerView';
+
+export interface Timed {
+  timeSec: number;
+}
+
+/** One kind of mistake. Its sentences see only the evidence, so they can claim nothing else. */
+export interface DetectorSpec<Evidence extends Timed> {
+  kind: string;
+  title: string;
+  find(view: ReplayView): Evidence[];
+  happened(evidence: Evidence): string;
+  /** What to do instead, best first: a review never gives the same line twice. */
+  advice(evidence: Evidence, role: Role): (string | false)[];
+}
+
+export interface Finding extends Timed {
+  kind: string;
+  title: string;
+  evidence: Timed;
+  happened(): string;
+  advice(): (string | false)[];
+}
+
+export type Detector = (view: ReplayView) => Finding[];
+
+export function detector<Evidence extends Timed>(
+  spec: DetectorSpec<Evidence>,
+): Detector {
+  return view =>
+    spec
+      .find(view)
+      .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
+      .map(evidence => ({
+        kind: spec.kind,
+        title: spec.title,
+        timeSec: evidence.timeSec,
+        evidence,
+        happened: () => spec.happened(evidence),
+        advice: () => spec.advice(evidence, view),
+      }));
+}
+
+export function fightAt(
+  view: ReplayView,
+  timeSec: number,
+): StudiedFight | undefined {
+  return view.replay.fights.find(
+    fight => fight.startSec <= timeSec && timeSec <= fight.endSec,
+  );
+}

@@ -1,0 +1,152 @@
+import {heroName} from '../game/heroes';
+import type {ConfirmedDeath} from '../match/confirmedDeaths';
+import {totalAt} from '../match/samples';
+import {otherSide, sideOf, teamOf} from '../match/sides';
+import type {Match} from '../match/types';
+import {at, maxBy} from '../numbers';
+import {scoreFor, swingFor, type StudiedFight} from './fights';
+import {takenBetween, type Objective} from './objectives';
+import {chanceFor, type Replay} from './replay';
+
+/** One of the player's deaths, with all that happened around it. */
+export interface DeathScene {
+  timeSec: number;
+  /** A hero's name; null when no enemy hero had the last hit. */
+  killer: string | null;
+  /** From the respawn table unless `boughtBack`, so approximate. */
+  deadSec: number;
+  boughtBack: boolean;
+  /** The player's previous death. */
+  previous: ConfirmedDeath | null;
+  fight: FightScene | null;
+  /** Heroes who died within 30 s either side. */
+  alliesLost: string[];
+  enemiesLost: string[];
+  /** What the team took within 30 s either side. */
+  gained: Objective[];
+  /** What the enemy took before the player was back. */
+  conceded: Objective[];
+  /** The fight or trade that it was part of went the team's way, so it is no mistake. */
+  paidOff: boolean;
+  chanceBefore: number;
+  /** Had earned the most gold on the team. */
+  wasTopEarner: boolean;
+}
+
+export interface FightScene {
+  source: StudiedFight;
+  kills: number;
+  losses: number;
+  /** Deaths in this fight before the player's. */
+  alliesDeadBefore: number;
+  enemiesDeadBefore: number;
+  /** Since the last teammate fell in it; null for the team's first death. */
+  secAfterAlly: number | null;
+}
+
+const TRADE_WINDOW_SEC = 30;
+/** A trade that loses less chance than this is even. */
+const EVEN_TRADE = 0.015;
+
+export function deathScenesOf(
+  match: Match,
+  replay: Replay,
+  player: number,
+): DeathScene[] {
+  const side = sideOf(player);
+  const nameOf = (other: number): string =>
+    heroName(at(match.players, other).heroId);
+  const own = replay.deaths.filter(death => death.player === player);
+  const {players, sampleTimes} = replay.timeline;
+  return own
+    .filter(death => death.timeSec < replay.judgedUntilSec)
+    .map((death, index) => {
+      const {timeSec} = death;
+      const near = replay.deaths.filter(
+        other =>
+          other.player !== player &&
+          Math.abs(other.timeSec - timeSec) <= TRADE_WINDOW_SEC,
+      );
+      const lostBy = (team: string): string[] =>
+        near
+          .filter(other => sideOf(other.player) === team)
+          .map(other => nameOf(other.player));
+      const fight = replay.fights.find(candidate =>
+        candidate.deaths.includes(death),
+      );
+      const gained = takenBetween(
+        replay.objectives,
+        side,
+        timeSec - TRADE_WINDOW_SEC,
+        timeSec + TRADE_WINDOW_SEC,
+      );
+      const returns = [
+        ...gained,
+        ...near.filter(other => sideOf(other.player) !== side),
+      ];
+      return {
+        timeSec,
+        killer: death.killer === null ? null : nameOf(death.killer),
+        deadSec: death.backAtSec - timeSec,
+        boughtBack: death.boughtBack,
+        previous: own[index - 1] ?? null,
+        fight: fight ? fightScene(fight, death) : null,
+        alliesLost: lostBy(side),
+        enemiesLost: lostBy(otherSide(side)),
+        gained,
+        conceded: takenBetween(
+          replay.objectives,
+          otherSide(side),
+          timeSec,
+          death.backAtSec,
+        ),
+        paidOff: fight
+          ? fight.winner === side || swingFor(fight, side) >= 0
+          : tradePaidOff(replay, death, returns),
+        chanceBefore: chanceFor(side, replay.chance.at(timeSec - 1)),
+        wasTopEarner:
+          maxBy(teamOf(side), ally =>
+            totalAt(at(players, ally).gold, sampleTimes, timeSec - 1),
+          ) === player,
+      };
+    });
+}
+
+/** No enemy died and the team took nothing within 30 s either side. */
+export function isUntraded(scene: DeathScene): boolean {
+  return scene.enemiesLost.length === 0 && scene.gained.length === 0;
+}
+
+function tradePaidOff(
+  replay: Replay,
+  death: ConfirmedDeath,
+  returns: {timeSec: number}[],
+): boolean {
+  if (returns.length === 0) {
+    return false;
+  }
+  const startSec = Math.min(
+    death.timeSec,
+    ...returns.map(event => event.timeSec),
+  );
+  const {before, after} = replay.chance.across(
+    startSec - 1,
+    death.timeSec + TRADE_WINDOW_SEC,
+  );
+  const side = sideOf(death.player);
+  return chanceFor(side, after) >= chanceFor(side, before) - EVEN_TRADE;
+}
+
+function fightScene(fight: StudiedFight, death: ConfirmedDeath): FightScene {
+  const side = sideOf(death.player);
+  const earlier = fight.deaths.filter(other => other.timeSec < death.timeSec);
+  const allies = earlier.filter(other => sideOf(other.player) === side);
+  const lastAlly = allies.at(-1);
+  return {
+    source: fight,
+    ...scoreFor(fight, side),
+    alliesDeadBefore: allies.length,
+    enemiesDeadBefore: earlier.length - allies.length,
+    secAfterAlly: lastAlly ? death.timeSec - lastAlly.timeSec : null,
+  };
+}

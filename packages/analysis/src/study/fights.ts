@@ -1,0 +1,165 @@
+import type {Outcome, Side} from '@gma/contract';
+import type {ConfirmedDeath} from '../match/confirmedDeaths';
+import {otherSide, sideOf, teamOf} from '../match/sides';
+import type {FightPart, Match, Timeline} from '../match/types';
+import {at, clamp, sumBy} from '../numbers';
+import type {WinProbability} from '../winProbability';
+import {takenBetween, type Objective} from './objectives';
+
+export interface StudiedFight {
+  startSec: number;
+  endSec: number;
+  firstDeathSec: number;
+  lastDeathSec: number;
+  deaths: ConfirmedDeath[];
+  /** Null for a fight that the parse left out, as it does the last one of most games. */
+  parts: FightPart[] | null;
+  losses: Record<Side, number>;
+  /** Heroes who dealt damage, healed or died in it; 0 where `parts` is null. */
+  present: Record<Side, number>;
+  /** Null when it was even. */
+  winner: Side | null;
+  /** The change in Radiant's chance over the whole fight. */
+  radiantSwing: number;
+}
+
+/** The parser's rule: three deaths, each within 15 s of the last, padded by 15 s. */
+const MIN_DEATHS = 3;
+const GAP_SEC = 15;
+/** Deaths, gold and objectives are added up in deaths, and neither of the last two outweighs a wipe. */
+const GOLD_PER_DEATH = 1200;
+const MAX_GOLD_WEIGHT = 1.5;
+const MAX_OBJECTIVE_WEIGHT = 2;
+const WINNING_MARGIN = 1.5;
+/** Less than these is lane harass or regeneration somewhere else. */
+const MIN_DAMAGE = 50;
+const MIN_HEALING = 400;
+
+interface Sources {
+  match: Match;
+  timeline: Timeline;
+  deaths: ConfirmedDeath[];
+  objectives: Objective[];
+  chance: WinProbability;
+}
+
+type Stretch = Pick<StudiedFight, 'startSec' | 'endSec' | 'deaths' | 'parts'>;
+
+export function studyFights(sources: Sources): StudiedFight[] {
+  const {match, timeline} = sources;
+  let unclaimed = sources.deaths;
+  const parsed = timeline.fights.map(({startSec, endSec, players}): Stretch => {
+    const inside = (death: ConfirmedDeath): boolean =>
+      death.timeSec >= startSec && death.timeSec <= endSec;
+    const deaths = unclaimed.filter(inside);
+    unclaimed = unclaimed.filter(death => !inside(death));
+    return {startSec, endSec, deaths, parts: players};
+  });
+  // Revivals can make a "fight" of a single real death.
+  const real = parsed.filter(
+    fight => !timeline.hasLogs || fight.deaths.length >= MIN_DEATHS - 1,
+  );
+  return [...real, ...omittedFights(unclaimed, match.durationSec)]
+    .sort((a, b) => a.startSec - b.startSec)
+    .map(stretch => judged(stretch, sources));
+}
+
+export function tookPart({deaths, damage, healing}: FightPart): boolean {
+  return deaths > 0 || damage >= MIN_DAMAGE || healing >= MIN_HEALING;
+}
+
+export function outcomeFor(fight: StudiedFight, side: Side): Outcome {
+  if (fight.winner === null) {
+    return 'even';
+  }
+  return fight.winner === side ? 'won' : 'lost';
+}
+
+export function swingFor(fight: StudiedFight, side: Side): number {
+  return side === 'radiant' ? fight.radiantSwing : -fight.radiantSwing;
+}
+
+/** Kills for and against, from one side's point of view. */
+export function scoreFor(
+  fight: StudiedFight,
+  side: Side,
+): {kills: number; losses: number} {
+  return {kills: fight.losses[otherSide(side)], losses: fight.losses[side]};
+}
+
+function omittedFights(
+  deaths: ConfirmedDeath[],
+  durationSec: number,
+): Stretch[] {
+  const chains: ConfirmedDeath[][] = [];
+  deaths.forEach((death, index) => {
+    if (death.timeSec - (deaths[index - 1]?.timeSec ?? -Infinity) >= GAP_SEC) {
+      chains.push([]);
+    }
+    chains.at(-1)?.push(death);
+  });
+  return chains
+    .filter(chain => chain.length >= MIN_DEATHS)
+    .map(chain => ({
+      startSec: at(chain, 0).timeSec - GAP_SEC,
+      endSec: Math.min(
+        at(chain, chain.length - 1).timeSec + GAP_SEC,
+        durationSec,
+      ),
+      deaths: chain,
+      parts: null,
+    }));
+}
+
+function judged(
+  {startSec, endSec, deaths, parts}: Stretch,
+  {match, timeline, objectives, chance}: Sources,
+): StudiedFight {
+  const total = (side: Side, field: 'deaths' | 'goldDelta'): number =>
+    parts ? sumBy(teamOf(side), player => at(parts, player)[field]) : 0;
+  const lost = (side: Side): number =>
+    timeline.hasLogs
+      ? deaths.filter(death => sideOf(death.player) === side).length
+      : total(side, 'deaths');
+  const taken = (side: Side): number =>
+    takenBetween(objectives, side, startSec, endSec).length;
+  const present = (side: Side): number =>
+    teamOf(side).filter(player => parts && tookPart(at(parts, player))).length;
+  const losses = {radiant: lost('radiant'), dire: lost('dire')};
+  const goldPerDeath = GOLD_PER_DEATH * (match.queue === 'turbo' ? 2 : 1);
+  const margin =
+    losses.dire -
+    losses.radiant +
+    clamp(
+      (total('radiant', 'goldDelta') - total('dire', 'goldDelta')) /
+        goldPerDeath,
+      -MAX_GOLD_WEIGHT,
+      MAX_GOLD_WEIGHT,
+    ) +
+    clamp(
+      taken('radiant') - taken('dire'),
+      -MAX_OBJECTIVE_WEIGHT,
+      MAX_OBJECTIVE_WEIGHT,
+    );
+  const firstDeathSec =
+    deaths[0]?.timeSec ?? Math.min(startSec + GAP_SEC, endSec);
+  const {before, after} = chance.across(firstDeathSec - 1, endSec);
+  return {
+    startSec,
+    endSec,
+    firstDeathSec,
+    lastDeathSec:
+      deaths.at(-1)?.timeSec ?? Math.max(firstDeathSec, endSec - GAP_SEC),
+    deaths,
+    parts,
+    losses,
+    present: {radiant: present('radiant'), dire: present('dire')},
+    winner:
+      Math.abs(margin) < WINNING_MARGIN
+        ? null
+        : margin > 0
+          ? 'radiant'
+          : 'dire',
+    radiantSwing: after - before,
+  };
+}

@@ -1,0 +1,7 @@
+export {
+  studyMatch,
+  summaryOf,
+  type GameSummary,
+  type MatchStudy,
+  type StudyOptions,
+} from './studyMatch';

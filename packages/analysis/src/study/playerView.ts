@@ -1,0 +1,77 @@
+import type {Position, Side} from '@gma/contract';
+import {heroName} from '../game/heroes';
+import {isSupport} from '../game/roles';
+import {sideOf} from '../match/sides';
+import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
+import {at} from '../numbers';
+import type {Benchmarks, MetricName, PeerContext, Standing} from '../peers';
+import {deathScenesOf, type DeathScene} from './deathScenes';
+import {laneResultOf, type LaneResult} from './lanes';
+import type {Replay} from './replay';
+
+/** What holds for the whole match. Every list has ten entries. */
+export interface MatchFacts {
+  match: Match;
+  benchmarks: Benchmarks;
+  positions: Position[];
+  contexts: PeerContext[];
+  standings: Record<MetricName, Standing | null>[];
+  imps: number[];
+  replay: Replay | null;
+}
+
+export interface Role {
+  position: Position;
+  support: boolean;
+}
+
+interface CommonView extends Role {
+  facts: MatchFacts;
+  match: Match;
+  player: number;
+  side: Side;
+  line: MatchPlayer;
+  standings: Record<MetricName, Standing | null>;
+}
+
+export interface ScoreboardView extends CommonView {
+  replay: null;
+}
+
+export interface ReplayView extends CommonView {
+  replay: Replay;
+  own: PlayerTimeline;
+  lane: LaneResult | null;
+  scenes: DeathScene[];
+}
+
+/** The match as one player lived it: all that a detector may read. */
+export type PlayerView = ScoreboardView | ReplayView;
+
+export function viewOf(facts: MatchFacts, player: number): PlayerView {
+  const {match, replay} = facts;
+  const position = at(facts.positions, player);
+  const common = {
+    facts,
+    match,
+    player,
+    side: sideOf(player),
+    line: at(match.players, player),
+    position,
+    support: isSupport(position),
+    standings: at(facts.standings, player),
+  };
+  if (replay === null) {
+    return Object.assign(common, {replay});
+  }
+  return Object.assign(common, {
+    replay,
+    own: at(replay.timeline.players, player),
+    lane: laneResultOf(match, replay.timeline, player),
+    scenes: deathScenesOf(match, replay, player),
+  });
+}
+
+export function heroOf({match}: {match: Match}, player: number): string {
+  return heroName(at(match.players, player).heroId);
+}

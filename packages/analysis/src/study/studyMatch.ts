@@ -1,0 +1,97 @@
+import type {Position, Side} from '@gma/contract';
+import {
+  observeHabits,
+  type HabitReading,
+  type ObservedHabit,
+} from '../habits/readings';
+import type {Match} from '../match/types';
+import {at} from '../numbers';
+import {
+  FITTED_BENCHMARKS,
+  impsOf,
+  peerContextsOf,
+  standingsOf,
+  type Benchmarks,
+} from '../peers';
+import {positionsOf} from '../position';
+import {curvesOf, type Curve} from './curve';
+import {viewOf, type MatchFacts, type PlayerView} from './playerView';
+import {studyReplay} from './replay';
+
+/** A match analysed once, for all ten players. */
+export interface MatchStudy extends MatchFacts {
+  views: PlayerView[];
+  habits: ObservedHabit[][];
+  /** Drawn on first use, since an import needs no chart. Empty without a replay. */
+  curveOf(side: Side): Curve;
+}
+
+export interface StudyOptions {
+  benchmarks?: Benchmarks;
+  /** By account ID, for matches that carry no ranks. */
+  knownBrackets?: ReadonlyMap<number, number>;
+}
+
+/** What is kept of each game a user played, for the coach. Plain JSON. */
+export interface GameSummary {
+  position: Position;
+  imp: number;
+  /** Somebody abandoned, so the game says nothing about habits. */
+  abandoned: boolean;
+  /** By habit kind; a habit that the game cannot show is absent. */
+  habits: Record<string, HabitReading | undefined>;
+}
+
+/** Below this, the game is too short to show any habit. */
+export const MIN_JUDGED_GAME_SEC = 600;
+
+export function studyMatch(
+  match: Match,
+  {benchmarks = FITTED_BENCHMARKS, knownBrackets}: StudyOptions = {},
+): MatchStudy {
+  const positions = positionsOf(match);
+  const contexts = peerContextsOf(
+    match,
+    positions,
+    match.players.map(line => knownBrackets?.get(line.accountId ?? -1)),
+  );
+  const standings = standingsOf(match, contexts, benchmarks);
+  const replay = match.timeline && studyReplay(match, match.timeline);
+  const facts: MatchFacts = {
+    match,
+    benchmarks,
+    positions,
+    contexts,
+    standings,
+    imps: impsOf(match, contexts, standings),
+    replay,
+  };
+  const views = match.players.map((_, player) => viewOf(facts, player));
+  let curves: Record<Side, Curve> | undefined;
+  return {
+    ...facts,
+    views,
+    habits:
+      match.durationSec < MIN_JUDGED_GAME_SEC
+        ? views.map(() => [])
+        : observeHabits(facts, views),
+    curveOf: side => (replay ? (curves ??= curvesOf(match, replay))[side] : []),
+  };
+}
+
+export function summaryOf(study: MatchStudy, player: number): GameSummary {
+  const abandoned = study.match.players.some(line => line.abandoned);
+  return {
+    position: at(study.positions, player),
+    imp: at(study.imps, player),
+    abandoned,
+    habits: abandoned
+      ? {}
+      : Object.fromEntries(
+          at(study.habits, player).map(({habit, reading}) => [
+            habit.kind,
+            reading,
+          ]),
+        ),
+  };
+}
