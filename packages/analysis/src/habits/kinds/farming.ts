@@ -1,0 +1,112 @@
+import {clock, whole} from '../../format';
+import {totalAt} from '../../match/samples';
+import {maxBy, sumBy} from '../../numbers';
+import {LANING_ENDS_SEC} from '../../study/lanes';
+import type {ReplayView} from '../../study/playerView';
+import type {Habit, Observation} from '../habit';
+import {figure, hasLogs, wasFair, worthOfGold} from '../observe';
+
+/** A lane creep's gold, with half of its experience counted as gold too. */
+const LAST_HIT_GOLD = 45;
+const FARMING_ENDS_SEC = 1800;
+const STRETCH_SEC = 300;
+
+export const laneLastHits: Habit = {
+  kind: 'lane_last_hits',
+  title: 'Last-hit before you harass',
+  unit: 'last hits at 10:00',
+  shape: 'amount',
+  decimals: 0,
+  tier: 'basics',
+  metric: 'lastHitsAt10',
+  observe: view =>
+    !view.support && wasFair(view, LANING_ENDS_SEC)
+      ? figure(
+          view,
+          'lastHitsAt10',
+          worthOfGold(view, LAST_HIT_GOLD, LANING_ENDS_SEC),
+        )
+      : null,
+  evidence: ({value, usual}) =>
+    `You had ${whole(value)} last hits at 10:00; ${usual}.`,
+  drill: goal =>
+    `Before you queue, last-hit for five minutes in demo mode, and in lane hit a hero only when no creep is low. Last hits at 10:00: ${goal}.`,
+  steps: [
+    'Warm up with five minutes of last hits in demo mode.',
+    'Secure each ranged creep, with a spell if you must.',
+    'Pull creep aggro to bring the wave to you instead of walking into their range.',
+  ],
+};
+
+function secondsAlive(
+  {replay, player}: ReplayView,
+  fromSec: number,
+  toSec: number,
+): number {
+  const deadSec = sumBy(replay.deaths, death =>
+    death.player === player
+      ? Math.max(
+          0,
+          Math.min(death.backAtSec, toSec) - Math.max(death.timeSec, fromSec),
+        )
+      : 0,
+  );
+  return Math.max(60, toSec - fromSec - deadSec);
+}
+
+function lastHitsPerMinuteAlive(
+  view: ReplayView,
+  fromSec: number,
+  toSec: number,
+): number {
+  const lastHitsAt = (timeSec: number): number =>
+    totalAt(view.own.lastHits, view.replay.timeline.sampleTimes, timeSec);
+  return (
+    (60 * (lastHitsAt(toSec) - lastHitsAt(fromSec))) /
+    secondsAlive(view, fromSec, toSec)
+  );
+}
+
+function midGameFarm(view: ReplayView): Observation | null {
+  const samples = view.replay.timeline.sampleTimes.filter(
+    timeSec =>
+      timeSec >= LANING_ENDS_SEC &&
+      timeSec <= Math.min(FARMING_ENDS_SEC, view.replay.judgedUntilSec),
+  );
+  const endSec = samples.at(-1) ?? 0;
+  const slowestSec = maxBy(
+    samples.filter(timeSec => timeSec + STRETCH_SEC <= endSec),
+    timeSec => -lastHitsPerMinuteAlive(view, timeSec, timeSec + STRETCH_SEC),
+  );
+  if (slowestSec === undefined) {
+    return null;
+  }
+  return {
+    value: lastHitsPerMinuteAlive(view, LANING_ENDS_SEC, endSec),
+    scale: 1,
+    moments: [slowestSec],
+    unitCost:
+      (worthOfGold(view, LAST_HIT_GOLD, endSec) *
+        secondsAlive(view, LANING_ENDS_SEC, endSec)) /
+      60,
+  };
+}
+
+export const farmGaps: Habit = {
+  kind: 'farm_gaps',
+  title: 'Keep farming between fights',
+  unit: 'last hits a minute after laning',
+  shape: 'amount',
+  decimals: 1,
+  tier: 'basics',
+  observe: view => (hasLogs(view) && !view.support ? midGameFarm(view) : null),
+  evidence: ({value, moments: [slowestSec = 0], usual}) =>
+    `In the mid game you took ${value.toFixed(1)} last hits for each minute alive; ${usual}. Your slowest five minutes began at ${clock(slowestSec)}.`,
+  drill: goal =>
+    `Next game, pick your next wave or camp before you finish the current one, and clear one on every walk. Last hits a minute from 10:00 to 30:00: ${goal}.`,
+  steps: [
+    'Take the lane wave first, then the camps behind it.',
+    'Never walk across the map empty-handed: clear what lies on the way.',
+    'When a fight ends with nothing to take, be back on creeps within 15 s.',
+  ],
+};

@@ -1,0 +1,80 @@
+import type {Detector} from '../findings/detector';
+import type {MetricName} from '../peers';
+import type {PlayerView, ReplayView} from '../study/playerView';
+import {chanceOfDeath, chanceOfGold} from '../winProbability';
+import type {Observation} from './habit';
+
+/** A cost spread over a whole game is priced this far through it. */
+const TYPICAL_SHARE_OF_GAME = 0.7;
+
+export function typicalSec({match}: PlayerView): number {
+  return match.durationSec * TYPICAL_SHARE_OF_GAME;
+}
+
+export function worthOfDeath(
+  view: PlayerView,
+  timeSec = typicalSec(view),
+): number {
+  return chanceOfDeath(timeSec, view.match.queue);
+}
+
+/** `gold` is in a normal game's gold. */
+export function worthOfGold(
+  view: PlayerView,
+  gold: number,
+  timeSec = typicalSec(view),
+): number {
+  const {queue} = view.match;
+  return chanceOfGold(queue === 'turbo' ? 2 * gold : gold, timeSec, queue);
+}
+
+export function hasLogs(view: PlayerView): view is ReplayView {
+  return view.replay?.timeline.hasLogs ?? false;
+}
+
+/** Counts a mistake detector's findings, each worth `deaths` typical deaths. Null with no occasion for it. */
+export function tally(
+  view: ReplayView,
+  detect: Detector,
+  deaths: number,
+  occasions = 1,
+): Observation | null {
+  const moments = detect(view).map(finding => finding.timeSec);
+  return occasions === 0
+    ? null
+    : {
+        value: moments.length,
+        scale: occasions,
+        moments,
+        unitCost: deaths * worthOfDeath(view),
+      };
+}
+
+/** Reads a benchmarked figure, as a total or as a rate over `perSec` seconds. `worth` is that of one more in the total. */
+export function figure(
+  view: PlayerView,
+  metric: MetricName,
+  worth: number,
+  perSec?: number,
+): Observation | null {
+  const standing = view.standings[metric];
+  const scale = perSec === undefined ? 1 : perSec / view.match.durationSec;
+  return (
+    standing && {
+      value: standing.value * scale,
+      scale,
+      moments: [],
+      unitCost: worth / scale,
+    }
+  );
+}
+
+/** Whether the game was ten against ten up to this time, by default its end. */
+export function wasFair(
+  {match, replay}: PlayerView,
+  untilSec = match.durationSec,
+): boolean {
+  return replay
+    ? replay.judgedUntilSec >= untilSec
+    : match.players.every(line => !line.abandoned);
+}

@@ -1,0 +1,110 @@
+import type {Position} from '@gma/contract';
+import fitted from '../fitted/habits.json';
+import {at, roundTo} from '../numbers';
+import {comparisonsOf, type Norm, type Standing} from '../peers';
+import type {MatchFacts, PlayerView} from '../study/playerView';
+import type {Habit, Observation} from './habit';
+import {HABITS} from './habits';
+
+/** One habit in one game, against the player's peers. Plain JSON. */
+export interface HabitReading {
+  value: number;
+  expected: number;
+  /** Clearly worse than the peers. */
+  present: boolean;
+  /** Estimated points of win chance lost beyond the peers; negative when better than them. */
+  cost: number;
+  moments: number[];
+}
+
+export interface ObservedHabit {
+  habit: Habit;
+  observation: Observation;
+  reading: HabitReading;
+}
+
+export interface HabitTables {
+  /** For the habits that have no benchmark. */
+  norms: Record<string, Norm | undefined>;
+  /** The share of games that show each habit, for positions 1 to 5. */
+  rates: Record<string, number[] | undefined>;
+}
+
+const FITTED = fitted as HabitTables;
+/** A count shows the habit from this far above the peers', and an amount from this many standard deviations below. */
+const CLEARLY_MORE = 0.6;
+const CLEARLY_LESS_Z = -0.5;
+
+/** Every measurable habit of each of the ten players. */
+export function observeHabits(
+  facts: MatchFacts,
+  views: readonly PlayerView[],
+  norms = FITTED.norms,
+): ObservedHabit[][] {
+  const observed = views.map((): ObservedHabit[] => []);
+  for (const habit of HABITS) {
+    const observations = views.map(view =>
+      view.line.heroId === 0 ? null : habit.observe(view),
+    );
+    const standings = standingsFor(
+      habit,
+      observations,
+      facts,
+      norms[habit.kind],
+    );
+    observations.forEach((observation, player) => {
+      const standing = standings[player];
+      if (observation && standing) {
+        at(observed, player).push({
+          habit,
+          observation,
+          reading: readingOf(habit, observation, standing),
+        });
+      }
+    });
+  }
+  return observed;
+}
+
+/** How often the habit shows in the games of players of this position. */
+export function peerRateOf(kind: string, position: Position): number | null {
+  return FITTED.rates[kind]?.[position - 1] ?? null;
+}
+
+function standingsFor(
+  {metric}: Habit,
+  observations: (Observation | null)[],
+  facts: MatchFacts,
+  norm: Norm | undefined,
+): (Standing | null)[] {
+  if (metric) {
+    return facts.standings.map(standings => standings[metric]);
+  }
+  return norm && observations.some(Boolean)
+    ? comparisonsOf(
+        norm,
+        facts.contexts,
+        observations.map(seen => seen && seen.value / seen.scale),
+      )
+    : [];
+}
+
+function readingOf(
+  {shape, metric}: Habit,
+  {value, scale, unitCost, moments}: Observation,
+  standing: Standing,
+): HabitReading {
+  const expected = standing.expected * scale;
+  const shortfall = shape === 'count' ? value - expected : expected - value;
+  // A scoreboard count runs to a dozen, so it is judged on its spread like an amount.
+  const isRareEvent = shape === 'count' && !metric;
+  return {
+    value: roundTo(value, 2),
+    expected: roundTo(expected, 2),
+    present: isRareEvent
+      ? shortfall >= CLEARLY_MORE
+      : (shape === 'count' ? -standing.z : standing.z) <= CLEARLY_LESS_Z,
+    cost: roundTo(100 * shortfall * unitCost, 2),
+    moments,
+  };
+}

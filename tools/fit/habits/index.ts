@@ -1,0 +1,69 @@
+import {
+  fitNorm,
+  HABITS,
+  isRepresentative,
+  roundTo,
+  studyMatch,
+  type MatchStudy,
+  type Norm,
+} from '@gma/analysis';
+import {
+  observeHabits,
+  type HabitTables,
+} from '../../../packages/analysis/src/habits/readings';
+import type {RealMatch} from '../../data/realMatches';
+import {writeFitted} from '../writeFitted';
+
+/** How often peers do each thing that has no benchmark, and how often each habit shows by position. */
+export function fitHabits(real: RealMatch[]): void {
+  const studies = real
+    .filter(({match}) => isRepresentative(match))
+    .map(({match}) => studyMatch(match));
+  const norms = Object.fromEntries(
+    HABITS.filter(habit => !habit.metric).map(habit => [
+      habit.kind,
+      normOf(habit, studies),
+    ]),
+  );
+  const tables: HabitTables = {norms, rates: ratesOf(studies, norms)};
+  writeFitted('habits', tables);
+}
+
+function normOf(habit: (typeof HABITS)[number], studies: MatchStudy[]): Norm {
+  const observations = studies.flatMap(({views, contexts}) =>
+    contexts.flatMap((context, player) => {
+      const seen = views[player] && habit.observe(views[player]);
+      return seen ? {context, value: seen.value / seen.scale} : [];
+    }),
+  );
+  return fitNorm(observations, habit.shape);
+}
+
+function ratesOf(
+  studies: MatchStudy[],
+  norms: HabitTables['norms'],
+): HabitTables['rates'] {
+  const shown = studies.flatMap(study =>
+    observeHabits(study, study.views, norms).flatMap((observed, player) =>
+      observed.map(({habit, reading}) => ({
+        habit,
+        position: study.positions[player],
+        present: reading.present,
+      })),
+    ),
+  );
+  return Object.fromEntries(
+    HABITS.map(habit => {
+      const games = shown.filter(game => game.habit === habit);
+      const rates = [1, 2, 3, 4, 5].map(position => {
+        const played = games.filter(game => game.position === position);
+        return roundTo(
+          played.filter(game => game.present).length /
+            Math.max(1, played.length),
+          3,
+        );
+      });
+      return [habit.kind, rates];
+    }),
+  );
+}
