@@ -113,7 +113,7 @@ export const ReviewContent = z.object({
   winProbability: z.array(z.object({timeSec: z.int(), p: Rate})),
   mistakes: z.array(Mistake).max(5),
   strengths: z.array(Strength),
-  /** The text of each strength. */
+  /** Each strength as one paragraph. */
   positives: z.array(z.string()),
   /** In a win: what nearly lost it. */
   whatLostTheGame: z.string(),

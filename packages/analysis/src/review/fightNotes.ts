@@ -1,0 +1,98 @@
+import type {FightReport, ReviewContent} from '@gma/contract';
+import {clock, counted, listed, score, sentences, whole} from '../format';
+import {maxBy, roundTo, sumBy} from '../numbers';
+import {
+  outcomeFor,
+  scoreFor,
+  swingFor,
+  type StudiedFight,
+} from '../study/fights';
+import {shareIn, type FightShare} from '../study/fightShare';
+import type {PlayerView} from '../study/playerView';
+
+const NOTABLE_HEALING = 400;
+const NOTABLE_SWING = 5;
+
+export function fightNotesOf(
+  view: PlayerView,
+): Pick<ReviewContent, 'fights' | 'fightNotes'> {
+  if (!view.replay) {
+    return {
+      fights: [],
+      fightNotes: 'The scoreboard does not show single fights.',
+    };
+  }
+  const shares: FightShare[] = [];
+  const fights = view.replay.fights.map((fight): FightReport => {
+    const share = shareIn(fight, view);
+    const {kills, losses} = scoreFor(fight, view.side);
+    shares.push(share);
+    return {
+      startSec: fight.firstDeathSec,
+      endSec: fight.endSec,
+      outcome: outcomeFor(fight, view.side),
+      kills,
+      losses,
+      wpSwing: roundTo(100 * swingFor(fight, view.side), 1),
+      part: partInWords(share, diedFirst(fight, view.player)),
+    };
+  });
+  return {
+    fights,
+    fightNotes:
+      fights.length === 0
+        ? 'There was no teamfight: three heroes never died close together.'
+        : overview(fights, shares),
+  };
+}
+
+function diedFirst(
+  {deaths: [first, second]}: StudiedFight,
+  player: number,
+): boolean {
+  return first?.player === player && first.timeSec !== second?.timeSec;
+}
+
+function partInWords(
+  {presence, kills, died, damage, healing, dealtMost}: FightShare,
+  first: boolean,
+): string {
+  if (presence !== 'present') {
+    return {
+      absent: 'You took no part in it.',
+      dead: 'You were dead as it began.',
+      unknown: 'You survived; the replay has no damage figures for it.',
+    }[presence];
+  }
+  const deeds = [
+    damage > 0 &&
+      `dealt ${whole(damage)} damage${dealtMost ? ' (team best)' : ''}`,
+    healing >= NOTABLE_HEALING && `healed ${whole(healing)}`,
+    kills > 0 && `took ${counted(kills, 'kill')}`,
+    died ? (first ? 'died first' : 'died') : 'survived',
+  ];
+  return `You ${listed(deeds.filter(deed => deed !== false))}.`;
+}
+
+function overview(fights: FightReport[], shares: FightShare[]): string {
+  const total = (outcome: FightReport['outcome']): number =>
+    fights.filter(fight => fight.outcome === outcome).length;
+  const present = shares.filter(share => share.presence === 'present');
+  const teamDamage = sumBy(present, share => share.teamDamage);
+  const biggest = (sign: number, name: string): string | false => {
+    const fight = maxBy(fights, ({wpSwing}) => sign * wpSwing);
+    return (
+      fight !== undefined &&
+      sign * fight.wpSwing >= NOTABLE_SWING &&
+      `${name} was at ${clock(fight.startSec)}: ${score(fight)}, ${sign > 0 ? '+' : '-'}${whole(sign * fight.wpSwing)} points. ${fight.part}`
+    );
+  };
+  return sentences(
+    `Of ${counted(fights.length, 'teamfight')}, your team won ${total('won')}, lost ${total('lost')} and drew ${total('even')}.`,
+    present.length === 0
+      ? 'The replay shows no part of yours in them.'
+      : `You were in ${present.length} and died in ${present.filter(share => share.died).length || 'none'}${teamDamage > 0 ? `, dealing ${whole((100 * sumBy(present, share => share.damage)) / teamDamage)}% of the team's damage in them` : ''}.`,
+    biggest(1, 'The best'),
+    biggest(-1, 'The costliest'),
+  );
+}

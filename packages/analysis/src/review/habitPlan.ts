@@ -1,0 +1,139 @@
+import type {HabitPlan, Leak, ReviewContent} from '@gma/contract';
+import {capitalised, clock, ordinal, sentences} from '../format';
+import type {ObservedHabit} from '../habits/readings';
+import {figureInWords, nextTarget, targetInWords} from '../habits/targets';
+import {at, maxBy} from '../numbers';
+import type {PlayerView} from '../study/playerView';
+import type {GameSummary} from '../study/studyMatch';
+import {peersInWords} from './peerWords';
+
+const LEGEND = 5;
+/** What suits the player's rank weighs this much more, and so does each recent game with the same habit. */
+const RANK_WEIGHT = 1.25;
+const RECURRENCE_WEIGHT = 0.15;
+const MIN_LEAK_POINTS = 2;
+const MAX_LEAKS = 2;
+
+type Chosen = Pick<ReviewContent, 'habitKind' | 'habitPlan' | 'habit'>;
+
+/** The one habit that cost the most beyond the player's peers. `earlier` is their last few games, newest first. */
+export function chooseHabit(
+  view: PlayerView,
+  observed: ObservedHabit[],
+  earlier: readonly GameSummary[],
+): Chosen {
+  const timesBefore = ({habit}: ObservedHabit): number =>
+    earlier.filter(game => game.habits[habit.kind]?.present).length;
+  const suitedTier =
+    at(view.facts.contexts, view.player).bracket < LEGEND
+      ? 'basics'
+      : 'advanced';
+  const weight = (seen: ObservedHabit): number =>
+    seen.reading.cost <= 0
+      ? seen.reading.cost
+      : seen.reading.cost *
+        (seen.habit.tier === suitedTier ? RANK_WEIGHT : 1) *
+        (1 + RECURRENCE_WEIGHT * timesBefore(seen));
+  // A count of nothing is no evidence, however cheap the other habits were.
+  const evident = observed.filter(
+    ({habit, reading}) => habit.shape === 'amount' || reading.value > 0,
+  );
+  const causes = evident.filter(({habit}) => habit.tier !== 'scoreboard');
+  const clear = [causes, evident]
+    .map(habits => habits.filter(({reading}) => reading.present))
+    .find(habits => habits.length > 0);
+  const chosen = view.line.abandoned
+    ? undefined
+    : maxBy(clear ?? evident, weight);
+  if (!chosen) {
+    return withParagraph(
+      view.line.abandoned ? 'abandoning' : 'too_little_play',
+      view.line.abandoned ? ABANDONING : tooLittlePlay(view),
+    );
+  }
+  const {habit, reading} = chosen;
+  const before = timesBefore(chosen);
+  return withParagraph(habit.kind, {
+    title: habit.title,
+    evidence: sentences(
+      !reading.present &&
+        'Nothing was clearly below your peers, so this is only the nearest thing to a gap.',
+      evidenceOf(chosen, view),
+    ),
+    recurrence:
+      reading.present && before > 0
+        ? `${capitalised(ordinal(before + 1))} time in your last ${earlier.length + 1} games.`
+        : null,
+    drill: habit.drill(
+      targetInWords(habit, nextTarget(habit, reading.value, reading.expected)),
+      view,
+    ),
+  });
+}
+
+/** Costs that have no single moment, other than the habit itself. */
+export function leaksOf(
+  view: PlayerView,
+  observed: ObservedHabit[],
+  habitKind: string,
+): Leak[] {
+  return observed
+    .filter(
+      ({habit, reading}) =>
+        reading.present &&
+        reading.cost >= MIN_LEAK_POINTS &&
+        habit.kind !== habitKind,
+    )
+    .filter(
+      ({habit}) =>
+        (view.replay
+          ? habit.shape === 'amount' && habit.tier !== 'scoreboard'
+          : true) && !view.line.abandoned,
+    )
+    .sort((a, b) => b.reading.cost - a.reading.cost)
+    .slice(0, MAX_LEAKS)
+    .map(seen => ({
+      kind: seen.habit.kind,
+      title: seen.habit.title,
+      text: evidenceOf(seen, view),
+      estimatedPoints: Math.round(seen.reading.cost),
+    }));
+}
+
+function evidenceOf(
+  {habit, observation, reading}: ObservedHabit,
+  view: PlayerView,
+): string {
+  return habit.evidence({
+    ...observation,
+    usual: `${figureInWords(habit, reading.expected)} is usual for ${peersInWords(view)}`,
+  });
+}
+
+const ABANDONING: HabitPlan = {
+  title: 'Finish the games that you start',
+  evidence:
+    'The game recorded you as having abandoned, which outweighs anything that you did in it.',
+  recurrence: null,
+  drill:
+    'Next game, queue only with 60 minutes free and a connection that you trust.',
+};
+
+function tooLittlePlay({match}: PlayerView): HabitPlan {
+  return {
+    title: 'Give the coach a full game',
+    evidence: `This game ended at ${clock(match.durationSec)}, with too little play to show a habit.`,
+    recurrence: null,
+    drill:
+      'Next game, note your last hits and deaths at 10:00, and review it if it passes 20 minutes.',
+  };
+}
+
+function withParagraph(habitKind: string, habitPlan: HabitPlan): Chosen {
+  const {title, evidence, recurrence, drill} = habitPlan;
+  return {
+    habitKind,
+    habitPlan,
+    habit: sentences(`${title}.`, evidence, recurrence, drill),
+  };
+}

@@ -1,0 +1,64 @@
+import type {ReviewContent, Strength} from '@gma/contract';
+import {clock} from '../format';
+import {resultOf} from '../match/sides';
+import {at} from '../numbers';
+import {heroOf} from '../study/playerView';
+import type {GameSummary, MatchStudy} from '../study/studyMatch';
+import {buildNotesOf} from './buildNotes';
+import {caveatsOf} from './caveats';
+import {fightNotesOf} from './fightNotes';
+import {chooseHabit, leaksOf} from './habitPlan';
+import {laneNotesOf} from './laneNotes';
+import {mistakesOf} from './mistakes';
+import {storyOf} from './story';
+import {strengthsOf} from './strengths';
+import {verdictOf} from './verdict';
+
+/** `earlierGames` are the player's last few before this one, newest first. */
+export function reviewOf(
+  study: MatchStudy,
+  player: number,
+  earlierGames: readonly GameSummary[],
+): ReviewContent {
+  const view = at(study.views, player);
+  const {match, line} = view;
+  const result = resultOf(match, player);
+  const curve = study.curveOf(view.side);
+  const mistakes = view.replay ? mistakesOf(view) : [];
+  const strengths = strengthsOf(
+    view,
+    mistakes.map(mistake => mistake.timeSec),
+  );
+  const habits = at(study.habits, player);
+  const chosen = chooseHabit(view, habits, earlierGames);
+  return {
+    matchId: match.id,
+    slot: line.slot,
+    heroId: line.heroId,
+    heroName: heroOf(view, player),
+    position: view.position,
+    imp: at(study.imps, player),
+    result,
+    durationSec: match.durationSec,
+    depth: view.replay ? 'full' : 'scoreboard',
+    verdict: verdictOf(view, curve, result),
+    caveats: caveatsOf(view),
+    winProbability: curve,
+    mistakes,
+    strengths,
+    positives: strengths.map(standalone),
+    ...storyOf(view, curve, result),
+    leaks: leaksOf(view, habits, chosen.habitKind),
+    ...chosen,
+    ...buildNotesOf(view),
+    ...laneNotesOf(view),
+    ...fightNotesOf(view),
+  };
+}
+
+/** Outside its card, a strength has to carry its own heading and time. */
+function standalone({title, text, moment}: Strength): string {
+  return moment
+    ? `${title} at ${clock(moment.timeSec)} (+${Math.round(moment.wpGain)} points). ${text}`
+    : `${title}. ${text}`;
+}

@@ -1,0 +1,33 @@
+import type {Strength} from '@gma/contract';
+import type {PlayerView} from '../../study/playerView';
+import {laneInWords} from '../laneNotes';
+import {bestFigures} from './figures';
+import {bestMoments} from './moments';
+
+const MIN_STRENGTHS = 2;
+const MAX_STRENGTHS = 4;
+
+export function strengthsOf(
+  view: PlayerView,
+  mistakeTimes: readonly number[],
+): Strength[] {
+  const found = view.replay ? bestMoments(view, mistakeTimes) : [];
+  const lane = view.replay && view.lane?.outcome === 'won' ? view.lane : null;
+  if (lane) {
+    found.push({
+      kind: 'won_lane',
+      title: 'Won the lane',
+      text: laneInWords(lane, view),
+      moment: null,
+    });
+  }
+  return [
+    ...found,
+    ...bestFigures(
+      view,
+      MIN_STRENGTHS - found.length,
+      MAX_STRENGTHS - found.length,
+      lane ? ['lane'] : [],
+    ),
+  ];
+}

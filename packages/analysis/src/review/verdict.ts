@@ -1,0 +1,61 @@
+import type {Result} from '@gma/contract';
+import {chance, clock} from '../format';
+import {at} from '../numbers';
+import type {Curve} from '../study/curve';
+import type {PlayerView} from '../study/playerView';
+import {MIN_JUDGED_GAME_SEC} from '../study/studyMatch';
+
+const FAR_AHEAD = 0.78;
+const DECIDED = 0.9;
+const BEHIND = 0.38;
+const EARLY_SEC = 1320;
+
+const PERFORMANCES: [fromImp: number, words: string][] = [
+  [30, 'far above'],
+  [10, 'above'],
+  [-9, 'level with'],
+  [-29, 'below'],
+  [-Infinity, 'well below'],
+];
+
+/** The shape of the game and how the player did, in one line. */
+export function verdictOf(
+  view: PlayerView,
+  curve: Curve,
+  result: Result | null,
+): string {
+  const {match, facts, player} = view;
+  const name = result ?? 'game with no result';
+  if (match.players.some(line => line.abandoned)) {
+    return `A ${name}, marked by an abandon.`;
+  }
+  if (match.durationSec < MIN_JUDGED_GAME_SEC) {
+    return `A ${name} in ${clock(match.durationSec)}, too short to judge.`;
+  }
+  const imp = at(facts.imps, player);
+  const performance = PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1];
+  return `${result === null || curve.length === 0 ? `A ${name}` : shapeOf(curve, result)}. Your numbers were ${performance} your peers'.`;
+}
+
+function shapeOf(curve: Curve, result: Result): string {
+  const won = result === 'win';
+  const winners = curve.map(({timeSec, p}) => ({timeSec, p: won ? p : 1 - p}));
+  const lowest = Math.min(...winners.map(point => point.p));
+  if (lowest <= 1 - FAR_AHEAD) {
+    return won
+      ? `A comeback from ${chance(lowest)}`
+      : `A loss from ${chance(1 - lowest)} to win`;
+  }
+  const lastOpenSec =
+    winners.findLast(point => point.p < DECIDED)?.timeSec ?? 0;
+  if (lastOpenSec <= EARLY_SEC && lastOpenSec < (curve.at(-1)?.timeSec ?? 0)) {
+    return `A one-sided ${result}, settled by ${clock(Math.ceil(lastOpenSec / 60 + 0.01) * 60)}`;
+  }
+  if (
+    winners.some(point => point.timeSec >= EARLY_SEC && point.p < 0.5) ||
+    lowest < BEHIND
+  ) {
+    return won ? 'A hard-fought win' : 'A loss that could have gone either way';
+  }
+  return won ? 'A steady win' : 'A loss played from behind';
+}
