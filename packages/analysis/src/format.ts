@@ -64,3 +64,10 @@ export function score({
 export function sentences(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' ');
 }
+
+const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five'];
+
+/** A small count as a word, for the start of a sentence or a count of heroes. */
+export function spelled(count: number): string {
+  return NUMBER_WORDS[count] ?? whole(count);
+}

@@ -44,7 +44,7 @@ function shapeOf(curve: Curve, result: Result): string {
   if (lowest <= 1 - FAR_AHEAD) {
     return won
       ? `A comeback from ${chance(lowest)}`
-      : `A loss from ${chance(1 - lowest)} to win`;
+      : `A loss after being ${chance(1 - lowest)} to win`;
   }
   const lastOpenSec =
     winners.findLast(point => point.p < DECIDED)?.timeSec ?? 0;

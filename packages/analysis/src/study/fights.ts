@@ -23,9 +23,11 @@ export interface StudiedFight {
   radiantSwing: number;
 }
 
-/** The parser's rule: three deaths, each within 15 s of the last, padded by 15 s. */
+/** The parser's rule: three deaths close together, padded by 15 s. */
 const MIN_DEATHS = 3;
-const GAP_SEC = 15;
+const PADDING_SEC = 15;
+/** Its 15 s between deaths misses slow fights, whose deaths would then pass for pick-offs. */
+const GAP_SEC = 25;
 /** Deaths, gold and objectives are added up in deaths, and neither of the last two outweighs a wipe. */
 const GOLD_PER_DEATH = 1200;
 const MAX_GOLD_WEIGHT = 1.5;
@@ -101,9 +103,9 @@ function omittedFights(
   return chains
     .filter(chain => chain.length >= MIN_DEATHS)
     .map(chain => ({
-      startSec: at(chain, 0).timeSec - GAP_SEC,
+      startSec: at(chain, 0).timeSec - PADDING_SEC,
       endSec: Math.min(
-        at(chain, chain.length - 1).timeSec + GAP_SEC,
+        at(chain, chain.length - 1).timeSec + PADDING_SEC,
         durationSec,
       ),
       deaths: chain,
@@ -142,20 +144,21 @@ function judged(
       MAX_OBJECTIVE_WEIGHT,
     );
   const firstDeathSec =
-    deaths[0]?.timeSec ?? Math.min(startSec + GAP_SEC, endSec);
+    deaths[0]?.timeSec ?? Math.min(startSec + PADDING_SEC, endSec);
   const {before, after} = chance.across(firstDeathSec - 1, endSec);
   return {
     startSec,
     endSec,
     firstDeathSec,
     lastDeathSec:
-      deaths.at(-1)?.timeSec ?? Math.max(firstDeathSec, endSec - GAP_SEC),
+      deaths.at(-1)?.timeSec ?? Math.max(firstDeathSec, endSec - PADDING_SEC),
     deaths,
     parts,
     losses,
     present: {radiant: present('radiant'), dire: present('dire')},
     winner:
-      Math.abs(margin) < WINNING_MARGIN
+      // A side whose chance fell has not won, whatever the count says.
+      Math.abs(margin) < WINNING_MARGIN || margin * (after - before) < 0
         ? null
         : margin > 0
           ? 'radiant'

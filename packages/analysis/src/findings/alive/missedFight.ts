@@ -1,4 +1,4 @@
-import {score} from '../../format';
+import {capitalised, score, spelled} from '../../format';
 import {outcomeFor, scoreFor, type StudiedFight} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
@@ -35,7 +35,7 @@ export const missedFight = detector({
         allies: fight.present[view.side],
       })),
   happened: fight =>
-    `${fight.allies} of your team took a fight that went ${score(fight)}. You were alive, and dealt no real damage in it.`,
+    `${capitalised(spelled(fight.allies))} of your team took a fight that went ${score(fight)}. You were alive, and dealt no real damage in it.`,
   advice: (_, {position, support}) => [
     position === 1 &&
       'Skipping a fight can be right for a carry, if your team knows. Call it early, and take a tower elsewhere while they are busy.',

@@ -1,4 +1,4 @@
-import {listed, sentences} from '../../format';
+import {listed} from '../../format';
 import {isUntraded} from '../../study/deathScenes';
 import {named} from '../../study/objectives';
 import {deathDetector, killedYou} from './deathDetector';
@@ -10,13 +10,10 @@ export const deathBadTrade = deathDetector({
   happened(scene) {
     const {enemiesLost, gained, alliesLost} = scene;
     const returns = [
-      ...new Set(enemiesLost),
-      ...(gained.length > 0 ? [named(gained)] : []),
-    ];
-    return sentences(
-      `${killedYou(scene)} within 30 s of your team getting ${listed(returns)}, and the exchange favoured them.`,
-      alliesLost.length > 0 && `${listed([...new Set(alliesLost)])} died too.`,
-    );
+      enemiesLost.length > 0 && `killed ${listed([...new Set(enemiesLost)])}`,
+      gained.length > 0 && `took ${named(gained)}`,
+    ].filter(deed => deed !== false);
+    return `${killedYou(scene)} in an exchange that favoured them: your team ${listed(returns)}, and lost ${listed(['you', ...new Set(alliesLost)])}.`;
   },
   advice: ({wasTopEarner, gained}) => [
     gained.length > 0 &&

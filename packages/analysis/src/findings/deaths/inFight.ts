@@ -14,11 +14,11 @@ export const deathInFight = deathDetector({
     sentences(
       `${killedYou(scene)} in a fight that went ${score(fight)}; yours was your team's ${ordinal(fight.alliesDeadBefore + 1)} death.`,
       share.teamDamage > 0 &&
-        `You dealt ${whole(share.damage)} of its ${whole(share.teamDamage)} damage.`,
+        `You dealt ${whole(share.damage)} of the team's ${whole(share.teamDamage)} damage.`,
     ),
   advice: ({chanceBefore, killer}, {support}, {fight, share}) => [
     fight.enemiesDeadBefore > fight.alliesDeadBefore &&
-      'Your team was ahead in the fight when you fell. After the first kill, check your health and spells before you chase another.',
+      'Your team led the fight on kills when you fell. After the first kill, step back and check your health and spells before you go for another.',
     !support &&
       share.damage < SMALL_SHARE * share.teamDamage &&
       'You died before your damage counted. Wait for their opening spells to go elsewhere, then hit the nearest safe target.',

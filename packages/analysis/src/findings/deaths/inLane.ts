@@ -3,6 +3,8 @@ import {LANING_ENDS_SEC} from '../../study/lanes';
 import {heroOf} from '../../study/playerView';
 import {company, deathDetector, killedYou} from './deathDetector';
 
+const RUNE_FIGHT_SEC = 30;
+
 export const deathInLane = deathDetector({
   kind: 'death_in_lane',
   title: 'Died during laning',
@@ -13,26 +15,31 @@ export const deathInLane = deathDetector({
     const opponents = view.lane?.opponents.map(opponent =>
       heroOf(view, opponent),
     );
+    const isLaning =
+      scene.timeSec > RUNE_FIGHT_SEC &&
+      scene.killer !== null &&
+      opponents !== undefined;
+    const wasOpponent = isLaning && opponents.includes(scene.killer ?? '');
     return {
       nth: view.scenes.indexOf(scene) + 1,
-      fromAnotherLane:
-        scene.timeSec > 0 &&
-        scene.killer !== null &&
-        opponents?.includes(scene.killer) === false,
+      wasOpponent,
+      fromAnotherLane: isLaning && !wasOpponent,
     };
   },
-  happened: (scene, {nth, fromAnotherLane}) =>
-    sentences(
-      fromAnotherLane
-        ? `${scene.killer}, who was not laning against you, killed you`
-        : killedYou(scene),
-      scene.timeSec < 0
-        ? 'before the horn.'
-        : `during laning${nth > 1 ? `, already your ${ordinal(nth)} death` : ''}.`,
+  happened(scene, {nth, wasOpponent, fromAnotherLane}) {
+    const who = wasOpponent
+      ? 'your lane opponent'
+      : fromAnotherLane && 'from another lane';
+    const opening = who
+      ? `${scene.killer}, ${who}, killed you`
+      : `${killedYou(scene)} ${scene.timeSec > RUNE_FIGHT_SEC ? 'during laning' : 'before the lanes had begun'}`;
+    return sentences(
+      `${opening}${nth > 1 ? `: already your ${ordinal(nth)} death` : ''}.`,
       company(scene),
-    ),
+    );
+  },
   advice: ({timeSec, killer}, {support}, {nth, fromAnotherLane}) => [
-    timeSec < 30 &&
+    timeSec <= RUNE_FIGHT_SEC &&
       'A bounty rune is worth less than a death: contest it only when you have the numbers.',
     fromAnotherLane &&
       'When an enemy from another lane is off the map, play next to your tower until they show.',

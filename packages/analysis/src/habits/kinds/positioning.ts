@@ -76,7 +76,7 @@ export const firstIn: Habit = {
       ? tally(view, deathFirstInFight, 1.25)
       : null,
   evidence: ({value, moments, usual}) =>
-    `${counted(value, 'fight')} that went against your team began with your death, ${atTimes(moments)}; ${usual}.`,
+    `You were the first to die in ${counted(value, 'fight')} that went against your team, ${atTimes(moments)}; ${usual}.`,
   drill: (goal, {position}) =>
     `Next game, ${position === 3 ? 'jump only when three teammates are close enough to follow' : 'stay out of sight until one of their stuns has gone on somebody else'}. Fights that open with your death: ${goal}.`,
   steps: [

@@ -1,4 +1,4 @@
-import {whole} from '../../format';
+import {counted, whole} from '../../format';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
@@ -30,7 +30,7 @@ export const thinVision: Habit = {
       ? figure(view, 'observers', worthOfGold(view, OBSERVER_GOLD), TEN_MINUTES)
       : null,
   evidence: ({value, scale, usual}) =>
-    `You placed ${whole(value / scale)} observer wards, ${value.toFixed(1)} per 10 minutes; ${usual}.`,
+    `You placed ${counted(value / scale, 'observer ward')}, ${value.toFixed(1)} per 10 minutes; ${usual}.`,
   drill: goal =>
     `Next game, take every observer that is in stock, and place it where your team goes next. Observers per 10 minutes: ${goal}.`,
   steps: [
@@ -43,24 +43,19 @@ export const thinVision: Habit = {
 export const leavingWards: Habit = {
   kind: 'leaving_wards',
   title: 'Take their vision away',
-  unit: 'dewards per 10 minutes',
+  unit: 'dewards',
   shape: 'amount',
-  decimals: 1,
+  decimals: 0,
   tier: 'advanced',
   metric: 'observersKilled',
   observe: view =>
     supportedThroughout(view)
-      ? figure(
-          view,
-          'observersKilled',
-          worthOfGold(view, DEWARD_GOLD),
-          TEN_MINUTES,
-        )
+      ? figure(view, 'observersKilled', worthOfGold(view, DEWARD_GOLD))
       : null,
-  evidence: ({value, scale, usual}) =>
-    `You destroyed ${whole(value / scale)} of their observers, ${value.toFixed(1)} per 10 minutes; ${usual}.`,
+  evidence: ({value, usual}) =>
+    `You destroyed ${value || 'none'} of their observers; ${usual}.`,
   drill: goal =>
-    `Next game, carry two sentries, and use one wherever a teammate was just caught. Dewards per 10 minutes: ${goal}.`,
+    `Next game, carry two sentries, and use one wherever a teammate was just caught. Observers destroyed: ${goal}.`,
   steps: [
     'Click their supports to see when an observer leaves their inventory.',
     'When a teammate is caught, look for the ward that saw them.',
@@ -81,7 +76,7 @@ export const notStacking: Habit = {
       ? figure(view, 'campsStacked', worthOfGold(view, STACK_GOLD))
       : null,
   evidence: ({value, usual}) =>
-    `You stacked ${value === 1 ? '1 camp' : `${whole(value)} camps`}; ${usual}.`,
+    `You stacked ${value === 0 ? 'no camps' : counted(value, 'camp')}; ${usual}.`,
   drill: goal =>
     `Next game, look at the clock at :45 of each minute, and if a camp is near, pull it out at :54. Camps stacked: ${goal}.`,
   steps: [

@@ -1,9 +1,17 @@
-import {chance, clock, counted, listed, sentences, whole} from '../../format';
+import {
+  chance,
+  clock,
+  counted,
+  listed,
+  score,
+  sentences,
+  whole,
+} from '../../format';
 import {atTimes, times} from '../../habits/habit';
-import {totalAt} from '../../match/samples';
+import {byTime, totalAt} from '../../match/samples';
 import {otherSide, sideOf, teamOf} from '../../match/sides';
 import {at, sumBy} from '../../numbers';
-import {outcomeFor} from '../../study/fights';
+import {outcomeFor, scoreFor, swingFor} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import {named, takenBetween, type Objective} from '../../study/objectives';
@@ -14,6 +22,8 @@ import type {Decline} from './decline';
 export interface Account extends Decline {
   /** Null where the kill log is missing. */
   tally: {kills: number; losses: number} | null;
+  /** The fights lost in it, costliest first. */
+  lostFights: {timeSec: number; kills: number; losses: number}[];
   conceded: Objective[];
   goldLeadFrom: number;
   goldLeadTo: number;
@@ -25,6 +35,9 @@ export interface Account extends Decline {
   lane: 'won' | 'even' | 'lost' | null;
 }
 
+const MAX_FIGHTS_NAMED = 2;
+const MIN_GOLD_SHIFT = 1000;
+
 export function accountOf(decline: Decline, view: ReplayView): Account {
   const {replay, side, player} = view;
   const [fromSec, toSec] = [decline.from.timeSec, decline.to.timeSec];
@@ -32,18 +45,24 @@ export function accountOf(decline: Decline, view: ReplayView): Account {
     death => death.timeSec > fromSec && death.timeSec <= toSec,
   );
   const losses = deaths.filter(death => sideOf(death.player) === side);
-  const missed = replay.fights.find(
-    fight =>
-      fight.firstDeathSec > fromSec &&
-      fight.firstDeathSec <= toSec &&
-      outcomeFor(fight, side) === 'lost' &&
-      shareIn(fight, view).presence === 'absent',
-  );
+  const lost = replay.fights
+    .filter(
+      fight =>
+        fight.lastDeathSec > fromSec &&
+        fight.firstDeathSec <= toSec &&
+        outcomeFor(fight, side) === 'lost',
+    )
+    .sort((a, b) => swingFor(a, side) - swingFor(b, side));
+  const missed = lost.find(fight => shareIn(fight, view).presence === 'absent');
   return {
     ...decline,
     tally: replay.timeline.hasLogs
       ? {kills: deaths.length - losses.length, losses: losses.length}
       : null,
+    lostFights: lost.map(fight => ({
+      timeSec: fight.firstDeathSec,
+      ...scoreFor(fight, side),
+    })),
     conceded: takenBetween(
       replay.objectives,
       otherSide(side),
@@ -73,25 +92,34 @@ export function swingInWords({from, to}: Decline): string {
 
 export function eventsInWords({
   tally,
+  lostFights,
   conceded,
   goldLeadFrom,
   goldLeadTo,
   pace,
 }: Account): string | false {
+  const worst = lostFights.slice(0, MAX_FIGHTS_NAMED).sort(byTime);
+  const fights = listed(
+    worst.map(fight => `${score(fight)} at ${clock(fight.timeSec)}`),
+  );
+  const isAllFights =
+    !tally || tally.losses <= sumBy(worst, fight => fight.losses);
+  const heroes =
+    tally !== null &&
+    tally.losses > 0 &&
+    `${counted(tally.losses, 'hero', 'heroes')} for ${tally.kills === 0 ? 'no kills' : counted(tally.kills, 'kill')}`;
   const showsGold =
     goldLeadTo < goldLeadFrom - MIN_GOLD_SHIFT &&
-    (pace === 'slide' || !tally || tally.losses <= tally.kills);
-  const events = [
-    tally !== null &&
-      tally.losses > 0 &&
-      `your team lost ${counted(tally.losses, 'hero', 'heroes')} for ${counted(tally.kills, 'kill').replace(/^0 kills/, 'no kills')}`,
-    conceded.length > 0 && `they took ${named(conceded)}`,
+    (pace === 'slide' || worst.length === 0);
+  return sentences(
+    worst.length > 0 &&
+      isAllFights &&
+      `Your team lost ${worst.length > 1 ? 'fights' : 'a fight'} ${fights}.`,
+    !isAllFights &&
+      `Your team lost ${heroes}${worst.length > 0 ? `, with ${worst.length > 1 ? 'fights' : 'a fight'} that went ${fights}` : ''}.`,
+    conceded.length > 0 && `They took ${named(conceded)}.`,
     showsGold &&
-      `gold earned went from ${lead(goldLeadFrom)} to ${lead(goldLeadTo)}`,
-  ].filter(event => event !== false);
-  return (
-    events.length > 0 &&
-    `In that time ${events.join(events.length > 2 || conceded.length > 1 ? '; ' : ', and ')}.`
+      `Gold earned went from ${lead(goldLeadFrom)} to ${lead(goldLeadTo)}.`,
   );
 }
 
@@ -114,7 +142,7 @@ export function partInWords({
   const deeds = [
     laneWords,
     ownDeathTimes.length > 0 &&
-      `died ${diedFirst && ownDeathTimes.length === 1 ? 'first' : times(ownDeathTimes.length)} (${atTimes(ownDeathTimes).replace(/^at /, '')})`,
+      `died ${ownDeathTimes.length > 1 ? `${times(ownDeathTimes.length)}, ` : diedFirst ? 'first, ' : ''}${atTimes(ownDeathTimes)}`,
     missedFightSec !== null &&
       `were alive but not in the fight at ${clock(missedFightSec)}`,
   ].filter(deed => typeof deed === 'string');
@@ -123,23 +151,20 @@ export function partInWords({
     missedFightSec === null &&
     lane !== 'lost'
   ) {
-    return sentences(
-      `The replay puts none of it on you: you ${listed([...deeds, 'did not die', ...(ownKills > 0 ? [`took ${counted(ownKills, 'kill')}`] : [])])}.`,
-    );
+    const kills = ownKills > 0 ? [`took ${counted(ownKills, 'kill')}`] : [];
+    return `The replay shows no fault of yours in it: you ${listed([...deeds, 'did not die', ...kills])}.`;
   }
   return `Your part: you ${listed(deeds)}.`;
 }
 
-const MIN_GOLD_SHIFT = 1000;
-
-function lead(gold: number): string {
+export function lead(gold: number): string {
   const rounded = Math.round(Math.abs(gold) / 100) * 100;
   return rounded === 0
     ? 'level'
     : `${whole(rounded)} ${gold > 0 ? 'ahead' : 'behind'}`;
 }
 
-function goldLeadAt(
+export function goldLeadAt(
   {replay: {timeline}, side}: ReplayView,
   timeSec: number,
 ): number {

@@ -16,8 +16,8 @@ const MAX_TURN_SEC = 240;
 const PENALTY_PER_SEC = 0.0002;
 const MIN_TURN = 0.2;
 /** Below this, the game had already gone before the drop. */
-const STILL_IN_IT = 0.33;
-const LEVEL = 0.45;
+export const STILL_IN_IT = 0.33;
+export const LEVEL = 0.45;
 const GONE = 0.12;
 
 /** How a lost game was lost: the steepest drop that was never made good, or else the slow slide. */
@@ -37,47 +37,32 @@ export function fatalDecline(curve: Curve): Decline {
   if (turn && turn.from.p - turn.to.p >= MIN_TURN) {
     return turn;
   }
-  const lastLevel =
+  const from =
     curve.findLast(point => point.p >= Math.min(LEVEL, ceiling)) ??
     at(curve, 0);
-  const fromPeak =
-    curve.findLast(
-      point =>
-        point.timeSec <= lastLevel.timeSec &&
-        point.timeSec % 60 === 0 &&
-        point.p >= lastLevel.p,
-    ) ?? lastLevel;
   const gone = curve.find(
     (point, index) =>
-      point.timeSec > lastLevel.timeSec &&
+      point.timeSec > from.timeSec &&
       Math.max(point.p, at(highestLater, index)) < GONE,
   );
-  return {
-    pace: 'slide',
-    from: lastLevel.timeSec - fromPeak.timeSec <= 60 ? fromPeak : lastLevel,
-    to: gone ?? at(curve, curve.length - 1),
-  };
+  return {pace: 'slide', from, to: gone ?? at(curve, curve.length - 1)};
 }
 
-/** What came nearest to losing a won game: the steepest drop, or the slide to the lowest point if that went further. */
+/** What came nearest to losing a won game: the way down to its lowest point if that was low, else its steepest drop. */
 export function worstScare(curve: Curve): Decline | null {
-  const turn = steepest(curve, () => true);
   const low = maxBy(curve, point => -point.p);
-  const high =
-    low &&
-    maxBy(
-      curve.filter(point => point.timeSec < low.timeSec),
-      point => point.p,
-    );
-  if (
-    low &&
-    high &&
-    low.p < STILL_IN_IT &&
-    (!turn || turn.from.p - turn.to.p < MIN_TURN || turn.to.p > LEVEL)
-  ) {
-    return {pace: 'slide', from: high, to: low};
+  if (!low || low.p >= STILL_IN_IT) {
+    return steepest(curve, () => true);
   }
-  return turn;
+  const descent = curve.filter(point => point.timeSec <= low.timeSec);
+  const from = descent.findLast(point => point.p >= LEVEL) ?? at(descent, 0);
+  const turn = steepest(
+    descent,
+    (_, toIndex) => at(descent, toIndex).timeSec > from.timeSec,
+  );
+  return turn && turn.from.p - turn.to.p >= MIN_TURN
+    ? turn
+    : {pace: 'slide', from, to: low};
 }
 
 function steepest(

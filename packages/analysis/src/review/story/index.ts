@@ -1,11 +1,26 @@
 import type {Result, ReviewContent} from '@gma/contract';
-import {chance, clock, sentences} from '../../format';
+import {chance, clock, score, sentences} from '../../format';
 import {maxBy} from '../../numbers';
 import type {Curve} from '../../study/curve';
+import {scoreFor, swingFor} from '../../study/fights';
+import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView, ReplayView} from '../../study/playerView';
 import {abandonsInWords} from '../caveats';
-import {accountOf, eventsInWords, partInWords, swingInWords} from './account';
-import {fatalDecline, worstScare, type Decline} from './decline';
+import {
+  accountOf,
+  eventsInWords,
+  goldLeadAt,
+  lead,
+  partInWords,
+  swingInWords,
+} from './account';
+import {
+  fatalDecline,
+  LEVEL,
+  STILL_IN_IT,
+  worstScare,
+  type Decline,
+} from './decline';
 import {scoreboardStory} from './scoreboardStory';
 
 type Story = Pick<ReviewContent, 'whatLostTheGame' | 'turningPoint'>;
@@ -13,7 +28,8 @@ type Story = Pick<ReviewContent, 'whatLostTheGame' | 'turningPoint'>;
 const FAVOURED = 0.7;
 const UNDERDOG = 0.42;
 const REAL_SCARE = 0.15;
-const IN_DANGER = 0.45;
+const LONG_BEHIND_SEC = 240;
+const LOST_LANES_GOLD = 1000;
 const MIN_DIP = 0.05;
 
 /** Both teams' players share a curve, so its declines are searched for once. */
@@ -66,62 +82,99 @@ export function storyOf(
       turningPoint: null,
     };
   }
-  const opening =
-    result === 'loss'
-      ? lossOpening(decline, curve)
-      : scareOpening(decline, curve, result);
+  const account = accountOf(decline, view);
+  const body = sentences(eventsInWords(account), partInWords(account));
   return {
-    whatLostTheGame: sentences(opening, ...details(decline, view), abandon),
+    whatLostTheGame:
+      result === 'loss'
+        ? sentences(
+            leadUp(decline, curve, view),
+            lossInWords(decline),
+            body,
+            abandon,
+          )
+        : sentences(
+            scareInWords(decline, curve, result),
+            body,
+            result === 'win' && recovery(decline, curve, view),
+            abandon,
+          ),
     turningPoint: {fromSec: decline.from.timeSec, toSec: decline.to.timeSec},
   };
 }
 
-function details(decline: Decline, view: ReplayView): (string | false)[] {
-  const account = accountOf(decline, view);
-  return [eventsInWords(account), partInWords(account)];
+/** Traces the loss back to where the team stood before it: well ahead, or behind for an earlier reason. */
+function leadUp(
+  {from, pace}: Decline,
+  curve: Curve,
+  view: ReplayView,
+): string | false {
+  const before = curve.filter(point => point.timeSec <= from.timeSec);
+  const peak = maxBy(before, point => point.p) ?? from;
+  if (peak.p >= FAVOURED && peak.p - from.p >= 0.1) {
+    return `Your team had been ${chance(peak.p)} to win at ${clock(peak.timeSec)}.`;
+  }
+  if (peak.p <= UNDERDOG) {
+    return 'The line-ups put your team behind from the horn.';
+  }
+  const levelSec = before.findLast(point => point.p >= LEVEL)?.timeSec ?? 0;
+  if (pace === 'slide' || from.timeSec - levelSec < LONG_BEHIND_SEC) {
+    return false;
+  }
+  const goldLead = goldLeadAt(view, LANING_ENDS_SEC);
+  return levelSec < LANING_ENDS_SEC && goldLead <= -LOST_LANES_GOLD
+    ? `Your team came out of the lanes ${lead(goldLead)} in gold earned, and never got level.`
+    : `Your team had been behind since ${clock(levelSec)}.`;
 }
 
-function lossOpening(decline: Decline, curve: Curve): string {
-  const peak = maxBy(curve, point =>
-    point.timeSec <= decline.from.timeSec ? point.p : -1,
-  );
-  const start = curve.find(point => point.timeSec === 0);
-  return sentences(
-    peak !== undefined &&
-      peak.p >= FAVOURED &&
-      peak.p - decline.from.p >= 0.1 &&
-      `Your team had been ${chance(peak.p)} to win at ${clock(peak.timeSec)}.`,
-    decline.pace === 'slide' &&
-      start !== undefined &&
-      start.p <= UNDERDOG &&
-      'The line-ups put your team behind from the horn.',
-    decline.pace === 'turn'
-      ? `The game turned when your chance fell ${swingInWords(decline)}.`
-      : `No single moment lost it: your chance slid ${swingInWords(decline)}.`,
-  );
+function lossInWords(decline: Decline): string {
+  if (decline.pace === 'slide') {
+    return `No single moment lost it: your chance slid ${swingInWords(decline)}.`;
+  }
+  return `${decline.from.p >= LEVEL ? 'The game turned' : 'The way back closed'} when your chance fell ${swingInWords(decline)}.`;
 }
 
-function scareOpening(
+function scareInWords(
   decline: Decline,
   curve: Curve,
   result: Result | null,
 ): string {
   const swing = `your chance ${decline.pace === 'turn' ? 'fell' : 'slid'} ${swingInWords(decline)}`;
+  const lowest = Math.min(...curve.map(point => point.p));
   if (result === null) {
     return `This game has no result. In its worst stretch, ${swing}.`;
   }
-  if (decline.to.p < IN_DANGER && decline.from.p - decline.to.p >= REAL_SCARE) {
+  if (lowest < STILL_IN_IT) {
     return `It was nearly lost when ${swing}.`;
   }
-  const lowest = Math.min(...curve.map(point => point.p));
-  return lowest >= IN_DANGER && decline.from.p - decline.to.p < REAL_SCARE
-    ? `Nothing came close to losing it. In the worst stretch, ${swing}.`
-    : `The one real scare came when ${swing}.`.replace(
-        'The one real scare',
-        decline.from.p - decline.to.p < REAL_SCARE
-          ? 'The worst stretch'
-          : 'The biggest scare',
-      );
+  if (decline.from.p - decline.to.p >= REAL_SCARE) {
+    return `The biggest scare came when ${swing}.`;
+  }
+  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In the worst stretch, ${swing}.`;
+}
+
+/** How a game that was nearly lost came back. */
+function recovery(
+  {to}: Decline,
+  curve: Curve,
+  {replay, side}: ReplayView,
+): string | false {
+  const low = maxBy(curve, point => -point.p) ?? to;
+  if (low.p >= STILL_IN_IT) {
+    return false;
+  }
+  const best = maxBy(
+    replay.fights.filter(
+      fight => fight.lastDeathSec >= low.timeSec && fight.winner === side,
+    ),
+    fight => swingFor(fight, side),
+  );
+  return sentences(
+    to.p - low.p >= MIN_DIP &&
+      `The low point was ${chance(low.p)} at ${clock(low.timeSec)}.`,
+    best !== undefined &&
+      `A fight won ${score(scoreFor(best, side))} at ${clock(best.firstDeathSec)} did the most to turn it round.`,
+  );
 }
 
 function noDecline(curve: Curve, result: Result | null): string {

@@ -146,7 +146,7 @@ const MERITS: Merit[] = [
     metric: 'campsStacked',
     theme: 'stacks',
     title: 'Stacked for the team',
-    weight: [0.3, 0.8],
+    weight: [0, 0.8],
     least: 3,
     did: n => `You stacked ${counted(n, 'camp')}`,
   },

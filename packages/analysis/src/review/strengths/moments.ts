@@ -100,7 +100,11 @@ function wonFights(view: ReplayView): GoodMoment[] {
       ].filter(deed => deed !== false);
     return {
       kind: 'won_fight',
-      title: 'A big part in a won fight',
+      title: dealtMost
+        ? 'Led a won fight'
+        : healing >= BIG_HEAL
+          ? 'Sustained a won fight'
+          : 'A big part in a won fight',
       timeSec: fight.firstDeathSec,
       text: () =>
         sentences(
