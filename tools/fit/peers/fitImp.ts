@@ -20,7 +20,10 @@ const RIDGE = 1;
 const LEAST_WEIGHT = 0.05;
 
 /** Weights are each position's ridge regression of the result on its standings. */
-export function fitImp(lobbies: RealLobby[], benchmarks: Benchmarks): ImpModel {
+export function fitImp(
+  lobbies: RealLobby[],
+  benchmarks: Pick<Benchmarks, 'norms'>,
+): ImpModel {
   const games = lobbies.map(lobby => ({
     ...lobby,
     standings: standingsOf(lobby.match, lobby.contexts, benchmarks),

@@ -1,4 +1,4 @@
-import {fitBenchmarks} from '../../../packages/analysis/src/peers/benchmarks';
+import {fitMetricNorms} from '../../../packages/analysis/src/peers/benchmarks';
 import type {RealMatch} from '../../data/realMatches';
 import {fitImp} from './fitImp';
 import {fittingLobbies} from './lobbies';
@@ -6,7 +6,7 @@ import {writeFitted} from './writeFitted';
 
 export function fitPeers(real: RealMatch[]): void {
   const lobbies = fittingLobbies(real);
-  const benchmarks = fitBenchmarks(lobbies);
+  const benchmarks = fitMetricNorms(lobbies);
   writeFitted('benchmarks', benchmarks);
   writeFitted('imp', fitImp(lobbies, benchmarks));
 }

@@ -1,0 +1,103 @@
+import {at, maxBy} from '../numbers';
+import {answerChecks} from './answerChecks';
+import type {BuildFinding, BuildStudy, ItemTiming} from './findings';
+import {bigItem, finalItemsOf, isMadeFrom, ownsOrUpgraded} from './itemKinds';
+import {usualItemOf} from './itemTimings';
+import {bigPurchasesOf, purchaseLogOf, type BigPurchase} from './purchases';
+import {skillCheck} from './skillOrder';
+import {timingChecks, usualBuildOf} from './timingChecks';
+
+const MOST_FINDINGS = 4;
+const STAPLE_SHARE = 0.6;
+
+/** Up to four findings: items in the order bought, the answer to the enemy line-up, then skills. */
+export function buildChecksOf(
+  study: BuildStudy,
+  player: number,
+): BuildFinding[] {
+  if (at(study.match.players, player).heroId === 0) {
+    return [];
+  }
+  const answers = answerChecks(study, player);
+  // Threats are listed from the general to the particular, and the particular says more.
+  const answer =
+    answers.findLast(({tone}) => tone === 'bad') ?? answers.at(-1) ?? null;
+  const rest = [answer, skillCheck(study, player)].filter(
+    finding => finding !== null,
+  );
+  const bought = bigPurchasesOf(study.match, player);
+  const items =
+    bought.length > 0
+      ? purchaseFindings(study, player, bought)
+      : finalItemFindings(study, player);
+  return [...items, ...rest].slice(0, MOST_FINDINGS);
+}
+
+/** At most two. */
+function purchaseFindings(
+  study: BuildStudy,
+  player: number,
+  bought: BigPurchase[],
+): BuildFinding[] {
+  const [first, ...later] = timingChecks(study, player, bought);
+  if (!first) {
+    return [
+      timesOf(bought.filter((own, index) => index < 3 || own.againSec[0])),
+    ];
+  }
+  const repeated = bought.filter(
+    own => own.againSec.length > 0 && own.item !== first.item,
+  );
+  // A second item that is as late or as early as the first adds nothing.
+  const second = maxBy(later, check =>
+    Math.abs(delayOf(check) - delayOf(first)),
+  );
+  if (repeated.some(own => own.item !== second?.item)) {
+    return [first, timesOf(repeated)];
+  }
+  return second ? [first, second] : [first];
+}
+
+function delayOf({boughtSec, usualSec}: ItemTiming): number {
+  return boughtSec - usualSec;
+}
+
+function timesOf(bought: BigPurchase[]): BuildFinding {
+  return {
+    kind: 'itemsBought',
+    tone: 'neutral',
+    purchases: bought.map(({item, boughtSec, againSec}) => ({
+      item,
+      timesSec: [boughtSec, ...againSec],
+    })),
+  };
+}
+
+function finalItemFindings(study: BuildStudy, player: number): BuildFinding[] {
+  const {match, contexts} = study;
+  const {heroId, position} = at(contexts, player);
+  const held = finalItemsOf(match, player).map(item => item.key);
+  if (held.length === 0 && purchaseLogOf(match, player).length === 0) {
+    return [];
+  }
+  const build = usualBuildOf(study, player);
+  const common = Object.keys(build?.items ?? {}).filter(
+    key => (usualItemOf(build, key)?.share ?? 0) >= STAPLE_SHARE,
+  );
+  const staples = common.filter(
+    key => !common.some(other => isMadeFrom(other, key)),
+  );
+  const staplesOwned = staples.filter(key => ownsOrUpgraded(held, key));
+  const staplesLacking = staples.filter(key => !staplesOwned.includes(key));
+  return [
+    {
+      kind: 'finalItems',
+      tone: staplesOwned[0] && !staplesLacking[0] ? 'good' : 'neutral',
+      heroId,
+      position,
+      items: [...new Set(held.filter(bigItem))],
+      staplesOwned,
+      staplesLacking,
+    },
+  ];
+}

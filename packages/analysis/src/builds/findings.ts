@@ -1,0 +1,77 @@
+import type {Position, Tone} from '@gma/contract';
+import type {Match} from '../match/types';
+import type {Benchmarks} from '../peers/benchmarks';
+import type {PeerContext} from '../peers/context';
+import type {ThreatName} from './threats';
+
+export interface BuildStudy {
+  match: Match;
+  contexts: readonly PeerContext[];
+  benchmarks: Benchmarks;
+}
+
+/** Items are keys, such as `black_king_bar`. */
+export type BuildFinding = {tone: Tone} & (
+  ItemTiming | ItemsBought | MissingAnswer | Answered | SkillOrder | FinalItems
+);
+
+interface HeroRole {
+  heroId: number;
+  position: Position;
+}
+
+export interface ItemTiming extends HeroRole {
+  kind: 'itemEarly' | 'itemOnTime' | 'itemLate';
+  item: string;
+  boughtSec: number;
+  usualSec: number;
+  againSec: number[];
+  /** The big items that came first, where the usual build has less before this one. */
+  delayedBy: string[];
+  /** Whose usual time it is. Null where no rank is known. */
+  peers: number | 'turbo' | null;
+}
+
+/** Times with no verdict: there is no fair benchmark, or the item was bought again. */
+export interface ItemsBought {
+  kind: 'itemsBought';
+  purchases: {item: string; timesSec: number[]}[];
+}
+
+export interface MissingAnswer extends HeroRole {
+  kind: 'missingAnswer';
+  threat: ThreatName;
+  enemyHeroIds: number[];
+  /** Best first. None was owned. */
+  items: string[];
+  /** Of this hero and position's games, those with the first item. Null for detection. */
+  share: number | null;
+  deaths: number;
+}
+
+export interface Answered {
+  kind: 'answered';
+  threat: ThreatName;
+  enemyHeroIds: number[];
+  item: string;
+}
+
+export interface SkillOrder extends HeroRole {
+  kind: 'skillOrder';
+  abilityId: number;
+  /** Null where the tables cannot say. Shares are of `games` in which some skill was maxed. */
+  usual: {
+    abilityId: number;
+    share: number;
+    ownShare: number;
+    games: number;
+  } | null;
+}
+
+export interface FinalItems extends HeroRole {
+  kind: 'finalItems';
+  items: string[];
+  /** The items in most of this hero and position's games: those owned, and those not. */
+  staplesOwned: string[];
+  staplesLacking: string[];
+}

@@ -1,0 +1,15 @@
+export {answersTo} from './answerChecks';
+export {buildChecksOf} from './buildChecks';
+export type {BuildFinding, BuildStudy} from './findings';
+export {
+  heroBuildsOf,
+  matchupsOf,
+  usualPositionsOf,
+  type HeroBuild,
+  type Matchup,
+} from './heroTables';
+export {itemName, ownsOrUpgraded} from './itemKinds';
+export {shownPurchases} from './purchases';
+export {sayBuild} from './sayBuild';
+export type {ThreatName} from './threats';
+export {itemDelayOf} from './timingChecks';

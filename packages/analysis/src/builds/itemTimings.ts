@@ -1,0 +1,75 @@
+import type {Position} from '@gma/contract';
+import {at} from '../numbers';
+import type {PeerContext} from '../peers/context';
+import {expectationOf, type Norm} from '../peers/norm';
+
+/** Plain JSON. An item's usual time is its hero's time for it, times the pace of the player's rank or mode. */
+export interface ItemTimings {
+  /** Unix seconds. Older games were played on patches that the table does not know. */
+  since: number;
+  pace: Norm;
+  /** By `buildKey`. */
+  builds: Record<string, StoredBuild | undefined>;
+}
+
+export interface StoredBuild {
+  games: number;
+  /** By item key: games that had it, its median second, and the median gold in big items before it. */
+  items: Record<string, number[] | undefined>;
+}
+
+export interface UsualItem {
+  share: number;
+  buyers: number;
+  /** At a pace of 1, which is about that of Immortals. */
+  baseSec: number;
+  spentBefore: number;
+}
+
+/** With fewer games than this, a hero and position has no usual build. */
+export const LEAST_GAMES = 20;
+/** Turbo's pace is unknown until this many of a position's purchases have been seen. */
+const LEAST_TURBO_PURCHASES = 60;
+
+export function buildKey(heroId: number, position: Position): string {
+  return `${heroId}:${position}`;
+}
+
+export function storedBuildOf(
+  {builds}: Pick<ItemTimings, 'builds'>,
+  {heroId, position}: Pick<PeerContext, 'heroId' | 'position'>,
+): StoredBuild | undefined {
+  const build = builds[buildKey(heroId, position)];
+  return build && build.games >= LEAST_GAMES ? build : undefined;
+}
+
+export function usualItemOf(
+  build: StoredBuild | undefined,
+  key: string,
+): UsualItem | undefined {
+  const row = build?.items[key];
+  return (
+    row && {
+      share: at(row, 0) / build.games,
+      buyers: at(row, 0),
+      baseSec: at(row, 1),
+      spentBefore: at(row, 2),
+    }
+  );
+}
+
+/** Pace is by position and rank alone: the hero is in the item's own time, and no purchase knows the game's length. */
+export function paceContext(context: PeerContext): PeerContext {
+  return {...context, heroId: 0, durationSec: 2400};
+}
+
+/** `factor` scales an item's `baseSec`; `slack` is one standard deviation, as a share of the usual time. */
+export function paceOf(
+  pace: Norm,
+  context: PeerContext,
+): {factor: number; slack: number} | null {
+  const {median, spread, samples} = expectationOf(pace, paceContext(context));
+  return context.turbo && samples < LEAST_TURBO_PURCHASES
+    ? null
+    : {factor: median, slack: spread / median};
+}

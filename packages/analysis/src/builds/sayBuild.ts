@@ -1,0 +1,157 @@
+import type {Position, Tone} from '@gma/contract';
+import {clock, counted, listed} from '../format';
+import {abilityById} from '../game/abilities';
+import {heroName} from '../game/heroes';
+import {bracketName} from '../game/ranks';
+import type {
+  BuildFinding,
+  FinalItems,
+  ItemsBought,
+  ItemTiming,
+  MissingAnswer,
+  SkillOrder,
+} from './findings';
+import {itemName} from './itemKinds';
+import type {ThreatName} from './threats';
+
+const ROLES: Record<Position, string> = {
+  1: 'carry',
+  2: 'mid',
+  3: 'offlane',
+  4: 'position 4',
+  5: 'position 5',
+};
+
+const THREAT_WORDS: Record<ThreatName, string> = {
+  disables: 'the disables of',
+  magic: 'the magic damage of',
+  evasion: 'the evasion of',
+  healing: 'the healing of',
+  invisibility: 'the invisibility of',
+  illusions: 'the illusions of',
+  passives: 'the passives of',
+};
+
+/** One finding in the coach's words, from its own evidence alone. */
+export function sayBuild(finding: BuildFinding): string {
+  switch (finding.kind) {
+    case 'itemEarly':
+    case 'itemOnTime':
+    case 'itemLate':
+      return sayTiming(finding);
+    case 'itemsBought':
+      return sayTimes(finding);
+    case 'missingAnswer':
+      return sayMissing(finding);
+    case 'answered':
+      return `${itemName(finding.item)} was the right answer to ${threatOf(finding)}.`;
+    case 'skillOrder':
+      return saySkills(finding);
+    case 'finalItems':
+      return sayFinalItems(finding);
+  }
+}
+
+function roleOf(who: {heroId: number; position: Position}): string {
+  return `${ROLES[who.position]} ${heroName(who.heroId)}`;
+}
+
+function threatOf(found: {threat: ThreatName; enemyHeroIds: number[]}): string {
+  return `${THREAT_WORDS[found.threat]} ${listed(found.enemyHeroIds.map(heroName))}`;
+}
+
+function names(items: string[], joiner?: string): string {
+  return listed(items.map(itemName), joiner);
+}
+
+function percent(share: number): string {
+  return share > 0 && share < 0.005
+    ? 'under 1%'
+    : `${Math.round(share * 100)}%`;
+}
+
+function sayTiming(timing: ItemTiming): string {
+  const {kind, item, boughtSec, usualSec, againSec, delayedBy, peers} = timing;
+  const among =
+    peers === null
+      ? ''
+      : peers === 'turbo'
+        ? ' in Turbo'
+        : ` at ${bracketName(peers)} rank`;
+  const usual = `the usual ${clock(usualSec)} for ${roleOf(timing)}${among}`;
+  const gap = counted(Math.abs(boughtSec - usualSec) / 60, 'minute');
+  const verdict = {
+    itemEarly: `about ${gap} ahead of ${usual}`,
+    itemOnTime: `in line with ${usual}`,
+    itemLate: `about ${gap} behind ${usual}`,
+  }[kind];
+  const cause = delayedBy[0]
+    ? ` You bought ${names(delayedBy)} first; most players get it earlier in the build.`
+    : '';
+  const again = againSec[0]
+    ? ` You bought it again at ${listed(againSec.map(clock))}.`
+    : '';
+  return `${itemName(item)} at ${clock(boughtSec)} was ${verdict}.${cause}${again}`;
+}
+
+function sayTimes({purchases}: ItemsBought): string {
+  const parts = purchases.map(
+    ({item, timesSec}) =>
+      `${itemName(item)} at ${timesSec.map(clock).join(' and again at ')}`,
+  );
+  return `You bought ${listed(parts)}.`;
+}
+
+function sayMissing(missing: MissingAnswer): string {
+  const {threat, items, share, deaths} = missing;
+  const against = threatOf(missing);
+  const answer = names(items, 'or');
+  const usual =
+    share === null
+      ? ''
+      : `${names(items.slice(0, 1))} is in ${percent(share)} of ${roleOf(missing)} games`;
+  switch (threat) {
+    case 'disables':
+    case 'magic':
+      return `You died ${counted(deaths, 'time')} with no ${answer} against ${against}. ${usual}; against a line-up like this, plan for it.`;
+    case 'evasion':
+      return `You had no ${answer} for ${against}. Without true strike many of your attacks miss, so fit it in before another damage item.`;
+    case 'healing':
+      return `Your team had no item to cut ${against}. ${answer} does that, and it suits ${roleOf(missing)}.`;
+    case 'invisibility':
+      return `Nobody on your team bought Dust or a Gem against ${against}. Sentries guard one spot; carry ${answer} to every fight.`;
+    case 'illusions':
+      return `Your team had no item to deal with ${against}. ${answer} does that, and it suits ${roleOf(missing)}.`;
+    case 'passives':
+      return `Your team had no item to break ${against}. ${answer} turns them off long enough for a kill, and it suits ${roleOf(missing)}.`;
+  }
+}
+
+function saySkills(order: SkillOrder & {tone: Tone}): string {
+  const own = `You maxed ${abilityById(order.abilityId).name} first`;
+  if (order.usual === null) {
+    return `${own}.`;
+  }
+  const {abilityId, share, ownShare, games} = order.usual;
+  const sample = `${percent(ownShare)} of ${counted(games, `${roleOf(order)} game`)}`;
+  if (abilityId === order.abilityId) {
+    return `${own}, the usual choice: ${sample}.`;
+  }
+  const usual = `${abilityById(abilityId).name} (${percent(share)})`;
+  return order.tone === 'bad'
+    ? `${own}, as in only ${sample}. Unless the lane calls for it, max ${usual} first.`
+    : `${own}, as in ${sample}; the most common choice is ${usual}.`;
+}
+
+function sayFinalItems(final: FinalItems): string {
+  const {items, staplesOwned, staplesLacking} = final;
+  const ended = items[0]
+    ? `You ended with ${names(items)}.`
+    : 'You ended the game without a big item.';
+  if (staplesLacking[0]) {
+    return `${ended} Most ${roleOf(final)} games ${items[0] ? 'also ' : ''}include ${names(staplesLacking)}.`;
+  }
+  return staplesOwned[0]
+    ? `${ended} That covers the usual core for ${roleOf(final)}: ${names(staplesOwned)}.`
+    : ended;
+}

@@ -1,0 +1,90 @@
+import {at} from '../numbers';
+import type {BuildFinding, BuildStudy, ItemTiming} from './findings';
+import {REORDER_GOLD} from './fitItemTimings';
+import {isMadeFrom} from './itemKinds';
+import {
+  paceOf,
+  storedBuildOf,
+  usualItemOf,
+  type StoredBuild,
+} from './itemTimings';
+import {bigPurchasesOf, type BigPurchase} from './purchases';
+
+/** Past the third, an item's time is mostly the story of the game. */
+const KEY_ITEMS = 3;
+const LEAST_BUYERS = 10;
+const LEAST_SHARE = 0.15;
+const LEAST_GAP_SEC = 90;
+
+/** Undefined for a hero, position or patch that the table lacks. */
+export function usualBuildOf(
+  {match, contexts, benchmarks}: BuildStudy,
+  player: number,
+): StoredBuild | undefined {
+  return match.startedAt >= benchmarks.itemTimings.since
+    ? storedBuildOf(benchmarks.itemTimings, at(contexts, player))
+    : undefined;
+}
+
+/** The player's first big items that have a fair benchmark, in the order bought. */
+export function timingChecks(
+  study: BuildStudy,
+  player: number,
+  bought: BigPurchase[],
+): (BuildFinding & ItemTiming)[] {
+  const context = at(study.contexts, player);
+  const build = usualBuildOf(study, player);
+  const pace = paceOf(study.benchmarks.itemTimings.pace, context);
+  const checks: (BuildFinding & ItemTiming)[] = [];
+  bought.slice(0, KEY_ITEMS).forEach((own, index) => {
+    const usual = usualItemOf(build, own.item);
+    if (
+      !pace ||
+      !usual ||
+      usual.buyers < LEAST_BUYERS ||
+      usual.share < LEAST_SHARE ||
+      // Bought sooner in the build than usual, any item would look fast.
+      own.spentBefore <= usual.spentBefore - REORDER_GOLD
+    ) {
+      return;
+    }
+    const usualSec = Math.round(usual.baseSec * pace.factor);
+    const slackSec = Math.max(LEAST_GAP_SEC, pace.slack * usualSec);
+    const lateSec = own.boughtSec - usualSec;
+    const isLate = lateSec > slackSec;
+    // Times are skewed: as many players are this early as are a whole slack late.
+    const isEarly = -lateSec > Math.max(LEAST_GAP_SEC, 0.75 * slackSec);
+    const delayedBy =
+      isLate && own.spentBefore >= usual.spentBefore + REORDER_GOLD
+        ? bought
+            .slice(0, index)
+            .map(earlier => earlier.item)
+            .filter(earlier => !isMadeFrom(own.item, earlier))
+        : [];
+    checks.push({
+      kind: isLate ? 'itemLate' : isEarly ? 'itemEarly' : 'itemOnTime',
+      tone: isEarly ? 'good' : isLate && !delayedBy[0] ? 'bad' : 'neutral',
+      heroId: context.heroId,
+      position: context.position,
+      item: own.item,
+      boughtSec: own.boughtSec,
+      usualSec,
+      againSec: own.againSec,
+      delayedBy,
+      peers: context.turbo ? 'turbo' : context.ranked ? context.bracket : null,
+    });
+  });
+  return checks;
+}
+
+/** The first big item against its usual time, early or late. Null without a fair benchmark for that item. */
+export function itemDelayOf(
+  study: BuildStudy,
+  player: number,
+): {item: string; boughtSec: number; usualSec: number} | null {
+  const first = bigPurchasesOf(study.match, player).slice(0, 1);
+  const [check] = timingChecks(study, player, first);
+  return check
+    ? {item: check.item, boughtSec: check.boughtSec, usualSec: check.usualSec}
+    : null;
+}
