@@ -1,0 +1,25 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useEffect, type ReactElement} from 'react';
+import {StatusBar} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {queryClient} from '@core/api';
+import {restoreSession} from '@core/session';
+import {RootNavigator} from '@navigation/RootNavigator';
+
+export function App(): ReactElement {
+  useEffect(() => {
+    void restoreSession();
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar barStyle="dark-content" />
+          <RootNavigator />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,74 @@
+import {ErrorReply} from '@gma/contract';
+import type {ZodType} from 'zod';
+import {API_URL} from '../config';
+import {currentToken, endSession} from '../session';
+import {ApiError} from './ApiError';
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+const TIMEOUT_MS = 20_000;
+const planListeners = new Set<(reason: string) => void>();
+
+/** Hears of each refusal on quota or plan, with the backend's reason. */
+export function onPlanRefusal(listener: (reason: string) => void): () => void {
+  planListeners.add(listener);
+  return () => planListeners.delete(listener);
+}
+
+/** Calls the backend and returns the successful response unread: for an empty or streamed reply. */
+export async function send(
+  method: Method,
+  path: string,
+  body?: unknown,
+): Promise<Response> {
+  const token = currentToken();
+  const timeout = new AbortController();
+  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  const response = await fetch(API_URL + path, {
+    method,
+    signal: timeout.signal,
+    headers: {
+      ...(token && {Authorization: `Bearer ${token}`}),
+      ...(body !== undefined && {'Content-Type': 'application/json'}),
+    },
+    body: JSON.stringify(body),
+  })
+    .catch((cause: Error) => {
+      throw new ApiError(0, 'unreachable', cause.message);
+    })
+    .finally(() => clearTimeout(timer));
+  if (response.ok) {
+    return response;
+  }
+
+  const error = await readError(response);
+  // A late answer to an earlier session must not act on this one.
+  if (token && token === currentToken()) {
+    if (error.status === 401) {
+      await endSession();
+    } else if (error.status === 403) {
+      planListeners.forEach(listener => listener(error.message));
+    }
+  }
+  throw error;
+}
+
+/** Calls the backend and checks its reply against the contract. */
+export async function request<Reply>(
+  schema: ZodType<Reply>,
+  method: Method,
+  path: string,
+  body?: unknown,
+): Promise<Reply> {
+  const response = await send(method, path, body);
+  return schema.parse(await response.json());
+}
+
+async function readError(response: Response): Promise<ApiError> {
+  const {data} = ErrorReply.safeParse(await response.json().catch(() => null));
+  return new ApiError(
+    response.status,
+    data?.error.code ?? 'unknown',
+    data?.error.message ?? `HTTP ${response.status}`,
+  );
+}

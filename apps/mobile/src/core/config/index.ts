@@ -1,0 +1,1 @@
+export {API_URL, APP_VERSION, SIGN_IN} from './platform';

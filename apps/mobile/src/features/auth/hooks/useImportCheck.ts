@@ -1,0 +1,76 @@
+import type {ImportStatus} from '@gma/contract';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {
+  importStatusQuery,
+  startImport,
+} from '@features/matches/queries/importStatus';
+import {matchListQuery} from '@features/matches/queries/matchList';
+import {useImportChecked} from './useImportChecked';
+
+type Obstacle = 'private' | 'none' | 'sourceDown';
+
+type Stage =
+  | {name: 'working'; status?: ImportStatus}
+  | {name: 'blocked'; obstacle: Obstacle}
+  | {name: 'failed'; error: Error};
+
+interface ImportCheck {
+  stage: Stage;
+  retry: () => void;
+  skip: () => void;
+}
+
+/** Starts the import, and moves on to Home as soon as there are games to show. */
+export function useImportCheck(): ImportCheck {
+  const client = useQueryClient();
+  const [, setChecked] = useImportChecked();
+  const start = useMutation({
+    mutationFn: async () => {
+      const {matches} = await client.fetchQuery(matchListQuery);
+      await startImport();
+      return {returning: matches.length > 0};
+    },
+  });
+  const {data: status, error: pollError} = useQuery({
+    ...importStatusQuery,
+    enabled: start.isSuccess,
+  });
+  const done =
+    start.isSuccess &&
+    (start.data.returning ||
+      (status?.running === false && status.imported > 0));
+
+  const {mutate} = start;
+  useEffect(() => mutate(), [mutate]);
+  useEffect(() => {
+    if (done) {
+      setChecked(true);
+    }
+  }, [done, setChecked]);
+
+  const stageNow = (): Stage => {
+    const error = start.error ?? pollError;
+    if (error && !start.isPending) {
+      return {name: 'failed', error};
+    }
+    if (!start.isSuccess || !status) {
+      return {name: 'working'};
+    }
+    return status.running || done
+      ? {name: 'working', status}
+      : {name: 'blocked', obstacle: obstacleOf(status)};
+  };
+  return {
+    stage: stageNow(),
+    retry: () => mutate(),
+    skip: () => setChecked(true),
+  };
+}
+
+function obstacleOf(status: ImportStatus): Obstacle {
+  if (status.sourceDown) {
+    return 'sourceDown';
+  }
+  return status.private ? 'private' : 'none';
+}

@@ -1,0 +1,135 @@
+import type {MatchRow} from '@gma/contract';
+import {useScrollToTop} from '@react-navigation/native';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {
+  AppText,
+  Button,
+  Column,
+  EmptyState,
+  ErrorNote,
+  LoadFailure,
+  Row,
+  SearchField,
+  Spinner,
+} from '@shared/components';
+import {space} from '@shared/constants';
+import {useMatchList} from '../hooks/useMatchList';
+import type {Refresh} from '../hooks/useRefresh';
+import type {MatchCache} from '../services/matchCache';
+import {MATCHES} from '../strings';
+import {FilterChips} from './FilterChips';
+import {ImportNotices} from './ImportNotices';
+import {ImportProgress} from './ImportProgress';
+import {MatchListRow} from './MatchListRow';
+import {SimulatedLabel} from './SimulatedLabel';
+
+interface Props {
+  cache: MatchCache;
+  refresh: Refresh;
+}
+
+export function MatchList({cache, refresh}: Props): ReactElement {
+  const {t} = useTranslation(MATCHES);
+  const list = useMatchList(cache);
+  const scroller = useRef<FlatList<MatchRow>>(null);
+  useScrollToTop(scroller);
+  useEffect(
+    () => scroller.current?.scrollToOffset({offset: 0, animated: false}),
+    [list.search, list.filters],
+  );
+
+  const renderFoot = (): ReactElement | null => {
+    if (!cache.complete) {
+      return list.olderError ? (
+        <LoadFailure error={list.olderError} onRetry={list.loadOlder} />
+      ) : (
+        <Spinner />
+      );
+    }
+    if (cache.matches.length > 0) {
+      return list.shown.length > 0 ? null : (
+        <EmptyState
+          icon="magnify"
+          title={t('noneFound.title')}
+          hint={t('noneFound.hint')}
+        />
+      );
+    }
+    if (refresh.status?.running) {
+      return <ImportProgress status={refresh.status} />;
+    }
+    return refresh.status?.sourceDown ? null : (
+      <EmptyState
+        icon="sword-cross"
+        title={t('empty.title')}
+        hint={t('empty.hint')}>
+        <Button label={t('refresh')} onPress={refresh.start} />
+      </EmptyState>
+    );
+  };
+
+  return (
+    <>
+      {cache.matches.length > 0 && (
+        <Column gap="xs" style={styles.controls}>
+          <SearchField
+            label={t('search')}
+            value={list.search}
+            onChange={list.setSearch}
+          />
+          <FilterChips
+            matches={cache.matches}
+            filters={list.filters}
+            onChange={list.setFilters}
+            onHeroesNeeded={list.loadAll}
+          />
+          {list.narrowed && (
+            <Row spread>
+              <AppText aria-live="polite" color="textSecondary">
+                {t('found', {count: list.shown.length})}
+              </AppText>
+              <Button
+                kind="link"
+                label={t('filter.clear')}
+                onPress={list.clear}
+              />
+            </Row>
+          )}
+        </Column>
+      )}
+      <FlatList
+        ref={scroller}
+        data={list.shown}
+        keyExtractor={match => String(match.id)}
+        renderItem={({item, index}) => (
+          <MatchListRow
+            match={item}
+            previousStart={list.shown[index - 1]?.startedAt}
+          />
+        )}
+        ListHeaderComponent={
+          <Column gap="sm">
+            <SimulatedLabel />
+            <ErrorNote error={refresh.error} />
+            <ImportNotices />
+          </Column>
+        }
+        ListFooterComponent={renderFoot()}
+        onEndReached={list.loadOlder}
+        refreshing={refresh.requested}
+        onRefresh={refresh.start}
+        windowSize={5}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: space.lg, paddingTop: space.md},
+  content: {padding: space.lg, paddingTop: space.xs},
+});

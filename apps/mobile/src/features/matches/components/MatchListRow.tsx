@@ -1,0 +1,90 @@
+import type {MatchRow} from '@gma/contract';
+import {useNavigation} from '@react-navigation/native';
+import moment from 'moment';
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {AppText, Column, HeroImage, ListRow} from '@shared/components';
+import {space} from '@shared/constants';
+import {useHeroLookup} from '@shared/queries/heroes';
+import {COMMON} from '@shared/strings';
+import {dotted, gameClock} from '@shared/utils/format';
+import {MATCHES} from '../strings';
+
+interface Props {
+  match: MatchRow;
+  /** When the game in the row above began: the first game of each day gets the date. */
+  previousStart?: string;
+}
+
+export const MatchListRow = memo(function MatchListRowView({
+  match,
+  previousStart,
+}: Props): ReactElement {
+  const {t} = useTranslation([MATCHES, COMMON]);
+  const navigation = useNavigation();
+  const hero = useHeroLookup()(match.hero).name;
+  const {kills, deaths, assists} = match;
+  const started = moment(match.startedAt);
+  const day = started.calendar(null, {
+    sameDay: `[${t('today')}]`,
+    lastDay: `[${t('yesterday')}]`,
+    lastWeek: 'dddd D MMM',
+    nextDay: 'ddd D MMM YYYY',
+    nextWeek: 'ddd D MMM YYYY',
+    sameElse: 'ddd D MMM YYYY',
+  });
+  const result = t(`common:result.${match.result}`);
+  const facts = dotted(
+    t(`common:position.${match.position}`),
+    t(`common:queue.${match.queue}`),
+    gameClock(match.durationSec),
+  );
+
+  return (
+    <Column gap="sm" style={styles.item}>
+      {!(previousStart && started.isSame(previousStart, 'day')) && (
+        <AppText
+          role="heading"
+          variant="overline"
+          color="textSecondary"
+          style={styles.day}>
+          {day}
+        </AppText>
+      )}
+      <ListRow
+        testID={`match-${match.id}`}
+        label={t('rowLabel', {
+          hero,
+          result,
+          kills,
+          deaths,
+          assists,
+          facts: dotted(facts, day),
+        })}
+        leading={<HeroImage heroId={match.hero} />}
+        title={hero}
+        caption={facts}
+        trailing={
+          <Column gap="xs" style={styles.outcome}>
+            <AppText
+              variant="row"
+              color={match.result === 'win' ? 'good' : 'bad'}>
+              {result}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textQuiet">{`${kills} / ${deaths} / ${assists}`}</AppText>
+          </Column>
+        }
+        onPress={() => navigation.navigate('MatchDetail', {matchId: match.id})}
+      />
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({
+  item: {paddingBottom: space.sm},
+  day: {marginTop: space.sm},
+  outcome: {alignItems: 'flex-end'},
+});

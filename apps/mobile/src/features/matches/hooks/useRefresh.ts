@@ -1,0 +1,24 @@
+import type {ImportStatus} from '@gma/contract';
+import {useMutation, useQuery} from '@tanstack/react-query';
+import {importStatusQuery, startImport} from '../queries/importStatus';
+
+export interface Refresh {
+  start: () => void;
+  /** The player has asked for new games, and the import has not ended. */
+  requested: boolean;
+  status: ImportStatus | undefined;
+  error: Error | null;
+}
+
+export function useRefresh(): Refresh {
+  const {data: status, isError} = useQuery(importStatusQuery);
+  const {mutate, isPending, isSuccess, error} = useMutation({
+    mutationFn: startImport,
+  });
+  return {
+    start: () => mutate(),
+    requested: isPending || (isSuccess && !isError && !!status?.running),
+    status,
+    error,
+  };
+}

@@ -1,0 +1,45 @@
+import {ImportStatus} from '@gma/contract';
+import {queryOptions} from '@tanstack/react-query';
+import {queryClient, request} from '@core/api';
+
+const IMPORT_KEY = ['import'];
+const RUNNING_POLL_MS = 400;
+const BACKFILL_POLL_MS = 2_000;
+
+export const importStatusQuery = queryOptions({
+  queryKey: IMPORT_KEY,
+  queryFn: async () => {
+    const before = queryClient.getQueryData<ImportStatus>(IMPORT_KEY);
+    const status = await request(ImportStatus, 'GET', '/import');
+    if (
+      (before?.running && !status.running) ||
+      (before?.backfilling && !status.backfilling)
+    ) {
+      refreshAfterImport();
+    }
+    return status;
+  },
+  refetchInterval: ({state: {data}}) => {
+    if (data?.running) {
+      return RUNNING_POLL_MS;
+    }
+    return data?.backfilling ? BACKFILL_POLL_MS : false;
+  },
+});
+
+export async function startImport(): Promise<void> {
+  const status = await request(ImportStatus, 'POST', '/import/refresh');
+  await queryClient.cancelQueries(importStatusQuery);
+  queryClient.setQueryData(IMPORT_KEY, status);
+  if (!status.running) {
+    refreshAfterImport();
+  }
+}
+
+/** New games change nearly all that the app shows. */
+function refreshAfterImport(): void {
+  void queryClient.invalidateQueries({
+    predicate: ({queryKey: [resource]}) =>
+      resource !== 'import' && resource !== 'heroes',
+  });
+}

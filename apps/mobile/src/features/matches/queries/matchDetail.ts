@@ -1,0 +1,16 @@
+import {MatchDetail} from '@gma/contract';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {request} from '@core/api';
+
+export const matchDetailKey = (matchId: number): unknown[] => [
+  'matches',
+  'detail',
+  matchId,
+];
+
+export function useMatchDetail(matchId: number): UseQueryResult<MatchDetail> {
+  return useQuery({
+    queryKey: matchDetailKey(matchId),
+    queryFn: () => request(MatchDetail, 'GET', `/matches/${matchId}`),
+  });
+}

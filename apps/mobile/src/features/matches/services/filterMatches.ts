@@ -1,0 +1,32 @@
+import {MatchRow} from '@gma/contract';
+import filter from 'lodash/filter';
+import isUndefined from 'lodash/isUndefined';
+import memoize from 'lodash/memoize';
+import omitBy from 'lodash/omitBy';
+import type {z} from 'zod';
+import {searchKey} from '@shared/utils/searchKey';
+
+export const MatchFilters = MatchRow.pick({
+  queue: true,
+  result: true,
+  hero: true,
+  position: true,
+}).partial();
+export type MatchFilters = z.infer<typeof MatchFilters>;
+
+/** The games that pass every filter, and whose hero or ID holds the search. */
+export function filterMatches(
+  matches: MatchRow[],
+  filters: MatchFilters,
+  search: string,
+  heroName: (id: number) => string,
+): MatchRow[] {
+  const key = searchKey(search);
+  const heroFits = memoize((id: number) =>
+    searchKey(heroName(id)).includes(key),
+  );
+  const wanted: MatchFilters = omitBy(filters, isUndefined);
+  return filter<MatchRow>(matches, wanted).filter(
+    match => heroFits(match.hero) || String(match.id).includes(key),
+  );
+}

@@ -1,0 +1,82 @@
+import {registerStrings} from '@core/i18n';
+
+const strings = {
+  title: 'Matches',
+  refresh: 'Check for new matches',
+  search: 'Search by hero or match ID',
+  simulated: 'Simulated matches, for trying the app',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  rowLabel:
+    '{{hero}}, {{result}}, {{kills}} kills, {{deaths}} deaths, {{assists}} assists, {{facts}}',
+  filter: {
+    queue: 'Queue',
+    result: 'Result',
+    hero: 'Hero',
+    position: 'Position',
+    any: 'Any',
+    clear: 'Clear filters',
+  },
+  found_one: '{{count}} match',
+  found_other: '{{count}} matches',
+  empty: {
+    title: 'No public matches yet',
+    hint: 'Play a game, then check again.',
+  },
+  noneFound: {
+    title: 'No matches found',
+    hint: 'Try another hero or match ID, or clear the filters.',
+  },
+  import: {
+    looking: 'Looking for your matches',
+    importing_one: 'Importing {{count}} match',
+    importing_other: 'Importing {{count}} matches',
+    progress: '{{imported}} of {{total}}',
+    waiting: 'This takes a moment.',
+    private: 'Public match data is off, so new games cannot be imported.',
+    sourceDown:
+      'The source of match data is not answering. New games will come in when it is back.',
+  },
+  steps: {
+    title: 'Share your match data',
+    settings: 'Open Dota 2 and go to Settings.',
+    social: 'Open the Social tab.',
+    expose: 'Turn on “Expose Public Match Data”.',
+    play: 'Come back and try again. It can take one more game to show.',
+  },
+  detail: {
+    title: 'Match {{id}}',
+    kda: 'K / D / A',
+    gpm: 'GPM',
+    xpm: 'XPM',
+    imp: 'IMP',
+    impNote:
+      'IMP is our measure of impact: 0 is a typical game on this hero and position.',
+    side: {radiant: 'Radiant', dire: 'Dire'},
+    winner: 'Winner',
+    kills_one: '{{count}} kill',
+    kills_other: '{{count}} kills',
+    you: 'You',
+    abandoned: 'Abandoned',
+    level: 'Lv {{level}}',
+    lastHits: '{{lastHits}}/{{denies}} CS',
+    netWorth: '{{gold}} gold',
+    gpmValue: '{{gpm}} GPM',
+    damage: '{{damage}} dmg',
+    itemTimeline: 'Item timeline',
+    finalItems: 'Final items',
+    noItems: 'This match has no record of your items.',
+    skills: 'Skill order',
+    skillPicks: '{{name}}: picks {{picks}}',
+    talent: 'Talent: {{name}}',
+    skillsHint: 'The numbers are the order in which you spent your points.',
+    noSkills: 'This match has no record of your skill order.',
+  },
+} as const;
+
+declare module '@core/i18n' {
+  interface Namespaces {
+    matches: typeof strings;
+  }
+}
+export const MATCHES = registerStrings('matches', strings);

@@ -1,0 +1,30 @@
+import type {Mistake} from '@gma/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, Section} from '@shared/components';
+import {momentOfMistake} from '../services/moments';
+import {REVIEW} from '../strings';
+import {MomentCard, type ChartLink} from './MomentCard';
+
+export function MistakeSection({
+  mistakes,
+  ...link
+}: ChartLink & {mistakes: Mistake[]}): ReactElement {
+  const {t} = useTranslation(REVIEW);
+  return (
+    <Section title={t('mistakes.title')} hint={t('mistakes.hint')}>
+      {mistakes.map(mistake => (
+        <MomentCard
+          key={mistake.rank}
+          moment={momentOfMistake(mistake)}
+          {...link}
+        />
+      ))}
+      {mistakes.length === 0 && (
+        <Card>
+          <AppText color="textQuiet">{t('mistakes.none')}</AppText>
+        </Card>
+      )}
+    </Section>
+  );
+}

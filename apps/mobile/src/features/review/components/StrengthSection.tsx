@@ -1,0 +1,34 @@
+import type {Strength} from '@gma/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Card, Column, Disc, Row, Section} from '@shared/components';
+import {momentOfStrength} from '../services/moments';
+import {REVIEW} from '../strings';
+import {MomentCard, type ChartLink} from './MomentCard';
+
+export function StrengthSection({
+  strengths,
+  ...link
+}: ChartLink & {strengths: Strength[]}): ReactElement {
+  const {t} = useTranslation(REVIEW);
+  return (
+    <Section title={t('strengths.title')}>
+      {strengths.map((strength, index) => {
+        const moment = momentOfStrength(strength);
+        return moment ? (
+          <MomentCard key={index} moment={moment} {...link} />
+        ) : (
+          <Card key={index}>
+            <Column gap="sm">
+              <Row>
+                <Disc mark="check" accent="good" />
+                <AppText variant="row">{strength.title}</AppText>
+              </Row>
+              <AppText color="textQuiet">{strength.text}</AppText>
+            </Column>
+          </Card>
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import {useNavigation} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {APP_VERSION} from '@core/config';
+import {signOut} from '@features/auth/services/signOut';
+import {
+  AppText,
+  ArtTile,
+  GroupRow,
+  ListRow,
+  PageFrame,
+  PageScroll,
+  RowGroup,
+} from '@shared/components';
+import {meQuery} from '@shared/queries/me';
+import {COMMON} from '@shared/strings';
+import {SETTINGS} from '../strings';
+
+export function SettingsScreen(): ReactElement {
+  const {t} = useTranslation([SETTINGS, COMMON]);
+  const navigation = useNavigation();
+  const {data: me} = useQuery(meQuery);
+  return (
+    <PageFrame title={t('title')}>
+      <PageScroll>
+        {me && (
+          <ListRow
+            leading={<ArtTile name={me.displayName} imageUrl={me.avatarUrl} />}
+            title={me.displayName}
+            caption={t('playerId', {id: me.playerId})}
+          />
+        )}
+        <RowGroup>
+          <GroupRow
+            label={t('plan')}
+            value={me && t(`common:plan.${me.plan}`)}
+            onPress={() => navigation.navigate('Paywall')}
+          />
+          <GroupRow label={t('version')} value={APP_VERSION} />
+        </RowGroup>
+        <RowGroup>
+          <GroupRow
+            danger
+            label={t('common:signOut')}
+            onPress={() => void signOut()}
+          />
+        </RowGroup>
+        <AppText variant="caption" color="textSecondary" centered>
+          {t('common:disclaimer')}
+        </AppText>
+      </PageScroll>
+    </PageFrame>
+  );
+}

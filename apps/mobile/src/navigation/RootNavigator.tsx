@@ -1,0 +1,75 @@
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, type ReactElement} from 'react';
+import {onPlanRefusal} from '@core/api';
+import {useToken} from '@core/session';
+import {useImportChecked} from '@features/auth/hooks/useImportChecked';
+import {ImportCheckScreen} from '@features/auth/screens/ImportCheckScreen';
+import {WelcomeScreen} from '@features/auth/screens/WelcomeScreen';
+import {MatchDetailScreen} from '@features/matches/screens/MatchDetailScreen';
+import {PaywallScreen} from '@features/paywall/screens/PaywallScreen';
+import {ReviewScreen} from '@features/review/screens/ReviewScreen';
+import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
+import {Spinner} from '@shared/components';
+import {colors} from '@shared/constants';
+import {HomeTabs} from './HomeTabs';
+import {navigationRef, type StackParams} from './routes';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+} as const;
+const THEME = {
+  ...DefaultTheme,
+  colors: {...DefaultTheme.colors, background: colors.page},
+};
+
+export function RootNavigator(): ReactElement {
+  const token = useToken();
+  if (token === undefined) {
+    return <Spinner />;
+  }
+  // The key drops every screen, and all that it holds, when the account changes.
+  return (
+    <NavigationContainer
+      key={token}
+      ref={navigationRef}
+      theme={THEME}
+      documentTitle={{enabled: false}}>
+      {token === null ? (
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        </Stack.Navigator>
+      ) : (
+        <SignedInStack />
+      )}
+    </NavigationContainer>
+  );
+}
+
+function SignedInStack(): ReactElement {
+  const [importChecked] = useImportChecked();
+  useEffect(
+    () => onPlanRefusal(reason => navigationRef.navigate('Paywall', {reason})),
+    [],
+  );
+
+  if (importChecked === undefined) {
+    return <Spinner />;
+  }
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {importChecked ? (
+        <Stack.Screen name="Home" component={HomeTabs} />
+      ) : (
+        <Stack.Screen name="ImportCheck" component={ImportCheckScreen} />
+      )}
+      <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+    </Stack.Navigator>
+  );
+}

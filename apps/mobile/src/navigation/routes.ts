@@ -1,0 +1,36 @@
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+  type RouteProp,
+} from '@react-navigation/native';
+
+export type TabParams = Record<
+  'Matches' | 'Stats' | 'Coach' | 'Meta' | 'Live',
+  undefined
+>;
+
+/** Every screen of the stack, and what it is opened with. */
+export type StackParams = {
+  Welcome: undefined;
+  ImportCheck: undefined;
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  MatchDetail: {matchId: number};
+  Review: {reviewId: string};
+  Settings: undefined;
+  Paywall: {reason: string} | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = {
+  route: RouteProp<StackParams, Name>;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
+
+/** For navigating from outside a screen. */
+export const navigationRef = createNavigationContainerRef<StackParams>();

@@ -1,0 +1,102 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useNavigation} from '@react-navigation/native';
+import {useContext, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, space} from '../constants';
+import {useBottomInset} from '../hooks/useBottomInset';
+import {COMMON} from '../strings';
+import {AppText} from './AppText';
+import {FocusFade} from './FocusFade';
+import {IconButton} from './IconButton';
+
+interface Props {
+  title: string;
+  /** Icon buttons at the right of the header. */
+  actions?: ReactNode;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen's header and ground. A tab gets a centred title and Settings; a detail gets a back arrow. */
+export function PageFrame({
+  title,
+  actions,
+  footer,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation(COMMON);
+  const navigation = useNavigation();
+  const {top} = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.bar, {paddingTop: top}]}>
+        <View style={styles.header}>
+          {isTab ? (
+            <View style={styles.side} />
+          ) : (
+            <IconButton
+              icon="arrow-left"
+              label={t('back')}
+              onPress={navigation.goBack}
+            />
+          )}
+          <AppText role="heading" variant="title" numberOfLines={1}>
+            {title}
+          </AppText>
+          <View style={styles.side}>
+            {actions}
+            {isTab && (
+              <IconButton
+                icon="cog-outline"
+                label={t('settings')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      <FocusFade>{children}</FocusFade>
+      {footer ? (
+        <View style={[styles.footer, {paddingBottom: bottom + space.md}]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: {flex: 1, backgroundColor: colors.page},
+  bar: {
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
+  side: {
+    flexGrow: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+  },
+  footer: {
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+});

@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {TOUCH_TARGET} from '../constants';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of everything that can be tapped: thumb-sized, and dimmed while pressed. */
+export function Touchable({style, ...rest}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({pressed}) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+  pressed: {opacity: 0.65},
+  disabled: {opacity: 0.5},
+});

@@ -1,0 +1,50 @@
+import {registerStrings} from '@core/i18n';
+
+const strings = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clearSearch: 'Clear search',
+  retry: 'Retry',
+  loading: 'Loading',
+  signOut: 'Sign out',
+  disclaimer:
+    'Match Coach is unofficial, and is not affiliated with or endorsed by Valve. Dota 2 and Steam are trademarks of Valve Corporation.',
+  error: {
+    title: 'This did not load',
+    unreachable:
+      'The coach cannot be reached. Check your connection and try again.',
+    unexpected: 'Something went wrong on our side. Try again in a moment.',
+  },
+  tabs: {
+    Matches: 'Matches',
+    Stats: 'Stats',
+    Coach: 'Coach',
+    Meta: 'Meta',
+    Live: 'Live',
+  },
+  settings: 'Settings',
+  unknownHero: 'Unknown hero',
+  result: {win: 'Win', loss: 'Loss'},
+  queue: {
+    ranked: 'Ranked',
+    unranked: 'Unranked',
+    turbo: 'Turbo',
+    other: 'Other',
+  },
+  position: {
+    '1': 'Carry',
+    '2': 'Mid',
+    '3': 'Offlane',
+    '4': 'Soft support',
+    '5': 'Hard support',
+  },
+  plan: {free: 'Free', pro: 'Pro', ultimate: 'Ultimate'},
+} as const;
+
+declare module '@core/i18n' {
+  interface Namespaces {
+    common: typeof strings;
+  }
+}
+export const COMMON = registerStrings('common', strings);
