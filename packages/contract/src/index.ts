@@ -1,5 +1,6 @@
 export * from './common';
 export * from './game';
+export * from './local';
 export * from './matches';
 export * from './reviewContent';
 export * from './reviews';

@@ -1,0 +1,107 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"challenge" text NOT NULL,
+	"account_id" bigint NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" bigint NOT NULL,
+	"display_name" text NOT NULL,
+	"avatar_url" text DEFAULT '' NOT NULL,
+	"bracket" smallint,
+	"simulated" boolean DEFAULT false NOT NULL,
+	"profile_read_at" timestamp (3) with time zone,
+	"plan" text DEFAULT 'free' NOT NULL,
+	"trial_used" boolean DEFAULT false NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_account_id_unique" UNIQUE("account_id")
+);
+--> statement-breakpoint
+CREATE TABLE "imports" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"looks_asked" integer DEFAULT 1 NOT NULL,
+	"looks_done" integer DEFAULT 0 NOT NULL,
+	"looked_at" timestamp (3) with time zone,
+	"next_look_at" timestamp (3) with time zone NOT NULL,
+	"is_private" boolean DEFAULT false NOT NULL,
+	"source_down" boolean DEFAULT false NOT NULL,
+	"imported" integer DEFAULT 0 NOT NULL,
+	"remaining" integer DEFAULT 0 NOT NULL,
+	"revision" text,
+	"backfill_cursor" text,
+	"backfill_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "games" (
+	"user_id" uuid NOT NULL,
+	"match_id" bigint NOT NULL,
+	"player" smallint NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"duration_sec" integer NOT NULL,
+	"queue" text NOT NULL,
+	"result" text NOT NULL,
+	"hero" integer NOT NULL,
+	"position" smallint NOT NULL,
+	"kills" integer NOT NULL,
+	"deaths" integer NOT NULL,
+	"assists" integer NOT NULL,
+	"gpm" integer NOT NULL,
+	"xpm" integer NOT NULL,
+	"imp" smallint NOT NULL,
+	"summary" jsonb NOT NULL,
+	CONSTRAINT "games_key" PRIMARY KEY("user_id","match_id")
+);
+--> statement-breakpoint
+CREATE TABLE "matches" (
+	"id" bigint PRIMARY KEY NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"is_scored" boolean NOT NULL,
+	"has_timeline" boolean NOT NULL,
+	"account_ids" bigint[] NOT NULL,
+	"ratings" json NOT NULL,
+	"replay_check_at" timestamp (3) with time zone,
+	"replay_checks" smallint DEFAULT 0 NOT NULL,
+	"data" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"match_id" bigint NOT NULL,
+	"status" text NOT NULL,
+	"quota_month" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	"waiting_for_replay" boolean NOT NULL,
+	"error" text,
+	"content" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_one_per_game" UNIQUE("user_id","match_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "games" ADD CONSTRAINT "games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "games" ADD CONSTRAINT "games_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "imports_next_look" ON "imports" USING btree ("next_look_at");--> statement-breakpoint
+CREATE INDEX "imports_backfill" ON "imports" USING btree ("backfill_at") WHERE "imports"."backfill_at" is not null;--> statement-breakpoint
+CREATE INDEX "games_in_order" ON "games" USING btree ("user_id","started_at","match_id");--> statement-breakpoint
+CREATE INDEX "games_match" ON "games" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "matches_accounts" ON "matches" USING gin ("account_ids");--> statement-breakpoint
+CREATE INDEX "matches_replay_check" ON "matches" USING btree ("replay_check_at") WHERE "matches"."replay_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "reviews_match" ON "reviews" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "reviews_quota" ON "reviews" USING btree ("user_id","quota_month");--> statement-breakpoint
+CREATE INDEX "reviews_due" ON "reviews" USING btree ("due_at") WHERE "reviews"."due_at" is not null;

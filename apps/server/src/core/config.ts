@@ -1,0 +1,77 @@
+import {z} from 'zod';
+
+export type Env = Readonly<Record<string, string | undefined>>;
+
+/** Its message tells the operator what to change. */
+export class SetupError extends Error {
+  override name = 'SetupError';
+}
+
+export const HttpUrl = z
+  .url({
+    protocol: /^https?$/,
+    error: 'expected an address that starts with https:// or http://',
+  })
+  .transform(url => url.replace(/\/+$/, ''));
+
+const CoreSettings = z.object({
+  PUBLIC_URL: HttpUrl.optional(),
+  HOST: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address')
+    .optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+    .optional(),
+});
+
+export interface Config {
+  /** Local mode is the default; `PUBLIC_URL` chooses production. */
+  isLocal: boolean;
+  publicUrl: string | undefined;
+  host: string;
+  databaseUrl: string | undefined;
+  logLevel: string;
+  /** For settings that a feature reads itself, with `readSettings`. */
+  env: Env;
+}
+
+/** Values are trimmed, and a blank one counts as unset. An error names the setting but never repeats its value. */
+export function readSettings<Schema extends z.ZodType>(
+  schema: Schema,
+  env: Env,
+): z.output<Schema> {
+  const parsed = schema.safeParse(
+    Object.fromEntries(
+      Object.entries(env).map(([name, value]) => [
+        name,
+        value?.trim() || undefined,
+      ]),
+    ),
+  );
+  if (!parsed.success) {
+    throw new SetupError(
+      parsed.error.issues
+        .map(issue => `Bad setting ${issue.path.join('.')}: ${issue.message}`)
+        .join('\n'),
+    );
+  }
+  return parsed.data;
+}
+
+export function readConfig(env: Env): Config {
+  const settings = readSettings(CoreSettings, env);
+  const isLocal = settings.PUBLIC_URL === undefined;
+  return {
+    isLocal,
+    publicUrl: settings.PUBLIC_URL,
+    // Local mode signs anyone in, so no setting opens it to the network.
+    host: isLocal ? '127.0.0.1' : (settings.HOST ?? '0.0.0.0'),
+    databaseUrl: settings.DATABASE_URL,
+    logLevel: settings.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
+    env,
+  };
+}

@@ -1,0 +1,18 @@
+import type {Context} from './context';
+import type {Subscription} from './hooks';
+import type {Api} from './http';
+import type {Job, Sweep} from './jobs';
+
+export interface Feature {
+  /** Also its tag in the OpenAPI document. */
+  name: string;
+  /** Routes need a session unless their options hold `config: PUBLIC`. */
+  routes?(api: Api, ctx: Context): void | Promise<void>;
+  jobs?: Job<unknown>[];
+  sweeps?: Sweep[];
+  hooks?: Subscription[];
+  /** Runs before any request or job. A `SetupError` thrown here stops the server. */
+  start?(ctx: Context): void | Promise<void>;
+  /** Runs after the last request and job, while the database is still open. */
+  stop?(ctx: Context): void | Promise<void>;
+}

@@ -1,0 +1,47 @@
+import {DrizzleQueryError} from 'drizzle-orm';
+import fastify, {type FastifyInstance} from 'fastify';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import type {Config} from '../config';
+import {notFound, sendError} from './errors';
+import {refuseForeignCallers, screenInput} from './guards';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+/** The HTTP server without routes. Its logger serves the whole process. */
+export function createApp(config: Config): FastifyInstance {
+  const app = fastify({
+    bodyLimit: BODY_LIMIT_BYTES,
+    frameworkErrors: sendError,
+    logger: {
+      level: config.logLevel,
+      stream: process.stderr,
+      serializers: {
+        // No headers and no query: they carry tokens and sign-in codes.
+        req: ({method, url}) => ({method, url: url.split('?')[0]}),
+        err: loggedError,
+      },
+    },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound('route');
+  });
+  if (config.isLocal) {
+    app.addHook('onRequest', refuseForeignCallers);
+  }
+  screenInput(app);
+  return app;
+}
+
+/** A failed query's own message lists its values, which can be secrets or whole matches. */
+function loggedError(error: Error): {
+  type: string;
+  message: string;
+  stack: string;
+} {
+  const shown =
+    error instanceof DrizzleQueryError && error.cause ? error.cause : error;
+  return {type: shown.name, message: shown.message, stack: shown.stack ?? ''};
+}

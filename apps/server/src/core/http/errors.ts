@@ -1,0 +1,70 @@
+import {STATUS_CODES} from 'node:http';
+import type {ErrorReply} from '@gma/contract';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+
+/** A refusal. The app may show its message. */
+export class ApiError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Also for another user's record, so that its existence stays unknown. */
+export function notFound(what: string): ApiError {
+  return new ApiError(404, 'not_found', `There is no such ${what}.`);
+}
+
+export function badRequest(message: string): ApiError {
+  return new ApiError(400, 'bad_request', message);
+}
+
+export function signedOut(): ApiError {
+  return new ApiError(401, 'unauthorized', 'Sign in to continue.');
+}
+
+export function sendError(
+  err: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const refusal = refusalOf(err);
+  if (!refusal) {
+    request.log.error({err}, 'A request failed');
+  }
+  const {statusCode, code, message} =
+    refusal ??
+    new ApiError(500, 'internal', 'Something went wrong on our side.');
+  const body: ErrorReply = {error: {code, message}};
+  void reply.status(statusCode).type('application/json').send(body);
+}
+
+function refusalOf(error: FastifyError): ApiError | null {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  if (error.validation) {
+    return badRequest(
+      error.validation
+        .slice(0, 3)
+        .map(
+          issue =>
+            `${issue.instancePath.slice(1) || error.validationContext}: ${issue.message}`,
+        )
+        .join('; '),
+    );
+  }
+  const status = error.statusCode ?? 500;
+  if (status >= 500) {
+    return null;
+  }
+  const name = STATUS_CODES[status] ?? 'Bad Request';
+  return new ApiError(
+    status,
+    name.toLowerCase().replaceAll(' ', '_'),
+    error.message,
+  );
+}

@@ -1,0 +1,3 @@
+export {isDue} from './isDue';
+export {JobQueue} from './JobQueue';
+export type {Job, Sweep} from './types';

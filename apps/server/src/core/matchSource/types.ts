@@ -1,0 +1,69 @@
+import type {Match} from '@gma/analysis';
+import type {Context} from '../context';
+
+export type SourceContext = Pick<
+  Context,
+  'config' | 'db' | 'clock' | 'log' | 'closing'
+>;
+
+/** Who wants the answer, so that a source with a budget can serve a waiting player first. */
+export type Urgency = 'waiting' | 'poll' | 'backfill';
+
+export interface Profile {
+  name: string;
+  avatarUrl: string;
+  bracket: number | null;
+  simulated: boolean;
+}
+
+export interface MatchRef {
+  matchId: number;
+  /** Whatever else the source needs to fetch it, such as Steam's sequence number. */
+  locator?: string;
+}
+
+export interface HistoryEntry extends MatchRef {
+  /** Unix seconds. */
+  startedAt: number;
+  /** True only if the source knows that it has one. */
+  hasTimeline?: boolean;
+}
+
+export interface HistoryPage {
+  /** Newest first. */
+  games: HistoryEntry[];
+  /** Leads to older games, also after a restart. Null at the end. */
+  nextCursor: string | null;
+  /** From a source that is free to read: when it changes, the whole history is read again. */
+  revision?: string;
+}
+
+export interface KnownPlayer {
+  accountId: number;
+  name: string;
+  bracket: number | null;
+  games: number;
+  note?: string;
+}
+
+export const HISTORY_PAGE_SIZE = 100;
+
+/** Where games come from. An outage is always a thrown error: never `private`, null or an empty page. */
+export interface MatchSource {
+  /** Whether a recent match without a timeline may get one later. */
+  bringsReplays: boolean;
+  /** Null for an account that the source does not know. */
+  profile(accountId: number, urgency: Urgency): Promise<Profile | null>;
+  /** Up to `HISTORY_PAGE_SIZE` games; a null cursor asks for the newest. */
+  history(
+    accountId: number,
+    cursor: string | null,
+    urgency: Urgency,
+  ): Promise<HistoryPage | 'private'>;
+  /** Null for a match that is missing or unusable. */
+  match(ref: MatchRef, urgency: Urgency): Promise<Match | null>;
+  /** Asks for the replay to be parsed. `match` shows the outcome later. */
+  requestParse?(matchId: number, urgency: Urgency): Promise<void>;
+  /** For the local sign-in page, in the order to show. */
+  players?(): Promise<KnownPlayer[]>;
+}

@@ -1,0 +1,89 @@
+import {randomUUID} from 'node:crypto';
+import type {Session} from '@gma/contract';
+import {eq, sql} from 'drizzle-orm';
+import {perServer, type Context} from '../../core/context';
+import {signedOut, type Caller} from '../../core/http';
+import {hashOf, newSecret} from '../../core/secrets';
+import {userSignedIn, userSigningOut} from './hooks';
+import {sessions, users} from './tables';
+import {describeUser, readProfile, setTimeZone, shownName} from './users';
+
+const callerQuery = perServer(({db}) =>
+  db
+    .select({
+      id: users.id,
+      sessionId: sessions.id,
+      accountId: users.accountId,
+      plan: users.plan,
+      bracket: users.bracket,
+      timeZone: users.timeZone,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('caller'),
+);
+
+export async function findCaller(
+  ctx: Context,
+  token: string,
+): Promise<Caller | null> {
+  const [caller] = await callerQuery(ctx).execute({tokenHash: hashOf(token)});
+  return caller ?? null;
+}
+
+/** The account has been proven by now. The first sign-in creates its user. */
+export async function openSession(
+  ctx: Context,
+  accountId: number,
+  timeZone: string | null,
+): Promise<Session> {
+  const profile = await readProfile(ctx, accountId, 'waiting');
+  const token = newSecret();
+  const createdAt = ctx.clock.now();
+  const userId = await ctx.db.transaction(async tx => {
+    const [stored] = await tx
+      .insert(users)
+      .values({
+        accountId,
+        displayName: shownName('', accountId),
+        timeZone: timeZone ?? undefined,
+        createdAt,
+        ...profile,
+      })
+      .onConflictDoUpdate({
+        target: users.accountId,
+        set: {createdAt: sql`${users.createdAt}`, ...profile},
+      })
+      .returning();
+    if (!stored) {
+      throw signedOut();
+    }
+    const user = await setTimeZone(
+      ctx,
+      tx,
+      stored,
+      timeZone ?? stored.timeZone,
+    );
+    const sessionId = randomUUID();
+    await tx.insert(sessions).values({
+      id: sessionId,
+      userId: user.id,
+      tokenHash: hashOf(token),
+      createdAt,
+    });
+    await userSignedIn.run(ctx, tx, {user, sessionId});
+    return user.id;
+  });
+  return {token, user: await describeUser(ctx, userId)};
+}
+
+export async function closeSession(
+  ctx: Context,
+  {id: userId, sessionId}: Caller,
+): Promise<void> {
+  await ctx.db.transaction(async tx => {
+    await userSigningOut.run(ctx, tx, {userId, sessionId});
+    await tx.delete(sessions).where(eq(sessions.id, sessionId));
+  });
+}

@@ -1,0 +1,34 @@
+import {ImportStatus} from '@gma/contract';
+import type {Feature} from '../../core/feature';
+import {lockCaller} from '../auth/users';
+import {backfill, resumeBackfills} from './backfill';
+import {look, requestLook, startDuePolls} from './looks';
+import {checkReplay, startDueReplayChecks} from './replays';
+import {importStatus} from './status';
+
+export const importFeature: Feature = {
+  name: 'import',
+  jobs: [look, backfill, checkReplay],
+  sweeps: [startDuePolls, resumeBackfills, startDueReplayChecks],
+  routes(api, ctx) {
+    const response = {200: ImportStatus};
+
+    api.post(
+      '/import/refresh',
+      {schema: {summary: 'Look for new games now', response}},
+      async ({caller}) => {
+        await ctx.db.transaction(async tx => {
+          await lockCaller(tx, caller.id);
+          await requestLook(ctx, tx, caller.id);
+        });
+        return importStatus(ctx, caller.id);
+      },
+    );
+
+    api.get(
+      '/import',
+      {schema: {summary: 'Progress of the import', response}},
+      ({caller}) => importStatus(ctx, caller.id),
+    );
+  },
+};

@@ -1,0 +1,161 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import type {Match} from '@gma/analysis';
+import {and, eq, inArray, isNotNull, or, sql} from 'drizzle-orm';
+import {HOUR_MS} from '../../core/clock';
+import type {Context} from '../../core/context';
+import type {Tx} from '../../core/database';
+import {users, type UserRow} from '../auth/tables';
+import {lockUsers} from '../auth/users';
+import {accountsIn, prepareStudies} from '../matches/study';
+import {games, matches} from '../matches/tables';
+import {gamesImported, type Arrival, type ImportedGame} from './hooks';
+import {checkReplay} from './replays';
+import {endOf, gameRowOf, matchRowOf} from './rows';
+import {imports} from './tables';
+
+/** A source can take this long to list a finished game, and it is still news. */
+const LISTING_DELAY_MS = 2 * HOUR_MS;
+
+/** The user whose history is being read. */
+export interface Importer {
+  userId: string;
+  stage: 'first' | 'backfill' | 'poll';
+}
+
+interface Recipient {
+  userId: string;
+  accountId: number;
+  lookedAt: Date | null;
+}
+
+/**
+ * Studies each match once, and gives it to every user in it whose games are being followed.
+ * One transaction, and safe to repeat.
+ */
+export async function storeMatches(
+  ctx: Context,
+  batch: Match[],
+  importer?: Importer,
+): Promise<void> {
+  if (batch.length === 0) {
+    return;
+  }
+  const recipients = await recipientsOf(ctx, batch, importer);
+  const study = await prepareStudies(ctx, ctx.db, batch);
+  const matchRows: (typeof matches.$inferInsert)[] = [];
+  const found: ImportedGame[] = [];
+  for (const match of batch.toSorted((a, b) => a.id - b.id)) {
+    await nextTurn();
+    try {
+      const studied = study(match);
+      const parts = recipients.flatMap(recipient => {
+        const player = match.players.findIndex(
+          each => each.accountId === recipient.accountId,
+        );
+        const row = gameRowOf(recipient.userId, match, studied, player);
+        const arrival = arrivalOf(ctx, match, recipient, importer);
+        return row ? [{...row, match, arrival}] : [];
+      });
+      matchRows.push(matchRowOf(ctx, match, studied));
+      found.push(...parts);
+    } catch (err) {
+      ctx.log.error({err, matchId: match.id}, 'Could not study a match');
+    }
+  }
+
+  await ctx.db.transaction(async tx => {
+    const present = await lockUsers(
+      tx,
+      recipients.map(each => each.userId),
+    );
+    if (present.length === 0 || matchRows.length === 0) {
+      return;
+    }
+    const added = await tx
+      .insert(matches)
+      .values(matchRows)
+      .onConflictDoNothing()
+      .returning({matchId: matches.id, checkAt: matches.replayCheckAt});
+    await ctx.jobs.enqueue(
+      tx,
+      checkReplay,
+      added.flatMap(({matchId, checkAt}) => (checkAt ? [{matchId}] : [])),
+    );
+    for (const user of present) {
+      const own = found.filter(game => game.userId === user.id);
+      await addGames(ctx, tx, user, own);
+    }
+  });
+}
+
+function recipientsOf(
+  {db}: Context,
+  batch: Match[],
+  importer: Importer | undefined,
+): Promise<Recipient[]> {
+  return db
+    .select({
+      userId: users.id,
+      accountId: users.accountId,
+      lookedAt: imports.lookedAt,
+    })
+    .from(users)
+    .innerJoin(imports, eq(imports.userId, users.id))
+    .where(
+      and(
+        inArray(users.accountId, [...new Set(batch.flatMap(accountsIn))]),
+        or(
+          isNotNull(imports.lookedAt),
+          importer && eq(users.id, importer.userId),
+        ),
+      ),
+    );
+}
+
+function arrivalOf(
+  {clock}: Context,
+  match: Match,
+  {userId, lookedAt}: Recipient,
+  importer: Importer | undefined,
+): Arrival {
+  if (userId === importer?.userId && importer.stage !== 'poll') {
+    return importer.stage;
+  }
+  if (!lookedAt) {
+    return 'first';
+  }
+  const since = Math.min(lookedAt.getTime(), clock.now().getTime());
+  return endOf(match).getTime() > since - LISTING_DELAY_MS ? 'new' : 'late';
+}
+
+async function addGames(
+  ctx: Context,
+  tx: Tx,
+  user: UserRow,
+  found: ImportedGame[],
+): Promise<void> {
+  if (found.length === 0) {
+    return;
+  }
+  const inserted = await tx
+    .insert(games)
+    .values(found)
+    .onConflictDoNothing()
+    .returning({matchId: games.matchId});
+  if (inserted.length === 0) {
+    return;
+  }
+  await tx
+    .update(imports)
+    .set({
+      imported: sql`${imports.imported} + ${inserted.length}`,
+      remaining: sql`greatest(0, ${imports.remaining} - ${inserted.length})`,
+    })
+    .where(eq(imports.userId, user.id));
+  await gamesImported.run(ctx, tx, {
+    user,
+    games: found
+      .filter(game => inserted.some(row => row.matchId === game.matchId))
+      .sort((a, b) => b.startedAt.getTime() - a.startedAt.getTime()),
+  });
+}

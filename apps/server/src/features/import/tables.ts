@@ -1,0 +1,34 @@
+import {sql} from 'drizzle-orm';
+import {boolean, index, integer, pgTable, text} from 'drizzle-orm/pg-core';
+import {instant} from '../../core/database/columns';
+import {ownerId} from '../auth/tables';
+
+/** One row for each user whose import has started. A look is one reading of their newest games. */
+export const imports = pgTable(
+  'imports',
+  {
+    userId: ownerId().primaryKey(),
+    /** A look is running while more were asked for than are done. */
+    looksAsked: integer().notNull().default(1),
+    looksDone: integer().notNull().default(0),
+    /** Start of the last complete look. Null before the first, and while the profile is private. */
+    lookedAt: instant(),
+    nextLookAt: instant().notNull(),
+    isPrivate: boolean().notNull().default(false),
+    sourceDown: boolean().notNull().default(false),
+    imported: integer().notNull().default(0),
+    /** Games that the running look has yet to store. */
+    remaining: integer().notNull().default(0),
+    revision: text(),
+    backfillCursor: text(),
+    /** When to restart a backfill that has stopped. Null when there is none. */
+    backfillAt: instant(),
+  },
+  table => [
+    index('imports_next_look').on(table.nextLookAt),
+    index('imports_backfill')
+      .on(table.backfillAt)
+      .where(sql`${table.backfillAt} is not null`),
+  ],
+);
+export type ImportRow = typeof imports.$inferSelect;

@@ -1,0 +1,34 @@
+import {studyMatch, type Match, type MatchStudy} from '@gma/analysis';
+import {inArray} from 'drizzle-orm';
+import {perServer, type Context} from '../../core/context';
+import type {Db} from '../../core/database';
+import {users} from '../auth/tables';
+
+type StudyOptions = NonNullable<Parameters<typeof studyMatch>[1]>;
+
+/** What every study on this server uses. A feature that has fresher benchmarks sets them here. */
+export const studySettings = perServer<Pick<StudyOptions, 'benchmarks'>>(
+  () => ({}),
+);
+
+export function accountsIn(match: Match): number[] {
+  return match.players.flatMap(player => player.accountId ?? []);
+}
+
+/** Studies any of the given matches, with the brackets of the users in them: payloads often lack ranks. */
+export async function prepareStudies(
+  ctx: Context,
+  db: Db,
+  batch: Match[],
+): Promise<(match: Match) => MatchStudy> {
+  const known = await db
+    .select({accountId: users.accountId, bracket: users.bracket})
+    .from(users)
+    .where(inArray(users.accountId, [...new Set(batch.flatMap(accountsIn))]));
+  const knownBrackets = new Map(
+    known.flatMap(({accountId, bracket}) =>
+      bracket === null ? [] : [[accountId, bracket] as const],
+    ),
+  );
+  return match => studyMatch(match, {...studySettings(ctx), knownBrackets});
+}

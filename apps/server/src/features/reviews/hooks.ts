@@ -1,0 +1,17 @@
+import type {ReviewContent} from '@gma/contract';
+import {Hook} from '../../core/hooks';
+import type {UserRow} from '../auth/tables';
+
+interface ReviewEvent {
+  /** Locked. */
+  user: UserRow;
+  reviewId: string;
+  matchId: number;
+}
+
+/** `isUpgrade`: it was ready before, as a scoreboard review, and now has its timeline. */
+export const reviewReady = new Hook<
+  ReviewEvent & {content: ReviewContent; isUpgrade: boolean}
+>();
+
+export const reviewFailed = new Hook<ReviewEvent>();

@@ -1,0 +1,40 @@
+import {Review, ReviewRequest} from '@gma/contract';
+import {z} from 'zod';
+import type {Feature} from '../../core/feature';
+import {ownReview, toReview} from './queries';
+import {requestReview, reviewSubscribersNewGames} from './requests';
+import {rewriteWithTimeline, startDueReviews, writeReview} from './writing';
+
+export const reviewsFeature: Feature = {
+  name: 'reviews',
+  jobs: [writeReview],
+  sweeps: [startDueReviews],
+  hooks: [reviewSubscribersNewGames, rewriteWithTimeline],
+  routes(api, ctx) {
+    api.post(
+      '/reviews',
+      {
+        schema: {
+          summary: 'Ask for the review of a game; 403 when the quota is spent',
+          body: ReviewRequest,
+          response: {200: Review},
+        },
+      },
+      async ({caller, body}) =>
+        toReview(await requestReview(ctx, caller.id, body.matchId)),
+    );
+
+    api.get(
+      '/reviews/:id',
+      {
+        schema: {
+          summary: 'One review: pending, ready or failed',
+          params: z.object({id: z.guid()}),
+          response: {200: Review},
+        },
+      },
+      async ({caller, params}) =>
+        toReview(await ownReview(ctx.db, caller.id, params.id)),
+    );
+  },
+};

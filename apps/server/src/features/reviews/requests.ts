@@ -1,0 +1,103 @@
+import {FREE_REVIEWS_PER_MONTH} from '@gma/contract';
+import {and, eq} from 'drizzle-orm';
+import moment from 'moment';
+import type {Context} from '../../core/context';
+import type {Tx} from '../../core/database';
+import {ApiError, notFound} from '../../core/http';
+import type {UserRow} from '../auth/tables';
+import {lockCaller} from '../auth/users';
+import {gamesImported} from '../import/hooks';
+import {checkReplay} from '../import/replays';
+import {isGame} from '../matches/queries';
+import {isReplayExpected} from '../matches/replayLife';
+import {games, matches} from '../matches/tables';
+import {quotaOf} from './quota';
+import {reviews, type ReviewRow} from './tables';
+import {REPLAY_WAIT_MS, writeReview} from './writing';
+
+/** Asking again returns the same review, or retries a failed one. The user's lock keeps the quota exact. */
+export function requestReview(
+  ctx: Context,
+  userId: string,
+  matchId: number,
+): Promise<ReviewRow> {
+  return ctx.db.transaction(async tx => {
+    const user = await lockCaller(tx, userId);
+    const [existing] = await tx
+      .select()
+      .from(reviews)
+      .where(and(eq(reviews.userId, userId), eq(reviews.matchId, matchId)));
+    return existing && existing.status !== 'failed'
+      ? existing
+      : openReview(ctx, tx, user, matchId, true);
+  });
+}
+
+export const reviewSubscribersNewGames = gamesImported.subscribe(
+  async (ctx, tx, {user, games: imported}) => {
+    for (const game of imported) {
+      if (user.plan !== 'free' && game.arrival === 'new') {
+        await openReview(ctx, tx, user, game.matchId, false);
+      }
+    }
+  },
+);
+
+async function openReview(
+  ctx: Context,
+  tx: Tx,
+  user: UserRow,
+  matchId: number,
+  isAsked: boolean,
+): Promise<ReviewRow> {
+  const [match] = await tx
+    .select({endedAt: matches.endedAt, hasTimeline: matches.hasTimeline})
+    .from(games)
+    .innerJoin(matches, eq(matches.id, games.matchId))
+    .where(isGame(user.id, matchId));
+  if (!match) {
+    throw notFound('match');
+  }
+  const waitingForReplay = isReplayExpected(ctx, match);
+  const pending = {
+    status: 'pending' as const,
+    quotaMonth: user.plan === 'free' ? await placeInQuota(ctx, tx, user) : null,
+    waitingForReplay,
+    dueAt: ctx.clock.after(waitingForReplay ? REPLAY_WAIT_MS : 0),
+    error: null,
+  };
+  const [review] = await tx
+    .insert(reviews)
+    .values({...pending, userId: user.id, matchId, createdAt: ctx.clock.now()})
+    .onConflictDoUpdate({
+      target: [reviews.userId, reviews.matchId],
+      set: pending,
+    })
+    .returning();
+  if (!review) {
+    throw notFound('review');
+  }
+  if (!waitingForReplay) {
+    const priority = isAsked ? 1 : 0;
+    await ctx.jobs.enqueue(tx, writeReview, [{reviewId: review.id}], priority);
+  } else if (isAsked) {
+    await ctx.jobs.enqueue(tx, checkReplay, [{matchId, isAwaited: true}], 1);
+  }
+  return review;
+}
+
+async function placeInQuota(
+  ctx: Context,
+  tx: Tx,
+  user: UserRow,
+): Promise<Date> {
+  const {month, used, resetAt} = await quotaOf(tx, user.id, ctx.clock.now());
+  if (used >= FREE_REVIEWS_PER_MONTH) {
+    throw new ApiError(
+      403,
+      'quota_exceeded',
+      `You have used this month's ${FREE_REVIEWS_PER_MONTH} free reviews. You get more on ${moment.utc(resetAt).format('D MMMM')}.`,
+    );
+  }
+  return month;
+}

@@ -1,0 +1,141 @@
+import type {AddressInfo} from 'node:net';
+import {join} from 'node:path';
+import type {FastifyInstance} from 'fastify';
+import {Bus} from './core/bus';
+import {Clock} from './core/clock';
+import {readConfig, SetupError, type Env} from './core/config';
+import type {Context} from './core/context';
+import {openDatabase, type Database} from './core/database';
+import type {Feature} from './core/feature';
+import {createApp} from './core/http/createApp';
+import {mountRoutes} from './core/http/mountRoutes';
+import {JobQueue} from './core/jobs';
+import {chooseMatchSource, type MatchSource} from './core/matchSource';
+import {FEATURES} from './features';
+import {findCaller} from './features/auth/sessions';
+
+const CLOSE_GRACE_MS = 3000;
+
+export interface ServerOptions {
+  /** 0 takes any free port. */
+  port: number;
+  dataDir: string;
+  matchesDir?: string;
+  /** The app's web build. */
+  webRoot?: string;
+  /** Needed once this file is bundled, and no longer lies beside the migrations. */
+  migrationsDir?: string;
+  env: Env;
+}
+
+export interface RunningServer {
+  url: string;
+  ctx: Context;
+  close(): Promise<void>;
+}
+
+/** Parts that a test or a benchmark brings itself. */
+export interface StandIns {
+  database?: Database;
+  source?: MatchSource;
+  clock?: Clock;
+  features?: readonly Feature[];
+}
+
+export async function startServer(
+  options: ServerOptions,
+  standIns: StandIns = {},
+): Promise<RunningServer> {
+  const config = readConfig(options.env);
+  const {features = FEATURES, clock = new Clock()} = standIns;
+  const app = createApp(config);
+  const {log} = app;
+  const closing = new AbortController();
+
+  const closers: (() => unknown)[] = [];
+  let closed: Promise<void> | undefined;
+  const close = (): Promise<void> =>
+    (closed ??= (async () => {
+      closing.abort();
+      for (const closer of closers.toReversed()) {
+        await closer();
+      }
+    })());
+
+  try {
+    const database =
+      standIns.database ?? (await openDatabase(config, options.dataDir, log));
+    closers.push(() => database.close());
+    const base = {config, db: database.db, clock, log, closing: closing.signal};
+    const bus = new Bus(log);
+    const ctx: Context = {
+      ...base,
+      bus,
+      source: standIns.source ?? chooseMatchSource(base, options.matchesDir),
+      hooks: features.flatMap(feature => feature.hooks ?? []),
+      jobs: new JobQueue(
+        database,
+        bus,
+        log,
+        features.flatMap(feature => feature.jobs ?? []),
+        features.flatMap(feature => feature.sweeps ?? []),
+      ),
+    };
+
+    closers.push(async () => {
+      await ctx.jobs.stop();
+      for (const feature of started.toReversed()) {
+        await feature.stop?.(ctx);
+      }
+    });
+    const started: Feature[] = [];
+    await database.exclusively(async () => {
+      await database.migrate(
+        options.migrationsDir ?? join(import.meta.dirname, '../migrations'),
+      );
+      await ctx.jobs.install();
+    });
+    await bus.connect(database);
+    for (const feature of features) {
+      await feature.start?.(ctx);
+      started.push(feature);
+    }
+
+    closers.push(() => closeApp(app));
+    await mountRoutes(app, ctx, {
+      features,
+      findCaller,
+      webRoot: options.webRoot,
+    });
+    const port = await listen(app, config.host, options.port);
+    await ctx.jobs.startWorkers(ctx);
+    const host = config.host === '0.0.0.0' ? '127.0.0.1' : config.host;
+    return {url: `http://${host}:${port}`, ctx, close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
+
+async function listen(
+  app: FastifyInstance,
+  host: string,
+  port: number,
+): Promise<number> {
+  await app.listen({host, port}).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new SetupError(`Port ${port} is in use. Choose another with --port.`)
+      : error;
+  });
+  return (app.server.address() as AddressInfo).port;
+}
+
+/** Requests in progress may finish, but a client that only holds a connection open cannot delay the end. */
+async function closeApp(app: FastifyInstance): Promise<void> {
+  const deadline = setTimeout(() => {
+    app.server.closeAllConnections();
+    app.websocketServer.clients.forEach(socket => socket.terminate());
+  }, CLOSE_GRACE_MS);
+  await app.close();
+  clearTimeout(deadline);
+}
