@@ -71,3 +71,18 @@ const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five'];
 export function spelled(count: number): string {
   return NUMBER_WORDS[count] ?? whole(count);
 }
+
+const MAX_TIMES_LISTED = 4;
+
+/** `at 12:10, 18:44 and 25:01`, shortened when there are many. */
+export function atTimes(moments: readonly number[]): string {
+  const times = moments.map(clock);
+  return times.length > MAX_TIMES_LISTED
+    ? `from ${times[0]} to ${times.at(-1)}`
+    : `at ${listed(times)}`;
+}
+
+/** `once`, `twice`, `3 times`. */
+export function times(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
+}

@@ -1,9 +1,11 @@
 import {freeBuilding} from './alive/freeBuilding';
 import {freeRoshan} from './alive/freeRoshan';
+import {idleAegis} from './alive/idleAegis';
 import {idleBuyback} from './alive/idleBuyback';
 import {missedFight} from './alive/missedFight';
 import {quietFight} from './alive/quietFight';
 import {unconvertedFight} from './alive/unconvertedFight';
+import {unusedSave} from './alive/unusedSave';
 import {deathAfterBuyback} from './deaths/afterBuyback';
 import {deathAfterRespawn} from './deaths/afterRespawn';
 import {deathBadTrade} from './deaths/badTrade';
@@ -33,7 +35,9 @@ export const DETECTORS: readonly Detector[] = [
   idleBuyback,
   missedFight,
   quietFight,
+  unusedSave,
   unconvertedFight,
+  idleAegis,
   freeRoshan,
   freeBuilding,
 ];

@@ -1,4 +1,3 @@
-import {clock, listed} from '../format';
 import type {MetricName} from '../peers';
 import type {PlayerView, Role} from '../study/playerView';
 
@@ -27,6 +26,7 @@ export interface Habit {
   /** A count is of things that went wrong. With an amount, more is better. */
   shape: 'count' | 'amount';
   decimals: 0 | 1;
+  isPercentage?: true;
   /** `basics` weigh more below Legend and `advanced` above. `scoreboard` ones show only a symptom, so a replay's habits go first. */
   tier: 'basics' | 'advanced' | 'scoreboard';
   /** The benchmark that has its peers. Without one, the habit has a fitted table of its own. */
@@ -37,19 +37,4 @@ export interface Habit {
   /** One thing to do next game. `goal` is the target in words: `at most 2`, `none`, `at least 45`. */
   drill(goal: string, role: Role): string;
   steps: readonly string[];
-}
-
-const MAX_TIMES_LISTED = 4;
-
-/** `at 12:10, 18:44 and 25:01`, shortened when there are many. */
-export function atTimes(moments: readonly number[]): string {
-  const times = moments.map(clock);
-  return times.length > MAX_TIMES_LISTED
-    ? `from ${times[0]} to ${times.at(-1)}`
-    : `at ${listed(times)}`;
-}
-
-/** `once`, `twice`, `3 times`. */
-export function times(count: number): string {
-  return ['once', 'twice'][count - 1] ?? `${count} times`;
 }

@@ -44,7 +44,7 @@ export function observeHabits(
   const observed = views.map((): ObservedHabit[] => []);
   for (const habit of HABITS) {
     const observations = views.map(view =>
-      view.line.heroId === 0 ? null : habit.observe(view),
+      view.line.xpm === 0 ? null : habit.observe(view),
     );
     const standings = standingsFor(
       habit,

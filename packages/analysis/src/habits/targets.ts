@@ -2,12 +2,12 @@ import {whole} from '../format';
 import {roundTo} from '../numbers';
 import type {Habit} from './habit';
 
-/** A player already at the peers' level is asked for this much more. */
-const STRETCH = 1.1;
+/** The least that a target asks for, over the player's own figure. */
+const STRETCH = 1.07;
 
 /** A step for the next game: halfway from the player's figure to the peers', and always an improvement. */
 export function nextTarget(
-  {shape, decimals}: Habit,
+  {shape, decimals, isPercentage}: Habit,
   value: number,
   expected: number,
 ): number {
@@ -16,14 +16,21 @@ export function nextTarget(
     return Math.max(0, Math.min(value - 1, Math.floor(halfway)));
   }
   const step = value >= 1000 ? 50 : value >= 200 ? 10 : 10 ** -decimals;
-  const wanted = Math.max(
-    value < expected ? halfway : value * STRETCH,
-    value + step / 2,
+  const wanted = Math.max(halfway, value * STRETCH, value + step / 2);
+  return roundTo(
+    Math.min(Math.ceil(wanted / step) * step, isPercentage ? 100 : Infinity),
+    decimals,
   );
-  return roundTo(Math.ceil(wanted / step) * step, decimals);
 }
 
-export function figureInWords({decimals}: Habit, value: number): string {
+export function figureInWords(
+  {decimals, isPercentage}: Habit,
+  value: number,
+): string {
+  if (isPercentage) {
+    return `${whole(value)}%`;
+  }
+
   return decimals > 0 || (value < 10 && !Number.isInteger(value))
     ? value.toFixed(1)
     : whole(value);

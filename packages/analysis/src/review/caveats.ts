@@ -42,7 +42,7 @@ export function caveatsOf(view: PlayerView): string[] {
     match.winner === null &&
       'This game was not scored, so it is neither a win nor a loss.',
     abandon !== null &&
-      `${abandon}${replay ? ' No mistakes are listed after that, and it' : ' It'} does not count towards your patterns.`,
+      `${replay ? 'No mistakes are listed after the abandon, and the' : 'An abandoned'} game does not count towards your patterns.`,
     replay !== null &&
       untimed > 0 &&
       (untimed === line.deaths

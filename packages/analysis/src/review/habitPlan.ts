@@ -11,6 +11,8 @@ const LEGEND = 5;
 /** What suits the player's rank weighs this much more, and so does each recent game with the same habit. */
 const RANK_WEIGHT = 1.25;
 const RECURRENCE_WEIGHT = 0.15;
+/** Something that happened once is weak evidence of a habit. */
+const ONE_OFF_WEIGHT = 0.6;
 const MIN_LEAK_POINTS = 2;
 const MAX_LEAKS = 2;
 
@@ -29,22 +31,17 @@ export function chooseHabit(
       ? 'basics'
       : 'advanced';
   const weight = (seen: ObservedHabit): number =>
-    seen.reading.cost <= 0
-      ? seen.reading.cost
-      : seen.reading.cost *
-        (seen.habit.tier === suitedTier ? RANK_WEIGHT : 1) *
-        (1 + RECURRENCE_WEIGHT * timesBefore(seen));
-  // A count of nothing is no evidence, however cheap the other habits were.
-  const evident = observed.filter(
-    ({habit, reading}) => habit.shape === 'amount' || reading.value > 0,
-  );
-  const causes = evident.filter(({habit}) => habit.tier !== 'scoreboard');
-  const clear = [causes, evident]
-    .map(habits => habits.filter(({reading}) => reading.present))
-    .find(habits => habits.length > 0);
+    seen.reading.cost *
+    (seen.habit.tier === suitedTier ? RANK_WEIGHT : 1) *
+    (1 + RECURRENCE_WEIGHT * timesBefore(seen)) *
+    (seen.habit.shape === 'count' && seen.reading.value === 1
+      ? ONE_OFF_WEIGHT
+      : 1);
+  const clear = observed.filter(({reading}) => reading.present);
+  const causes = clear.filter(({habit}) => habit.tier !== 'scoreboard');
   const chosen = view.line.abandoned
     ? undefined
-    : maxBy(clear ?? evident, weight);
+    : (maxBy(causes, weight) ?? maxBy(clear, weight) ?? leastMargin(observed));
   if (!chosen) {
     return withParagraph(
       view.line.abandoned ? 'abandoning' : 'too_little_play',
@@ -57,7 +54,7 @@ export function chooseHabit(
     title: habit.title,
     evidence: sentences(
       !reading.present &&
-        'Nothing was clearly below your peers, so this is only the nearest thing to a gap.',
+        'You were not clearly behind your peers anywhere; this is where you had the least margin.',
       evidenceOf(chosen, view),
     ),
     recurrence:
@@ -69,6 +66,17 @@ export function chooseHabit(
       view,
     ),
   });
+}
+
+/** For a game with no clear gap. A count of nothing is no evidence, so it is never picked. */
+function leastMargin(observed: ObservedHabit[]): ObservedHabit | undefined {
+  return maxBy(observed, ({habit, reading: {value, expected}}) =>
+    habit.shape === 'amount'
+      ? (expected + 1) / (value + 1)
+      : value === 0
+        ? -Infinity
+        : (value + 1) / (expected + 1),
+  );
 }
 
 /** Costs that have no single moment, other than the habit itself. */

@@ -25,12 +25,13 @@ export function reviewOf(
   const result = resultOf(match, player);
   const curve = study.curveOf(view.side);
   const mistakes = view.replay ? mistakesOf(view) : [];
+  const habits = at(study.habits, player);
+  const chosen = chooseHabit(view, habits, earlierGames);
   const strengths = strengthsOf(
     view,
     mistakes.map(mistake => mistake.timeSec),
+    chosen.habitKind,
   );
-  const habits = at(study.habits, player);
-  const chosen = chooseHabit(view, habits, earlierGames);
   return {
     matchId: match.id,
     slot: line.slot,

@@ -1,6 +1,7 @@
 import type {Mistake, Severity} from '@gma/contract';
 import {fightAt, type Finding} from '../findings/detector';
 import {DETECTORS} from '../findings/detectors';
+import {clock} from '../format';
 import type {ReplayView} from '../study/playerView';
 import {
   pointsLost,
@@ -9,7 +10,7 @@ import {
   type Price,
 } from '../study/replay';
 
-export interface PricedFinding {
+interface PricedFinding {
   finding: Finding;
   price: Price;
   points: number;
@@ -24,7 +25,7 @@ const SEVERITIES: [points: number, Severity][] = [
 ];
 
 /** The costliest moments by the drop in the team's chance; a fight or a half-minute appears once. */
-export function costliestFindings(view: ReplayView): PricedFinding[] {
+function costliestFindings(view: ReplayView): PricedFinding[] {
   const candidates = new Map<number, PricedFinding>();
   for (const detect of DETECTORS) {
     for (const finding of detect(view)) {
@@ -71,11 +72,15 @@ export function isSameMoment(
 
 export function mistakesOf(view: ReplayView): Mistake[] {
   const given = new Set<string | false>([false]);
-  return costliestFindings(view).map(({finding, price, points}, index) => {
+  const findings = costliestFindings(view);
+  return findings.map(({finding, price, points}, index) => {
     const happened = finding.happened();
+    const twin = findings
+      .slice(0, index)
+      .findLast(other => other.finding.kind === finding.kind)?.finding;
     const advice =
       finding.advice().find(line => !given.has(line)) ||
-      `The fix is the same as for the other "${finding.title}" above.`;
+      `The fix is the same as at ${clock(twin?.timeSec ?? 0)}.`;
     given.add(advice);
     return {
       rank: index + 1,

@@ -28,7 +28,7 @@ export const deathPickedOff = deathDetector({
     {support},
   ) => [
     conceded.some(taken => taken.kind === 'roshan') &&
-      'While Roshan is up, one death hands him over. Stay within reach of your team until he has fallen.',
+      'While Roshan is up, one death can hand him over. Stay within reach of your team until he has fallen.',
     alliesLost.length > 0 &&
       'When a teammate is caught and you cannot turn it, leave: one death is cheaper than two.',
     wasTopEarner &&

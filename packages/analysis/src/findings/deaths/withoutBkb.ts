@@ -1,32 +1,19 @@
 import {clock, score} from '../../format';
-import {itemByKey} from '../../game/items';
 import type {StudiedFight} from '../../study/fights';
-import type {ReplayView} from '../../study/playerView';
+import {heldSince} from '../ownedItems';
 import {deathDetector, killedYou} from './deathDetector';
 
-const BKB = 'black_king_bar';
+export const BKB = 'black_king_bar';
 const COOLDOWN_SEC = 100;
-/** Time for the courier to bring it. */
-const DELIVERY_SEC = 60;
-
-/** When the player bought a BKB that was still in the inventory at the end. */
-export function bkbBoughtSec({own, line}: ReplayView): number | null {
-  const kept = line.items.includes(itemByKey(BKB)?.id ?? -1);
-  return kept
-    ? (own.purchases.find(purchase => purchase.item === BKB)?.timeSec ?? null)
-    : null;
-}
 
 export const deathWithoutBkb = deathDetector({
   kind: 'death_without_bkb',
   title: 'Died without using BKB',
   judge({fight, timeSec}, view) {
-    const boughtSec = fight?.source.parts ? bkbBoughtSec(view) : null;
-    if (
-      !fight ||
-      boughtSec === null ||
-      boughtSec > fight.source.startSec - DELIVERY_SEC
-    ) {
+    const boughtSec = fight?.source.parts
+      ? heldSince(view, BKB, fight.source.startSec)
+      : null;
+    if (!fight || boughtSec === null) {
       return null;
     }
     const usedIn = (other: StudiedFight): boolean =>

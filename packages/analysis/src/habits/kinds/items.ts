@@ -1,5 +1,7 @@
-import {bkbBoughtSec, deathWithoutBkb} from '../../findings/deaths/withoutBkb';
-import {atTimes, times, type Habit} from '../habit';
+import {atTimes, times} from '../../format';
+import {BKB, deathWithoutBkb} from '../../findings/deaths/withoutBkb';
+import {heldSince} from '../../findings/ownedItems';
+import type {Habit} from '../habit';
 import {hasLogs, tally} from '../observe';
 
 export const holdingBkb: Habit = {
@@ -10,7 +12,7 @@ export const holdingBkb: Habit = {
   decimals: 0,
   tier: 'advanced',
   observe: view =>
-    hasLogs(view) && bkbBoughtSec(view) !== null
+    hasLogs(view) && heldSince(view, BKB, view.match.durationSec) !== null
       ? tally(view, deathWithoutBkb, 1)
       : null,
   evidence: ({value, moments, usual}) =>

@@ -1,4 +1,4 @@
-import {counted} from '../../format';
+import {atTimes, counted, times} from '../../format';
 import {teamFights} from '../../findings/alive/missedFight';
 import {deathAfterRespawn} from '../../findings/deaths/afterRespawn';
 import {deathFirstInFight} from '../../findings/deaths/firstInFight';
@@ -6,7 +6,7 @@ import {deathInLostFight} from '../../findings/deaths/inLostFight';
 import {deathPickedOff} from '../../findings/deaths/pickedOff';
 import {deathInLane} from '../../findings/deaths/inLane';
 import {LANING_ENDS_SEC} from '../../study/lanes';
-import {atTimes, times, type Habit} from '../habit';
+import type {Habit} from '../habit';
 import {hasLogs, tally, wasFair, worthOfDeath} from '../observe';
 
 /** Shorter than this, there was too little game after laning to judge. */

@@ -1,4 +1,4 @@
-import {counted, whole} from '../../format';
+import {times, whole} from '../../format';
 import type {Habit} from '../habit';
 import {figure, worthOfDeath, worthOfGold} from '../observe';
 
@@ -8,7 +8,7 @@ const GOLD_PER_XP = 0.4;
 const GOLD_PER_TOWER_DAMAGE = 0.3;
 const DAMAGE_PER_DEATH = 8000;
 /** Taking part in a kill is one hero's share of it. */
-const INVOLVEMENT_IN_DEATHS = 0.3;
+const INVOLVEMENT_IN_DEATHS = 0.2;
 
 export const dyingOften: Habit = {
   kind: 'dying_often',
@@ -20,7 +20,7 @@ export const dyingOften: Habit = {
   metric: 'deaths',
   // Many deaths are traded for something, so one is worth less than a pick-off.
   observe: view => figure(view, 'deaths', 0.5 * worthOfDeath(view)),
-  evidence: ({value, usual}) => `You died ${counted(value, 'time')}; ${usual}.`,
+  evidence: ({value, usual}) => `You died ${times(value)}; ${usual}.`,
   drill: goal =>
     `Next game, ask before each move who can kill you and where they are. Deaths: ${goal}.`,
   steps: [
@@ -81,7 +81,8 @@ export const lowLevels: Habit = {
 export const lowInvolvement: Habit = {
   kind: 'low_involvement',
   title: 'Move with your team',
-  unit: "% of the team's kills",
+  unit: "of the team's kills",
+  isPercentage: true,
   shape: 'amount',
   decimals: 0,
   tier: 'scoreboard',
@@ -103,7 +104,7 @@ export const lowInvolvement: Habit = {
   evidence: ({value, usual}) =>
     `You had a part in ${whole(value)}% of your team's kills; ${usual}.`,
   drill: goal =>
-    `Next game, whenever three teammates group, move towards them. Percentage of their kills with you in it: ${goal}.`,
+    `Next game, whenever three teammates group, move towards them. Your part in the team's kills: ${goal}.`,
   steps: [
     'Look at your teammates on the map after every wave or camp.',
     'When three of them group, move in their direction.',

@@ -7,8 +7,8 @@ import {
 } from '../../findings/alive/unconvertedFight';
 import {deathAfterBuyback} from '../../findings/deaths/afterBuyback';
 import type {Detector} from '../../findings/detector';
-import {counted} from '../../format';
-import {atTimes, type Habit} from '../habit';
+import {atTimes, counted, spelled} from '../../format';
+import type {Habit} from '../habit';
 import {hasLogs, tally} from '../observe';
 
 export const missingFights: Habit = {
@@ -43,7 +43,7 @@ export const notConverting: Habit = {
       ? tally(view, unconvertedFight, 1, openings(view).length)
       : null,
   evidence: ({value, scale, moments, usual}) =>
-    `Your team won ${counted(scale, 'fight')} after 15:00 that left you alive and two heroes up, and took nothing within ${CONVERSION_SEC} s of ${value === scale ? (value === 1 ? 'it' : 'any') : value}, ${atTimes(moments)}; ${usual}.`,
+    `Your team won ${counted(scale, 'fight')} after 15:00 that left you alive and two heroes up, and took nothing within ${CONVERSION_SEC} s of ${value === scale ? (value === 1 ? 'it' : 'any') : spelled(value)}, ${atTimes(moments)}; ${usual}.`,
   drill: goal =>
     `Next game, when two enemies are dead, walk to the nearest tower or Roshan before any camp. Won fights left unused: ${goal}.`,
   steps: [

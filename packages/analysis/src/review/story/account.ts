@@ -1,13 +1,14 @@
 import {
+  atTimes,
   chance,
   clock,
   counted,
   listed,
   score,
   sentences,
+  times,
   whole,
 } from '../../format';
-import {atTimes, times} from '../../habits/habit';
 import {byTime, totalAt} from '../../match/samples';
 import {otherSide, sideOf, teamOf} from '../../match/sides';
 import {at, sumBy} from '../../numbers';

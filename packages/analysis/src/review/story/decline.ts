@@ -1,5 +1,6 @@
 import {at, maxBy} from '../../numbers';
 import type {Curve} from '../../study/curve';
+import {LANING_ENDS_SEC} from '../../study/lanes';
 
 type Point = Curve[number];
 
@@ -11,6 +12,7 @@ export interface Decline {
   to: Point;
 }
 
+const MIN_TURN_SEC = 20;
 const MAX_TURN_SEC = 240;
 /** Makes a shorter stretch win over a longer one with nearly the same drop. */
 const PENALTY_PER_SEC = 0.0002;
@@ -32,6 +34,7 @@ export function fatalDecline(curve: Curve): Decline {
     curve,
     (from, toIndex) =>
       from.p >= STILL_IN_IT &&
+      at(curve, toIndex).p < STILL_IN_IT &&
       at(highestLater, toIndex) < Math.min(from.p, 0.6),
   );
   if (turn && turn.from.p - turn.to.p >= MIN_TURN) {
@@ -79,7 +82,13 @@ function steepest(
         break;
       }
       const score = from.p - to.p - PENALTY_PER_SEC * seconds;
-      if (score > bestScore && allowed(from, toIndex)) {
+      // A drop within laning is the start of a slide, never the moment that decides a game.
+      if (
+        score > bestScore &&
+        seconds >= MIN_TURN_SEC &&
+        to.timeSec > LANING_ENDS_SEC &&
+        allowed(from, toIndex)
+      ) {
         best = {pace: 'turn', from, to};
         bestScore = score;
       }

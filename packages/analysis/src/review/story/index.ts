@@ -150,7 +150,7 @@ function scareInWords(
   if (decline.from.p - decline.to.p >= REAL_SCARE) {
     return `The biggest scare came when ${swing}.`;
   }
-  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In the worst stretch, ${swing}.`;
+  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In the worst stretch after laning, ${swing}.`;
 }
 
 /** How a game that was nearly lost came back. */
@@ -180,7 +180,7 @@ function recovery(
 function noDecline(curve: Curve, result: Result | null): string {
   const last = curve.at(-1);
   if (result === 'win') {
-    return `Nothing came close to losing it: your chance never fell below ${chance(Math.min(...curve.map(point => point.p)))}, and had no real dip.`;
+    return `Nothing came close to losing it: your chance never fell below ${chance(Math.min(...curve.map(point => point.p)))}, and had no real dip after laning.`;
   }
   return sentences(
     result === null && 'This game has no result.',

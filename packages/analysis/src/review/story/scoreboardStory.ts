@@ -1,5 +1,5 @@
 import type {Result, Side} from '@gma/contract';
-import {sentences, whole} from '../../format';
+import {counted, sentences, whole} from '../../format';
 import {roleName} from '../../game/roles';
 import {otherSide, teamOf} from '../../match/sides';
 import type {MatchPlayer} from '../../match/types';
@@ -31,11 +31,12 @@ export function scoreboardStory(
     result === 'win'
       ? 'Without a replay, the coach cannot see whether the win was ever in danger.'
       : 'Without a replay, no turning point can be named.',
-    `Your team took ${kills} kills to their ${theirKills}, and earned ${whole(Math.abs(goldLead))} gold a minute ${goldLead < 0 ? 'less' : 'more'} than them.`,
+    `Your team took ${counted(kills, 'kill')} to their ${theirKills}, and earned ${whole(Math.abs(goldLead))} gold a minute ${goldLead < 0 ? 'less' : 'more'} than them.`,
     result === 'loss' &&
       kills > theirKills &&
       'The kills were there, so look at what your team did with them.',
-    deaths > 0 && `You had ${line.deaths || 'none'} of its ${deaths} deaths.`,
+    deaths > 0 &&
+      `You had ${line.deaths || 'none'} of its ${counted(deaths, 'death')}.`,
     rival !== undefined &&
       `You earned ${whole(line.gpm)} gold a minute, and their ${roleName(position)}, ${heroOf(view, rival)}, ${whole(at(match.players, rival).gpm)}.`,
   );

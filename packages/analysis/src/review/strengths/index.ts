@@ -1,4 +1,5 @@
 import type {Strength} from '@gma/contract';
+import {habitByKind} from '../../habits';
 import type {PlayerView} from '../../study/playerView';
 import {laneInWords} from '../laneNotes';
 import {bestFigures} from './figures';
@@ -10,6 +11,7 @@ const MAX_STRENGTHS = 4;
 export function strengthsOf(
   view: PlayerView,
   mistakeTimes: readonly number[],
+  habitKind: string,
 ): Strength[] {
   const found = view.replay ? bestMoments(view, mistakeTimes) : [];
   const lane = view.replay && view.lane?.outcome === 'won' ? view.lane : null;
@@ -27,7 +29,7 @@ export function strengthsOf(
       view,
       MIN_STRENGTHS - found.length,
       MAX_STRENGTHS - found.length,
-      lane ? ['lane'] : [],
+      [habitByKind(habitKind)?.metric, lane ? 'lastHitsAt10' : undefined],
     ),
   ];
 }

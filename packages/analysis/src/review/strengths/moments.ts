@@ -32,7 +32,7 @@ export function bestMoments(
     ...turningBuybacks(view),
     ...wonFights(view),
     ...pickOffs(view),
-    ...aegises(view),
+    ...stolenAegises(view),
   ]
     .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
     .map(moment => {
@@ -167,25 +167,19 @@ function turningBuybacks(view: ReplayView): GoodMoment[] {
   });
 }
 
-function aegises({replay, player, side}: ReplayView): GoodMoment[] {
-  return replay.timeline.aegises.flatMap(aegis => {
-    const roshan =
-      aegis.player === player &&
-      replay.timeline.roshanKills.findLast(
-        kill => kill.timeSec <= aegis.timeSec,
-      );
-    if (!roshan || aegis.timeSec - roshan.timeSec > PRICE_WINDOW_SEC) {
-      return [];
-    }
-    const stolen = roshan.side !== side;
-    return {
-      kind: stolen ? 'aegis_steal' : 'aegis',
-      title: stolen ? 'Stole the Aegis' : 'Took the Aegis',
-      timeSec: stolen ? aegis.timeSec : roshan.timeSec,
-      text: () =>
-        stolen
-          ? 'They killed Roshan, and you took the Aegis from them.'
-          : 'Your team killed Roshan, and you took the Aegis.',
-    };
-  });
+function stolenAegises({replay, player, side}: ReplayView): GoodMoment[] {
+  return replay.timeline.aegises
+    .filter(
+      aegis =>
+        aegis.player === player &&
+        replay.timeline.roshanKills.findLast(
+          kill => kill.timeSec <= aegis.timeSec,
+        )?.side === otherSide(side),
+    )
+    .map(({timeSec}) => ({
+      kind: 'aegis_steal',
+      title: 'Stole the Aegis',
+      timeSec,
+      text: () => 'They killed Roshan, and you took the Aegis from them.',
+    }));
 }

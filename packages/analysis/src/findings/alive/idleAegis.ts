@@ -1,0 +1,35 @@
+import {clock} from '../../format';
+import {aegisLifeSec} from '../../game/levels';
+import {takenBetween} from '../../study/objectives';
+import {detector} from '../detector';
+
+export const idleAegis = detector({
+  kind: 'idle_aegis',
+  title: 'An Aegis that bought nothing',
+  find: ({replay, player, side, match}) =>
+    replay.timeline.aegises.flatMap(({player: holder, timeSec: takenSec}) => {
+      const timeSec = takenSec + aegisLifeSec(match.queue);
+      const within = (event: {timeSec: number}): boolean =>
+        event.timeSec > takenSec && event.timeSec <= timeSec;
+      const idle =
+        holder === player &&
+        timeSec < match.durationSec &&
+        !takenBetween(replay.objectives, side, takenSec + 1, timeSec).some(
+          ({kind}) => kind !== 'tormentor',
+        ) &&
+        !replay.fights.some(
+          fight =>
+            fight.winner === side && within({timeSec: fight.lastDeathSec}),
+        ) &&
+        !replay.timeline.deaths.some(
+          death => death.player === player && within(death),
+        );
+      return idle ? {timeSec, takenSec} : [];
+    }),
+  happened: ({takenSec}) =>
+    `You took the Aegis at ${clock(takenSec)}, and its time ran out with no building taken and no fight won.`,
+  advice: () => [
+    'An Aegis is a timer. Push out the lanes in its first minute, then walk at a tower with your team and make them fight you.',
+    'If your team is not ready to use it, take their jungle and outer towers with it instead of farming your own.',
+  ],
+});
