@@ -1,3 +1,4 @@
+export * from './builds';
 export * from './format';
 export * from './game';
 export * from './habits';
