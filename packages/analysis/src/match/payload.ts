@@ -1,4 +1,5 @@
-import {z} from 'zod';
+// As a namespace, so that the bundle can leave out the parts that are not used.
+import * as z from 'zod';
 
 // Upstream field names stop in this folder. Absent and null fields are normal, so only
 // what identifies a match is required.

@@ -1,0 +1,23 @@
+#!/usr/bin/env node
+import {Command} from 'commander';
+import {description, version} from '../../../package.json';
+import {reviewCommand} from './commands/review';
+import {serveCommand} from './commands/serve';
+import {reportFailure} from './terminal';
+
+// The reader has left, as `head` does once it has enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    reportFailure(error);
+  }
+  process.exit();
+});
+
+// A command's file only declares it, and imports the code that does the work when it runs.
+await new Command('gma')
+  .description(description)
+  .version(version)
+  .addCommand(serveCommand(import.meta.dirname))
+  .addCommand(reviewCommand())
+  .parseAsync()
+  .catch(reportFailure);

@@ -1,0 +1,38 @@
+import {at, HEROES, listed, type Hero} from '@gma/analysis';
+
+const SHORTEST_PREFIX = 3;
+
+/** The hero that a player means by a name, a nickname or the start of a name. */
+export function heroNamed(typed: string): Hero {
+  const name = plain(typed);
+  const readings: ((hero: Hero) => boolean)[] = [
+    hero => plain(hero.name) === name,
+    hero =>
+      [hero.key, ...hero.aliases, ...hero.name.split(' ')].some(
+        alias => plain(alias) === name,
+      ),
+    hero =>
+      name.length >= SHORTEST_PREFIX &&
+      [hero.name, ...hero.name.split(' ')].some(part =>
+        plain(part).startsWith(name),
+      ),
+  ];
+  for (const reading of readings) {
+    const heroes = HEROES.filter(reading);
+    if (heroes.length === 1) {
+      return at(heroes, 0);
+    }
+    if (heroes.length > 1) {
+      const names = heroes.map(hero => hero.name);
+      throw new Error(`"${typed}" could be ${listed(names, 'or')}`);
+    }
+  }
+  throw new Error(`no hero is called "${typed}"`);
+}
+
+function plain(name: string): string {
+  return name
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}

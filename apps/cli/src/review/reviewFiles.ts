@@ -1,0 +1,96 @@
+import {existsSync, statSync} from 'node:fs';
+import {reviewOf, studyMatch} from '@gma/analysis';
+import type {ReviewContent} from '@gma/contract';
+import {listMatchFiles, MatchFileError, readMatchFile} from '@gma/match-files';
+import {print, reportFailure} from '../terminal';
+import {startProgress} from './progress';
+import {
+  selectedIn,
+  selectionOf,
+  type Selection,
+  type SelectionOptions,
+} from './selection';
+
+export interface ReviewOptions extends SelectionOptions {
+  json?: boolean;
+}
+
+interface MatchFile {
+  path: string;
+  /** Found in a folder, not named by the user. */
+  isListed: boolean;
+}
+
+/** Prints the reviews in order. A bad file is reported, and the rest go on. */
+export async function reviewFiles(
+  paths: string[],
+  options: ReviewOptions,
+): Promise<void> {
+  const selection = selectionOf(options);
+  const render = options.json
+    ? jsonLine
+    : (await import('./reviewText')).reviewText;
+  const files = paths.flatMap(filesAt);
+  const progress = await startProgress(files.length);
+  let reviewed = 0;
+  let passedOver = 0;
+  for (const file of files) {
+    try {
+      const reviews = reviewsIn(file, selection);
+      reviewed += reviews.length;
+      if (reviews.length === 0) {
+        passedOver++;
+      } else {
+        if (process.stdout.isTTY) {
+          progress.hide();
+        }
+        await print(reviews.map(render).join(''));
+      }
+    } catch (error) {
+      progress.hide();
+      reportFailure(
+        error instanceof MatchFileError
+          ? error
+          : new MatchFileError(file.path, error),
+      );
+    }
+    progress.step();
+  }
+  progress.stop();
+  if (reviewed === 0 && passedOver > 0) {
+    reportFailure(`no match in ${paths.join(', ')} has ${selection.sought}`);
+  }
+}
+
+function filesAt(path: string): MatchFile[] {
+  if (!existsSync(path) || !statSync(path).isDirectory()) {
+    return [{path, isListed: false}];
+  }
+  try {
+    const listed = listMatchFiles(path);
+    if (listed.length === 0) {
+      throw new Error('the folder has no .json or .json.gz files');
+    }
+    return listed.map(file => ({path: file, isListed: true}));
+  } catch (error) {
+    reportFailure(new MatchFileError(path, error));
+    return [];
+  }
+}
+
+function reviewsIn(file: MatchFile, selection: Selection): ReviewContent[] {
+  const match = readMatchFile(file.path);
+  const players = selectedIn(match, selection);
+  if (players.length > 0) {
+    const study = studyMatch(match);
+    return players.map(player => reviewOf(study, player, []));
+  }
+  if (file.isListed && selection.searchesFolders) {
+    return [];
+  }
+  throw new Error(`the match has no ${selection.sought}`);
+}
+
+function jsonLine(review: ReviewContent): string {
+  return `${JSON.stringify(review)}\n`;
+}

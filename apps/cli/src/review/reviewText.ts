@@ -1,0 +1,77 @@
+import {chance, clock} from '@gma/analysis';
+import type {Mistake, ReviewContent} from '@gma/contract';
+import {chanceChart} from './chanceChart';
+import {colours, paragraph, WIDTH} from './style';
+
+const RESULTS = {win: 'Won', loss: 'Lost', unscored: 'Not scored'};
+const BULLET = '  • ';
+
+/** A review for reading in a terminal, the most useful part first. */
+export function reviewText(review: ReviewContent): string {
+  const {habitPlan, mistakes, leaks, positives, winProbability} = review;
+  const blocks = [
+    header(review),
+    section('The habit to fix', [
+      paragraph(habitPlan.title, '  ', colours.bold),
+      paragraph(`${habitPlan.evidence} ${habitPlan.recurrence ?? ''}`),
+      paragraph(habitPlan.drill, '  → ', colours.cyan),
+    ]),
+    section(
+      review.result === 'win' ? 'What nearly lost it' : 'What lost the game',
+      [paragraph(review.whatLostTheGame)],
+    ),
+    section(
+      "Your team's win chance",
+      winProbability.length > 0 ? chanceChart(review, WIDTH) : [],
+    ),
+    section('Mistakes, costliest first', mistakes.flatMap(mistakeLines)),
+    section(
+      'Slow leaks',
+      leaks.map(leak => paragraph(leak.text, BULLET)),
+    ),
+    section(
+      'What went well',
+      positives.map(text => paragraph(text, BULLET)),
+    ),
+    section('Lane', [paragraph(review.laneNotes)]),
+    section('Fights', [paragraph(review.fightNotes)]),
+    section('Build', [paragraph(review.buildNotes)]),
+  ];
+  return `${blocks.filter(Boolean).join('\n\n')}\n\n`;
+}
+
+function header(review: ReviewContent): string {
+  const {heroName, position, result, durationSec, imp} = review;
+  const paint = result === 'win' ? colours.green : colours.red;
+  return [
+    colours.dim('─'.repeat(WIDTH)),
+    paragraph(
+      `${heroName}, position ${position} · ${RESULTS[result ?? 'unscored']} · ${clock(durationSec)} · IMP ${imp > 0 ? '+' : ''}${imp}`,
+      '',
+      line => colours.bold(result ? paint(line) : line),
+    ),
+    paragraph(`Match ${review.matchId}, slot ${review.slot}`, '', colours.dim),
+    '',
+    paragraph(review.verdict, ''),
+    ...review.caveats.map(caveat => paragraph(caveat, '! ', colours.yellow)),
+  ].join('\n');
+}
+
+function section(title: string, lines: string[]): string {
+  return lines.length === 0
+    ? ''
+    : [colours.bold(colours.blue(title)), ...lines].join('\n');
+}
+
+function mistakeLines(mistake: Mistake): string[] {
+  const {rank, timeSec, title, wpBefore, wpAfter, severity} = mistake;
+  return [
+    paragraph(
+      `${clock(timeSec)} ${title} (${chance(wpBefore)} to ${chance(wpAfter)})`,
+      `  ${rank}. `,
+      severity === 'blunder' ? colours.red : colours.yellow,
+    ),
+    paragraph(mistake.happened, '     '),
+    paragraph(mistake.advice, '     → ', colours.cyan),
+  ];
+}

@@ -1,0 +1,70 @@
+import {SLOTS, type Match, type MatchPlayer} from '@gma/analysis';
+import {accountIdOf} from './accountIdOf';
+import {heroNamed} from './heroNamed';
+
+export interface SelectionOptions {
+  slot?: string;
+  player?: string;
+  hero?: string;
+  all?: boolean;
+}
+
+/** Whose games to review. */
+export interface Selection {
+  /** Completes "the match has no ...". */
+  sought: string;
+  /** A player or a hero is in some matches only, so a folder's other matches are no error. */
+  searchesFolders: boolean;
+  fits: (player: MatchPlayer) => boolean;
+}
+
+export function selectionOf(options: SelectionOptions): Selection {
+  const {slot, player, hero, all} = options;
+  if ([slot, player, hero, all].filter(v => v !== undefined).length !== 1) {
+    throw new Error(
+      'say whose game to review, with one of --slot, --player, --hero or --all',
+    );
+  }
+  if (slot !== undefined) {
+    const wanted = slotNumbered(slot);
+    return {
+      sought: `hero in slot ${wanted}`,
+      searchesFolders: false,
+      fits: line => line.slot === wanted,
+    };
+  }
+  if (player !== undefined) {
+    const accountId = accountIdOf(player);
+    return {
+      sought: `player ${accountId}`,
+      searchesFolders: true,
+      fits: line => line.accountId === accountId,
+    };
+  }
+  if (hero !== undefined) {
+    const {id, name} = heroNamed(hero);
+    return {
+      sought: name,
+      searchesFolders: true,
+      fits: line => line.heroId === id,
+    };
+  }
+  return {sought: 'heroes', searchesFolders: false, fits: () => true};
+}
+
+/** Indexes of the selected players. One who left before picking has no game to review. */
+export function selectedIn(match: Match, selection: Selection): number[] {
+  return match.players.flatMap((line, player) =>
+    line.heroId !== 0 && selection.fits(line) ? [player] : [],
+  );
+}
+
+function slotNumbered(typed: string): number {
+  const slot = SLOTS.find(entry => String(entry) === typed.trim());
+  if (slot === undefined) {
+    throw new Error(
+      `there is no slot "${typed}": Radiant are 0 to 4, and Dire 128 to 132`,
+    );
+  }
+  return slot;
+}

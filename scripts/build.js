@@ -1,0 +1,3 @@
+import {BUILD_CLI, BUILD_WEB, ensure, INSTALL} from './lib/steps.js';
+
+await ensure(INSTALL, BUILD_CLI, BUILD_WEB);

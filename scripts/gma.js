@@ -1,0 +1,13 @@
+// `gma` in a checkout: installs and builds whatever is stale, then runs the command.
+import {join} from 'node:path';
+import {pathToFileURL} from 'node:url';
+import {DIST} from './lib/npm.js';
+import {BUILD_CLI, BUILD_WEB, ensure, INSTALL} from './lib/steps.js';
+
+await ensure(INSTALL, BUILD_CLI);
+if (process.argv[2] === 'serve') {
+  await ensure(BUILD_WEB);
+}
+// npm runs scripts in the project's root; paths are meant from where the user stood.
+process.chdir(process.env.INIT_CWD ?? '.');
+await import(pathToFileURL(join(DIST, 'gma.js')).href);
