@@ -1,4 +1,4 @@
-import type {HabitPlan, Leak, ReviewContent} from '@gma/contract';
+import type {HabitPlan, ReviewContent} from '@gma/contract';
 import {capitalised, clock, ordinal, sentences} from '../format';
 import type {ObservedHabit} from '../habits/readings';
 import {figureInWords, nextTarget, targetInWords} from '../habits/targets';
@@ -13,8 +13,6 @@ const RANK_WEIGHT = 1.25;
 const RECURRENCE_WEIGHT = 0.15;
 /** Something that happened once is weak evidence of a habit. */
 const ONE_OFF_WEIGHT = 0.6;
-const MIN_LEAK_POINTS = 2;
-const MAX_LEAKS = 2;
 
 type Chosen = Pick<ReviewContent, 'habitKind' | 'habitPlan' | 'habit'>;
 
@@ -79,36 +77,7 @@ function leastMargin(observed: ObservedHabit[]): ObservedHabit | undefined {
   );
 }
 
-/** Costs that have no single moment, other than the habit itself. */
-export function leaksOf(
-  view: PlayerView,
-  observed: ObservedHabit[],
-  habitKind: string,
-): Leak[] {
-  return observed
-    .filter(
-      ({habit, reading}) =>
-        reading.present &&
-        reading.cost >= MIN_LEAK_POINTS &&
-        habit.kind !== habitKind,
-    )
-    .filter(
-      ({habit}) =>
-        (view.replay
-          ? habit.shape === 'amount' && habit.tier !== 'scoreboard'
-          : true) && !view.line.abandoned,
-    )
-    .sort((a, b) => b.reading.cost - a.reading.cost)
-    .slice(0, MAX_LEAKS)
-    .map(seen => ({
-      kind: seen.habit.kind,
-      title: seen.habit.title,
-      text: evidenceOf(seen, view),
-      estimatedPoints: Math.round(seen.reading.cost),
-    }));
-}
-
-function evidenceOf(
+export function evidenceOf(
   {habit, observation, reading}: ObservedHabit,
   view: PlayerView,
 ): string {

@@ -40,7 +40,7 @@ export const missedFight = detector({
     position === 1 &&
       'Skipping a fight can be right for a carry, if your team knows. Call it early, and take a tower elsewhere while they are busy.',
     support &&
-      'Your spells decide fights at any net worth. Stay a short walk from your strongest core.',
+      'Your spells decide fights however poor you are. Stay a short walk from your strongest core.',
     !support &&
       'When three teammates group, farm towards them, so that you are seconds away when it starts.',
     'If you cannot get there in time, ping them back before it begins.',

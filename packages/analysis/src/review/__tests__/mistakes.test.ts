@@ -1,0 +1,257 @@
+import {describe, expect, test} from 'vitest';
+import {DETECTORS} from '../../findings/detectors';
+import {CARRY, HARD, MID, OFFLANE, script, SOFT} from './script';
+
+const found = (game, player) =>
+  DETECTORS.flatMap(detect => detect(game.study().views[player]));
+const BKB = 116;
+const GLIMMER = 254;
+
+describe('each kind of mistake is found, and told with its facts', () => {
+  const buyback = (game, player, time) => (
+    game.players[player].buyback_log.push({time}),
+    game
+  );
+  test.each([
+    [
+      'death_picked_off',
+      CARRY,
+      script()
+        .kill(1421, CARRY)
+        .objective(1450, 'CHAT_MESSAGE_ROSHAN_KILL', {team: 3}),
+      'Pudge killed you with no teamfight on and nothing taken in return. Before you were back, they took Roshan.',
+    ],
+    [
+      'death_in_lane',
+      MID,
+      script().kill(200, MID, 6).kill(400, MID, 8),
+      'Puck, your lane opponent, killed you.',
+    ],
+    [
+      'death_first_in_fight',
+      HARD,
+      script().fight(1500, [HARD, SOFT, 9, MID]),
+      'before anyone else had died, and the fight went 1-3',
+    ],
+    [
+      'death_in_fight',
+      SOFT,
+      script().fight(1500, [HARD, SOFT, MID]),
+      "your team's second death. You dealt 1,000 of the team's 5,000 damage",
+    ],
+    [
+      'death_in_lost_fight',
+      MID,
+      script().fight(1500, [HARD, SOFT, MID]),
+      'already lost 2 heroes for none when, 6 s later, Pudge killed you',
+    ],
+    [
+      'death_outnumbered',
+      MID,
+      script().kill(1770, CARRY).fight(1800, [HARD, MID, SOFT]),
+      'began with 4 of your heroes alive against 5',
+    ],
+    [
+      'death_after_respawn',
+      HARD,
+      script().kill(1200, HARD).kill(1280, HARD),
+      'return from the death at 20:00',
+    ],
+    [
+      'death_after_buyback',
+      CARRY,
+      buyback(script().kill(1800, CARRY).kill(1850, CARRY), CARRY, 1810),
+      '40 s after your buyback at 30:10',
+    ],
+    [
+      'death_with_aegis',
+      CARRY,
+      script()
+        .objective(1700, 'CHAT_MESSAGE_AEGIS', {player_slot: 0})
+        .kill(1800, CARRY),
+      'taken the Aegis at 28:20',
+    ],
+    [
+      'death_without_bkb',
+      CARRY,
+      script()
+        .own(CARRY, 1200, 'black_king_bar', BKB)
+        .fight(1800, [HARD, CARRY, MID]),
+      'never used the BKB you had bought at 20:00',
+    ],
+    [
+      'death_bad_trade',
+      CARRY,
+      script().kill(1795, 9).kill(1800, CARRY).kill(1828, MID),
+      'your team killed Lich, and lost you and Lina',
+    ],
+    [
+      'missed_fight',
+      CARRY,
+      script().fight(1500, [HARD, SOFT, MID], {[CARRY]: {damage: 0}}),
+      'Four of your team took a fight that went 0-3',
+    ],
+    [
+      'quiet_fight',
+      CARRY,
+      script().fight(1500, [HARD, SOFT, MID], {[CARRY]: {damage: 200}}),
+      "only 200 of your team's 4,200 damage",
+    ],
+    [
+      'unused_save',
+      HARD,
+      script()
+        .own(HARD, 900, 'glimmer_cape', GLIMMER)
+        .fight(1500, [CARRY, SOFT, MID]),
+      'without using your Glimmer Cape',
+    ],
+    [
+      'unconverted_fight',
+      OFFLANE,
+      script().fight(1500, [5, 6, 7]),
+      'won a fight 3-0 at 25:12 and had 5 heroes alive against 2',
+    ],
+    [
+      'idle_buyback',
+      CARRY,
+      buyback(
+        script().kill(1800, CARRY).building(1830, 'goodguys_tower3_mid'),
+        CARRY,
+        1810,
+      ),
+      'they still took the mid tier 3 tower',
+    ],
+    [
+      'idle_aegis',
+      CARRY,
+      script().objective(1500, 'CHAT_MESSAGE_AEGIS', {player_slot: 0}),
+      'took the Aegis at 25:00',
+    ],
+    [
+      'free_roshan',
+      HARD,
+      script().objective(1500, 'CHAT_MESSAGE_ROSHAN_KILL', {team: 3}),
+      'You had placed no observer',
+    ],
+    [
+      'free_building',
+      MID,
+      script().building(1500, 'goodguys_tower2_top'),
+      'They took the top tier 2 tower with all five of you alive',
+    ],
+  ])('%s', (kind, player, game, words) => {
+    expect(
+      found(game, player)
+        .find(finding => finding.kind === kind)
+        ?.happened(),
+    ).toContain(words);
+  });
+
+  test.each([
+    [
+      'a BKB that was pressed',
+      'death_without_bkb',
+      script()
+        .own(CARRY, 1200, 'black_king_bar', BKB)
+        .fight(1800, [HARD, CARRY, MID], {
+          [CARRY]: {item_uses: {black_king_bar: 1}},
+        }),
+    ],
+    [
+      'a BKB still on the courier',
+      'death_without_bkb',
+      script()
+        .own(CARRY, 1770, 'black_king_bar', BKB)
+        .fight(1800, [HARD, CARRY, MID]),
+    ],
+    [
+      'a death traded for a tower',
+      'death_picked_off',
+      script().building(1790, 'badguys_tower2_top').kill(1800, CARRY),
+    ],
+    [
+      'a fight missed while dead',
+      'missed_fight',
+      script()
+        .kill(1770, CARRY)
+        .fight(1800, [HARD, SOFT, MID], {[CARRY]: {damage: 0}}),
+    ],
+    [
+      'a won fight followed by Roshan',
+      'unconverted_fight',
+      script()
+        .fight(1500, [5, 6, 7])
+        .objective(1590, 'CHAT_MESSAGE_ROSHAN_KILL', {team: 2}),
+    ],
+    [
+      'a last stand in the base',
+      'death_in_lost_fight',
+      script()
+        .fight(1800, [HARD, SOFT, CARRY])
+        .building(1830, 'goodguys_melee_rax_mid'),
+    ],
+  ])('%s is not %s', (_, kind, game) => {
+    expect(found(game, CARRY).map(finding => finding.kind)).not.toContain(kind);
+  });
+});
+
+describe('the ranked list', () => {
+  test('holds the five costliest of many, in order', () => {
+    const game = script();
+    [700, 900, 1100, 1300, 1500, 1700, 1900].forEach(time =>
+      game.kill(time, CARRY),
+    );
+    const {mistakes} = game.review(CARRY);
+    expect(mistakes.map(mistake => mistake.rank)).toEqual([1, 2, 3, 4, 5]);
+    expect(mistakes).toEqual(
+      mistakes.toSorted((a, b) => b.wpDelta - a.wpDelta),
+    );
+  });
+
+  test('is empty when nothing went wrong', () => {
+    expect(script().review(CARRY).mistakes).toEqual([]);
+  });
+
+  test('lists a fight once, however many detectors see it', () => {
+    const game = script()
+      .own(CARRY, 1200, 'black_king_bar', BKB)
+      .fight(1800, [CARRY, HARD, MID]);
+    expect(game.review(CARRY).mistakes).toMatchObject([
+      {kind: 'death_without_bkb', timeSec: 1800},
+    ]);
+  });
+
+  test('leaves out a death in a fight that raised the chance', () => {
+    const game = script()
+      .fight(1500, [CARRY, 5, 6, 7, 8], {}, 12)
+      .building(1560, 'badguys_tower2_mid');
+    expect(game.review(CARRY).mistakes).toEqual([]);
+  });
+
+  test('is not padded with deaths in a game already lost', () => {
+    const game = script().kill(2000, CARRY);
+    [5, 6, 7].forEach(enemy => game.gold(enemy, 20, 15_000));
+    expect(game.review(CARRY).mistakes).toEqual([]);
+  });
+
+  test("does not charge a death with the next minute's gold step", () => {
+    const plain = script().kill(1430, CARRY).review(CARRY);
+    const stepped = script().kill(1430, CARRY).gold(5, 24, 4000).review(CARRY);
+    expect(stepped.mistakes).toHaveLength(1);
+    expect(stepped.mistakes[0].wpDelta).toBe(plain.mistakes[0].wpDelta);
+  });
+
+  test('names an abandon, and lists nothing after it', () => {
+    const game = script().kill(800, CARRY).kill(1500, CARRY);
+    Object.assign(game.players[SOFT], {
+      leaver_status: 3,
+      connection_log: [{time: 1000, event: 'disconnect'}],
+    });
+    const review = game.review(CARRY);
+    expect(review.mistakes.map(mistake => mistake.timeSec)).toEqual([800]);
+    expect(review.whatLostTheGame).toContain(
+      'abandoned by your Rubick (at 16:40)',
+    );
+    expect(game.review(SOFT).habitKind).toBe('abandoning');
+  });
+});
