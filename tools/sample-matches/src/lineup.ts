@@ -1,10 +1,24 @@
-import {at, HEROES, sideOf, SLOTS, type Hero} from '@gma/analysis';
-import type {Position} from '@gma/contract';
+import {
+  at,
+  HEROES,
+  POSITIONS,
+  sideOf,
+  SLOTS,
+  usualPositionsOf,
+} from '@gma/analysis';
 import {laneOf, type Player} from './game';
 import type {Fixture} from './schedule';
+import {skillsOf} from './skills';
 
-const POSITIONS: readonly Position[] = [1, 2, 3, 4, 5];
-const ROLES = ['Carry', 'Nuker', 'Initiator', 'Support', 'Support'];
+/** A hero is drawn for a position that it plays in at least this share of real games. */
+const USUAL_SHARE = 0.3;
+const HEROES_BY_POSITION = POSITIONS.map(position =>
+  HEROES.filter(
+    hero =>
+      usualPositionsOf(hero.id)[position] >= USUAL_SHARE &&
+      skillsOf(hero, position),
+  ),
+);
 
 /** Ten different heroes, one for each position of each side. */
 export function lineupOf({dice, party}: Fixture): Player[] {
@@ -26,7 +40,11 @@ export function lineupOf({dice, party}: Fixture): Player[] {
           HEROES.filter(({key}) => persona.pool.includes(key)),
           ({key}) => 1 / (1 + persona.pool.indexOf(key)),
         )
-      : dice.pick(heroesFor(position).filter(({key}) => !taken.has(key)));
+      : dice.pick(
+          at(HEROES_BY_POSITION, position - 1).filter(
+            ({key}) => !taken.has(key),
+          ),
+        );
     if (!hero) {
       throw new Error(`No hero is left for position ${position}`);
     }
@@ -56,10 +74,4 @@ export function lineupOf({dice, party}: Fixture): Player[] {
       radiantEdge[laneOf(player)] * (side === 'radiant' ? 1 : -1);
     return player;
   });
-}
-
-function heroesFor(position: Position): Hero[] {
-  return HEROES.filter(hero =>
-    hero.roles.slice(0, 2).includes(at(ROLES, position - 1)),
-  );
 }

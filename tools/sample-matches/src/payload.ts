@@ -8,7 +8,9 @@ import {
   type Takedown,
   type Totals,
 } from './game';
+import {SHARD, shoppingOf, type Shopping} from './shopping';
 import {ROSHAN} from './siege';
+import {skillOrderOf} from './skills';
 
 /** A match as OpenDota serves it. */
 export interface SamplePayload extends Record<string, unknown> {
@@ -21,6 +23,17 @@ const ALL_PICK_MODE = 22;
 const RANKED_LOBBY = 7;
 const TEAM_NUMBERS = {radiant: 2, dire: 3};
 const LANE_NUMBERS = {bot: 1, mid: 2, top: 3};
+const ITEM_SLOTS = [
+  'item_0',
+  'item_1',
+  'item_2',
+  'item_3',
+  'item_4',
+  'item_5',
+  'backpack_0',
+  'backpack_1',
+  'backpack_2',
+];
 
 // In a game of 40 minutes, for each position.
 const OBSERVERS = [0.3, 1, 0.4, 7, 8];
@@ -39,10 +52,14 @@ export function payloadOf(game: Game): SamplePayload {
     radiant_win: game.objectives.at(-1)?.side === 'radiant',
     game_mode: game.queue === 'turbo' ? TURBO_MODE : ALL_PICK_MODE,
     lobby_type: game.queue === 'ranked' ? RANKED_LOBBY : 0,
-    players: game.players.map(player => ({
-      ...scoreboardOf(game, player),
-      ...(hasReplay && logsOf(game, player)),
-    })),
+    players: game.players.map(player => {
+      const shopping = shoppingOf(game, player);
+      return {
+        ...scoreboardOf(game, player),
+        ...inventoryOf(shopping),
+        ...(hasReplay && logsOf(game, player, shopping)),
+      };
+    }),
     ...(hasReplay && {
       objectives: game.objectives.flatMap(objectiveEntries),
       teamfights: game.fights.map(fight => ({
@@ -80,10 +97,23 @@ function scoreboardOf(game: Game, player: Player): object {
     hero_damage: Math.round(player.heroDamage),
     tower_damage: Math.round(player.towerDamage),
     hero_healing: 0,
+    ability_upgrades_arr: skillOrderOf(game.dice, player),
   };
 }
 
-function logsOf(game: Game, player: Player): object {
+function inventoryOf({held}: Shopping): object {
+  const carried = held
+    .filter(item => item.key !== SHARD)
+    .slice(-ITEM_SLOTS.length);
+  return {
+    ...Object.fromEntries(
+      ITEM_SLOTS.map((slot, index) => [slot, carried[index]?.id ?? 0]),
+    ),
+    aghanims_shard: Number(held.some(item => item.key === SHARD)),
+  };
+}
+
+function logsOf(game: Game, player: Player, {purchases}: Shopping): object {
   const {dice, durationSec} = game;
   const series = (total: keyof Totals): number[] =>
     player.samples.map(totals => Math.floor(totals[total]));
@@ -104,6 +134,10 @@ function logsOf(game: Game, player: Player): object {
     xp_t: series('xp'),
     lh_t: series('lastHits'),
     dn_t: series('denies'),
+    purchase_log: purchases.map(({timeSec, item}) => ({
+      time: timeSec,
+      key: item.key,
+    })),
     kills_log: player.kills.map(takedownEntry),
     deaths_log: player.deaths.map(takedownEntry),
     buyback_log: player.buybackTimes.map(time => ({time})),

@@ -1,4 +1,4 @@
-import {confirmedDeaths, sumBy} from '@gma/analysis';
+import {confirmedDeaths, itemById, sumBy} from '@gma/analysis';
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {SAMPLE_PLAYERS, sampleHistory, sampleMatch, samplePayload} from '..';
@@ -99,6 +99,19 @@ describe('the matches', () => {
           count('player', player),
         ]),
       );
+    }
+  });
+
+  it('give everybody skills, and items that their gold could pay for', () => {
+    for (const {players, durationSec} of matches) {
+      for (const {skills, level, items, gpm} of players) {
+        expect(skills.length).toBeGreaterThan(5);
+        expect(skills.length).toBeLessThanOrEqual(level);
+        expect(items.length).toBeGreaterThan(0);
+        expect(sumBy(items, id => itemById(id).cost)).toBeLessThan(
+          700 + (gpm * durationSec) / 60,
+        );
+      }
     }
   });
 

@@ -1,0 +1,63 @@
+import {at, HERO_UNIT_PREFIX, levelAtXp, type Hero} from '@gma/analysis';
+import type {Position} from '@gma/contract';
+import {ability_ids, hero_abilities} from 'dotaconstants';
+import fitted from '../../../packages/analysis/src/fitted/builds.json';
+import type {Dice} from './dice';
+import type {Player} from './game';
+
+interface Kit {
+  abilities: (string | string[])[];
+  talents: {name: string; level: number}[];
+}
+
+const KITS: Record<string, Kit | undefined> = hero_abilities;
+const MAXED_FIRST: Record<string, Record<string, number> | undefined> =
+  fitted.skills;
+const IDS = new Map(
+  Object.entries<string>(ability_ids).map(([id, key]) => [key, Number(id)]),
+);
+const ULTIMATE_PLACE = 5;
+
+/** A letter for each point: the three skills by priority, the ultimate, or a talent. */
+const ORDER = 'abacaUabbTbUccTcUTT';
+
+/** The hero's ultimate and three other skills, the one most often maxed first leading. Null for an unusual kit. */
+export function skillsOf(
+  hero: Hero,
+  position: Position,
+): {ultimate: number; basics: number[]} | null {
+  const kit = (KITS[HERO_UNIT_PREFIX + hero.key]?.abilities ?? []).map(
+    key => IDS.get(String(key)) ?? 0,
+  );
+  const games = MAXED_FIRST[`${hero.id}:${position}`] ?? {};
+  const ultimate = kit.slice(ULTIMATE_PLACE).find(id => id in games);
+  const basics = kit
+    .filter(id => id in games && id !== ultimate)
+    .slice(0, 3)
+    .sort((a, b) => (games[b] ?? 0) - (games[a] ?? 0));
+  return ultimate && basics.length === 3 ? {ultimate, basics} : null;
+}
+
+export function skillOrderOf(dice: Dice, player: Player): number[] {
+  const {hero, position, xp} = player;
+  const skills = skillsOf(hero, position);
+  const talents = KITS[HERO_UNIT_PREFIX + hero.key]?.talents ?? [];
+  if (!skills) {
+    return [];
+  }
+  const level = levelAtXp(xp);
+  // From 17 on, only some levels bring a point.
+  const points =
+    Math.min(level, 16) + [18, 20, 25].filter(next => next <= level).length;
+  let tier = 0;
+  return [...ORDER.slice(0, points)].flatMap(letter => {
+    if (letter === 'T') {
+      tier++;
+      const talent = dice.pick(talents.filter(entry => entry.level === tier));
+      return IDS.get(talent?.name ?? '') ?? [];
+    }
+    return letter === 'U'
+      ? skills.ultimate
+      : at(skills.basics, 'abc'.indexOf(letter));
+  });
+}
