@@ -47,7 +47,9 @@ export function simulate(fixture: Fixture): Game {
 function favoured(game: Game, radiantForm: number, certainty: number): Side {
   const extraHeroes =
     aliveOn(game, 'radiant').length - aliveOn(game, 'dire').length;
-  const edge = radiantForm + 10 * radiantLead(game) + 0.3 * extraHeroes;
+  // A lead counts for more as it turns into items.
+  const lead = radiantLead(game) * Math.min(10, game.nowSec / 100);
+  const edge = radiantForm + lead + 0.3 * extraHeroes;
   return game.dice.chance(1 / (1 + Math.exp(-certainty * edge)))
     ? 'radiant'
     : 'dire';

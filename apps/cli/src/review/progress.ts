@@ -5,6 +5,7 @@ export interface Progress {
   stop(): void;
 }
 
+const SAVE_CURSOR = '\u001b7';
 const NONE: Progress = {step() {}, hide() {}, stop() {}};
 
 /** A bar on standard error, if that is a terminal and there are several files. */
@@ -31,6 +32,10 @@ export async function startProgress(files: number): Promise<Progress> {
       process.stderr.clearLine(0);
       process.stderr.cursorTo(0);
     },
-    stop: () => bar.stop(),
+    stop() {
+      // The bar goes back to the last saved place, which would otherwise be above the reviews.
+      process.stderr.write(SAVE_CURSOR);
+      bar.stop();
+    },
   };
 }
