@@ -9,13 +9,13 @@ import {
   paidBetween,
   payoutsOf,
 } from '../../../packages/analysis/src/winProbability/events';
-import type {Bounties} from '../../../packages/analysis/src/winProbability/features';
+import type {Bounties} from '../../../packages/analysis/src/winProbability/situation';
 import {KNOTS, namedCurves, RowBuilder, smoothPenalty} from './curves';
 import type {Game} from './games';
 import {fitLinear, type Row} from './regression';
 
 /** Each match gives hundreds of rows, so a part of them is plenty. */
-const MATCH_STRIDE = 5;
+const MATCH_STRIDE = 8;
 
 /** What each kind of event pays: a regression of every player's gain in a minute on that minute's events. */
 export function fitBounties(games: Game[]): Bounties {
@@ -27,13 +27,14 @@ export function fitBounties(games: Game[]): Bounties {
     curves,
     10,
   );
+  const floors = new Array<number>(penalty.rows).fill(0);
   const fit = (total: keyof Bounties): Bounties['gold'] =>
     namedCurves(
       CAUSES,
       fitLinear({
         rows: used.flatMap(game => gainRows(game, total)),
         penalty,
-        nonNegative: penalty.rows,
+        floors,
       }),
       1,
     );

@@ -1,4 +1,5 @@
 import {CholeskyDecomposition, Matrix} from 'ml-matrix';
+import {chanceOfLogit} from '../../../packages/analysis/src/winProbability/model';
 
 /** One observation. Columns may repeat and come in any order. */
 export interface Row {
@@ -11,18 +12,16 @@ export interface Problem {
   rows: readonly Row[];
   /** The matrix P of the penalty w'Pw / 2. Its size is the number of weights. */
   penalty: Matrix;
-  /** Weights before this index may not be negative. */
-  nonNegative: number;
+  /** The least that each of the first weights may be. The rest are free. */
+  floors: readonly number[];
 }
 
-const MAX_STEPS = 12;
-const SETTLED = 2e-3;
-/** The curvature only steers the steps, so a part of the rows gives the same answer sooner. */
-const CURVATURE_ROWS = 60_000;
-
-export function sigmoid(logit: number): number {
-  return 1 / (1 + Math.exp(-logit));
-}
+const MAX_STEPS = 24;
+const SETTLED = 1e-3;
+/** The curvature only steers the steps, so a stale one from a part of the rows gives the same answer sooner. */
+const STEPS_PER_CURVATURE = 4;
+const CURVATURE_ROWS = 40_000;
+const MAX_SWEEPS = 20_000;
 
 export function scoreOf(
   {columns, values}: Row,
@@ -36,108 +35,136 @@ export function scoreOf(
 }
 
 export function fitLinear(problem: Problem): number[] {
-  const zero = new Array<number>(problem.penalty.rows).fill(0);
-  return newtonStep(
-    problem,
-    zero,
-    score => score,
-    () => 1,
-    1,
-  );
+  const step = stepperOf(problem, 1, () => 1);
+  return step(zerosOf(problem), score => score);
 }
 
 export function fitLogistic(
   problem: Problem,
-  start = new Array<number>(problem.penalty.rows).fill(0),
+  start = zerosOf(problem),
 ): number[] {
   const stride = Math.ceil(problem.rows.length / CURVATURE_ROWS);
   let weights = start;
-  for (let step = 0; step < MAX_STEPS; step++) {
-    const previous = weights;
-    weights = newtonStep(
-      problem,
-      previous,
-      sigmoid,
-      chance => chance * (1 - chance),
-      stride,
-    );
-    if (
-      weights.every(
-        (weight, index) => Math.abs(weight - (previous[index] ?? 0)) < SETTLED,
-      )
-    ) {
-      break;
-    }
-  }
-  return weights;
-}
-
-function newtonStep(
-  {rows, penalty, nonNegative}: Problem,
-  weights: number[],
-  predict: (score: number) => number,
-  slopeAt: (prediction: number) => number,
-  stride: number,
-): number[] {
-  const size = weights.length;
-  const pull = new Float64Array(size);
-  const half = new Float64Array(size * size);
-  rows.forEach((row, index) => {
-    const {columns, values, target} = row;
-    const prediction = predict(scoreOf(row, weights));
-    const slope = index % stride === 0 ? stride * slopeAt(prediction) : 0;
-    for (let a = 0; a < columns.length; a++) {
-      const column = columns[a] ?? 0;
-      const value = values[a] ?? 0;
-      pull[column] = (pull[column] ?? 0) + value * (target - prediction);
-      for (let b = 0; slope > 0 && b <= a; b++) {
-        const cell = column * size + (columns[b] ?? 0);
-        half[cell] =
-          (half[cell] ?? 0) +
-          slope * value * (values[b] ?? 0) * (a === b ? 0.5 : 1);
+  for (let steps = 0; steps < MAX_STEPS; steps += STEPS_PER_CURVATURE) {
+    const step = stepperOf(problem, stride, row => {
+      const chance = chanceOfLogit(scoreOf(row, weights));
+      return chance * (1 - chance);
+    });
+    for (let repeat = 0; repeat < STEPS_PER_CURVATURE; repeat++) {
+      const previous = weights;
+      weights = step(previous, chanceOfLogit);
+      if (
+        weights.every(
+          (weight, index) =>
+            Math.abs(weight - (previous[index] ?? 0)) < SETTLED,
+        )
+      ) {
+        return weights;
       }
     }
-  });
-  const halves = Matrix.from1DArray(size, size, half);
-  const curvature = halves.add(halves.transpose());
-  const right = curvature
-    .mmul(Matrix.columnVector(weights))
-    .add(Matrix.columnVector(pull));
-  return solveBounded(curvature.add(penalty), right, nonNegative);
+  }
+  throw new Error(`The logistic fit did not settle in ${MAX_STEPS} steps.`);
 }
 
-/** Minimises w'Aw / 2 - b'w with the first weights at or above zero, having eliminated the free ones. */
-function solveBounded(a: Matrix, b: Matrix, bounded: number): number[] {
+function zerosOf({penalty}: Problem): number[] {
+  return new Array<number>(penalty.rows).fill(0);
+}
+
+/** Newton steps that share one curvature. */
+function stepperOf(
+  {rows, penalty, floors}: Problem,
+  stride: number,
+  slopeOf: (row: Row) => number,
+): (weights: number[], predict: (score: number) => number) => number[] {
+  const curvature = curvatureOf(
+    rows.filter((_, index) => index % stride === 0),
+    penalty.rows,
+    slopeOf,
+  ).mul(stride);
+  const solve = boundedSolver(Matrix.add(curvature, penalty), floors);
+  return (weights, predict) => {
+    const pull = new Float64Array(weights.length);
+    for (const row of rows) {
+      const {columns, values, target} = row;
+      const error = target - predict(scoreOf(row, weights));
+      for (let entry = 0; entry < columns.length; entry++) {
+        const column = columns[entry] ?? 0;
+        pull[column] = (pull[column] ?? 0) + (values[entry] ?? 0) * error;
+      }
+    }
+    return solve(
+      curvature
+        .mmul(Matrix.columnVector(weights))
+        .add(Matrix.columnVector(pull)),
+    );
+  };
+}
+
+function curvatureOf(
+  rows: readonly Row[],
+  size: number,
+  slopeOf: (row: Row) => number,
+): Matrix {
+  const half = new Float64Array(size * size);
+  for (const row of rows) {
+    const {columns, values} = row;
+    const slope = slopeOf(row);
+    for (let a = 0; a < columns.length; a++) {
+      const offset = (columns[a] ?? 0) * size;
+      const scale = slope * (values[a] ?? 0);
+      for (let b = 0; b <= a; b++) {
+        const cell = offset + (columns[b] ?? 0);
+        half[cell] =
+          (half[cell] ?? 0) + scale * (values[b] ?? 0) * (a === b ? 0.5 : 1);
+      }
+    }
+  }
+  const halves = Matrix.from1DArray(size, size, half);
+  return halves.add(halves.transpose());
+}
+
+/** Minimises w'Aw / 2 - b'w above the floors, having eliminated the free weights. */
+function boundedSolver(
+  a: Matrix,
+  floors: readonly number[],
+): (b: Matrix) => number[] {
   const last = a.rows - 1;
-  if (bounded === 0) {
-    return new CholeskyDecomposition(a).solve(b).to1DArray();
-  }
+  const bounded = floors.length;
   if (bounded > last) {
-    return descend(a, b);
+    return b => descend(a, b, floors);
   }
-  const coupling = a.subMatrix(0, bounded - 1, bounded, last);
   const free = new CholeskyDecomposition(
     a.subMatrix(bounded, last, bounded, last),
   );
+  if (bounded === 0) {
+    return b => free.solve(b).to1DArray();
+  }
+  const coupling = a.subMatrix(0, bounded - 1, bounded, last);
   const response = free.solve(coupling.transpose());
-  const alone = free.solve(b.subMatrix(bounded, last, 0, 0));
-  const head = descend(
-    a.subMatrix(0, bounded - 1, 0, bounded - 1).sub(coupling.mmul(response)),
-    b.subMatrix(0, bounded - 1, 0, 0).sub(coupling.mmul(alone)),
-  );
-  return [
-    ...head,
-    ...alone.sub(response.mmul(Matrix.columnVector(head))).to1DArray(),
-  ];
+  const reduced = a
+    .subMatrix(0, bounded - 1, 0, bounded - 1)
+    .sub(coupling.mmul(response));
+  return b => {
+    const alone = free.solve(b.subMatrix(bounded, last, 0, 0));
+    const head = descend(
+      reduced,
+      b.subMatrix(0, bounded - 1, 0, 0).sub(coupling.mmul(alone)),
+      floors,
+    );
+    return [
+      ...head,
+      ...alone.sub(response.mmul(Matrix.columnVector(head))).to1DArray(),
+    ];
+  };
 }
 
-/** Coordinate descent, which holds each weight at or above zero. */
-function descend(a: Matrix, b: Matrix): number[] {
+/** Coordinate descent, which holds each weight at or above its floor. */
+function descend(a: Matrix, b: Matrix, floors: readonly number[]): number[] {
   const rows = a.to2DArray();
-  const weights = new Float64Array(a.rows);
+  const weights = Float64Array.from(floors);
   for (
     let sweep = 0, moved = Infinity;
-    sweep < 20_000 && moved > 1e-6;
+    sweep < MAX_SWEEPS && moved > 1e-7;
     sweep++
   ) {
     moved = 0;
@@ -147,7 +174,10 @@ function descend(a: Matrix, b: Matrix): number[] {
         slope += (row[column] ?? 0) * (weights[column] ?? 0);
       }
       const previous = weights[index] ?? 0;
-      const next = Math.max(0, previous - slope / a.get(index, index));
+      const next = Math.max(
+        floors[index] ?? 0,
+        previous - slope / a.get(index, index),
+      );
       weights[index] = next;
       moved = Math.max(moved, Math.abs(next - previous));
     });

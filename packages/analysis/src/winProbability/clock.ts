@@ -6,7 +6,7 @@ export const KNOT_MINUTES: readonly number[] = [0, 5, 10, 17, 25, 35, 45, 60];
 /** A Turbo minute does the work of this many normal ones. */
 const TURBO_PACE = 1.6;
 /** At the same stage of the game, Turbo heroes have this much more gold and XP. */
-const TURBO_WEALTH = 1.4;
+const TURBO_WEALTH = 1.35;
 /** The purse that heroes start with. It also keeps the first minute's ratios tame. */
 export const HEAD_START = 600;
 
@@ -27,7 +27,7 @@ export function usualGold(minute: number): number {
 }
 
 export function usualXp(minute: number): number {
-  return HEAD_START + minute * (330 + 7 * minute);
+  return HEAD_START + minute * (260 + 8.5 * minute);
 }
 
 /** Where a minute lies among the knots: 2.5 is halfway from the third to the fourth. */
@@ -50,4 +50,14 @@ export function curveAt(curve: readonly number[], position: number): number {
   return position === knot
     ? low
     : low + ((curve[knot + 1] ?? 0) - low) * (position - knot);
+}
+
+/** From -1 at the horn, through 0 at minute 20, to 1 from minute 45. */
+export function lateness(minute: number): number {
+  return minute < 20 ? minute / 20 - 1 : Math.min(1, (minute - 20) / 25);
+}
+
+/** What is left of an early advantage: 1 at the horn, half at minute 6. */
+export function earliness(minute: number): number {
+  return 1 / (1 + minute / 6);
 }

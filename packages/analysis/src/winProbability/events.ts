@@ -1,9 +1,10 @@
 import type {Queue} from '@gma/contract';
-import {aegisLifeSec, levelAtXp, respawnSec} from '../game/levels';
+import {levelAtXp, respawnSec} from '../game/levels';
 import {byTime, totalAt} from '../match/samples';
 import {otherSide, sideOf, teamOf} from '../match/sides';
-import type {Death, Timeline} from '../match/types';
+import type {Death} from '../match/types';
 import {at} from '../numbers';
+import type {Course} from './course';
 
 /** How often a logged death that could have been a revival was a real one. */
 const REAL_SHARE = {aegis: 0.8, reincarnation: 0.3};
@@ -12,6 +13,9 @@ export const BUYBACK_COOLDOWN_SEC = 480;
 const BUYBACK_PENALTY_SEC = 25;
 /** A hero earns nothing on the way back from the fountain either. */
 const WALK_BACK_SEC = 15;
+export const LONGEST_RESPAWN_SEC =
+  respawnSec(Infinity, 'ranked') + BUYBACK_PENALTY_SEC;
+export const LONGEST_PAYOUT_SEC = LONGEST_RESPAWN_SEC + WALK_BACK_SEC;
 
 export interface Absence {
   timeSec: number;
@@ -46,21 +50,14 @@ export interface Payout {
   size: number;
 }
 
-export interface AegisHold {
-  timeSec: number;
-  endSec: number;
-  expiresAtSec: number;
-  player: number;
-}
-
 const ALONE = Array.from({length: 10}, (_, player) => [player]);
 
-export function certaintyOf({possibleRevival}: Death): number {
+function certaintyOf({possibleRevival}: Death): number {
   return possibleRevival === null ? 1 : REAL_SHARE[possibleRevival];
 }
 
 /** One for each logged death. None depends on another, so that one more death never shortens any. */
-export function absencesOf(timeline: Timeline, queue: Queue): Absence[] {
+export function absencesOf(timeline: Course, queue: Queue): Absence[] {
   return timeline.deaths.map(death => {
     const {timeSec, player} = death;
     let stranded = false;
@@ -94,24 +91,9 @@ export function absencesOf(timeline: Timeline, queue: Queue): Absence[] {
   });
 }
 
-export function aegisHoldsOf(timeline: Timeline, queue: Queue): AegisHold[] {
-  return timeline.aegises.map(({timeSec, player}) => {
-    const expiresAtSec = timeSec + aegisLifeSec(queue);
-    const death = timeline.deaths.find(
-      next => next.player === player && next.timeSec >= timeSec,
-    );
-    return {
-      timeSec,
-      endSec: Math.min(expiresAtSec, death?.timeSec ?? Infinity),
-      expiresAtSec,
-      player,
-    };
-  });
-}
-
 /** In time order. */
 export function payoutsOf(
-  timeline: Timeline,
+  timeline: Course,
   absences: readonly Absence[],
 ): Payout[] {
   const payouts: Payout[] = [];

@@ -1,0 +1,67 @@
+import type {Queue} from '@gma/contract';
+import {aegisLifeSec} from '../game/levels';
+import {byTime} from '../match/samples';
+import {signOf, type Course} from './course';
+import {BUYBACK_COOLDOWN_SEC} from './events';
+import {LEAD} from './leads';
+
+const BARRACKS_PER_SIDE = 6;
+
+/** A change in one lead that starts at an exact second, and may fade or be ended. */
+export interface Milestone {
+  timeSec: number;
+  endSec: number;
+  /** It falls evenly to nothing over this time; Infinity where it stays. */
+  fadeSec: number;
+  lead: number;
+  sign: number;
+}
+
+/** In time order. */
+export function milestonesOf(course: Course, queue: Queue): Milestone[] {
+  const milestones: Milestone[] = [];
+  const add = (
+    timeSec: number,
+    lead: number,
+    sign: number,
+    fadeSec = Infinity,
+    endSec = Infinity,
+  ): void => {
+    milestones.push({
+      timeSec,
+      endSec: Math.min(endSec, timeSec + fadeSec),
+      fadeSec,
+      lead,
+      sign,
+    });
+  };
+  const barracksLost = {radiant: 0, dire: 0};
+  for (const {timeSec, owner, kind, tier} of course.buildings) {
+    const sign = owner === 'radiant' ? -1 : 1;
+    if (kind === 'tower') {
+      add(timeSec, (tier ?? 1) > 2 ? LEAD.baseTowers : LEAD.outerTowers, sign);
+    } else if (kind !== 'ancient') {
+      add(timeSec, LEAD.barracks, sign);
+      if (++barracksLost[owner] === BARRACKS_PER_SIDE) {
+        add(timeSec, LEAD.megaCreeps, sign);
+      }
+    }
+  }
+  for (const {timeSec, player} of course.buybacks) {
+    add(timeSec, LEAD.buybacksSpent, -signOf(player));
+    add(timeSec, LEAD.buybackCooldown, -signOf(player), BUYBACK_COOLDOWN_SEC);
+  }
+  for (const {timeSec, player} of course.aegises) {
+    const death = course.deaths.find(
+      next => next.player === player && next.timeSec >= timeSec,
+    );
+    add(
+      timeSec,
+      LEAD.aegis,
+      signOf(player),
+      aegisLifeSec(queue),
+      death?.timeSec,
+    );
+  }
+  return milestones.sort(byTime);
+}

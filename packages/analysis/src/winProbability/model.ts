@@ -1,0 +1,129 @@
+import type {Queue} from '@gma/contract';
+import {at, clamp} from '../numbers';
+import {curveAt, earliness, knotPosition, lateness} from './clock';
+import {signOf, type Course} from './course';
+import {LEAD_NAMES, type LeadName} from './leads';
+import {WARES} from './purchases';
+import {Situation, type Bounties} from './situation';
+
+export interface WinProbability {
+  /** Radiant's chance at any second. Events at that second count. */
+  at(timeSec: number): number;
+  /** Both ends rest on the gold and XP sample of `fromSec`, so a later sample's step never passes for an event's cost. */
+  across(fromSec: number, toSec: number): {before: number; after: number};
+}
+
+/** Log-odds for the hero's team. */
+export interface HeroTerms {
+  strength: number;
+  /** Times `lateness`. */
+  scaling: number;
+  /** Times the hero's gold above the usual. Never so negative that it outweighs the gold lead's own weight. */
+  gold: number;
+  xp: number;
+}
+
+/** Log-odds for the buyer's team. */
+export interface ItemTerms {
+  lasting: number;
+  /** Times `earliness`. */
+  early: number;
+}
+
+export interface Coefficients {
+  bounties: Bounties;
+  /** Log-odds per unit of each lead, as curves over the knots. */
+  weights: Record<LeadName, number[]>;
+  /** By hero ID. */
+  heroes: Record<string, HeroTerms>;
+  /** By item key. */
+  items: Record<string, ItemTerms>;
+}
+
+export type WinModel = (
+  heroIds: readonly number[],
+  course: Course,
+  queue: Queue,
+) => WinProbability;
+
+const NEUTRAL_HERO: HeroTerms = {strength: 0, scaling: 0, gold: 0, xp: 0};
+const NEUTRAL_ITEM: ItemTerms = {lasting: 0, early: 0};
+/** No game is surer than about 999 in 1,000. */
+const MAX_LOGIT = 7;
+
+export function chanceOfLogit(logit: number): number {
+  return 1 / (1 + Math.exp(-clamp(logit, -MAX_LOGIT, MAX_LOGIT)));
+}
+
+export function winModelOf({
+  bounties,
+  weights,
+  heroes,
+  items,
+}: Coefficients): WinModel {
+  const curves = LEAD_NAMES.map(name => weights[name]);
+  const wareTerms = WARES.map(({key}) => items[key] ?? NEUTRAL_ITEM);
+  return (heroIds, course, queue) => {
+    const situation = new Situation(course, queue, bounties);
+    const lineUp = heroIds.map(id => heroes[id] ?? NEUTRAL_HERO);
+    const bought = itemTermsBySample(situation, wareTerms);
+    const chance = (timeSec: number, sampledBySec: number): number => {
+      situation.moveTo(timeSec, sampledBySec);
+      const {minute, sample, leads} = situation;
+      const {lasting, early} = sample < 0 ? NEUTRAL_ITEM : at(bought, sample);
+      const position = knotPosition(minute);
+      let logit =
+        lasting + early * earliness(minute) + heroLogit(situation, lineUp);
+      let lead = 0;
+      for (const curve of curves) {
+        logit += curveAt(curve, position) * (leads[lead++] ?? 0);
+      }
+      return chanceOfLogit(logit);
+    };
+    return {
+      at: timeSec => chance(timeSec, timeSec),
+      across: (fromSec, toSec) => ({
+        before: chance(fromSec, fromSec),
+        after: chance(toSec, fromSec),
+      }),
+    };
+  };
+}
+
+function heroLogit(
+  {minute, gold, xp}: Situation,
+  lineUp: readonly HeroTerms[],
+): number {
+  const late = lateness(minute);
+  let logit = 0;
+  let player = 0;
+  for (const hero of lineUp) {
+    logit +=
+      signOf(player) *
+      (hero.strength +
+        hero.scaling * late +
+        hero.gold * ((gold[player] ?? 1) - 1) +
+        hero.xp * ((xp[player] ?? 1) - 1));
+    player++;
+  }
+  return logit;
+}
+
+function itemTermsBySample(
+  {baskets}: Situation,
+  wareTerms: readonly ItemTerms[],
+): ItemTerms[] {
+  let sofar = NEUTRAL_ITEM;
+  return baskets.map(({wares, signs}) => {
+    let {lasting, early} = sofar;
+    let entry = 0;
+    for (const {index} of wares) {
+      const terms = wareTerms[index] ?? NEUTRAL_ITEM;
+      const sign = signs[entry++] ?? 0;
+      lasting += sign * terms.lasting;
+      early += sign * terms.early;
+    }
+    sofar = {lasting, early};
+    return sofar;
+  });
+}

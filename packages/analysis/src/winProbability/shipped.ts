@@ -1,0 +1,81 @@
+import type {Queue} from '@gma/contract';
+import fitted from '../fitted/winProbability.json';
+import type {Match, Timeline} from '../match/types';
+import {
+  curveAt,
+  HEAD_START,
+  knotPosition,
+  normalMinute,
+  usualGold,
+  usualXp,
+  wealthOf,
+} from './clock';
+import type {Course} from './course';
+import {chanceOfLogit, winModelOf, type WinProbability} from './model';
+
+const model = winModelOf(fitted);
+
+/** How a team's gold and XP are usually shared out, richest first, twice over for the two teams. */
+const USUAL_SHARES = [1.4, 1.2, 1, 0.75, 0.65, 1.4, 1.2, 1, 0.75, 0.65];
+/** The part of a team's gold that goes to its three richest heroes. */
+const CORE_SHARE = 0.72;
+const PRICE_AFTER_SEC = 30;
+
+export function winProbabilityOf(
+  {players, queue}: Match,
+  timeline: Timeline,
+): WinProbability {
+  return model(
+    players.map(({heroId}) => heroId),
+    timeline,
+    queue,
+  );
+}
+
+/** The win chance that this much extra team gold, gathered slowly and spent on items, is worth in an even game. */
+export function chanceOfGold(
+  gold: number,
+  timeSec: number,
+  queue: Queue,
+): number {
+  const minute = normalMinute(timeSec, queue);
+  const position = knotPosition(minute);
+  const {weights} = fitted;
+  const weight =
+    curveAt(weights.gold, position) +
+    curveAt(weights.goldAlive, position) +
+    curveAt(weights.itemWorth, position) +
+    curveAt(weights.coreGold, position) * CORE_SHARE;
+  return (
+    chanceOfLogit((weight * gold) / (usualGold(minute) * wealthOf(queue))) - 0.5
+  );
+}
+
+/** What it costs in an even game when a hero of average wealth dies and nothing is taken in return. */
+export function chanceOfDeath(timeSec: number, queue: Queue): number {
+  const beforeSec = timeSec - 1;
+  const minute = normalMinute(beforeSec, queue);
+  const earned = (usual: number, share: number): number[] => [
+    (usual - HEAD_START) * share * wealthOf(queue),
+  ];
+  const evenGame: Course = {
+    sampleTimes: [beforeSec],
+    players: USUAL_SHARES.map(share => ({
+      gold: earned(usualGold(minute), share),
+      xp: earned(usualXp(minute), share),
+      lastHits: [0],
+      purchases: [],
+    })),
+    deaths: [{timeSec, player: 2, killer: 7, possibleRevival: null}],
+    buybacks: [],
+    buildings: [],
+    roshanKills: [],
+    tormentorKills: [],
+    aegises: [],
+  };
+  const {before, after} = model([], evenGame, queue).across(
+    beforeSec,
+    timeSec + PRICE_AFTER_SEC,
+  );
+  return before - after;
+}

@@ -1,0 +1,253 @@
+import type {Queue} from '@gma/contract';
+import {sampleIndexAt} from '../match/samples';
+import {at} from '../numbers';
+import {
+  curveAt,
+  HEAD_START,
+  knotPosition,
+  normalMinute,
+  usualGold,
+  usualXp,
+  wealthOf,
+} from './clock';
+import {signOf, type Course} from './course';
+import {
+  absencesOf,
+  LONGEST_PAYOUT_SEC,
+  LONGEST_RESPAWN_SEC,
+  paidBetween,
+  payoutsOf,
+  type Absence,
+  type Cause,
+  type Payout,
+} from './events';
+import {LEAD, LEAD_NAMES} from './leads';
+import {milestonesOf, type Milestone} from './milestones';
+import {basketsOf, type Basket} from './purchases';
+
+/** What each cause pays, as a curve over the knots. */
+export type Bounties = Record<'gold' | 'xp', Record<Cause, number[]>>;
+
+const RECENT_GOLD_MINUTES = 8;
+const RECENT_LAST_HITS_MINUTES = 5;
+/** Brings last hits to the scale of the other leads. */
+const LAST_HITS_UNIT = 60;
+/** A hero counts as less and less dead over this last part of the longest respawn. */
+const RETURN_SHARE = 1 / 8;
+
+/** The leads that move only when a sample is taken. */
+interface Sample {
+  timeSec: number;
+  goldUnit: number;
+  xpUnit: number;
+  earlierGold: number;
+  recentLastHits: number;
+  itemWorth: number;
+}
+
+const NO_SAMPLE: Sample = {
+  timeSec: -Infinity,
+  goldUnit: 0,
+  xpUnit: 0,
+  earlierGold: 0,
+  recentLastHits: 0,
+  itemWorth: 0,
+};
+
+/** The state of a match at one second, for fitting and for use alike. Each `moveTo` overwrites it. */
+export class Situation {
+  minute = 0;
+  /** The sample that it rests on; -1 before the first. */
+  sample = -1;
+  readonly leads = new Float64Array(LEAD_NAMES.length);
+  /** Each hero's estimated total, where 1 is usual for the minute. */
+  readonly gold = new Float64Array(10);
+  readonly xp = new Float64Array(10);
+  readonly baskets: Basket[];
+
+  /** Each hero's respawn time left, where 1 is the longest. */
+  private readonly respawn = new Float64Array(10);
+  private readonly samples: Sample[];
+  private readonly absences: Absence[];
+  private readonly absenceTimes: number[];
+  private readonly payouts: {payout: Payout; gold: number; xp: number}[];
+  private readonly payoutTimes: number[];
+  private readonly milestones: Milestone[];
+
+  constructor(
+    private readonly course: Course,
+    private readonly queue: Queue,
+    bounties: Bounties,
+  ) {
+    this.baskets = basketsOf(course);
+    this.samples = samplesOf(course, queue, this.baskets);
+    this.milestones = milestonesOf(course, queue);
+    this.absences = absencesOf(course, queue);
+    this.absenceTimes = this.absences.map(({timeSec}) => timeSec);
+    this.payouts = payoutsOf(course, this.absences).map(payout => {
+      const position = knotPosition(normalMinute(payout.timeSec, queue));
+      return {
+        payout,
+        gold: curveAt(bounties.gold[payout.cause], position),
+        xp: curveAt(bounties.xp[payout.cause], position),
+      };
+    });
+    this.payoutTimes = this.payouts.map(({payout}) => payout.timeSec);
+  }
+
+  /** Uses the last sample taken by `sampledBySec`, and every event up to `timeSec`. */
+  moveTo(timeSec: number, sampledBySec: number): void {
+    this.minute = normalMinute(timeSec, this.queue);
+    this.sample = sampleIndexAt(this.course.sampleTimes, sampledBySec);
+    const sample = this.sample < 0 ? NO_SAMPLE : at(this.samples, this.sample);
+    this.leads.fill(0);
+    this.estimateTotals(timeSec, sample);
+    this.countAbsences(timeSec);
+    this.countTotals(0);
+    this.countTotals(5);
+    this.add(LEAD.recentGold, -sample.earlierGold);
+    this.add(LEAD.recentLastHits, sample.recentLastHits);
+    this.add(LEAD.itemWorth, sample.itemWorth);
+    for (const milestone of this.milestones) {
+      if (milestone.timeSec > timeSec) {
+        break;
+      }
+      if (timeSec < milestone.endSec) {
+        this.add(
+          milestone.lead,
+          milestone.sign *
+            (1 - (timeSec - milestone.timeSec) / milestone.fadeSec),
+        );
+      }
+    }
+  }
+
+  private add(lead: number, value: number): void {
+    this.leads[lead] = (this.leads[lead] ?? 0) + value;
+  }
+
+  /** Between samples each hero keeps the same share of the usual total, but for what events pay. */
+  private estimateTotals(timeSec: number, sample: Sample): void {
+    const {gold, xp, payouts} = this;
+    let index = 0;
+    for (const totals of this.course.players) {
+      gold[index] =
+        this.sample < 0 ? 1 : this.shareOf(totals.gold, sample.goldUnit);
+      xp[index++] =
+        this.sample < 0 ? 1 : this.shareOf(totals.xp, sample.xpUnit);
+    }
+    const perGold = 1 / usualGold(this.minute);
+    const perXp = 1 / usualXp(this.minute);
+    for (
+      let next =
+        sampleIndexAt(this.payoutTimes, sample.timeSec - LONGEST_PAYOUT_SEC) +
+        1;
+      next < payouts.length;
+      next++
+    ) {
+      const due = payouts[next];
+      if (!due || due.payout.timeSec > timeSec) {
+        break;
+      }
+      const paid = paidBetween(due.payout, sample.timeSec, timeSec);
+      if (paid !== 0) {
+        for (const player of due.payout.players) {
+          gold[player] = (gold[player] ?? 0) + paid * due.gold * perGold;
+          xp[player] = (xp[player] ?? 0) + paid * due.xp * perXp;
+        }
+      }
+    }
+  }
+
+  private shareOf(totals: readonly number[], unit: number): number {
+    return (
+      ((totals[this.sample] ?? 0) + HEAD_START * wealthOf(this.queue)) * unit
+    );
+  }
+
+  private countAbsences(timeSec: number): void {
+    const {absences, respawn} = this;
+    respawn.fill(0);
+    for (
+      let next =
+        sampleIndexAt(this.absenceTimes, timeSec - LONGEST_RESPAWN_SEC) + 1;
+      next < absences.length;
+      next++
+    ) {
+      const absence = absences[next];
+      if (!absence || absence.timeSec > timeSec) {
+        break;
+      }
+      const {player, certainty, respawnAtSec, buybackAtSec} = absence;
+      if (timeSec < respawnAtSec && timeSec < buybackAtSec) {
+        const left = (respawnAtSec - timeSec) / LONGEST_RESPAWN_SEC;
+        const loss = -signOf(player) * certainty;
+        respawn[player] = Math.max(respawn[player] ?? 0, left * certainty);
+        this.add(LEAD.dead, loss * Math.min(1, left / RETURN_SHARE));
+        this.add(LEAD.respawnTime, loss * left);
+        this.add(LEAD.strandedTime, absence.stranded ? loss * left : 0);
+      }
+    }
+  }
+
+  private countTotals(firstPlayer: number): void {
+    let gold = 0;
+    let goldAlive = 0;
+    let xp = 0;
+    let poorest = Infinity;
+    let nextPoorest = Infinity;
+    for (let player = firstPlayer; player < firstPlayer + 5; player++) {
+      const own = this.gold[player] ?? 0;
+      gold += own;
+      // An estimate can dip below zero, where a death would otherwise help.
+      goldAlive += own - Math.max(0, own) * (this.respawn[player] ?? 0);
+      xp += this.xp[player] ?? 0;
+      nextPoorest = Math.min(nextPoorest, Math.max(poorest, own));
+      poorest = Math.min(poorest, own);
+    }
+    const sign = signOf(firstPlayer);
+    this.add(LEAD.gold, sign * gold);
+    this.add(LEAD.goldAlive, sign * goldAlive);
+    this.add(LEAD.coreGold, sign * (gold - poorest - nextPoorest));
+    this.add(LEAD.recentGold, sign * gold);
+    this.add(LEAD.xp, sign * xp);
+  }
+}
+
+function samplesOf(
+  {sampleTimes, players}: Course,
+  queue: Queue,
+  baskets: Basket[],
+): Sample[] {
+  const minutes = sampleTimes.map(timeSec => normalMinute(timeSec, queue));
+  const goldLeads = minutes.map(() => 0);
+  const lastHitLeads = minutes.map(() => 0);
+  players.forEach(({gold, lastHits}, player) => {
+    const sign = signOf(player);
+    for (let sample = 0; sample < minutes.length; sample++) {
+      goldLeads[sample] = (goldLeads[sample] ?? 0) + sign * (gold[sample] ?? 0);
+      lastHitLeads[sample] =
+        (lastHitLeads[sample] ?? 0) + sign * (lastHits[sample] ?? 0);
+    }
+  });
+  let worth = 0;
+  return minutes.map((minute, sample) => {
+    const ago = (leads: number[], span: number): number => {
+      const earlier = sampleIndexAt(minutes, minute - span);
+      return earlier < 0 ? 0 : (leads[earlier] ?? 0);
+    };
+    const goldUnit = 1 / (usualGold(minute) * wealthOf(queue));
+    worth += at(baskets, sample).worth;
+    return {
+      timeSec: at(sampleTimes, sample),
+      goldUnit,
+      xpUnit: 1 / (usualXp(minute) * wealthOf(queue)),
+      earlierGold: ago(goldLeads, RECENT_GOLD_MINUTES) * goldUnit,
+      recentLastHits:
+        (at(lastHitLeads, sample) -
+          ago(lastHitLeads, RECENT_LAST_HITS_MINUTES)) /
+        LAST_HITS_UNIT,
+      itemWorth: worth * goldUnit,
+    };
+  });
+}

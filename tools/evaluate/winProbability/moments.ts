@@ -1,0 +1,54 @@
+import {at, sumBy} from '@gma/analysis';
+import {signOf} from '../../../packages/analysis/src/winProbability/course';
+import type {Unseen} from './scores';
+
+const WINDOW_SEC = 30;
+
+/** How far the chance jumps when a new sample replaces the estimate, in rising order. */
+export function stepsAtSamples(unseen: Unseen[]): number[] {
+  return unseen
+    .flatMap(({game, chance}) =>
+      game.timeline.sampleTimes.map(timeSec =>
+        Math.abs(
+          chance.at(timeSec) - chance.across(timeSec - 1, timeSec).after,
+        ),
+      ),
+    )
+    .sort((a, b) => a - b);
+}
+
+/**
+ * Deaths with no other within 30 s either side: the mean drop that the model charges the victim's team,
+ * and how far that team's real win rate lay below the model's reading before the death.
+ */
+export function loneDeaths(
+  unseen: Unseen[],
+  fromSec: number,
+  toSec: number,
+): {count: number; charged: number; real: number} {
+  const deaths = unseen.flatMap(({game: {timeline, outcome}, chance}) =>
+    timeline.deaths
+      .filter(
+        ({timeSec}, index, all) =>
+          timeSec >= fromSec &&
+          timeSec < toSec &&
+          (index === 0 || timeSec - at(all, index - 1).timeSec > WINDOW_SEC) &&
+          (all[index + 1]?.timeSec ?? Infinity) - timeSec > WINDOW_SEC,
+      )
+      .map(({timeSec, player}) => {
+        const {before, after} = chance.across(
+          timeSec - 1,
+          timeSec + WINDOW_SEC,
+        );
+        return {
+          charged: signOf(player) * (before - after),
+          real: signOf(player) * (before - outcome),
+        };
+      }),
+  );
+  return {
+    count: deaths.length,
+    charged: sumBy(deaths, death => death.charged) / deaths.length,
+    real: sumBy(deaths, death => death.real) / deaths.length,
+  };
+}

@@ -1,0 +1,149 @@
+import {at, HEROES, roundTo} from '@gma/analysis';
+import {
+  earliness,
+  knotPosition,
+  lateness,
+} from '../../../packages/analysis/src/winProbability/clock';
+import {signOf} from '../../../packages/analysis/src/winProbability/course';
+import {LEAD_NAMES} from '../../../packages/analysis/src/winProbability/leads';
+import type {
+  Coefficients,
+  HeroTerms,
+} from '../../../packages/analysis/src/winProbability/model';
+import {WARES} from '../../../packages/analysis/src/winProbability/purchases';
+import {
+  Situation,
+  type Bounties,
+} from '../../../packages/analysis/src/winProbability/situation';
+import {KNOTS, namedCurves, RowBuilder, smoothPenalty} from './curves';
+import type {Game} from './games';
+import type {Problem, Row} from './regression';
+
+// The penalties were chosen by cross-validation within the pro games of patches 7.37 to 7.39 alone.
+const CURVE_RIDGE = 2.5;
+const CURVE_STIFFNESS = 100;
+const HERO_RIDGES: HeroTerms = {
+  strength: 1200,
+  scaling: 1200,
+  gold: 140,
+  xp: 170,
+};
+const LASTING_ITEM_RIDGE = 2500;
+const EARLY_ITEM_RIDGE = 700;
+const SUPPLY_RIDGE = 3500;
+/** Cheaper items are parts, and say nothing late in a game. */
+const LASTING_ITEM_COST = 1400;
+/** Gold and XP weigh at least this, and no hero's own term may take more away: so more is never worse. */
+const LEAST_WEALTH_WEIGHT = 0.15;
+const DECIMALS = 4;
+
+const ridges = new Array<number>(LEAD_NAMES.length * KNOTS).fill(CURVE_RIDGE);
+const newColumn = (ridge: number): number => ridges.push(ridge) - 1;
+
+const HERO_COLUMNS = new Map(
+  HEROES.map(({id}) => [
+    id,
+    {
+      strength: newColumn(HERO_RIDGES.strength),
+      scaling: newColumn(HERO_RIDGES.scaling),
+      gold: newColumn(HERO_RIDGES.gold),
+      xp: newColumn(HERO_RIDGES.xp),
+    },
+  ]),
+);
+
+const ITEM_COLUMNS = WARES.filter(
+  ({key, cost, isSupply}) =>
+    (cost > 0 || isSupply) && !key.startsWith('recipe_'),
+).map(ware => ({
+  ware,
+  early: newColumn(ware.isSupply ? SUPPLY_RIDGE : EARLY_ITEM_RIDGE),
+  lasting:
+    ware.cost >= LASTING_ITEM_COST ? newColumn(LASTING_ITEM_RIDGE) : null,
+}));
+
+export function problemOf(rows: Row[]): Problem {
+  return {
+    rows,
+    penalty: smoothPenalty(ridges, LEAD_NAMES.length, CURVE_STIFFNESS),
+    floors: LEAD_NAMES.flatMap(name =>
+      new Array<number>(KNOTS).fill(
+        name === 'gold' || name === 'xp' ? LEAST_WEALTH_WEIGHT : 0,
+      ),
+    ),
+  };
+}
+
+/** One row for each of the given seconds, which must rise. */
+export function rowsOf(
+  {match, timeline, outcome}: Game,
+  times: number[],
+  bounties: Bounties,
+): Row[] {
+  const situation = new Situation(timeline, match.queue, bounties);
+  const bought = new Float64Array(WARES.length);
+  let counted = -1;
+  return times.map(timeSec => {
+    situation.moveTo(timeSec, timeSec);
+    const {minute, sample, leads, gold, xp, baskets} = situation;
+    while (counted < sample) {
+      const {wares, signs} = at(baskets, ++counted);
+      wares.forEach(({index}, entry) => {
+        bought[index] = at(bought, index) + at(signs, entry);
+      });
+    }
+    const row = new RowBuilder();
+    leads.forEach((lead, curve) =>
+      row.addToCurve(curve, knotPosition(minute), lead),
+    );
+    match.players.forEach(({heroId}, player) => {
+      const columns = HERO_COLUMNS.get(heroId);
+      const sign = signOf(player);
+      if (columns) {
+        row.add(columns.strength, sign);
+        row.add(columns.scaling, sign * lateness(minute));
+        row.add(columns.gold, sign * (at(gold, player) - 1));
+        row.add(columns.xp, sign * (at(xp, player) - 1));
+      }
+    });
+    for (const {ware, early, lasting} of ITEM_COLUMNS) {
+      const count = bought[ware.index] ?? 0;
+      row.add(early, count * earliness(minute));
+      if (lasting !== null) {
+        row.add(lasting, count);
+      }
+    }
+    return row.build(outcome);
+  });
+}
+
+export function coefficientsOf(
+  weights: number[],
+  bounties: Bounties,
+): Coefficients {
+  const read = (column: number | null): number =>
+    column === null ? 0 : roundTo(at(weights, column), DECIMALS);
+  return {
+    bounties,
+    weights: namedCurves(LEAD_NAMES, weights, DECIMALS),
+    heroes: Object.fromEntries(
+      [...HERO_COLUMNS].map(([id, {strength, scaling, gold, xp}]) => [
+        id,
+        {
+          strength: read(strength),
+          scaling: read(scaling),
+          gold: Math.max(-LEAST_WEALTH_WEIGHT, read(gold)),
+          xp: Math.max(-LEAST_WEALTH_WEIGHT, read(xp)),
+        },
+      ]),
+    ),
+    items: Object.fromEntries(
+      ITEM_COLUMNS.filter(({early}) => read(early) !== 0).map(
+        ({ware, early, lasting}) => [
+          ware.key,
+          {lasting: read(lasting), early: read(early)},
+        ],
+      ),
+    ),
+  };
+}

@@ -1,0 +1,49 @@
+import {
+  chanceOfLogit,
+  type Coefficients,
+} from '../../../packages/analysis/src/winProbability/model';
+import {fitBounties} from './bounties';
+import {coefficientsOf, problemOf, rowsOf} from './design';
+import type {Game} from './games';
+import {fitLogistic, scoreOf, type Row} from './regression';
+
+/** Not a whole number of minutes, so that the rows fall at every distance from a sample. */
+const ROW_GAP_SEC = 113;
+const FIRST_ROW_SEC = -30;
+/** How much of a row's target comes from further ahead than the next row: the lambda of TD(lambda). */
+const LOOK_AHEAD = 0.9;
+
+export function train(all: Game[]): Coefficients {
+  const games = all.filter(
+    ({match, timeline}) => timeline.hasLogs && match.queue !== 'turbo',
+  );
+  const bounties = fitBounties(games);
+  const rowsByGame = games.map(game => rowsOf(game, rowTimes(game), bounties));
+  const first = fitLogistic(problemOf(rowsByGame.flat()));
+  const calmer = rowsByGame.flatMap(rows => withCalmerTargets(rows, first));
+  return coefficientsOf(fitLogistic(problemOf(calmer), first), bounties);
+}
+
+function rowTimes({match}: Game): number[] {
+  const times: number[] = [];
+  for (
+    let timeSec = FIRST_ROW_SEC + (match.id % ROW_GAP_SEC);
+    timeSec <= match.durationSec;
+    timeSec += ROW_GAP_SEC
+  ) {
+    times.push(timeSec);
+  }
+  return times;
+}
+
+/** A result is a noisy verdict on minute 5. Blending in the first fit's later readings keeps its mean and sheds noise. */
+function withCalmerTargets(rows: Row[], weights: number[]): Row[] {
+  let ahead: number | undefined;
+  return rows.toReversed().map(row => {
+    const target = ahead ?? row.target;
+    ahead =
+      LOOK_AHEAD * target +
+      (1 - LOOK_AHEAD) * chanceOfLogit(scoreOf(row, weights));
+    return {...row, target};
+  });
+}
