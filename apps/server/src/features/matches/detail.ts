@@ -1,6 +1,5 @@
-import {abilityById, itemById, type Match} from '@gma/analysis';
+import {abilityById, itemById, shownPurchases, type Match} from '@gma/analysis';
 import type {MatchDetail} from '@gma/contract';
-import {shownPurchases} from '../../../../../packages/analysis/src/builds';
 import {and, eq} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import {notFound} from '../../core/http';

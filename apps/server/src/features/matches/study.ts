@@ -1,10 +1,13 @@
-import {studyMatch, type Match, type MatchStudy} from '@gma/analysis';
+import {
+  studyMatch,
+  type Match,
+  type MatchStudy,
+  type StudyOptions,
+} from '@gma/analysis';
 import {inArray} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {users} from '../auth/tables';
-
-type StudyOptions = NonNullable<Parameters<typeof studyMatch>[1]>;
 
 /** What every study on this server uses. A feature that has fresher benchmarks sets them here. */
 export const studySettings = perServer<Pick<StudyOptions, 'benchmarks'>>(
