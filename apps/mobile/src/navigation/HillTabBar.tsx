@@ -20,7 +20,7 @@ const ICONS: Record<keyof TabParams, GlyphName> = {
 const HEIGHT = 70;
 /** Three tabs of 100 units. The slopes pass under the neighbours' labels, and the crest is wider than an icon. */
 const HILL =
-  'M0 70C62 70 84 68 95 44C106 17 116 3 150 3C184 3 194 17 205 44C216 68 238 70 300 70Z';
+  'M0 70C72 70 88 69 97 44C107 17 117 3 150 3C183 3 193 17 203 44C212 69 228 70 300 70Z';
 
 export function HillTabBar({
   state,

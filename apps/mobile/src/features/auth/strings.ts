@@ -8,7 +8,7 @@ const strings = {
     well: {title: 'What went well', text: 'The plays worth repeating.'},
     lost: {
       title: 'What lost the game',
-      text: 'Mistakes, ranked by the win chance they cost.',
+      text: 'Your mistakes, ranked by cost.',
     },
     habit: {
       title: 'One habit to fix',

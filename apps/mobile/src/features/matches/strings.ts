@@ -5,6 +5,7 @@ const strings = {
   refresh: 'Check for new matches',
   search: 'Search by hero or match ID',
   simulated: 'Simulated matches, for trying the app',
+  shortPosition: 'Pos {{position}}',
   today: 'Today',
   yesterday: 'Yesterday',
   rowLabel:

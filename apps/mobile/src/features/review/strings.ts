@@ -31,7 +31,7 @@ const strings = {
     text: 'With no replay, nothing in this game has a time, so there is no chart and no ranked list.',
   },
   imp: 'IMP {{imp}}',
-  habit: {title: 'Habit to fix', drill: 'Next game'},
+  habit: {title: 'Habit to fix', drill: 'Your drill'},
   lost: {
     loss: 'What lost the game',
     win: 'What nearly lost it',
@@ -74,7 +74,10 @@ const strings = {
     title: 'Laning',
     outcome: {won: 'Lane won', even: 'Even lane', lost: 'Lane lost'},
     at: 'At 10:00',
-    peers: 'Peers: {{benchmark}}',
+    you: 'You',
+    peers: 'Peers',
+    figure: '{{label}}: you {{value}}, peers {{benchmark}}',
+    noBenchmark: 'n/a',
   },
   fights: {
     title: 'Teamfights',

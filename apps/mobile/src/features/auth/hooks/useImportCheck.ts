@@ -1,17 +1,18 @@
-import type {ImportStatus} from '@gma/contract';
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {MatchPage, type ImportStatus} from '@gma/contract';
+import {useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
+import {request} from '@core/api';
 import {
   importStatusQuery,
   startImport,
 } from '@features/matches/queries/importStatus';
-import {matchListQuery} from '@features/matches/queries/matchList';
 import {useImportChecked} from './useImportChecked';
 
 type Obstacle = 'private' | 'none' | 'sourceDown';
 
 type Stage =
-  | {name: 'working'; status?: ImportStatus}
+  | {name: 'starting'}
+  | {name: 'importing'; status: ImportStatus}
   | {name: 'blocked'; obstacle: Obstacle}
   | {name: 'failed'; error: Error};
 
@@ -23,11 +24,10 @@ interface ImportCheck {
 
 /** Starts the import, and moves on to Home as soon as there are games to show. */
 export function useImportCheck(): ImportCheck {
-  const client = useQueryClient();
   const [, setChecked] = useImportChecked();
   const start = useMutation({
     mutationFn: async () => {
-      const {matches} = await client.fetchQuery(matchListQuery);
+      const {matches} = await request(MatchPage, 'GET', '/matches?limit=1');
       await startImport();
       return {returning: matches.length > 0};
     },
@@ -54,11 +54,11 @@ export function useImportCheck(): ImportCheck {
     if (error && !start.isPending) {
       return {name: 'failed', error};
     }
-    if (!start.isSuccess || !status) {
-      return {name: 'working'};
+    if (!start.isSuccess || start.data.returning || !status) {
+      return {name: 'starting'};
     }
     return status.running || done
-      ? {name: 'working', status}
+      ? {name: 'importing', status}
       : {name: 'blocked', obstacle: obstacleOf(status)};
   };
   return {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ImportProgress} from '@features/matches/components/ImportProgress';
 import {PublicDataSteps} from '@features/matches/components/PublicDataSteps';
-import {Button, Column, Landing} from '@shared/components';
+import {Button, Column, Landing, Spinner} from '@shared/components';
 import {useErrorText} from '@shared/hooks/useErrorText';
 import {COMMON} from '@shared/strings';
 import {useImportCheck} from '../hooks/useImportCheck';
@@ -14,7 +14,10 @@ export function ImportCheckScreen(): ReactElement {
   const errorText = useErrorText();
   const {stage, retry, skip} = useImportCheck();
 
-  if (stage.name === 'working') {
+  if (stage.name === 'starting') {
+    return <Spinner />;
+  }
+  if (stage.name === 'importing') {
     return (
       <Landing headline={t('import.headline')} subline={t('import.subline')}>
         <ImportProgress status={stage.status} />

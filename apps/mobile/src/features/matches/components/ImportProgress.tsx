@@ -4,13 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {AppText, ProgressBar, ProgressCard} from '@shared/components';
 import {MATCHES} from '../strings';
 
-export function ImportProgress({
-  status,
-}: {
-  status?: ImportStatus;
-}): ReactElement {
+export function ImportProgress({status}: {status: ImportStatus}): ReactElement {
   const {t} = useTranslation(MATCHES);
-  const {total = 0, imported = 0} = status ?? {};
+  const {total, imported} = status;
   const title =
     total > 0 ? t('import.importing', {count: total}) : t('import.looking');
   return (

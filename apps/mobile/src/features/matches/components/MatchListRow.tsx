@@ -36,7 +36,7 @@ export const MatchListRow = memo(function MatchListRowView({
   });
   const result = t(`common:result.${match.result}`);
   const facts = dotted(
-    t(`common:position.${match.position}`),
+    t('shortPosition', {position: match.position}),
     t(`common:queue.${match.queue}`),
     gameClock(match.durationSec),
   );

@@ -20,7 +20,7 @@ export function MatchSummary({match}: {match: MatchDetail}): ReactElement {
     t(`common:position.${match.position}`),
     t(`common:queue.${match.queue}`),
     gameClock(match.durationSec),
-    moment(match.startedAt).format('D MMM YYYY'),
+    moment(match.startedAt).format('D\u00a0MMM\u00a0YYYY'),
   );
   return (
     <Card>

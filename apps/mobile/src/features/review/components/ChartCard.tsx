@@ -33,7 +33,8 @@ export function ChartCard({review, cursor}: Props): ReactElement {
     null,
   );
   const draggedSec = drag?.from === cursor ? drag.timeSec : undefined;
-  const timeSec = draggedSec ?? chosen?.timeSec ?? review.durationSec;
+  const timeSec =
+    draggedSec ?? chosen?.timeSec ?? review.turningPoint?.fromSec ?? 0;
   const p =
     draggedSec === undefined && chosen
       ? chosen.wpBefore

@@ -1,18 +1,10 @@
 import type {ReviewContent} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Badge,
-  Card,
-  Divider,
-  Figure,
-  Row,
-  Section,
-} from '@shared/components';
-import {grouped} from '@shared/utils/format';
+import {AppText, Badge, Card, Divider, Row, Section} from '@shared/components';
 import {OUTCOME_ACCENTS} from '../services/outcomes';
 import {REVIEW} from '../strings';
+import {LaneFigures} from './LaneFigures';
 
 export function LaneSection({
   review: {lane, laneNotes},
@@ -35,24 +27,7 @@ export function LaneSection({
         {lane && lane.figures.length > 0 && (
           <>
             <Divider />
-            <AppText variant="overline" color="textSecondary">
-              {t('lane.at')}
-            </AppText>
-            <Row wrap top gap="md">
-              {lane.figures.map(({label, value, benchmark, tone}) => (
-                <Figure
-                  key={label}
-                  label={label}
-                  value={grouped(value)}
-                  accent={tone}
-                  note={
-                    benchmark === null
-                      ? undefined
-                      : t('lane.peers', {benchmark: grouped(benchmark)})
-                  }
-                />
-              ))}
-            </Row>
+            <LaneFigures figures={lane.figures} />
           </>
         )}
       </Card>

@@ -2,14 +2,17 @@ import type {Mistake} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Section} from '@shared/components';
+import type {ChartCursor} from '../hooks/useChartCursor';
 import {momentOfMistake} from '../services/moments';
 import {REVIEW} from '../strings';
-import {MomentCard, type ChartLink} from './MomentCard';
+import {MomentCard} from './MomentCard';
 
-export function MistakeSection({
-  mistakes,
-  ...link
-}: ChartLink & {mistakes: Mistake[]}): ReactElement {
+interface Props {
+  mistakes: Mistake[];
+  cursor: ChartCursor;
+}
+
+export function MistakeSection({mistakes, cursor}: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
   return (
     <Section title={t('mistakes.title')} hint={t('mistakes.hint')}>
@@ -17,7 +20,7 @@ export function MistakeSection({
         <MomentCard
           key={mistake.rank}
           moment={momentOfMistake(mistake)}
-          {...link}
+          cursor={cursor}
         />
       ))}
       {mistakes.length === 0 && (

@@ -1,11 +1,10 @@
 import type {ReadyReview} from '@gma/contract';
-import {useRef, type ReactElement} from 'react';
+import {useCallback, useRef, type ReactElement} from 'react';
 import {View, type ScrollView} from 'react-native';
 import {Column, PageScroll} from '@shared/components';
 import {space} from '@shared/constants';
 import {useReducedMotion} from '@shared/hooks/useReducedMotion';
 import {useChartCursor} from '../hooks/useChartCursor';
-import type {Moment} from '../services/moments';
 import {BuildSection} from './BuildSection';
 import {ChartCard} from './ChartCard';
 import {FightSection} from './FightSection';
@@ -18,18 +17,17 @@ import {TurningPointCard} from './TurningPointCard';
 import {VerdictCard} from './VerdictCard';
 
 export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
-  const cursor = useChartCursor(review);
   const reducedMotion = useReducedMotion();
   const page = useRef<ScrollView>(null);
   const aboveChart = useRef<View>(null);
   const timed = review.depth === 'full';
 
-  const showOnChart = (moment: Moment): void => {
-    cursor.choose(moment);
+  const revealChart = useCallback(() => {
     aboveChart.current?.measure((_x, _y, _width, height) =>
       page.current?.scrollTo({y: height + space.lg, animated: !reducedMotion}),
     );
-  };
+  }, [reducedMotion]);
+  const cursor = useChartCursor(review, revealChart);
 
   return (
     <PageScroll ref={page}>
@@ -41,18 +39,8 @@ export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
         </Column>
       </View>
       {timed && <ChartCard review={review} cursor={cursor} />}
-      {timed && (
-        <MistakeSection
-          mistakes={review.mistakes}
-          chosen={cursor.chosen}
-          onShow={showOnChart}
-        />
-      )}
-      <StrengthSection
-        strengths={review.strengths}
-        chosen={cursor.chosen}
-        onShow={showOnChart}
-      />
+      {timed && <MistakeSection mistakes={review.mistakes} cursor={cursor} />}
+      <StrengthSection strengths={review.strengths} cursor={cursor} />
       <LeakSection leaks={review.leaks} />
       <BuildSection review={review} />
       <LaneSection review={review} />

@@ -12,22 +12,25 @@ export interface ChartCursor {
   later: Moment | undefined;
 }
 
-/** Which moment the chart and the lists point at: the costliest mistake, until the player picks another. */
-export function useChartCursor(review: ReviewContent): ChartCursor {
+/** Which moment the chart and the lists point at. `reveal` brings the chart and its card into view. */
+export function useChartCursor(
+  review: ReviewContent,
+  reveal: () => void,
+): ChartCursor {
   const moments = useMemo(() => momentsOf(review), [review]);
   // An object, so that choosing the same moment again also gives a new cursor.
-  const [choice, setChoice] = useState({id: 'mistake-1'});
+  const [choice, setChoice] = useState({id: ''});
   return useMemo(() => {
-    const index = Math.max(
-      0,
-      moments.findIndex(({id}) => id === choice.id),
-    );
+    const index = moments.findIndex(({id}) => id === choice.id);
     return {
       moments,
       chosen: moments[index],
-      choose: ({id}) => setChoice({id}),
+      choose: ({id}) => {
+        setChoice({id});
+        reveal();
+      },
       earlier: moments[index - 1],
       later: moments[index + 1],
     };
-  }, [moments, choice]);
+  }, [moments, choice, reveal]);
 }
