@@ -4,7 +4,7 @@ import type {MatchupTable} from '../../../packages/analysis/src/builds/heroTable
 /** True matchup effects have a spread of about 3 points, which this many even games express. */
 const PAIR_PULL = 250;
 const HERO_PULL = 100;
-const LEAST_GAMES = 10;
+const LEAST_GAMES = 15;
 
 /** Counts wins beyond the expected chance. */
 class Surplus {

@@ -1,4 +1,4 @@
-import {abilityById, at} from '@gma/analysis';
+import {at} from '@gma/analysis';
 import {fitItemTimings} from '../../../packages/analysis/src/builds/fitItemTimings';
 import {
   buildKey,
@@ -6,11 +6,12 @@ import {
 } from '../../../packages/analysis/src/builds/itemTimings';
 import {
   maxedFirst,
+  skillNameOf,
   type SkillTable,
 } from '../../../packages/analysis/src/builds/skillOrder';
 import type {RealMatch} from '../../data/realMatches';
 import {fittingLobbies, type RealLobby} from '../peers/lobbies';
-import {writeFitted} from '../peers/writeFitted';
+import {writeFitted} from '../writeFitted';
 import {fitMatchups} from './fitMatchups';
 
 /** Patch 7.37. */
@@ -18,7 +19,7 @@ const OLDEST_START = Date.UTC(2024, 7) / 1000;
 /** Skill builds follow the patch, so only each hero and position's newest games count. */
 const MOST_SKILL_GAMES = 200;
 
-function buildLobbies(real: RealMatch[]): RealLobby[] {
+export function buildLobbies(real: RealMatch[]): RealLobby[] {
   return fittingLobbies(real)
     .filter(({match}) => match.startedAt >= OLDEST_START)
     .sort((a, b) => b.match.startedAt - a.match.startedAt);
@@ -56,8 +57,8 @@ function countSkills(newestFirst: RealLobby[]): SkillTable {
       }
       games.set(key, seen + 1);
       const counts = (table[key] ??= {});
-      for (const id of line.skills.filter(id => !abilityById(id).isTalent)) {
-        counts[id] ??= 0;
+      for (const name of line.skills.flatMap(id => skillNameOf(id) ?? [])) {
+        counts[name] ??= 0;
       }
       counts[first] = (counts[first] ?? 0) + 1;
     });

@@ -16,8 +16,8 @@ import type {RealLobby} from './lobbies';
 const IMP_SPREAD = 22;
 /** Strong, because the metrics overlap and plain regression would reward little but tower damage. */
 const RIDGE = 1;
-/** Damage, healing and presence help a team even where they do not tell winners from losers. */
-const LEAST_WEIGHT = 0.05;
+/** The rest is split evenly: kills, damage and healing are a player's own work, while the result is the team's. */
+const FITTED_SHARE = 0.5;
 
 /** Weights are each position's ridge regression of the result on its standings. */
 export function fitImp(
@@ -52,7 +52,11 @@ export function fitImp(
     ).to1DArray();
     const total = sumBy(slopes, slope => Math.max(0, slope));
     const weights = slopes.map(slope =>
-      roundTo(Math.max(LEAST_WEIGHT, slope / total), 3),
+      roundTo(
+        (FITTED_SHARE * Math.max(0, slope)) / total +
+          (1 - FITTED_SHARE) / slopes.length,
+        3,
+      ),
     );
     return {weights, centre: 0, scale: 1};
   });

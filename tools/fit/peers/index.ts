@@ -2,7 +2,7 @@ import {fitMetricNorms} from '../../../packages/analysis/src/peers/benchmarks';
 import type {RealMatch} from '../../data/realMatches';
 import {fitImp} from './fitImp';
 import {fittingLobbies} from './lobbies';
-import {writeFitted} from './writeFitted';
+import {writeFitted} from '../writeFitted';
 
 export function fitPeers(real: RealMatch[]): void {
   const lobbies = fittingLobbies(real);

@@ -1,5 +1,5 @@
 import type {RealMatch} from '../../data/realMatches';
-import {writeFitted} from '../peers/writeFitted';
+import {writeFitted} from '../writeFitted';
 import {labelledTeams, trainPositionModel} from './trainPositionModel';
 
 export function fitPosition(real: RealMatch[]): void {

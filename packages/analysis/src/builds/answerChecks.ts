@@ -14,7 +14,8 @@ import {usualBuildOf} from './timingChecks';
 
 const SHORT_GAME_SEC = {normal: 25 * 60, turbo: 18 * 60};
 /** An item for one enemy is situational, so few games have it. One for staying alive must be a staple. */
-const LEAST_SHARE = {situational: 0.08, survival: 0.35};
+const LEAST_SHARE = {situational: 0.08, survival: 0.3};
+const TIME_TO_ANSWER_SEC = 600;
 const LEAST_DEATHS = 5;
 /** Starting items, boots, wards and gold lost on death. */
 const UPKEEP_GOLD = 4000;
@@ -52,19 +53,18 @@ export function answerChecks(
     return [];
   }
   const findings: BuildFinding[] = [];
-  const owned = ownedBy(match, player);
   for (const threat of THREATS) {
-    const enemies = threat.positions.includes(position)
-      ? enemiesPosing(threat, study, player)
-      : [];
-    if (enemies.length === 0) {
+    const {enemies, enemyItem} = enemiesPosing(threat, study, player);
+    if (enemies.length === 0 || !threat.positions.includes(position)) {
       continue;
     }
     const about = {
       threat: threat.name,
+      enemyItem,
       enemyHeroIds: enemies.map(enemy => at(contexts, enemy).heroId),
     };
-    const item = threat.answers.find(key => owned.has(key));
+    const owned = ownedBy(match, player);
+    const item = threat.answers.find(key => owned.includes(key));
     if (item !== undefined) {
       findings.push({kind: 'answered', tone: 'good', ...about, item});
       continue;
@@ -94,12 +94,10 @@ export function answerChecks(
 }
 
 /** Whatever the player held at the end or bought at any time. */
-export function ownedBy(match: Match, player: number): Set<string> {
-  const owned = new Set(finalItemsOf(match, player).map(item => item.key));
-  for (const {item} of purchaseLogOf(match, player)) {
-    owned.add(item);
-  }
-  return owned;
+function ownedBy(match: Match, player: number): string[] {
+  return finalItemsOf(match, player)
+    .map(item => item.key)
+    .concat(purchaseLogOf(match, player).map(({item}) => item));
 }
 
 function isAboutSurvival({name}: Threat): boolean {
@@ -108,17 +106,37 @@ function isAboutSurvival({name}: Threat): boolean {
 
 function enemiesPosing(
   threat: Threat,
-  {contexts}: BuildStudy,
+  {match, contexts}: BuildStudy,
   player: number,
-): number[] {
+): {enemies: number[]; enemyItem: string | null} {
   const weightOf = (enemy: number): number => {
     const {heroId, position} = at(contexts, enemy);
     return threat.needsFarm && position > 3
       ? 0
       : (threat.heroes.get(heroId) ?? 0);
   };
-  const enemies = teamOf(otherSide(sideOf(player))).filter(weightOf);
-  return sumBy(enemies, weightOf) >= 1 ? enemies : [];
+  const enemies = teamOf(otherSide(sideOf(player)));
+  if (sumBy(enemies, weightOf) >= 1) {
+    return {enemies: enemies.filter(weightOf), enemyItem: null};
+  }
+  const enemyItem = threat.fromItem ?? null;
+  return {
+    enemies:
+      enemyItem === null
+        ? []
+        : enemies.filter(enemy => heldForLong(match, enemy, enemyItem)),
+    enemyItem,
+  };
+}
+
+function heldForLong(match: Match, player: number, key: string): boolean {
+  return (
+    at(match.players, player).items.includes(itemByKey(key)?.id ?? -1) &&
+    purchaseLogOf(match, player).some(
+      ({item, timeSec}) =>
+        item === key && timeSec <= match.durationSec - TIME_TO_ANSWER_SEC,
+    )
+  );
 }
 
 /** Nobody needs an answer to an enemy who was no trouble. */
@@ -132,7 +150,7 @@ function didHarm(
   if (isAboutSurvival(threat)) {
     const {deaths} = at(match.players, player);
     const {mean} = expectationOf(benchmarks.norms.deaths, at(contexts, player));
-    return deaths >= LEAST_DEATHS && deaths >= mean + 1;
+    return deaths >= LEAST_DEATHS && deaths > mean;
   }
   return (
     resultOf(match, player) === 'loss' &&
@@ -169,6 +187,8 @@ function isCovered(threat: Threat, match: Match, player: number): boolean {
   return (threat.forTeam ? teamOf(sideOf(player)) : [player]).some(ally => {
     const owned = ownedBy(match, ally);
     return (
+      // An inventory that the source left out proves nothing.
+      owned.length === 0 ||
       threat.counters.has(at(match.players, ally).heroId) ||
       // Dust is gone by the end, so only a log can show that none was bought.
       (threat.name === 'invisibility' &&

@@ -3,7 +3,7 @@ import {answerChecks} from './answerChecks';
 import type {BuildFinding, BuildStudy, ItemTiming} from './findings';
 import {bigItem, finalItemsOf, isMadeFrom, ownsOrUpgraded} from './itemKinds';
 import {usualItemOf} from './itemTimings';
-import {bigPurchasesOf, purchaseLogOf, type BigPurchase} from './purchases';
+import {keptPurchasesOf, purchaseLogOf, type BigPurchase} from './purchases';
 import {skillCheck} from './skillOrder';
 import {timingChecks, usualBuildOf} from './timingChecks';
 
@@ -25,7 +25,7 @@ export function buildChecksOf(
   const rest = [answer, skillCheck(study, player)].filter(
     finding => finding !== null,
   );
-  const bought = bigPurchasesOf(study.match, player);
+  const bought = keptPurchasesOf(study.match, player);
   const items =
     bought.length > 0
       ? purchaseFindings(study, player, bought)

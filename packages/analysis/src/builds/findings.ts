@@ -26,7 +26,7 @@ export interface ItemTiming extends HeroRole {
   boughtSec: number;
   usualSec: number;
   againSec: number[];
-  /** The big items that came first, where the usual build has less before this one. */
+  /** The big items that came first but usually come later, or not at all. */
   delayedBy: string[];
   /** Whose usual time it is. Null where no rank is known. */
   peers: number | 'turbo' | null;
@@ -38,10 +38,15 @@ export interface ItemsBought {
   purchases: {item: string; timesSec: number[]}[];
 }
 
-export interface MissingAnswer extends HeroRole {
-  kind: 'missingAnswer';
+export interface EnemyThreat {
   threat: ThreatName;
   enemyHeroIds: number[];
+  /** Set where an item made those heroes the threat. */
+  enemyItem: string | null;
+}
+
+export interface MissingAnswer extends HeroRole, EnemyThreat {
+  kind: 'missingAnswer';
   /** Best first. None was owned. */
   items: string[];
   /** Of this hero and position's games, those with the first item. Null for detection. */
@@ -49,19 +54,17 @@ export interface MissingAnswer extends HeroRole {
   deaths: number;
 }
 
-export interface Answered {
+export interface Answered extends EnemyThreat {
   kind: 'answered';
-  threat: ThreatName;
-  enemyHeroIds: number[];
   item: string;
 }
 
 export interface SkillOrder extends HeroRole {
   kind: 'skillOrder';
-  abilityId: number;
+  skill: string;
   /** Null where the tables cannot say. Shares are of `games` in which some skill was maxed. */
   usual: {
-    abilityId: number;
+    skill: string;
     share: number;
     ownShare: number;
     games: number;

@@ -63,6 +63,21 @@ export function bigPurchasesOf(match: Match, player: number): BigPurchase[] {
   return bought;
 }
 
+/** Leaves out those that were only a step to an upgrade. */
+export function keptPurchasesOf(match: Match, player: number): BigPurchase[] {
+  const bought = bigPurchasesOf(match, player);
+  return bought.filter(
+    own =>
+      !bought.some(later =>
+        absorbs(later.item, own.item, later.boughtSec - own.boughtSec),
+      ),
+  );
+}
+
+function absorbs(upgrade: string, part: string, afterSec: number): boolean {
+  return afterSec >= 0 && afterSec < USED_FOR_SEC && isMadeFrom(upgrade, part);
+}
+
 /** The items worth a place on a timeline; without a log, the final inventory with no times. */
 export function shownPurchases(
   match: Match,
@@ -90,12 +105,7 @@ export function shownPurchases(
       isSteppingStone(key) || key === 'boots'
         ? !at(match.players, player).items.includes(item.id) ||
           index < log.findLastIndex(entry => entry.item === key)
-        : log.some(
-            later =>
-              later.timeSec >= timeSec &&
-              later.timeSec - timeSec < USED_FOR_SEC &&
-              isMadeFrom(later.item, key),
-          );
+        : log.some(later => absorbs(later.item, key, later.timeSec - timeSec));
     return isEcho || isMerged ? [] : [{itemId: item.id, timeSec}];
   });
 }

@@ -1,10 +1,10 @@
 import type {Position, Tone} from '@gma/contract';
 import {clock, counted, listed} from '../format';
-import {abilityById} from '../game/abilities';
 import {heroName} from '../game/heroes';
 import {bracketName} from '../game/ranks';
 import type {
   BuildFinding,
+  EnemyThreat,
   FinalItems,
   ItemsBought,
   ItemTiming,
@@ -32,6 +32,8 @@ const THREAT_WORDS: Record<ThreatName, string> = {
   passives: 'the passives of',
 };
 
+const SAME_TIME_SEC = 90;
+
 /** One finding in the coach's words, from its own evidence alone. */
 export function sayBuild(finding: BuildFinding): string {
   switch (finding.kind) {
@@ -56,8 +58,9 @@ function roleOf(who: {heroId: number; position: Position}): string {
   return `${ROLES[who.position]} ${heroName(who.heroId)}`;
 }
 
-function threatOf(found: {threat: ThreatName; enemyHeroIds: number[]}): string {
-  return `${THREAT_WORDS[found.threat]} ${listed(found.enemyHeroIds.map(heroName))}`;
+function threatOf({threat, enemyHeroIds, enemyItem}: EnemyThreat): string {
+  const holder = enemyItem === null ? '' : `${itemName(enemyItem)} on `;
+  return `${THREAT_WORDS[threat]} ${holder}${listed(enemyHeroIds.map(heroName))}`;
 }
 
 function names(items: string[], joiner?: string): string {
@@ -79,14 +82,18 @@ function sayTiming(timing: ItemTiming): string {
         ? ' in Turbo'
         : ` at ${bracketName(peers)} rank`;
   const usual = `the usual ${clock(usualSec)} for ${roleOf(timing)}${among}`;
-  const gap = counted(Math.abs(boughtSec - usualSec) / 60, 'minute');
+  const gapSec = Math.abs(boughtSec - usualSec);
+  const gap = counted(gapSec / 60, 'minute');
   const verdict = {
     itemEarly: `about ${gap} ahead of ${usual}`,
-    itemOnTime: `in line with ${usual}`,
+    itemOnTime:
+      gapSec <= SAME_TIME_SEC
+        ? `in line with ${usual}`
+        : `a little ${boughtSec > usualSec ? 'behind' : 'ahead of'} ${usual}, within the normal range`,
     itemLate: `about ${gap} behind ${usual}`,
   }[kind];
   const cause = delayedBy[0]
-    ? ` You bought ${names(delayedBy)} first; most players get it earlier in the build.`
+    ? ` You bought ${names(delayedBy)} before it, which most players do not.`
     : '';
   const again = againSec[0]
     ? ` You bought it again at ${listed(againSec.map(clock))}.`
@@ -128,16 +135,16 @@ function sayMissing(missing: MissingAnswer): string {
 }
 
 function saySkills(order: SkillOrder & {tone: Tone}): string {
-  const own = `You maxed ${abilityById(order.abilityId).name} first`;
+  const own = `You maxed ${order.skill} first`;
   if (order.usual === null) {
     return `${own}.`;
   }
-  const {abilityId, share, ownShare, games} = order.usual;
+  const {skill, share, ownShare, games} = order.usual;
   const sample = `${percent(ownShare)} of ${counted(games, `${roleOf(order)} game`)}`;
-  if (abilityId === order.abilityId) {
+  if (skill === order.skill) {
     return `${own}, the usual choice: ${sample}.`;
   }
-  const usual = `${abilityById(abilityId).name} (${percent(share)})`;
+  const usual = `${skill} (${percent(share)})`;
   return order.tone === 'bad'
     ? `${own}, as in only ${sample}. Unless the lane calls for it, max ${usual} first.`
     : `${own}, as in ${sample}; the most common choice is ${usual}.`;

@@ -14,6 +14,8 @@ export interface Threat {
   name: ThreatName;
   /** How much each hero, by ID, brings of it. A line-up needs answering from a total of 1. */
   heroes: ReadonlyMap<number, number>;
+  /** An item that makes any hero this threat. */
+  fromItem?: string;
   /** True where the hero is only that threat with a core's farm. */
   needsFarm: boolean;
   /** What to advise. */
@@ -50,13 +52,16 @@ const DISABLERS = heroes([
    monkey_king snapfire mirana marci dawnbreaker techies`,
 ]);
 
-const NUKERS = heroes([
-  0.5,
-  `zuus lina lion leshrac skywrath_mage queenofpain tinker pugna necrolyte
-   invoker puck storm_spirit lich witch_doctor jakiro venomancer techies
-   dark_willow sand_king earthshaker snapfire hoodwink void_spirit
-   keeper_of_the_light ancient_apparition crystal_maiden phoenix nyx_assassin`,
-]);
+const NUKERS = heroes(
+  [0.5, 'zuus lina leshrac skywrath_mage queenofpain tinker pugna necrolyte'],
+  [
+    0.34,
+    `lion invoker puck storm_spirit lich witch_doctor jakiro venomancer techies
+     dark_willow sand_king earthshaker snapfire hoodwink void_spirit
+     keeper_of_the_light ancient_apparition crystal_maiden phoenix nyx_assassin
+     ember_spirit disruptor grimstroke shadow_shaman ogre_magi rubick ringmaster`,
+  ],
+);
 
 export const THREATS: readonly Threat[] = [
   {
@@ -87,6 +92,7 @@ export const THREATS: readonly Threat[] = [
   {
     name: 'evasion',
     heroes: heroes([1, 'phantom_assassin windrunner']),
+    fromItem: 'butterfly',
     needsFarm: true,
     answers: ['monkey_king_bar', 'bloodthorn'],
     alsoAnswers: ['witch_blade', 'silver_edge', 'nullifier'],

@@ -8,12 +8,13 @@ import {
   usualItemOf,
   type StoredBuild,
 } from './itemTimings';
-import {bigPurchasesOf, type BigPurchase} from './purchases';
+import {keptPurchasesOf, type BigPurchase} from './purchases';
 
 /** Past the third, an item's time is mostly the story of the game. */
 const KEY_ITEMS = 3;
-const LEAST_BUYERS = 10;
-const LEAST_SHARE = 0.15;
+const LEAST_BUYERS = 8;
+const LEAST_SHARE = {first: 0.1, later: 0.25};
+const USUAL_SHARE = 0.4;
 const LEAST_GAP_SEC = 90;
 
 /** Undefined for a hero, position or patch that the table lacks. */
@@ -42,9 +43,7 @@ export function timingChecks(
       !pace ||
       !usual ||
       usual.buyers < LEAST_BUYERS ||
-      usual.share < LEAST_SHARE ||
-      // Bought sooner in the build than usual, any item would look fast.
-      own.spentBefore <= usual.spentBefore - REORDER_GOLD
+      usual.share < (index === 0 ? LEAST_SHARE.first : LEAST_SHARE.later)
     ) {
       return;
     }
@@ -54,12 +53,23 @@ export function timingChecks(
     const isLate = lateSec > slackSec;
     // Times are skewed: as many players are this early as are a whole slack late.
     const isEarly = -lateSec > Math.max(LEAST_GAP_SEC, 0.75 * slackSec);
+    // Bought sooner in the build than usual, any item would look fast.
+    if (!isLate && own.spentBefore <= usual.spentBefore - REORDER_GOLD) {
+      return;
+    }
+    const isOutOfTurn = (key: string): boolean => {
+      const other = usualItemOf(build, key);
+      return (
+        !isMadeFrom(own.item, key) &&
+        (!other || other.share < USUAL_SHARE || other.baseSec > usual.baseSec)
+      );
+    };
     const delayedBy =
       isLate && own.spentBefore >= usual.spentBefore + REORDER_GOLD
         ? bought
             .slice(0, index)
             .map(earlier => earlier.item)
-            .filter(earlier => !isMadeFrom(own.item, earlier))
+            .filter(isOutOfTurn)
         : [];
     checks.push({
       kind: isLate ? 'itemLate' : isEarly ? 'itemEarly' : 'itemOnTime',
@@ -82,7 +92,7 @@ export function itemDelayOf(
   study: BuildStudy,
   player: number,
 ): {item: string; boughtSec: number; usualSec: number} | null {
-  const first = bigPurchasesOf(study.match, player).slice(0, 1);
+  const first = keptPurchasesOf(study.match, player).slice(0, 1);
   const [check] = timingChecks(study, player, first);
   return check
     ? {item: check.item, boughtSec: check.boughtSec, usualSec: check.usualSec}

@@ -66,7 +66,10 @@ export function comparisonsOf(
       scale = 1 + (ratio - 1) * (share + (1 - share) * surprise);
     }
     const expected = mean * scale;
-    const scaledSpread = spread * Math.sqrt(raised(scale, norm.power));
+    const scaledSpread = Math.max(
+      norm.leastSpread ?? 0,
+      spread * Math.sqrt(raised(scale, norm.power)),
+    );
     return {
       value,
       expected,

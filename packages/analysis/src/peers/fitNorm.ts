@@ -24,6 +24,7 @@ export type Shape = 'count' | 'amount';
 const POWERS: Record<Shape, number[]> = {count: [1, 1.5], amount: [1.5, 2]};
 /** Variance over mean to the power, before anything is seen: Poisson, or a third of the mean. */
 const FIRST_DISPERSION: Record<Shape, number> = {count: 1, amount: 0.1};
+const LEAST_COUNT_SPREAD = 0.5;
 /** One freak game must not widen everybody's spread: this is five standard deviations. */
 const MOST_SQUARED_Z = 25;
 
@@ -54,7 +55,11 @@ export function fitNorm(
     const before = prior?.positions[column];
     const {levels, slope, bend} = at(curves, column);
     const pooled = blended(
-      meanSquaredError(own, power, Infinity),
+      meanSquaredError(
+        own,
+        power,
+        MOST_SQUARED_Z * meanSquaredError(own, power, Infinity),
+      ),
       own.length,
       FIRST_DISPERSION[shape],
       own.length < 2 ? 1 : 1e-3,
@@ -88,7 +93,9 @@ export function fitNorm(
       medianZ: roundTo(medianZ, 2),
     };
   });
-  return {power, positions, heroes};
+  return shape === 'count'
+    ? {power, leastSpread: LEAST_COUNT_SPREAD, positions, heroes}
+    : {power, positions, heroes};
 }
 
 function meanSquaredError(rows: Row[], power: number, most: number): number {

@@ -24,7 +24,7 @@ export const IMP_METRICS: readonly MetricName[] = [
 export type ImpModel = {weights: number[]; centre: number; scale: number}[];
 
 /** A win lifts all five scoreboards. Taking off part of the allies' lets a good game show in a loss. */
-const ALLY_SHARE = 0.5;
+const ALLY_SHARE = 0.35;
 /** No single figure can carry a game. */
 const MOST_Z = 3;
 

@@ -5,6 +5,8 @@ import type {PeerContext} from './context';
 export interface Norm {
   /** Variance grows as the mean to this power. */
   power: number;
+  /** Set for counts, so that one event where almost none is expected is not a wonder. */
+  leastSpread?: number;
   /** Position 1 first. */
   positions: PositionNorm[];
   /** By hero ID: a multiplier for each position. */
@@ -42,6 +44,8 @@ export const BRACKETS = 8;
 export const UNRANKED_GROUP = BRACKETS;
 export const TURBO_GROUP = BRACKETS + 1;
 
+/** A hero that never heals can still buy a Mekansm: its spread keeps this share of the position's. */
+const LEAST_SPREAD_SHARE = 0.4;
 const USUAL_LENGTH_SEC = 2400;
 /** The curve is not trusted past the lengths that it was fitted on. */
 const SHORTEST_SEC = 600;
@@ -65,12 +69,20 @@ export function expectationOf(norm: Norm, context: PeerContext): Expectation {
   const {groups, slope, bend, medianZ} = at(norm.positions, column);
   const {level, dispersion, samples} = at(groups, groupOf(context));
   const length = lengthOf(context);
-  const mean =
-    level *
-    (norm.heroes[context.heroId]?.[column] ?? 1) *
-    Math.exp(length * (slope + bend * length));
-  const spread = Math.sqrt(dispersion * raised(mean, norm.power));
-  return {mean, median: Math.max(0, mean + medianZ * spread), spread, samples};
+  const anyHero = level * Math.exp(length * (slope + bend * length));
+  const mean = anyHero * (norm.heroes[context.heroId]?.[column] ?? 1);
+  const modelled = Math.sqrt(dispersion * raised(mean, norm.power));
+  const spread = Math.max(
+    modelled,
+    norm.leastSpread ?? 0,
+    LEAST_SPREAD_SHARE * Math.sqrt(dispersion * raised(anyHero, norm.power)),
+  );
+  return {
+    mean,
+    median: Math.max(0, mean + medianZ * modelled),
+    spread,
+    samples,
+  };
 }
 
 /** `base ** power` for a power of 1, 1.5 or 2, several times faster. */
