@@ -35,11 +35,12 @@ const LAST_HITS_UNIT = 60;
 /** A hero counts as less and less dead over this last part of the longest respawn. */
 const RETURN_SHARE = 1 / 8;
 
-/** The leads that move only when a sample is taken. */
+/** What is known only when a sample is taken. */
 interface Sample {
   timeSec: number;
-  goldUnit: number;
-  xpUnit: number;
+  /** Each hero's total, where 1 is usual for the minute. */
+  gold: number[];
+  xp: number[];
   earlierGold: number;
   recentLastHits: number;
   itemWorth: number;
@@ -47,8 +48,8 @@ interface Sample {
 
 const NO_SAMPLE: Sample = {
   timeSec: -Infinity,
-  goldUnit: 0,
-  xpUnit: 0,
+  gold: new Array<number>(10).fill(1),
+  xp: new Array<number>(10).fill(1),
   earlierGold: 0,
   recentLastHits: 0,
   itemWorth: 0,
@@ -129,12 +130,9 @@ export class Situation {
   /** Between samples each hero keeps the same share of the usual total, but for what events pay. */
   private estimateTotals(timeSec: number, sample: Sample): void {
     const {gold, xp, payouts} = this;
-    let index = 0;
-    for (const totals of this.course.players) {
-      gold[index] =
-        this.sample < 0 ? 1 : this.shareOf(totals.gold, sample.goldUnit);
-      xp[index++] =
-        this.sample < 0 ? 1 : this.shareOf(totals.xp, sample.xpUnit);
+    for (let player = 0; player < 10; player++) {
+      gold[player] = sample.gold[player] ?? 1;
+      xp[player] = sample.xp[player] ?? 1;
     }
     const perGold = 1 / usualGold(this.minute);
     const perXp = 1 / usualXp(this.minute);
@@ -157,12 +155,6 @@ export class Situation {
         }
       }
     }
-  }
-
-  private shareOf(totals: readonly number[], unit: number): number {
-    return (
-      ((totals[this.sample] ?? 0) + HEAD_START * wealthOf(this.queue)) * unit
-    );
   }
 
   private countAbsences(timeSec: number): void {
@@ -230,6 +222,7 @@ function samplesOf(
         (lastHitLeads[sample] ?? 0) + sign * (lastHits[sample] ?? 0);
     }
   });
+  const headStart = HEAD_START * wealthOf(queue);
   let worth = 0;
   return minutes.map((minute, sample) => {
     const ago = (leads: number[], span: number): number => {
@@ -237,11 +230,14 @@ function samplesOf(
       return earlier < 0 ? 0 : (leads[earlier] ?? 0);
     };
     const goldUnit = 1 / (usualGold(minute) * wealthOf(queue));
+    const xpUnit = 1 / (usualXp(minute) * wealthOf(queue));
     worth += at(baskets, sample).worth;
     return {
       timeSec: at(sampleTimes, sample),
-      goldUnit,
-      xpUnit: 1 / (usualXp(minute) * wealthOf(queue)),
+      gold: players.map(
+        ({gold}) => ((gold[sample] ?? 0) + headStart) * goldUnit,
+      ),
+      xp: players.map(({xp}) => ((xp[sample] ?? 0) + headStart) * xpUnit),
       earlierGold: ago(goldLeads, RECENT_GOLD_MINUTES) * goldUnit,
       recentLastHits:
         (at(lastHitLeads, sample) -
