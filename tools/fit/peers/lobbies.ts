@@ -14,8 +14,6 @@ export interface RealLobby extends RealMatch {
 /** Gold and experience were on another scale before 2020. */
 const OLDEST_START = Date.UTC(2020, 0) / 1000;
 const IMMORTAL = 8;
-/** In a league of strong players, a medal this far below the lobby's is a second account. */
-const SMURF_GAP = 3;
 
 export function isRecent({match}: RealMatch): boolean {
   return match.startedAt >= OLDEST_START;
@@ -34,6 +32,7 @@ export function lobbyOf(entry: RealMatch): RealLobby {
   if (kind !== 'pro') {
     return {...entry, contexts};
   }
+  // In the stronger leagues a low medal is mostly a second account, so the lobby's stands for all ten.
   const lobby =
     middleBracket(match.players.map(line => line.bracket)) ?? IMMORTAL;
   return {
@@ -41,10 +40,7 @@ export function lobbyOf(entry: RealMatch): RealLobby {
     contexts: contexts.map(context => ({
       ...context,
       ranked: true,
-      bracket:
-        context.ranked && lobby - context.bracket < SMURF_GAP
-          ? context.bracket
-          : lobby,
+      bracket: lobby,
     })),
   };
 }
