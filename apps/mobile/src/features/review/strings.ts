@@ -26,10 +26,6 @@ const strings = {
     title: 'This review failed',
     free: 'A failed review does not count against your free reviews.',
   },
-  scoreboard: {
-    badge: 'Scoreboard only',
-    text: 'With no replay, nothing in this game has a time, so there is no chart and no ranked list.',
-  },
   imp: 'IMP {{imp}}',
   habit: {title: 'Habit to fix', drill: 'Your drill'},
   lost: {
@@ -52,7 +48,7 @@ const strings = {
     show: 'Shows this moment on the chart',
   },
   points: '{{points}} pts',
-  swing: '{{before}} → {{after}}',
+  swing: '{{before}}\u00a0→\u00a0{{after}}',
   mistakes: {
     title: 'Costliest mistakes',
     hint: 'Ranked by the points of win chance lost within 30 seconds.',

@@ -4,7 +4,7 @@ import moment from 'moment';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Column, HeroImage, ListRow} from '@shared/components';
+import {AppText, ArtTile, Column, ListRow} from '@shared/components';
 import {space} from '@shared/constants';
 import {useHeroLookup} from '@shared/queries/heroes';
 import {COMMON} from '@shared/strings';
@@ -23,7 +23,7 @@ export const MatchListRow = memo(function MatchListRowView({
 }: Props): ReactElement {
   const {t} = useTranslation([MATCHES, COMMON]);
   const navigation = useNavigation();
-  const hero = useHeroLookup()(match.hero).name;
+  const {name: hero, imageUrl} = useHeroLookup()(match.hero);
   const {kills, deaths, assists} = match;
   const started = moment(match.startedAt);
   const day = started.calendar(null, {
@@ -62,7 +62,7 @@ export const MatchListRow = memo(function MatchListRowView({
           assists,
           facts: dotted(facts, day),
         })}
-        leading={<HeroImage heroId={match.hero} />}
+        leading={<ArtTile name={hero} imageUrl={imageUrl} />}
         title={hero}
         caption={facts}
         trailing={

@@ -14,7 +14,6 @@ export function VerdictCard({review}: {review: ReviewContent}): ReactElement {
     gameClock(review.durationSec),
     t('imp', {imp: signed(review.imp)}),
   );
-  const caveats = review.caveats.join(' ');
   return (
     <Card>
       <GameHeading
@@ -25,18 +24,14 @@ export function VerdictCard({review}: {review: ReviewContent}): ReactElement {
       <AppText role="heading" variant="title">
         {review.verdict}
       </AppText>
-      {review.depth === 'scoreboard' ? (
+      {review.caveats.map(caveat => (
         <Callout
+          key={caveat}
           accent="warning"
           icon="information-outline"
-          title={t('scoreboard.badge')}
-          text={caveats || t('scoreboard.text')}
+          text={caveat}
         />
-      ) : (
-        caveats !== '' && (
-          <Callout accent="neutral" icon="information-outline" text={caveats} />
-        )
-      )}
+      ))}
       <SimulatedLabel />
     </Card>
   );

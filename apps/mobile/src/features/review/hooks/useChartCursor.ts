@@ -5,7 +5,7 @@ import {momentsOf, type Moment} from '../services/moments';
 export interface ChartCursor {
   /** In time order. */
   moments: Moment[];
-  /** The moment whose card is shown. It stays while a drag reads off other times. */
+  /** The moment whose card is shown. None at first. It stays while a drag reads off other times. */
   chosen: Moment | undefined;
   choose: (moment: Moment) => void;
   earlier: Moment | undefined;
