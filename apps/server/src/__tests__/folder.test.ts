@@ -1,7 +1,13 @@
-import {writeFileSync} from 'node:fs';
+import {copyFileSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {gunzipSync} from 'node:zlib';
+import {readMatchFile} from '@gma/match-files';
 import {expect, test} from 'vitest';
-import {HAS_REAL_DATA, REAL_DATA_DIR} from '../../../../tools/data/realMatches';
+import {
+  HAS_REAL_DATA,
+  REAL_DATA_DIR,
+  realMatchPath,
+} from '../../../../tools/data/realMatches';
 import {tempFolder} from './support/tempFolder';
 import {TEST_NOW, testServer} from './support/testServer';
 
@@ -45,6 +51,33 @@ test('a folder hides games by the clock, notices files, and skips bad ones', asy
   expect((await player.allMatches()).map(row => row.id)).toEqual([1, 2, 3]);
   expect((await player.review(3)).depth).toBe('scoreboard');
 });
+
+test.skipIf(!HAS_REAL_DATA)(
+  'a parsed file upgrades a scoreboard review, however old (needs the real matches)',
+  async () => {
+    const [matchesDir, id] = [tempFolder(), 8654087914];
+    const path = realMatchPath('matches', id);
+    const {accountId} = readMatchFile(path).players.find(
+      each => each.accountId,
+    );
+    const parsed = JSON.parse(gunzipSync(readFileSync(path)).toString());
+    const players = parsed.players.map(
+      ({gold_t, xp_t, times, ...rest}) => rest,
+    );
+    writeFileSync(
+      join(matchesDir, 'a.json'),
+      JSON.stringify({...parsed, version: null, players}),
+    );
+    const server = await testServer({matchesDir, now: '2030-01-01T00:00:00Z'});
+    const player = await server.player(accountId);
+    expect((await player.review(id)).depth).toBe('scoreboard');
+
+    copyFileSync(path, join(matchesDir, 'b.json.gz'));
+    await player.refresh();
+    await server.settle();
+    expect((await player.review(id)).depth).toBe('full');
+  },
+);
 
 test('a missing folder is named', async () => {
   await expect(testServer({matchesDir: 'no-such-folder'})).rejects.toThrow(

@@ -28,6 +28,13 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
   });
 
   const db = drizzle(pool, {casing: 'snake_case'});
+  // drizzle's own never gives a connection back if BEGIN fails, so outages would drain the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle(client, {casing: 'snake_case'})
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
   const unlisteners: (() => Promise<void>)[] = [];
   return {
     db,

@@ -46,7 +46,7 @@ export function signInPage(
 ): string {
   const heading =
     players.length > MOST_PLAYERS
-      ? `Or pick one of the ${MOST_PLAYERS} with the most games`
+      ? 'Players with the most games'
       : 'Or pick a player';
   const rows = players.slice(0, MOST_PLAYERS).map(each => row(start, each));
   return `<!doctype html>
