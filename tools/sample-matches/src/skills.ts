@@ -1,4 +1,10 @@
-import {at, HERO_UNIT_PREFIX, levelAtXp, type Hero} from '@gma/analysis';
+import {
+  abilityById,
+  at,
+  HERO_UNIT_PREFIX,
+  levelAtXp,
+  type Hero,
+} from '@gma/analysis';
 import type {Position} from '@gma/contract';
 import {ability_ids, hero_abilities} from 'dotaconstants';
 import fitted from '../../../packages/analysis/src/fitted/builds.json';
@@ -26,16 +32,19 @@ export function skillsOf(
   hero: Hero,
   position: Position,
 ): {ultimate: number; basics: number[]} | null {
-  const kit = (KITS[HERO_UNIT_PREFIX + hero.key]?.abilities ?? []).map(
-    key => IDS.get(String(key)) ?? 0,
+  const kit = (KITS[HERO_UNIT_PREFIX + hero.key]?.abilities ?? []).map(key =>
+    abilityById(IDS.get(String(key)) ?? -1),
   );
   const games = MAXED_FIRST[`${hero.id}:${position}`] ?? {};
-  const ultimate = kit.slice(ULTIMATE_PLACE).find(id => id in games);
+  const ultimate = kit.slice(ULTIMATE_PLACE).find(({name}) => name in games);
   const basics = kit
-    .filter(id => id in games && id !== ultimate)
+    .filter(skill => skill.name in games && skill !== ultimate)
     .slice(0, 3)
-    .sort((a, b) => (games[b] ?? 0) - (games[a] ?? 0));
-  return ultimate && basics.length === 3 ? {ultimate, basics} : null;
+    .sort((a, b) => (games[b.name] ?? 0) - (games[a.name] ?? 0))
+    .map(({id}) => id);
+  return ultimate && basics.length === 3
+    ? {ultimate: ultimate.id, basics}
+    : null;
 }
 
 export function skillOrderOf(dice: Dice, player: Player): number[] {
