@@ -48,9 +48,10 @@ function purchaseFindings(
   const repeated = bought.filter(
     own => own.againSec.length > 0 && own.item !== first.item,
   );
-  // A second item that is as late or as early as the first adds nothing.
-  const second = maxBy(later, check =>
-    Math.abs(delayOf(check) - delayOf(first)),
+  // A second item that is as late or as early as the first, or late for the same detour, adds nothing.
+  const second = maxBy(
+    first.delayedBy[0] ? later.filter(check => !check.delayedBy[0]) : later,
+    check => Math.abs(delayOf(check) - delayOf(first)),
   );
   if (repeated.some(own => own.item !== second?.item)) {
     return [first, timesOf(repeated)];

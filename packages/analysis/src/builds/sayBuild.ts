@@ -102,10 +102,11 @@ function sayTiming(timing: ItemTiming): string {
 }
 
 function sayTimes({purchases}: ItemsBought): string {
-  const parts = purchases.map(
-    ({item, timesSec}) =>
-      `${itemName(item)} at ${timesSec.map(clock).join(' and again at ')}`,
-  );
+  const parts = purchases.map(({item, timesSec}) => {
+    const [first, ...later] = timesSec.map(clock);
+    const again = later[0] ? ` (again at ${listed(later)})` : '';
+    return `${itemName(item)} at ${first}${again}`;
+  });
   return `You bought ${listed(parts)}.`;
 }
 

@@ -75,7 +75,7 @@ describe('item timings', () => {
       ['black_king_bar', 1568],
       ['black_king_bar', 3182],
     );
-    expect(notes(match)).toMatch(/Black King Bar at 26:08 and again at 53:02/);
+    expect(notes(match)).toMatch(/Black King Bar at 26:08 \(again at 53:02\)/);
     expect(notes(gameWith(['bfury', 1568], ['bfury', 3182]))).toMatch(
       /26:08.*53:02/,
     );
