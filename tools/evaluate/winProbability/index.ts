@@ -1,4 +1,4 @@
-import {at} from '@gma/analysis';
+import {at, sumBy} from '@gma/analysis';
 import {winModelOf} from '../../../packages/analysis/src/winProbability/model';
 import type {RealMatch} from '../../data/realMatches';
 import {gamesOf, type Game} from '../../fit/winProbability/games';
@@ -113,6 +113,7 @@ function printScores(groups: Record<string, Unseen[]>): void {
         model: score.brier.toFixed(4),
         'below baseline': `${percent(score.gain)} ± ${percent(score.gainMargin)}`,
         'calibration error': percent(score.calibrationError),
+        'side-blind': percent(score.sideBlindError),
       };
     }),
   );
@@ -147,9 +148,11 @@ function printMoments(unseen: Unseen[]): void {
     }),
   );
   const steps = stepsAtSamples(unseen);
+  const sizes = steps.map(Math.abs).sort((a, b) => a - b);
+  const drift = sumBy(steps, step => step) / steps.length;
   const quantile = (share: number): string =>
-    percent(at(steps, Math.floor(share * steps.length)));
+    percent(at(sizes, Math.floor(share * steps.length)));
   console.log(
-    `Step at a new sample: median ${quantile(0.5)}, 95th percentile ${quantile(0.95)}`,
+    `Step at a new sample: median ${quantile(0.5)}, 95th percentile ${quantile(0.95)}, mean towards the leader ${percent(drift)}`,
   );
 }

@@ -4,17 +4,14 @@ import type {Unseen} from './scores';
 
 const WINDOW_SEC = 30;
 
-/** How far the chance jumps when a new sample replaces the estimate, in rising order. */
+/** The jumps where a new sample replaces the estimate, towards the leading team. News averages zero; a saw-tooth does not. */
 export function stepsAtSamples(unseen: Unseen[]): number[] {
-  return unseen
-    .flatMap(({game, chance}) =>
-      game.timeline.sampleTimes.map(timeSec =>
-        Math.abs(
-          chance.at(timeSec) - chance.across(timeSec - 1, timeSec).after,
-        ),
-      ),
-    )
-    .sort((a, b) => a - b);
+  return unseen.flatMap(({game, chance}) =>
+    game.timeline.sampleTimes.map(timeSec => {
+      const estimate = chance.across(timeSec - 1, timeSec).after;
+      return (estimate < 0.5 ? -1 : 1) * (chance.at(timeSec) - estimate);
+    }),
+  );
 }
 
 /**

@@ -18,6 +18,8 @@ export interface Score {
   /** Half the width of the gain's 95% interval, with each match as one observation. */
   gainMargin: number;
   calibrationError: number;
+  /** With every minute also read from Dire's side, so that one side's run of wins does not count. */
+  sideBlindError: number;
 }
 
 const BINS = 10;
@@ -36,14 +38,20 @@ export function scoreOn(unseen: Unseen[]): Score {
       error => (error.model - (error.baseline * model) / baseline) ** 2,
     ),
   );
+  const excess = binsOf(unseen).map(bin => bin.predicted - bin.won);
   return {
     matches: unseen.length,
     baseline: baseline / count,
     brier: model / count,
     gain: 1 - model / baseline,
     gainMargin: (1.96 * spread) / baseline,
-    calibrationError:
-      sumBy(binsOf(unseen), bin => Math.abs(bin.predicted - bin.won)) / count,
+    calibrationError: sumBy(excess, Math.abs) / count,
+    sideBlindError:
+      sumBy(
+        excess.map((own, bin) => own - at(excess, BINS - 1 - bin)),
+        Math.abs,
+      ) /
+      (2 * count),
   };
 }
 
