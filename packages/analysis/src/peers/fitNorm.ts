@@ -6,6 +6,7 @@ import {
   groupOf,
   lengthOf,
   raised,
+  TURBO_GROUP,
   type GroupNorm,
   type Norm,
   type PositionNorm,
@@ -24,6 +25,8 @@ export type Shape = 'count' | 'amount';
 const POWERS: Record<Shape, number[]> = {count: [1, 1.5], amount: [1.5, 2]};
 /** Variance over mean to the power, before anything is seen: Poisson, or a third of the mean. */
 const FIRST_DISPERSION: Record<Shape, number> = {count: 1, amount: 0.1};
+/** In players. Turbo varies more than the other modes, so it soon goes by its own spread. */
+const TURBO_DISPERSION_PULL = 10;
 const LEAST_COUNT_SPREAD = 0.5;
 /** One freak game must not widen everybody's spread: this is five standard deviations. */
 const MOST_SQUARED_Z = 25;
@@ -74,7 +77,9 @@ export function fitNorm(
             meanSquaredError(members, power, MOST_SQUARED_Z * dispersion),
             members.length,
             dispersion,
-            2 * priorWeight(samples),
+            group === TURBO_GROUP && samples === 0
+              ? TURBO_DISPERSION_PULL
+              : 2 * priorWeight(samples),
           ),
         ),
         samples: samples + members.length,
