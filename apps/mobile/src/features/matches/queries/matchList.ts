@@ -18,9 +18,20 @@ export const matchListQuery = queryOptions({
   structuralSharing: false,
 });
 
+/** A scroll and a search can ask for one page at once, so it is read as a query, which they share. */
 export async function loadOlderMatches(cursor: string): Promise<void> {
-  const page = await fetchPage(cursor);
+  const isNext = (cache?: MatchCache): cache is MatchCache =>
+    cache?.cursor === cursor && !cache.complete;
+  if (!isNext(queryClient.getQueryData(matchListQuery.queryKey))) {
+    return;
+  }
+  const page = await queryClient.fetchQuery({
+    queryKey: ['matches', 'page', cursor],
+    queryFn: () => fetchPage(cursor),
+    staleTime: 0,
+    gcTime: 0,
+  });
   queryClient.setQueryData(matchListQuery.queryKey, cache =>
-    cache?.cursor === cursor ? withOlder(cache, page) : undefined,
+    isNext(cache) ? withOlder(cache, page) : undefined,
   );
 }
