@@ -1,6 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {loadRealMatches, type RealMatch} from '../data/realMatches';
 import {chosenSteps} from '../steps';
+import {fitBuilds} from './builds';
 import {fitHabits} from './habits';
 import {fitPeers} from './peers';
 import {fitPosition} from './position';
@@ -11,6 +12,7 @@ const STEPS: Record<string, (real: RealMatch[]) => void> = {
   winProbability: fitWinProbability,
   position: fitPosition,
   peers: fitPeers,
+  builds: fitBuilds,
   habits: fitHabits,
 };
 

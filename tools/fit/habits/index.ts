@@ -1,7 +1,6 @@
 import {
   fitNorm,
   HABITS,
-  isRepresentative,
   roundTo,
   studyMatch,
   type MatchStudy,
@@ -12,13 +11,15 @@ import {
   type HabitTables,
 } from '../../../packages/analysis/src/habits/readings';
 import type {RealMatch} from '../../data/realMatches';
+import {fittingLobbies} from '../peers/lobbies';
 import {writeFitted} from '../writeFitted';
 
 /** How often peers do each thing that has no benchmark, and how often each habit shows by position. */
 export function fitHabits(real: RealMatch[]): void {
-  const studies = real
-    .filter(({match}) => isRepresentative(match))
-    .map(({match}) => studyMatch(match));
+  const studies = fittingLobbies(real).map(({match, contexts}) => ({
+    ...studyMatch(match),
+    contexts,
+  }));
   const norms = Object.fromEntries(
     HABITS.filter(habit => !habit.metric).map(habit => [
       habit.kind,

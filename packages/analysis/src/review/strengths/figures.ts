@@ -8,6 +8,7 @@ import {MERITS} from './merits';
 /** Standard deviations better than the peers from which a figure is praised, and down to which it is level with them. */
 const PRAISE_Z = 0.6;
 const LEVEL_Z = -0.3;
+const LOBBY_TRUST = 0.65;
 /** One freak figure must not hide the others. */
 const MAX_Z = 2.5;
 
@@ -28,11 +29,13 @@ export function bestFigures(
       return [];
     }
     const z = METRICS[merit.metric].higherIsBetter ? standing.z : -standing.z;
+    // Nine other players are a looser yardstick than a table, so praise needs a wider margin there.
+    const sure = standing.basis === 'lobby' && z > 0 ? z * LOBBY_TRUST : z;
     const counts = standing.value >= merit.least;
     return {
       merit,
       standing,
-      z: counts ? z : Math.min(z, LEVEL_Z),
+      z: counts ? sure : Math.min(z, LEVEL_Z),
       rank: counts ? (z > 0 ? Math.min(z, MAX_Z) * weight : z / weight) : -100,
     };
   }).sort(

@@ -1,0 +1,25 @@
+import {loadRealMatches, type RealMatch} from '../data/realMatches';
+import {chosenSteps} from '../steps';
+import {evaluateBuilds} from './builds';
+import {evaluatePeers} from './peers';
+import {evaluatePosition} from './position';
+import {evaluateReview} from './review';
+import {evaluateWinProbability} from './winProbability';
+
+/** Each prints its figures, and says whether its targets are met. */
+const STEPS: Record<string, (real: RealMatch[]) => boolean> = {
+  winProbability: evaluateWinProbability,
+  position: evaluatePosition,
+  peers: evaluatePeers,
+  builds: evaluateBuilds,
+  review: evaluateReview,
+};
+
+const steps = chosenSteps(STEPS);
+const real = loadRealMatches('matches', 'training', 'unparsed');
+for (const [name, evaluate] of steps) {
+  console.log(`\n== ${name}`);
+  const met = evaluate(real);
+  console.log(met ? 'Targets met.' : 'A target was MISSED.');
+  process.exitCode ||= met ? 0 : 1;
+}
