@@ -1,6 +1,8 @@
 import {loadRealMatches, type RealMatch} from '../data/realMatches';
 import {chosenSteps} from '../steps';
 import {evaluateBuilds} from './builds';
+import {evaluateChat} from './chat';
+import {evaluateFocus} from './focus';
 import {evaluatePeers} from './peers';
 import {evaluatePosition} from './position';
 import {evaluateReview} from './review';
@@ -13,6 +15,8 @@ const STEPS: Record<string, (real: RealMatch[]) => boolean> = {
   peers: evaluatePeers,
   builds: evaluateBuilds,
   review: evaluateReview,
+  focus: evaluateFocus,
+  chat: evaluateChat,
 };
 
 const steps = chosenSteps(STEPS);

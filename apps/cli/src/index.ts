@@ -1,6 +1,8 @@
 #!/usr/bin/env node
 import {Command} from 'commander';
 import {description, version} from '../../../package.json';
+import {askCommand} from './commands/ask';
+import {companionCommand} from './commands/companion';
 import {reviewCommand} from './commands/review';
 import {serveCommand} from './commands/serve';
 import {reportFailure} from './terminal';
@@ -19,5 +21,7 @@ await new Command('gma')
   .version(version)
   .addCommand(serveCommand(import.meta.dirname))
   .addCommand(reviewCommand())
+  .addCommand(askCommand())
+  .addCommand(companionCommand())
   .parseAsync()
   .catch(reportFailure);

@@ -1,5 +1,5 @@
+import {parsePlayerId} from '@gma/contract';
 import {SLOTS, type Match, type MatchPlayer} from '@gma/analysis';
-import {accountIdOf} from './accountIdOf';
 import {heroNamed} from './heroNamed';
 
 export interface SelectionOptions {
@@ -34,7 +34,7 @@ export function selectionOf(options: SelectionOptions): Selection {
     };
   }
   if (player !== undefined) {
-    const accountId = accountIdOf(player);
+    const accountId = parsePlayerId(player);
     return {
       sought: `player ${accountId}`,
       searchesFolders: true,

@@ -6,6 +6,14 @@ import {useToken} from '@core/session';
 import {useImportChecked} from '@features/auth/hooks/useImportChecked';
 import {ImportCheckScreen} from '@features/auth/screens/ImportCheckScreen';
 import {WelcomeScreen} from '@features/auth/screens/WelcomeScreen';
+import {ChatScreen} from '@features/chat/screens/ChatScreen';
+import {ReportsScreen} from '@features/coach/screens/ReportsScreen';
+import {ReportDetailScreen} from '@features/coach/screens/ReportDetailScreen';
+import {InboxScreen} from '@features/notifications/screens/InboxScreen';
+import {FriendsScreen} from '@features/friends/screens/FriendsScreen';
+import {FriendGameScreen} from '@features/friends/screens/FriendGameScreen';
+import {HeroDetailScreen} from '@features/meta/screens/HeroDetailScreen';
+import {ProSceneScreen} from '@features/pro/screens/ProSceneScreen';
 import {MatchDetailScreen} from '@features/matches/screens/MatchDetailScreen';
 import {PaywallScreen} from '@features/paywall/screens/PaywallScreen';
 import {ReviewScreen} from '@features/review/screens/ReviewScreen';
@@ -68,6 +76,14 @@ function SignedInStack(): ReactElement {
       )}
       <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="Friends" component={FriendsScreen} />
+      <Stack.Screen name="FriendGame" component={FriendGameScreen} />
+      <Stack.Screen name="HeroDetail" component={HeroDetailScreen} />
+      <Stack.Screen name="ProScene" component={ProSceneScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} />
     </Stack.Navigator>

@@ -16,6 +16,14 @@ export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   MatchDetail: {matchId: number};
   Review: {reviewId: string};
+  Chat: {reviewId: string};
+  Reports: undefined;
+  ReportDetail: {reportId: string};
+  Inbox: undefined;
+  Friends: undefined;
+  FriendGame: {playerId: string; matchId: number};
+  HeroDetail: {heroId: number};
+  ProScene: undefined;
   Settings: undefined;
   Paywall: {reason: string} | undefined;
 };

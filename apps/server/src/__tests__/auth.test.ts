@@ -1,8 +1,8 @@
+import {parsePlayerId} from '@gma/contract';
 import fc from 'fast-check';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {MINUTE_MS} from '../core/clock';
 import {hashOf} from '../core/secrets';
-import {parsePlayerId} from '../features/auth/playerId';
 import {sessions} from '../features/auth/tables';
 import {ScriptedSource} from './support/ScriptedSource';
 import {sharedServer} from './support/testServer';

@@ -1,15 +1,41 @@
 import type {Feature} from '../core/feature';
+import {accountFeature} from './account';
 import {authFeature} from './auth';
+import {billingFeature} from './billing';
+import {chatFeature} from './chat';
+import {coachFeature} from './coach';
+import {friendsFeature} from './friends';
+import {goalsFeature} from './goals';
 import {importFeature} from './import';
+import {liveFeature} from './live';
 import {localFeature} from './local';
 import {matchesFeature} from './matches';
+import {metaFeature} from './meta';
+import {notificationsFeature} from './notifications';
+import {proFeature} from './pro';
+import {reportsFeature} from './reports';
 import {reviewsFeature} from './reviews';
+import {statsFeature} from './stats';
+import {steamFeature} from './steam';
 
 /** Hooks and sweeps run in this order. */
 export const FEATURES: readonly Feature[] = [
   authFeature,
+  steamFeature,
   importFeature,
   matchesFeature,
+  statsFeature,
   reviewsFeature,
+  goalsFeature,
+  coachFeature,
+  reportsFeature,
+  friendsFeature,
+  notificationsFeature,
+  chatFeature,
+  metaFeature,
+  proFeature,
+  billingFeature,
+  liveFeature,
+  accountFeature,
   localFeature,
 ];

@@ -1,5 +1,5 @@
 import {STATUS_CODES} from 'node:http';
-import type {ErrorReply} from '@gma/contract';
+import {PlayerIdError, type ErrorReply} from '@gma/contract';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
 /** A refusal. The app may show its message. */
@@ -45,6 +45,9 @@ export function sendError(
 function refusalOf(error: FastifyError): ApiError | null {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (error instanceof PlayerIdError) {
+    return new ApiError(400, 'bad_player_id', error.message);
   }
   if (error.validation) {
     return badRequest(

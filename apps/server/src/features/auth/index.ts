@@ -1,8 +1,13 @@
-import {Session, SessionRequest, User, UserChange} from '@gma/contract';
+import {
+  parsePlayerId,
+  Session,
+  SessionRequest,
+  User,
+  UserChange,
+} from '@gma/contract';
 import type {Context} from '../../core/context';
 import type {Feature} from '../../core/feature';
 import {badRequest, PUBLIC} from '../../core/http';
-import {parsePlayerId} from './playerId';
 import {closeSession, openSession} from './sessions';
 import {dropExpiredCodes, redeemCode} from './signInCodes';
 import {

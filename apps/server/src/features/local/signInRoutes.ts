@@ -1,9 +1,8 @@
-import {SignInStart} from '@gma/contract';
+import {parsePlayerId, PlayerIdError, SignInStart} from '@gma/contract';
 import type {FastifyReply} from 'fastify';
 import {z} from 'zod';
 import type {Context} from '../../core/context';
-import {ApiError, PUBLIC, type Api} from '../../core/http';
-import {parsePlayerId} from '../auth/playerId';
+import {PUBLIC, type Api} from '../../core/http';
 import {issueCode, returnLink} from '../auth/signInCodes';
 import {PICK_PATH, signInPage, type Mistyped} from './signInPage';
 
@@ -50,7 +49,7 @@ export function signInRoutes(api: Api, ctx: Context): void {
         const code = await issueCode(ctx, query, parsePlayerId(query.player));
         return reply.redirect(returnLink(query, {code}));
       } catch (error) {
-        if (!(error instanceof ApiError)) {
+        if (!(error instanceof PlayerIdError)) {
           throw error;
         }
         return showPage(reply, query, {

@@ -1,6 +1,7 @@
 import type {ReadyReview} from '@gma/contract';
 import {useCallback, useRef, type ReactElement} from 'react';
 import {View, type ScrollView} from 'react-native';
+import {ReviewFollowUp} from '@features/coach/components/ReviewFollowUp';
 import {Column, PageScroll} from '@shared/components';
 import {space} from '@shared/constants';
 import {useReducedMotion} from '@shared/hooks/useReducedMotion';
@@ -35,6 +36,7 @@ export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
         <Column gap="md">
           <VerdictCard review={review} />
           <HabitCard plan={review.habitPlan} />
+          <ReviewFollowUp review={review} />
           <TurningPointCard review={review} />
         </Column>
       </View>

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AskCoachButton} from '@features/chat/components/AskCoachButton';
 import type {ScreenProps} from '@navigation/routes';
 import {PageFrame, QueryState} from '@shared/components';
 import {ReviewBody} from '../components/ReviewBody';
@@ -11,7 +12,11 @@ export function ReviewScreen({route}: ScreenProps<'Review'>): ReactElement {
   const {t} = useTranslation(REVIEW);
   const query = useReview(route.params.reviewId);
   return (
-    <PageFrame title={t('title')}>
+    <PageFrame
+      title={t('title')}
+      footer={
+        query.data?.status === 'ready' && <AskCoachButton review={query.data} />
+      }>
       <QueryState query={query}>
         {review =>
           review.status === 'ready' ? (

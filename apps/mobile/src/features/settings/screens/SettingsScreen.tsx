@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {APP_VERSION} from '@core/config';
 import {signOut} from '@features/auth/services/signOut';
+import {NotificationSettings} from '@features/notifications/components/NotificationSettings';
 import {
   AppText,
   ArtTile,
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement {
             caption={t('playerId', {id: me.playerId})}
           />
         )}
+        <NotificationSettings />
         <RowGroup>
           <GroupRow
             label={t('plan')}

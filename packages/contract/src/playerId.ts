@@ -1,4 +1,7 @@
-import {ApiError} from '../../core/http';
+/** Its message tells the person what to type instead. */
+export class PlayerIdError extends Error {
+  override name = 'PlayerIdError';
+}
 
 const STEAM_ID_BASE = 76561197960265728n;
 /** Valve's mark for an anonymous player, and one past the last account ID. */
@@ -16,7 +19,7 @@ export function parsePlayerId(input: string | number): number {
     .normalize('NFKC')
     .replace(/[\s\p{Cf}]/gu, '');
   if (CUSTOM_LINK.test(typed)) {
-    throw badPlayerId(
+    throw new PlayerIdError(
       'That link holds a custom name, not an ID. Use the Friend ID from the Dota 2 profile.',
     );
   }
@@ -26,13 +29,9 @@ export function parsePlayerId(input: string | number): number {
   const id = BigInt(digits ?? 0);
   const accountId = id > STEAM_ID_BASE ? id - STEAM_ID_BASE : id;
   if (accountId <= 0n || accountId >= ANONYMOUS) {
-    throw badPlayerId(
+    throw new PlayerIdError(
       'That is not a player ID. Use the Friend ID from the Dota 2 profile, a SteamID64, or a profile link.',
     );
   }
   return Number(accountId);
-}
-
-function badPlayerId(message: string): ApiError {
-  return new ApiError(400, 'bad_player_id', message);
 }

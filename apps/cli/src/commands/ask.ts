@@ -1,0 +1,5 @@
+import {Command} from 'commander';
+
+export function askCommand(): Command {
+  return new Command('ask');
+}

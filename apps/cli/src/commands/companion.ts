@@ -1,0 +1,5 @@
+import {Command} from 'commander';
+
+export function companionCommand(): Command {
+  return new Command('companion');
+}

@@ -1,0 +1,6 @@
+import type {ReadyReview} from '@gma/contract';
+import type {ReactElement} from 'react';
+
+export function AskCoachButton(_: {review: ReadyReview}): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {RealMatch} from '../../data/realMatches';
+
+export function evaluateChat(_real: RealMatch[]): boolean {
+  return false;
+}
