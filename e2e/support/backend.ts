@@ -12,7 +12,7 @@ export type Backend = Awaited<ReturnType<typeof startBackend>>;
 export type Player = Awaited<ReturnType<Backend['player']>>;
 
 /** The built `gma serve`, on a free port and an empty database. */
-export async function startBackend(matchesDir?: string) {
+export async function startBackend(matchesDir?: string, env = {}) {
   const data = mkdtempSync(join(tmpdir(), 'gma-e2e-'));
   const server = spawn(
     process.execPath,
@@ -26,7 +26,7 @@ export async function startBackend(matchesDir?: string) {
       ...(matchesDir ? ['--matches', matchesDir] : []),
     ],
     // No inherited settings: a developer's database or Steam key must never reach a test.
-    {stdio: ['ignore', 'pipe', 'inherit'], env: {}},
+    {stdio: ['ignore', 'pipe', 'inherit'], env},
   );
   const exited = once(server, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
