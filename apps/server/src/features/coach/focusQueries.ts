@@ -1,0 +1,15 @@
+import {eq} from 'drizzle-orm';
+import type {Db} from '../../core/database';
+import {coachings} from './tables';
+
+/** The habit that this week's focus is on. */
+export async function currentFocusKind(
+  db: Db,
+  userId: string,
+): Promise<string | null> {
+  const [row] = await db
+    .select({kind: coachings.focusKind})
+    .from(coachings)
+    .where(eq(coachings.userId, userId));
+  return row?.kind ?? null;
+}
