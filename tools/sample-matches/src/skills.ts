@@ -3,11 +3,11 @@ import {
   at,
   HERO_UNIT_PREFIX,
   levelAtXp,
+  maxedFirstCountsOf,
   type Hero,
 } from '@gma/analysis';
 import type {Position} from '@gma/contract';
 import {ability_ids, hero_abilities} from 'dotaconstants';
-import fitted from '../../../packages/analysis/src/fitted/builds.json';
 import type {Dice} from './dice';
 import type {Player} from './game';
 
@@ -17,8 +17,6 @@ interface Kit {
 }
 
 const KITS: Record<string, Kit | undefined> = hero_abilities;
-const MAXED_FIRST: Record<string, Record<string, number> | undefined> =
-  fitted.skills;
 const IDS = new Map(
   Object.entries<string>(ability_ids).map(([id, key]) => [key, Number(id)]),
 );
@@ -35,7 +33,7 @@ export function skillsOf(
   const kit = (KITS[HERO_UNIT_PREFIX + hero.key]?.abilities ?? []).map(key =>
     abilityById(IDS.get(String(key)) ?? -1),
   );
-  const games = MAXED_FIRST[`${hero.id}:${position}`] ?? {};
+  const games = maxedFirstCountsOf(hero.id, position);
   const ultimate = kit.slice(ULTIMATE_PLACE).find(({name}) => name in games);
   const basics = kit
     .filter(skill => skill.name in games && skill !== ultimate)

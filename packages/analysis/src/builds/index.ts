@@ -11,5 +11,6 @@ export {
 export {itemName, ownsOrUpgraded} from './itemKinds';
 export {shownPurchases} from './purchases';
 export {sayBuild} from './sayBuild';
+export {maxedFirstCountsOf} from './skillOrder';
 export type {ThreatName} from './threats';
 export {itemDelayOf} from './timingChecks';

@@ -1,3 +1,4 @@
+import type {Position} from '@gma/contract';
 import fitted from '../fitted/builds.json';
 import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
@@ -54,6 +55,14 @@ export function maxedFirst({heroId, skills}: MatchPlayer): string | null {
   return null;
 }
 
+/** By skill name: the games in which that skill was maxed first. */
+export function maxedFirstCountsOf(
+  heroId: number,
+  position: Position,
+): Record<string, number | undefined> {
+  return SKILLS[buildKey(heroId, position)] ?? {};
+}
+
 export function skillCheck(
   {match, contexts, benchmarks}: BuildStudy,
   player: number,
@@ -63,7 +72,7 @@ export function skillCheck(
     return null;
   }
   const {heroId, position, turbo} = at(contexts, player);
-  const counts = SKILLS[buildKey(heroId, position)] ?? {};
+  const counts = maxedFirstCountsOf(heroId, position);
   const known = Object.keys(counts);
   const games = sumBy(known, name => counts[name] ?? 0);
   const own = counts[skill];

@@ -14,7 +14,7 @@ export interface PeerContext {
   turbo: boolean;
 }
 
-const ARCHON = 4;
+export const ARCHON = 4;
 
 /** `knownBrackets` is by player index, and fills in where the match has no rank. */
 export function peerContextsOf(

@@ -1,1 +1,7 @@
-export {};
+export {
+  lobbyFiguresOf,
+  mediansOf,
+  type LobbyFigures,
+  type Medians,
+  type PlayedGame,
+} from './medians';

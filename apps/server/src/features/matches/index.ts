@@ -10,10 +10,12 @@ import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {importStatus} from '../import/status';
 import {matchDetail} from './detail';
+import {storeLobbies} from './lobbies';
 import {pageOfGames} from './queries';
 
 export const matchesFeature: Feature = {
   name: 'matches',
+  hooks: [storeLobbies],
   routes(api, ctx) {
     api.get(
       '/matches',

@@ -1,4 +1,4 @@
-import type {GameSummary, Match} from '@gma/analysis';
+import type {GameSummary, LobbyFigures, Match} from '@gma/analysis';
 import type {Position, Queue, Result} from '@gma/contract';
 import {sql} from 'drizzle-orm';
 import {
@@ -63,6 +63,8 @@ export const games = pgTable(
     gpm: integer().notNull(),
     xpm: integer().notNull(),
     imp: smallint().notNull(),
+    /** Select it for `mediansOf`. Filled in just after the row is added, in the same transaction. */
+    lobby: json().$type<LobbyFigures>(),
     /** Large: leave it out of list reads. */
     summary: jsonb().$type<GameSummary>().notNull(),
   },
@@ -72,4 +74,4 @@ export const games = pgTable(
     index('games_match').on(table.matchId),
   ],
 );
-export type GameRow = typeof games.$inferSelect;
+export type GameRow = typeof games.$inferInsert;
