@@ -64,6 +64,7 @@ CREATE TABLE "games" (
 	"gpm" integer NOT NULL,
 	"xpm" integer NOT NULL,
 	"imp" smallint NOT NULL,
+	"lobby" json,
 	"summary" jsonb NOT NULL,
 	CONSTRAINT "games_key" PRIMARY KEY("user_id","match_id")
 );
