@@ -1,3 +1,7 @@
 import type {Feature} from '../../core/feature';
+import {closeSocketsWithSession} from './sessionEnds';
 
-export const notificationsFeature: Feature = {name: 'notifications'};
+export const notificationsFeature: Feature = {
+  name: 'notifications',
+  hooks: closeSocketsWithSession,
+};

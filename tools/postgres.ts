@@ -1,0 +1,102 @@
+import {execFile} from 'node:child_process';
+import {once} from 'node:events';
+import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
+import {createServer, type AddressInfo} from 'node:net';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {promisify} from 'node:util';
+
+const run = promisify(execFile);
+const INSTALLED = '/usr/lib/postgresql';
+
+export interface Postgres {
+  /** For `DATABASE_URL` or `TEST_DATABASE_URL`. */
+  url: string;
+  /** Ends it as a crash would, and starts it again on the same port and data. */
+  restart(): Promise<void>;
+  /** Also deletes its data. */
+  stop(): Promise<void>;
+}
+
+/** A throw-away cluster of Debian's PostgreSQL, on a free loopback port. */
+export async function startPostgres(): Promise<Postgres> {
+  const programs = newestPrograms();
+  const folder = mkdtempSync(join(tmpdir(), 'gma-postgres-'));
+  const owner = await unprivilegedUser();
+  if (owner) {
+    chownSync(folder, owner.uid, owner.gid);
+  }
+  const call = (program: string, ...args: string[]): Promise<unknown> =>
+    run(join(programs, program), ['--pgdata', folder, ...args], {
+      ...owner,
+      cwd: folder,
+    });
+
+  const port = await freePort();
+  const start = (): Promise<unknown> =>
+    call(
+      'pg_ctl',
+      'start',
+      `--log=${join(folder, 'log')}`,
+      `--options=-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=200`,
+    );
+  const halt = (): Promise<unknown> =>
+    call('pg_ctl', 'stop', '--mode=immediate');
+  const remove = (): void => rmSync(folder, {recursive: true, force: true});
+
+  try {
+    await call(
+      'initdb',
+      '--username=postgres',
+      '--auth=trust',
+      '--encoding=UTF8',
+      '--locale=C.UTF-8',
+      '--no-sync',
+    );
+    await start();
+  } catch (error) {
+    remove();
+    throw error;
+  }
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    async restart() {
+      await halt();
+      await start();
+    },
+    async stop() {
+      await halt().finally(remove);
+    },
+  };
+}
+
+export async function freePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const {port} = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+function newestPrograms(): string {
+  const programs = (existsSync(INSTALLED) ? readdirSync(INSTALLED) : [])
+    .sort((a, b) => Number(b) - Number(a))
+    .map(version => join(INSTALLED, version, 'bin'))
+    .find(folder => existsSync(join(folder, 'initdb')));
+  if (!programs) {
+    throw new Error(
+      `There is no PostgreSQL in ${INSTALLED}. Install it with: apt-get install postgresql`,
+    );
+  }
+  return programs;
+}
+
+/** PostgreSQL refuses to run as root, so root uses the account that its package made. */
+async function unprivilegedUser(): Promise<{uid: number; gid: number} | null> {
+  if (process.getuid?.() !== 0) {
+    return null;
+  }
+  const id = async (flag: string): Promise<number> =>
+    Number((await run('id', [flag, 'postgres'])).stdout);
+  return {uid: await id('-u'), gid: await id('-g')};
+}
