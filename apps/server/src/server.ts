@@ -1,5 +1,7 @@
+import {setMaxListeners} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import {join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {FastifyInstance} from 'fastify';
 import {Bus} from './core/bus';
 import {Clock} from './core/clock';
@@ -13,6 +15,7 @@ import {JobQueue} from './core/jobs';
 import {chooseMatchSource, type MatchSource} from './core/matchSource';
 import {FEATURES} from './features';
 import {findCaller} from './features/auth/sessions';
+import {ledgerIn} from './features/import/ledger';
 
 const CLOSE_GRACE_MS = 3000;
 
@@ -39,6 +42,7 @@ export interface StandIns {
   database?: Database;
   source?: MatchSource;
   clock?: Clock;
+  pause?(ms: number, closing: AbortSignal): Promise<void>;
   features?: readonly Feature[];
 }
 
@@ -47,10 +51,16 @@ export async function startServer(
   standIns: StandIns = {},
 ): Promise<RunningServer> {
   const config = readConfig(options.env);
-  const {features = FEATURES, clock = new Clock()} = standIns;
+  const {
+    features = FEATURES,
+    clock = new Clock(),
+    pause = (ms, signal) => sleep(ms, undefined, {signal}),
+  } = standIns;
   const app = createApp(config);
   const {log} = app;
   const closing = new AbortController();
+  // Every upstream call and pause listens to it.
+  setMaxListeners(0, closing.signal);
 
   const closers: (() => unknown)[] = [];
   let closed: Promise<void> | undefined;
@@ -66,7 +76,15 @@ export async function startServer(
     const database =
       standIns.database ?? (await openDatabase(config, options.dataDir, log));
     closers.push(() => database.close());
-    const base = {config, db: database.db, clock, log, closing: closing.signal};
+    const base = {
+      config,
+      db: database.db,
+      clock,
+      log,
+      closing: closing.signal,
+      pause: (ms: number) => pause(ms, closing.signal),
+      ledger: ledgerIn(database.db),
+    };
     const bus = new Bus(log);
     const ctx: Context = {
       ...base,

@@ -6,6 +6,7 @@ import type {Db} from './database';
 import type {Hooks} from './hooks';
 import type {JobQueue} from './jobs';
 import type {MatchSource} from './matchSource';
+import type {Ledger} from './upstream';
 
 export type Log = FastifyBaseLogger;
 
@@ -22,6 +23,9 @@ export interface Context {
   source: MatchSource;
   /** Aborted when the server starts to close. Long work checks it. */
   closing: AbortSignal;
+  /** Waits, and throws if the server closes meanwhile. */
+  pause(ms: number): Promise<void>;
+  ledger: Ledger;
 }
 
 /** State that a feature builds once for each server: settings, a client, a cache. */

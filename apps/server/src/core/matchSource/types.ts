@@ -1,13 +1,13 @@
 import type {Match} from '@gma/analysis';
 import type {Context} from '../context';
+import type {Urgency} from '../upstream';
 
 export type SourceContext = Pick<
   Context,
-  'config' | 'db' | 'clock' | 'log' | 'closing'
+  'config' | 'db' | 'clock' | 'log' | 'closing' | 'pause' | 'ledger'
 >;
 
-/** Who wants the answer, so that a source with a budget can serve a waiting player first. */
-export type Urgency = 'waiting' | 'poll' | 'backfill';
+export type {Urgency};
 
 export interface Profile {
   name: string;

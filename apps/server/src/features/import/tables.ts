@@ -1,6 +1,14 @@
 import {sql} from 'drizzle-orm';
-import {boolean, index, integer, pgTable, text} from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+} from 'drizzle-orm/pg-core';
 import {instant} from '../../core/database/columns';
+import type {Spending} from '../../core/upstream';
 import {ownerId} from '../auth/tables';
 
 /** One row for each user whose import has started. A look is one reading of their newest games. */
@@ -32,3 +40,8 @@ export const imports = pgTable(
   ],
 );
 export type ImportRow = typeof imports.$inferSelect;
+
+export const upstreamSpending = pgTable('upstream_spending', {
+  upstream: text().primaryKey(),
+  spending: jsonb().$type<Spending>().notNull(),
+});
