@@ -48,6 +48,11 @@ CREATE TABLE "imports" (
 	"backfill_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "upstream_spending" (
+	"upstream" text PRIMARY KEY NOT NULL,
+	"spending" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "games" (
 	"user_id" uuid NOT NULL,
 	"match_id" bigint NOT NULL,
