@@ -4,10 +4,12 @@ import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {queryClient} from '@core/api';
-import {restoreSession} from '@core/session';
+import {PlanWatcher} from '@core/billing';
+import {restoreSession, useToken} from '@core/session';
 import {RootNavigator} from '@navigation/RootNavigator';
 
 export function App(): ReactElement {
+  const token = useToken();
   useEffect(() => {
     void restoreSession();
   }, []);
@@ -17,6 +19,7 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <StatusBar barStyle="dark-content" />
+          {token ? <PlanWatcher key={token} /> : null}
           <RootNavigator />
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -4,6 +4,10 @@ const strings = {
   title: 'Settings',
   playerId: 'Player ID {{id}}',
   plan: 'Plan',
+  manage: {
+    apple: 'Manage or cancel in the App Store',
+    google: 'Manage or cancel in Google Play',
+  },
   version: 'Version',
 } as const;
 

@@ -1,53 +1,68 @@
-import {FREE_REVIEWS_PER_MONTH, Plan} from '@gma/contract';
+import {Plan} from '@gma/contract';
 import {useQuery} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
+import {billingFor, entitlementQuery} from '@core/billing';
 import type {ScreenProps} from '@navigation/routes';
 import {
   AppText,
-  Badge,
   Callout,
-  Card,
   PageFrame,
   PageScroll,
-  Row,
+  QueryState,
 } from '@shared/components';
-import {meQuery} from '@shared/queries/me';
-import {COMMON} from '@shared/strings';
+import {PlanCard} from '../components/PlanCard';
+import {Shop} from '../components/Shop';
 import {PAYWALL} from '../strings';
 
 export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
-  const {t} = useTranslation([PAYWALL, COMMON]);
-  const {data: me} = useQuery(meQuery);
+  const {t} = useTranslation(PAYWALL);
+  const query = useQuery(entitlementQuery);
+  const entitlement = query.data;
+  const [planAtOpening] = useState(entitlement?.plan ?? 'free');
+  const hasUpgraded =
+    Plan.options.indexOf(entitlement?.plan ?? 'free') >
+    Plan.options.indexOf(planAtOpening);
+  const intro = (
+    <>
+      {route.params && !hasUpgraded && (
+        <Callout
+          accent="warning"
+          icon="lock-outline"
+          text={route.params.reason}
+        />
+      )}
+      <AppText role="heading" variant="headline">
+        {t('headline')}
+      </AppText>
+    </>
+  );
+
+  const billing = entitlement && billingFor(entitlement);
+  const {active, store} = entitlement?.subscription ?? {};
+  const otherStore =
+    active && store !== 'local' && store !== billing?.store && store;
+  if (billing && !otherStore) {
+    return <Shop billing={billing} entitlement={entitlement} intro={intro} />;
+  }
+  const whyNotSold = otherStore
+    ? t(`billedElsewhere.${otherStore}`)
+    : t(Platform.OS === 'web' ? 'phoneOnly' : 'storeOff');
   return (
     <PageFrame title={t('title')}>
       <PageScroll>
-        {route.params && (
-          <Callout
-            accent="warning"
-            icon="lock-outline"
-            text={route.params.reason}
-          />
-        )}
-        <AppText role="heading" variant="headline">
-          {t('headline')}
-        </AppText>
-        <AppText variant="lead" color="textSecondary">
-          {t('terms')}
-        </AppText>
-        {Plan.options.map(plan => (
-          <Card key={plan} chosen={plan === me?.plan}>
-            <Row spread>
-              <AppText role="heading" variant="cardTitle">
-                {t(`common:plan.${plan}`)}
-              </AppText>
-              {plan === me?.plan && <Badge label={t('current')} />}
-            </Row>
-            <AppText color="textQuiet">
-              {t(`includes.${plan}`, {reviews: FREE_REVIEWS_PER_MONTH})}
-            </AppText>
-          </Card>
-        ))}
+        {intro}
+        <QueryState query={query}>
+          {data => (
+            <>
+              <Callout icon="information-outline" text={whyNotSold} />
+              {Plan.options.map(plan => (
+                <PlanCard key={plan} plan={plan} entitlement={data} />
+              ))}
+            </>
+          )}
+        </QueryState>
       </PageScroll>
     </PageFrame>
   );

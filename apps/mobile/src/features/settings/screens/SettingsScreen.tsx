@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,11 +15,11 @@ import {
 } from '@shared/components';
 import {meQuery} from '@shared/queries/me';
 import {COMMON} from '@shared/strings';
+import {PlanSettings} from '../components/PlanSettings';
 import {SETTINGS} from '../strings';
 
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation([SETTINGS, COMMON]);
-  const navigation = useNavigation();
   const {data: me} = useQuery(meQuery);
   return (
     <PageFrame title={t('title')}>
@@ -33,12 +32,8 @@ export function SettingsScreen(): ReactElement {
           />
         )}
         <NotificationSettings />
+        <PlanSettings />
         <RowGroup>
-          <GroupRow
-            label={t('plan')}
-            value={me && t(`common:plan.${me.plan}`)}
-            onPress={() => navigation.navigate('Paywall')}
-          />
           <GroupRow label={t('version')} value={APP_VERSION} />
         </RowGroup>
         <RowGroup>
