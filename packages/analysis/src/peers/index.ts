@@ -1,11 +1,12 @@
 export {
   FITTED_BENCHMARKS,
+  FITTED_UNTIL,
   isRepresentative,
   refreshBenchmarks,
   type Benchmarks,
 } from './benchmarks';
 export {comparisonsOf, type Standing} from './comparisons';
-export {peerContextsOf, type PeerContext} from './context';
+export {ARCHON, peerContextsOf, type PeerContext} from './context';
 export {fitNorm, type Observation} from './fitNorm';
 export {impsOf} from './imp';
 export {kdaOf, METRICS, type MetricName} from './metrics';

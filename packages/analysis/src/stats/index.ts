@@ -5,3 +5,4 @@ export {
   type Medians,
   type PlayedGame,
 } from './medians';
+export {statsOf, type ScoredGame} from './statsOf';

@@ -35,6 +35,7 @@ export const matches = pgTable(
   },
   table => [
     index('matches_accounts').using('gin', table.accountIds),
+    index('matches_ended').on(table.endedAt),
     index('matches_replay_check')
       .on(table.replayCheckAt)
       .where(sql`${table.replayCheckAt} is not null`),
