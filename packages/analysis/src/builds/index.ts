@@ -1,6 +1,7 @@
 export {answersTo} from './answerChecks';
 export {buildChecksOf} from './buildChecks';
 export type {BuildFinding, BuildStudy} from './findings';
+export {heroTablesSource, shownBuildsOf} from './heroInfo';
 export {
   heroBuildsOf,
   matchupsOf,

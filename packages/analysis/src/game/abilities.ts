@@ -18,6 +18,10 @@ const ATTRIBUTE_POINT = 'special_bonus_attributes';
 /** Retired talents keep a raw `{s:value}` where their number was. */
 const PLACEHOLDER = /[+-]?\{s:[^}]*\}[%sx]?\s*/g;
 
+export function withoutPlaceholders(text: string): string {
+  return text.replace(PLACEHOLDER, '').trim();
+}
+
 export function abilityById(id: number): Ability {
   const key = KEYS[id] ?? '';
   const record = RECORDS[key];
@@ -25,7 +29,7 @@ export function abilityById(id: number): Ability {
   const name =
     key === ATTRIBUTE_POINT
       ? 'Attributes'
-      : record?.dname?.replace(PLACEHOLDER, '').trim();
+      : withoutPlaceholders(record?.dname ?? '');
   return {
     id,
     key,

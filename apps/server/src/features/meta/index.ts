@@ -1,3 +1,81 @@
+import {
+  ARCHON,
+  heroById,
+  heroTablesSource,
+  kitOf,
+  matchupsOf,
+  patchAt,
+  shownBuildsOf,
+} from '@gma/analysis';
+import {FREE_META_HEROES, HeroInfo, Meta, MetaQuery} from '@gma/contract';
+import {z} from 'zod';
 import type {Feature} from '../../core/feature';
+import {notFound} from '../../core/http';
+import {heroFeed} from './heroFeed';
+import {tierListOf} from './rates';
 
-export const metaFeature: Feature = {name: 'meta'};
+export {heroRates} from './rates';
+
+export const metaFeature: Feature = {
+  name: 'meta',
+  jobs: [heroFeed.job],
+  sweeps: [ctx => heroFeed.keepFresh(ctx)],
+  routes(api, ctx) {
+    api.get(
+      '/meta',
+      {
+        schema: {
+          summary:
+            "A bracket's heroes by win rate; the top ten on the free plan",
+          querystring: MetaQuery,
+          response: {200: Meta},
+        },
+      },
+      async ({caller, query}) => {
+        const bracket = query.bracket ?? caller.bracket ?? ARCHON;
+        const {data, ...status} = await heroFeed.read(ctx);
+        const all = data ? tierListOf(data, bracket) : [];
+        const heroes =
+          caller.plan === 'free' ? all.slice(0, FREE_META_HEROES) : all;
+        return {
+          ...status,
+          patch: data?.patch ?? patchAt(ctx.clock.now()).name,
+          previousPatch: data?.previous?.patch ?? null,
+          patchIsNew: data?.patchIsNew ?? false,
+          bracket,
+          heroes,
+          lockedHeroes: all.length - heroes.length,
+        };
+      },
+    );
+
+    api.get(
+      '/heroes/:id',
+      {
+        schema: {
+          summary: 'Abilities and talents; builds and matchups for subscribers',
+          params: z.object({id: z.coerce.number().int()}),
+          response: {200: HeroInfo},
+        },
+      },
+      async ({caller, params}) => {
+        const hero = heroById(params.id);
+        if (!hero) {
+          throw notFound('hero');
+        }
+        const locked = caller.plan === 'free';
+        return {
+          heroId: hero.id,
+          name: hero.name,
+          imageUrl: hero.imageUrl,
+          roles: [...hero.roles],
+          ...kitOf(hero),
+          locked,
+          builds: locked ? [] : shownBuildsOf(hero.id),
+          matchups: locked ? [] : matchupsOf(hero.id),
+          source: heroTablesSource(),
+        };
+      },
+    );
+  },
+};

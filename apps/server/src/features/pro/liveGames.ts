@@ -1,0 +1,64 @@
+import type {ProEntity, ProList} from '@gma/contract';
+import {z} from 'zod';
+import {MINUTE_MS, SECOND_MS} from '../../core/clock';
+import type {Context} from '../../core/context';
+import {Feed, goodRows} from '../meta/feeds';
+import {sampleLiveGames} from './samples';
+
+/** The server renews its list every minute; this is just under two of the app's polls. */
+const WATCHED_MS = 55 * SECOND_MS;
+/** While nobody looks, a call a minute would take half of a keyless day's budget. */
+const UNWATCHED_MS = 10 * MINUTE_MS;
+/** The server keeps a game for hours after its last sign of life. */
+const SILENT_MS = 15 * MINUTE_MS;
+
+const TeamName = z.string().trim().min(1);
+const RunningLeagueGame = z.object({
+  match_id: z.union([z.string(), z.int()]),
+  league_id: z.int().positive(),
+  deactivate_time: z.literal(0),
+  last_update_time: z.number(),
+  team_name_radiant: TeamName.catch('Radiant'),
+  team_name_dire: TeamName.catch('Dire'),
+  radiant_score: z.int(),
+  dire_score: z.int(),
+  game_time: z.int(),
+  spectators: z.int().catch(0),
+});
+
+export const liveFeed = new Feed<ProEntity[]>({
+  name: 'liveGames',
+  everyMs: UNWATCHED_MS,
+  sample: sampleLiveGames,
+  async fetch(upstream, {clock}) {
+    const rows = await upstream.get('/live', {
+      schema: goodRows(RunningLeagueGame),
+      urgency: 'poll',
+    });
+    const heardSince = clock.after(-SILENT_MS).getTime() / SECOND_MS;
+    return rows
+      .filter(row => row.last_update_time > heardSince)
+      .sort((a, b) => b.spectators - a.spectators)
+      .map(row => ({
+        id: String(row.match_id),
+        kind: 'liveGame',
+        name: `${row.team_name_radiant} vs ${row.team_name_dire}`,
+        data: {
+          radiant: row.team_name_radiant,
+          dire: row.team_name_dire,
+          radiantScore: row.radiant_score,
+          direScore: row.dire_score,
+          gameTimeSec: row.game_time,
+        },
+      }));
+  },
+});
+
+/** Answers from the store, and hurries the next fetch along. A list from before an outage is not live. */
+export async function watchLiveGames(ctx: Context): Promise<ProList> {
+  const {data, source, updatedAt} = await liveFeed.read(ctx);
+  await liveFeed.keepFresh(ctx, WATCHED_MS);
+  return updatedAt && new Date(updatedAt) < ctx.clock.after(-SILENT_MS)
+    ? {source: 'pending', updatedAt: null, entities: []}
+    : {source, updatedAt, entities: data ?? []};
+}
