@@ -1,17 +1,60 @@
+import {Bracket, Meta} from '@gma/contract';
+import {useNavigation} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, PageFrame} from '@shared/components';
+import {StyleSheet} from 'react-native';
+import {request} from '@core/api';
+import {useStoredState} from '@core/storage';
+import {Button, PageFrame, QueryState, Row} from '@shared/components';
+import {space} from '@shared/constants';
+import {BracketPicker} from '../components/BracketPicker';
+import {FeedNote, hasFigures, PENDING_POLL_MS} from '../components/FeedNote';
+import {TierList} from '../components/TierList';
 import {META} from '../strings';
+
+/** Null follows the player's own rank. */
+const ChosenBracket = Bracket.nullable();
 
 export function MetaScreen(): ReactElement {
   const {t} = useTranslation(META);
+  const navigation = useNavigation();
+  const [bracket, setBracket] = useStoredState(
+    'metaBracket',
+    ChosenBracket,
+    null,
+  );
+  const query = useQuery({
+    queryKey: ['meta', 'bracket', bracket],
+    queryFn: () =>
+      request(Meta, 'GET', bracket ? `/meta?bracket=${bracket}` : '/meta'),
+    enabled: bracket !== undefined,
+    refetchInterval: ({state}) =>
+      state.data?.source === 'pending' && PENDING_POLL_MS,
+  });
   return (
     <PageFrame title={t('title')}>
-      <EmptyState
-        icon="podium"
-        title={t('empty.title')}
-        hint={t('empty.hint')}
-      />
+      <Row spread wrap style={styles.controls}>
+        <BracketPicker
+          bracket={bracket ?? query.data?.bracket ?? null}
+          onChange={setBracket}
+        />
+        <Button
+          kind="link"
+          icon="trophy-outline"
+          label={t('proScene')}
+          onPress={() => navigation.navigate('ProScene')}
+        />
+      </Row>
+      <QueryState query={query}>
+        {meta =>
+          hasFigures(meta) ? <TierList meta={meta} /> : <FeedNote feed={meta} />
+        }
+      </QueryState>
     </PageFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+});

@@ -1,5 +1,55 @@
-import type {ReactElement} from 'react';
+import {ProKind} from '@gma/contract';
+import {useQuery} from '@tanstack/react-query';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {LockedNote} from '@features/meta/components/LockedNote';
+import {
+  Chip,
+  ChipBar,
+  PageFrame,
+  PageScroll,
+  QueryState,
+} from '@shared/components';
+import {space} from '@shared/constants';
+import {meQuery} from '@shared/queries/me';
+import {ProRows} from '../components/ProRows';
+import {PRO} from '../strings';
 
-export function ProSceneScreen(): ReactElement | null {
-  return null;
+export function ProSceneScreen(): ReactElement {
+  const {t} = useTranslation(PRO);
+  const [kind, setKind] = useState<ProKind>('league');
+  return (
+    <PageFrame title={t('title')}>
+      <QueryState query={useQuery(meQuery)}>
+        {({plan}) =>
+          plan === 'free' ? (
+            <PageScroll>
+              <LockedNote text={t('locked')} />
+            </PageScroll>
+          ) : (
+            <>
+              <View style={styles.tabs}>
+                <ChipBar>
+                  {ProKind.options.map(option => (
+                    <Chip
+                      key={option}
+                      label={t(`tab.${option}`)}
+                      chosen={option === kind}
+                      onPress={() => setKind(option)}
+                    />
+                  ))}
+                </ChipBar>
+              </View>
+              <ProRows key={kind} kind={kind} />
+            </>
+          )
+        }
+      </QueryState>
+    </PageFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  tabs: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+});

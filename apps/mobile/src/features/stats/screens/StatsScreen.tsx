@@ -1,17 +1,65 @@
+import {Stats, STATS_WINDOWS, StatsWindow} from '@gma/contract';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, PageFrame} from '@shared/components';
+import {request} from '@core/api';
+import {useStoredState} from '@core/storage';
+import {SimulatedLabel} from '@features/matches/components/SimulatedLabel';
+import {
+  Chip,
+  ChipBar,
+  EmptyState,
+  PageFrame,
+  PageScroll,
+  QueryState,
+} from '@shared/components';
+import {BestHeroes} from '../components/BestHeroes';
+import {FormChart} from '../components/FormChart';
+import {RoleBreakdown} from '../components/RoleBreakdown';
+import {StatCards} from '../components/StatCards';
 import {STATS} from '../strings';
 
 export function StatsScreen(): ReactElement {
   const {t} = useTranslation(STATS);
+  const [size, setSize] = useStoredState('statsWindow', StatsWindow, 25);
+  const query = useQuery({
+    queryKey: ['stats', size],
+    queryFn: () => request(Stats, 'GET', `/stats?window=${size}`),
+    enabled: size !== undefined,
+  });
   return (
     <PageFrame title={t('title')}>
-      <EmptyState
-        icon="chart-box-outline"
-        title={t('empty.title')}
-        hint={t('empty.hint')}
-      />
+      <PageScroll>
+        <ChipBar>
+          {STATS_WINDOWS.map(option => (
+            <Chip
+              key={option}
+              label={t('window', {size: option})}
+              chosen={option === size}
+              onPress={() => setSize(option)}
+            />
+          ))}
+        </ChipBar>
+        <QueryState query={query}>
+          {stats =>
+            stats.peers ? (
+              <>
+                <SimulatedLabel />
+                <StatCards stats={stats} peers={stats.peers} />
+                <FormChart form={stats.form} />
+                <RoleBreakdown roles={stats.roles} games={stats.games} />
+                <BestHeroes bestHeroes={stats.bestHeroes} />
+              </>
+            ) : (
+              <EmptyState
+                icon="chart-box-outline"
+                title={t('empty.title')}
+                hint={t('empty.hint')}
+              />
+            )
+          }
+        </QueryState>
+      </PageScroll>
     </PageFrame>
   );
 }

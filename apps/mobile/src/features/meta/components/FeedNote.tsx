@@ -1,0 +1,42 @@
+import type {FeedStatus} from '@gma/contract';
+import moment from 'moment';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Badge, EmptyState, Row} from '@shared/components';
+import {META} from '../strings';
+
+/** How soon to ask again for figures that the backend is still waiting for. */
+export const PENDING_POLL_MS = 5_000;
+
+export function hasFigures({source}: FeedStatus): boolean {
+  return source === 'server' || source === 'sample';
+}
+
+/** Says how fresh outside figures are, that they are samples, or why there are none. */
+export function FeedNote({
+  feed: {source, updatedAt},
+}: {
+  feed: FeedStatus;
+}): ReactElement {
+  const {t} = useTranslation(META);
+  if (source === 'sample') {
+    return (
+      <Row>
+        <Badge accent="warning" icon="flask-outline" label={t('feed.sample')} />
+      </Row>
+    );
+  }
+  return source === 'server' ? (
+    <AppText variant="caption" color="textSecondary">
+      {t('feed.updated', {
+        ago: moment.min(moment(updatedAt), moment()).fromNow(),
+      })}
+    </AppText>
+  ) : (
+    <EmptyState
+      icon={source === 'none' ? 'database-off-outline' : 'timer-sand'}
+      title={t(`feed.${source}.title`)}
+      hint={t(`feed.${source}.hint`)}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type {HeroInfo} from '@gma/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {percent} from '@features/stats/percent';
+import {AppText, ArtTile, Card, Section, Timeline} from '@shared/components';
+import {COMMON} from '@shared/strings';
+import {dotted, gameClock} from '@shared/utils/format';
+import {META} from '../strings';
+
+export function HeroBuilds({
+  hero: {builds, source},
+}: {
+  hero: HeroInfo;
+}): ReactElement {
+  const {t} = useTranslation([META, COMMON]);
+  return (
+    <Section
+      title={t('hero.builds')}
+      hint={
+        builds.length > 0 ? t('hero.buildsHint', {source}) : t('hero.noBuilds')
+      }>
+      {builds.map(({position, games, firstSkill, timings}) => (
+        <Card key={position} title={t(`common:position.${position}`)}>
+          <AppText color="textSecondary">
+            {dotted(
+              t('hero.games', {count: games}),
+              firstSkill && t('hero.firstSkill', {skill: firstSkill}),
+            )}
+          </AppText>
+          <Timeline
+            entries={timings.map(({name, imageUrl, usualSec, share}) => ({
+              title: name,
+              caption: t('hero.share', {share: percent(share)}),
+              leading: <ArtTile name={name} imageUrl={imageUrl} size={22} />,
+              trailing: (
+                <AppText color="textSecondary">{gameClock(usualSec)}</AppText>
+              ),
+            }))}
+          />
+        </Card>
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,108 @@
+import type {HeroStat, Meta} from '@gma/contract';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {percent} from '@features/stats/percent';
+import {
+  AppText,
+  Callout,
+  Column,
+  EmptyState,
+  Row,
+  SearchField,
+} from '@shared/components';
+import {space} from '@shared/constants';
+import {useHeroLookup} from '@shared/queries/heroes';
+import {signed} from '@shared/utils/format';
+import {searchKey} from '@shared/utils/searchKey';
+import {useBracketName} from '../hooks/useBracketName';
+import {META} from '../strings';
+import {FeedNote} from './FeedNote';
+import {HeroRow} from './HeroRow';
+import {LockedNote} from './LockedNote';
+
+export function TierList({meta}: {meta: Meta}): ReactElement {
+  const {t} = useTranslation(META);
+  const heroOf = useHeroLookup();
+  const bracketName = useBracketName();
+  const [search, setSearch] = useState('');
+  const isWhole = meta.lockedHeroes === 0;
+  const wanted = isWhole ? searchKey(search) : '';
+  const shownBracket = meta.heroes[0]?.bracket ?? meta.bracket;
+  const empty = wanted ? 'noneFound' : 'noGames';
+
+  const renderHero = ({item}: {item: HeroStat}): ReactElement => (
+    <HeroRow
+      testID={`hero-${item.heroId}`}
+      heroId={item.heroId}
+      caption={
+        t('picked', {rate: percent(item.pickRate, 1)}) +
+        (item.pickRateDelta === null
+          ? ''
+          : ` (${signed(item.pickRateDelta * 100, 1)})`)
+      }
+      figure={t('won', {rate: percent(item.winRate, 1)})}
+      change={item.winRateDelta && item.winRateDelta * 100}
+    />
+  );
+
+  return (
+    <FlatList
+      data={meta.heroes.filter(({heroId}) =>
+        searchKey(heroOf(heroId).name).includes(wanted),
+      )}
+      keyExtractor={hero => String(hero.heroId)}
+      renderItem={renderHero}
+      ListHeaderComponent={
+        <Column gap="sm">
+          <Row spread wrap>
+            <AppText role="heading" variant="title">
+              {t('patch', {patch: meta.patch})}
+            </AppText>
+            <FeedNote feed={meta} />
+          </Row>
+          {meta.previousPatch !== null && (
+            <AppText variant="chip" color="textSecondary">
+              {t('changes', {patch: meta.previousPatch})}
+            </AppText>
+          )}
+          {meta.patchIsNew && <Callout text={t('newPatch')} />}
+          {shownBracket !== meta.bracket && (
+            <Callout
+              text={t('standIn', {
+                asked: bracketName(meta.bracket),
+                shown: bracketName(shownBracket),
+              })}
+            />
+          )}
+          {isWhole && (
+            <SearchField
+              label={t('search')}
+              value={search}
+              onChange={setSearch}
+            />
+          )}
+        </Column>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="magnify"
+          title={t(`${empty}.title`)}
+          hint={t(`${empty}.hint`)}
+        />
+      }
+      ListFooterComponent={
+        isWhole ? null : (
+          <LockedNote text={t('more', {count: meta.lockedHeroes})} />
+        )
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: space.lg, paddingTop: space.xs, gap: space.sm},
+});

@@ -1,0 +1,68 @@
+import {ProList, type ProKind} from '@gma/contract';
+import {useIsFocused} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet} from 'react-native';
+import {request} from '@core/api';
+import {
+  FeedNote,
+  hasFigures,
+  PENDING_POLL_MS,
+} from '@features/meta/components/FeedNote';
+import {EmptyState, ErrorNote, QueryState} from '@shared/components';
+import {space} from '@shared/constants';
+import {useBottomInset} from '@shared/hooks/useBottomInset';
+import {PRO} from '../strings';
+import {ProRow} from './ProRow';
+
+const LIVE_POLL_MS = 30_000;
+
+export function ProRows({kind}: {kind: ProKind}): ReactElement {
+  const {t} = useTranslation(PRO);
+  const paddingBottom = useBottomInset() + space.lg;
+  const isLive = kind === 'liveGame';
+  const query = useQuery({
+    queryKey: ['pro', kind],
+    queryFn: () => request(ProList, 'GET', `/pro/${kind}`),
+    enabled: useIsFocused(),
+    refetchInterval: ({state}) =>
+      state.data?.source === 'pending'
+        ? PENDING_POLL_MS
+        : isLive && LIVE_POLL_MS,
+  });
+  const empty = isLive ? 'noLiveGames' : 'empty';
+  return (
+    <QueryState query={query}>
+      {list =>
+        hasFigures(list) ? (
+          <FlatList
+            data={list.entities}
+            keyExtractor={entity => entity.id}
+            renderItem={({item}) => <ProRow entity={item} />}
+            ListHeaderComponent={
+              <>
+                <ErrorNote error={query.error} />
+                <FeedNote feed={list} />
+              </>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="trophy-outline"
+                title={t(`${empty}.title`)}
+                hint={t(`${empty}.hint`)}
+              />
+            }
+            contentContainerStyle={[styles.content, {paddingBottom}]}
+          />
+        ) : (
+          <FeedNote feed={list} />
+        )
+      }
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: space.lg, gap: space.sm},
+});

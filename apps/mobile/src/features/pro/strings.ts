@@ -1,0 +1,27 @@
+import {registerStrings} from '@core/i18n';
+
+const strings = {
+  title: 'Pro Scene',
+  tab: {league: 'Leagues', team: 'Teams', player: 'Players', liveGame: 'Live'},
+  premium: 'Premium',
+  recentGames_one: '{{count}} recent game',
+  recentGames_other: '{{count}} recent games',
+  lastPlayed: 'last {{ago}}',
+  record: '{{wins}} wins, {{losses}} losses',
+  rating: 'Rating {{rating}}',
+  gameTime: 'Game time {{time}}',
+  notStarted: 'Not started',
+  empty: {title: 'Nothing to list', hint: 'Look again later.'},
+  noLiveGames: {
+    title: 'No pro game is live',
+    hint: 'Games show here as they start.',
+  },
+  locked: 'The pro scene is part of Pro and Ultimate.',
+} as const;
+
+declare module '@core/i18n' {
+  interface Namespaces {
+    pro: typeof strings;
+  }
+}
+export const PRO = registerStrings('pro', strings);

@@ -1,0 +1,33 @@
+import {BEST_HERO_GAMES, type Stats} from '@gma/contract';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {HeroRow} from '@features/meta/components/HeroRow';
+import {Section} from '@shared/components';
+import {dotted} from '@shared/utils/format';
+import {percent} from '../percent';
+import {STATS} from '../strings';
+
+export function BestHeroes({
+  bestHeroes,
+}: Pick<Stats, 'bestHeroes'>): ReactElement {
+  const {t} = useTranslation(STATS);
+  return (
+    <Section
+      title={t('heroes.title')}
+      hint={t(bestHeroes.length > 0 ? 'heroes.hint' : 'heroes.none', {
+        size: BEST_HERO_GAMES,
+      })}>
+      {bestHeroes.map(({hero, games, winRate, kda}) => (
+        <HeroRow
+          key={hero}
+          heroId={hero}
+          caption={dotted(
+            t('games', {count: games}),
+            t('heroes.kda', {kda: kda.toFixed(2)}),
+          )}
+          figure={t('won', {rate: percent(winRate)})}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,63 @@
+import type {Page} from '@playwright/test';
+import {button, expect, heading, openAs, PLAYERS, test} from './support';
+
+const heroRows = (page: Page) => page.getByTestId(/^hero-\d+$/);
+const openMeta = (page: Page) => page.getByRole('tab', {name: 'Meta'}).click();
+
+test('acceptance 9: a free player sees ten heroes, and builds are locked', async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.newcomer);
+  await player.setPlan('free');
+  await openAs(page, player);
+  await openMeta(page);
+  await expect(page.getByText('Sample data, not real figures')).toBeVisible();
+  await expect(heroRows(page)).toHaveCount(10);
+  await expect(page.getByText(/\d+ more heroes come with Pro/)).toBeVisible();
+
+  await heroRows(page).first().click();
+  await expect(page.getByText('Builds and matchups are locked')).toBeVisible();
+  await expect(heading(page, 'Talents')).toBeVisible();
+  await expect(heading(page, 'Abilities')).toBeVisible();
+  await expect(heading(page, 'Builds')).toHaveCount(0);
+});
+
+test('a subscriber gets every hero, builds, and live games that refresh only while shown', async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.newcomer);
+  await player.setPlan('pro');
+  await page.clock.install();
+  await openAs(page, player);
+  await openMeta(page);
+  await button(page, 'Guardian').click();
+  await button(page, 'Divine').click();
+  await page.getByRole('searchbox', {name: 'Search heroes'}).fill('anti mage');
+  await expect(heroRows(page)).toHaveCount(1);
+  await heroRows(page).click();
+  await expect(page.getByRole('region', {name: 'Builds'})).toContainText(
+    'Battle Fury',
+  );
+  await expect(
+    page.getByRole('region', {name: 'Worst matchups'}),
+  ).toContainText(/\d+ games/);
+  await button(page, 'Back').click();
+
+  await button(page, 'Pro Scene').click();
+  await expect(page.getByText('Sample Major')).toBeVisible();
+  let polls = 0;
+  page.on(
+    'request',
+    sent => (polls += Number(sent.url().endsWith('/pro/liveGame'))),
+  );
+  await button(page, 'Live').click();
+  await expect(page.getByTestId('live-game')).toHaveCount(3);
+  await page.clock.fastForward(31_000);
+  await expect.poll(() => polls).toBe(2);
+  await button(page, 'Teams').click();
+  await page.clock.fastForward(61_000);
+  await expect(page.getByText('Rating 1580')).toBeVisible();
+  expect(polls).toBe(2);
+});
