@@ -109,6 +109,18 @@ CREATE TABLE "matches" (
 	"data" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feeds" (
+	"name" text PRIMARY KEY NOT NULL,
+	"tried_at" timestamp (3) with time zone NOT NULL,
+	"fetched_at" timestamp (3) with time zone,
+	"data" json
+);
+--> statement-breakpoint
+CREATE TABLE "hero_snapshots" (
+	"patch" text PRIMARY KEY NOT NULL,
+	"counts" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -121,6 +133,18 @@ CREATE TABLE "reviews" (
 	"content" json,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "reviews_one_per_game" UNIQUE("user_id","match_id")
+);
+--> statement-breakpoint
+CREATE TABLE "benchmarks" (
+	"fit" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"data" json
+);
+--> statement-breakpoint
+CREATE TABLE "learnt_matches" (
+	"fit" text NOT NULL,
+	"match_id" bigint NOT NULL,
+	CONSTRAINT "learnt_matches_key" PRIMARY KEY("fit","match_id")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -140,6 +164,7 @@ CREATE INDEX "imports_backfill" ON "imports" USING btree ("backfill_at") WHERE "
 CREATE INDEX "games_in_order" ON "games" USING btree ("user_id","started_at","match_id");--> statement-breakpoint
 CREATE INDEX "games_match" ON "games" USING btree ("match_id");--> statement-breakpoint
 CREATE INDEX "matches_accounts" ON "matches" USING gin ("account_ids");--> statement-breakpoint
+CREATE INDEX "matches_ended" ON "matches" USING btree ("ended_at");--> statement-breakpoint
 CREATE INDEX "matches_replay_check" ON "matches" USING btree ("replay_check_at") WHERE "matches"."replay_check_at" is not null;--> statement-breakpoint
 CREATE INDEX "reviews_match" ON "reviews" USING btree ("match_id");--> statement-breakpoint
 CREATE INDEX "reviews_quota" ON "reviews" USING btree ("user_id","quota_month");--> statement-breakpoint
