@@ -27,7 +27,7 @@ export async function recordReading(
   reading: Reading,
   claimantId?: string,
 ): Promise<string | undefined> {
-  const {store, key, standing} = reading;
+  const {store, standing} = reading;
   const ownerId = await ctx.db.transaction(async tx => {
     const earlierId = standing.replaces
       ? {store, key: standing.replaces}
