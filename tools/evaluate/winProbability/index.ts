@@ -10,7 +10,7 @@ import {binsOf, scoreOn, type Unseen} from './scores';
 const FOLDS = 10;
 const LEAST_GAIN = 0.05;
 const MAX_CALIBRATION_ERROR = 0.015;
-/** Patch 7.40 came out then. No game since had a say in the choice of terms or penalties. */
+/** Patch 7.40 came out then. */
 const LATER_PATCH_FROM = Date.UTC(2025, 11, 16) / 1000;
 const PHASES = [
   ['before 10:00', -Infinity, 600],

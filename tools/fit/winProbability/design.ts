@@ -3,6 +3,7 @@ import {
   earliness,
   knotPosition,
   lateness,
+  peakness,
 } from '../../../packages/analysis/src/winProbability/clock';
 import {signOf} from '../../../packages/analysis/src/winProbability/course';
 import {LEAD_NAMES} from '../../../packages/analysis/src/winProbability/leads';
@@ -19,18 +20,19 @@ import {KNOTS, namedCurves, RowBuilder, smoothPenalty} from './curves';
 import type {Game} from './games';
 import type {Problem, Row} from './regression';
 
-// The penalties were chosen by cross-validation within the pro games of patches 7.37 to 7.39 alone.
+// The penalties were chosen by cross-validation.
 const CURVE_RIDGE = 2.5;
 const CURVE_STIFFNESS = 100;
 const HERO_RIDGES: HeroTerms = {
-  strength: 1200,
-  scaling: 1200,
-  gold: 140,
-  xp: 170,
+  strength: 850,
+  scaling: 850,
+  peak: 160,
+  gold: 210,
+  xp: 260,
 };
-const LASTING_ITEM_RIDGE = 2500;
-const EARLY_ITEM_RIDGE = 700;
-const SUPPLY_RIDGE = 3500;
+const LASTING_ITEM_RIDGE = 3000;
+const EARLY_ITEM_RIDGE = 850;
+const SUPPLY_RIDGE = 4200;
 /** Cheaper items are parts, and say nothing late in a game. */
 const LASTING_ITEM_COST = 1400;
 /** Gold and XP weigh at least this, and no hero's own term may take more away: so more is never worse. */
@@ -46,6 +48,7 @@ const HERO_COLUMNS = new Map(
     {
       strength: newColumn(HERO_RIDGES.strength),
       scaling: newColumn(HERO_RIDGES.scaling),
+      peak: newColumn(HERO_RIDGES.peak),
       gold: newColumn(HERO_RIDGES.gold),
       xp: newColumn(HERO_RIDGES.xp),
     },
@@ -102,6 +105,7 @@ export function rowsOf(
       if (columns) {
         row.add(columns.strength, sign);
         row.add(columns.scaling, sign * lateness(minute));
+        row.add(columns.peak, sign * peakness(minute));
         row.add(columns.gold, sign * (at(gold, player) - 1));
         row.add(columns.xp, sign * (at(xp, player) - 1));
       }
@@ -127,11 +131,12 @@ export function coefficientsOf(
     bounties,
     weights: namedCurves(LEAD_NAMES, weights, DECIMALS),
     heroes: Object.fromEntries(
-      [...HERO_COLUMNS].map(([id, {strength, scaling, gold, xp}]) => [
+      [...HERO_COLUMNS].map(([id, {strength, scaling, peak, gold, xp}]) => [
         id,
         {
           strength: read(strength),
           scaling: read(scaling),
+          peak: read(peak),
           gold: Math.max(-LEAST_WEALTH_WEIGHT, read(gold)),
           xp: Math.max(-LEAST_WEALTH_WEIGHT, read(xp)),
         },

@@ -57,6 +57,11 @@ export function lateness(minute: number): number {
   return minute < 20 ? minute / 20 - 1 : Math.min(1, (minute - 20) / 25);
 }
 
+/** 1 at minute 20, down to 0 at the horn and from minute 45: the mid-game power spike. */
+export function peakness(minute: number): number {
+  return 1 - Math.abs(lateness(minute));
+}
+
 /** What is left of an early advantage: 1 at the horn, half at minute 6. */
 export function earliness(minute: number): number {
   return 1 / (1 + minute / 6);

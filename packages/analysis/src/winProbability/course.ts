@@ -11,7 +11,10 @@ export interface Course extends Pick<
   | 'tormentorKills'
   | 'aegises'
 > {
-  players: Pick<PlayerTimeline, 'gold' | 'xp' | 'lastHits' | 'purchases'>[];
+  players: Pick<
+    PlayerTimeline,
+    'gold' | 'xp' | 'lastHits' | 'denies' | 'observerTimes' | 'purchases'
+  >[];
 }
 
 /** Leads count for Radiant and against Dire. */

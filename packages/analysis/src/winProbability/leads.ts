@@ -23,6 +23,9 @@ export const LEAD = {
   barracks: 14,
   megaCreeps: 15,
   aegis: 16,
+  denies: 17,
+  /** Observers placed recently enough to be standing. */
+  observers: 18,
 } as const;
 
 export type LeadName = keyof typeof LEAD;

@@ -1,6 +1,6 @@
 import type {Queue} from '@gma/contract';
 import {at, clamp} from '../numbers';
-import {curveAt, earliness, knotPosition, lateness} from './clock';
+import {curveAt, earliness, knotPosition, lateness, peakness} from './clock';
 import {signOf, type Course} from './course';
 import {LEAD_NAMES, type LeadName} from './leads';
 import {WARES} from './purchases';
@@ -18,6 +18,8 @@ export interface HeroTerms {
   strength: number;
   /** Times `lateness`. */
   scaling: number;
+  /** Times `peakness`. */
+  peak: number;
   /** Times the hero's gold above the usual. Never so negative that it outweighs the gold lead's own weight. */
   gold: number;
   xp: number;
@@ -46,7 +48,13 @@ export type WinModel = (
   queue: Queue,
 ) => WinProbability;
 
-const NEUTRAL_HERO: HeroTerms = {strength: 0, scaling: 0, gold: 0, xp: 0};
+const NEUTRAL_HERO: HeroTerms = {
+  strength: 0,
+  scaling: 0,
+  peak: 0,
+  gold: 0,
+  xp: 0,
+};
 const NEUTRAL_ITEM: ItemTerms = {lasting: 0, early: 0};
 /** No game is surer than about 999 in 1,000. */
 const MAX_LOGIT = 7;
@@ -95,6 +103,7 @@ function heroLogit(
   lineUp: readonly HeroTerms[],
 ): number {
   const late = lateness(minute);
+  const peak = peakness(minute);
   let logit = 0;
   let player = 0;
   for (const hero of lineUp) {
@@ -102,6 +111,7 @@ function heroLogit(
       signOf(player) *
       (hero.strength +
         hero.scaling * late +
+        hero.peak * peak +
         hero.gold * ((gold[player] ?? 1) - 1) +
         hero.xp * ((xp[player] ?? 1) - 1));
     player++;

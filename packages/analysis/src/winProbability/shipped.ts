@@ -1,6 +1,7 @@
 import type {Queue} from '@gma/contract';
 import fitted from '../fitted/winProbability.json';
 import type {Match, Timeline} from '../match/types';
+import {clamp} from '../numbers';
 import {
   curveAt,
   HEAD_START,
@@ -20,6 +21,10 @@ const USUAL_SHARES = [1.4, 1.2, 1, 0.75, 0.65, 1.4, 1.2, 1, 0.75, 0.65];
 /** The part of a team's gold that goes to its three richest heroes. */
 const CORE_SHARE = 0.72;
 const PRICE_AFTER_SEC = 30;
+const LAST_PRICED_MINUTE = 90;
+/** By minute, filled in as they are asked for. */
+const DEATH_COSTS: number[] = [];
+const TURBO_DEATH_COSTS: number[] = [];
 
 export function winProbabilityOf(
   {players, queue}: Match,
@@ -53,6 +58,12 @@ export function chanceOfGold(
 
 /** What it costs in an even game when a hero of average wealth dies and nothing is taken in return. */
 export function chanceOfDeath(timeSec: number, queue: Queue): number {
+  const minute = clamp(Math.round(timeSec / 60), 1, LAST_PRICED_MINUTE);
+  const known = queue === 'turbo' ? TURBO_DEATH_COSTS : DEATH_COSTS;
+  return (known[minute] ??= priceLoneDeath(60 * minute, queue));
+}
+
+function priceLoneDeath(timeSec: number, queue: Queue): number {
   const beforeSec = timeSec - 1;
   const minute = normalMinute(beforeSec, queue);
   const earned = (usual: number, share: number): number[] => [
@@ -64,6 +75,8 @@ export function chanceOfDeath(timeSec: number, queue: Queue): number {
       gold: earned(usualGold(minute), share),
       xp: earned(usualXp(minute), share),
       lastHits: [0],
+      denies: [0],
+      observerTimes: [],
       purchases: [],
     })),
     deaths: [{timeSec, player: 2, killer: 7, possibleRevival: null}],

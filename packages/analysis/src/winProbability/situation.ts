@@ -1,15 +1,7 @@
 import type {Queue} from '@gma/contract';
 import {sampleIndexAt} from '../match/samples';
 import {at} from '../numbers';
-import {
-  curveAt,
-  HEAD_START,
-  knotPosition,
-  normalMinute,
-  usualGold,
-  usualXp,
-  wealthOf,
-} from './clock';
+import {curveAt, knotPosition, normalMinute, usualGold, usualXp} from './clock';
 import {signOf, type Course} from './course';
 import {
   absencesOf,
@@ -24,36 +16,13 @@ import {
 import {LEAD, LEAD_NAMES} from './leads';
 import {milestonesOf, type Milestone} from './milestones';
 import {basketsOf, type Basket} from './purchases';
+import {NO_SAMPLE, samplesOf, type Sample} from './samples';
 
 /** What each cause pays, as a curve over the knots. */
 export type Bounties = Record<'gold' | 'xp', Record<Cause, number[]>>;
 
-const RECENT_GOLD_MINUTES = 8;
-const RECENT_LAST_HITS_MINUTES = 5;
-/** Brings last hits to the scale of the other leads. */
-const LAST_HITS_UNIT = 60;
 /** A hero counts as less and less dead over this last part of the longest respawn. */
 const RETURN_SHARE = 1 / 8;
-
-/** What is known only when a sample is taken. */
-interface Sample {
-  timeSec: number;
-  /** Each hero's total, where 1 is usual for the minute. */
-  gold: number[];
-  xp: number[];
-  earlierGold: number;
-  recentLastHits: number;
-  itemWorth: number;
-}
-
-const NO_SAMPLE: Sample = {
-  timeSec: -Infinity,
-  gold: new Array<number>(10).fill(1),
-  xp: new Array<number>(10).fill(1),
-  earlierGold: 0,
-  recentLastHits: 0,
-  itemWorth: 0,
-};
 
 /** The state of a match at one second, for fitting and for use alike. Each `moveTo` overwrites it. */
 export class Situation {
@@ -109,6 +78,8 @@ export class Situation {
     this.add(LEAD.recentGold, -sample.earlierGold);
     this.add(LEAD.recentLastHits, sample.recentLastHits);
     this.add(LEAD.itemWorth, sample.itemWorth);
+    this.add(LEAD.denies, sample.denies);
+    this.add(LEAD.observers, sample.observers);
     for (const milestone of this.milestones) {
       if (milestone.timeSec > timeSec) {
         break;
@@ -204,46 +175,4 @@ export class Situation {
     this.add(LEAD.recentGold, sign * gold);
     this.add(LEAD.xp, sign * xp);
   }
-}
-
-function samplesOf(
-  {sampleTimes, players}: Course,
-  queue: Queue,
-  baskets: Basket[],
-): Sample[] {
-  const minutes = sampleTimes.map(timeSec => normalMinute(timeSec, queue));
-  const goldLeads = minutes.map(() => 0);
-  const lastHitLeads = minutes.map(() => 0);
-  players.forEach(({gold, lastHits}, player) => {
-    const sign = signOf(player);
-    for (let sample = 0; sample < minutes.length; sample++) {
-      goldLeads[sample] = (goldLeads[sample] ?? 0) + sign * (gold[sample] ?? 0);
-      lastHitLeads[sample] =
-        (lastHitLeads[sample] ?? 0) + sign * (lastHits[sample] ?? 0);
-    }
-  });
-  const headStart = HEAD_START * wealthOf(queue);
-  let worth = 0;
-  return minutes.map((minute, sample) => {
-    const ago = (leads: number[], span: number): number => {
-      const earlier = sampleIndexAt(minutes, minute - span);
-      return earlier < 0 ? 0 : (leads[earlier] ?? 0);
-    };
-    const goldUnit = 1 / (usualGold(minute) * wealthOf(queue));
-    const xpUnit = 1 / (usualXp(minute) * wealthOf(queue));
-    worth += at(baskets, sample).worth;
-    return {
-      timeSec: at(sampleTimes, sample),
-      gold: players.map(
-        ({gold}) => ((gold[sample] ?? 0) + headStart) * goldUnit,
-      ),
-      xp: players.map(({xp}) => ((xp[sample] ?? 0) + headStart) * xpUnit),
-      earlierGold: ago(goldLeads, RECENT_GOLD_MINUTES) * goldUnit,
-      recentLastHits:
-        (at(lastHitLeads, sample) -
-          ago(lastHitLeads, RECENT_LAST_HITS_MINUTES)) /
-        LAST_HITS_UNIT,
-      itemWorth: worth * goldUnit,
-    };
-  });
 }

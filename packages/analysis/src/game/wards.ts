@@ -1,0 +1,1 @@
+export const OBSERVER_LIFE_SEC = 360;
