@@ -7,8 +7,11 @@ export function clock(timeSec: number): string {
 
 /** A whole number with thousands separators; `Intl` is several times slower. */
 export function whole(value: number): string {
-  const digits = String(Math.round(value) + 0);
-  return digits.length > 3 ? digits.replace(/\B(?=(\d{3})+$)/g, ',') : digits;
+  const rounded = Math.round(value);
+  const digits = `${rounded + 0}`;
+  return Math.abs(rounded) < 1000
+    ? digits
+    : `${whole(Math.trunc(rounded / 1000))},${digits.slice(-3)}`;
 }
 
 /** A chance as a whole percentage that never claims certainty. */
@@ -62,7 +65,13 @@ export function score({
 
 /** Joins the sentences that are there. */
 export function sentences(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' ');
+  let text = '';
+  for (const part of parts) {
+    if (part) {
+      text = text ? `${text} ${part}` : part;
+    }
+  }
+  return text;
 }
 
 const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five'];

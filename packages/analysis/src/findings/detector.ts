@@ -18,7 +18,6 @@ export interface DetectorSpec<Evidence extends Timed> {
 export interface Finding extends Timed {
   kind: string;
   title: string;
-  evidence: Timed;
   happened(): string;
   advice(): (string | false)[];
 }
@@ -28,18 +27,21 @@ export type Detector = (view: ReplayView) => Finding[];
 export function detector<Evidence extends Timed>(
   spec: DetectorSpec<Evidence>,
 ): Detector {
-  return view =>
-    spec
-      .find(view)
-      .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
-      .map(evidence => ({
-        kind: spec.kind,
-        title: spec.title,
-        timeSec: evidence.timeSec,
-        evidence,
-        happened: () => spec.happened(evidence),
-        advice: () => spec.advice(evidence, view),
-      }));
+  return view => {
+    const findings: Finding[] = [];
+    for (const evidence of spec.find(view)) {
+      if (evidence.timeSec < view.replay.judgedUntilSec) {
+        findings.push({
+          kind: spec.kind,
+          title: spec.title,
+          timeSec: evidence.timeSec,
+          happened: () => spec.happened(evidence),
+          advice: () => spec.advice(evidence, view),
+        });
+      }
+    }
+    return findings;
+  };
 }
 
 export function fightAt(

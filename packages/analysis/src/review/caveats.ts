@@ -32,10 +32,7 @@ export function abandonsInWords(view: PlayerView): string | null {
 export function caveatsOf(view: PlayerView): string[] {
   const {match, replay, line, player} = view;
   const abandon = abandonsInWords(view);
-  const untimed = replay
-    ? line.deaths -
-      replay.deaths.filter(death => death.player === player).length
-    : 0;
+  const untimed = replay ? line.deaths - at(replay.deathsOf, player).length : 0;
   return [
     !replay &&
       'Scoreboard review: this match has no usable replay, so there are no timed mistakes and no win chance.',

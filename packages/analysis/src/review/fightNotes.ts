@@ -1,5 +1,6 @@
 import type {FightReport, ReviewContent} from '@gma/contract';
 import {clock, counted, listed, score, sentences, whole} from '../format';
+import {otherSide} from '../match/sides';
 import {maxBy, roundTo, sumBy} from '../numbers';
 import {
   outcomeFor,
@@ -8,7 +9,8 @@ import {
   type StudiedFight,
 } from '../study/fights';
 import {shareIn, type FightShare} from '../study/fightShare';
-import type {PlayerView} from '../study/playerView';
+import {named, takenBetween} from '../study/objectives';
+import type {PlayerView, ReplayView} from '../study/playerView';
 
 const NOTABLE_HEALING = 400;
 const NOTABLE_SWING = 5;
@@ -34,7 +36,10 @@ export function fightNotesOf(
       kills,
       losses,
       wpSwing: roundTo(100 * swingFor(fight, view.side), 1),
-      part: partInWords(share, diedFirst(fight, view.player)),
+      part: sentences(
+        partInWords(share, diedFirst(fight, view.player)),
+        decider(fight, view),
+      ),
     };
   });
   return {
@@ -44,6 +49,18 @@ export function fightNotesOf(
         ? 'There was no teamfight: three heroes never died close together.'
         : overview(fights, shares),
   };
+}
+
+/** Why a fight has a result that its kills alone do not explain. */
+function decider(fight: StudiedFight, {replay}: ReplayView): string | false {
+  const {winner, losses, radiantGold, startSec, endSec} = fight;
+  if (winner === null || losses[otherSide(winner)] - losses[winner] > 1) {
+    return false;
+  }
+  const taken = takenBetween(replay.objectives, winner, startSec, endSec);
+  return taken.length > 0
+    ? `It was decided by ${named(taken)}.`
+    : `A gap of ${whole(Math.abs(radiantGold))} gold decided it.`;
 }
 
 function diedFirst(

@@ -13,6 +13,8 @@ const RANK_WEIGHT = 1.25;
 const RECURRENCE_WEIGHT = 0.15;
 /** Something that happened once is weak evidence of a habit. */
 const ONE_OFF_WEIGHT = 0.6;
+/** A scoreboard figure is a symptom, so it is chosen over a cause only when that cause is slight. */
+const SYMPTOM_WEIGHT = 0.25;
 
 type Chosen = Pick<ReviewContent, 'habitKind' | 'habitPlan' | 'habit'>;
 
@@ -31,15 +33,16 @@ export function chooseHabit(
   const weight = (seen: ObservedHabit): number =>
     seen.reading.cost *
     (seen.habit.tier === suitedTier ? RANK_WEIGHT : 1) *
+    (seen.habit.tier === 'scoreboard' ? SYMPTOM_WEIGHT : 1) *
     (1 + RECURRENCE_WEIGHT * timesBefore(seen)) *
     (seen.habit.shape === 'count' && seen.reading.value === 1
       ? ONE_OFF_WEIGHT
       : 1);
   const clear = observed.filter(({reading}) => reading.present);
-  const causes = clear.filter(({habit}) => habit.tier !== 'scoreboard');
+
   const chosen = view.line.abandoned
     ? undefined
-    : (maxBy(causes, weight) ?? maxBy(clear, weight) ?? leastMargin(observed));
+    : (maxBy(clear, weight) ?? leastMargin(observed));
   if (!chosen) {
     return withParagraph(
       view.line.abandoned ? 'abandoning' : 'too_little_play',

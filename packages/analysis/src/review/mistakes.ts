@@ -8,7 +8,7 @@ import {
   PRICE_WINDOW_SEC,
   priceOf,
   type Price,
-} from '../study/replay';
+} from '../study/price';
 
 interface PricedFinding {
   finding: Finding;

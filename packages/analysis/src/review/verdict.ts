@@ -2,8 +2,8 @@ import type {Result} from '@gma/contract';
 import {chance, clock} from '../format';
 import {at} from '../numbers';
 import type {Curve} from '../study/curve';
-import type {PlayerView} from '../study/playerView';
-import {MIN_JUDGED_GAME_SEC} from '../study/studyMatch';
+import {LANING_ENDS_SEC} from '../study/lanes';
+import {hasPlayed, type PlayerView} from '../study/playerView';
 
 const FAR_AHEAD = 0.78;
 const DECIDED = 0.9;
@@ -29,8 +29,8 @@ export function verdictOf(
   if (match.players.some(line => line.abandoned)) {
     return `A ${name}, marked by an abandon.`;
   }
-  if (match.durationSec < MIN_JUDGED_GAME_SEC) {
-    return `A ${name} in ${clock(match.durationSec)}, too short to judge.`;
+  if (!hasPlayed(view)) {
+    return `A ${name}, with too little play to judge.`;
   }
   const imp = at(facts.imps, player);
   const performance = PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1];
@@ -39,20 +39,24 @@ export function verdictOf(
 
 function shapeOf(curve: Curve, result: Result): string {
   const won = result === 'win';
-  const winners = curve.map(({timeSec, p}) => ({timeSec, p: won ? p : 1 - p}));
-  const lowest = Math.min(...winners.map(point => point.p));
+  const winners = ({p}: Curve[number]): number => (won ? p : 1 - p);
+  const lowest = curve.reduce(
+    (low, point) =>
+      point.timeSec < LANING_ENDS_SEC ? low : Math.min(low, winners(point)),
+    1,
+  );
   if (lowest <= 1 - FAR_AHEAD) {
     return won
       ? `A comeback from ${chance(lowest)}`
       : `A loss after being ${chance(1 - lowest)} to win`;
   }
   const lastOpenSec =
-    winners.findLast(point => point.p < DECIDED)?.timeSec ?? 0;
+    curve.findLast(point => winners(point) < DECIDED)?.timeSec ?? 0;
   if (lastOpenSec <= EARLY_SEC && lastOpenSec < (curve.at(-1)?.timeSec ?? 0)) {
     return `A one-sided ${result}, settled by ${clock(Math.ceil(lastOpenSec / 60 + 0.01) * 60)}`;
   }
   if (
-    winners.some(point => point.timeSec >= EARLY_SEC && point.p < 0.5) ||
+    curve.some(point => point.timeSec >= EARLY_SEC && winners(point) < 0.5) ||
     lowest < BEHIND
   ) {
     return won ? 'A hard-fought win' : 'A loss that could have gone either way';

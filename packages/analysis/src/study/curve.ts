@@ -1,6 +1,7 @@
 import type {ReviewContent, Side} from '@gma/contract';
 import type {Match} from '../match/types';
-import {chanceFor, type Replay} from './replay';
+import {chanceFor} from './price';
+import type {Replay} from './replay';
 
 export type Curve = ReviewContent['winProbability'];
 

@@ -6,7 +6,8 @@ import type {Match} from '../match/types';
 import {at, maxBy} from '../numbers';
 import {scoreFor, swingFor, type StudiedFight} from './fights';
 import {takenBetween, type Objective} from './objectives';
-import {chanceFor, type Replay} from './replay';
+import {chanceFor} from './price';
+import type {Replay} from './replay';
 
 /** One of the player's deaths, with all that happened around it. */
 export interface DeathScene {
@@ -45,6 +46,8 @@ export interface FightScene {
 }
 
 const TRADE_WINDOW_SEC = 30;
+/** With the Ancient falling, a death is no longer a choice. */
+const LAST_STAND_SEC = 15;
 /** A trade that loses less chance than this is even. */
 const EVEN_TRADE = 0.015;
 
@@ -56,10 +59,14 @@ export function deathScenesOf(
   const side = sideOf(player);
   const nameOf = (other: number): string =>
     heroName(at(match.players, other).heroId);
-  const own = replay.deaths.filter(death => death.player === player);
+  const own = at(replay.deathsOf, player);
   const {players, sampleTimes} = replay.timeline;
   return own
-    .filter(death => death.timeSec < replay.judgedUntilSec)
+    .filter(
+      death =>
+        death.timeSec <
+        Math.min(replay.judgedUntilSec, match.durationSec - LAST_STAND_SEC),
+    )
     .map((death, index) => {
       const {timeSec} = death;
       const near = replay.deaths.filter(

@@ -11,6 +11,7 @@ export interface FightShare {
   kills: number;
   died: boolean;
   damage: number;
+  /** 0 for a core, whose healing is mostly lifesteal. */
   healing: number;
   teamDamage: number;
   dealtMost: boolean;
@@ -18,7 +19,7 @@ export interface FightShare {
 
 export function shareIn(
   fight: StudiedFight,
-  {player, side, replay}: ReplayView,
+  {player, side, replay, support}: ReplayView,
 ): FightShare {
   const {parts} = fight;
   const {damage = 0, healing = 0, deaths = 0} = parts?.[player] ?? {};
@@ -42,7 +43,7 @@ export function shareIn(
     kills,
     died,
     damage,
-    healing,
+    healing: support ? healing : 0,
     teamDamage: sumBy(teamOf(side), damageOf),
     dealtMost:
       damage > 0 && teamOf(side).every(ally => damageOf(ally) <= damage),

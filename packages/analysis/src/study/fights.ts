@@ -4,6 +4,7 @@ import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {FightPart, Match, Timeline} from '../match/types';
 import {at, clamp, sumBy} from '../numbers';
 import type {WinProbability} from '../winProbability';
+import {PRICE_WINDOW_SEC} from './price';
 import {takenBetween, type Objective} from './objectives';
 
 export interface StudiedFight {
@@ -17,6 +18,8 @@ export interface StudiedFight {
   losses: Record<Side, number>;
   /** Heroes who dealt damage, healed or died in it; 0 where `parts` is null. */
   present: Record<Side, number>;
+  /** Radiant's gain in gold over Dire's; 0 where `parts` is null. */
+  radiantGold: number;
   /** Null when it was even. */
   winner: Side | null;
   /** The change in Radiant's chance over the whole fight. */
@@ -77,6 +80,14 @@ export function outcomeFor(fight: StudiedFight, side: Side): Outcome {
   return fight.winner === side ? 'won' : 'lost';
 }
 
+/** Lost outright, or even on the whole but behind on kills and costly. */
+export function wentAgainst(fight: StudiedFight, side: Side): boolean {
+  return fight.winner === null
+    ? fight.losses[side] > fight.losses[otherSide(side)] &&
+        swingFor(fight, side) < 0
+    : fight.winner !== side;
+}
+
 export function swingFor(fight: StudiedFight, side: Side): number {
   return side === 'radiant' ? fight.radiantSwing : -fight.radiantSwing;
 }
@@ -129,15 +140,12 @@ function judged(
     teamOf(side).filter(player => parts && tookPart(at(parts, player))).length;
   const losses = {radiant: lost('radiant'), dire: lost('dire')};
   const goldPerDeath = GOLD_PER_DEATH * (match.queue === 'turbo' ? 2 : 1);
+  const radiantGold =
+    total('radiant', 'goldDelta') - total('dire', 'goldDelta');
   const margin =
     losses.dire -
     losses.radiant +
-    clamp(
-      (total('radiant', 'goldDelta') - total('dire', 'goldDelta')) /
-        goldPerDeath,
-      -MAX_GOLD_WEIGHT,
-      MAX_GOLD_WEIGHT,
-    ) +
+    clamp(radiantGold / goldPerDeath, -MAX_GOLD_WEIGHT, MAX_GOLD_WEIGHT) +
     clamp(
       taken('radiant') - taken('dire'),
       -MAX_OBJECTIVE_WEIGHT,
@@ -145,7 +153,10 @@ function judged(
     );
   const firstDeathSec =
     deaths[0]?.timeSec ?? Math.min(startSec + PADDING_SEC, endSec);
-  const {before, after} = chance.across(firstDeathSec - 1, endSec);
+  const {before, after} = chance.across(
+    firstDeathSec - 1,
+    Math.max(endSec, firstDeathSec + PRICE_WINDOW_SEC),
+  );
   return {
     startSec,
     endSec,
@@ -155,6 +166,7 @@ function judged(
     deaths,
     parts,
     losses,
+    radiantGold,
     present: {radiant: present('radiant'), dire: present('dire')},
     winner:
       // A side whose chance fell has not won, whatever the count says.

@@ -18,7 +18,7 @@ export interface LaneResult {
 }
 
 /** A lane is won by this lead in gold and XP averaged, for one hero a side; it grows with the heroes compared. */
-const WINNING_LEAD = 500;
+const WINNING_LEAD = 450;
 /** Experience alone never wins a lane. */
 const MIN_GOLD_LEAD = 400;
 

@@ -48,6 +48,8 @@ export interface ReplayView extends CommonView {
 /** The match as one player lived it: all that a detector may read. */
 export type PlayerView = ScoreboardView | ReplayView;
 
+export const MIN_JUDGED_GAME_SEC = 600;
+
 export function viewOf(facts: MatchFacts, player: number): PlayerView {
   const {match, replay} = facts;
   const position = at(facts.positions, player);
@@ -70,6 +72,11 @@ export function viewOf(facts: MatchFacts, player: number): PlayerView {
     lane: laneResultOf(match, replay.timeline, player),
     scenes: deathScenesOf(match, replay, player),
   });
+}
+
+/** False for a game that was over at once, or forfeited without play. */
+export function hasPlayed({match, line}: PlayerView): boolean {
+  return match.durationSec >= MIN_JUDGED_GAME_SEC && line.xpm > 0;
 }
 
 export function heroOf({match}: {match: Match}, player: number): string {

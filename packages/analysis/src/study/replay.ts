@@ -2,7 +2,7 @@ import type {Side} from '@gma/contract';
 import {confirmedDeaths, type ConfirmedDeath} from '../match/confirmedDeaths';
 import {teamOf} from '../match/sides';
 import type {Match, Timeline} from '../match/types';
-import {at, roundTo} from '../numbers';
+import {at} from '../numbers';
 import {winProbabilityOf, type WinProbability} from '../winProbability';
 import {studyFights, type StudiedFight} from './fights';
 import {objectivesOf, type Objective} from './objectives';
@@ -12,20 +12,14 @@ export interface Replay {
   timeline: Timeline;
   chance: WinProbability;
   deaths: ConfirmedDeath[];
+  /** The same deaths, by player. */
+  deathsOf: ConfirmedDeath[][];
   objectives: Objective[];
   fights: StudiedFight[];
   /** Nothing from here on is judged: somebody has abandoned, or the samples have run out. */
   judgedUntilSec: number;
 }
 
-/** A team's chance just before a moment and 30 s after it. */
-export interface Price {
-  wpBefore: number;
-  wpAfter: number;
-}
-
-export const PRICE_WINDOW_SEC = 30;
-const CHANCE_DECIMALS = 4;
 const STALE_SAMPLE_SEC = 120;
 
 export function studyReplay(match: Match, timeline: Timeline): Replay {
@@ -42,6 +36,9 @@ export function studyReplay(match: Match, timeline: Timeline): Replay {
     timeline,
     chance,
     deaths,
+    deathsOf: match.players.map((_, player) =>
+      deaths.filter(death => death.player === player),
+    ),
     objectives,
     fights: studyFights({match, timeline, deaths, objectives, chance}),
     judgedUntilSec: Math.min(
@@ -51,35 +48,13 @@ export function studyReplay(match: Match, timeline: Timeline): Replay {
   };
 }
 
-/** Rounded first, so that the two teams' chances add to exactly 1. */
-export function chanceFor(side: Side, radiantChance: number): number {
-  const rounded = roundTo(radiantChance, CHANCE_DECIMALS);
-  return side === 'radiant' ? rounded : roundTo(1 - rounded, CHANCE_DECIMALS);
-}
-
-export function priceOf(replay: Replay, side: Side, timeSec: number): Price {
-  const {before, after} = replay.chance.across(
-    timeSec - 1,
-    timeSec + PRICE_WINDOW_SEC,
-  );
-  return {wpBefore: chanceFor(side, before), wpAfter: chanceFor(side, after)};
-}
-
-/** Percentage points of win chance lost; negative for a gain. */
-export function pointsLost({wpBefore, wpAfter}: Price): number {
-  return roundTo((wpBefore - wpAfter) * 100, 2);
-}
-
 export function isDeadAt(
   replay: Replay,
   player: number,
   timeSec: number,
 ): boolean {
-  return replay.deaths.some(
-    death =>
-      death.player === player &&
-      death.timeSec <= timeSec &&
-      timeSec < death.backAtSec,
+  return at(replay.deathsOf, player).some(
+    death => death.timeSec <= timeSec && timeSec < death.backAtSec,
   );
 }
 

@@ -15,7 +15,12 @@ import {
 } from '../peers';
 import {positionsOf} from '../position';
 import {curvesOf, type Curve} from './curve';
-import {viewOf, type MatchFacts, type PlayerView} from './playerView';
+import {
+  MIN_JUDGED_GAME_SEC,
+  viewOf,
+  type MatchFacts,
+  type PlayerView,
+} from './playerView';
 import {studyReplay} from './replay';
 
 /** A match analysed once, for all ten players. */
@@ -41,9 +46,6 @@ export interface GameSummary {
   /** By habit kind; a habit that the game cannot show is absent. */
   habits: Record<string, HabitReading | undefined>;
 }
-
-/** Below this, the game is too short to show any habit. */
-export const MIN_JUDGED_GAME_SEC = 600;
 
 export function studyMatch(
   match: Match,

@@ -1,4 +1,4 @@
-import {chanceFor} from '../../study/replay';
+import {chanceFor} from '../../study/price';
 import {detector} from '../detector';
 import {uncontested} from './uncontested';
 

@@ -1,11 +1,11 @@
 import {chance, sentences} from '../../format';
-import {chanceFor} from '../../study/replay';
+import {OBSERVER_LIFE_SEC} from '../../game/wards';
+import {chanceFor} from '../../study/price';
 import {detector} from '../detector';
 import {uncontested} from './uncontested';
 
 /** Further behind than this, giving Roshan up is the right call. */
 const CAN_CONTEST = 0.35;
-const OBSERVER_LIFE_SEC = 360;
 
 export const freeRoshan = detector({
   kind: 'free_roshan',

@@ -1,5 +1,5 @@
 import {capitalised, score, spelled} from '../../format';
-import {outcomeFor, scoreFor, type StudiedFight} from '../../study/fights';
+import {scoreFor, wentAgainst, type StudiedFight} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {ReplayView} from '../../study/playerView';
@@ -26,7 +26,7 @@ export const missedFight = detector({
       .filter(
         fight =>
           view.replay.timeline.hasLogs &&
-          outcomeFor(fight, view.side) === 'lost' &&
+          wentAgainst(fight, view.side) &&
           shareIn(fight, view).presence === 'absent',
       )
       .map(fight => ({

@@ -1,5 +1,5 @@
 import {score, whole} from '../../format';
-import {outcomeFor, scoreFor} from '../../study/fights';
+import {scoreFor, wentAgainst} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {detector} from '../detector';
 import {teamFights} from './missedFight';
@@ -21,7 +21,7 @@ export const quietFight = detector({
         kills === 0 &&
         teamDamage >= MIN_TEAM_DAMAGE &&
         damage < QUIET_SHARE * teamDamage;
-      return quiet && outcomeFor(fight, view.side) === 'lost'
+      return quiet && wentAgainst(fight, view.side)
         ? {
             timeSec: fight.firstDeathSec,
             ...scoreFor(fight, view.side),

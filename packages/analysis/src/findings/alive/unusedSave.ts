@@ -1,7 +1,7 @@
 import {listed, score} from '../../format';
 import {itemByKey} from '../../game/items';
 import {sideOf} from '../../match/sides';
-import {outcomeFor, scoreFor} from '../../study/fights';
+import {scoreFor, wentAgainst} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {heroOf} from '../../study/playerView';
 import {detector} from '../detector';
@@ -26,7 +26,7 @@ export const unusedSave = detector({
   title: 'A save left unused',
   find: view =>
     teamFights(view).flatMap(fight => {
-      if (outcomeFor(fight, view.side) !== 'lost') {
+      if (!wentAgainst(fight, view.side)) {
         return [];
       }
       const {presence, died} = shareIn(fight, view);

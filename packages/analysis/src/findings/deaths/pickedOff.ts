@@ -20,7 +20,7 @@ export const deathPickedOff = deathDetector({
   judge: scene => (isPickOff(scene) ? {} : null),
   happened: scene =>
     sentences(
-      `${killedYou(scene)} with no teamfight on and nothing taken in return.`,
+      `${killedYou(scene)} with ${scene.alliesLost.length < 2 ? 'no teamfight on and ' : ''}nothing taken in return.`,
       company(scene),
     ),
   advice: (

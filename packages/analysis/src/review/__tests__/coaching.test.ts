@@ -27,6 +27,7 @@ const allFaults = match => {
 describe('what lost the game', () => {
   const thrown = () => {
     const game = script()
+      .gold(CARRY, 11, 3000)
       .fight(1800, [HARD, SOFT, MID, 2])
       .building(1850, 'goodguys_melee_rax_mid');
     ENEMY.forEach(enemy => game.gold(enemy, 31, 3000));

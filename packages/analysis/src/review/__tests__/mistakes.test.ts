@@ -130,13 +130,15 @@ describe('each kind of mistake is found, and told with its facts', () => {
     [
       'free_roshan',
       HARD,
-      script().objective(1500, 'CHAT_MESSAGE_ROSHAN_KILL', {team: 3}),
+      script()
+        .gold(CARRY, 11, 3000)
+        .objective(1500, 'CHAT_MESSAGE_ROSHAN_KILL', {team: 3}),
       'You had placed no observer',
     ],
     [
       'free_building',
       MID,
-      script().building(1500, 'goodguys_tower2_top'),
+      script().gold(CARRY, 11, 3000).building(1500, 'goodguys_tower2_top'),
       'They took the top tier 2 tower with all five of you alive',
     ],
   ])('%s', (kind, player, game, words) => {

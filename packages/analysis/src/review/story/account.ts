@@ -56,7 +56,9 @@ export function accountOf(decline: Decline, view: ReplayView): Account {
     .sort((a, b) => swingFor(a, side) - swingFor(b, side));
   const missed = lost.find(fight => shareIn(fight, view).presence === 'absent');
   return {
-    ...decline,
+    pace: decline.pace,
+    from: decline.from,
+    to: decline.to,
     tally: replay.timeline.hasLogs
       ? {kills: deaths.length - losses.length, losses: losses.length}
       : null,

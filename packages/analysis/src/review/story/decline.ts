@@ -51,9 +51,16 @@ export function fatalDecline(curve: Curve): Decline {
   return {pace: 'slide', from, to: gone ?? at(curve, curve.length - 1)};
 }
 
+/** The lowest chance after laning: no game is nearly lost before that. */
+export function lowPoint(curve: Curve): Point | undefined {
+  return maxBy(curve, point =>
+    point.timeSec < LANING_ENDS_SEC ? -Infinity : -point.p,
+  );
+}
+
 /** What came nearest to losing a won game: the way down to its lowest point if that was low, else its steepest drop. */
 export function worstScare(curve: Curve): Decline | null {
-  const low = maxBy(curve, point => -point.p);
+  const low = lowPoint(curve);
   if (!low || low.p >= STILL_IN_IT) {
     return steepest(curve, () => true);
   }

@@ -17,6 +17,7 @@ import {
 import {
   fatalDecline,
   LEVEL,
+  lowPoint,
   STILL_IN_IT,
   worstScare,
   type Decline,
@@ -27,6 +28,7 @@ type Story = Pick<ReviewContent, 'whatLostTheGame' | 'turningPoint'>;
 
 const FAVOURED = 0.7;
 const UNDERDOG = 0.42;
+const NEARLY_LOST = 0.25;
 const REAL_SCARE = 0.15;
 const LONG_BEHIND_SEC = 240;
 const LOST_LANES_GOLD = 1000;
@@ -48,7 +50,7 @@ export function storyOf(
       turningPoint: null,
     };
   }
-  const {judgedUntilSec} = view.replay;
+  const {judgedUntilSec, fights} = view.replay;
   const atAbandon =
     abandon === null
       ? undefined
@@ -67,7 +69,15 @@ export function storyOf(
     };
   }
   if (!DECLINES.has(curve)) {
-    const judged = curve.filter(point => point.timeSec <= judgedUntilSec);
+    // A stretch that began or ended inside a fight would tell half of it.
+    const judged = curve.filter(
+      ({timeSec}) =>
+        timeSec <= judgedUntilSec &&
+        !fights.some(
+          fight =>
+            fight.firstDeathSec <= timeSec && timeSec < fight.lastDeathSec,
+        ),
+    );
     DECLINES.set(
       curve,
       result === 'loss' && judged.length > 0
@@ -140,17 +150,17 @@ function scareInWords(
   result: Result | null,
 ): string {
   const swing = `your chance ${decline.pace === 'turn' ? 'fell' : 'slid'} ${swingInWords(decline)}`;
-  const lowest = Math.min(...curve.map(point => point.p));
+  const lowest = lowPoint(curve)?.p ?? 1;
   if (result === null) {
     return `This game has no result. In its worst stretch, ${swing}.`;
   }
-  if (lowest < STILL_IN_IT) {
+  if (lowest < NEARLY_LOST) {
     return `It was nearly lost when ${swing}.`;
   }
-  if (decline.from.p - decline.to.p >= REAL_SCARE) {
+  if (lowest < STILL_IN_IT || decline.from.p - decline.to.p >= REAL_SCARE) {
     return `The biggest scare came when ${swing}.`;
   }
-  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In the worst stretch after laning, ${swing}.`;
+  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In the worst stretch past the lanes, ${swing}.`;
 }
 
 /** How a game that was nearly lost came back. */
@@ -159,7 +169,7 @@ function recovery(
   curve: Curve,
   {replay, side}: ReplayView,
 ): string | false {
-  const low = maxBy(curve, point => -point.p) ?? to;
+  const low = lowPoint(curve) ?? to;
   if (low.p >= STILL_IN_IT) {
     return false;
   }

@@ -1,7 +1,7 @@
 import type {Strength} from '@gma/contract';
 import {whole} from '../../format';
 import {METRICS, type MetricName} from '../../peers';
-import type {PlayerView} from '../../study/playerView';
+import {hasPlayed, type PlayerView} from '../../study/playerView';
 import {peersInWords} from '../peerWords';
 import {MERITS} from './merits';
 
@@ -31,7 +31,7 @@ export function bestFigures(
     const z = METRICS[merit.metric].higherIsBetter ? standing.z : -standing.z;
     // Nine other players are a looser yardstick than a table, so praise needs a wider margin there.
     const sure = standing.basis === 'lobby' && z > 0 ? z * LOBBY_TRUST : z;
-    const counts = standing.value >= merit.least;
+    const counts = hasPlayed(view) && standing.value >= merit.least;
     return {
       merit,
       standing,
