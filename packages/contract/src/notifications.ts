@@ -115,7 +115,12 @@ export const NOTIFICATION_SOCKET_PATH = '/notifications/socket';
 /** What the backend tells an open app. */
 export const NotificationFrame = z.discriminatedUnion('type', [
   /** Comes first, and again if the backend may have missed something: anything can have changed. */
-  z.object({type: z.literal('connected'), alerts: z.array(PushAlert)}),
+  z.object({
+    type: z.literal('connected'),
+    alerts: z.array(PushAlert),
+    /** APNs has told this phone of them already. */
+    wasPushed: z.boolean(),
+  }),
   z.object({type: z.literal('inbox'), alerts: z.array(PushAlert)}),
   z.object({
     type: z.literal('review'),

@@ -1,7 +1,34 @@
 import type {Feature} from '../../core/feature';
+import {notifyOfReport, notifyOfReview} from './causes';
+import {deliver, startDueDeliveries} from './deliveries';
+import {push} from './devices';
+import {forgetFormerFriends, notifyFollowers} from './friendGames';
+import {dropOldNotifications} from './inbox';
+import {refreshOpenApps, serveOpenApps} from './openApps';
+import {inboxRoutes, settingsRoutes, testRoute} from './routes';
 import {closeSocketsWithSession} from './sessionEnds';
 
 export const notificationsFeature: Feature = {
   name: 'notifications',
-  hooks: closeSocketsWithSession,
+  jobs: [deliver],
+  sweeps: [startDueDeliveries, dropOldNotifications],
+  hooks: [
+    ...refreshOpenApps,
+    notifyOfReview,
+    notifyOfReport,
+    notifyFollowers,
+    ...forgetFormerFriends,
+    ...closeSocketsWithSession,
+  ],
+  // Reads the APNs settings now, so that a bad one stops the server.
+  start: ctx => void push(ctx),
+  stop: ctx => push(ctx).gateway?.close(),
+  routes(api, ctx) {
+    inboxRoutes(api, ctx);
+    settingsRoutes(api, ctx);
+    serveOpenApps(api, ctx);
+    if (ctx.config.isLocal) {
+      testRoute(api, ctx);
+    }
+  },
 };

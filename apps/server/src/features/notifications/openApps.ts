@@ -1,0 +1,107 @@
+import {EventEmitter} from 'node:events';
+import {
+  NOTIFICATION_SOCKET_PATH,
+  SocketHello,
+  type NotificationFrame,
+} from '@gma/contract';
+import type {Topic} from '../../core/bus';
+import type {Context} from '../../core/context';
+import type {Db} from '../../core/database';
+import type {Api} from '../../core/http';
+import {socketRoute, type Peer} from '../../core/http/sockets';
+import {findCaller} from '../auth/sessions';
+import {gamesImported, timelineArrived} from '../import/hooks';
+import {reviewFailed, reviewReady} from '../reviews/hooks';
+import {isPushedTo} from './devices';
+import {alertsFor} from './inbox';
+
+const INBOXES_CHANGED: Topic<string[]> = {name: 'notifications.inboxes'};
+const FRAME: Topic<{userIds: string[]; frame: NotificationFrame}> = {
+  name: 'notifications.frame',
+};
+
+export function announceInboxes(
+  {bus}: Context,
+  db: Db,
+  userIds: string[],
+): Promise<void> {
+  return bus.publish(db, INBOXES_CHANGED, userIds);
+}
+
+/** Changes that an open app shows unasked, whatever its user's notification settings say. */
+export const refreshOpenApps = [
+  reviewReady.subscribe(({bus}, tx, {user, reviewId}) =>
+    bus.publish(tx, FRAME, {
+      userIds: [user.id],
+      frame: {type: 'review', reviewId, status: 'ready'},
+    }),
+  ),
+  reviewFailed.subscribe(({bus}, tx, {user, reviewId}) =>
+    bus.publish(tx, FRAME, {
+      userIds: [user.id],
+      frame: {type: 'review', reviewId, status: 'failed'},
+    }),
+  ),
+  // The app follows a first import and a backfill by their progress.
+  gamesImported.subscribe(async ({bus}, tx, {user, games}) => {
+    if (games.some(({arrival}) => arrival === 'new' || arrival === 'late')) {
+      await bus.publish(tx, FRAME, {
+        userIds: [user.id],
+        frame: {type: 'games'},
+      });
+    }
+  }),
+  timelineArrived.subscribe(({bus}, tx, {games}) =>
+    bus.publish(tx, FRAME, {
+      userIds: games.map(game => game.userId),
+      frame: {type: 'games'},
+    }),
+  ),
+];
+
+/** Passes what any server process announces to the apps that are connected to this one. */
+export function serveOpenApps(api: Api, ctx: Context): void {
+  /** Its events are user IDs. */
+  const apps = new EventEmitter().setMaxListeners(0);
+
+  ctx.bus.subscribe(FRAME, ({userIds, frame}) =>
+    userIds.forEach(userId => apps.emit(userId, frame)),
+  );
+  ctx.bus.subscribe(INBOXES_CHANGED, async changed => {
+    const userIds = changed.filter(userId => apps.listenerCount(userId) > 0);
+    const due = userIds.length > 0 ? await alertsFor(ctx, userIds) : [];
+    for (const userId of userIds) {
+      const alerts = due
+        .map(timed => timed.alert)
+        .filter(alert => alert.userId === userId);
+      apps.emit(userId, {type: 'inbox', alerts} satisfies NotificationFrame);
+    }
+  });
+
+  socketRoute<NotificationFrame>(api, ctx, {
+    path: NOTIFICATION_SOCKET_PATH,
+    summary: 'A socket of alerts and changes; its first frame is {token}',
+    hello: SocketHello,
+    findCaller,
+    async open(peer) {
+      apps.on(peer.caller.id, peer.send);
+      peer.onClose(() => apps.off(peer.caller.id, peer.send));
+      peer.onClose(
+        ctx.bus.onReconnect(() => catchUp(ctx, peer).catch(peer.fail)),
+      );
+      await catchUp(ctx, peer);
+    },
+  });
+}
+
+async function catchUp(
+  ctx: Context,
+  {caller, send}: Peer<NotificationFrame>,
+): Promise<void> {
+  const missed = await alertsFor(ctx, [caller.id]);
+  send({
+    type: 'connected',
+    alerts: missed.map(timed => timed.alert),
+    wasPushed: await isPushedTo(ctx, caller.sessionId),
+  });
+}
