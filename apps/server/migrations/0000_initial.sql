@@ -56,6 +56,13 @@ CREATE TABLE "coachings" (
 	"focus_kind" text
 );
 --> statement-breakpoint
+CREATE TABLE "follows" (
+	"user_id" uuid NOT NULL,
+	"friend_id" uuid NOT NULL,
+	"notify" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "follows_key" PRIMARY KEY("user_id","friend_id")
+);
+--> statement-breakpoint
 CREATE TABLE "imports" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"looks_asked" integer DEFAULT 1 NOT NULL,
@@ -121,6 +128,57 @@ CREATE TABLE "hero_snapshots" (
 	"counts" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"device_id" uuid NOT NULL,
+	"burst_id" uuid NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"is_update" boolean NOT NULL,
+	"rounds" smallint DEFAULT 0 NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "deliveries_one_per_burst" UNIQUE("device_id","burst_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"registered_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "devices_one_per_session" UNIQUE("session_id"),
+	CONSTRAINT "devices_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "mentions" (
+	"notification_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"friend_id" uuid NOT NULL,
+	"match_id" bigint NOT NULL,
+	CONSTRAINT "mentions_key" PRIMARY KEY("notification_id","friend_id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"place" bigserial NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"cause" text NOT NULL,
+	"burst_id" uuid NOT NULL,
+	"content" json,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_one_per_cause" UNIQUE("user_id","kind","cause")
+);
+--> statement-breakpoint
+CREATE TABLE "push_prefs" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"review_ready" boolean DEFAULT true NOT NULL,
+	"weekly_report" boolean DEFAULT true NOT NULL,
+	"friend_finished" boolean DEFAULT true NOT NULL,
+	"quiet_hours" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -150,15 +208,26 @@ CREATE TABLE "learnt_matches" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coachings" ADD CONSTRAINT "coachings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mentions" ADD CONSTRAINT "mentions_follow" FOREIGN KEY ("user_id","friend_id") REFERENCES "public"."follows"("user_id","friend_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_prefs" ADD CONSTRAINT "push_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "store_notices_age" ON "store_notices" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
+CREATE INDEX "follows_friend" ON "follows" USING btree ("friend_id");--> statement-breakpoint
 CREATE INDEX "imports_next_look" ON "imports" USING btree ("next_look_at");--> statement-breakpoint
 CREATE INDEX "imports_backfill" ON "imports" USING btree ("backfill_at") WHERE "imports"."backfill_at" is not null;--> statement-breakpoint
 CREATE INDEX "games_in_order" ON "games" USING btree ("user_id","started_at","match_id");--> statement-breakpoint
@@ -166,6 +235,13 @@ CREATE INDEX "games_match" ON "games" USING btree ("match_id");--> statement-bre
 CREATE INDEX "matches_accounts" ON "matches" USING gin ("account_ids");--> statement-breakpoint
 CREATE INDEX "matches_ended" ON "matches" USING btree ("ended_at");--> statement-breakpoint
 CREATE INDEX "matches_replay_check" ON "matches" USING btree ("replay_check_at") WHERE "matches"."replay_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "deliveries_due" ON "deliveries" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "devices_user" ON "devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "mentions_friend" ON "mentions" USING btree ("friend_id");--> statement-breakpoint
+CREATE INDEX "mentions_user" ON "mentions" USING btree ("user_id","friend_id");--> statement-breakpoint
+CREATE INDEX "notifications_in_order" ON "notifications" USING btree ("user_id","place");--> statement-breakpoint
+CREATE INDEX "notifications_fresh" ON "notifications" USING btree ("user_id","expires_at");--> statement-breakpoint
+CREATE INDEX "notifications_age" ON "notifications" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "reviews_match" ON "reviews" USING btree ("match_id");--> statement-breakpoint
 CREATE INDEX "reviews_quota" ON "reviews" USING btree ("user_id","quota_month");--> statement-breakpoint
 CREATE INDEX "reviews_due" ON "reviews" USING btree ("due_at") WHERE "reviews"."due_at" is not null;
