@@ -88,3 +88,18 @@ test('Restore brings back a purchase, but not for a second account', async ({
   );
   await expect(page.getByTestId('plan-free')).toContainText('Your plan');
 });
+
+test("against a production backend's reply, the browser sells nothing", async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.private);
+  const entitlement = await player.call('GET', '/billing');
+  await page.route('/billing', route =>
+    route.fulfill({json: {...entitlement, stores: ['apple', 'google']}}),
+  );
+  await openAs(page, player);
+  await openPlans(page);
+  await expect(page.getByText('Plans are sold in the phone app')).toBeVisible();
+  await expect(page.getByTestId('plan-pro').getByRole('button')).toHaveCount(0);
+});
