@@ -12,9 +12,14 @@ import type {Feature} from './core/feature';
 import {createApp} from './core/http/createApp';
 import {mountRoutes} from './core/http/mountRoutes';
 import {JobQueue} from './core/jobs';
-import {chooseMatchSource, type MatchSource} from './core/matchSource';
+import {
+  chooseMatchSource,
+  populationOf,
+  type MatchSource,
+} from './core/matchSource';
 import {FEATURES} from './features';
 import {findCaller} from './features/auth/sessions';
+import {claimDatabase} from './features/import/claimDatabase';
 import {ledgerIn} from './features/import/ledger';
 
 const CLOSE_GRACE_MS = 3000;
@@ -56,6 +61,12 @@ export async function startServer(
     clock = new Clock(),
     pause = (ms, signal) => sleep(ms, undefined, {signal}),
   } = standIns;
+  const population = populationOf(config, options.matchesDir);
+  // Each kind of account has an embedded database of its own, so one setting can switch between them.
+  const dataDir =
+    population === 'offline'
+      ? options.dataDir
+      : join(options.dataDir, population);
   const app = createApp(config);
   const {log} = app;
   const closing = new AbortController();
@@ -74,7 +85,7 @@ export async function startServer(
 
   try {
     const database =
-      standIns.database ?? (await openDatabase(config, options.dataDir, log));
+      standIns.database ?? (await openDatabase(config, dataDir, log));
     closers.push(() => database.close());
     const base = {
       config,
@@ -111,6 +122,7 @@ export async function startServer(
       await database.migrate(
         options.migrationsDir ?? join(import.meta.dirname, '../migrations'),
       );
+      await claimDatabase(database.db, population);
       await ctx.jobs.install();
     });
     await bus.connect(database);

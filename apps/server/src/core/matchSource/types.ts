@@ -12,7 +12,8 @@ export type {Urgency};
 export interface Profile {
   name: string;
   avatarUrl: string;
-  bracket: number | null;
+  /** Null for an unranked player; absent if the source cannot say. */
+  bracket?: number | null;
   simulated: boolean;
 }
 
@@ -27,6 +28,8 @@ export interface HistoryEntry extends MatchRef {
   startedAt: number;
   /** True only if the source knows that it has one. */
   hasTimeline?: boolean;
+  /** The player's `player_slot`. A match fetched while they were private does not name them. */
+  slot?: number;
 }
 
 export interface HistoryPage {
@@ -46,12 +49,33 @@ export interface KnownPlayer {
   note?: string;
 }
 
+export interface FeedPage {
+  games: {
+    /** Unix seconds. */
+    endedAt: number;
+    accountIds: number[];
+    read(): Match | null;
+  }[];
+  next: number;
+  hasMore: boolean;
+}
+
+/** Everybody's games, in the order in which they were recorded. */
+export interface MatchFeed {
+  /** The position of about the newest game. */
+  end(): Promise<number>;
+  page(from: number): Promise<FeedPage>;
+}
+
 export const HISTORY_PAGE_SIZE = 100;
 
 /** Where games come from. An outage is always a thrown error: never `private`, null or an empty page. */
 export interface MatchSource {
   /** Whether a recent match without a timeline may get one later. */
   bringsReplays: boolean;
+  /** The budget that polls draw on. Absent for a source that is free to read. */
+  callsPerDay?: number;
+  feed?: MatchFeed;
   /** Null for an account that the source does not know. */
   profile(accountId: number, urgency: Urgency): Promise<Profile | null>;
   /** Up to `HISTORY_PAGE_SIZE` games; a null cursor asks for the newest. */

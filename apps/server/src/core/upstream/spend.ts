@@ -7,7 +7,7 @@ type Shares = Record<Urgency, {first: number; last: number; by: number}>;
 /** What nobody more urgent has taken is handed down as the window runs out. */
 const SHORT_SHARES: Shares = {
   waiting: {first: 1, last: 1, by: 1},
-  poll: {first: 0.5, last: 1, by: 0.5},
+  poll: {first: 0.2, last: 1, by: 0.5},
   backfill: {first: 0.1, last: 1, by: 0.9},
 };
 

@@ -1,12 +1,17 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout as sleep} from 'node:timers/promises';
 import type {Session} from '@gma/contract';
 import {eq, sql} from 'drizzle-orm';
+import {SECOND_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
 import {signedOut, type Caller} from '../../core/http';
 import {hashOf, newSecret} from '../../core/secrets';
 import {userSignedIn, userSigningOut} from './hooks';
 import {sessions, users} from './tables';
 import {describeUser, readProfile, setTimeZone, shownName} from './users';
+
+/** A slow source must not hold up a sign-in: the first import reads the profile again. */
+const PROFILE_WAIT_MS = 3 * SECOND_MS;
 
 const callerQuery = perServer(({db}) =>
   db
@@ -38,7 +43,10 @@ export async function openSession(
   accountId: number,
   timeZone: string | null,
 ): Promise<Session> {
-  const profile = await readProfile(ctx, accountId, 'waiting');
+  const profile = await Promise.race([
+    readProfile(ctx, accountId, 'waiting'),
+    sleep(PROFILE_WAIT_MS, {}, {ref: false}),
+  ]);
   const token = newSecret();
   const createdAt = ctx.clock.now();
   const userId = await ctx.db.transaction(async tx => {

@@ -14,7 +14,7 @@ const CODE_LIFE_MS = 5 * MINUTE_MS;
 
 /** Where the browser goes when a sign-in page is done. */
 export function returnLink(
-  {client}: SignInStart,
+  {client}: Pick<SignInStart, 'client'>,
   outcome: {code: string} | {error: string},
 ): string {
   const base = client === 'phone' ? APP_SIGN_IN_LINK : WEB_SIGN_IN_PATH;

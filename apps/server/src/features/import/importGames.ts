@@ -1,86 +1,130 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
-import type {Match} from '@gma/analysis';
 import {and, eq, inArray} from 'drizzle-orm';
-import {LRUCache} from 'lru-cache';
 import {SECOND_MS} from '../../core/clock';
-import {perServer, type Context} from '../../core/context';
+import type {Context} from '../../core/context';
 import type {HistoryEntry, Urgency} from '../../core/matchSource';
-import {accountsIn} from '../matches/study';
 import {games, matches} from '../matches/tables';
+import {fetchGroup, type Attempt} from './fetchGroup';
+import {noteOutage} from './noteOutage';
 import {takeTimeline} from './replays';
+import {holdsUpImport, noteMisses, setAsideAmong} from './setAside';
 import {storeMatches, type Importer} from './storeMatches';
 import {imports} from './tables';
 
+/** Fetched at once. Few, so that imports take turns at a slow source. */
+const GROUP_SIZE = 5;
 const BATCH_SIZE = 25;
-
-/** Covers the moment between fetching a match and storing it, when a teammate's import wants it too. */
-const recentFetches = perServer(
-  ctx =>
-    new LRUCache<number, Match, {entry: HistoryEntry; urgency: Urgency}>({
-      max: 200,
-      ttl: 5 * SECOND_MS,
-      ignoreFetchAbort: true,
-      fetchMethod: async (_id, _stale, {context}) =>
-        (await ctx.source.match(context.entry, context.urgency)) ?? undefined,
-    }),
-);
+const LONGEST_UNSTORED_MS = SECOND_MS;
 
 export interface ImportRun extends Importer {
   accountId: number;
   urgency: Urgency;
 }
 
-/** Stores what the user lacks of one history page, newest first. False if the source failed for any of it. */
+interface Taken {
+  /** False if the source failed for any of it. */
+  isComplete: boolean;
+  /** The games that the user lacked. */
+  wanted: HistoryEntry[];
+}
+
+/** Stores what the user lacks of one history page, newest first. */
 export async function importGames(
   ctx: Context,
   run: ImportRun,
   page: HistoryEntry[],
-): Promise<boolean> {
-  const {missing, nowParsed} = await compareWithStored(ctx, run.userId, page);
-  if (run.stage !== 'backfill' && missing.length > 0) {
+): Promise<Taken> {
+  const {missing, nowParsed} = await lackedGames(ctx, run.userId, page);
+  if (missing.length + nowParsed.length === 0) {
+    return {isComplete: true, wanted: []};
+  }
+  const left = (await setAsideAmong(ctx, run.userId, missing))
+    .filter(row => !holdsUpImport(row))
+    .filter(row => !(row.hasFailed && run.urgency === 'waiting'));
+  const wanted = missing.filter(
+    entry => !left.some(row => row.matchId === entry.matchId),
+  );
+  if (run.stage !== 'backfill' && wanted.length > 0) {
     await ctx.db
       .update(imports)
-      .set({remaining: missing.length, isPrivate: false, sourceDown: false})
+      .set({remaining: wanted.length, isPrivate: false, sourceDown: false})
       .where(eq(imports.userId, run.userId));
   }
-  let complete = true;
-  const noteOutage = (err: unknown): undefined => {
-    ctx.log.warn({err}, 'The match source failed');
-    complete = false;
-  };
-
   for (const entry of nowParsed) {
-    const match = await ctx.source.match(entry, run.urgency).catch(noteOutage);
+    const match = await ctx.source
+      .match(entry, run.urgency)
+      .catch(error => noteOutage(ctx, error));
     if (match?.timeline) {
       await takeTimeline(ctx, match);
     }
   }
-  for (let from = 0; from < missing.length; from += BATCH_SIZE) {
-    const entries = missing.slice(from, from + BATCH_SIZE);
-    const stored = await storedMatches(ctx, run.accountId, entries);
-    const fetches: Promise<Match | undefined>[] = [];
-    for (const entry of entries) {
-      if (!stored.some(match => match.id === entry.matchId)) {
-        // A local source reads without waiting, so each gets its own turn of the event loop.
-        await nextTurn();
-        const context = {entry, urgency: run.urgency};
-        fetches.push(
-          recentFetches(ctx).fetch(entry.matchId, {context}).catch(noteOutage),
-        );
-      }
-    }
-    const fetched = await Promise.all(fetches);
-    await storeMatches(
-      ctx,
-      [...stored, ...fetched.filter(match => match !== undefined)],
-      run,
-    );
-    ctx.closing.throwIfAborted();
-  }
-  return complete;
+  const triedAll = await takeGames(ctx, run, wanted);
+  const aside = await setAsideAmong(ctx, run.userId, missing);
+  // A history of nothing but failures must not read as an empty one.
+  const isAllLost =
+    run.stage !== 'backfill' &&
+    aside.length === page.length &&
+    aside.some(row => row.hasFailed);
+  return {
+    isComplete: triedAll && !isAllLost && !aside.some(holdsUpImport),
+    wanted,
+  };
 }
 
-async function compareWithStored(
+/** Fetches and stores games, and sets aside those that do not come. False if the source stopped it early. */
+export async function takeGames(
+  ctx: Context,
+  run: ImportRun,
+  entries: HistoryEntry[],
+): Promise<boolean> {
+  let batch: Attempt[] = [];
+  let storeAt = performance.now() + LONGEST_UNSTORED_MS;
+  for (let from = 0; from < entries.length; from += GROUP_SIZE) {
+    const group = await fetchGroup(
+      ctx,
+      run,
+      entries.slice(from, from + GROUP_SIZE),
+    );
+    batch.push(...group.filter(each => each.outcome !== 'deferred'));
+    const mustStop =
+      group.some(each => each.outcome === 'deferred') ||
+      group.filter(each => each.outcome === 'failed').length === GROUP_SIZE;
+    if (
+      mustStop ||
+      from + GROUP_SIZE >= entries.length ||
+      batch.length >= BATCH_SIZE ||
+      performance.now() > storeAt
+    ) {
+      await storeBatch(ctx, run, batch);
+      batch = [];
+      storeAt = performance.now() + LONGEST_UNSTORED_MS;
+    }
+    ctx.closing.throwIfAborted();
+    if (mustStop) {
+      return false;
+    }
+  }
+  return true;
+}
+
+async function storeBatch(
+  ctx: Context,
+  run: ImportRun,
+  batch: Attempt[],
+): Promise<void> {
+  const tried = batch.map(each => each.entry);
+  await storeMatches(
+    ctx,
+    batch.flatMap(each => each.match ?? []),
+    run,
+  );
+  const {missing} = await lackedGames(ctx, run.userId, tried);
+  const misses = batch
+    .filter(each => missing.includes(each.entry))
+    .map(({entry, outcome}) => ({entry, hasFailed: outcome === 'failed'}));
+  await noteMisses(ctx, run, tried, misses);
+}
+
+export async function lackedGames(
   {db}: Context,
   userId: string,
   page: HistoryEntry[],
@@ -111,24 +155,4 @@ async function compareWithStored(
       return hasTimeline && row?.isScored && !row.hasTimeline;
     }),
   };
-}
-
-/** A copy stored while this player was hidden cannot say who they were, so it is fetched again. */
-async function storedMatches(
-  {db}: Context,
-  accountId: number,
-  entries: HistoryEntry[],
-): Promise<Match[]> {
-  const rows = await db
-    .select({data: matches.data})
-    .from(matches)
-    .where(
-      inArray(
-        matches.id,
-        entries.map(entry => entry.matchId),
-      ),
-    );
-  return rows
-    .map(row => row.data)
-    .filter(match => accountsIn(match).includes(accountId));
 }

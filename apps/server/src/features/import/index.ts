@@ -2,14 +2,22 @@ import {ImportStatus} from '@gma/contract';
 import type {Feature} from '../../core/feature';
 import {lockCaller} from '../auth/users';
 import {backfill, resumeBackfills} from './backfill';
-import {look, requestLook, startDuePolls} from './looks';
+import {followFeed, readFeed} from './feed';
+import {look, poll, requestLook, startDuePolls} from './looks';
 import {checkReplay, startDueReplayChecks} from './replays';
+import {retrySetAside, startDueRetries} from './retries';
 import {importStatus} from './status';
 
 export const importFeature: Feature = {
   name: 'import',
-  jobs: [look, backfill, checkReplay],
-  sweeps: [startDuePolls, resumeBackfills, startDueReplayChecks],
+  jobs: [look, poll, readFeed, backfill, retrySetAside, checkReplay],
+  sweeps: [
+    followFeed,
+    startDuePolls,
+    resumeBackfills,
+    startDueRetries,
+    startDueReplayChecks,
+  ],
   routes(api, ctx) {
     const response = {200: ImportStatus};
 

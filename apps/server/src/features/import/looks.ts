@@ -1,26 +1,31 @@
 import {eq, sql, type Column, type SQL} from 'drizzle-orm';
-import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../core/clock';
+import {DAY_MS, HOUR_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {isDue, type Job} from '../../core/jobs';
-import type {HistoryPage, Urgency} from '../../core/matchSource';
+import type {HistoryEntry, HistoryPage, Urgency} from '../../core/matchSource';
+import {CallDeferredError} from '../../core/upstream';
 import {users, type UserRow} from '../auth/tables';
 import {lockUsers, readProfile} from '../auth/users';
 import {backfill, RETRY_MS} from './backfill';
 import {importFinished} from './hooks';
 import {importGames} from './importGames';
+import {noteOutage} from './noteOutage';
+import {POLL_MS, pollPlan} from './pollPlan';
 import {imports, type ImportRow} from './tables';
 
-const POLL_MS = 10 * MINUTE_MS;
 const PROFILE_LIFE_MS = DAY_MS;
+/** A source learns a new player's rank a little after it is first asked. */
+const RANK_DELAY_MS = HOUR_MS;
 
 type LookUrgency = Exclude<Urgency, 'backfill'>;
 
 /** Reads the newest page of a user's history. The whole page is compared, which catches late arrivals. */
 export const look: Job<{userId: string; urgency: LookUrgency}> = {
   name: 'import.look',
-  concurrency: 4,
-  key: ({userId, urgency}) => `${userId}/${urgency}`,
+  // A first look at a slow source spends minutes waiting for its turn.
+  concurrency: 16,
+  key: ({userId}) => userId,
   async run(ctx, {userId, urgency}) {
     const [found] = await ctx.db
       .select()
@@ -61,6 +66,9 @@ export const look: Job<{userId: string; urgency: LookUrgency}> = {
   },
 };
 
+/** The same work in a queue of its own, so that no backlog of polls keeps a player waiting. */
+export const poll: typeof look = {...look, name: 'import.poll', concurrency: 4};
+
 /** Looks for a user's new games now. The first call starts their import, and with it their polls. */
 export async function requestLook(
   ctx: Context,
@@ -69,7 +77,7 @@ export async function requestLook(
 ): Promise<void> {
   await tx
     .insert(imports)
-    .values({userId, nextLookAt: nextPoll(ctx, userId)})
+    .values({userId, nextLookAt: nextPoll(ctx, userId, POLL_MS)})
     .onConflictDoUpdate({
       target: imports.userId,
       set: {looksAsked: sql`${imports.looksAsked} + 1`},
@@ -78,34 +86,39 @@ export async function requestLook(
 }
 
 export async function startDuePolls(ctx: Context): Promise<void> {
+  const {everyMs} = await pollPlan(ctx);
   await ctx.db.transaction(async tx => {
     const due = tx
       .select({userId: imports.userId})
       .from(imports)
-      .where(isDue(imports.nextLookAt, ctx.clock, POLL_MS))
+      .where(isDue(imports.nextLookAt, ctx.clock, everyMs))
       .orderBy(imports.userId)
       .for('no key update');
     const started = await tx
       .update(imports)
       .set({
         looksAsked: sql`${imports.looksAsked} + 1`,
-        nextLookAt: nextPoll(ctx, imports.userId),
+        nextLookAt: nextPoll(ctx, imports.userId, everyMs),
       })
       .where(sql`${imports.userId} in ${due}`)
       .returning({userId: imports.userId});
     await ctx.jobs.enqueue(
       tx,
-      look,
+      poll,
       started.map(({userId}) => ({userId, urgency: 'poll' as const})),
     );
   });
 }
 
-/** Each user has a fixed moment in the ten minutes, taken from their random ID, so polls never bunch. */
-function nextPoll({clock}: Context, userId: string | Column): SQL {
+/** Each user has a fixed moment in the interval, taken from their random ID, so polls never bunch. */
+function nextPoll(
+  {clock}: Context,
+  userId: string | Column,
+  everyMs: number,
+): SQL {
   const now = clock.now().getTime();
-  const moment = sql`('x' || left(${userId}::text, 7))::bit(28)::bigint`;
-  return sql`to_timestamp((${now + POLL_MS}::bigint - (${now}::bigint + ${moment}) % ${POLL_MS}) / 1000.0)`;
+  const moment = sql`('x' || right(${userId}::text, 12))::bit(48)::bigint`;
+  return sql`to_timestamp((${now + everyMs}::bigint - (${now}::bigint + ${moment}) % ${everyMs}::bigint) / 1000.0)`;
 }
 
 async function refreshProfile(
@@ -113,8 +126,13 @@ async function refreshProfile(
   user: UserRow,
   urgency: Urgency,
 ): Promise<void> {
-  const ageMs = ctx.clock.now().getTime() - Number(user.profileReadAt);
-  if (Math.abs(ageMs) > PROFILE_LIFE_MS) {
+  const ageOf = (date: Date | null): number =>
+    Math.abs(ctx.clock.now().getTime() - Number(date));
+  const awaitsRank =
+    user.bracket === null &&
+    ctx.source.bringsReplays &&
+    ageOf(user.createdAt) < RANK_DELAY_MS;
+  if (awaitsRank || ageOf(user.profileReadAt) > PROFILE_LIFE_MS) {
     const profile = await readProfile(ctx, user.accountId, urgency);
     if (profile.profileReadAt) {
       await ctx.db.update(users).set(profile).where(eq(users.id, user.id));
@@ -130,12 +148,17 @@ async function readNewest(
   urgency: Urgency,
 ): Promise<Partial<ImportRow>> {
   const lookedAt = ctx.clock.now();
-  const page = await ctx.source.history(accountId, null, urgency).catch(err => {
-    ctx.closing.throwIfAborted();
-    ctx.log.warn({err}, 'The match source failed');
-    return null;
-  });
-  if (page === null) {
+  const page = await ctx.source
+    .history(accountId, null, urgency)
+    .catch(error => {
+      noteOutage(ctx, error);
+      return error instanceof CallDeferredError ? ('deferred' as const) : null;
+    });
+  // A routine poll that found no room waits for its next turn.
+  if (page === 'deferred' && urgency === 'poll' && state.lookedAt) {
+    return {};
+  }
+  if (page === null || page === 'deferred') {
     return outage(ctx);
   }
   if (page === 'private') {
@@ -143,7 +166,8 @@ async function readNewest(
   }
   const stage = state.lookedAt ? 'poll' : 'first';
   const run = {userId, accountId, stage, urgency} as const;
-  if (!(await importGames(ctx, run, page.games))) {
+  const {isComplete, wanted} = await importGames(ctx, run, page.games);
+  if (!isComplete) {
     return {...outage(ctx), isPrivate: false};
   }
   return {
@@ -151,21 +175,30 @@ async function readNewest(
     sourceDown: false,
     lookedAt,
     revision: page.revision ?? null,
-    ...(mayLackOlderGames(state, page) && {
+    ...(mayLackOlderGames(state, page, wanted) && {
       backfillCursor: page.nextCursor,
+      isBackfillResting: false,
       backfillAt: ctx.clock.after(RETRY_MS),
     }),
   };
 }
 
-function mayLackOlderGames(state: ImportRow, page: HistoryPage): boolean {
+function mayLackOlderGames(
+  state: ImportRow,
+  page: HistoryPage,
+  wanted: HistoryEntry[],
+): boolean {
   const oldest = page.games.at(-1);
   if (!page.nextCursor || !oldest) {
     return false;
   }
+  const isRecent = ({startedAt}: HistoryEntry): boolean =>
+    startedAt * SECOND_MS > Number(state.lookedAt) - DAY_MS;
   return (
     !state.lookedAt ||
-    oldest.startedAt * SECOND_MS > state.lookedAt.getTime() - DAY_MS ||
+    isRecent(oldest) ||
+    // The source has learnt of old games, and perhaps of older ones too.
+    !wanted.every(isRecent) ||
     (page.revision ?? null) !== state.revision
   );
 }

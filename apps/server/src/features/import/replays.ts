@@ -9,13 +9,14 @@ import {isReplayExpected} from '../matches/replayLife';
 import {prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
 import {timelineArrived} from './hooks';
+import {noteOutage} from './noteOutage';
 import {gameRowOf, matchRowOf} from './rows';
 
 const LONGEST_WAIT_MS = 12 * HOUR_MS;
 
 /**
- * Looks for a scoreboard's timeline, and asks for a parse if there is none. The waits double from a
- * minute until the replay has expired; a player who is waiting starts them afresh.
+ * Looks for a scoreboard's timeline, and every other time asks for a parse, which costs ten calls.
+ * The waits double from a minute until the replay has expired; a waiting player starts them afresh.
  */
 export const checkReplay: Job<{matchId: number; isAwaited?: boolean}> = {
   name: 'import.replay',
@@ -51,11 +52,22 @@ export const checkReplay: Job<{matchId: number; isAwaited?: boolean}> = {
     const urgency = isAwaited ? 'waiting' : 'poll';
     // The first check follows the import, which has just fetched the match.
     const match =
-      stored.checks > 0 ? await ctx.source.match({matchId}, urgency) : null;
+      stored.checks > 0
+        ? await ctx.source
+            .match({matchId}, urgency)
+            .catch(error => noteOutage(ctx, error))
+        : null;
     if (match?.timeline) {
       await takeTimeline(ctx, match);
-    } else if (isExpected) {
-      await ctx.source.requestParse?.(matchId, urgency);
+    } else if (isExpected && checks % 2 === 0) {
+      await ctx.source.requestParse?.(matchId, urgency).catch(async error => {
+        noteOutage(ctx, error);
+        // The replay is expiring, so a request that never arrived does not count.
+        await ctx.db
+          .update(matches)
+          .set({replayChecks: checks})
+          .where(isUnparsed);
+      });
     }
   },
 };

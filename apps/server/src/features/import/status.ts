@@ -25,6 +25,6 @@ export async function importStatus(
     total: imported + (state?.remaining ?? 0),
     private: state?.isPrivate ?? false,
     sourceDown: state?.sourceDown ?? false,
-    backfilling: Boolean(state?.backfillCursor),
+    backfilling: Boolean(state?.backfillCursor && !state.isBackfillResting),
   };
 }

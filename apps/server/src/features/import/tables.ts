@@ -5,9 +5,11 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
 } from 'drizzle-orm/pg-core';
-import {instant} from '../../core/database/columns';
+import {instant, wideId} from '../../core/database/columns';
+import type {HistoryEntry, Population} from '../../core/matchSource';
 import type {Spending} from '../../core/upstream';
 import {ownerId} from '../auth/tables';
 
@@ -31,6 +33,7 @@ export const imports = pgTable(
     backfillCursor: text(),
     /** When to restart a backfill that has stopped. Null when there is none. */
     backfillAt: instant(),
+    isBackfillResting: boolean().notNull().default(false),
   },
   table => [
     index('imports_next_look').on(table.nextLookAt),
@@ -40,6 +43,41 @@ export const imports = pgTable(
   ],
 );
 export type ImportRow = typeof imports.$inferSelect;
+
+/** Games that a history lists but the source did not deliver. */
+export const setAsideGames = pgTable(
+  'set_aside_games',
+  {
+    userId: ownerId(),
+    matchId: wideId().notNull(),
+    entry: jsonb().$type<HistoryEntry>().notNull(),
+    stage: text().$type<'first' | 'backfill' | 'poll'>().notNull(),
+    hasFailed: boolean().notNull(),
+    tries: integer().notNull(),
+    /** Null once it is given up. */
+    retryAt: instant(),
+  },
+  table => [
+    primaryKey({
+      name: 'set_aside_games_key',
+      columns: [table.userId, table.matchId],
+    }),
+    index('set_aside_games_retry').on(table.retryAt),
+  ],
+);
+
+/** One row, once the feed is followed. */
+export const feedCursor = pgTable('feed_cursor', {
+  isOnly: boolean().primaryKey().default(true),
+  position: wideId(),
+  pages: wideId().notNull().default(0),
+  readAt: instant().notNull(),
+});
+
+/** One row, written at the first start. */
+export const databaseClaim = pgTable('database_claim', {
+  population: text().$type<Population>().primaryKey(),
+});
 
 export const upstreamSpending = pgTable('upstream_spending', {
   upstream: text().primaryKey(),

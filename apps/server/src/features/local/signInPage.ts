@@ -60,7 +60,7 @@ export function signInPage(
     <h1>Local sign-in</h1>
     <a class="cancel" href="${escape(returnLink(start, {error: 'cancelled'}))}">Cancel</a>
   </header>
-  <p>This page stands in for Steam's while the server runs on your own computer. It needs no password.</p>
+  <p>This page stands in for Steam's while the server runs on your own computer. It needs no password.${players.length === 0 ? ' Type the Friend ID from your Dota 2 profile.' : ''}</p>
   <form action="${PICK_PATH}">
     <input type="hidden" name="challenge" value="${escape(start.challenge)}">
     <input type="hidden" name="client" value="${escape(start.client)}">

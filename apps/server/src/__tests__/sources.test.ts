@@ -1,0 +1,270 @@
+import {expect, test, vi} from 'vitest';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
+import {users} from '../features/auth/tables';
+import {imports} from '../features/import/tables';
+import {PATIENCE} from './support/client';
+import {NOW, sourcedServer} from './support/sourcedServer';
+import {DATA_KEY} from './support/upstreams';
+import {FAULTS} from './support/upstreams/loopback';
+import {STEAM_KEY} from './support/upstreams/steamApi';
+
+const LAST_MONTH = new Date(+NOW - 30 * DAY_MS);
+const idsOf = (rows: {id: number}[]) => rows.map(row => row.id);
+
+test.each([
+  {sources: 'steam', depth: 'scoreboard', bracket: null},
+  {sources: 'server', depth: 'full', bracket: 6},
+  {sources: 'both', depth: 'full', bracket: 6},
+] as const)(
+  'with $sources: a profile, Turbo, privacy, an outage, and a $depth review',
+  async ({sources, depth, bracket}) => {
+    const server = await sourcedServer(sources, {MATCH_DATA_KEY: DATA_KEY});
+    const {world, steam, data} = server;
+    const older = world.playHistory([1], 3, LAST_MONTH);
+    const turbo = world.play([1], new Date(+NOW - DAY_MS), {game_mode: 23});
+    world.ranks.set(1, 63);
+    const player = await server.player(1);
+    expect(idsOf(await player.allMatches())).toEqual(idsOf([turbo, ...older]));
+    expect(await player.get('/me')).toMatchObject({
+      displayName: 'Name 1',
+      bracket,
+    });
+
+    const fresh = world.play([1], server.clock.now());
+    await server.advance(10 * MINUTE_MS);
+    await server.advance(MINUTE_MS);
+    expect(await player.review(fresh.id)).toMatchObject({
+      status: 'ready',
+      depth,
+    });
+    expect(data.callsTo('/request/')).toHaveLength(depth === 'full' ? 2 : 0);
+
+    world.privateAccounts.add(2);
+    const hidden = await server.player(2);
+    expect(await hidden.get('/import')).toMatchObject({
+      private: true,
+      sourceDown: false,
+    });
+
+    const warn = vi.spyOn(server.ctx().log, 'warn');
+    for (const fault of FAULTS) {
+      steam.fault = data.fault = () => fault;
+      expect(await player.refresh()).toMatchObject({
+        private: false,
+        sourceDown: true,
+        imported: 5,
+      });
+    }
+    const logged = warn.mock.calls.map(([{err}]) => err.stack).join();
+    expect(logged).toContain('HTTP 502');
+    expect(logged).not.toMatch(new RegExp(`${STEAM_KEY}|${DATA_KEY}`));
+
+    steam.fault = data.fault = () => undefined;
+    world.names.set(1, 'Renamed');
+    world.ranks.set(1, 71);
+    await server.advance(DAY_MS + HOUR_MS);
+    expect(await player.get('/import')).toMatchObject({sourceDown: false});
+    expect(await player.get('/me')).toMatchObject({
+      displayName: 'Renamed',
+      bracket: bracket && 7,
+    });
+  },
+);
+
+test('a failed parse is asked for again, and a lost replay is given up', async () => {
+  const server = await sourcedServer('server');
+  const [slow, lost] = server.world.playHistory([1], 2, NOW);
+  slow.hasReplay = lost.hasReplay = false;
+  const player = await server.player(1);
+  const {id} = await player.post('/reviews', {matchId: slow.id});
+  await server.settle();
+  await server.advance(31 * MINUTE_MS);
+  const depthBecomes = (depth: string) =>
+    vi.waitFor(
+      async () =>
+        expect(await player.get(`/reviews/${id}`)).toMatchObject({
+          status: 'ready',
+          depth,
+        }),
+      PATIENCE,
+    );
+  await depthBecomes('scoreboard');
+
+  slow.hasReplay = true;
+  for (let halfDay = 0; halfDay < 20; halfDay++) {
+    await server.advance(12 * HOUR_MS);
+  }
+  await depthBecomes('full');
+  const calls = server.data.callsTo(String(lost.id)).length;
+  await server.advance(5 * DAY_MS);
+  expect(server.data.callsTo(String(lost.id))).toHaveLength(calls);
+});
+
+test('a game that does not come is set aside, costs polls nothing, and can still arrive', async () => {
+  const server = await sourcedServer('server');
+  const {world, data} = server;
+  const [broken, unlisted, fine] = world.playHistory([1], 3, LAST_MONTH);
+  const duel = world.play([1], new Date(0.9 * +NOW), {
+    players: [{account_id: 1, player_slot: 0}],
+  });
+  // The server's copy dates from when the player was private.
+  const payload = fine.payload();
+  fine.payload = () => ({
+    ...payload,
+    players: payload.players.map(each => ({...each, account_id: undefined})),
+  });
+  data.fault = ({url}) =>
+    ({[broken.id]: {status: 500}, [unlisted.id]: {status: 404}})[
+      url.pathname.split('/').at(-1)
+    ];
+  const player = await server.player(1);
+  for (const minutes of [2, 5, 20, 70, 300]) {
+    await server.advance(minutes * MINUTE_MS);
+  }
+  expect(await player.get('/import')).toMatchObject({
+    imported: 1,
+    sourceDown: false,
+  });
+  data.calls.length = 0;
+  await server.advance(10 * MINUTE_MS);
+  expect(data.calls.map(call => call.url.pathname)).toContain(
+    '/api/players/1/matches',
+  );
+  expect(data.callsTo('/api/matches/')).toEqual([]);
+
+  data.fault = () => undefined;
+  await server.advance(DAY_MS);
+  expect(idsOf(await player.allMatches())).toEqual(
+    idsOf([broken, unlisted, fine]),
+  );
+  await server.advance(DAY_MS);
+  data.calls.length = 0;
+  await server.advance(DAY_MS);
+  expect(data.callsTo(String(duel.id))).toEqual([]);
+});
+
+test('a history whose every game fails stays an outage', async () => {
+  const server = await sourcedServer('server');
+  server.world.playHistory([1], 2, LAST_MONTH);
+  server.data.fault = ({url}) =>
+    url.pathname.startsWith('/api/matches') ? {status: 500} : undefined;
+  const player = await server.player(1);
+  for (let round = 0; round < 5; round++) {
+    await server.advance(10 * MINUTE_MS);
+    expect(await player.get('/import')).toMatchObject({sourceDown: true});
+  }
+  server.data.fault = () => undefined;
+  expect(await player.refresh()).toMatchObject({
+    imported: 2,
+    sourceDown: false,
+  });
+});
+
+test('with 30% of calls failing and a restart, 500 games arrive once; older ones follow slowly', async () => {
+  const server = await sourcedServer('both', {MATCH_DATA_KEY: DATA_KEY});
+  const {world, steam, data} = server;
+  const history = world.playHistory([1], 520, LAST_MONTH);
+  let seed = 7;
+  const roll = () => (seed = (seed * 48271) % 2147483647) / 2147483647;
+  steam.fault = data.fault = () =>
+    roll() < 0.3 ? FAULTS[Math.floor(roll() * FAULTS.length)] : undefined;
+  const player = await server.signIn(1);
+  const imported = async () => (await player.get('/import')).imported;
+  const reach = (count: number) =>
+    vi.waitFor(
+      async () => {
+        await server.ctx().jobs.sweep(server.ctx());
+        server.clock.set(server.clock.after(MINUTE_MS / 4));
+        expect(await imported()).toBeGreaterThanOrEqual(count);
+      },
+      {timeout: 100_000, interval: 200},
+    );
+
+  await player.post('/import/refresh');
+  await reach(130);
+  await server.restart();
+  expect(await imported()).toBeLessThan(500);
+  await reach(500);
+  await server.settle();
+  expect(idsOf(await player.allMatches())).toEqual(
+    idsOf(history.slice(0, 500)),
+  );
+
+  steam.fault = data.fault = () => undefined;
+  await server.advance(MINUTE_MS);
+  expect(await player.get('/import')).toMatchObject({
+    imported: 500,
+    backfilling: false,
+  });
+  await server.advance(4 * HOUR_MS);
+  expect(idsOf(await player.allMatches())).toEqual(idsOf(history));
+}, 180_000);
+
+test('with too many players to poll, the feed finds their games, across a restart', async () => {
+  const server = await sourcedServer('steam');
+  const {world, steam, clock} = server;
+  world.play([], NOW);
+  world.privateAccounts.add(2);
+  const [player, hidden] = [await server.player(1), await server.player(2)];
+  const {db} = server.ctx();
+  const crowd = await db
+    .insert(users)
+    .values(
+      Array.from({length: 700}, (_, index) => ({
+        accountId: 1000 + index,
+        displayName: '',
+        createdAt: NOW,
+      })),
+    )
+    .returning({userId: users.id});
+  const nextLookAt = clock.after(HOUR_MS);
+  await db
+    .insert(imports)
+    .values(
+      crowd.map(row => ({...row, looksDone: 1, nextLookAt, lookedAt: NOW})),
+    );
+  await db.update(imports).set({nextLookAt});
+  await server.advance(MINUTE_MS);
+
+  const playAmongOthers = (accounts: number[]) => {
+    Array.from({length: 150}, () =>
+      world.play([], new Date(+clock.now() - world.games.length * 1000)),
+    );
+    return world.play(accounts, clock.now());
+  };
+  steam.calls.length = 0;
+  const first = playAmongOthers([1]);
+  await server.advance(MINUTE_MS);
+  await server.restart();
+  const second = playAmongOthers([1]);
+  await server.advance(MINUTE_MS);
+  expect(new Set(idsOf(await player.allMatches()))).toEqual(
+    new Set([first.id, second.id]),
+  );
+  expect(steam.callsTo('GetMatchHistory/')).toEqual([]);
+
+  world.privateAccounts.clear();
+  playAmongOthers([2]);
+  await server.advance(MINUTE_MS);
+  expect(await hidden.get('/import')).toMatchObject({
+    private: false,
+    imported: 1,
+  });
+});
+
+test('a database of sample players is never used with a real source, nor a local one in production', async () => {
+  const samples = await sourcedServer('none');
+  await samples.player(1005);
+  await expect(samples.restart(samples.env('both'))).rejects.toThrow(
+    'made for sample or folder players',
+  );
+  expect([...samples.steam.calls, ...samples.data.calls]).toEqual([]);
+
+  const real = await sourcedServer('steam');
+  await expect(real.restart({STEAM_API_KEY: ''})).rejects.toThrow(
+    'cannot serve sample or folder players',
+  );
+  await expect(
+    real.restart({PUBLIC_URL: 'https://coach.example.test'}),
+  ).rejects.toThrow('cannot serve production');
+});

@@ -1,0 +1,98 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import type {Match} from '@gma/analysis';
+import {inArray} from 'drizzle-orm';
+import {LRUCache} from 'lru-cache';
+import {SECOND_MS} from '../../core/clock';
+import {perServer, type Context} from '../../core/context';
+import type {HistoryEntry, Urgency} from '../../core/matchSource';
+import {CallDeferredError} from '../../core/upstream';
+import {accountsIn} from '../matches/study';
+import {matches} from '../matches/tables';
+import {noteOutage} from './noteOutage';
+
+export interface Attempt {
+  entry: HistoryEntry;
+  outcome: 'answered' | 'failed' | 'deferred';
+  match?: Match;
+}
+
+/** Covers the moment between fetching a match and storing it, when a teammate's import wants it too. */
+const recentFetches = perServer(
+  ctx =>
+    new LRUCache<number, Match, {entry: HistoryEntry; urgency: Urgency}>({
+      max: 200,
+      ttl: 5 * SECOND_MS,
+      ignoreFetchAbort: true,
+      fetchMethod: async (_id, _stale, {context}) =>
+        (await ctx.source.match(context.entry, context.urgency)) ?? undefined,
+    }),
+);
+
+/** One player's matches, from the database where a teammate has brought them, else from the source. */
+export async function fetchGroup(
+  ctx: Context,
+  {accountId, urgency}: {accountId: number; urgency: Urgency},
+  entries: HistoryEntry[],
+): Promise<Attempt[]> {
+  const stored = await storedMatches(ctx, accountId, entries);
+  async function attempt(entry: HistoryEntry): Promise<Attempt> {
+    try {
+      const match =
+        stored.find(each => each.id === entry.matchId) ??
+        (await recentFetches(ctx).fetch(entry.matchId, {
+          context: {entry, urgency},
+        }));
+      return {
+        entry,
+        outcome: 'answered',
+        match: match && naming(match, accountId, entry),
+      };
+    } catch (error) {
+      if (error instanceof CallDeferredError || ctx.closing.aborted) {
+        return {entry, outcome: 'deferred'};
+      }
+      noteOutage(ctx, error);
+      return {entry, outcome: 'failed'};
+    }
+  }
+  const attempts: Promise<Attempt>[] = [];
+  for (const entry of entries) {
+    // A local source reads without waiting, so each gets its own turn of the event loop.
+    await nextTurn();
+    attempts.push(attempt(entry));
+  }
+  return Promise.all(attempts);
+}
+
+/** The source's copy can date from when the player was private. Their history says where they sat. */
+function naming(match: Match, accountId: number, {slot}: HistoryEntry): Match {
+  if (accountsIn(match).includes(accountId)) {
+    return match;
+  }
+  const players = match.players.map(player =>
+    player.slot === slot && player.accountId === null
+      ? {...player, accountId}
+      : player,
+  );
+  return {...match, players};
+}
+
+/** A copy stored while this player was hidden cannot say who they were, so it is fetched again. */
+async function storedMatches(
+  {db}: Context,
+  accountId: number,
+  entries: HistoryEntry[],
+): Promise<Match[]> {
+  const rows = await db
+    .select({data: matches.data})
+    .from(matches)
+    .where(
+      inArray(
+        matches.id,
+        entries.map(entry => entry.matchId),
+      ),
+    );
+  return rows
+    .map(row => row.data)
+    .filter(match => accountsIn(match).includes(accountId));
+}
