@@ -63,6 +63,17 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_key" PRIMARY KEY("user_id","friend_id")
 );
 --> statement-breakpoint
+CREATE TABLE "database_claim" (
+	"population" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feed_cursor" (
+	"is_only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"position" bigint,
+	"pages" bigint DEFAULT 0 NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "imports" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"looks_asked" integer DEFAULT 1 NOT NULL,
@@ -75,7 +86,19 @@ CREATE TABLE "imports" (
 	"remaining" integer DEFAULT 0 NOT NULL,
 	"revision" text,
 	"backfill_cursor" text,
-	"backfill_at" timestamp (3) with time zone
+	"backfill_at" timestamp (3) with time zone,
+	"is_backfill_resting" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "set_aside_games" (
+	"user_id" uuid NOT NULL,
+	"match_id" bigint NOT NULL,
+	"entry" jsonb NOT NULL,
+	"stage" text NOT NULL,
+	"has_failed" boolean NOT NULL,
+	"tries" integer NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	CONSTRAINT "set_aside_games_key" PRIMARY KEY("user_id","match_id")
 );
 --> statement-breakpoint
 CREATE TABLE "upstream_spending" (
@@ -205,12 +228,18 @@ CREATE TABLE "learnt_matches" (
 	CONSTRAINT "learnt_matches_key" PRIMARY KEY("fit","match_id")
 );
 --> statement-breakpoint
+CREATE TABLE "spent_sign_ins" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coachings" ADD CONSTRAINT "coachings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "set_aside_games" ADD CONSTRAINT "set_aside_games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -230,6 +259,7 @@ CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("check_at");-->
 CREATE INDEX "follows_friend" ON "follows" USING btree ("friend_id");--> statement-breakpoint
 CREATE INDEX "imports_next_look" ON "imports" USING btree ("next_look_at");--> statement-breakpoint
 CREATE INDEX "imports_backfill" ON "imports" USING btree ("backfill_at") WHERE "imports"."backfill_at" is not null;--> statement-breakpoint
+CREATE INDEX "set_aside_games_retry" ON "set_aside_games" USING btree ("retry_at");--> statement-breakpoint
 CREATE INDEX "games_in_order" ON "games" USING btree ("user_id","started_at","match_id");--> statement-breakpoint
 CREATE INDEX "games_match" ON "games" USING btree ("match_id");--> statement-breakpoint
 CREATE INDEX "matches_accounts" ON "matches" USING gin ("account_ids");--> statement-breakpoint
