@@ -10,11 +10,6 @@ export const StatsQuery = z.object({
   window: z.coerce.number().pipe(StatsWindow).default(25),
 });
 
-/** The form chart's win rate is over this many games. */
-export const FORM_GAMES = 5;
-/** With fewer, a hero is not among the best. */
-export const BEST_HERO_GAMES = 3;
-
 export const StatName = z.enum(['winRate', 'imp', 'kda', 'gpm', 'deaths']);
 export type StatName = z.infer<typeof StatName>;
 
@@ -52,11 +47,14 @@ export const Stats = z.object({
       comparisons: z.record(StatName, Comparison),
     })
     .nullable(),
-  /** Oldest first: the win rate of each run of `FORM_GAMES` games in the window. */
+  /** Oldest first: the win rate of each run of `formGames` games in the window. */
   form: z.array(Rate),
+  formGames: z.int(),
   /** The positions played, in order. */
   roles: z.array(Tally.extend({position: Position})),
   /** The highest win rate first. */
   bestHeroes: z.array(Tally.extend({hero: z.int(), kda: z.number()})),
+  /** With fewer games, a hero is not among the best. */
+  bestHeroGames: z.int(),
 });
 export type Stats = z.infer<typeof Stats>;

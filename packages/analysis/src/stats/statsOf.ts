@@ -1,10 +1,4 @@
-import {
-  BEST_HERO_GAMES,
-  FORM_GAMES,
-  type Result,
-  type Stats,
-  type Tone,
-} from '@gma/contract';
+import type {Result, Stats, Tone} from '@gma/contract';
 import {sumBy} from '../numbers';
 import type {Benchmarks} from '../peers/benchmarks';
 import {kdaOf, METRICS} from '../peers/metrics';
@@ -20,6 +14,8 @@ export interface ScoredGame extends PlayedGame {
   imp: number;
 }
 
+const FORM_GAMES = 5;
+const BEST_HERO_GAMES = 3;
 /** One game's standard deviation. */
 const WIN_SPREAD = 0.5;
 const IMP_SPREAD = 22;
@@ -35,11 +31,13 @@ export function statsOf(
     wins,
     turboGames: sumBy(newestFirst, game => Number(game.queue === 'turbo')),
     form: formOf(newestFirst),
+    formGames: FORM_GAMES,
     roles: POSITIONS.map(position => ({
       position,
       ...tallyOf(newestFirst.filter(game => game.position === position)),
     })).filter(role => role.games > 0),
     bestHeroes: bestHeroesOf(newestFirst),
+    bestHeroGames: BEST_HERO_GAMES,
   };
   const medians = mediansOf(newestFirst, bracket, benchmarks);
   if (!medians) {

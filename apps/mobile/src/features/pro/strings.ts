@@ -6,7 +6,7 @@ const strings = {
   premium: 'Premium',
   recentGames_one: '{{count}} recent game',
   recentGames_other: '{{count}} recent games',
-  lastPlayed: 'last {{ago}}',
+  lastPlayed: 'played {{ago}}',
   record: '{{wins}} wins, {{losses}} losses',
   rating: 'Rating {{rating}}',
   gameTime: 'Game time {{time}}',

@@ -1,4 +1,4 @@
-import {BEST_HERO_GAMES, type Stats} from '@gma/contract';
+import type {Stats} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroRow} from '@features/meta/components/HeroRow';
@@ -9,13 +9,14 @@ import {STATS} from '../strings';
 
 export function BestHeroes({
   bestHeroes,
-}: Pick<Stats, 'bestHeroes'>): ReactElement {
+  bestHeroGames,
+}: Pick<Stats, 'bestHeroes' | 'bestHeroGames'>): ReactElement {
   const {t} = useTranslation(STATS);
   return (
     <Section
       title={t('heroes.title')}
       hint={t(bestHeroes.length > 0 ? 'heroes.hint' : 'heroes.none', {
-        size: BEST_HERO_GAMES,
+        size: bestHeroGames,
       })}>
       {bestHeroes.map(({hero, games, winRate, kda}) => (
         <HeroRow

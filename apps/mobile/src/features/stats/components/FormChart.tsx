@@ -1,4 +1,4 @@
-import {FORM_GAMES, type Stats} from '@gma/contract';
+import type {Stats} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, LineChart} from '@shared/components';
@@ -7,9 +7,11 @@ import {STATS} from '../strings';
 
 const TICKS = [0, 0.5, 1].map(value => ({value, label: percent(value)}));
 
-export function FormChart({form}: Pick<Stats, 'form'>): ReactElement {
+export function FormChart({
+  form,
+  formGames: size,
+}: Pick<Stats, 'form' | 'formGames'>): ReactElement {
   const {t} = useTranslation(STATS);
-  const size = FORM_GAMES;
   const [first] = form;
   // A line needs two ends.
   const rates = form.length === 1 ? [...form, ...form] : form;

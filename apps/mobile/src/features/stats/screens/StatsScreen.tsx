@@ -46,9 +46,9 @@ export function StatsScreen(): ReactElement {
               <>
                 <SimulatedLabel />
                 <StatCards stats={stats} peers={stats.peers} />
-                <FormChart form={stats.form} />
-                <RoleBreakdown roles={stats.roles} games={stats.games} />
-                <BestHeroes bestHeroes={stats.bestHeroes} />
+                <FormChart {...stats} />
+                <RoleBreakdown {...stats} />
+                <BestHeroes {...stats} />
               </>
             ) : (
               <EmptyState
