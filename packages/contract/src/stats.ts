@@ -42,7 +42,7 @@ export const Stats = z.object({
       bracket: Bracket.nullable(),
       /** `lobby` for an unranked player, and where the bracket's table is thin. */
       basis: z.enum(['bracket', 'lobby']),
-      /** Players behind the medians. */
+      /** Scoreboard lines behind the medians: one for each player in each game. */
       samples: z.int(),
       comparisons: z.record(StatName, Comparison),
     })

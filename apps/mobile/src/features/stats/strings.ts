@@ -7,9 +7,9 @@ const strings = {
   last_other: 'Your last {{count}} games',
   basis: {
     bracket:
-      'Against the {{bracket}} median on the same heroes and positions, from {{samples}} players.',
+      'Against the {{bracket}} median on the same heroes and positions, from a sample of {{samples}}.',
     lobby:
-      'Against the other players in your own lobbies, allowing for hero and position, from {{samples}} players.',
+      'Against the other players in your own lobbies, allowing for hero and position, from a sample of {{samples}}.',
   },
   turbo_one: '{{count}} Turbo game is compared with Turbo only.',
   turbo_other: '{{count}} Turbo games are compared with Turbo only.',
