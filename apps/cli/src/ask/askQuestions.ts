@@ -1,0 +1,55 @@
+import {
+  answerQuestion,
+  reviewOf,
+  studyMatch,
+  type ChatSubject,
+} from '@gma/analysis';
+import {QuestionText} from '@gma/contract';
+import {MatchFileError, readMatchFile} from '@gma/match-files';
+import {selectedIn, selectionOf} from '../review/selection';
+import {print, printable, reportFailure} from '../terminal';
+
+export interface AskOptions {
+  slot: string;
+  json?: boolean;
+}
+
+/** Answers in order, as one conversation. A bad question is reported, and keeps its line. */
+export async function askQuestions(
+  path: string,
+  questions: string[],
+  {slot, json}: AskOptions,
+): Promise<void> {
+  const selection = selectionOf({slot});
+  const match = readMatchFile(path);
+  const [player] = selectedIn(match, selection);
+  if (player === undefined) {
+    throw new MatchFileError(
+      path,
+      new Error(`the match has no ${selection.sought}`),
+    );
+  }
+  const study = studyMatch(match);
+  const game = {study, player, review: reviewOf(study, player, [])};
+  let subject: ChatSubject | null = null;
+  for (const [index, question] of questions.entries()) {
+    const {data, error} = QuestionText.safeParse(question);
+    let line = {
+      question,
+      answer: error?.issues[0]?.message ?? '',
+      answered: false,
+    };
+    if (data === undefined) {
+      reportFailure(`question ${index + 1}: ${line.answer}`);
+    } else {
+      const reply = answerQuestion(game, data, subject);
+      subject = reply.subject;
+      line = {question, answer: reply.text, answered: reply.answered};
+    }
+    await print(
+      json
+        ? `${JSON.stringify(line)}\n`
+        : `> ${printable(question)}\n${line.answer}\n\n`,
+    );
+  }
+}

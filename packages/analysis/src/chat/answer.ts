@@ -1,0 +1,131 @@
+import type {ReviewContent, Side} from '@gma/contract';
+import {listed} from '../format';
+import {otherSide} from '../match/sides';
+import {at} from '../numbers';
+import type {MatchStudy} from '../study/studyMatch';
+import type {Cue} from './reading/cues';
+import {followedUp} from './reading/followUp';
+import {readQuestion, type Question, type Subject} from './reading/question';
+import type {Asking, Reply} from './topic';
+import {TOPICS} from './topics';
+
+/** One player's game, as their review tells it. */
+export interface ChatGame {
+  study: MatchStudy;
+  player: number;
+  review: ReviewContent;
+}
+
+export interface CoachAnswer {
+  text: string;
+  /** False when the coach declines or asks back. */
+  answered: boolean;
+  topic: string;
+  /** To pass with the next question. A declined question leaves it as it was. */
+  subject: Subject | null;
+}
+
+const INVITATION =
+  'Ask me about a death, a fight, an item, a hero or a time, such as "what was my biggest mistake?"';
+
+export function answerQuestion(
+  game: ChatGame,
+  text: string,
+  previous: Subject | null,
+): CoachAnswer {
+  const question = readQuestion(text, at(game.study.views, game.player));
+  const refusal = refusalOf(question);
+  if (refusal !== null) {
+    return {
+      text: refusal,
+      answered: false,
+      topic: 'refusal',
+      subject: previous,
+    };
+  }
+  const subject = followedUp(question.subject, previous);
+  const asking = askingOf(game, subject);
+  const isPronounLost = asking.has('pronoun') && subject.players.length === 0;
+  const topic = isPronounLost
+    ? undefined
+    : TOPICS.find(entry => entry.fits(asking));
+  if (!topic) {
+    return {
+      text: isPronounLost ? 'Which hero do you mean?' : askBack(asking),
+      answered: false,
+      topic: 'unclear',
+      subject: previous,
+    };
+  }
+  const said = topic.answer(asking);
+  const {
+    text: answer,
+    declined,
+    ...mentioned
+  }: Reply = typeof said === 'string' ? {text: said} : said;
+  // "And the second one?" of something that is no list would only repeat the last answer.
+  const isRepeat =
+    subject.wording !== question.subject.wording &&
+    subject.place !== null &&
+    mentioned.place === undefined;
+  if (isRepeat && !declined) {
+    return {
+      text: 'Which do you mean: a mistake, a death, a fight or an item?',
+      answered: false,
+      topic: 'unclear',
+      subject: previous,
+    };
+  }
+  return {
+    text: answer,
+    answered: !declined,
+    topic: topic.name,
+    subject: declined ? previous : {...subject, mentioned},
+  };
+}
+
+function refusalOf({
+  isForeign,
+  absentHero,
+  unclearHeroes,
+}: Question): string | null {
+  if (isForeign) {
+    return `I can only talk about this game, and I did not find it in that question. ${INVITATION}`;
+  }
+  if (absentHero !== null) {
+    return `${absentHero} was ${absentHero.startsWith('No hero') ? '' : 'not '}in this game. Ask me about one of the ten who were.`;
+  }
+  return unclearHeroes.length > 0
+    ? `Do you mean ${listed(unclearHeroes, 'or')}?`
+    : null;
+}
+
+function askBack({has}: Asking): string {
+  if (has('thanks')) {
+    return 'Any time. Good luck in the next one.';
+  }
+  return `${has('greeting') ? 'I am your coach for this game.' : 'I am not sure what you want to know about this game.'} ${INVITATION}`;
+}
+
+function askingOf({study, player, review}: ChatGame, subject: Subject): Asking {
+  const me = at(study.views, player);
+  const has = (...anyOf: Cue[]): boolean =>
+    anyOf.some(cue => subject.cues.includes(cue));
+  const others = subject.players.filter(other => other !== player);
+  const teams: [Cue, Side][] = [
+    ['radiant', 'radiant'],
+    ['dire', 'dire'],
+    ['them', otherSide(me.side)],
+    ['us', me.side],
+  ];
+  return {
+    ...subject,
+    study,
+    review,
+    me,
+    view: at(study.views, others[0] ?? player),
+    others,
+    team: teams.find(([cue]) => has(cue))?.[1] ?? null,
+    has,
+  };
+}

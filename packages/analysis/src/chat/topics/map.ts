@@ -1,0 +1,230 @@
+import {
+  atTimes,
+  capitalised,
+  clock,
+  listed,
+  sentences,
+  times,
+} from '../../format';
+import {otherSide, teamOf} from '../../match/sides';
+import type {Lane} from '../../match/types';
+import {at} from '../../numbers';
+import {laneInWords} from '../../review/laneNotes';
+import {named, type Objective} from '../../study/objectives';
+import {heroOf, type ReplayView} from '../../study/playerView';
+import {
+  decline,
+  entryAt,
+  fromReplay,
+  isMe,
+  teamName,
+  withTeam,
+  type Asking,
+  type Reply,
+  type Topic,
+} from '../topic';
+import {standingInWords} from './figureWords';
+
+const LANES: Lane[] = ['top', 'middle', 'bottom'];
+/** An Aegis is picked up soon after the kill. */
+const PICK_UP_SEC = 120;
+
+function laneNamed({has, team, me}: Asking): Lane | undefined {
+  const isRadiant = (team ?? me.side) === 'radiant';
+  if (has('safeLane', 'offLane')) {
+    return has('safeLane') === isRadiant ? 'bottom' : 'top';
+  }
+  return has('topLane')
+    ? 'top'
+    : has('midLane')
+      ? 'middle'
+      : has('bottomLane')
+        ? 'bottom'
+        : undefined;
+}
+
+/** A lane's result, told from the asker's side. */
+function laneStory({me, study}: Asking, lane: Lane | null): string | false {
+  const ally = [me.player, ...teamOf(me.side)]
+    .map(player => at(study.views, player))
+    .find(view => view.replay && view.lane?.lane === lane);
+  if (!ally?.replay || !ally.lane) {
+    return false;
+  }
+  const story = laneInWords(ally.lane, ally);
+  return ally.player === me.player
+    ? story
+    : story.replace(/^You/, `Your ${heroOf(me, ally.player)}`);
+}
+
+export const lanes: Topic = {
+  name: 'lane',
+  fits: ({has}) =>
+    has(
+      'lane',
+      'allLanes',
+      'topLane',
+      'midLane',
+      'bottomLane',
+      'safeLane',
+      'offLane',
+    ),
+  answer: asking =>
+    fromReplay(asking, 'how the lanes went', view => {
+      const {review, has, others, wording} = asking;
+      const lane =
+        laneNamed(asking) ?? (isMe(asking) ? undefined : view.own.lane);
+      const isOfAll =
+        others.length === 0 &&
+        lane === undefined &&
+        (has('allLanes') || /\b(other|each|every|which) lane/.test(wording));
+      if (
+        isOfAll ||
+        (lane !== undefined &&
+          lane !== (asking.me.replay && asking.me.own.lane))
+      ) {
+        return (
+          sentences(
+            ...(isOfAll ? LANES : [lane ?? null]).map(each =>
+              laneStory(asking, each),
+            ),
+          ) || decline('That lane had no fixed opponents, so it has no result.')
+        );
+      }
+      if (!review.lane) {
+        return decline(review.laneNotes);
+      }
+      const mistake = review.mistakes.find(({kind}) => kind.includes('lane'));
+      return sentences(
+        review.laneNotes,
+        mistake !== undefined &&
+          `Your death at ${clock(mistake.timeSec)} hurt. ${mistake.advice}`,
+      );
+    }),
+};
+
+function bySide(
+  asking: Asking,
+  taken: Objective[],
+  said: (own: Objective[]) => string,
+): string {
+  const first = asking.team ?? asking.me.side;
+  return [first, otherSide(first)]
+    .map(
+      side =>
+        `${capitalised(teamName(asking, side))} ${said(taken.filter(({takenBy}) => takenBy === side))}.`,
+    )
+    .join(' ');
+}
+
+function single(
+  asking: Asking,
+  {replay}: ReplayView,
+  {takenBy, name, timeSec, kind}: Objective,
+): Reply {
+  const aegis = replay.timeline.aegises.find(
+    pickUp =>
+      kind === 'roshan' && Math.abs(pickUp.timeSec - timeSec) <= PICK_UP_SEC,
+  );
+  return {
+    timeSec,
+    text: sentences(
+      `${capitalised(teamName(asking, takenBy))} took ${name} at ${clock(timeSec)}.`,
+      aegis !== undefined &&
+        `The Aegis went to ${withTeam(asking, aegis.player)}.`,
+    ),
+  };
+}
+
+function mistakeOver({review}: Asking, kinds: RegExp): string | false {
+  const mistake = review.mistakes.find(({kind}) => kinds.test(kind));
+  return (
+    mistake !== undefined && `At ${clock(mistake.timeSec)}: ${mistake.text}`
+  );
+}
+
+export const bosses: Topic = {
+  name: 'roshan',
+  fits: ({has}) => has('roshan', 'tormentor'),
+  answer: asking =>
+    fromReplay(asking, 'Roshan or the Tormentor', view => {
+      const [kind, name] = asking.has('roshan')
+        ? ['roshan', 'Roshan']
+        : ['tormentor', 'the Tormentor'];
+      const taken = view.replay.objectives.filter(
+        objective => objective.kind === kind,
+      );
+      const {aegises} = view.replay.timeline;
+      if (taken.length === 0) {
+        return `The replay shows neither team taking ${name}.`;
+      }
+      if (asking.place !== null) {
+        return entryAt(
+          taken,
+          asking.place,
+          `${capitalised(kind)} kill`,
+          objective => single(asking, view, objective),
+        );
+      }
+      return sentences(
+        bySide(asking, taken, own =>
+          own.length === 0
+            ? `never took ${name}`
+            : `took ${name} ${times(own.length)}, ${atTimes(own.map(({timeSec}) => timeSec))}`,
+        ),
+        kind === 'roshan' &&
+          aegises.length > 0 &&
+          `The Aegis went to ${listed(aegises.map(({player, timeSec}) => `${withTeam(asking, player)} (${clock(timeSec)})`))}.`,
+        kind === 'roshan' && mistakeOver(asking, /roshan|aegis/),
+      );
+    }),
+};
+
+export const buildings: Topic = {
+  name: 'buildings',
+  fits: ({has}) =>
+    has('tower', 'barracks', 'objectives') && !has('damage', 'towerDamage'),
+  answer: asking =>
+    fromReplay(asking, 'when objectives fell', view => {
+      const {has, place, team, wording} = asking;
+      const kinds = has('barracks')
+        ? ['barracks']
+        : has('objectives')
+          ? ['tower', 'barracks', 'roshan', 'tormentor']
+          : ['tower', 'barracks'];
+      const lane =
+        laneNamed(asking)?.replace('middle', 'mid') ??
+        /\btop\b/.exec(wording)?.[0];
+      const tier = /\b(?:t|tier )([1-4])\b/.exec(wording)?.[1];
+      const taken = view.replay.objectives.filter(
+        objective =>
+          kinds.includes(objective.kind) &&
+          objective.name.includes(lane ?? '') &&
+          (tier === undefined || objective.tier === Number(tier)),
+      );
+      if (place !== null) {
+        const isLoss =
+          has('lose') ||
+          (/\b(our|their) /.test(wording) &&
+            /\b(fall|fell|down|die)\b/.test(wording));
+        const taker = team && (isLoss ? otherSide(team) : team);
+        return entryAt(
+          taken.filter(({takenBy}) => (taker ?? takenBy) === takenBy),
+          place,
+          'fallen building',
+          objective => single(asking, view, objective),
+        );
+      }
+      return sentences(
+        bySide(asking, taken, own =>
+          own[0]
+            ? `took ${named(own)}, ${own.length > 1 ? 'the first ' : ''}at ${clock(own[0].timeSec)}`
+            : `took ${has('barracks') ? 'no barracks' : 'none'}`,
+        ),
+        has('self') &&
+          !has('barracks') &&
+          standingInWords(asking, 'towerDamage', view.player),
+        mistakeOver(asking, /unconverted|building/),
+      );
+    }),
+};
