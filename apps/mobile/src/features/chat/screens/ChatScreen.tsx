@@ -1,5 +1,25 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ScreenProps} from '@navigation/routes';
+import {PageFrame, QueryState} from '@shared/components';
+import {Composer} from '../components/Composer';
+import {Conversation} from '../components/Conversation';
+import {useAsker, useThread} from '../queries/thread';
+import {CHAT} from '../strings';
 
-export function ChatScreen(): ReactElement | null {
-  return null;
+export function ChatScreen({route}: ScreenProps<'Chat'>): ReactElement {
+  const {t} = useTranslation(CHAT);
+  const thread = useThread(route.params.reviewId);
+  const {exchange, ...asker} = useAsker(route.params.reviewId);
+  return (
+    <PageFrame
+      title={t('title')}
+      footer={thread.data && <Composer thread={thread.data} {...asker} />}>
+      <QueryState query={thread}>
+        {({messages}) => (
+          <Conversation messages={messages} exchange={exchange} />
+        )}
+      </QueryState>
+    </PageFrame>
+  );
 }
