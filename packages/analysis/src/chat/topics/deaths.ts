@@ -12,11 +12,11 @@ import {
 } from '../../format';
 import type {ConfirmedDeath} from '../../match/confirmedDeaths';
 import {sideOf} from '../../match/sides';
-import {maxBy, sumBy} from '../../numbers';
+import {at, maxBy, sumBy} from '../../numbers';
 import {isUntraded, type DeathScene} from '../../study/deathScenes';
 import {named} from '../../study/objectives';
 import type {ReplayView} from '../../study/playerView';
-import {pointsLost, priceOf} from '../../study/replay';
+import {pointsLost, priceOf} from '../../study/price';
 import {
   entryAt,
   everyoneNamed,
@@ -33,7 +33,7 @@ import {standingInWords} from './figureWords';
 const MOST_TIMES_LISTED = 8;
 
 export function deathsOf({replay, player}: ReplayView): ConfirmedDeath[] {
-  return replay.deaths.filter(death => death.player === player);
+  return at(replay.deathsOf, player);
 }
 
 export function untimed(view: ReplayView): string | false {

@@ -17,7 +17,7 @@ import {goldLeadAt, lead} from '../../review/story/account';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import {named, takenBetween} from '../../study/objectives';
 import type {ReplayView} from '../../study/playerView';
-import {chanceFor} from '../../study/replay';
+import {chanceFor} from '../../study/price';
 import type {Span} from '../reading/times';
 import {
   decline,
