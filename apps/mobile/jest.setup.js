@@ -19,4 +19,32 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async () => (stored = false),
   };
 });
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
+jest.mock('expo-notifications', () => {
+  const listen = () => jest.fn(() => ({remove: jest.fn()}));
+  const call = result => jest.fn(async () => result);
+  return {
+    AndroidImportance: {DEFAULT: 5, HIGH: 6},
+    addNotificationReceivedListener: listen(),
+    addNotificationResponseReceivedListener: listen(),
+    addPushTokenListener: listen(),
+    clearLastNotificationResponse: jest.fn(),
+    dismissNotificationAsync: call(),
+    getDevicePushTokenAsync: call({type: 'ios', data: 'ab'.repeat(32)}),
+    getLastNotificationResponse: jest.fn(() => null),
+    getPresentedNotificationsAsync: call([]),
+    scheduleNotificationAsync: call(),
+    setNotificationChannelAsync: call(),
+    setNotificationHandler: jest.fn(),
+    unregisterForNotificationsAsync: call(),
+  };
+});
+jest.mock('expo-task-manager', () => ({defineTask: jest.fn()}));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: {Success: 1, Failed: 2},
+  registerTaskAsync: jest.fn(),
+  unregisterTaskAsync: jest.fn(),
+}));
 process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:1';

@@ -125,6 +125,7 @@ export const NotificationFrame = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('review'),
     reviewId: z.uuid(),
+    matchId: MatchId,
     status: ReviewStatus,
   }),
   z.object({type: z.literal('games')}),

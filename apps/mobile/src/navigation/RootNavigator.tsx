@@ -9,6 +9,7 @@ import {WelcomeScreen} from '@features/auth/screens/WelcomeScreen';
 import {ChatScreen} from '@features/chat/screens/ChatScreen';
 import {ReportsScreen} from '@features/coach/screens/ReportsScreen';
 import {ReportDetailScreen} from '@features/coach/screens/ReportDetailScreen';
+import {NotificationHost} from '@features/notifications/components/NotificationHost';
 import {InboxScreen} from '@features/notifications/screens/InboxScreen';
 import {FriendsScreen} from '@features/friends/screens/FriendsScreen';
 import {FriendGameScreen} from '@features/friends/screens/FriendGameScreen';
@@ -68,24 +69,26 @@ function SignedInStack(): ReactElement {
     return <Spinner />;
   }
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-      {importChecked ? (
-        <Stack.Screen name="Home" component={HomeTabs} />
-      ) : (
-        <Stack.Screen name="ImportCheck" component={ImportCheckScreen} />
-      )}
-      <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="Chat" component={ChatScreen} />
-      <Stack.Screen name="Reports" component={ReportsScreen} />
-      <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
-      <Stack.Screen name="Inbox" component={InboxScreen} />
-      <Stack.Screen name="Friends" component={FriendsScreen} />
-      <Stack.Screen name="FriendGame" component={FriendGameScreen} />
-      <Stack.Screen name="HeroDetail" component={HeroDetailScreen} />
-      <Stack.Screen name="ProScene" component={ProSceneScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Paywall" component={PaywallScreen} />
-    </Stack.Navigator>
+    <NotificationHost>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {importChecked ? (
+          <Stack.Screen name="Home" component={HomeTabs} />
+        ) : (
+          <Stack.Screen name="ImportCheck" component={ImportCheckScreen} />
+        )}
+        <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
+        <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />
+        <Stack.Screen name="Inbox" component={InboxScreen} />
+        <Stack.Screen name="Friends" component={FriendsScreen} />
+        <Stack.Screen name="FriendGame" component={FriendGameScreen} />
+        <Stack.Screen name="HeroDetail" component={HeroDetailScreen} />
+        <Stack.Screen name="ProScene" component={ProSceneScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+      </Stack.Navigator>
+    </NotificationHost>
   );
 }

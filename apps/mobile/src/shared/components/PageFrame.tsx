@@ -10,6 +10,7 @@ import {COMMON} from '../strings';
 import {AppText} from './AppText';
 import {FocusFade} from './FocusFade';
 import {IconButton} from './IconButton';
+import {InboxButton} from './InboxButton';
 
 interface Props {
   title: string;
@@ -20,7 +21,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A screen's header and ground. A tab gets a centred title and Settings; a detail gets a back arrow. */
+/** A screen's header and ground. A tab gets a centred title, the inbox and Settings; a detail gets a back arrow. */
 export function PageFrame({
   title,
   actions,
@@ -38,7 +39,9 @@ export function PageFrame({
       <View style={[styles.bar, {paddingTop: top}]}>
         <View style={styles.header}>
           {isTab ? (
-            <View style={styles.side} />
+            <View style={[styles.side, styles.start]}>
+              <InboxButton />
+            </View>
           ) : (
             <IconButton
               icon="arrow-left"
@@ -91,6 +94,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'flex-end',
   },
+  start: {justifyContent: 'flex-start'},
   footer: {
     gap: space.sm,
     paddingTop: space.md,

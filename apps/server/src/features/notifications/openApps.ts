@@ -30,16 +30,16 @@ export function announceInboxes(
 
 /** Changes that an open app shows unasked, whatever its user's notification settings say. */
 export const refreshOpenApps = [
-  reviewReady.subscribe(({bus}, tx, {user, reviewId}) =>
+  reviewReady.subscribe(({bus}, tx, {user, reviewId, matchId}) =>
     bus.publish(tx, FRAME, {
       userIds: [user.id],
-      frame: {type: 'review', reviewId, status: 'ready'},
+      frame: {type: 'review', reviewId, matchId, status: 'ready'},
     }),
   ),
-  reviewFailed.subscribe(({bus}, tx, {user, reviewId}) =>
+  reviewFailed.subscribe(({bus}, tx, {user, reviewId, matchId}) =>
     bus.publish(tx, FRAME, {
       userIds: [user.id],
-      frame: {type: 'review', reviewId, status: 'failed'},
+      frame: {type: 'review', reviewId, matchId, status: 'failed'},
     }),
   ),
   // The app follows a first import and a backfill by their progress.

@@ -3,6 +3,8 @@ import type {NotificationKind, Result, ReviewContent} from '@gma/contract';
 import type {Content} from './tables';
 
 const NAMES_IN_TITLE = 3;
+/** Keeps the result in view on a lock screen, and ten names within a push's 4 KB. */
+const NAME_LENGTH = 20;
 const VERB = {win: 'won', loss: 'lost'};
 
 export function reviewContent(
@@ -69,7 +71,7 @@ export function friendContent(lines: [FriendLine, ...FriendLine[]]): Content {
   } as const;
   if (lines.length === 1) {
     return {
-      title: `${first.name} ${VERB[first.result]} as ${heroName(first.hero)}`,
+      title: `${shortName(first)} ${VERB[first.result]} as ${heroName(first.hero)}`,
       body: `KDA ${kda(first)}. See the scoreboard and their build.`,
       target,
     };
@@ -83,10 +85,17 @@ export function friendContent(lines: [FriendLine, ...FriendLine[]]): Content {
         ? `${winners} beat ${losers}`
         : `${winners || losers} ${VERB[first.result]} together`,
     body: lines
-      .map(line => `${line.name}: ${heroName(line.hero)}, ${kda(line)}`)
+      .map(line => `${shortName(line)}: ${heroName(line.hero)}, ${kda(line)}`)
       .join('\n'),
     target,
   };
+}
+
+function shortName({name}: FriendLine): string {
+  const letters = [...name];
+  return letters.length > NAME_LENGTH
+    ? `${letters.slice(0, NAME_LENGTH - 1).join('')}…`
+    : name;
 }
 
 function kda({kills, deaths, assists}: FriendLine): string {
@@ -94,7 +103,7 @@ function kda({kills, deaths, assists}: FriendLine): string {
 }
 
 function namesOf(lines: FriendLine[]): string {
-  const names = lines.map(line => line.name);
+  const names = lines.map(shortName);
   const shown = NAMES_IN_TITLE - 1;
   return listed(
     names.length > NAMES_IN_TITLE

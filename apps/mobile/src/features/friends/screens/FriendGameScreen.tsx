@@ -1,5 +1,44 @@
+import {Side} from '@gma/contract';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ItemTimeline} from '@features/matches/components/ItemTimeline';
+import {MatchSummary} from '@features/matches/components/MatchSummary';
+import {SimulatedLabel} from '@features/matches/components/SimulatedLabel';
+import {SkillOrder} from '@features/matches/components/SkillOrder';
+import {TeamScoreboard} from '@features/matches/components/TeamScoreboard';
+import type {ScreenProps} from '@navigation/routes';
+import {PageFrame, PageScroll, QueryState} from '@shared/components';
+import {useFriendGame} from '../queries/friends';
+import {FRIENDS} from '../strings';
 
-export function FriendGameScreen(): ReactElement | null {
-  return null;
+/** The scoreboard calls the line in `slot` "You", and the viewer is on none. */
+const NO_SLOT = -1;
+
+export function FriendGameScreen({
+  route: {params},
+}: ScreenProps<'FriendGame'>): ReactElement {
+  const {t} = useTranslation(FRIENDS);
+  const query = useFriendGame(params.playerId, params.matchId);
+  const name = query.data?.displayName;
+  return (
+    <PageFrame title={name ? t('game.title', {name}) : t('game.untitled')}>
+      <QueryState query={query}>
+        {({match}) => (
+          <PageScroll>
+            <SimulatedLabel />
+            <MatchSummary match={match} />
+            {Side.options.map(side => (
+              <TeamScoreboard
+                key={side}
+                match={{...match, slot: NO_SLOT}}
+                side={side}
+              />
+            ))}
+            <ItemTimeline items={match.items} />
+            <SkillOrder match={match} />
+          </PageScroll>
+        )}
+      </QueryState>
+    </PageFrame>
+  );
 }

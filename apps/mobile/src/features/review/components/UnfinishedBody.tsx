@@ -1,10 +1,10 @@
 import type {UnfinishedReview} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {NotifyPromise} from '@features/notifications/components/NotifyPromise';
 import {
   AppText,
   Button,
-  Callout,
   EmptyState,
   ErrorNote,
   PageScroll,
@@ -28,7 +28,7 @@ export function UnfinishedBody({
       {review.status === 'pending' ? (
         <ProgressCard title={t(`pending.${wait}`)}>
           <AppText color="textQuiet">{t(`pending.${wait}Text`)}</AppText>
-          <Callout icon="bell-outline" text={t('pending.notify')} />
+          <NotifyPromise text={t('pending.notify')} />
         </ProgressCard>
       ) : (
         <EmptyState

@@ -7,20 +7,25 @@ import {
 } from '@tanstack/react-query';
 import {queryClient, request} from '@core/api';
 import {matchDetailKey} from '@features/matches/queries/matchDetail';
+import {useFeedConnected} from '@features/notifications/services/feedStatus';
 import {meQuery} from '@shared/queries/me';
 
 const ANALYSIS_POLL_MS = 700;
 const REPLAY_POLL_MS = 15_000;
 
-const reviewKey = (reviewId: string): unknown[] => ['reviews', reviewId];
+export const REVIEW_REQUEST = {mutationKey: ['reviews', 'request']};
 
+export const reviewKey = (reviewId: string): unknown[] => ['reviews', reviewId];
+
+/** The socket says when a pending review is done. Only without it is there any polling. */
 export function useReview(reviewId: string): UseQueryResult<Review> {
+  const isConnected = useFeedConnected();
   return useQuery({
     queryKey: reviewKey(reviewId),
     queryFn: async () =>
-      remember(await request(Review, 'GET', `/reviews/${reviewId}`)),
+      noteStatus(await request(Review, 'GET', `/reviews/${reviewId}`)),
     refetchInterval: ({state: {data}}) => {
-      if (data?.status !== 'pending') {
+      if (isConnected || data?.status !== 'pending') {
         return false;
       }
       return data.waitingForReplay ? REPLAY_POLL_MS : ANALYSIS_POLL_MS;
@@ -31,15 +36,23 @@ export function useReview(reviewId: string): UseQueryResult<Review> {
 /** Asks for a match's review, or tries a failed one again. */
 export function useReviewRequest(): UseMutationResult<Review, Error, number> {
   return useMutation({
+    ...REVIEW_REQUEST,
     mutationFn: async matchId =>
-      remember(await request(Review, 'POST', '/reviews', {matchId})),
+      noteStatus(await request(Review, 'POST', '/reviews', {matchId})),
+    onSuccess(review) {
+      const queryKey = reviewKey(review.id);
+      queryClient.setQueryData(queryKey, review);
+      // The socket's word that it is done can overtake this reply.
+      if (review.status === 'pending') {
+        void queryClient.invalidateQueries({queryKey});
+      }
+    },
   });
 }
 
 /** A change of status also changes the quota, and the match's button. */
-function remember(review: Review): Review {
+function noteStatus(review: Review): Review {
   const before = queryClient.getQueryData<Review>(reviewKey(review.id));
-  queryClient.setQueryData(reviewKey(review.id), review);
   if (before?.status !== review.status) {
     void queryClient.invalidateQueries(meQuery);
     void queryClient.invalidateQueries({

@@ -1,0 +1,1 @@
+export {localAdapter as platformAdapter} from './adapters/local';

@@ -1,0 +1,62 @@
+import {NOTIFICATION_SOCKET_PATH, NotificationFrame} from '@gma/contract';
+import noop from 'lodash/noop';
+import {push} from '@core/push';
+import {openSocket} from '@core/socket';
+import {matchDetailKey} from '@features/matches/queries/matchDetail';
+import {reviewKey} from '@features/review/queries/review';
+import {inboxQuery} from '@shared/queries/inbox';
+import {meQuery} from '@shared/queries/me';
+import {readAgain, readEverythingAgain} from '../queries/readAgain';
+import {setFeedConnected} from './feedStatus';
+
+/** Keeps the open app up to date with the backend. Returns how to stop. */
+export function openFeed(
+  onReviewFailed: (reviewId: string) => void,
+): () => void {
+  let isFirstConnection = true;
+
+  async function handle(frame: NotificationFrame): Promise<void> {
+    switch (frame.type) {
+      case 'connected': {
+        const isLaunch = isFirstConnection;
+        isFirstConnection = false;
+        setFeedConnected(true);
+        if (isLaunch) {
+          // The screens have only just read their data, and the badge tells of what came while the app was closed.
+          readAgain(inboxQuery.queryKey);
+          readAgain(['reviews']);
+        } else {
+          readEverythingAgain();
+        }
+        return isLaunch || frame.wasPushed
+          ? push.skip(frame.alerts)
+          : push.receive(frame.alerts);
+      }
+      case 'inbox':
+        readAgain(inboxQuery.queryKey);
+        readAgain(['friends']);
+        return push.receive(frame.alerts);
+      case 'review':
+        if (frame.status === 'failed') {
+          onReviewFailed(frame.reviewId);
+        }
+        readAgain(meQuery.queryKey);
+        readAgain(matchDetailKey(frame.matchId));
+        return readAgain(reviewKey(frame.reviewId));
+      case 'games':
+        return readEverythingAgain();
+    }
+  }
+
+  const close = openSocket({
+    path: NOTIFICATION_SOCKET_PATH,
+    frames: NotificationFrame,
+    // An alert that the system would not show is still in the inbox.
+    onFrame: frame => void handle(frame).catch(noop),
+    onDown: () => setFeedConnected(false),
+  });
+  return () => {
+    close();
+    setFeedConnected(false);
+  };
+}

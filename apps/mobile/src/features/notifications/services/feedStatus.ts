@@ -1,0 +1,19 @@
+import {useSyncExternalStore} from 'react';
+
+let isConnected = false;
+const listeners = new Set<() => void>();
+
+export function setFeedConnected(value: boolean): void {
+  isConnected = value;
+  listeners.forEach(listener => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** While true the backend tells the app of changes, so nothing needs to poll. */
+export function useFeedConnected(): boolean {
+  return useSyncExternalStore(subscribe, () => isConnected);
+}
