@@ -1,10 +1,12 @@
-import {expect, test, vi} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {users} from '../features/auth/tables';
 import {imports} from '../features/import/tables';
-import {PATIENCE} from './support/client';
+import {startServer} from '../server';
+import {PATIENCE, signInAt} from './support/client';
 import {NOW, sourcedServer} from './support/sourcedServer';
-import {DATA_KEY} from './support/upstreams';
+import {tempFolder} from './support/tempFolder';
+import {DATA_KEY, startUpstreams} from './support/upstreams';
 import {FAULTS} from './support/upstreams/loopback';
 import {STEAM_KEY} from './support/upstreams/steamApi';
 
@@ -143,6 +145,28 @@ test('a game that does not come is set aside, costs polls nothing, and can still
   expect(data.callsTo(String(duel.id))).toEqual([]);
 });
 
+test('a failed refresh hides no known games, and is never read as having none', async () => {
+  const server = await sourcedServer('server');
+  server.world.playHistory([1, 2], 2, LAST_MONTH);
+  const known = await server.player(1);
+  server.data.fault = ({method}) =>
+    method === 'POST' ? {status: 500} : undefined;
+  expect(await known.refresh()).toMatchObject({imported: 2, sourceDown: false});
+  const unknown = await server.player(2);
+  expect(await unknown.get('/import')).toMatchObject({
+    imported: 0,
+    sourceDown: true,
+  });
+
+  server.data.fault = () => undefined;
+  await server.advance(2 * MINUTE_MS);
+  await server.advance(10 * MINUTE_MS);
+  expect(await unknown.get('/import')).toMatchObject({
+    imported: 2,
+    sourceDown: false,
+  });
+});
+
 test('a history whose every game fails stays an outage', async () => {
   const server = await sourcedServer('server');
   server.world.playHistory([1], 2, LAST_MONTH);
@@ -250,6 +274,27 @@ test('with too many players to poll, the feed finds their games, across a restar
     private: false,
     imported: 1,
   });
+});
+
+test('one setting takes a used data folder to a real account, and back', async () => {
+  const upstreams = await startUpstreams();
+  onTestFinished(upstreams.close);
+  const dataDir = tempFolder();
+  const userOf = async (sources: 'none' | 'steam') => {
+    const server = await startServer({
+      port: 0,
+      dataDir,
+      env: upstreams.env(sources),
+    });
+    const {user} = await signInAt(() => server.url, 1005).finally(server.close);
+    return user;
+  };
+  const sample = await userOf('none');
+  expect(upstreams.steam.calls).toEqual([]);
+  const real = await userOf('steam');
+  expect([sample.simulated, real.simulated]).toEqual([true, false]);
+  expect(real.id).not.toBe(sample.id);
+  expect((await userOf('none')).id).toBe(sample.id);
 });
 
 test('a database of sample players is never used with a real source, nor a local one in production', async () => {

@@ -1,7 +1,7 @@
 import {bracketOfRankTier} from '@gma/analysis';
 import type {z} from 'zod';
 import {SECOND_MS} from '../clock';
-import type {Upstream, Urgency} from '../upstream';
+import {UpstreamError, type Upstream, type Urgency} from '../upstream';
 import {Accepted, ServerHistory, ServerMatch, ServerPlayer} from './replies';
 import {
   HISTORY_PAGE_SIZE,
@@ -26,9 +26,15 @@ export function matchDataSource(
   ): Promise<z.infer<typeof ServerPlayer> | null> =>
     server.find(`/players/${accountId}`, {schema: ServerPlayer, urgency});
 
-  /** Has the server fetch the player's games, rank and privacy setting from Steam. */
+  /** Has the server fetch the player's games, rank and privacy setting from Steam. A read-only mirror answers 404. */
   const refresh = (accountId: number, urgency: Urgency): Promise<unknown> =>
-    server.post(`/players/${accountId}/refresh`, {schema: Accepted, urgency});
+    server
+      .post(`/players/${accountId}/refresh`, {schema: Accepted, urgency})
+      .catch(error => {
+        if (!(error instanceof UpstreamError && error.status === 404)) {
+          throw error;
+        }
+      });
 
   async function pageAt(
     accountId: number,
@@ -54,8 +60,13 @@ export function matchDataSource(
 
   /** The server may never have seen this player, or remember them as private. */
   async function refreshedPage(accountId: number): Promise<HistoryPage> {
-    await refresh(accountId, 'waiting');
+    const [refreshed] = await Promise.allSettled([
+      refresh(accountId, 'waiting'),
+    ]);
     let page = await pageAt(accountId, 0, 'waiting');
+    if (refreshed.status === 'rejected' && page.games.length === 0) {
+      throw refreshed.reason;
+    }
     for (const waitMs of REFRESH_WAITS_MS) {
       if (page.games.length === 0) {
         await pause(waitMs);
@@ -71,7 +82,8 @@ export function matchDataSource(
     async profile(accountId, urgency) {
       const found = await player(accountId, urgency);
       if (!found?.rank_tier) {
-        await refresh(accountId, urgency);
+        // Only for the next reading's sake.
+        await refresh(accountId, urgency).catch(() => {});
       }
       return (
         found && {

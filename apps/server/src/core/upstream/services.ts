@@ -11,7 +11,10 @@ const Calls = z.coerce
 const Key = z.string().regex(/^[!-~]+$/, 'expected the key alone');
 
 const Settings = z.object({
-  MATCH_DATA_URL: HttpUrl.optional(),
+  MATCH_DATA_URL: HttpUrl.refine(
+    url => !/[?#]/.test(url),
+    'expected no query; a key goes in MATCH_DATA_KEY',
+  ).optional(),
   MATCH_DATA_KEY: Key.optional(),
   MATCH_DATA_CALLS_PER_MINUTE: Calls.optional(),
   MATCH_DATA_CALLS_PER_DAY: Calls.optional(),

@@ -1,4 +1,4 @@
-import {eq, sql, type Column, type SQL} from 'drizzle-orm';
+import {and, eq, gte, sql, type Column, type SQL} from 'drizzle-orm';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
@@ -87,11 +87,16 @@ export async function requestLook(
 
 export async function startDuePolls(ctx: Context): Promise<void> {
   const {everyMs} = await pollPlan(ctx);
+  // A look at a metered source can take minutes, and a poll beside it would pay for its games twice.
+  const isFree =
+    ctx.source.callsPerDay === undefined
+      ? undefined
+      : gte(imports.looksDone, imports.looksAsked);
   await ctx.db.transaction(async tx => {
     const due = tx
       .select({userId: imports.userId})
       .from(imports)
-      .where(isDue(imports.nextLookAt, ctx.clock, everyMs))
+      .where(and(isDue(imports.nextLookAt, ctx.clock, everyMs), isFree))
       .orderBy(imports.userId)
       .for('no key update');
     const started = await tx

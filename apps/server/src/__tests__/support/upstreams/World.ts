@@ -1,3 +1,4 @@
+import {at} from '@gma/analysis';
 import {
   SAMPLE_PLAYERS,
   sampleHistory,
@@ -9,7 +10,7 @@ export const ANONYMOUS = 4294967295;
 const MARCH_2026_SEC = 1_773_000_000;
 
 export const PATTERNS = sampleHistory(
-  SAMPLE_PLAYERS[0].accountId,
+  at(SAMPLE_PLAYERS, 0).accountId,
   MARCH_2026_SEC,
 )
   .slice(0, 8)
@@ -42,7 +43,7 @@ export class World {
     endedAt: Date,
     change: Record<string, unknown> = {},
   ) {
-    const pattern = PATTERNS[this.games.length % PATTERNS.length];
+    const pattern = at(PATTERNS, this.games.length % PATTERNS.length);
     const start_time = Math.floor(+endedAt / 1000) - Number(pattern.duration);
     return this.add({
       ...pattern,

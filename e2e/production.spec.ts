@@ -1,0 +1,104 @@
+import {readFileSync} from 'node:fs';
+import {once} from 'node:events';
+import {connect, createServer, type AddressInfo} from 'node:net';
+import {join} from 'node:path';
+import {pipeline} from 'node:stream';
+import {gunzipSync} from 'node:zlib';
+import {test as base} from '@playwright/test';
+import {tsImport} from 'tsx/esm/api';
+import {button, expect, heading, matchRows, openSignInPage} from './support';
+import {startBackend} from './support/backend';
+import {HAS_REAL_MATCHES, REAL_MATCHES_DIR} from './support/realData';
+
+const PLAYER = 900003761;
+const REAL_GAMES = [8795407380, 8793983629];
+const HOUR_MS = 3_600_000;
+
+/** Production mode behind a proxy, with stand-ins for Steam and the match-data server. */
+async function startProduction() {
+  // They use the simulator, whose JSON imports Playwright's own loader refuses.
+  const {startUpstreams} = await tsImport(
+    '../apps/server/src/__tests__/support/upstreams/index.ts',
+    import.meta.url,
+  );
+  const upstreams = await startUpstreams(PLAYER);
+  const proxy = createServer(socket => {
+    const port = Number(new URL(backend.url).port);
+    pipeline(socket, connect(port, '127.0.0.1'), socket, () => {});
+  });
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://localhost:${(proxy.address() as AddressInfo).port}`;
+  const backend = await startBackend(undefined, {
+    ...upstreams.env('both'),
+    PUBLIC_URL: url,
+    HOST: '127.0.0.1',
+    MATCH_DATA_CALLS_PER_MINUTE: '6000',
+    LOG_LEVEL: 'error',
+  });
+  return {
+    ...upstreams,
+    url,
+    async stop() {
+      await backend.stop();
+      proxy.close();
+      upstreams.close();
+    },
+  };
+}
+
+const test = base.extend<{
+  production: Awaited<ReturnType<typeof startProduction>>;
+}>({
+  production: async ({browserName: _}, use) => {
+    const production = await startProduction();
+    await use(production);
+    await production.stop();
+  },
+  baseURL: ({production}, use) => use(production.url),
+  context: async ({context, production}, use) => {
+    const origins = [production.url, production.openId.url];
+    await context.route(
+      url => !origins.includes(url.origin),
+      route => route.abort(),
+    );
+    await use(context);
+  },
+});
+
+test("in production, Steam sign-in leads to last night's game, its review and its notification", async ({
+  page,
+  production: {world, data},
+}) => {
+  for (const id of HAS_REAL_MATCHES ? REAL_GAMES : []) {
+    const file = readFileSync(join(REAL_MATCHES_DIR, `${id}.json.gz`));
+    world.add(JSON.parse(String(gunzipSync(file)))).isParsed = true;
+  }
+  const lastNight = world.play([PLAYER], new Date(Date.now() - 10 * HOUR_MS));
+  world.ranks.set(PLAYER, 63);
+
+  const cancelled = await openSignInPage(page);
+  const closed = cancelled.waitForEvent('close');
+  await cancelled.getByText('Cancel').click({noWaitAfter: true});
+  await closed;
+  await expect(button(page, 'Sign in with game account')).toBeEnabled();
+  await expect(page.getByText('Sign-in did not finish')).toHaveCount(0);
+
+  const steam = await openSignInPage(page);
+  await steam.getByText('Sign In').click({noWaitAfter: true});
+  await expect(matchRows(page)).toHaveCount(world.games.length);
+  await expect(page.getByText('Simulated matches')).toHaveCount(0);
+  await expect.poll(() => data.callsTo('/request/').length).toBe(1);
+
+  await page.getByTestId(`match-${lastNight.id}`).click();
+  await button(page, 'Review').click();
+  await expect(heading(page, 'Habit to fix')).toBeVisible();
+  await expect(page.getByRole('img', {name: 'win chance'})).toBeVisible();
+
+  const inbox = () =>
+    page.evaluate(async () => {
+      const authorization = `Bearer ${localStorage.getItem('gma.session')}`;
+      const reply = await fetch('/notifications', {headers: {authorization}});
+      return (await reply.json()).notifications;
+    });
+  await expect.poll(inbox).toMatchObject([{kind: 'review_ready'}]);
+});
