@@ -1,0 +1,157 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
+import {ImportStatus, Session} from '@gma/contract';
+import {freePort, startPostgres} from '../postgres';
+import {GAME_PATTERNS} from './gamePatterns';
+import {writeGame, type Game} from './matchFiles';
+
+const CALLS_AT_ONCE = 20;
+const PATIENCE_MS = 300_000;
+const PROGRAM = `
+  const {startServer} = await import(${JSON.stringify(import.meta.resolve('@gma/server'))});
+  process.on('disconnect', () => process.exit());
+  await startServer(JSON.parse(process.argv[1]));
+  process.send('ready');`;
+
+export interface Player {
+  accountId: number;
+  token: string;
+  /** The one game that they start with. */
+  matchId: number;
+}
+
+/** A backend in a process of its own, on its own PostgreSQL, reading a folder of matches. */
+export interface Arena {
+  url: string;
+  /** Returns its ID. */
+  addGame(game: Game): number;
+  call(
+    token: string,
+    method: string,
+    path: string,
+    body?: object,
+  ): Promise<unknown>;
+  setClock(now: Date): Promise<unknown>;
+  /** Kills the backend without warning, and starts another. */
+  crash(): Promise<void>;
+}
+
+export async function withArena<Result>(
+  settings: Record<string, string>,
+  use: (arena: Arena) => Promise<Result>,
+): Promise<Result> {
+  const postgres = await startPostgres();
+  const matchesDir = mkdtempSync(join(tmpdir(), 'gma-crowd-'));
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const env = {...settings, DATABASE_URL: postgres.url};
+  let kill = async (): Promise<void> => {};
+
+  async function start(): Promise<void> {
+    const options = JSON.stringify({port, dataDir: '', matchesDir, env});
+    const child = spawn(
+      process.execPath,
+      ['--import', 'tsx', '--input-type=module', '--eval', PROGRAM, options],
+      {stdio: ['ignore', 'inherit', 'inherit', 'ipc']},
+    );
+    const exited = once(child, 'exit');
+    kill = async () => {
+      child.kill('SIGKILL');
+      await exited;
+    };
+    await Promise.race([
+      once(child, 'message'),
+      exited.then(() => Promise.reject(new Error('The backend did not start'))),
+    ]);
+  }
+
+  const call: Arena['call'] = async (token, method, path, body) => {
+    const reply = await fetch(url + path, {
+      method,
+      headers: {
+        authorization: `Bearer ${token}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await reply.text();
+    if (!reply.ok) {
+      throw new Error(`${method} ${path}: ${text}`);
+    }
+    return text && JSON.parse(text);
+  };
+
+  try {
+    await start();
+    return await use({
+      url,
+      addGame: game => writeGame(matchesDir, GAME_PATTERNS, game),
+      call,
+      setClock: now => call('', 'POST', '/local/clock', {now}),
+      crash: () => kill().then(start),
+    });
+  } finally {
+    await kill();
+    await postgres.stop();
+    rmSync(matchesDir, {recursive: true, force: true});
+  }
+}
+
+/** Signs players in and imports their one game each, which ten of them share. */
+export async function gather(
+  arena: Arena,
+  count: number,
+  endedAt: Date,
+): Promise<Player[]> {
+  const accounts = Array.from({length: count}, (_, index) => 100_000 + index);
+  const seats = groupsOf(accounts, 10).flatMap(accountIds => {
+    const matchId = arena.addGame({accountIds, endedAt});
+    return accountIds.map(accountId => ({accountId, matchId}));
+  });
+  return forAll(seats, async seat => {
+    const {token} = Session.parse(
+      await arena.call('', 'POST', '/session', {playerId: seat.accountId}),
+    );
+    await arena.call(token, 'POST', '/import/refresh');
+    await until('a first import', async () => {
+      const status = await arena.call(token, 'GET', '/import');
+      return !ImportStatus.parse(status).running;
+    });
+    return {...seat, token};
+  });
+}
+
+export function groupsOf<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** A few at a time. */
+export async function forAll<Item, Result>(
+  items: Item[],
+  work: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const results = [];
+  for (const some of groupsOf(items, CALLS_AT_ONCE)) {
+    results.push(...(await Promise.all(some.map(work))));
+  }
+  return results;
+}
+
+export async function until(
+  what: string,
+  isDone: () => boolean | Promise<boolean>,
+): Promise<void> {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (!(await isDone())) {
+    if (Date.now() > deadline) {
+      throw new Error(`Gave up waiting for ${what}`);
+    }
+    await sleep(100);
+  }
+}
