@@ -5,11 +5,12 @@
 
 /** Only a Dota player says these, so one of them makes a question the coach's business. */
 export const JARGON = {
-  lastHits: 'cs, lh, last hit, lasthit, creep, creep score, creep kill',
+  lastHits:
+    'cs, lh, last hit, lasthit, creep, creep score, creep kill, csing, creep wave cleared, last hitter',
   denies: 'deny, denies, denied, dn',
-  farm: 'farm, gpm, gold per minute, gold per min, economy, jungle, efficiency, efficient',
+  farm: 'farm, gpm, gold per minute, gold per min, economy, jungle, efficiency, efficient, outfarm, income, flash farm, underfarm, make enough money, earn enough',
   netWorth: 'net worth, networth, nw',
-  xp: 'xp, xpm, exp, underleveled, underlevelled',
+  xp: 'xp, xpm, exp, underleveled, underlevelled, experience, outlevel, level fast enough',
   kda: 'kda, kd, k d a, k d, scoreline, stat line, statline, get fed, got fed, my score',
   killShare:
     'participation, kill participation, kp, involvement, kill share, too passive, afk farm, too scared, active enough',
@@ -42,7 +43,7 @@ export const JARGON = {
     'overextend, overcommit, too aggressive, too aggro, too greedy, too deep, reckless, too risky, dive',
   detection: 'detection, invis, invisible, invisibility, true sight',
   skills:
-    'talent, skill build, skill order, skill point, ability build, ability order, max, skill',
+    'talent, skill build, skill order, skill point, ability build, ability order, max, skill, leveling order, level order',
   mvp: 'mvp, carried, hard carry us, carry us, carry the game, carry the team, carry them, carry this',
   imp: 'imp',
   draft:
@@ -58,33 +59,34 @@ export const JARGON = {
   spending:
     'unspent, unreliable gold, gold lost, lose gold, lost gold, gold did i lose, lose the most gold, float',
   conduct:
-    'toxic, flame, tilt, smurf, cheat, script, report, all chat, voice, comms, communication, mmr, grief, on purpose',
+    'toxic, flame, tilt, smurf, cheat, all chat, voice, comms, communication, grief, on purpose',
   beyond:
-    'meta, patch, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international',
+    'meta, patch, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international, mmr, right now, currently, these day, nowadays, strong hero, op hero, broken hero, buff, nerf, pro player, pro scene, tournament, cosmetic, skin, arcana, hotkey, keybind, setting',
 } as const;
 
 /** Said of this game when the player, a hero or a team is in the question. */
 export const PLAY = {
-  die: 'die, died, dying, death, dead, feed, fed, feeder, int, survive, respawn, go down, went down, grey screen, gray screen',
-  kill: 'kill, killer, frag, murder, slay, slain, nemesis, victim, finish me, got me, hunt',
+  die: 'die, died, dying, death, dead, feed, fed, feeder, int, survive, respawn, go down, went down, grey screen, gray screen, get kill, got kill, be kill, perish, fountain trip, stay alive, blown up, burst, bursted, casualty',
+  kill: 'kill, killer, frag, murder, slay, slain, nemesis, victim, finish me, got me, hunt, take me out, took me out, take me down, took me down, take down, took down, finish off, eliminate, bully, farm me, takedown',
   assists: 'assist',
-  damage: 'damage, dmg, dps, hero damage',
-  healing: 'heal',
-  gold: 'gold, rich, richest, richer, poor, poorest',
+  damage: 'damage, dmg, dps, hero damage, hit hardest, hit the hardest',
+  healing: 'heal, healer, sustain',
+  gold: 'gold, rich, richest, richer, poor, poorest, money, cash, wealth, wealthiest',
   level: 'level, lvl',
-  fight: 'fight, fought, battle, engagement, clash, brawl',
-  tower: 'tower, building, t1, t2, t3, tier, push, siege, structure',
+  fight: 'fight, fought, battle, engagement, clash, brawl, war, showdown, duel',
+  tower:
+    'tower, building, t1, t2, t3, tier, push, siege, structure, base, throne',
   build:
-    'item, build, built, itemization, itemisation, itemize, inventory, gear, timing, slot',
+    'item, build, built, itemization, itemisation, itemize, inventory, gear, timing, slot, loadout, kit, shopping, starting item, itemise',
   throwing:
-    'throw, threw, thrown, turning point, turn, swing, slip, choke, collapse, fall apart, fell apart, downhill, go south, went south, decide, decisive, key moment, point of no return, lose control, lost control, blow, blew, momentum',
+    'throw, threw, thrown, turning point, turn, swing, slip, choke, collapse, fall apart, fell apart, downhill, go south, take over, took over, take control, took control, pull ahead, pull away, snowball, upper hand, go badly, going badly, go bad, going bad, going wrong, go to shit, went to shit, went south, decide, decisive, key moment, point of no return, lose control, lost control, blow, blew, momentum, get away from, got away from, slip away, go sideways, went sideways, start lose, start to lose, tipping point, game changer, game change, lose the lead, lost the lead, lose our lead, lost our lead, lose grip, unravel, crumble, game over, game lost, point did it go wrong, give it away, gave it away, pivotal, critical moment, crucial moment, flip, bottle it, fumble',
   chance:
-    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, hopeless, in control',
+    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, hopeless, in control, shot at, a shot, likely to win, likelihood, doomed, lost cause, salvage, recover, still win, win percentage, win percent, even game, competitive, in it, on track to win, possible to win',
   lead: 'lead, ahead, behind, advantage, deficit, gold difference, gold diff, gold graph, gap',
   mistake:
-    'mistake, error, blunder, misplay, mess up, screw up, fuck up, slip up, i do wrong, i did wrong, i go wrong, i went wrong, i do bad, i do badly, i do poorly, worst play, worst moment, worst decision, worst thing, bad play, bad decision, flaw, criticism, roast',
+    'mistake, error, blunder, misplay, mess up, screw up, fuck up, slip up, i do wrong, i did wrong, i go wrong, i went wrong, i do bad, i do badly, i do poorly, worst play, worst moment, worst decision, worst thing, bad play, bad decision, flaw, criticism, roast, dumb, stupid, stupidest, silly, goof, botch, mess it up, screw it up, wrong move, bad move, worst move, worst call, bad call, misstep, regret, sin, failure, fail, do poorly, did poorly, do badly, did badly, misjudge, embarrass, ashamed, cringe, sloppy, careless, punish',
   blame:
-    'fault, blame, responsible, because of me, on me, cost us, cost my team, i lose us, the problem, the reason we, let down, let my team down, let the team down, hold us back, held us back, hold my team back',
+    'fault, blame, responsible, because of me, on me, cost us, cost my team, i lose us, the problem, the reason we, let down, let my team down, let the team down, hold us back, held us back, hold my team back, culprit, guilty, scapegoat, my doing, down to me, lose it for us, lost it for us, lose us the game, lost us the game, drag us down, drag the team down',
 } as const;
 
 /** Everyday words, which count only in a question that is plainly about this game. */
@@ -98,42 +100,43 @@ export const EVERYDAY = {
   hero: 'hero, heroes, player',
   pronoun: 'he, him, his, she, her, hes, that guy, that hero',
   that: 'that, there, then, it, those',
-  who: 'who, whom, whose, which hero, which player, which enemy, what hero, anyone, anybody, someone, which of, which teammate, which one of',
+  who: 'who, whom, whose, which hero, which player, which enemy, what hero, anyone, anybody, someone, which of, which teammate, which one of, which guy, which opponent, which ally, what enemy, which of them, which core',
   when: 'when, what time, what point, which minute, what minute, how early, how fast, how soon, how quick',
   where: 'where',
   why: 'why, how come, reason, cause, explain, elaborate, detail, tell me more, go on',
   count: 'how many, how often, how much, number of, count, total',
-  duration: 'how long, duration, length, how much time, time spent',
+  duration:
+    'how long, duration, length, how much time, time spent, how many minute, game time, match time',
   most: 'most, highest, top, biggest, largest, main, greatest, peak, richest, keep, kept',
   least: 'least, lowest, fewest, poorest',
-  best: 'best, strongest, mvp, standout, stand out, stood out, star, threat, dangerous',
+  best: 'best, strongest, standout, stand out, stood out, star, threat, dangerous, mvp, dominate, shone, outstanding, finest, scariest, top performer, top player, most impact, most valuable, most impactful',
   worst:
-    'worst, weakest, weak link, costliest, costly, expensive, useless, lvp, hurt, cost, dumbest, underperform',
+    'worst, weakest, weak link, costliest, costly, expensive, useless, lvp, hurt, cost, dumbest, underperform, damaging, painful, harmful, disastrous, bottom frag, least impact',
   compare:
-    'compare, comparison, than, versus, vs, outfarm, outplay, stack up, next to, relative',
+    'compare, comparison, than, versus, vs, outfarm, outplay, stack up, next to, relative, outdamage, outlevel, outperform, outscore, measure up, keep up with, side by side, or me, me or',
   against:
     'against, vs, versus, counter, deal with, dealt with, handle, stop, beat, answer to, shut down, into',
-  buy: 'buy, bought, purchase, rush, pick up, shop',
+  buy: 'buy, bought, purchase, rush, pick up, shop, acquire, grab, opt for, sell',
   use: 'use, press, pop, activate, click',
-  lose: 'lose, lost, loss, defeat, went wrong, go wrong, beaten, beat us, cost us the game, not win, didnt win, didnt we win, couldnt we win, not close',
+  lose: 'lose, lost, loss, defeat, went wrong, go wrong, beaten, beat us, cost us the game, not win, didnt win, didnt we win, couldnt we win, not close, downfall, undoing, get destroyed, got destroyed, get rekt, got rekt, get stomped, got stomped, get smashed, got smashed, get wrecked, got wrecked, take the l, kill our game, sank, sink, fall short, fell short',
   win: 'win, won, victory, winner',
   result: 'result, outcome, final score, the score, kill score',
-  miss: 'miss, absent, skip, show up, join, present, there for, part in, attend',
+  miss: 'miss, absent, skip, show up, join, present, there for, part in, attend, absence, turn up, late to, late for, sit out, sat out, participate, involve, in every, in all',
   strength:
-    'do well, did well, done well, went well, go well, do right, did right, done right, went right, go right, do good, did good, strength, positive, highlight, proud, praise, compliment, good play, best play, best moment, best thing, good thing, anything good, something good, something nice, keep do, strong point, good part, bright side, silver lining, good at, good about, was good',
+    'do well, did well, done well, went well, go well, do right, did right, done right, went right, go right, do good, did good, strength, positive, highlight, proud, praise, compliment, good play, good moment, bright spot, best play, best moment, best thing, good thing, anything good, something good, something nice, keep doing, strong point, good part, bright side, silver lining, good at, good about, was good, anything right, something right, anything well, something well, nail, excel, shine, impress, upside, plus side, redeem, best part, best decision, best move, good decision,  happy with, pleased, credit, work well, keep up the, encourage, feel better, get right, got right',
   improve:
-    'improve, improvement, habit, work on, focus, practice, practise, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, homework, priority, stop do, most important thing, one thing',
+    'improve, improvement, habit, work on, focus, practice, practise, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, homework, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
   instead:
     'instead, differently, avoid, prevent, have done, should i do, could i do, supposed to do',
   performance:
-    'perform, performance, play, impact, rate, rating, grade, stat, number, contribute, contribution, useful, how did i do, how was i, how i did, did i do ok, did i do okay, pull my weight, any good, suck, was i bad, was i good, trash, do my job',
+    'perform, performance, play, impact, rate, rating, grade, stat, number, contribute, contribution, useful, how did i do, how was i, how i did, did i do ok, did i do okay, pull my weight, any good, suck, was i bad, was i good, trash, do my job, dead weight, pull weight, carry my weight, hold my own, hold up, effective, effort, assess, assessment, evaluate, evaluation, judge, garbage, noob, showing, fare, mark out of, out of 10, do alright, do overall, liability, how good, how bad, how well, gameplay, score me, score my',
   summary:
-    'summary, summarise, summarize, sum up, recap, overview, rundown, tldr, tl dr, story, verdict, review, analyse, analyze, analysis, breakdown, break down, walk me through, game go, match go',
+    'summary, summarise, summarize, sum up, recap, overview, rundown, tldr, tl dr, story, verdict, review, analyse, analyze, analysis, breakdown, break down, walk me through, game go, match go, gist, nutshell, big picture, in short, brief, briefly, lowdown, run through, run me through, overall thought',
   happen: 'happen, go on at, going on, occur',
-  role: 'what role, which role, my role, what position, which position, what pos, what hero did i, what hero was i, who did i play, what did i play, who was i playing',
+  role: 'what role, which role, my role, what position, which position, what pos, what hero did i, what hero was i, who did i play, what did i play,  what was i on',
   rank: 'rank, bracket, medal, peer',
   leaver:
-    'abandon, leaver, disconnect, dc, quit, leave the game, left the game, anyone leave',
+    'abandon, leaver, disconnect, dc, quit, leave the game, left the game, anyone leave, afk, rage quit, ragequit, someone leave, anybody leave',
   next: 'next, another, else, after that, other one',
   end: 'end, ending, finish',
   about: 'and, what about, how about, same for, also',
@@ -162,4 +165,16 @@ shouldnt shouldve show side simple simply since single slow slowly so solid some
 start stay still straight stuff such sure take taken talk tbh tell terrible the these thing think this though thought through
 time to today together told too took totally try two three four five typical u under understand until up upon ur usual usually very
 want was wasnt way well went were werent what whats whether which while whole will with within without wonder word work worse worth
-would wouldnt wrong wtf yeah yes yet you your`;
+would wouldnt wrong wtf yeah yes yet you your
+acceptable accurate add admit agree allow amazing apart apparently appear area arrive aside assume attempt awesome
+begin beginning believe benchmark beyond blunt bother bring brought brutal bunch call catch cheer chart clean collect common
+confused consider constant continue correct cover crazy crush current deep depend describe deserve destroy difficult direct disappoint
+doubt draw drew dumb easier either else embarrass emotion entire equal exact example except extra fact fair fall favourite figure
+follow forget form fun further guess hand happy hate head hear held hold hope however imagine impossible improve include indeed
+inside instance interest involve issue job keep knew lack land large lazy leave level lie life likely listen live love luck lucky mad
+mention mere mess middle mind mostly move myself nobody none nope note notice obvious odd offer ones online option outside output
+pace par particular pathetic percent percentage perfect perhaps plan plenty poor prefer pressure proper prove pub queue quiet rank ranked
+reach read ready reasonable receive record remain remind rest ridiculous rough round sad scratch sense serious session set several
+shape share shit shitty similar situation size small smart sorry sound speak specific speed standard state step strong struggle
+stuck style suppose surprise tank target term terms thanks tho till top tough toward towards track trouble true truth try type
+ugh unless unlike upset value versus view wait walk waste watch weak weird whatever whenever wise wish worry wow write yesterday tomorrow tonight`;

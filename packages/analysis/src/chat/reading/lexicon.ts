@@ -102,11 +102,18 @@ function buildLexicon(): Lexicon {
 
   const correct = spellerOf(known);
   return {
-    meaningOf: words => meanings.get(words.join(' ')),
+    meaningOf(words) {
+      const [phrase = '', ...bases] = formsOf(words.join(' '));
+      return (
+        meanings.get(phrase) ??
+        bases.map(base => meanings.get(base)).find(meaning => meaning?.cues[0])
+      );
+    },
     read(typed) {
       const forms = formsOf(typed);
       const text = [baseOf(typed), ...forms].find(form => known.has(form));
-      if (text !== undefined || /\d/.test(typed)) {
+      // An adverb is never the topic, and is often one letter from it: "ultimately".
+      if (text !== undefined || /\d|...ly$/.test(typed)) {
         return {text: text ?? typed, spelling: 'known'};
       }
       const corrected = forms.map(correct).find(word => word !== undefined);

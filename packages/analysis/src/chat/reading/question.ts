@@ -2,6 +2,7 @@ import {heroName} from '../../game/heroes';
 import {at} from '../../numbers';
 import type {PlayerView} from '../../study/playerView';
 import {JARGON, PLAY, type Cue} from './cues';
+import {inPlainWords} from './idioms';
 import {lexicon, wordsIn, type Meaning, type Word} from './lexicon';
 import {rolesIn} from './roles';
 import {spanIn, type Span} from './times';
@@ -32,10 +33,15 @@ export interface Question {
 }
 
 const LONGEST_PHRASE = 5;
+const BEFORE_A_THING =
+  /^(my|an?|the|some|good|best|new|at|in|on|for|about|with|buy|play|learn|practi[cs]e)$/;
+/** Also plain English, so they never name a hero who is not in the game. */
+const PLAIN_WORDS =
+  /^(earth|moon|kid|wolf|bear|tree|clock|sky|dawn|spider|slayer|princess|hood|bat|panda|spoon|keeper|night|dark|winter|king|queen|doctor|master|dragon|ancient|light|sand|troll|snap|spirit|hunter|beast|nature)$/;
 const PLACES = [
-  'first|1st|opening',
-  'second|2nd|number (?:2|two)',
-  'third|3rd|number (?:3|three)',
+  'first|1st|opening|earliest',
+  'second|2nd',
+  'third|3rd',
   'fourth|4th',
   'fifth|5th',
   'sixth|6th',
@@ -47,17 +53,13 @@ const PLACES = [
 
 export function readQuestion(typed: string, view: PlayerView): Question {
   const {match} = view;
-  const roles = rolesIn(
-    typed.normalize('NFKC').toLowerCase().replaceAll('’', "'"),
-    view,
-  );
+  const roles = rolesIn(inPlainWords(typed), view);
   const {span, rest} = spanIn(roles.rest, match.durationSec);
   const ordinals = new RegExp(`^(?:${PLACES.join('|')})$`);
-  const words = wordsIn(rest.replace(/\bam i\b|\bi am\b/g, 'i')).map(
-    (word): Word =>
-      ordinals.test(word)
-        ? {text: word, spelling: 'known'}
-        : lexicon().read(word),
+  const words = wordsIn(rest).map((word): Word =>
+    ordinals.test(word)
+      ? {text: word, spelling: 'known'}
+      : lexicon().read(word),
   );
   const cues = new Set<Cue>();
   const sureCues = new Set<Cue>();
@@ -100,7 +102,11 @@ export function readQuestion(typed: string, view: PlayerView): Question {
       const [heroId, ...others] = new Set(
         meaning.heroIds[0] ? meaning.heroIds : meaning.maybeHeroIds,
       );
-      if (heroId !== undefined && (meaning.heroIds[0] || text.length > 2)) {
+      if (
+        heroId !== undefined &&
+        !PLAIN_WORDS.test(text) &&
+        (meaning.heroIds[0] || text.length > 2)
+      ) {
         absentHero =
           others.length > 0 ? `No hero called "${text}"` : heroName(heroId);
       }
@@ -119,10 +125,21 @@ export function readQuestion(typed: string, view: PlayerView): Question {
     absentHero,
     unclearHeroes,
     isForeign:
-      words.some(word => word.spelling === 'unknown') &&
       !namesThing &&
-      !isTiedToGame(sureCues, span !== null),
+      !isTiedToGame(sureCues, span !== null) &&
+      hasOtherSubject(words, sureCues),
   };
+}
+
+/** In a question about oneself, an unknown word matters only where it names a thing: "my cooking", "at chess". */
+function hasOtherSubject(words: Word[], cues: ReadonlySet<Cue>): boolean {
+  const isPersonal = cues.has('self') || cues.has('game') || cues.has('them');
+  return words.some(({text, spelling}, index) =>
+    BEFORE_A_THING.test(words[index - 1]?.text ?? '')
+      ? spelling === 'unknown' ||
+        (spelling === 'corrected' && !lexicon().meaningOf([text]))
+      : spelling === 'unknown' && !isPersonal,
+  );
 }
 
 function isTiedToGame(cues: ReadonlySet<Cue>, hasTime: boolean): boolean {
@@ -159,7 +176,8 @@ function phrasesIn(words: Word[]): Phrase[] {
       ...(/\b(i|me|my)\b/.test(text) && !/^(tell|walk) me/.test(text)
         ? ['self' as const]
         : []),
-      ...(/\b(we|us)\b/.test(text) ? ['us' as const] : []),
+      ...(/\b(we|us|our|teammate|ally)\b/.test(text) ? ['us' as const] : []),
+      ...(/^wh.*\b(enemy|opponent|them)$/.test(text) ? ['them' as const] : []),
     ];
     const isAside =
       text === 'me' && /^(tell|show|give)$/.test(words[start - 1]?.text ?? '');

@@ -55,6 +55,10 @@ export function spanIn(
     .replace('@', ' at ')
     .replace(/\s+/g, ' ')
     .replace(
+      /\b(an|\d) ?(hours?|hrs?)\b/,
+      (_, hours: string) => `${60 * (hours === 'an' ? 1 : Number(hours))} min`,
+    )
+    .replace(
       /\b(twenty|thirty|forty|fifty)[ -]five\b|\b(five(?= min)|ten|fifteen|twenty|thirty|forty|fifty)\b/g,
       (_, tens?: string, word?: string) =>
         String((SPELLED[tens ?? word ?? ''] ?? 0) + (tens ? 5 : 0)),

@@ -49,7 +49,7 @@ export const skills: Topic = {
 
 export const build: Topic = {
   name: 'build',
-  fits: ({has}) => has('build', 'buy'),
+  fits: ({has}) => has('build', 'buy') && !has('wards', 'sentries'),
   answer(asking) {
     const {
       view: {match, player, line, position},

@@ -59,8 +59,11 @@ export const mistakes: Topic = {
         has('throwing', 'lose', 'blame') &&
         !has('fight', 'teamfight')) ||
       (has('self') &&
-        /\b(wrong|worst)\b/.test(wording) &&
+        (has('worst') || wording.includes('wrong')) &&
         !has(
+          'lose',
+          'blame',
+          'improve',
           'build',
           'buy',
           'skills',
@@ -139,7 +142,8 @@ export const chances: Topic = {
   name: 'chance',
   fits: ({has, others, wording}) =>
     others.length === 0 &&
-    (has('chance', 'lead') || /\bwere we (\w+ )?win/.test(wording)),
+    ((has('chance', 'lead') && !has('farm', 'xp', 'lastHits', 'level')) ||
+      /\bwere we (\w+ )?win/.test(wording)),
   answer: asking =>
     fromReplay(asking, 'who was ahead when', view => {
       const {review, has} = asking;
@@ -196,7 +200,11 @@ function howItWasWon(asking: Asking): Reply {
 
 export const outcome: Topic = {
   name: 'outcome',
-  fits: ({has, others}) => others.length === 0 && has('lose', 'win', 'blame'),
+  fits: ({has, others, wording}) =>
+    others.length === 0 &&
+    has('lose', 'win', 'blame') &&
+    !(has('self') && has('improve', 'instead')) &&
+    !/^how (can|do) i /.test(wording),
   answer(asking) {
     const {has, review, wording, team, me} = asking;
     if (
@@ -220,7 +228,7 @@ export const result: Topic = {
   name: 'result',
   fits: ({has}) =>
     has('result') ||
-    (has('duration') && !has('self')) ||
+    (has('duration') && (has('game') || !has('self'))) ||
     (has('when') && has('end')),
   answer: resultInWords,
 };
@@ -232,7 +240,9 @@ export const strengths: Topic = {
     (has('strength') ||
       (has('self') &&
         (has('best') ||
-          /\b(what|anything) .*\b(well|right|good)$/.test(wording)))),
+          /\b(what|which|any|anything|something|where) .*\b(well|right|good|solid|strong|great|fine)$/.test(
+            wording,
+          )))),
   answer({review, place}) {
     if (review.positives.length === 0) {
       return `Nothing in this game stood above what is usual. ${review.verdict}`;
@@ -245,7 +255,10 @@ export const strengths: Topic = {
 
 export const habit: Topic = {
   name: 'habit',
-  fits: ({has, others}) => others.length === 0 && has('improve', 'instead'),
+  fits: ({has, others, wording}) =>
+    others.length === 0 &&
+    (has('improve', 'instead') ||
+      /^how (can|do) i (win|not lose|stop)/.test(wording)),
   answer: ({review, place}) =>
     place === null || place === 1
       ? review.habit

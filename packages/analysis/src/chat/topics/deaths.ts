@@ -194,7 +194,7 @@ export const deaths: Topic = {
           own.length === 1 &&
             `It came ${atTimes(moments)}, ${inFights > 0 ? 'in' : 'outside'} a teamfight.`,
           own.length > 1 &&
-            `They came ${own.length <= MOST_TIMES_LISTED || has('when') ? `at ${listed(moments.map(clock))}` : atTimes(moments)}, ${inFights || 'none'} of them in teamfights.`,
+            `They came ${own.length <= MOST_TIMES_LISTED || !has('count', 'why') ? `at ${listed(moments.map(clock))}` : atTimes(moments)}, ${inFights || 'none'} of them in teamfights.`,
           untimed(timed),
           isMe(asking) &&
             worst !== undefined &&

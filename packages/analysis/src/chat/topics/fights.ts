@@ -104,7 +104,8 @@ export const fights: Topic = {
           : has('worst') || (isWhich && has('lose', 'blame'))
             ? (fight: StudiedFight) => -swing(fight)
             : has('most', 'throwing') ||
-                /\b(important|big|key)\b/.test(asking.wording)
+                (place === null &&
+                  /\b(important|big|key)\b/.test(asking.wording))
               ? (fight: StudiedFight) => Math.abs(swing(fight))
               : null;
       if (all.length === 0 || (place === null && !weight)) {

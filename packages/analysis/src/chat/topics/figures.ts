@@ -184,7 +184,7 @@ export const figures: Topic = {
     const asides = (figure.beside ?? []).flatMap(metric => {
       const aside = view.standings[metric];
       return aside
-        ? `${ASIDES[metric]}: ${whole(aside.value)} (usual ${amountOf(metric, aside.expected)})`
+        ? `${ASIDES[metric]} came to ${whole(aside.value)} (usual ${amountOf(metric, aside.expected)})`
         : [];
     });
     const isOwnJob = view.support

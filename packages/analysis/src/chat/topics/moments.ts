@@ -151,7 +151,11 @@ function around(asking: Asking, view: ReplayView, timeSec: number): Reply {
   if (
     death &&
     !asksFight &&
-    (!fight || has('die', 'kill', 'instead') || fight.deaths.includes(death))
+    (!fight ||
+      has('die', 'kill', 'instead') ||
+      fight.deaths.includes(death) ||
+      Math.abs(death.timeSec - timeSec) <
+        Math.abs(fight.firstDeathSec - timeSec))
   ) {
     return {timeSec: death.timeSec, text: deathInWords(asking, view, death)};
   }
@@ -210,7 +214,8 @@ export const moment: Topic = {
       if (
         isInstant &&
         (has('lead', 'chance') ||
-          (has('win', 'lose') && !has('fight', 'teamfight', 'why', 'tower')))
+          (/\b(win|lose|winning|losing)\b/.test(asking.wording) &&
+            !has('fight', 'teamfight', 'why', 'tower')))
       ) {
         return `At ${clock(span.toSec)} your team was ${chanceAt(asking, view, span.toSec)} to win, and ${ownLeadAt(asking, view, span.toSec)} in gold earned.`;
       }

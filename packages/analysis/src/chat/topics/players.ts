@@ -20,6 +20,9 @@ import {scoreline} from './figureWords';
 /** As the review's verdict: within this, a game is level with its peers'. */
 const TYPICAL_IMP = 10;
 
+const JUDGING =
+  /\bhow (did|was|were) (i|my game)|^(?!what|which|should|how)(\w+ ){0,3}(i|my game|this|that|it) .*\b(good|bad|badly|ok|okay|alright|decent|fine|terrible|awful|well|average|par|solid|poor|poorly|great|horrible)\b/;
+
 function impOf({study}: Asking, player: number): string {
   const imp = at(study.imps, player);
   return `IMP ${imp > 0 ? '+' : ''}${imp}`;
@@ -75,7 +78,7 @@ export const lineUp: Topic = {
   fits: ({has, wording, others}) =>
     others.length === 0 &&
     (has('draft') ||
-      /\b(who (was|were|did (we|i) play) (on|in|against)|(what|which) (hero|heroes)|who (was|were) (the enemy|the enemies|my teammate))/.test(
+      /\b(who (was|were|did (we|i) play) (on|in|against)|(what|which) (hero|heroes) (was|were|did)|who (was|were) (the enemy|the enemies|my teammate))/.test(
         wording,
       )),
   answer(asking) {
@@ -177,11 +180,7 @@ export const ownGame: Topic = {
   fits: ({has, players, me, wording}) =>
     has('imp') ||
     players.includes(me.player) ||
-    (has('self') &&
-      (has('performance', 'rank') ||
-        /\b(how (did|was|were) (i|my game)|(was|did) i (\w+ )?(good|bad|ok|okay|alright|decent|fine|terrible|awful|well))\b/.test(
-          wording,
-        ))),
+    (has('self') && (has('performance', 'rank') || JUDGING.test(wording))),
   answer: asking =>
     sentences(
       gameOf(asking, asking.me.player),

@@ -1,0 +1,52 @@
+/** Shorthand, and turns of phrase whose words would mislead one by one. */
+const IDIOMS: [RegExp, string][] = [
+  [/\bam i\b|\bi am\b/g, 'i'],
+  [/^y\b/, 'why'],
+  [/\b(wat|wut|wht)\b/g, 'what'],
+  [/\b(shud|shld)\b/g, 'should'],
+  [/\b(cud|cld)\b/g, 'could'],
+  [/\b(wen|whn)\b/g, 'when'],
+  [/\bb4\b/g, 'before'],
+  [/\bkills? (on|against) me\b/g, 'killed me'],
+  [/\bmoments\b/g, 'moment'],
+  [
+    /\b(in )?(which|what) (area|part of the map|side of the map)\b(?=.*\b(die|died|kill|gank|caught|fight|farm|ward))/g,
+    'where',
+  ],
+  [/\b(rough|good|bad|slow|strong|poor|weak|my) start\b/g, 'my lane'],
+  [/(\b(number|no\.?) |#)(2|two)\b/g, 'second'],
+  [/(\b(number|no\.?) |#)(3|three)\b/g, 'third'],
+  [/(\b(number|no\.?) |#)(1|one)\b/g, 'biggest'],
+  [/\bkills?\W+(and )?deaths?\W+(and )?assists?\b/g, 'kda'],
+  [
+    /\b(opening|early|first few) (minutes|mins|stages?|phase)\b|\bstart of the (game|match)\b/g,
+    'laning',
+  ],
+  [
+    /\b(on earth|the (hell|heck|fuck)|in the world|in general|at least|at all|out of (ten|10)|to be honest|first of all|first off)\b/g,
+    '',
+  ],
+  [/\bpull(ed|ing)? (my|his|her|their) (own )?weight\b/g, 'perform'],
+  [/\b(was|were) (i|we) (\w+ )?killed\b/g, 'did $2 die'],
+  [/\b(i|we) (was|were) killed\b/g, '$1 died'],
+  [
+    /(?<=\b(?:was|were|been|be) (?!(?:the|a|our|their|my|first|last) building)(?:\S+ ){0,3})building\b(?! d)/g,
+    'build',
+  ],
+  [
+    /\b(damage|dmg)\b(.*)\b(to|on) (the |their |enemy )*(building|tower|structure)s?\b/g,
+    'tower damage$2',
+  ],
+  [
+    /\b(level|lvl|skill|max|upgrad)\w* (up )?(\S+ ){0,2}(abilit|spell|skill)\w*/g,
+    'skill order',
+  ],
+  [/\b(game|match|it) (last|go on|take|run)(ed)?\b(?! hit)/g, '$1 duration'],
+];
+
+export function inPlainWords(typed: string): string {
+  return IDIOMS.reduce(
+    (text, [idiom, plain]) => text.replace(idiom, plain),
+    typed.normalize('NFKC').toLowerCase().replaceAll('’', "'"),
+  );
+}
