@@ -33,6 +33,7 @@ async function startProduction() {
     PUBLIC_URL: url,
     HOST: '127.0.0.1',
     MATCH_DATA_CALLS_PER_MINUTE: '6000',
+    STEAM_MATCH_CALLS_PER_MINUTE: '60',
     LOG_LEVEL: 'error',
   });
   return {
@@ -94,11 +95,34 @@ test("in production, Steam sign-in leads to last night's game, its review and it
   await expect(heading(page, 'Habit to fix')).toBeVisible();
   await expect(page.getByRole('img', {name: 'win chance'})).toBeVisible();
 
-  const inbox = () =>
-    page.evaluate(async () => {
-      const authorization = `Bearer ${localStorage.getItem('gma.session')}`;
-      const reply = await fetch('/notifications', {headers: {authorization}});
-      return (await reply.json()).notifications;
-    });
-  await expect.poll(inbox).toMatchObject([{kind: 'review_ready'}]);
+  const {title, kind} = await page.evaluate(async () => {
+    const authorization = `Bearer ${localStorage.getItem('gma.session')}`;
+    const reply = await fetch('/notifications', {headers: {authorization}});
+    return (await reply.json()).notifications[0];
+  });
+  expect(kind).toBe('review_ready');
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await page.getByRole('button', {name: /^Inbox/}).click();
+  await expect(heading(page, 'Inbox')).toBeVisible();
+  await page.getByText(title).last().click();
+  await expect(heading(page, 'Habit to fix')).toBeVisible();
+});
+
+test('a slow first import opens on the newest games without waiting for the rest', async ({
+  page,
+  production: {world, steam, data},
+}) => {
+  // Without the match-data server, Steam gives one scoreboard a second.
+  data.fault = () => ({status: 404});
+  const [newest] = world.playHistory([PLAYER], 100, new Date());
+  await (
+    await openSignInPage(page)
+  )
+    .getByText('Sign In')
+    .click({noWaitAfter: true});
+  await expect(heading(page, 'Getting your games')).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 20_000);
+  await expect(page.getByTestId(`match-${newest.id}`)).toBeVisible();
+  expect(steam.callsTo('BySequenceNum').length).toBeLessThan(100);
 });

@@ -8,6 +8,9 @@ import {
 } from '@features/matches/queries/importStatus';
 import {useImportChecked} from './useImportChecked';
 
+/** A slow source takes minutes over a first import, but delivers the newest games first. */
+const LONGEST_WAIT_MS = 20_000;
+
 type Obstacle = 'private' | 'none' | 'sourceDown';
 
 type Stage =
@@ -32,14 +35,19 @@ export function useImportCheck(): ImportCheck {
       return {returning: matches.length > 0};
     },
   });
-  const {data: status, error: pollError} = useQuery({
+  const {
+    data: status,
+    error: pollError,
+    dataUpdatedAt,
+  } = useQuery({
     ...importStatusQuery,
     enabled: start.isSuccess,
   });
+  const hasWaited = dataUpdatedAt - start.submittedAt > LONGEST_WAIT_MS;
   const done =
     start.isSuccess &&
     (start.data.returning ||
-      (status?.running === false && status.imported > 0));
+      (!!status?.imported && (!status.running || hasWaited)));
 
   const {mutate} = start;
   useEffect(() => mutate(), [mutate]);
