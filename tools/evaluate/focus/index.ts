@@ -1,5 +1,7 @@
 import type {RealMatch} from '../../data/realMatches';
+import {historiesOf} from '../../fit/habits/histories';
+import {reportOnFocus} from './focusReport';
 
-export function evaluateFocus(_real: RealMatch[]): boolean {
-  return false;
+export function evaluateFocus(real: RealMatch[]): boolean {
+  return reportOnFocus(historiesOf(real));
 }

@@ -13,8 +13,10 @@ import {
 import type {RealMatch} from '../../data/realMatches';
 import {fittingLobbies} from '../peers/lobbies';
 import {writeFitted} from '../writeFitted';
+import {historiesOf} from './histories';
+import {fitSpreads} from './spreads';
 
-/** How often peers do each thing that has no benchmark, and how often each habit shows by position. */
+/** How often peers do each thing that has no benchmark, how often each habit shows by position, and how much of it is luck. */
 export function fitHabits(real: RealMatch[]): void {
   const studies = fittingLobbies(real).map(({match, contexts}) => ({
     ...studyMatch(match),
@@ -26,7 +28,11 @@ export function fitHabits(real: RealMatch[]): void {
       normOf(habit, studies),
     ]),
   );
-  const tables: HabitTables = {norms, rates: ratesOf(studies, norms)};
+  const tables: HabitTables = {
+    norms,
+    rates: ratesOf(studies, norms),
+    spreads: fitSpreads(historiesOf(real)),
+  };
   writeFitted('habits', tables);
 }
 

@@ -1,1 +1,17 @@
-export {};
+export {firstFocus, gameAgainstFocus, gradeFocus} from './focus';
+export type {FocusPlan} from './focusPlan';
+export {playedBetween, RECENT_GAMES, type CoachGame} from './games';
+export {
+  advanceGoal,
+  goalInWords,
+  goalMeasureOf,
+  goalNoteOf,
+  type GoalLife,
+  type JudgedGoal,
+} from './goals';
+export {isTurboPlayer, suggestGoal} from './goalSuggestion';
+export {nextFocus} from './nextFocus';
+export {COACHED_GAMES, overviewOf} from './overview';
+export {reviewWeek} from './report';
+export {detectorByKind} from './routines';
+export type {PlayerRecord} from './score';

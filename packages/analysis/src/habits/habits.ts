@@ -51,3 +51,24 @@ export const HABITS: readonly Habit[] = [
 export function habitByKind(kind: string): Habit | undefined {
   return HABITS.find(habit => habit.kind === kind);
 }
+
+/** A scoreboard habit is the symptom of these, which only a replay shows. */
+const CAUSES = new Map<Habit, readonly Habit[]>([
+  [
+    dyingOften,
+    [caughtAlone, riskyLaning, firstIn, overstaying, rushingBack, holdingBkb],
+  ],
+  [slowFarm, [laneLastHits, farmGaps]],
+  [lowLevels, [laneExperience]],
+  [lowInvolvement, [missingFights]],
+  [ignoringTowers, [notConverting]],
+]);
+
+export function isCauseOf(cause: Habit, symptom: Habit): boolean {
+  return CAUSES.get(symptom)?.includes(cause) ?? false;
+}
+
+/** Whether the two would tell the same story twice. */
+export function overlaps(a: Habit, b: Habit): boolean {
+  return a === b || isCauseOf(a, b) || isCauseOf(b, a);
+}

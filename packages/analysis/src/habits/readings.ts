@@ -23,14 +23,28 @@ export interface ObservedHabit {
   reading: HabitReading;
 }
 
+/** How a habit's cost varies, in points of win chance. */
+export interface Spread {
+  /** From game to game of one player: a standard deviation. */
+  noise: number;
+  /** After this many games, half of a player's gap to their peers is real and half is luck. */
+  evenTrustGames: number;
+  /** One game counts for at most this much. */
+  cap: number;
+}
+
+export type Spreads = Record<string, Spread | undefined>;
+
 export interface HabitTables {
   /** For the habits that have no benchmark. */
   norms: Record<string, Norm | undefined>;
   /** The share of games that show each habit, for positions 1 to 5. */
   rates: Record<string, number[] | undefined>;
+  spreads: Spreads;
 }
 
 const FITTED = fitted as HabitTables;
+export const FITTED_SPREADS = FITTED.spreads;
 /** A count shows the habit from this far above the peers', and an amount from this many standard deviations below. */
 const CLEARLY_MORE = 0.6;
 const CLEARLY_LESS_Z = -0.5;

@@ -1,4 +1,4 @@
-import {whole} from '../format';
+import {capitalised, whole} from '../format';
 import {roundTo} from '../numbers';
 import type {Habit} from './habit';
 
@@ -15,12 +15,29 @@ export function nextTarget(
   if (shape === 'count') {
     return Math.max(0, Math.min(value - 1, Math.floor(halfway)));
   }
-  const step = value >= 1000 ? 50 : value >= 200 ? 10 : 10 ** -decimals;
+  const step = stepAt(value, decimals);
   const wanted = Math.max(halfway, value * STRETCH, value + step / 2);
   return roundTo(
     Math.min(Math.ceil(wanted / step) * step, isPercentage ? 100 : Infinity),
     decimals,
   );
+}
+
+/** Targets of this size are multiples of this. */
+export function stepAt(value: number, decimals: number): number {
+  return value >= 1000 ? 50 : value >= 200 ? 10 : 10 ** -decimals;
+}
+
+/** What a habit's figure counts, as a label: `Pick-offs`. */
+export function measureOf({unit, isPercentage}: Habit): string {
+  return isPercentage ? `Share ${unit}` : capitalised(unit);
+}
+
+/** A figure over several games, which keeps a decimal where it is small. */
+export function averageInWords(habit: Habit, value: number): string {
+  return value < 20 && !habit.isPercentage
+    ? value.toFixed(1)
+    : figureInWords(habit, value);
 }
 
 export function figureInWords(
@@ -42,4 +59,9 @@ export function targetInWords(habit: Habit, target: number): string {
     return target === 0 ? 'none' : `at most ${target}`;
   }
   return `at least ${figureInWords(habit, target)}`;
+}
+
+/** A game is judged on the figure that the player sees, so that 5.0 never misses a target of 5. */
+export function asShown({decimals}: Habit, value: number): number {
+  return roundTo(value, decimals);
 }

@@ -8,8 +8,8 @@ export async function currentFocusKind(
   userId: string,
 ): Promise<string | null> {
   const [row] = await db
-    .select({kind: coachings.focusKind})
+    .select({focus: coachings.focus})
     .from(coachings)
     .where(eq(coachings.userId, userId));
-  return row?.kind ?? null;
+  return row?.focus?.kind ?? null;
 }

@@ -1,3 +1,89 @@
+import {ReportList, WeeklyReport, WeekStart} from '@gma/contract';
+import {and, desc, eq, lt} from 'drizzle-orm';
+import {z} from 'zod';
 import type {Feature} from '../../core/feature';
+import {notFound} from '../../core/http';
+import {amendForLateGames, amendForLateReplay, amendReport} from './amending';
+import {buildReports} from './building';
+import {buildOnceImported, moveWithTimeZone, startDueReports} from './schedule';
+import {reports, type ReportRow} from './tables';
 
-export const reportsFeature: Feature = {name: 'reports'};
+const PAGE_SIZE = 52;
+
+function toReport({
+  id,
+  weekStart,
+  content,
+  nextFocus,
+}: ReportRow): WeeklyReport {
+  return {id, weekStart, ...content, nextFocus};
+}
+
+export const reportsFeature: Feature = {
+  name: 'reports',
+  jobs: [buildReports, amendReport],
+  sweeps: [startDueReports],
+  hooks: [
+    buildOnceImported,
+    moveWithTimeZone,
+    amendForLateGames,
+    amendForLateReplay,
+  ],
+  routes(api, ctx) {
+    api.get(
+      '/reports',
+      {
+        schema: {
+          summary: 'The weekly reports, newest first, a year at a time',
+          querystring: z.object({
+            before: WeekStart.regex(
+              /^[12]/,
+              'Expected a later year',
+            ).optional(),
+          }),
+          response: {200: ReportList},
+        },
+      },
+      async ({caller, query: {before}}) => {
+        const rows = await ctx.db
+          .select()
+          .from(reports)
+          .where(
+            and(
+              eq(reports.userId, caller.id),
+              before ? lt(reports.weekStart, before) : undefined,
+            ),
+          )
+          .orderBy(desc(reports.weekStart))
+          .limit(PAGE_SIZE + 1);
+        const page = rows.slice(0, PAGE_SIZE);
+        const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
+        return {
+          reports: page.map(toReport),
+          nextBefore: last?.weekStart ?? null,
+        };
+      },
+    );
+
+    api.get(
+      '/reports/:id',
+      {
+        schema: {
+          summary: 'One weekly report',
+          params: z.object({id: z.guid()}),
+          response: {200: WeeklyReport},
+        },
+      },
+      async ({caller, params}) => {
+        const [row] = await ctx.db
+          .select()
+          .from(reports)
+          .where(and(eq(reports.id, params.id), eq(reports.userId, caller.id)));
+        if (!row) {
+          throw notFound('report');
+        }
+        return toReport(row);
+      },
+    );
+  },
+};

@@ -1,17 +1,39 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, PageFrame} from '@shared/components';
+import {queryClient} from '@core/api';
+import {NewGoalButton} from '@features/goals/components/NewGoalButton';
+import {goalsQuery} from '@features/goals/queries/goals';
+import {PageFrame, QueryState} from '@shared/components';
+import {CoachBody} from '../components/CoachBody';
+import {coachQuery} from '../queries/coach';
 import {COACH} from '../strings';
+
+/** A tab stays mounted, while games arrive and weeks turn on the backend. */
+function catchUp(): void {
+  for (const {queryKey} of [coachQuery, goalsQuery]) {
+    void queryClient.refetchQueries(
+      {queryKey, exact: true},
+      {cancelRefetch: false},
+    );
+  }
+}
 
 export function CoachScreen(): ReactElement {
   const {t} = useTranslation(COACH);
+  const query = useQuery(coachQuery);
+  useFocusEffect(catchUp);
   return (
     <PageFrame title={t('title')}>
-      <EmptyState
-        icon="whistle-outline"
-        title={t('empty.title')}
-        hint={t('empty.hint')}
-      />
+      <QueryState query={query}>
+        {coach => (
+          <>
+            <CoachBody coach={coach} />
+            <NewGoalButton />
+          </>
+        )}
+      </QueryState>
     </PageFrame>
   );
 }

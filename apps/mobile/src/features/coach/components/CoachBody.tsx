@@ -1,0 +1,80 @@
+import type {Coach} from '@gma/contract';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {GoalSection} from '@features/goals/components/GoalSection';
+import {
+  AppText,
+  Callout,
+  Card,
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  Glyph,
+  IconTile,
+  ListRow,
+  PageScroll,
+  Section,
+} from '@shared/components';
+import {COACH} from '../strings';
+import {FocusCard} from './FocusCard';
+import {PatternCard} from './PatternCard';
+import {ScoreCard} from './ScoreCard';
+import {ScoreParts} from './ScoreParts';
+
+export function CoachBody({coach}: {coach: Coach}): ReactElement {
+  const {t} = useTranslation(COACH);
+  const navigation = useNavigation();
+  const {score, story, focus, patterns} = coach;
+  return (
+    <PageScroll>
+      {score !== null && story ? (
+        <ScoreCard score={score} story={story} />
+      ) : (
+        <Card>
+          <EmptyState
+            icon="whistle-outline"
+            title={t('needGames.title')}
+            hint={t('needGames.hint', {count: coach.gamesNeeded})}
+          />
+        </Card>
+      )}
+      {focus ? (
+        <FocusCard
+          focus={focus}
+          showsSteps={patterns.every(({kind}) => kind !== focus.kind)}
+        />
+      ) : (
+        <Callout title={t('focus.title')} text={coach.weeklyFocus} />
+      )}
+      <ListRow
+        title={t('reports.title')}
+        caption={t('reports.caption')}
+        leading={<IconTile icon="calendar-check-outline" />}
+        trailing={<Glyph name="chevron-right" size={20} />}
+        onPress={() => navigation.navigate('Reports')}
+      />
+      {story && <ScoreParts story={story} />}
+      <GoalSection />
+      <Section title={t('patterns.title')} hint={t('patterns.hint')}>
+        {patterns.map(pattern => (
+          <PatternCard
+            key={pattern.id}
+            pattern={pattern}
+            isFocus={pattern.kind === focus?.kind}
+          />
+        ))}
+        {patterns.length === 0 && (
+          <Card>
+            <AppText color="textSecondary">{t('patterns.none')}</AppText>
+          </Card>
+        )}
+      </Section>
+      <View style={styles.clearance} />
+    </PageScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  clearance: {height: FLOATING_BUTTON_CLEARANCE},
+});

@@ -1,0 +1,99 @@
+import type {Pattern} from '@gma/contract';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AddGoalButton} from '@features/goals/components/AddGoalButton';
+import {GameLink} from '@features/goals/components/GameLink';
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  Column,
+  Figure,
+  NumberedSteps,
+  Row,
+} from '@shared/components';
+import {gameClock, signed} from '@shared/utils/format';
+import {percent} from '../services/wording';
+import {COACH} from '../strings';
+
+const COURSES = {
+  improving: {accent: 'good', icon: 'trending-up'},
+  steady: {accent: 'neutral', icon: 'trending-neutral'},
+  worsening: {accent: 'warning', icon: 'trending-down'},
+} as const;
+
+interface Props {
+  pattern: Pattern;
+  isFocus: boolean;
+}
+
+export function PatternCard({pattern, isFocus}: Props): ReactElement {
+  const {t} = useTranslation(COACH);
+  const [showsGames, setShowsGames] = useState(false);
+  const {gamesAffected: affected, gamesMeasured: measured, peerRate} = pattern;
+  return (
+    <Card role="group" aria-label={pattern.title}>
+      <Row top>
+        <Column fill>
+          <AppText role="heading" variant="cardTitle">
+            {pattern.title}
+          </AppText>
+        </Column>
+        {isFocus && <Badge label={t('patterns.isFocus')} />}
+      </Row>
+      <Row top wrap>
+        <Figure
+          value={percent(affected / measured)}
+          label={t('patterns.own', {affected, measured})}
+        />
+        {peerRate !== null && (
+          <Figure value={percent(peerRate)} label={t('patterns.peers')} />
+        )}
+        <Figure
+          value={signed(-pattern.costPerGame, 1)}
+          label={t('patterns.cost')}
+          accent="bad"
+        />
+      </Row>
+      <AppText color="textQuiet">{pattern.evidence}</AppText>
+      <Row wrap>
+        <Badge
+          {...COURSES[pattern.course]}
+          label={t(`patterns.course.${pattern.course}`)}
+        />
+        <AppText variant="caption" color="textSecondary">
+          {pattern.courseText}
+        </AppText>
+      </Row>
+      <NumberedSteps steps={pattern.steps} />
+      {pattern.goal && <AddGoalButton suggestion={pattern.goal} />}
+      <Button
+        kind="link"
+        label={
+          showsGames
+            ? t('patterns.hideGames')
+            : t('patterns.showGames', {count: affected})
+        }
+        onPress={() => setShowsGames(!showsGames)}
+      />
+      {showsGames && (
+        <Column gap="xs">
+          {pattern.matches.map(game => (
+            <GameLink
+              key={game.matchId}
+              game={game}
+              detail={
+                game.momentsSec.length > 0
+                  ? t('patterns.moments', {
+                      times: game.momentsSec.map(gameClock).join(', '),
+                    })
+                  : undefined
+              }
+            />
+          ))}
+        </Column>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,154 @@
+import type {WeeklyReport} from '@gma/contract';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {GameChecks} from '@features/goals/components/GameChecks';
+import {
+  AppText,
+  Badge,
+  Card,
+  Column,
+  Disc,
+  Figure,
+  GameHeading,
+  PageScroll,
+  Row,
+} from '@shared/components';
+import {signed} from '@shared/utils/format';
+import {percent, weekInWords} from '../services/wording';
+import {COACH} from '../strings';
+import {FocusHeading} from './FocusHeading';
+
+const GRADES = {
+  met: 'good',
+  closer: 'warning',
+  missed: 'bad',
+  untested: 'neutral',
+} as const;
+
+export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
+  const {t} = useTranslation(COACH);
+  const navigation = useNavigation();
+  const {focusVerdict: verdict, nextFocus, bestGame, bestMatchId} = report;
+  return (
+    <PageScroll>
+      <Summary report={report} />
+      {verdict && (
+        <Card role="region" aria-label={t('report.verdict')}>
+          <FocusHeading
+            overline={t('report.verdict')}
+            title={verdict.title}
+            badge={
+              <Badge
+                label={t(`report.grade.${verdict.grade}`)}
+                accent={GRADES[verdict.grade]}
+              />
+            }
+          />
+          <Column gap="xs">
+            <AppText variant="row">{verdict.target}</AppText>
+            <AppText color="textQuiet">{verdict.text}</AppText>
+            <GameChecks games={verdict.games} />
+          </Column>
+        </Card>
+      )}
+      {nextFocus && (
+        <Card chosen role="region" aria-label={t('report.next')}>
+          <FocusHeading
+            overline={t('report.next')}
+            title={nextFocus.title}
+            badge={<Badge label={t(`report.step.${nextFocus.step}`)} />}
+          />
+          <Column gap="xs">
+            <AppText variant="row">{nextFocus.target}</AppText>
+            <AppText color="textQuiet">{nextFocus.reason}</AppText>
+          </Column>
+        </Card>
+      )}
+      {report.games > 0 && (
+        <>
+          <Changes
+            title={t('report.improved')}
+            lines={report.improved}
+            empty={t('report.nothingImproved')}
+            mark={<Disc mark="check" accent="good" />}
+          />
+          <Changes
+            title={t('report.needsWork')}
+            lines={report.needsWork}
+            empty={t('report.nothingWorse')}
+            mark={<Disc mark="exclamation-thick" accent="warning" />}
+          />
+        </>
+      )}
+      {bestGame && bestMatchId !== null && (
+        <Card
+          title={t('report.best')}
+          onPress={() =>
+            navigation.navigate('MatchDetail', {matchId: bestMatchId})
+          }>
+          <GameHeading
+            heroId={bestGame.heroId}
+            result={bestGame.result}
+            caption={bestGame.text}
+          />
+        </Card>
+      )}
+    </PageScroll>
+  );
+}
+
+function Summary({report}: {report: WeeklyReport}): ReactElement {
+  const {t} = useTranslation(COACH);
+  const {games, score, scoreChange, scoreNote} = report;
+  return (
+    <Card>
+      <Column gap="xs">
+        <AppText variant="overline" color="textSecondary">
+          {weekInWords(report.weekStart)}
+        </AppText>
+        <AppText role="heading" variant="title">
+          {report.headline}
+        </AppText>
+      </Column>
+      {games === 0 ? (
+        <AppText color="textQuiet">{t('report.noGames')}</AppText>
+      ) : (
+        <Row top wrap>
+          <Figure label={t('report.games')} value={String(games)} />
+          <Figure label={t('report.winRate')} value={percent(report.winRate)} />
+          {score !== null && (
+            <Figure
+              label={t('report.score')}
+              value={scoreChange ? `${score} (${signed(scoreChange)})` : `${score}`}
+            />
+          )}
+        </Row>
+      )}
+      {scoreNote !== null && <AppText color="textQuiet">{scoreNote}</AppText>}
+    </Card>
+  );
+}
+
+interface ChangesProps {
+  title: string;
+  lines: string[];
+  empty: string;
+  mark: ReactElement;
+}
+
+function Changes({title, lines, empty, mark}: ChangesProps): ReactElement {
+  return (
+    <Card title={title}>
+      {lines.map(line => (
+        <Row key={line} top gap="md">
+          {mark}
+          <Column fill>
+            <AppText>{line}</AppText>
+          </Column>
+        </Row>
+      ))}
+      {lines.length === 0 && <AppText color="textSecondary">{empty}</AppText>}
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type {Goal} from '@gma/contract';
+import {useQuery} from '@tanstack/react-query';
+import partition from 'lodash/partition';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Button, Card, QueryState, Section} from '@shared/components';
+import {goalsQuery} from '../queries/goals';
+import {GOALS} from '../strings';
+import {GoalCard} from './GoalCard';
+import {GoalEditor} from './GoalEditor';
+
+export function GoalSection(): ReactElement {
+  const {t} = useTranslation(GOALS);
+  const query = useQuery(goalsQuery);
+  const [edited, setEdited] = useState<Goal | null>(null);
+  const [showsArchived, setShowsArchived] = useState(false);
+  const cardOf = (goal: Goal): ReactElement => (
+    <GoalCard key={goal.id} goal={goal} onEdit={() => setEdited(goal)} />
+  );
+  return (
+    <Section title={t('title')} hint={t('hint')}>
+      <QueryState query={query}>
+        {goals => {
+          const [archived, open] = partition(goals, {status: 'archived'});
+          return (
+            <>
+              {open.map(cardOf)}
+              {open.length === 0 && (
+                <Card>
+                  <AppText color="textSecondary">{t('empty')}</AppText>
+                </Card>
+              )}
+              {archived.length > 0 && (
+                <Button
+                  kind="link"
+                  label={
+                    showsArchived
+                      ? t('hideArchived')
+                      : t('showArchived', {count: archived.length})
+                  }
+                  onPress={() => setShowsArchived(!showsArchived)}
+                />
+              )}
+              {showsArchived && archived.map(cardOf)}
+            </>
+          );
+        }}
+      </QueryState>
+      {edited && <GoalEditor start={edited} onClose={() => setEdited(null)} />}
+    </Section>
+  );
+}

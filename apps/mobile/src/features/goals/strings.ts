@@ -1,0 +1,59 @@
+import {registerStrings} from '@core/i18n';
+
+const strings = {
+  title: 'Goals',
+  hint: 'A goal is met when every game in its window passes.',
+  empty: 'No goals yet. Add one from a pattern, or set your own with the plus.',
+  add: 'Add goal',
+  create: 'New goal',
+  edit: 'Edit goal',
+  editNamed: 'Edit {{label}}',
+  added: 'In your goals',
+  status: {active: 'Active', met: 'Met', archived: 'Archived'},
+  progress: '{{passed}} of {{windowGames}} games',
+  showArchived_one: 'Show {{count}} archived goal',
+  showArchived_other: 'Show {{count}} archived goals',
+  hideArchived: 'Hide archived goals',
+  check: {passed: 'On target', failed: 'Missed', open: 'Not answered'},
+  showGames: 'Show the games',
+  hideGames: 'Hide the games',
+  answer: 'Did you do it in each game?',
+  yes: 'Yes',
+  no: 'No',
+  field: {
+    metric: 'Metric',
+    comparator: 'Comparator',
+    target: 'Target',
+    windowGames: 'Window in games (5 to 20)',
+    label: 'Name (optional)',
+    promise: 'What will you do in each game?',
+  },
+  promiseExample: 'Carry a teleport scroll',
+  metric: {
+    deaths: 'Deaths per game',
+    gpm: 'GPM',
+    imp: 'IMP',
+    custom: 'Custom: yes or no',
+  },
+  comparator: {lte: '≤ At most', gte: '≥ At least'},
+  save: 'Save',
+  archive: 'Archive',
+  restore: 'Restore',
+  delete: 'Delete',
+  confirmDelete: {
+    title: 'Delete this goal?',
+    text: '“{{label}}” and its progress will be gone. Archive it to keep the record.',
+  },
+  confirmDiscard: {
+    title: 'Discard your changes?',
+    text: 'What you entered has not been saved.',
+    confirm: 'Discard',
+  },
+} as const;
+
+declare module '@core/i18n' {
+  interface Namespaces {
+    goals: typeof strings;
+  }
+}
+export const GOALS = registerStrings('goals', strings);

@@ -1,0 +1,85 @@
+import {
+  COACHED_GAMES,
+  RECENT_GAMES,
+  type CoachGame,
+  type GameSummary,
+} from '@gma/analysis';
+import {sql} from 'drizzle-orm';
+import type {Db} from '../../core/database';
+import {games} from '../matches/tables';
+
+interface Span {
+  userId: string;
+  from: Date;
+  until: Date;
+}
+
+type StoredGame = Omit<CoachGame, 'habits' | 'abandoned'> & {
+  summary: GameSummary;
+};
+
+const COLUMNS = sql`
+  ${games.matchId} as "matchId", ${games.durationSec} as "durationSec",
+  (extract(epoch from ${games.startedAt}) * 1000)::bigint as "startedAt",
+  ${games.queue}, ${games.result}, ${games.hero}, ${games.position}, ${games.kills}, ${games.deaths},
+  ${games.assists}, ${games.gpm}, ${games.imp}, ${games.lobby}, ${games.summary}`;
+const NEWEST_FIRST = sql`order by ${games.startedAt} desc, ${games.matchId} desc`;
+/** A user's games as one value, which decodes far faster than as many rows. */
+const AS_LIST = sql`coalesce(json_agg(game order by "startedAt" desc, "matchId" desc), '[]') as list`;
+
+function toCoachGames(list: StoredGame[] = []): CoachGame[] {
+  return list.map(game => {
+    const {habits, abandoned} = game.summary;
+    return Object.assign(game, {habits, abandoned});
+  });
+}
+
+export async function latestGames(
+  db: Db,
+  userId: string,
+): Promise<CoachGame[]> {
+  const {rows} = await db.execute<{list: StoredGame[]}>(sql`
+    select ${AS_LIST} from (
+      select ${COLUMNS} from ${games} where ${games.userId} = ${userId}
+      ${NEWEST_FIRST} limit ${COACHED_GAMES}
+    ) game`);
+  return toCoachGames(rows[0]?.list);
+}
+
+export async function oneGame(
+  db: Db,
+  userId: string,
+  matchId: number,
+): Promise<CoachGame | undefined> {
+  const {rows} = await db.execute<{list: StoredGame[]}>(sql`
+    select ${AS_LIST} from (
+      select ${COLUMNS} from ${games} where ${games.userId} = ${userId} and ${games.matchId} = ${matchId}
+    ) game`);
+  return toCoachGames(rows[0]?.list)[0];
+}
+
+/** For each span, in order: its games and the twenty before it. */
+export async function gamesAround(
+  db: Db,
+  spans: readonly Span[],
+): Promise<CoachGame[][]> {
+  const wanted = spans.map(({userId, from, until}, place) => ({
+    place,
+    owner: userId,
+    since: from,
+    until,
+  }));
+  const own = sql`select ${COLUMNS} from ${games} where ${games.userId} = span.owner`;
+  const {rows} = await db.execute<{list: StoredGame[]}>(sql`
+    select (
+      select ${AS_LIST} from (
+        (${own} and ${games.startedAt} >= span.since and ${games.startedAt} < span.until)
+        union all
+        (${own} and ${games.startedAt} < span.since ${NEWEST_FIRST} limit ${RECENT_GAMES})
+      ) game
+    ) as list
+    from json_to_recordset(${JSON.stringify(wanted)}::text::json)
+      as span(place int, owner uuid, since timestamptz, until timestamptz)
+    order by span.place`);
+  return rows.map(({list}) => toCoachGames(list));
+}

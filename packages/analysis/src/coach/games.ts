@@ -1,0 +1,101 @@
+import type {GameCheck, Result} from '@gma/contract';
+import type {Habit, HabitReading} from '../habits';
+import {sumBy} from '../numbers';
+import type {PlayedGame} from '../stats';
+import type {GameSummary} from '../study/studyMatch';
+
+/** One of a player's games. Lists of them are newest first. */
+export interface CoachGame
+  extends PlayedGame, Pick<GameSummary, 'abandoned' | 'habits'> {
+  matchId: number;
+  /** Milliseconds since the epoch, like every time in the coach. */
+  startedAt: number;
+  result: Result;
+  kills: number;
+  deaths: number;
+  assists: number;
+  gpm: number;
+  imp: number;
+}
+
+/** The score, the patterns and the focus all rest on this many games. */
+export const RECENT_GAMES = 20;
+
+export interface Measured extends HabitReading {
+  game: CoachGame;
+}
+
+export function newestFirst(games: readonly CoachGame[]): CoachGame[] {
+  return games.toSorted(
+    (a, b) => b.startedAt - a.startedAt || b.matchId - a.matchId,
+  );
+}
+
+export function playedBetween(
+  games: readonly CoachGame[],
+  from: number,
+  until: number,
+): CoachGame[] {
+  return games.filter(({startedAt}) => startedAt >= from && startedAt < until);
+}
+
+/** The games that can show the habit. */
+export function measuredIn(
+  games: readonly CoachGame[],
+  {kind}: Habit,
+): Measured[] {
+  const measured: Measured[] = [];
+  for (const game of games) {
+    const reading = game.habits[kind];
+    if (reading) {
+      const {value, expected, present, cost, moments} = reading;
+      measured.push({value, expected, present, cost, moments, game});
+    }
+  }
+  return measured;
+}
+
+export function isTurbo({queue}: CoachGame): boolean {
+  return queue === 'turbo';
+}
+
+export function isMostlyTurbo(games: readonly CoachGame[]): boolean {
+  return games.filter(isTurbo).length > games.length / 2;
+}
+
+/** Figures are only averaged within Turbo, or outside it: whichever has more of these games. */
+export function inMainMode(measured: readonly Measured[]): Measured[] {
+  const turbo = isMostlyTurbo(measured.map(({game}) => game));
+  return measured.filter(({game}) => isTurbo(game) === turbo);
+}
+
+export function meanBy<T>(
+  list: readonly T[],
+  value: (entry: T) => number,
+): number {
+  return sumBy(list, value) / Math.max(1, list.length);
+}
+
+/** The player's average and their peers'. */
+export function averagesOf(measured: readonly Measured[]): {
+  own: number;
+  peers: number;
+} {
+  return {
+    own: meanBy(measured, ({value}) => value),
+    peers: meanBy(measured, ({expected}) => expected),
+  };
+}
+
+export function winsIn(games: readonly CoachGame[]): number {
+  return games.filter(({result}) => result === 'win').length;
+}
+
+export function linkTo(game: CoachGame): Omit<GameCheck, 'passed' | 'figure'> {
+  return {
+    matchId: game.matchId,
+    heroId: game.hero,
+    result: game.result,
+    startedAt: new Date(game.startedAt).toISOString(),
+  };
+}

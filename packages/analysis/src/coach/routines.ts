@@ -1,0 +1,111 @@
+import {habitByKind, type Habit} from '../habits';
+import {at} from '../numbers';
+import {winsIn, type CoachGame} from './games';
+
+/** A habit that shows between games rather than in one, so it needs no replay. */
+export interface Routine {
+  kind: string;
+  title: string;
+  /** What a game with it is, as a label. */
+  measure: string;
+  /** Finishes "You won 3 of 14 games …". */
+  when: string;
+  steps: readonly string[];
+  /** Whether `games[index]` shows it. Null when too little came before it. */
+  shows(games: readonly CoachGame[], index: number): boolean | null;
+}
+
+const POOL_GAMES = 30;
+const MIN_POOL_GAMES = 15;
+const SHORTEST_BREAK_MS = 20 * 60_000;
+
+export const ROUTINES: readonly Routine[] = [
+  {
+    kind: 'wide_pool',
+    title: 'Stay with the heroes that you know',
+    measure: 'Picks outside your pool',
+    when: `on a hero that you had not played in the ${POOL_GAMES} games before`,
+    steps: [
+      'Write down three heroes for your main position, and one for your second.',
+      'Pick from that list, even when a counter-pick looks better.',
+      'Learn a new hero in unranked games first, one at a time.',
+    ],
+    shows(games, index) {
+      const before = games.slice(index + 1, index + 1 + POOL_GAMES);
+      return before.length < MIN_POOL_GAMES
+        ? null
+        : before.every(({hero}) => hero !== at(games, index).hero);
+    },
+  },
+  {
+    kind: 'playing_on',
+    title: 'Take a break after a loss',
+    measure: 'Games begun straight after a loss',
+    when: 'begun within 20 minutes of a loss',
+    steps: [
+      'After a loss, leave the desk for 20 minutes before you queue.',
+      'Read the review of the loss, and take one thing from it.',
+      'After two losses in a row, stop for the day.',
+    ],
+    shows(games, index) {
+      const previous = games[index + 1];
+      if (!previous) {
+        return null;
+      }
+      const endedAt = previous.startedAt + 1000 * previous.durationSec;
+      return (
+        previous.result === 'loss' &&
+        at(games, index).startedAt - endedAt < SHORTEST_BREAK_MS
+      );
+    },
+  },
+];
+
+export function routineByKind(kind: string): Routine | undefined {
+  return ROUTINES.find(routine => routine.kind === kind);
+}
+
+/** Whatever a pattern or a goal can be about. */
+export function detectorByKind(kind: string): Habit | Routine | undefined {
+  return habitByKind(kind) ?? routineByKind(kind);
+}
+
+export interface Sighting {
+  game: CoachGame;
+  present: boolean;
+}
+
+export function sightingsOf(
+  routine: Routine,
+  games: readonly CoachGame[],
+): Sighting[] {
+  return games.flatMap((game, index) => {
+    const present = game.abandoned ? null : routine.shows(games, index);
+    return present === null ? [] : {game, present};
+  });
+}
+
+const MIN_GAMES_EACH_WAY = 8;
+/** One player in twenty passes this by luck. */
+const MIN_DEVIATIONS = 1.645;
+/** An assumption: real differences in win rate have this standard deviation. */
+const LIKELY_GAP = 0.05;
+const RESULT_VARIANCE = 0.25;
+
+/** How much less often the player wins with the routine than without, less luck. Null without good evidence. */
+export function tollOf(
+  sightings: readonly Sighting[],
+): {gap: number; shown: CoachGame[]; others: CoachGame[]} | null {
+  const side = (wanted: boolean): CoachGame[] =>
+    sightings.filter(({present}) => present === wanted).map(({game}) => game);
+  const [shown, others] = [side(true), side(false)];
+  if (Math.min(shown.length, others.length) < MIN_GAMES_EACH_WAY) {
+    return null;
+  }
+  const seen = winsIn(others) / others.length - winsIn(shown) / shown.length;
+  const variance = RESULT_VARIANCE * (1 / shown.length + 1 / others.length);
+  const trust = LIKELY_GAP ** 2 / (LIKELY_GAP ** 2 + variance);
+  return seen < MIN_DEVIATIONS * Math.sqrt(variance)
+    ? null
+    : {gap: seen * trust, shown, others};
+}

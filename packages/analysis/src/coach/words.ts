@@ -1,0 +1,23 @@
+import {counted} from '../format';
+import {roundTo} from '../numbers';
+
+/** `+4`, `−2.5`, `0`. */
+export function signed(value: number, decimals = 0): string {
+  const size = roundTo(Math.abs(value), decimals);
+  return `${size === 0 ? '' : value < 0 ? '−' : '+'}${size}`;
+}
+
+export function percent(share: number): string {
+  return `${Math.round(100 * share)}%`;
+}
+
+/** `9 of 16 games`. */
+export function ofGames(count: number, games: number): string {
+  return `${count} of ${counted(games, 'game')}`;
+}
+
+/** `1 point`, `2.5 points`. */
+export function points(value: number): string {
+  const size = roundTo(Math.abs(value), 1);
+  return `${size} ${size === 1 ? 'point' : 'points'}`;
+}
