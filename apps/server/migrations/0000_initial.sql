@@ -64,7 +64,15 @@ CREATE TABLE "chat_messages" (
 --> statement-breakpoint
 CREATE TABLE "coachings" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"focus_kind" text
+	"week_start" date NOT NULL,
+	"week_from" timestamp (3) with time zone NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"report_check_at" timestamp (3) with time zone NOT NULL,
+	"awaits_import" boolean DEFAULT false NOT NULL,
+	"focus" json,
+	"view" text,
+	"bracket" smallint,
+	"has_new_games" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "follows" (
@@ -72,6 +80,24 @@ CREATE TABLE "follows" (
 	"friend_id" uuid NOT NULL,
 	"notify" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "follows_key" PRIMARY KEY("user_id","friend_id")
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"metric" text NOT NULL,
+	"comparator" text NOT NULL,
+	"target" double precision NOT NULL,
+	"window_games" smallint NOT NULL,
+	"label" text NOT NULL,
+	"habit_kind" text,
+	"turbo" boolean NOT NULL,
+	"ticks" json NOT NULL,
+	"games" json NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"set_at" timestamp (3) with time zone NOT NULL,
+	"met_at" timestamp (3) with time zone,
+	"archived_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "database_claim" (
@@ -213,6 +239,18 @@ CREATE TABLE "push_prefs" (
 	"quiet_hours" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"week_from" timestamp (3) with time zone NOT NULL,
+	"week_until" timestamp (3) with time zone NOT NULL,
+	"focus" json,
+	"content" json NOT NULL,
+	"next_focus" json,
+	CONSTRAINT "reports_one_per_week" UNIQUE("user_id","week_start")
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -250,6 +288,7 @@ ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_review_id_reviews_id_f
 ALTER TABLE "coachings" ADD CONSTRAINT "coachings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_friend_id_users_id_fk" FOREIGN KEY ("friend_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "set_aside_games" ADD CONSTRAINT "set_aside_games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -262,6 +301,7 @@ ALTER TABLE "mentions" ADD CONSTRAINT "mentions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "mentions" ADD CONSTRAINT "mentions_follow" FOREIGN KEY ("user_id","friend_id") REFERENCES "public"."follows"("user_id","friend_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_prefs" ADD CONSTRAINT "push_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -269,7 +309,9 @@ CREATE INDEX "store_notices_age" ON "store_notices" USING btree ("received_at");
 CREATE INDEX "subscriptions_user" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_due" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "chat_messages_thread" ON "chat_messages" USING btree ("review_id","sequence");--> statement-breakpoint
+CREATE INDEX "coachings_report_check" ON "coachings" USING btree ("report_check_at");--> statement-breakpoint
 CREATE INDEX "follows_friend" ON "follows" USING btree ("friend_id");--> statement-breakpoint
+CREATE INDEX "goals_user" ON "goals" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "imports_next_look" ON "imports" USING btree ("next_look_at");--> statement-breakpoint
 CREATE INDEX "imports_backfill" ON "imports" USING btree ("backfill_at") WHERE "imports"."backfill_at" is not null;--> statement-breakpoint
 CREATE INDEX "set_aside_games_retry" ON "set_aside_games" USING btree ("retry_at");--> statement-breakpoint
