@@ -1,5 +1,27 @@
-import {Command} from 'commander';
+import type {CompanionOptions} from '@gma/companion';
+import {Command, Option} from 'commander';
+import {printable} from '../terminal';
 
 export function companionCommand(): Command {
-  return new Command('companion');
+  return new Command('companion')
+    .description("relay Dota 2's own game feed to Live on your phone")
+    .option(
+      '--server <URL>',
+      'the backend (default: the last one paired with, or http://127.0.0.1:3000)',
+    )
+    .option('--game-dir <DIR>', "Dota 2's folder, if it is not found")
+    .option(
+      '--port <N>',
+      'the local port that the game posts to (default: the last one used, or 3570)',
+    )
+    .addOption(
+      new Option('--config-dir <DIR>', 'where the pairing is kept').env(
+        'GMA_CONFIG_DIR',
+      ),
+    )
+    .option('--demo', 'play a simulated draft and game, without Dota')
+    .action(async (options: CompanionOptions) => {
+      const {runCompanion} = await import('@gma/companion');
+      await runCompanion(options, line => console.log(printable(line)));
+    });
 }

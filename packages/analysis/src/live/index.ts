@@ -1,1 +1,2 @@
-export {};
+export {liveAdviceOf, type LiveAdvice, type LivePlayer} from './advice';
+export {followGame, isAnotherGame, type FollowedGame} from './followGame';

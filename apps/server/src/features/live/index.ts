@@ -1,3 +1,16 @@
 import type {Feature} from '../../core/feature';
+import {lookForAwaitedMatches} from './awaitedMatches';
+import {companionRoutes} from './companionRoutes';
+import {forgetOldGuesses} from './guesses';
+import {phoneRoutes, phoneSocket} from './phoneRoutes';
+import {unpairLapsedPlans} from './sessions';
 
-export const liveFeature: Feature = {name: 'live'};
+export const liveFeature: Feature = {
+  name: 'live',
+  sweeps: [lookForAwaitedMatches, unpairLapsedPlans, forgetOldGuesses],
+  routes(api, ctx) {
+    phoneRoutes(api, ctx);
+    phoneSocket(api, ctx);
+    companionRoutes(api, ctx);
+  },
+};

@@ -1,0 +1,88 @@
+import {ErrorReply, PairingGrant, type FeedDigest} from '@gma/contract';
+
+const TIMEOUT_MS = 5000;
+const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
+
+/** A refusal has the backend's status and message; one that could not be reached has 0. */
+export class BackendError extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  get endsPairing(): boolean {
+    return this.status === 401 || this.status === 403;
+  }
+}
+
+/** The address in one spelling. The pairing token never crosses a network in the clear. */
+export function backendAddress(typed: string): string {
+  const text = typed.trim();
+  const hasScheme = text.includes('://');
+  const url = URL.parse(hasScheme ? text : `https://${text}`);
+  if (!url || !/^https?:$/.test(url.protocol) || url.username) {
+    throw new Error(
+      `--server ${text}: expected an address such as https://coach.example.com`,
+    );
+  }
+  const isLoopback = LOOPBACK.test(url.hostname);
+  if (isLoopback && !hasScheme) {
+    url.protocol = 'http:';
+  }
+  if (url.protocol === 'http:' && !isLoopback) {
+    throw new Error(
+      `--server ${text}: plain http is only for this computer. Use https.`,
+    );
+  }
+  return url.origin + url.pathname.replace(/\/+$/, '');
+}
+
+export class Backend {
+  constructor(readonly address: string) {}
+
+  /** Trades the phone's code for a pairing token. */
+  async pair(code: string): Promise<string> {
+    const text = await this.call('POST', '/live/companion', null, {code});
+    return PairingGrant.parse(JSON.parse(text)).token;
+  }
+
+  async checkPairing(token: string): Promise<void> {
+    await this.call('GET', '/live/companion', token);
+  }
+
+  async send(token: string, digest: FeedDigest): Promise<void> {
+    await this.call('POST', '/live/feed', token, digest);
+  }
+
+  private async call(
+    method: string,
+    path: string,
+    token: string | null,
+    body?: object,
+  ): Promise<string> {
+    let status = 0;
+    let message = `The coach at ${this.address} cannot be reached.`;
+    try {
+      const reply = await fetch(this.address + path, {
+        method,
+        redirect: 'error',
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+        headers: {
+          ...(token && {authorization: `Bearer ${token}`}),
+          ...(body && {'content-type': 'application/json'}),
+        },
+        body: JSON.stringify(body),
+      });
+      if (reply.ok) {
+        return await reply.text();
+      }
+      ({message} = ErrorReply.parse(await reply.json()).error);
+      status = reply.status;
+    } catch {
+      // A proxy's own error page is no word from the coach either.
+    }
+    throw new BackendError(status, message);
+  }
+}

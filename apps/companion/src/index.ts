@@ -1,0 +1,1 @@
+export {runCompanion, type CompanionOptions} from './runCompanion';

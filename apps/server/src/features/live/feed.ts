@@ -1,0 +1,83 @@
+import {followGame, isAnotherGame, type FollowedGame} from '@gma/analysis';
+import type {FeedDigest} from '@gma/contract';
+import {and, eq} from 'drizzle-orm';
+import {SECOND_MS} from '../../core/clock';
+import type {Context} from '../../core/context';
+import {currentFocusKind} from '../coach/focusQueries';
+import {awaitMatch} from './awaitedMatches';
+import {LIVE_NEWS} from './news';
+import {NO_CHOICES, pulseOf} from './sessions';
+import {liveSessions, type LiveSessionRow} from './tables';
+
+/** Most posts move only the clock and gold. Those travel on the bus, and are stored this often. */
+const STORE_EVERY_MS = 5 * SECOND_MS;
+
+export async function takeDigest(
+  ctx: Context,
+  session: LiveSessionRow,
+  {game: digest}: FeedDigest,
+): Promise<void> {
+  const {userId} = session;
+  const change = digest
+    ? await changeInGame(ctx, session, digest)
+    : {state: session.state === 'ended' ? session.state : ('waiting' as const)};
+  const next = {...session, ...change};
+  const now = ctx.clock.now();
+  const hasChanged =
+    Math.abs(Number(now) - Number(session.lastEventAt)) >= STORE_EVERY_MS ||
+    gistOf(next) !== gistOf(session);
+
+  // Leaving for the menu counts too: many players do, as the Ancient falls.
+  const isOver =
+    next.state !== session.state &&
+    (next.state === 'ended' ||
+      (next.state === 'waiting' && session.state === 'in_game'));
+  if (isOver && next.game?.matchId) {
+    await awaitMatch(ctx, userId, next.game.matchId);
+  }
+  if (hasChanged) {
+    await ctx.db
+      .update(liveSessions)
+      .set({...change, lastEventAt: now})
+      .where(
+        and(
+          eq(liveSessions.id, session.id),
+          eq(liveSessions.tokenHash, session.tokenHash ?? ''),
+        ),
+      );
+  }
+  await ctx.bus.publish(ctx.db, LIVE_NEWS, {
+    userId,
+    hasChanged,
+    beat: {pulse: digest && pulseOf(digest)},
+  });
+}
+
+async function changeInGame(
+  ctx: Context,
+  {userId, game: before, gameNumber, choices}: LiveSessionRow,
+  digest: NonNullable<FeedDigest['game']>,
+): Promise<Partial<LiveSessionRow>> {
+  if (before && !isAnotherGame(before, digest)) {
+    const game = followGame(before, digest, before.focusKind);
+    return {game, state: game.phase};
+  }
+  return {
+    game: followGame(null, digest, await currentFocusKind(ctx.db, userId)),
+    state: digest.phase,
+    gameNumber: gameNumber + 1,
+    choices: {...NO_CHOICES, turbo: choices.turbo},
+  };
+}
+
+/** All of a session that the phone or a later post depends on, but for the figures that never rest. */
+function gistOf({state, gameNumber, game}: LiveSessionRow): string {
+  const restless: Partial<FollowedGame> = {
+    clockSec: 0,
+    gold: 0,
+    lastHits: 0,
+    healthPercent: 0,
+    buybackCost: 0,
+  };
+  return JSON.stringify([state, gameNumber, {...game, ...restless}]);
+}
