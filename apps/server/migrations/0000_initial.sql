@@ -143,6 +143,35 @@ CREATE TABLE "upstream_spending" (
 	"spending" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "awaited_matches" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"match_id" bigint NOT NULL,
+	"looks" smallint NOT NULL,
+	"next_look_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"pair_code" text NOT NULL,
+	"code_expires_at" timestamp (3) with time zone,
+	"token_hash" text,
+	"state" text NOT NULL,
+	"last_event_at" timestamp (3) with time zone,
+	"game_number" integer DEFAULT 0 NOT NULL,
+	"game" json,
+	"choices" json NOT NULL,
+	CONSTRAINT "live_sessions_user_unique" UNIQUE("user_id"),
+	CONSTRAINT "live_sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "pair_guesses" (
+	"guesser" text NOT NULL,
+	"period" integer NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "pair_guesses_key" PRIMARY KEY("guesser","period")
+);
+--> statement-breakpoint
 CREATE TABLE "games" (
 	"user_id" uuid NOT NULL,
 	"match_id" bigint NOT NULL,
@@ -291,6 +320,8 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_friend_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "goals" ADD CONSTRAINT "goals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imports" ADD CONSTRAINT "imports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "set_aside_games" ADD CONSTRAINT "set_aside_games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "awaited_matches" ADD CONSTRAINT "awaited_matches_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_match_id_matches_id_fk" FOREIGN KEY ("match_id") REFERENCES "public"."matches"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deliveries" ADD CONSTRAINT "deliveries_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,6 +346,8 @@ CREATE INDEX "goals_user" ON "goals" USING btree ("user_id");--> statement-break
 CREATE INDEX "imports_next_look" ON "imports" USING btree ("next_look_at");--> statement-breakpoint
 CREATE INDEX "imports_backfill" ON "imports" USING btree ("backfill_at") WHERE "imports"."backfill_at" is not null;--> statement-breakpoint
 CREATE INDEX "set_aside_games_retry" ON "set_aside_games" USING btree ("retry_at");--> statement-breakpoint
+CREATE INDEX "awaited_matches_due" ON "awaited_matches" USING btree ("next_look_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "live_sessions_open_code" ON "live_sessions" USING btree ("pair_code") WHERE "live_sessions"."code_expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "games_in_order" ON "games" USING btree ("user_id","started_at","match_id");--> statement-breakpoint
 CREATE INDEX "games_match" ON "games" USING btree ("match_id");--> statement-breakpoint
 CREATE INDEX "matches_accounts" ON "matches" USING gin ("account_ids");--> statement-breakpoint
