@@ -1,3 +1,4 @@
+import {eq} from 'drizzle-orm';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {users} from '../features/auth/tables';
@@ -274,6 +275,22 @@ test('with too many players to poll, the feed finds their games, across a restar
     private: false,
     imported: 1,
   });
+
+  // Far behind, it skips to the newest games, and a poll repairs the gap.
+  // A look that seems to be running holds a player's polls back until then.
+  await server.ctx().db.update(imports).set({looksAsked: 99});
+  playAmongOthers([]);
+  const skipped = playAmongOthers([1]);
+  playAmongOthers([]);
+  await server.advance(3 * HOUR_MS);
+  expect(idsOf(await player.allMatches())).not.toContain(skipped.id);
+  await server
+    .ctx()
+    .db.update(imports)
+    .set({looksDone: 99})
+    .where(eq(imports.userId, player.user.id));
+  await server.advance(MINUTE_MS);
+  expect(idsOf(await player.allMatches())).toContain(skipped.id);
 });
 
 test('one setting takes a used data folder to a real account, and back', async () => {
