@@ -74,8 +74,7 @@ export const PLAY = {
   gold: 'gold, rich, richest, richer, poor, poorest, money, cash, wealth, wealthiest',
   level: 'level, lvl',
   fight: 'fight, fought, battle, engagement, clash, brawl, war, showdown, duel',
-  tower:
-    'tower, building, t1, t2, t3, tier, push, siege, structure, base, throne',
+  tower: 'tower, building, t1, t2, t3, tier, push, siege, structure, throne',
   build:
     'item, build, built, itemization, itemisation, itemize, inventory, gear, timing, slot, loadout, kit, shopping, starting item, itemise',
   throwing:
@@ -125,7 +124,7 @@ export const EVERYDAY = {
   strength:
     'do well, did well, done well, went well, go well, do right, did right, done right, went right, go right, do good, did good, strength, positive, highlight, proud, praise, compliment, good play, good moment, bright spot, best play, best moment, best thing, good thing, anything good, something good, something nice, keep doing, strong point, good part, bright side, silver lining, good at, good about, was good, anything right, something right, anything well, something well, nail, excel, shine, impress, upside, plus side, redeem, best part, best decision, best move, good decision,  happy with, pleased, credit, work well, keep up the, encourage, feel better, get right, got right',
   improve:
-    'improve, improvement, habit, work on, focus, practice, practise, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, homework, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
+    'improve, improvement, habit, work on, focus, practice, practise, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
   instead:
     'instead, differently, avoid, prevent, have done, should i do, could i do, supposed to do',
   performance:

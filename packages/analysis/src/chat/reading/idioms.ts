@@ -7,6 +7,20 @@ const IDIOMS: [RegExp, string][] = [
   [/\b(cud|cld)\b/g, 'could'],
   [/\b(wen|whn)\b/g, 'when'],
   [/\bb4\b/g, 'before'],
+  [
+    /\b(based on|(a |one )?piece of|for my (role|position)|most of the|the tides?(?= turn))\b/g,
+    '',
+  ],
+  [
+    /\b(went|go|did|do) (so|very|really|most|totally) (?=wrong|well|right|badly)/g,
+    '$1 ',
+  ],
+  [
+    /\b(our|their|my|enemy) offlane\b(?! (go|went|lane|w[io]n|los))/g,
+    '$1 offlaner',
+  ],
+  [/\b(correctly|properly|nicely)\W*$/g, 'right'],
+  [/\bneeds? (the most |more |some )?work\b/g, 'improve'],
   [/\bkills? (on|against) me\b/g, 'killed me'],
   [/\bmoments\b/g, 'moment'],
   [

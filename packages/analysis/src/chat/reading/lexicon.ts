@@ -113,7 +113,7 @@ function buildLexicon(): Lexicon {
       const forms = formsOf(typed);
       const text = [baseOf(typed), ...forms].find(form => known.has(form));
       // An adverb is never the topic, and is often one letter from it: "ultimately".
-      if (text !== undefined || /\d|...ly$/.test(typed)) {
+      if (text !== undefined || /\d|....ly$/.test(typed)) {
         return {text: text ?? typed, spelling: 'known'};
       }
       const corrected = forms.map(correct).find(word => word !== undefined);

@@ -43,6 +43,10 @@ function story(asking: Asking): Reply {
     timeSec: inside?.timeSec,
     text: sentences(
       result === 'win' && 'You won this one.',
+      result === 'loss' &&
+        asking.has('win') &&
+        asking.team === asking.me.side &&
+        'You lost this one.',
       whatLostTheGame,
       inside !== undefined && adviceAt(asking, inside.timeSec),
     ),
