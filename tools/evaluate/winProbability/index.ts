@@ -70,11 +70,7 @@ function holdOut(
   const baseline = fitBaseline(seen);
   return games.filter(isHeld).map(game => {
     const {match, timeline} = game;
-    const chance = model(
-      match.players.map(({heroId}) => heroId),
-      timeline,
-      match.queue,
-    );
+    const chance = model(match, timeline);
     return {
       game,
       chance,

@@ -1,4 +1,5 @@
 import {at, HEROES, roundTo} from '@gma/analysis';
+import {patchAt} from '../../../packages/analysis/src/game/patches';
 import {
   earliness,
   knotPosition,
@@ -30,6 +31,9 @@ const HERO_RIDGES: HeroTerms = {
   gold: 210,
   xp: 260,
 };
+const PATCH_PEAK_RIDGE = 420;
+/** The patches with enough games for terms of their own. */
+const FITTED_PATCHES = ['7.37', '7.38', '7.39', '7.40', '7.41'];
 const LASTING_ITEM_RIDGE = 3000;
 const EARLY_ITEM_RIDGE = 850;
 const SUPPLY_RIDGE = 4200;
@@ -52,6 +56,13 @@ const HERO_COLUMNS = new Map(
       gold: newColumn(HERO_RIDGES.gold),
       xp: newColumn(HERO_RIDGES.xp),
     },
+  ]),
+);
+
+const PATCH_COLUMNS = new Map(
+  FITTED_PATCHES.map(patch => [
+    patch,
+    new Map(HEROES.map(({id}) => [id, newColumn(PATCH_PEAK_RIDGE)])),
   ]),
 );
 
@@ -85,6 +96,9 @@ export function rowsOf(
 ): Row[] {
   const situation = new Situation(timeline, match.queue, bounties);
   const bought = new Float64Array(WARES.length);
+  const patchColumns = PATCH_COLUMNS.get(
+    patchAt(new Date(match.startedAt * 1000)).name,
+  );
   let counted = -1;
   return times.map(timeSec => {
     situation.moveTo(timeSec, timeSec);
@@ -102,6 +116,10 @@ export function rowsOf(
     match.players.forEach(({heroId}, player) => {
       const columns = HERO_COLUMNS.get(heroId);
       const sign = signOf(player);
+      const patchColumn = patchColumns?.get(heroId);
+      if (patchColumn !== undefined) {
+        row.add(patchColumn, sign * peakness(minute));
+      }
       if (columns) {
         row.add(columns.strength, sign);
         row.add(columns.scaling, sign * lateness(minute));
@@ -140,6 +158,14 @@ export function coefficientsOf(
           gold: Math.max(-LEAST_WEALTH_WEIGHT, read(gold)),
           xp: Math.max(-LEAST_WEALTH_WEIGHT, read(xp)),
         },
+      ]),
+    ),
+    patchPeaks: Object.fromEntries(
+      [...PATCH_COLUMNS].map(([patch, columns]) => [
+        patch,
+        Object.fromEntries(
+          [...columns].map(([id, column]) => [id, read(column)]),
+        ),
       ]),
     ),
     items: Object.fromEntries(

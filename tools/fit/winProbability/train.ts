@@ -11,7 +11,8 @@ import {fitLogistic, scoreOf, type Row} from './regression';
 const ROW_GAP_SEC = 113;
 const FIRST_ROW_SEC = -30;
 /** How much of a row's target comes from further ahead than the next row: the lambda of TD(lambda). */
-const LOOK_AHEAD = 0.9;
+const LOOK_AHEAD = 0.85;
+const CALMING_PASSES = 2;
 
 export function train(all: Game[]): Coefficients {
   const games = all.filter(
@@ -19,9 +20,15 @@ export function train(all: Game[]): Coefficients {
   );
   const bounties = fitBounties(games);
   const rowsByGame = games.map(game => rowsOf(game, rowTimes(game), bounties));
-  const first = fitLogistic(problemOf(rowsByGame.flat()));
-  const calmer = rowsByGame.flatMap(rows => withCalmerTargets(rows, first));
-  return coefficientsOf(fitLogistic(problemOf(calmer), first), bounties);
+  let weights = fitLogistic(problemOf(rowsByGame.flat()));
+  for (let pass = 0; pass < CALMING_PASSES; pass++) {
+    const earlier = weights;
+    weights = fitLogistic(
+      problemOf(rowsByGame.flatMap(rows => withCalmerTargets(rows, earlier))),
+      earlier,
+    );
+  }
+  return coefficientsOf(weights, bounties);
 }
 
 function rowTimes({match}: Game): number[] {
@@ -36,7 +43,7 @@ function rowTimes({match}: Game): number[] {
   return times;
 }
 
-/** A result is a noisy verdict on minute 5. Blending in the first fit's later readings keeps its mean and sheds noise. */
+/** A result is a noisy verdict on minute 5. Blending in the last fit's later readings keeps its mean and sheds noise. */
 function withCalmerTargets(rows: Row[], weights: number[]): Row[] {
   let ahead: number | undefined;
   return rows.toReversed().map(row => {

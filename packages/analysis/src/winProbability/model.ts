@@ -1,4 +1,5 @@
 import type {Queue} from '@gma/contract';
+import {patchAt} from '../game/patches';
 import {at, clamp} from '../numbers';
 import {curveAt, earliness, knotPosition, lateness, peakness} from './clock';
 import {signOf, type Course} from './course';
@@ -38,15 +39,21 @@ export interface Coefficients {
   weights: Record<LeadName, number[]>;
   /** By hero ID. */
   heroes: Record<string, HeroTerms>;
+  /** By patch name, then hero ID: what that patch adds to the hero's `peak`. */
+  patchPeaks: Record<string, Record<string, number>>;
   /** By item key. */
   items: Record<string, ItemTerms>;
 }
 
-export type WinModel = (
-  heroIds: readonly number[],
-  course: Course,
-  queue: Queue,
-) => WinProbability;
+/** What is known of a match before it starts. */
+export interface Draft {
+  players: readonly {heroId: number}[];
+  queue: Queue;
+  /** Unix seconds. */
+  startedAt: number;
+}
+
+export type WinModel = (draft: Draft, course: Course) => WinProbability;
 
 const NEUTRAL_HERO: HeroTerms = {
   strength: 0,
@@ -67,13 +74,19 @@ export function winModelOf({
   bounties,
   weights,
   heroes,
+  patchPeaks,
   items,
 }: Coefficients): WinModel {
   const curves = LEAD_NAMES.map(name => weights[name]);
   const wareTerms = WARES.map(({key}) => items[key] ?? NEUTRAL_ITEM);
-  return (heroIds, course, queue) => {
+  return ({players, queue, startedAt}, course) => {
     const situation = new Situation(course, queue, bounties);
-    const lineUp = heroIds.map(id => heroes[id] ?? NEUTRAL_HERO);
+    const peaks = patchPeaks[patchAt(new Date(startedAt * 1000)).name];
+    const lineUp = players.map(({heroId}): HeroTerms => {
+      const {strength, scaling, peak, gold, xp} =
+        heroes[heroId] ?? NEUTRAL_HERO;
+      return {strength, scaling, peak: peak + (peaks?.[heroId] ?? 0), gold, xp};
+    });
     const bought = itemTermsBySample(situation, wareTerms);
     const chance = (timeSec: number, sampledBySec: number): number => {
       situation.moveTo(timeSec, sampledBySec);

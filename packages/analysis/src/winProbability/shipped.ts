@@ -1,6 +1,5 @@
 import type {Queue} from '@gma/contract';
 import fitted from '../fitted/winProbability.json';
-import type {Match, Timeline} from '../match/types';
 import {clamp} from '../numbers';
 import {
   curveAt,
@@ -12,9 +11,9 @@ import {
   wealthOf,
 } from './clock';
 import type {Course} from './course';
-import {chanceOfLogit, winModelOf, type WinProbability} from './model';
+import {chanceOfLogit, winModelOf} from './model';
 
-const model = winModelOf(fitted);
+export const winProbabilityOf = winModelOf(fitted);
 
 /** How a team's gold and XP are usually shared out, richest first, twice over for the two teams. */
 const USUAL_SHARES = [1.4, 1.2, 1, 0.75, 0.65, 1.4, 1.2, 1, 0.75, 0.65];
@@ -25,17 +24,6 @@ const LAST_PRICED_MINUTE = 90;
 /** By minute, filled in as they are asked for. */
 const DEATH_COSTS: number[] = [];
 const TURBO_DEATH_COSTS: number[] = [];
-
-export function winProbabilityOf(
-  {players, queue}: Match,
-  timeline: Timeline,
-): WinProbability {
-  return model(
-    players.map(({heroId}) => heroId),
-    timeline,
-    queue,
-  );
-}
 
 /** The win chance that this much extra team gold, gathered slowly and spent on items, is worth in an even game. */
 export function chanceOfGold(
@@ -86,9 +74,9 @@ function priceLoneDeath(timeSec: number, queue: Queue): number {
     tormentorKills: [],
     aegises: [],
   };
-  const {before, after} = model([], evenGame, queue).across(
-    beforeSec,
-    timeSec + PRICE_AFTER_SEC,
-  );
+  const {before, after} = winProbabilityOf(
+    {players: [], queue, startedAt: 0},
+    evenGame,
+  ).across(beforeSec, timeSec + PRICE_AFTER_SEC);
   return before - after;
 }

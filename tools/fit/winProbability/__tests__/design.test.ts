@@ -23,12 +23,9 @@ it('fits the very model that the review uses', () => {
   fc.assert(
     fc.property(anyGame, anySecond, (game, timeSec) => {
       const {match, timeline} = game;
+      match.startedAt = Date.UTC(2025, 2, 1) / 1000;
       const [, row] = rowsOf(game, [timeSec - 200, timeSec], fitted.bounties);
-      const used = model(
-        match.players.map(({heroId}) => heroId),
-        timeline,
-        match.queue,
-      );
+      const used = model(match, timeline);
       expect(chanceOfLogit(scoreOf(row, weights))).toBeCloseTo(
         used.at(timeSec),
         5,

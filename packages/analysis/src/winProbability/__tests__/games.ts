@@ -151,6 +151,7 @@ export function cutAt({match, timeline}: Game, cutSec: number): Game {
     {
       match: {
         queue: match.queue,
+        startedAt: match.startedAt,
         durationSec: cutSec,
         winner: match.winner === 'dire' ? 'radiant' : 'dire',
         players: match.players.map(({heroId}) => ({heroId})),
