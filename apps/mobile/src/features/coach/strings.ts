@@ -17,7 +17,12 @@ const strings = {
       steady: 'Steady',
     },
     parts: 'Where the points come from',
-    part: {winRate: 'Win rate', imp: 'IMP', deaths: 'Deaths', goals: 'Goals met'},
+    part: {
+      winRate: 'Win rate',
+      imp: 'IMP',
+      deaths: 'Deaths',
+      goals: 'Goals met',
+    },
     earned: '{{earned}} of {{available}}',
     history: 'Score after each game',
     chart: 'Your score went from {{first}} to {{last}} over {{games}} games',
@@ -63,7 +68,8 @@ const strings = {
     games: 'Games',
     winRate: 'Win rate',
     score: 'Coach score',
-    noGames: 'Nothing to review. Your score and your focus will be here when you are back.',
+    noGames:
+      'Nothing to review. Your score and your focus will be here when you are back.',
     verdict: 'The week’s focus',
     grade: {
       met: 'Met',

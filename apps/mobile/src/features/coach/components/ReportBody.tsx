@@ -120,7 +120,9 @@ function Summary({report}: {report: WeeklyReport}): ReactElement {
           {score !== null && (
             <Figure
               label={t('report.score')}
-              value={scoreChange ? `${score} (${signed(scoreChange)})` : `${score}`}
+              value={
+                scoreChange ? `${score} (${signed(scoreChange)})` : `${score}`
+              }
             />
           )}
         </Row>

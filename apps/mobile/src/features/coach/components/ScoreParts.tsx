@@ -75,8 +75,8 @@ function History({history}: Pick<ScoreStory, 'history'>): ReactElement | null {
           dated.has(value) ? {value, label: moment(at).format('D MMM')} : [],
         )}
         label={t('score.chart', {
-          first: scores[0],
-          last: scores.at(-1),
+          first: scores[0] ?? 0,
+          last: scores.at(-1) ?? 0,
           games: scores.length,
         })}
       />

@@ -18,6 +18,10 @@ export function useFollowUp({
   return useQuery({
     queryKey: ['coach', 'game', matchId, habitKind],
     queryFn: () =>
-      request(GameFollowUp, 'GET', `/coach/games/${matchId}?habit=${habitKind}`),
+      request(
+        GameFollowUp,
+        'GET',
+        `/coach/games/${matchId}?habit=${habitKind}`,
+      ),
   });
 }

@@ -55,7 +55,9 @@ export function ReportsScreen(): ReactElement {
                 }
               />
             ))}
-            <ErrorNote error={query.isFetchNextPageError ? query.error : null} />
+            <ErrorNote
+              error={query.isFetchNextPageError ? query.error : null}
+            />
             {query.hasNextPage && (
               <Button
                 kind="link"

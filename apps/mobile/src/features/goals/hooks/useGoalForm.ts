@@ -41,7 +41,9 @@ function valuesOf(start: Goal | GoalSuggestion | undefined): Values {
   };
 }
 
-export function useGoalForm(start: Goal | GoalSuggestion | undefined): GoalForm {
+export function useGoalForm(
+  start: Goal | GoalSuggestion | undefined,
+): GoalForm {
   const [initial] = useState(() => valuesOf(start));
   const [values, setValues] = useState(initial);
   const [hasTried, setHasTried] = useState(false);
