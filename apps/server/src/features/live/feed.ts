@@ -29,7 +29,7 @@ export async function takeDigest(
 
   // Leaving for the menu counts too: many players do, as the Ancient falls.
   const isOver =
-    next.state !== session.state &&
+    (next.state !== session.state || next.gameNumber !== session.gameNumber) &&
     (next.state === 'ended' ||
       (next.state === 'waiting' && session.state === 'in_game'));
   if (isOver && next.game?.matchId) {

@@ -1,0 +1,124 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {mkdirSync, readFileSync} from 'node:fs';
+import {join} from 'node:path';
+import type {Page} from '@playwright/test';
+import {gamePost} from '../apps/companion/src/__tests__/gamePosts';
+import {button, expect, heading, openAs, PLAYERS, test} from './support';
+
+const GMA = join(import.meta.dirname, '../dist/gma.js');
+const openLive = (page: Page) => page.getByRole('tab', {name: 'Live'}).click();
+const suggestions = (page: Page) => page.getByTestId(/^suggestions-\d+$/);
+const banner = (page: Page) => page.getByText('Disconnected', {exact: true});
+
+const running = [];
+test.afterEach(() => Promise.all(running.splice(0).map(stop => stop())));
+
+/** The built `gma companion`, which touches only the test's own folder. */
+function startCompanion(...args: string[]) {
+  const child = spawn(process.execPath, [GMA, 'companion', ...args], {
+    stdio: ['pipe', 'pipe', 'inherit'],
+    env: {GMA_CONFIG_DIR: test.info().outputPath('config')},
+  });
+  const exited = once(child, 'exit');
+  const stop = () => (child.kill(), exited);
+  running.push(stop);
+  let output = '';
+  child.stdout.on('data', text => (output += text));
+  return {
+    stop,
+    type: (line: string) => child.stdin.write(`${line}\n`),
+    says: (text: string) => expect.poll(() => output).toContain(text),
+  };
+}
+
+async function showCode(page: Page, player) {
+  await player.setPlan('ultimate');
+  await openAs(page, player);
+  await openLive(page);
+  await button(page, 'Pair the companion').click();
+  return page.getByTestId('pair-code').innerText();
+}
+
+test('acceptance 10: suggestions within 2 s of a draft event, and a banner after 20 s of silence', async ({
+  page,
+  backend,
+}) => {
+  const gameDir = test.info().outputPath('dota 2 beta');
+  mkdirSync(join(gameDir, 'game/dota'), {recursive: true});
+  /** Posts as the game does, to where its config file says. */
+  async function post(body: object) {
+    const config = readFileSync(
+      join(
+        gameDir,
+        'game/dota/cfg/gamestate_integration/gamestate_integration_gma.cfg',
+      ),
+      'utf8',
+    );
+    const setting = (name: string) =>
+      new RegExp(`"${name}"\\s+"(.+)"`).exec(config)[1];
+    const reply = await fetch(setting('uri'), {
+      method: 'POST',
+      headers: {'content-type': 'application/json'},
+      body: JSON.stringify({...body, auth: {token: setting('token')}}),
+    });
+    expect(reply.status).toBe(200);
+  }
+
+  const code = await showCode(page, await backend.player(PLAYERS.newcomer));
+  const first = startCompanion(
+    ...['--server', backend.url, '--game-dir', gameDir, '--port', '0'],
+  );
+  await first.says('-gamestateintegration');
+  first.type('12');
+  await first.says('A code has 6 digits');
+  first.type(code);
+  await first.says('Paired with');
+  await expect(page.getByText('Waiting for a game')).toBeVisible();
+
+  await post(gamePost('HERO_SELECTION'));
+  const postedAt = Date.now();
+  await expect(suggestions(page)).toHaveCount(5, {timeout: 2000});
+  await button(page, 'Add enemy').click();
+  await page.getByRole('searchbox', {name: 'Search heroes'}).fill('phantom a');
+  await button(page, 'Phantom Assassin').click();
+  await expect(page.getByTestId('threats-44')).toContainText('Evasion');
+
+  await first.stop();
+  await expect(banner(page)).toBeVisible({timeout: 25_000});
+  expect(Date.now() - postedAt).toBeGreaterThan(19_500);
+
+  const second = startCompanion();
+  await second.says('Paired with');
+  await post(gamePost('GAME_IN_PROGRESS', {hero: {id: 8}}, {paused: true}));
+  await expect(banner(page)).toBeHidden();
+  await expect(page.getByText('Battle Fury')).toBeVisible();
+  await page.reload();
+  await openLive(page);
+  await expect(page.getByTestId('game-clock')).toHaveText('10:00');
+  await expect(page.getByTestId('timer-tormentor')).toContainText('15:005:00');
+
+  await post(gamePost('POST_GAME', {}, {win_team: 'dire'}));
+  await expect(heading(page, 'You won')).toBeVisible();
+  await button(page, 'Unpair').click();
+  await expect(button(page, 'Pair the companion')).toBeVisible();
+  await post({});
+  await second.says('no longer paired');
+});
+
+test('without Ultimate, Live leads to the Paywall; with it, the demo plays', async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.newcomer);
+  await player.setPlan('pro');
+  await openAs(page, player);
+  await openLive(page);
+  await button(page, 'See plans').click();
+  await expect(button(page, 'Back')).toBeVisible();
+
+  const code = await showCode(page, player);
+  startCompanion('--server', backend.url, '--demo').type(code);
+  await expect(suggestions(page)).toHaveCount(5);
+  await expect(page.getByText('Simulated', {exact: true})).toBeVisible();
+});
