@@ -30,7 +30,7 @@ import {
 import {gapsOf} from './weaknesses';
 import {ofGames} from './words';
 
-export const MIN_GRADED_GAMES = 3;
+const MIN_GRADED_GAMES = 3;
 /** A missed week is `closer` when it closed this much of the gap to the peers. */
 const CLOSER_SHARE = 0.25;
 

@@ -8,6 +8,7 @@ import {
   inMainMode,
   isMostlyTurbo,
   meanBy,
+  RECENT_GAMES,
   type CoachGame,
   type Measured,
 } from './games';
@@ -56,15 +57,19 @@ export function pickFocus(
   games: readonly CoachGame[],
 ): Gap | undefined {
   const open = gaps.filter(gap => isPractisable(gap, games));
+  // A thin margin is worth a week only if most games will show it.
+  const common = open.filter(
+    ({measured}) => measured.length >= Math.min(games.length, RECENT_GAMES) / 2,
+  );
   const priority = (gap: Gap): number => gap.priority;
   return (
     maxBy(weaknessesIn(open), priority) ??
     maxBy(
-      open.filter(({affected}) => affected > 0),
+      common.filter(({affected}) => affected > 0),
       priority,
     ) ??
     maxBy(
-      open.filter(({habit}) => habit.shape === 'amount'),
+      common.filter(({habit}) => habit.shape === 'amount'),
       priority,
     ) ??
     maxBy(gaps, priority)

@@ -90,7 +90,8 @@ export function nextFocus(
   if (
     other &&
     isMet &&
-    (!isBehind || (isWorthIt && (raised === null || hasHadItsTurn)))
+    ((!isBehind && other.cost > current.cost) ||
+      (isWorthIt && (raised === null || hasHadItsTurn)))
   ) {
     return start(other, 'You met that target, so on to the next habit. ');
   }

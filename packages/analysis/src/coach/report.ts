@@ -38,6 +38,9 @@ export function reviewWeek(
   );
   const focusVerdict =
     played && plan ? gradeFocus(plan, record.games, until) : null;
+  const carried =
+    focusVerdict?.games.filter(game => Date.parse(game.startedAt) < from)
+      .length ?? 0;
   return {
     games: week.length,
     wins,
@@ -66,6 +69,13 @@ export function reviewWeek(
     score: score.score,
     scoreChange: trend?.change ?? null,
     scoreNote: trend?.text ?? null,
-    focusVerdict,
+    focusVerdict: focusVerdict && {
+      ...focusVerdict,
+      text: sentences(
+        focusVerdict.text,
+        carried > 0 &&
+          `That includes ${counted(carried, 'game')} carried over from before this week.`,
+      ),
+    },
   };
 }

@@ -111,7 +111,9 @@ export function trendBetween(
             ? `${size}.`
             : `${size}, which is within normal swings.`,
       Math.abs(move) >= SMALLEST_MOVE &&
-        `${capitalised(NAMES[mover])} moved most, from ${FIGURES[mover](before)} to ${FIGURES[mover](after)}, which ${move > 0 ? 'added' : 'cost'} ${points(move)}.`,
+        (mover === 'goals' && after.goals.met < before.goals.met
+          ? `A met goal was archived or changed, which cost ${points(move)}. Set a new one to earn them back.`
+          : `${capitalised(NAMES[mover])} moved most, from ${FIGURES[mover](before)} to ${FIGURES[mover](after)}, which ${move > 0 ? 'added' : 'cost'} ${points(move)}.`),
     ),
   };
 }

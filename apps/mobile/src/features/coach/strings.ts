@@ -14,7 +14,7 @@ const strings = {
     trend: {
       up: 'Rising {{change}}',
       down: 'Falling {{change}}',
-      steady: 'Steady',
+      steady: 'No clear trend',
     },
     parts: 'Where the points come from',
     part: {
@@ -38,12 +38,13 @@ const strings = {
   },
   patterns: {
     title: 'Patterns',
-    hint: 'What keeps costing you games, the dearest first.',
+    hint: 'Ranked by the win chance that each costs you in an average game.',
     none: 'Nothing keeps putting you behind your peers. A pattern needs five games that can show it, and three that do.',
     isFocus: 'Your focus',
     own: 'In {{affected}} of {{measured}} games',
     peers: 'Your peers',
-    cost: 'Points of win chance a game',
+    cost: 'Win chance',
+    points: '{{points}} pts',
     course: {
       improving: 'Improving',
       steady: 'No clear change',

@@ -51,7 +51,9 @@ export function PatternCard({pattern, isFocus}: Props): ReactElement {
           <Figure value={percent(peerRate)} label={t('patterns.peers')} />
         )}
         <Figure
-          value={signed(-pattern.costPerGame, 1)}
+          value={t('patterns.points', {
+            points: signed(-pattern.costPerGame, 1),
+          })}
           label={t('patterns.cost')}
           accent="bad"
         />

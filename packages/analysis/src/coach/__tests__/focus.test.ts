@@ -1,0 +1,201 @@
+import {describe, expect, it} from 'vitest';
+import {firstFocus, focusOf, gradeFocus} from '../focus';
+import {advanceGoal} from '../goals';
+import {suggestGoal} from '../goalSuggestion';
+import {nextFocus} from '../nextFocus';
+import {patternsOf} from '../patterns';
+import {reviewWeek} from '../report';
+import {amount, count, HOUR_MS, played, recordOf, times} from './support';
+
+const MONDAY = 100;
+const FROM = MONDAY * HOUR_MS;
+const game = (pickOffs, lastHits = 44) => ({
+  habits: {
+    caught_alone: count(pickOffs, 0.7),
+    lane_last_hits: amount(lastHits, 44),
+  },
+});
+const kinds = games => patternsOf(games, undefined).map(({kind}) => kind);
+
+describe('patterns', () => {
+  it('need repeated evidence, and count only the games that can show them', () => {
+    expect(kinds(played([...times(19, game(0)), game(9)]))).toEqual([]);
+    const games = played([
+      ...times(9, game(3)),
+      ...times(7, game(0)),
+      ...times(4, {}),
+    ]);
+    const [pattern] = patternsOf(games, undefined);
+    expect(pattern.evidence).toContain('in 9 of 16 games');
+    expect(pattern.course).toBe('improving');
+    expect(pattern.matches[0].momentsSec).toHaveLength(3);
+  });
+
+  it('show a cause or its symptom, never both', () => {
+    const dying = (deaths, pickOffs) => ({
+      habits: {
+        dying_often: count(deaths, 6, 4),
+        caught_alone: count(pickOffs, 0.7),
+      },
+    });
+    expect(kinds(played(times(20, dying(9, 3))))).toEqual(['caught_alone']);
+    expect(kinds(played(times(20, dying(14, 2))))).toEqual(['dying_often']);
+  });
+
+  it('find playing on after losses, and a wide pool, from scoreboards alone', () => {
+    const tilted = played(
+      Array.from({length: 60}, (_, index) => ({
+        result: index % 3 === 2 ? 'win' : 'loss',
+        startedAt: index * 3 * HOUR_MS - (index % 3 === 1 ? 2.2 * HOUR_MS : 0),
+      })),
+    );
+    expect(kinds(tilted)).toEqual(['playing_on']);
+    const roaming = Array.from({length: 60}, (_, index) => ({
+      hero: index % 2 ? 8 : 20 + index,
+    }));
+    expect(kinds(played(roaming))).toEqual(['wide_pool']);
+  });
+});
+
+describe('the focus', () => {
+  const before = played(times(20, game(1, 24)));
+  const plan = firstFocus(before, FROM);
+  const turnAfter = (week, last = plan) => {
+    const games = [...played(week, MONDAY), ...before];
+    const {grade} = gradeFocus(last, games, Infinity);
+    return {grade, ...nextFocus({plan: last, grade}, games, 2 * FROM)};
+  };
+
+  it('lies halfway from the player to their peers', () => {
+    expect(plan).toMatchObject({
+      kind: 'lane_last_hits',
+      baseline: 24,
+      target: 34,
+      peers: 44,
+    });
+  });
+
+  it('goes to the dear weakness, not the cheap and steady one', () => {
+    const habits = {
+      not_stacking: amount(0, 2, 0.2),
+      caught_alone: count(2, 0.7),
+    };
+    expect(firstFocus(played(times(20, {habits})), 0).kind).toBe(
+      'caught_alone',
+    );
+  });
+
+  it('fits its target to each game, and passes over Turbo', () => {
+    const week = played(
+      [
+        {habits: {lane_last_hits: amount(20, 22)}},
+        {habits: {lane_last_hits: amount(40, 66)}},
+        {...game(0, 90), queue: 'turbo'},
+      ],
+      MONDAY,
+    );
+    expect(focusOf(plan, [...week, ...before], Infinity).games).toMatchObject([
+      {passed: true, figure: '20 (target: at least 17)'},
+      {passed: false, figure: '40 (target: at least 51)'},
+    ]);
+  });
+
+  it('is raised when met, kept when missed, and carried over when untested', () => {
+    expect(turnAfter(times(4, game(1, 36)))).toMatchObject({
+      grade: 'met',
+      next: {step: 'raised'},
+      plan: {target: 39, week: 2},
+    });
+    expect(turnAfter(times(4, game(1, 22)))).toMatchObject({
+      grade: 'missed',
+      next: {step: 'kept'},
+      plan: {target: 34, from: 2 * FROM},
+    });
+    expect(turnAfter(times(4, game(1, 31))).grade).toBe('closer');
+    expect(turnAfter([game(1, 50)])).toMatchObject({grade: 'untested', plan});
+  });
+
+  it('is never raised past the peers', () => {
+    const {plan: next} = turnAfter(times(4, game(1, 46)), {
+      ...plan,
+      target: 44,
+    });
+    expect(next.kind === plan.kind ? next.target : 44).toBe(44);
+  });
+
+  it('is replaced once the weakness is gone, or the role has changed', () => {
+    const support = {position: 5, habits: {caught_alone: count(3, 1)}};
+    for (const week of [times(20, game(3, 46)), times(10, support)]) {
+      expect(turnAfter(week)).toMatchObject({
+        next: {step: 'replaced'},
+        plan: {kind: 'caught_alone'},
+      });
+    }
+  });
+});
+
+describe('goals', () => {
+  const goal = change => ({
+    metric: 'deaths',
+    comparator: 'lte',
+    target: 5,
+    windowGames: 5,
+    habitKind: null,
+    turbo: false,
+    ticks: {},
+    setAt: 0,
+    metAt: null,
+    archivedAt: null,
+    ...change,
+  });
+  const dying = (...deaths) => played(deaths.map(each => ({deaths: each})));
+
+  it('need every game of a window, however the games were batched', () => {
+    expect(advanceGoal(goal({}), dying(0, 0, 6, 0, 0, 0, 0)).metAt).toBeNull();
+    expect(advanceGoal(goal({}), dying(0, 0, 0, 0)).metAt).toBeNull();
+    const run = dying(5, 5, 5, 5, 5, 9);
+    expect(advanceGoal(goal({}), run).metAt).toBe(12 * HOUR_MS);
+    expect(advanceGoal(goal({setAt: FROM}), run).metAt).toBeNull();
+  });
+
+  it('archive themselves twenty games after they are met', () => {
+    const after = games =>
+      advanceGoal(goal({}), dying(...times(5, 0), ...times(games, 9)));
+    expect(after(19).archivedAt).toBeNull();
+    expect(after(20).archivedAt).not.toBeNull();
+  });
+
+  it('take no GPM from Turbo', () => {
+    const gpm = goal({metric: 'gpm', comparator: 'gte', target: 600});
+    const turbo = played(times(5, {queue: 'turbo', gpm: 1400}));
+    expect(advanceGoal(gpm, turbo)).toMatchObject({metAt: null, games: []});
+  });
+
+  it('are suggested within reach, but never already met', () => {
+    const games = played([4, 3, 5, 1, 0, 1, 1, 0, 1, 1].map(n => game(n)));
+    const rule = suggestGoal('caught_alone', games);
+    expect(rule).toMatchObject({target: 1, windowGames: 10});
+    expect(advanceGoal(goal({...rule, setAt: FROM}), games).metAt).toBeNull();
+  });
+});
+
+describe('a report', () => {
+  const reportOn = week =>
+    reviewWeek(
+      recordOf([...played(week, MONDAY), ...played(times(20, game(2)))]),
+      {from: FROM, until: Infinity},
+      null,
+    );
+
+  it('reads each figure in its good direction', () => {
+    expect(reportOn(times(4, game(0, 20)))).toMatchObject({
+      improved: [expect.stringMatching(/^Pick-offs: 0.0 over 4 games, down/)],
+      needsWork: [expect.stringMatching(/^Last hits at 10:00: 20 .* down/)],
+    });
+  });
+
+  it('takes no praise from Turbo alone', () => {
+    const turbo = {...game(0, 90), queue: 'turbo', gpm: 1400};
+    expect(reportOn(times(4, turbo)).improved).toEqual([]);
+  });
+});
