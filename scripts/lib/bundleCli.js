@@ -17,7 +17,6 @@ const DEFINE_REQUIRE =
 /** Most of dotaconstants' bulk, and nothing that the coach reads. To use one, take it off this list. */
 const TOOLTIP_FIELDS = [
   'attrib',
-  'desc',
   'description',
   'hint',
   'lore',
