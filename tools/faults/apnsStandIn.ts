@@ -1,11 +1,14 @@
 import {generateKeyPairSync, verify} from 'node:crypto';
 import {once} from 'node:events';
+import {createServer, type IncomingHttpHeaders} from 'node:http2';
 import {
-  createServer,
-  type Http2Session,
-  type IncomingHttpHeaders,
-} from 'node:http2';
-import type {AddressInfo} from 'node:net';
+  connect,
+  createServer as createRelay,
+  type AddressInfo,
+  type Server,
+  type Socket,
+} from 'node:net';
+import {pipeline} from 'node:stream';
 import {json} from 'node:stream/consumers';
 import {PushAlert} from '@gma/contract';
 import {z} from 'zod';
@@ -49,7 +52,8 @@ export function wasDelivered({answer}: SeenPush): boolean {
 /** Apple's push service as its documents describe it, on loopback and without TLS. */
 export async function startApnsStandIn(): Promise<ApnsStandIn> {
   const keys = generateKeyPairSync('ec', {namedCurve: 'prime256v1'});
-  const sessions = new Set<Http2Session>();
+  const lines = new Set<Socket>();
+  const cut = (): void => lines.forEach(line => line.destroy());
 
   function isSigned({authorization = ''}: IncomingHttpHeaders): boolean {
     const [head, claims, signature = ''] = authorization
@@ -64,7 +68,7 @@ export async function startApnsStandIn(): Promise<ApnsStandIn> {
   }
 
   const server = createServer(async (request, reply) => {
-    const {headers, url, stream} = request;
+    const {headers, url} = request;
     const refuse = (status: number, reason: string): unknown =>
       reply.writeHead(status).end(
         JSON.stringify({
@@ -85,16 +89,25 @@ export async function startApnsStandIn(): Promise<ApnsStandIn> {
     const answer = standIn.answer(token);
     standIn.seen.push({token, headers, payload, answer});
     if (typeof answer === 'string') {
-      return stream.session?.destroy();
+      return cut();
     }
     return answer === 200 ? reply.end() : refuse(answer, REASONS[answer]);
   });
-  server.on('session', session => sessions.add(session));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const port = await listen(server);
+  // Connections are cut at a relay, as a network would cut them, and never from inside a live HTTP/2 session.
+  const relay = createRelay({noDelay: true}, line => {
+    lines.add(line);
+    pipeline(
+      line,
+      connect({port, host: '127.0.0.1', noDelay: true}),
+      line,
+      () => lines.delete(line),
+    );
+  });
 
   const standIn: ApnsStandIn = {
     env: {
-      APNS_URL: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+      APNS_URL: `http://127.0.0.1:${await listen(relay)}`,
       APNS_KEY: String(keys.privateKey.export({type: 'pkcs8', format: 'pem'})),
       APNS_KEY_ID: 'STANDINKEY',
       APNS_TEAM_ID: 'STANDINTEAM',
@@ -102,9 +115,15 @@ export async function startApnsStandIn(): Promise<ApnsStandIn> {
     seen: [],
     answer: () => 200,
     async close() {
-      sessions.forEach(session => session.destroy());
-      await once(server.close(), 'close');
+      cut();
+      server.close();
+      await once(relay.close(), 'close');
     },
   };
   return standIn;
+}
+
+async function listen(server: Server): Promise<number> {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return (server.address() as AddressInfo).port;
 }
