@@ -5,6 +5,7 @@ import {askCommand} from './commands/ask';
 import {companionCommand} from './commands/companion';
 import {reviewCommand} from './commands/review';
 import {serveCommand} from './commands/serve';
+import {workerCommand} from './commands/worker';
 import {reportFailure} from './terminal';
 
 // The reader has left, as `head` does once it has enough.
@@ -20,6 +21,7 @@ await new Command('gma')
   .description(description)
   .version(version)
   .addCommand(serveCommand(import.meta.dirname))
+  .addCommand(workerCommand(import.meta.dirname))
   .addCommand(reviewCommand())
   .addCommand(askCommand())
   .addCommand(companionCommand())

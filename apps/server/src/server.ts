@@ -21,12 +21,15 @@ import {FEATURES} from './features';
 import {findCaller} from './features/auth/sessions';
 import {claimDatabase} from './features/import/claimDatabase';
 import {ledgerIn} from './features/import/ledger';
+import {operationsFeature} from './features/operations';
 
 const CLOSE_GRACE_MS = 3000;
 
 export interface ServerOptions {
   /** 0 takes any free port. */
   port: number;
+  /** Without one, the process both answers requests and runs jobs. */
+  role?: 'api' | 'worker';
   dataDir: string;
   matchesDir?: string;
   /** The app's web build. */
@@ -56,6 +59,11 @@ export async function startServer(
   standIns: StandIns = {},
 ): Promise<RunningServer> {
   const config = readConfig(options.env);
+  if (options.role && !config.databaseUrl) {
+    throw new SetupError(
+      'Separate API and worker processes share their work through PostgreSQL. Set DATABASE_URL.',
+    );
+  }
   const {
     features = FEATURES,
     clock = new Clock(),
@@ -132,13 +140,17 @@ export async function startServer(
     }
 
     closers.push(() => closeApp(app));
-    await mountRoutes(app, ctx, {
-      features,
-      findCaller,
-      webRoot: options.webRoot,
-    });
+    await mountRoutes(
+      app,
+      ctx,
+      options.role === 'worker'
+        ? {features: [operationsFeature], findCaller}
+        : {features, findCaller, webRoot: options.webRoot, hasDocs: true},
+    );
     const port = await listen(app, config.host, options.port);
-    await ctx.jobs.startWorkers(ctx);
+    if (options.role !== 'api') {
+      await ctx.jobs.startWorkers(ctx);
+    }
     const host = config.host === '0.0.0.0' ? '127.0.0.1' : config.host;
     return {url: `http://${host}:${port}`, ctx, close};
   } catch (error) {

@@ -1,16 +1,17 @@
 import {statSync} from 'node:fs';
 import {join, resolve} from 'node:path';
-import {startServer} from '@gma/server';
+import {startServer, type ServerOptions} from '@gma/server';
 import {reportFailure} from '../terminal';
 
 export interface ServeOptions {
   port: number;
-  data: string;
+  data?: string;
   matches?: string;
+  role?: ServerOptions['role'];
 }
 
 export async function serve(
-  {port, data, matches}: ServeOptions,
+  {port, data = '.', matches, role}: ServeOptions,
   distDir: string,
 ): Promise<void> {
   if (matches !== undefined && !isFolder(matches)) {
@@ -21,13 +22,16 @@ export async function serve(
   try {
     const server = await startServer({
       port,
+      role,
       dataDir: resolve(data),
       matchesDir: matches && resolve(matches),
       webRoot: isFolder(webRoot) ? webRoot : undefined,
       migrationsDir: join(distDir, 'migrations'),
       env: process.env,
     });
-    console.log(`The coach is ready at ${server.url}`);
+    console.log(
+      `The ${role === 'worker' ? 'worker' : 'coach'} is ready at ${server.url}`,
+    );
     await stopRequested;
     await server.close();
   } catch (error) {

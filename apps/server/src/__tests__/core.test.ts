@@ -99,6 +99,6 @@ test.skipIf(!POSTGRES_URL)(
     await vi.waitFor(() => expect(heard).toEqual(['reconnected']), PATIENCE);
     await one.ctx.bus.publish(one.ctx.db, NEWS, 'from the other');
     await vi.waitFor(() => expect(heard).toContain('from the other'), PATIENCE);
-    expect(await clientOf(() => two.url).get('/health')).toEqual({ok: true});
+    expect(await clientOf(() => two.url).get('/ready')).toEqual({ok: true});
   },
 );

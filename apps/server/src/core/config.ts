@@ -14,6 +14,15 @@ export const HttpUrl = z
   })
   .transform(url => url.replace(/\/+$/, ''));
 
+/** Where a proxy of one's own stands: on the same machine, or in a private network. */
+const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
+const REQUESTS_PER_MINUTE = 6000;
+
+const Proxy = z.union(
+  [z.enum(PRIVATE_NETWORKS), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  {error: 'expected none, or addresses and ranges such as 10.0.0.0/8'},
+);
+
 const CoreSettings = z.object({
   PUBLIC_URL: HttpUrl.optional(),
   HOST: z.string().optional(),
@@ -26,6 +35,17 @@ const CoreSettings = z.object({
     .toLowerCase()
     .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
     .optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .toLowerCase()
+    .transform(list => (list === 'none' ? [] : list.split(/[\s,]+/)))
+    .pipe(z.array(Proxy))
+    .optional(),
+  REQUESTS_PER_MINUTE: z.coerce
+    .number({error: 'expected a whole number'})
+    .int('expected a whole number')
+    .positive('expected at least 1')
+    .optional(),
 });
 
 export interface Config {
@@ -35,6 +55,10 @@ export interface Config {
   host: string;
   databaseUrl: string | undefined;
   logLevel: string;
+  /** Only these may name the client's address, in X-Forwarded-For. */
+  trustedProxies: string[];
+  /** Local mode has no limit unless one is set. */
+  requestsPerMinute: number | undefined;
   /** For settings that a feature reads itself, with `readSettings`. */
   env: Env;
 }
@@ -72,6 +96,11 @@ export function readConfig(env: Env): Config {
     host: isLocal ? '127.0.0.1' : (settings.HOST ?? '0.0.0.0'),
     databaseUrl: settings.DATABASE_URL,
     logLevel: settings.LOG_LEVEL ?? (isLocal ? 'warn' : 'info'),
+    trustedProxies:
+      settings.TRUSTED_PROXIES ?? (isLocal ? [] : PRIVATE_NETWORKS),
+    requestsPerMinute:
+      settings.REQUESTS_PER_MINUTE ??
+      (isLocal ? undefined : REQUESTS_PER_MINUTE),
     env,
   };
 }

@@ -12,6 +12,7 @@ import {localFeature} from './local';
 import {matchesFeature} from './matches';
 import {metaFeature} from './meta';
 import {notificationsFeature} from './notifications';
+import {operationsFeature} from './operations';
 import {proFeature} from './pro';
 import {reportsFeature} from './reports';
 import {reviewsFeature} from './reviews';
@@ -37,5 +38,6 @@ export const FEATURES: readonly Feature[] = [
   billingFeature,
   liveFeature,
   accountFeature,
+  operationsFeature,
   localFeature,
 ];

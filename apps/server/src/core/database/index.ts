@@ -2,6 +2,7 @@ import type {Config} from '../config';
 import type {Log} from '../context';
 import type {Database} from './types';
 
+export {isOutage} from './isOutage';
 export type {Database, Db, Tx} from './types';
 
 export async function openDatabase(

@@ -6,11 +6,14 @@ import {notFound, sendError} from './errors';
 import {refuseForeignCallers, screenInput} from './guards';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+const RECEIVE_TIMEOUT_MS = 30_000;
 
 /** The HTTP server without routes. Its logger serves the whole process. */
 export function createApp(config: Config): FastifyInstance {
   const app = fastify({
     bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT_MS,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     frameworkErrors: sendError,
     logger: {
       level: config.logLevel,

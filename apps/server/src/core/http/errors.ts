@@ -1,6 +1,7 @@
 import {STATUS_CODES} from 'node:http';
 import {PlayerIdError, type ErrorReply} from '@gma/contract';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {isOutage} from '../database';
 
 /** A refusal. The app may show its message. */
 export class ApiError extends Error {
@@ -31,23 +32,38 @@ export function sendError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const refusal = refusalOf(err);
+  const refusal = refusalOf(err, request.routeOptions.bodyLimit);
   if (!refusal) {
     request.log.error({err}, 'A request failed');
   }
-  const {statusCode, code, message} =
-    refusal ??
-    new ApiError(500, 'internal', 'Something went wrong on our side.');
+  const {statusCode, code, message} = refusal ?? faultOf(err);
   const body: ErrorReply = {error: {code, message}};
   void reply.status(statusCode).type('application/json').send(body);
 }
 
-function refusalOf(error: FastifyError): ApiError | null {
+function faultOf(error: Error): ApiError {
+  return isOutage(error)
+    ? new ApiError(
+        503,
+        'unavailable',
+        'The coach is away for a moment. Try again.',
+      )
+    : new ApiError(500, 'internal', 'Something went wrong on our side.');
+}
+
+function refusalOf(error: FastifyError, bodyLimit: number): ApiError | null {
   if (error instanceof ApiError) {
     return error;
   }
   if (error instanceof PlayerIdError) {
     return new ApiError(400, 'bad_player_id', error.message);
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError(
+      413,
+      'payload_too_large',
+      `The body is over this route's limit of ${bodyLimit} bytes.`,
+    );
   }
   if (error.validation) {
     return badRequest(

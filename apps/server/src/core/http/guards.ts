@@ -5,6 +5,10 @@ const LOOPBACK_HOST = /^(?:127\.0\.0\.1|localhost|\[::1\])(:\d+)?$/i;
 const ESCAPED_NUL = /(?<!\\)(?:\\\\)*\\u0000/;
 const NUL_MESSAGE = 'Text cannot hold a NUL character.';
 
+export function bearerToken({headers}: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+}
+
 /** Local mode signs anyone in, so no web page but its own may reach it, by a request or by DNS rebinding. */
 export async function refuseForeignCallers({
   headers,

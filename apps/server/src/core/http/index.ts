@@ -1,2 +1,3 @@
 export {ApiError, badRequest, notFound, signedOut} from './errors';
+export {bearerToken} from './guards';
 export {PUBLIC, type Api, type Caller} from './types';

@@ -1,45 +1,58 @@
 import {resolve} from 'node:path';
 import compress from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import websocket from '@fastify/websocket';
 import {ErrorReply, WEB_SIGN_IN_PATH} from '@gma/contract';
-import {sql} from 'drizzle-orm';
 import type {FastifyInstance} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
+import {SECOND_MS} from '../clock';
 import type {Context} from '../context';
 import type {Feature} from '../feature';
+import {durations} from '../metrics';
 import {signedOut} from './errors';
+import {bearerToken} from './guards';
+import {limitRates} from './rateLimits';
 import type {Caller} from './types';
 
 const SOCKET_FRAME_LIMIT_BYTES = 64 * 1024;
 const HIDDEN = {schema: {hide: true}};
 
+const requestDurations = durations(
+  'gma_request_duration_seconds',
+  'From a request to the end of its reply',
+  ['method', 'route', 'status'],
+);
+
 interface Routes {
   features: readonly Feature[];
   findCaller(ctx: Context, token: string): Promise<Caller | null>;
-  webRoot: string | undefined;
+  webRoot?: string;
+  hasDocs?: boolean;
 }
 
 export async function mountRoutes(
   app: FastifyInstance,
   ctx: Context,
-  {features, findCaller, webRoot}: Routes,
+  {features, findCaller, webRoot, hasDocs}: Routes,
 ): Promise<void> {
   await app.register(websocket, {
     options: {maxPayload: SOCKET_FRAME_LIMIT_BYTES},
   });
-  await app.register(rateLimit, {global: false});
+  const countRequest = await limitRates(app, ctx.config.requestsPerMinute);
   if (!ctx.config.isLocal) {
     await app.register(compress, {globalDecompression: false});
   }
-  await mountDocs(app);
-  app.get('/health', async () => {
-    await ctx.db.execute(sql`select 1`);
-    return {ok: true};
-  });
+  if (hasDocs) {
+    await mountDocs(app);
+  }
+  app.addHook('onResponse', async ({method, routeOptions}, reply) =>
+    requestDurations(ctx).observe(
+      {method, route: routeOptions.url ?? 'unknown', status: reply.statusCode},
+      reply.elapsedTime / SECOND_MS,
+    ),
+  );
 
   app.decorateRequest('caller');
   for (const feature of features) {
@@ -52,16 +65,18 @@ export async function mountRoutes(
           response: {'4xx': ErrorReply, ...(route.schema?.response ?? {})},
         };
       });
-      scope.addHook('onRequest', async request => {
-        if (!request.routeOptions.config.isPublic) {
-          const token = /^Bearer +(\S+)$/i.exec(
-            request.headers.authorization ?? '',
-          )?.[1];
-          const caller = token && (await findCaller(ctx, token));
-          if (!caller) {
-            throw signedOut();
-          }
+      scope.addHook('onRequest', async (request, reply) => {
+        const {config} = request.routeOptions;
+        const token = !config.isPublic && bearerToken(request);
+        const caller = token && (await findCaller(ctx, token));
+        if (caller) {
           request.caller = caller;
+        }
+        if (config.rateLimit !== false) {
+          await countRequest(request, reply);
+        }
+        if (!caller && !config.isPublic) {
+          throw signedOut();
         }
       });
       await feature.routes?.(scope.withTypeProvider(), ctx);

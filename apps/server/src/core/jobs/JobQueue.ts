@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {sql} from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type {Bus, Topic} from '../bus';
+import {MINUTE_MS} from '../clock';
 import type {Context, Log} from '../context';
 import type {Database, Db} from '../database';
 import type {Job, Sweep} from './types';
@@ -18,6 +19,8 @@ const INDEXES = `
   create index if not exists job_waiting on pgboss.job (name, priority desc, created_on, id) where state < 'active';
   create index if not exists job_active on pgboss.job (id) where state = 'active'`;
 
+type Backlog = {queue: string; jobs: number; ageSec: number};
+
 export class JobQueue {
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
@@ -29,6 +32,7 @@ export class JobQueue {
   };
   private readonly jobs: Job<unknown>[];
   private timer: NodeJS.Timeout | undefined;
+  private sweptMinute = 0;
   private ticking: Promise<void> | null = null;
 
   constructor(
@@ -39,7 +43,8 @@ export class JobQueue {
     private readonly sweeps: Sweep[],
   ) {
     this.jobs = [...jobs, this.sweepJob];
-    this.boss = new PgBoss({db: database});
+    // pg-boss's cron leaves calls unawaited, so a database outage would end the process. Ticks start the sweeps.
+    this.boss = new PgBoss({db: database, schedule: false});
     this.boss.on('error', err => log.error({err}, 'The job queue failed'));
   }
 
@@ -50,7 +55,6 @@ export class JobQueue {
     for (const {name} of this.jobs) {
       await this.boss.createQueue(name, {name, policy: 'short'});
     }
-    await this.boss.schedule(this.sweepJob.name, '* * * * *');
   }
 
   async startWorkers(ctx: Context): Promise<void> {
@@ -58,9 +62,8 @@ export class JobQueue {
       this.workers.set(job.name, new Worker(ctx, this.boss, job));
     }
     this.bus.subscribe(JOB_ADDED, name => this.workers.get(name)?.wake());
+    await this.tick();
     this.timer = setInterval(() => this.tickOnce(), TICK_MS);
-    this.tickOnce();
-    await this.enqueue(ctx.db, this.sweepJob, [{}]);
   }
 
   /** Adds one job for each entry of `data`. Given a transaction, they exist only if it commits. A higher priority goes first. */
@@ -104,6 +107,17 @@ export class JobQueue {
     }
   }
 
+  /** The jobs of each kind that are due and have not started, and the age of the oldest. */
+  async backlog(): Promise<Backlog[]> {
+    const {rows} = await this.database.db.execute<Backlog>(sql`
+      select queue.name as queue, count(job.id)::int as jobs,
+        coalesce(extract(epoch from now() - min(greatest(job.created_on, job.start_after))), 0)::float as "ageSec"
+      from pgboss.queue
+      left join pgboss.job on job.name = queue.name and job.state < 'active' and job.start_after <= now()
+      group by queue.name`);
+    return rows;
+  }
+
   /** Waits for running jobs. `ctx.closing` has already stopped new ones. */
   async stop(): Promise<void> {
     await Promise.all([...this.workers.values()].map(each => each.finished()));
@@ -129,6 +143,11 @@ export class JobQueue {
     }
     await this.boss.expire();
     workers.forEach(worker => worker.wake());
+    const minute = Math.floor(Date.now() / MINUTE_MS);
+    if (minute !== this.sweptMinute) {
+      await this.enqueue(this.database.db, this.sweepJob, [{}]);
+      this.sweptMinute = minute;
+    }
   }
 }
 

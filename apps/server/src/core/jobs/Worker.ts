@@ -1,7 +1,14 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
 import type {Context} from '../context';
+import {durations} from '../metrics';
 import type {Job} from './types';
+
+const jobDurations = durations(
+  'gma_job_duration_seconds',
+  'How long a job ran in this process',
+  ['queue', 'outcome'],
+);
 
 /**
  * Runs one kind of job. pg-boss's own workers sleep between fetches, which would cap a
@@ -72,9 +79,12 @@ export class Worker {
   /** A finished job is deleted, not archived, so that the queue keeps no trace of a user. */
   private async run(entry: PgBoss.JobWithMetadata<unknown>): Promise<void> {
     const {ctx, boss, job} = this;
+    const ended = jobDurations(ctx).startTimer({queue: job.name});
     try {
       await job.run(ctx, entry.data);
+      ended({outcome: 'done'});
     } catch (err) {
+      ended({outcome: 'failed'});
       if (ctx.closing.aborted) {
         // Being interrupted is no failure: the next process starts it afresh.
         await ctx.jobs.enqueue(ctx.db, job, [entry.data], entry.priority);

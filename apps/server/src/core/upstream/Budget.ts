@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 import {MINUTE_MS} from '../clock';
 import {CallDeferredError} from './errors';
-import {exhaust, spend, type Charge} from './spend';
+import {callsSpent, exhaust, spend, type Charge} from './spend';
 import type {Limit, UpstreamContext} from './types';
 
 /** A short window is waited out. A day is not. */
@@ -27,6 +27,20 @@ export class Budget {
   async exhaust(limit: Limit): Promise<void> {
     await this.ctx.ledger(this.upstream, spending => ({
       spending: exhaust(spending, limit, this.ctx.clock.now().getTime()),
+    }));
+  }
+
+  /** The share of each limit that is spent in its current window. */
+  async used(
+    limits: readonly Limit[],
+  ): Promise<{window: string; share: number}[]> {
+    const now = this.ctx.clock.now().getTime();
+    const {spending} = await this.ctx.ledger(this.upstream, current => ({
+      spending: current,
+    }));
+    return limits.map(limit => ({
+      window: limit.name,
+      share: callsSpent(spending, limit, now) / limit.calls,
     }));
   }
 

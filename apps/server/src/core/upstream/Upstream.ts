@@ -51,6 +51,10 @@ export class Upstream {
     );
   }
 
+  budgetUsed(): ReturnType<Budget['used']> {
+    return this.budget.used(this.settings.limits);
+  }
+
   /** The validated reply. Whatever may pass is retried; then it throws an `UpstreamError`. */
   get<Schema extends z.ZodType>(
     path: string,

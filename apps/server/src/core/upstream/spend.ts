@@ -34,15 +34,22 @@ export function spend(
   let waitMs = 0;
   for (const limit of charge.limits) {
     const window = windowOf(limit, now);
-    const spent = spending[limit.name];
     const calls =
-      (spent?.window === window ? spent.calls : 0) +
-      Math.min(charge.cost, limit.calls);
+      callsSpent(spending, limit, now) + Math.min(charge.cost, limit.calls);
     const opensAt = window + opening(limit, calls, charge.urgency);
     waitMs = Math.max(waitMs, opensAt - now);
     after[limit.name] = {window, calls};
   }
   return waitMs > 0 ? {waitMs} : {spending: after, waitMs};
+}
+
+export function callsSpent(
+  spending: Spending,
+  limit: Limit,
+  now: number,
+): number {
+  const spent = spending[limit.name];
+  return spent?.window === windowOf(limit, now) ? spent.calls : 0;
 }
 
 /** For when the upstream says that a limit is reached, whatever our own count. */

@@ -1,0 +1,22 @@
+import {InvalidArgumentError, Option, type Command} from 'commander';
+
+const LAST_PORT = 65535;
+
+/** Adds what `serve` and `worker` both take. */
+export function backendOptions(command: Command, defaultPort: number): Command {
+  return command
+    .addOption(
+      new Option('--port <N>', 'the port to listen on; 0 takes a free one')
+        .env('PORT')
+        .argParser(parsePort)
+        .default(defaultPort),
+    )
+    .option('--matches <DIR>', 'serve these match files, not the samples');
+}
+
+function parsePort(text: string): number {
+  if (!/^\d+$/.test(text.trim()) || Number(text) > LAST_PORT) {
+    throw new InvalidArgumentError(`Give a number from 0 to ${LAST_PORT}.`);
+  }
+  return Number(text);
+}

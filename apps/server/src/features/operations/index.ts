@@ -1,0 +1,77 @@
+import {sql} from 'drizzle-orm';
+import {z} from 'zod';
+import {readSettings} from '../../core/config';
+import type {Feature} from '../../core/feature';
+import {ApiError, bearerToken, PUBLIC} from '../../core/http';
+import {hashOf} from '../../core/secrets';
+import {scraped} from './gauges';
+
+const Settings = z.object({
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^[!-~]{16,}$/, 'expected at least 16 characters, with no space')
+    .optional(),
+});
+
+const Ok = z.object({ok: z.literal(true)});
+const OK = {ok: true} as const;
+/** Probes come every few seconds, and must be answered whoever shares their address. */
+const PROBE = {
+  config: {...PUBLIC, rateLimit: false},
+  logLevel: 'warn',
+} as const;
+
+/** For whoever runs the backend. A worker serves these routes and no others. */
+export const operationsFeature: Feature = {
+  name: 'operations',
+  routes(api, ctx) {
+    api.get(
+      '/health',
+      {
+        ...PROBE,
+        schema: {summary: 'The process has started', response: {200: Ok}},
+      },
+      async () => OK,
+    );
+
+    api.get(
+      '/ready',
+      {
+        ...PROBE,
+        schema: {
+          summary: 'The process reaches its database; else 503',
+          response: {200: Ok},
+        },
+      },
+      async () => {
+        await ctx.db.execute(sql`select 1`);
+        return OK;
+      },
+    );
+
+    const {METRICS_TOKEN: token} = readSettings(Settings, ctx.config.env);
+    if (!token && !ctx.config.isLocal) {
+      return;
+    }
+    api.get(
+      '/metrics',
+      {
+        config: PUBLIC,
+        logLevel: PROBE.logLevel,
+        schema: {summary: 'Prometheus metrics; the token is METRICS_TOKEN'},
+      },
+      async (request, reply) => {
+        // Comparing hashes takes a time that tells nothing of the token.
+        if (token && hashOf(bearerToken(request) ?? '') !== hashOf(token)) {
+          throw new ApiError(
+            401,
+            'unauthorized',
+            'Send METRICS_TOKEN as the bearer token.',
+          );
+        }
+        const metrics = scraped(ctx);
+        return reply.type(metrics.contentType).send(await metrics.metrics());
+      },
+    );
+  },
+};
