@@ -28,14 +28,19 @@ export function nextItemsOf(
     return [];
   }
   const planned = [...game.everHeld];
+  // Buying a later item passes an option over too.
+  const passedSec = Math.max(
+    game.clockSec - SKIPPED_SEC,
+    ...build.items
+      .filter(({key}) => ownsOrUpgraded(planned, key))
+      .map(({usualSec}) => usualSec),
+  );
   return build.items
     .map(usual => {
       const answer = answerNote(usual.key, heroId, build.position, enemies);
       return {...usual, answer, isStaple: usual.share >= STAPLE || !!answer};
     })
-    .filter(
-      each => each.isStaple || game.clockSec < each.usualSec + SKIPPED_SEC,
-    )
+    .filter(each => each.isStaple || each.usualSec > passedSec)
     .sort((a, b) => Number(b.isStaple) - Number(a.isStaple))
     .flatMap(({key, share, answer}) => {
       const item = itemByKey(key);

@@ -12,7 +12,7 @@ const strings = {
   code: {
     title: 'Waiting for the code',
     label: 'Pair code {{digits}}',
-    run: 'On the computer that runs Dota 2, run: gma companion --server {{server}}',
+    run: 'On the computer that runs Dota 2, run:\ngma companion --server {{server}}',
     type: 'Type this code there. To try Live without Dota 2, add --demo.',
     expires: 'Expires in {{time}}',
     expired: 'This code has expired.',
@@ -35,7 +35,7 @@ const strings = {
     title: 'Waiting for a game',
     ready: 'Dota 2 is connected. Help starts with your next draft.',
     silent:
-      'Start Dota 2 with the launch option -gamestateintegration, and keep the companion open.',
+      'Keep the companion open, and start Dota 2 with this launch option:\n-gamestateintegration',
   },
   suggestions: 'Best heroes for you',
   threats: 'Threats to watch',

@@ -11,6 +11,8 @@ import {liveSessions, type LiveSessionRow} from './tables';
 
 /** Most posts move only the clock and gold. Those travel on the bus, and are stored this often. */
 const STORE_EVERY_MS = 5 * SECOND_MS;
+/** The timers follow the stored clock, so a jump cannot wait. */
+const CLOCK_JUMP_SEC = 10;
 
 export async function takeDigest(
   ctx: Context,
@@ -25,6 +27,8 @@ export async function takeDigest(
   const now = ctx.clock.now();
   const hasChanged =
     Math.abs(Number(now) - Number(session.lastEventAt)) >= STORE_EVERY_MS ||
+    Math.abs((next.game?.clockSec ?? 0) - (session.game?.clockSec ?? 0)) >=
+      CLOCK_JUMP_SEC ||
     gistOf(next) !== gistOf(session);
 
   // Leaving for the menu counts too: many players do, as the Ancient falls.

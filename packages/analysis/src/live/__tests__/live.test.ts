@@ -115,6 +115,15 @@ describe('next items', () => {
     );
   });
 
+  test('drops an option that the player has passed over', () => {
+    const game = follow([{clockSec: 1000, items: ['bfury', 'manta']}]);
+    expect(nextItemsOf(game, JUGGERNAUT, 1, []).map(({key}) => key)).toEqual([
+      'butterfly',
+      'ultimate_scepter',
+      'blink',
+    ]);
+  });
+
   test('counts the parts held, and remembers an item that has left the slots', () => {
     const first = game => nextItemsOf(game, JUGGERNAUT, 1, [])[0];
     const cost = key => ITEMS.find(item => item.key === key).cost;
