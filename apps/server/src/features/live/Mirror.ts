@@ -97,7 +97,7 @@ export class Mirror {
 
   /** Only ever the caller's own: the code merely has to agree. */
   private async readSession(): Promise<LiveSessionRow> {
-    const found = await findSession(this.ctx, 'userId', this.peer.caller.id);
+    const found = await findSession(this.ctx).byUser(this.peer.caller.id);
     requireUltimate(found?.plan ?? this.peer.caller.plan);
     const isOurs = this.sessionId
       ? found?.session.id === this.sessionId

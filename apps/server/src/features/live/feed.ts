@@ -5,7 +5,7 @@ import {SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {currentFocusKind} from '../coach/focusQueries';
 import {awaitMatch} from './awaitedMatches';
-import {LIVE_NEWS} from './news';
+import {announcePost} from './news';
 import {NO_CHOICES, pulseOf} from './sessions';
 import {liveSessions, type LiveSessionRow} from './tables';
 
@@ -50,7 +50,7 @@ export async function takeDigest(
         ),
       );
   }
-  await ctx.bus.publish(ctx.db, LIVE_NEWS, {
+  await announcePost(ctx)({
     userId,
     hasChanged,
     beat: {pulse: digest && pulseOf(digest)},

@@ -101,7 +101,7 @@ export async function sessionOfCompanion(
   authorization = '',
 ): Promise<LiveSessionRow> {
   const token = authorization.replace(/^Bearer +/i, '');
-  const found = await findSession(ctx, 'tokenHash', hashOf(token));
+  const found = await findSession(ctx).byTokenHash(hashOf(token));
   if (!found) {
     throw new ApiError(401, 'unpaired', 'This computer is no longer paired.');
   }

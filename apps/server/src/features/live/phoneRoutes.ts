@@ -31,7 +31,7 @@ export function phoneRoutes(api: Api, ctx: Context): void {
       },
     },
     async ({caller}) => {
-      const found = await findSession(ctx, 'userId', caller.id);
+      const found = await findSession(ctx).byUser(caller.id);
       return {
         session:
           found?.plan === 'ultimate'
@@ -80,7 +80,9 @@ export function phoneRoutes(api: Api, ctx: Context): void {
 export function phoneSocket(api: Api, ctx: Context): void {
   /** Its events are user IDs. */
   const phones = new EventEmitter().setMaxListeners(0);
-  ctx.bus.subscribe(LIVE_NEWS, news => phones.emit(news.userId, news));
+  ctx.bus.subscribe(LIVE_NEWS, batch =>
+    batch.forEach(news => phones.emit(news.userId, news)),
+  );
 
   socketRoute<LiveFrame, LiveHello>(api, ctx, {
     path: LIVE_SOCKET_PATH,

@@ -4,6 +4,7 @@ import {MINUTE_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
 import {ApiError, notFound} from '../../core/http';
 import {users} from '../auth/tables';
+import {batched} from './batched';
 import {announceChange} from './news';
 import {liveSessions, type LiveSessionRow} from './tables';
 
@@ -18,32 +19,30 @@ export const NO_CHOICES: LiveChoices = {
   bans: [],
 };
 
-export interface OwnedSession {
+interface OwnedSession {
   session: LiveSessionRow;
   plan: Plan;
 }
 
-const lookups = perServer(({db}) => {
-  const by = (
-    column: 'userId' | 'tokenHash',
-  ): {execute(values: {value: string}): Promise<OwnedSession[]>} =>
-    db
+type Lookup = (value: string) => Promise<OwnedSession | undefined>;
+
+export const findSession = perServer(({db}) => {
+  function by(column: 'userId' | 'tokenHash'): Lookup {
+    const query = db
       .select({session: liveSessions, plan: users.plan})
       .from(liveSessions)
       .innerJoin(users, eq(users.id, liveSessions.userId))
-      .where(eq(liveSessions[column], sql.placeholder('value')))
+      .where(sql`${liveSessions[column]} = any(${sql.placeholder('values')})`)
       .prepare(`live_by_${column}`);
-  return {userId: by('userId'), tokenHash: by('tokenHash')};
+    return batched(async values => {
+      const rows = await query.execute({values});
+      return values.map(value =>
+        rows.find(({session}) => session[column] === value),
+      );
+    });
+  }
+  return {byUser: by('userId'), byTokenHash: by('tokenHash')};
 });
-
-export async function findSession(
-  ctx: Context,
-  column: 'userId' | 'tokenHash',
-  value: string,
-): Promise<OwnedSession | undefined> {
-  const [found] = await lookups(ctx)[column].execute({value});
-  return found;
-}
 
 export function requireUltimate(plan: Plan): void {
   if (plan !== 'ultimate') {
