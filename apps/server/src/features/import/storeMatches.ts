@@ -68,12 +68,18 @@ export async function storeMatches(
       tx,
       recipients.map(each => each.userId),
     );
-    if (present.length === 0 || matchRows.length === 0) {
+    // What was fetched for a user who has since deleted their data must not be stored.
+    const isOrphaned =
+      importer && !present.some(user => user.id === importer.userId);
+    const wanted = matchRows.filter(row =>
+      present.some(user => row.accountIds.includes(user.accountId)),
+    );
+    if (isOrphaned || wanted.length === 0) {
       return;
     }
     const added = await tx
       .insert(matches)
-      .values(matchRows)
+      .values(wanted)
       .onConflictDoNothing()
       .returning({matchId: matches.id, checkAt: matches.replayCheckAt});
     await ctx.jobs.enqueue(

@@ -10,12 +10,13 @@ import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {importStatus} from '../import/status';
 import {matchDetail} from './detail';
+import {forgetPlayer} from './forgetPlayer';
 import {storeLobbies} from './lobbies';
 import {pageOfGames} from './queries';
 
 export const matchesFeature: Feature = {
   name: 'matches',
-  hooks: [storeLobbies],
+  hooks: [storeLobbies, forgetPlayer],
   routes(api, ctx) {
     api.get(
       '/matches',
