@@ -5,6 +5,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {queryClient} from '@core/api';
 import {PlanWatcher} from '@core/billing';
+import {watchConnection} from '@core/connectivity';
 import {restoreSession, useToken} from '@core/session';
 import {RootNavigator} from '@navigation/RootNavigator';
 
@@ -13,6 +14,7 @@ export function App(): ReactElement {
   useEffect(() => {
     void restoreSession();
   }, []);
+  useEffect(watchConnection, []);
 
   return (
     <GestureHandlerRootView>

@@ -16,6 +16,11 @@ const strings = {
       'The coach cannot be reached. Check your connection and try again.',
     unexpected: 'Something went wrong on our side. Try again in a moment.',
   },
+  offline: {
+    title: 'Offline',
+    text: 'Showing what is saved on this phone.',
+    returns: 'It comes back as soon as the coach can be reached.',
+  },
   tabs: {
     Matches: 'Matches',
     Stats: 'Stats',

@@ -1,6 +1,7 @@
 import {ErrorReply} from '@gma/contract';
 import type {ZodType} from 'zod';
 import {API_URL} from '../config';
+import {checkConnection} from '../connectivity';
 import {currentToken, endSession} from '../session';
 import {ApiError} from './ApiError';
 
@@ -34,6 +35,7 @@ export async function send(
     body: JSON.stringify(body),
   })
     .catch((cause: Error) => {
+      void checkConnection();
       throw new ApiError(0, 'unreachable', cause.message);
     })
     .finally(() => clearTimeout(timer));
@@ -42,6 +44,10 @@ export async function send(
   }
 
   const error = await readError(response);
+  if (!error.refused) {
+    // It may be a gateway's answer, with no backend behind it.
+    void checkConnection();
+  }
   // A late answer to an earlier session must not act on this one.
   if (token && token === currentToken()) {
     if (error.status === 401) {
@@ -60,8 +66,13 @@ export async function request<Reply>(
   path: string,
   body?: unknown,
 ): Promise<Reply> {
-  const response = await send(method, path, body);
-  return schema.parse(await response.json());
+  const token = currentToken();
+  const reply: unknown = await (await send(method, path, body)).json();
+  // One account's data must never reach the next one's cache.
+  if (token && token !== currentToken()) {
+    throw new ApiError(401, 'signed_out', 'This session has ended.');
+  }
+  return schema.parse(reply);
 }
 
 async function readError(response: Response): Promise<ApiError> {

@@ -1,4 +1,4 @@
-import {focusManager, QueryClient} from '@tanstack/react-query';
+import {focusManager, onlineManager, QueryClient} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {ApiError} from './ApiError';
 
@@ -14,7 +14,10 @@ export const queryClient = new QueryClient({
       networkMode: 'always',
       refetchOnReconnect: true,
       retry: (failures, error) =>
-        failures < RETRIES && error instanceof ApiError && !error.refused,
+        failures < RETRIES &&
+        onlineManager.isOnline() &&
+        error instanceof ApiError &&
+        !error.refused,
       retryDelay: failures => 500 * 2 ** failures,
     },
     mutations: {networkMode: 'always'},

@@ -1,6 +1,8 @@
+import noop from 'lodash/noop';
 import {useSyncExternalStore} from 'react';
 import {queryClient} from '../api/queryClient';
 import {clearAccountStorage} from '../storage';
+import {closeOfflineCache, openOfflineCache} from '../storage/offlineCache';
 import {eraseToken, readToken, writeToken} from './tokenStore';
 
 /** `undefined` until the keystore has answered; `null` when signed out. */
@@ -28,13 +30,20 @@ export function useToken(): Token {
 }
 
 export async function restoreSession(): Promise<void> {
-  publish(await readToken().catch(() => null));
+  const stored = await readToken().catch(() => null);
+  return stored ? enter(stored) : publish(null);
 }
 
 export async function beginSession(newToken: string): Promise<void> {
   await forgetAccount();
   await writeToken(newToken);
-  publish(newToken);
+  await enter(newToken);
+}
+
+/** The cache comes first, so that no screen starts empty. Without it, the app still works online. */
+async function enter(next: string): Promise<void> {
+  await openOfflineCache(next).catch(noop);
+  publish(next);
 }
 
 /** Signs out on this phone, and leaves nothing of the account on it. */
@@ -44,6 +53,7 @@ export async function endSession(): Promise<void> {
 }
 
 async function forgetAccount(): Promise<void> {
+  closeOfflineCache();
   await clearAccountStorage();
   queryClient.removeQueries();
 }

@@ -3,7 +3,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import type {ZodType} from 'zod';
 
 /** Everything under this prefix belongs to the signed-in account. */
-const ACCOUNT_PREFIX = 'gma.account.';
+export const ACCOUNT_PREFIX = 'gma.account.';
 
 export async function clearAccountStorage(): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();

@@ -25,6 +25,12 @@ const strings = {
     background: 'Continue in the background',
     skip: 'Continue without matches',
   },
+  onHold: {
+    headline: 'No matches imported',
+    subline:
+      'This account is empty. Your public games are imported only when you ask.',
+    begin: 'Import my matches',
+  },
   blocked: {
     private: {
       headline: 'Public match data is off',

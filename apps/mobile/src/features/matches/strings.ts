@@ -24,6 +24,7 @@ const strings = {
     title: 'No public matches yet',
     hint: 'Play a game, then check again.',
   },
+  olderOffline: 'The rest of your history needs a connection',
   noneFound: {
     title: 'No matches found',
     hint: 'Try another hero or match ID, or clear the filters.',

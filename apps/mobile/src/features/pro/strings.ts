@@ -16,6 +16,7 @@ const strings = {
     title: 'No pro game is live',
     hint: 'Games show here as they start.',
   },
+  liveOffline: 'Live games need a connection',
   locked: 'The pro scene is part of Pro and Ultimate.',
 } as const;
 

@@ -3,6 +3,7 @@ import {registerStrings} from '@core/i18n';
 const strings = {
   title: 'Review',
   offer: {
+    offline: 'A new review needs a connection.',
     create: 'Review',
     open: 'Open review',
     scoreboardOnly:

@@ -21,6 +21,7 @@ export * from './Layout';
 export * from './LineChart';
 export * from './ListRow';
 export * from './NumberedSteps';
+export * from './Offline';
 export * from './PageFrame';
 export * from './PageScroll';
 export * from './ProgressBar';

@@ -13,6 +13,11 @@ export function winChance(p: number): string {
   return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;
 }
 
+/** A rate of 0..1, as `52%` or `52.4%`. */
+export function percent(rate: number, decimals = 0): string {
+  return `${(rate * 100).toFixed(decimals)}%`;
+}
+
 /** `+4`, `−2.5`, `0`. */
 export function signed(value: number, decimals = 0): string {
   const size = Math.abs(value).toFixed(decimals);

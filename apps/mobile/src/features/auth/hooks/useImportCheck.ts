@@ -2,6 +2,7 @@ import {MatchPage, type ImportStatus} from '@gma/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {request} from '@core/api';
+import {isImportOnHold, releaseImport} from '@core/session/deletion';
 import {
   importStatusQuery,
   startImport,
@@ -15,6 +16,7 @@ type Obstacle = 'private' | 'none' | 'sourceDown';
 
 type Stage =
   | {name: 'starting'}
+  | {name: 'onHold'}
   | {name: 'importing'; status: ImportStatus}
   | {name: 'blocked'; obstacle: Obstacle}
   | {name: 'failed'; error: Error};
@@ -22,17 +24,24 @@ type Stage =
 interface ImportCheck {
   stage: Stage;
   retry: () => void;
+  /** Starts an import that is on hold. */
+  begin: () => void;
   skip: () => void;
 }
 
-/** Starts the import, and moves on to Home as soon as there are games to show. */
+/** Starts the import, unless a deletion has put it on hold, and moves on to Home as soon as there are games to show. */
 export function useImportCheck(): ImportCheck {
   const [, setChecked] = useImportChecked();
   const start = useMutation({
-    mutationFn: async () => {
+    mutationFn: async ({isAsked}: {isAsked: boolean}) => {
       const {matches} = await request(MatchPage, 'GET', '/matches?limit=1');
-      await startImport();
-      return {returning: matches.length > 0};
+      const returning = matches.length > 0;
+      const isOnHold = !isAsked && !returning && (await isImportOnHold());
+      if (!isOnHold) {
+        await startImport();
+        await releaseImport();
+      }
+      return {returning, isOnHold};
     },
   });
   const {
@@ -41,7 +50,7 @@ export function useImportCheck(): ImportCheck {
     dataUpdatedAt,
   } = useQuery({
     ...importStatusQuery,
-    enabled: start.isSuccess,
+    enabled: start.isSuccess && !start.data.isOnHold,
   });
   const hasWaited = dataUpdatedAt - start.submittedAt > LONGEST_WAIT_MS;
   const done =
@@ -50,7 +59,7 @@ export function useImportCheck(): ImportCheck {
       (!!status?.imported && (!status.running || hasWaited)));
 
   const {mutate} = start;
-  useEffect(() => mutate(), [mutate]);
+  useEffect(() => mutate({isAsked: false}), [mutate]);
   useEffect(() => {
     if (done) {
       setChecked(true);
@@ -62,6 +71,9 @@ export function useImportCheck(): ImportCheck {
     if (error && !start.isPending) {
       return {name: 'failed', error};
     }
+    if (start.data?.isOnHold) {
+      return {name: 'onHold'};
+    }
     if (!start.isSuccess || start.data.returning || !status) {
       return {name: 'starting'};
     }
@@ -71,7 +83,8 @@ export function useImportCheck(): ImportCheck {
   };
   return {
     stage: stageNow(),
-    retry: () => mutate(),
+    retry: () => mutate({isAsked: false}),
+    begin: () => mutate({isAsked: true}),
     skip: () => setChecked(true),
   };
 }

@@ -12,7 +12,7 @@ import {AUTH} from '../strings';
 export function ImportCheckScreen(): ReactElement {
   const {t} = useTranslation([AUTH, COMMON]);
   const errorText = useErrorText();
-  const {stage, retry, skip} = useImportCheck();
+  const {stage, retry, begin, skip} = useImportCheck();
 
   if (stage.name === 'starting') {
     return <Spinner />;
@@ -22,6 +22,26 @@ export function ImportCheckScreen(): ReactElement {
       <Landing headline={t('import.headline')} subline={t('import.subline')}>
         <ImportProgress status={stage.status} />
         <Button kind="link" label={t('import.background')} onPress={skip} />
+      </Landing>
+    );
+  }
+  const exits = (
+    <>
+      <Button kind="link" label={t('import.skip')} onPress={skip} />
+      <Button
+        kind="link"
+        label={t('common:signOut')}
+        onPress={() => void signOut()}
+      />
+    </>
+  );
+  if (stage.name === 'onHold') {
+    return (
+      <Landing headline={t('onHold.headline')} subline={t('onHold.subline')}>
+        <Column gap="sm">
+          <Button label={t('onHold.begin')} onPress={begin} />
+          {exits}
+        </Column>
       </Landing>
     );
   }
@@ -41,12 +61,7 @@ export function ImportCheckScreen(): ReactElement {
       {blocked && stage.obstacle !== 'sourceDown' && <PublicDataSteps />}
       <Column gap="sm">
         <Button label={t('common:retry')} onPress={retry} />
-        <Button kind="link" label={t('import.skip')} onPress={skip} />
-        <Button
-          kind="link"
-          label={t('common:signOut')}
-          onPress={() => void signOut()}
-        />
+        {exits}
       </Column>
     </Landing>
   );

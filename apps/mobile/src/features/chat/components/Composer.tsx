@@ -6,6 +6,7 @@ import {
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
+import {useOffline} from '@core/connectivity';
 import {
   AppText,
   Chip,
@@ -22,7 +23,6 @@ import {
   TOUCH_TARGET,
   typography,
 } from '@shared/constants';
-import {useCanChat} from '../hooks/useCanChat';
 import {CHAT} from '../strings';
 
 interface Props {
@@ -40,7 +40,7 @@ export function Composer({
 }: Props): ReactElement {
   const {t} = useTranslation(CHAT);
   const [draft, setDraft] = useState('');
-  const canChat = useCanChat();
+  const canChat = !useOffline();
   const isReady = canChat && !isBusy;
   const {data: question} = QuestionText.safeParse(draft);
 

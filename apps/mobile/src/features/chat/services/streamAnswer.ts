@@ -1,6 +1,7 @@
 import {ErrorReply} from '@gma/contract';
 import {ApiError} from '@core/api';
 import {API_URL} from '@core/config';
+import {checkConnection} from '@core/connectivity';
 import {currentToken} from '@core/session';
 
 const TIMEOUT_MS = 120_000;
@@ -26,8 +27,10 @@ export function streamAnswer(
     );
     xhr.onload = () =>
       xhr.status === 200 ? resolve() : reject(refusalIn(xhr));
-    xhr.onerror = xhr.ontimeout = () =>
+    xhr.onerror = xhr.ontimeout = () => {
+      void checkConnection();
       reject(new ApiError(0, 'unreachable', 'The answer did not arrive'));
+    };
     xhr.send(JSON.stringify({text}));
   });
 }

@@ -3,6 +3,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
+import type {MatchCache} from '@core/storage/keptQueries';
 import {
   AppText,
   Button,
@@ -10,6 +11,7 @@ import {
   EmptyState,
   ErrorNote,
   LoadFailure,
+  OnlineOnly,
   Row,
   SearchField,
   Spinner,
@@ -17,7 +19,6 @@ import {
 import {space} from '@shared/constants';
 import {useMatchList} from '../hooks/useMatchList';
 import type {Refresh} from '../hooks/useRefresh';
-import type {MatchCache} from '../services/matchCache';
 import {MATCHES} from '../strings';
 import {FilterChips} from './FilterChips';
 import {ImportNotices} from './ImportNotices';
@@ -42,10 +43,14 @@ export function MatchList({cache, refresh}: Props): ReactElement {
 
   const renderFoot = (): ReactElement | null => {
     if (!cache.complete) {
-      return list.olderError ? (
-        <LoadFailure error={list.olderError} onRetry={list.loadOlder} />
-      ) : (
-        <Spinner />
+      return (
+        <OnlineOnly reason={t('olderOffline')}>
+          {list.olderError ? (
+            <LoadFailure error={list.olderError} onRetry={list.loadOlder} />
+          ) : (
+            <Spinner />
+          )}
+        </OnlineOnly>
       );
     }
     if (cache.matches.length > 0) {

@@ -1,11 +1,12 @@
 import type {MatchRow} from '@gma/contract';
 import {useMutation} from '@tanstack/react-query';
 import {useEffect, useMemo, useState} from 'react';
+import {useOffline} from '@core/connectivity';
 import {useStoredState} from '@core/storage';
+import type {MatchCache} from '@core/storage/keptQueries';
 import {useHeroLookup} from '@shared/queries/heroes';
 import {loadOlderMatches} from '../queries/matchList';
 import {filterMatches, MatchFilters} from '../services/filterMatches';
-import type {MatchCache} from '../services/matchCache';
 
 const NO_FILTERS: MatchFilters = {};
 
@@ -37,14 +38,18 @@ export function useMatchList({
     NO_FILTERS,
   );
   const [wantsAll, setWantsAll] = useState(false);
-  const {mutate, isPending, error} = useMutation({
+  const {mutate, isPending, error, reset} = useMutation({
     mutationFn: loadOlderMatches,
   });
+
+  // An outage's failure must not outlast it.
+  const isOffline = useOffline();
+  useEffect(() => reset(), [isOffline, reset]);
 
   const narrowed =
     search.trim() !== '' ||
     Object.values(filters).some(value => value !== undefined);
-  const next = complete || isPending ? null : cursor;
+  const next = complete || isPending || isOffline ? null : cursor;
 
   // A search must cover the whole history, not only what has been scrolled to.
   useEffect(() => {

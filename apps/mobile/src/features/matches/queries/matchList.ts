@@ -1,7 +1,8 @@
 import {MatchPage, MAX_MATCH_PAGE} from '@gma/contract';
 import {queryOptions} from '@tanstack/react-query';
 import {queryClient, request} from '@core/api';
-import {withNewest, withOlder, type MatchCache} from '../services/matchCache';
+import type {MatchCache} from '@core/storage/keptQueries';
+import {withNewest, withOlder} from '../services/matchCache';
 
 function fetchPage(cursor?: string): Promise<MatchPage> {
   const from = cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';

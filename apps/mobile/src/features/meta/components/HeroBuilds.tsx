@@ -1,10 +1,9 @@
 import type {HeroInfo} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {percent} from '@features/stats/percent';
 import {AppText, ArtTile, Card, Section, Timeline} from '@shared/components';
 import {COMMON} from '@shared/strings';
-import {dotted, gameClock} from '@shared/utils/format';
+import {dotted, gameClock, percent} from '@shared/utils/format';
 import {META} from '../strings';
 
 export function HeroBuilds({

@@ -2,7 +2,6 @@ import type {HeroStat, Meta} from '@gma/contract';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import {percent} from '@features/stats/percent';
 import {
   AppText,
   Callout,
@@ -13,7 +12,7 @@ import {
 } from '@shared/components';
 import {space} from '@shared/constants';
 import {useHeroLookup} from '@shared/queries/heroes';
-import {signed} from '@shared/utils/format';
+import {percent, signed} from '@shared/utils/format';
 import {searchKey} from '@shared/utils/searchKey';
 import {useBracketName} from '../hooks/useBracketName';
 import {META} from '../strings';

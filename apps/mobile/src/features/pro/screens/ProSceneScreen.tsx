@@ -7,6 +7,7 @@ import {LockedNote} from '@features/meta/components/LockedNote';
 import {
   Chip,
   ChipBar,
+  OnlineOnly,
   PageFrame,
   PageScroll,
   QueryState,
@@ -41,7 +42,13 @@ export function ProSceneScreen(): ReactElement {
                   ))}
                 </ChipBar>
               </View>
-              <ProRows key={kind} kind={kind} />
+              {kind === 'liveGame' ? (
+                <OnlineOnly reason={t('liveOffline')}>
+                  <ProRows kind={kind} />
+                </OnlineOnly>
+              ) : (
+                <ProRows key={kind} kind={kind} />
+              )}
             </>
           )
         }

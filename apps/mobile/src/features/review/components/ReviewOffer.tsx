@@ -4,7 +4,8 @@ import {useQuery} from '@tanstack/react-query';
 import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, ErrorNote} from '@shared/components';
+import {useOffline} from '@core/connectivity';
+import {AppText, Button, ErrorNote, OfflineReason} from '@shared/components';
 import {meQuery} from '@shared/queries/me';
 import {useReviewRequest} from '../queries/review';
 import {REVIEW} from '../strings';
@@ -15,6 +16,7 @@ export function ReviewOffer({match}: {match: MatchDetail}): ReactElement {
   const navigation = useNavigation();
   const {data: me} = useQuery(meQuery);
   const {mutate, isPending, error} = useReviewRequest();
+  const isOffline = useOffline();
   const open = ({id}: {id: string}): void =>
     navigation.navigate('Review', {reviewId: id});
 
@@ -48,9 +50,11 @@ export function ReviewOffer({match}: {match: MatchDetail}): ReactElement {
         icon="whistle-outline"
         label={t('offer.create')}
         busy={isPending}
+        disabled={isOffline}
         onPress={() => mutate(match.id, {onSuccess: open})}
       />
-      {me?.plan === 'free' && (
+      <OfflineReason text={t('offer.offline')} />
+      {me?.plan === 'free' && !isOffline && (
         <AppText variant="caption" color="textSecondary" centered>
           {t('offer.left', {
             count: Math.max(

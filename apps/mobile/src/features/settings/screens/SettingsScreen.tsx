@@ -2,7 +2,6 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {APP_VERSION} from '@core/config';
-import {signOut} from '@features/auth/services/signOut';
 import {NotificationSettings} from '@features/notifications/components/NotificationSettings';
 import {
   AppText,
@@ -15,6 +14,7 @@ import {
 } from '@shared/components';
 import {meQuery} from '@shared/queries/me';
 import {COMMON} from '@shared/strings';
+import {AccountActions} from '../components/AccountActions';
 import {PlanSettings} from '../components/PlanSettings';
 import {SETTINGS} from '../strings';
 
@@ -36,13 +36,7 @@ export function SettingsScreen(): ReactElement {
         <RowGroup>
           <GroupRow label={t('version')} value={APP_VERSION} />
         </RowGroup>
-        <RowGroup>
-          <GroupRow
-            danger
-            label={t('common:signOut')}
-            onPress={() => void signOut()}
-          />
-        </RowGroup>
+        <AccountActions />
         <AppText variant="caption" color="textSecondary" centered>
           {t('common:disclaimer')}
         </AppText>

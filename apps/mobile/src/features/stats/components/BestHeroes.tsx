@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroRow} from '@features/meta/components/HeroRow';
 import {Section} from '@shared/components';
-import {dotted} from '@shared/utils/format';
-import {percent} from '../percent';
+import {dotted, percent} from '@shared/utils/format';
 import {STATS} from '../strings';
 
 export function BestHeroes({

@@ -2,7 +2,7 @@ import type {Stats} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, LineChart} from '@shared/components';
-import {percent} from '../percent';
+import {percent} from '@shared/utils/format';
 import {STATS} from '../strings';
 
 const TICKS = [0, 0.5, 1].map(value => ({value, label: percent(value)}));

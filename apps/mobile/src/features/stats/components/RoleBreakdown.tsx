@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Card, Column, ProgressBar, Row} from '@shared/components';
 import {COMMON} from '@shared/strings';
-import {dotted} from '@shared/utils/format';
-import {percent} from '../percent';
+import {dotted, percent} from '@shared/utils/format';
 import {STATS} from '../strings';
 
 export function RoleBreakdown({

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useBracketName} from '@features/meta/hooks/useBracketName';
 import {AppText, Badge, Card, Column, Row} from '@shared/components';
-import {grouped, signed} from '@shared/utils/format';
-import {percent} from '../percent';
+import {grouped, percent, signed} from '@shared/utils/format';
 import {STATS} from '../strings';
 
 const DECIMALS = {imp: 1, kda: 2, gpm: 0, deaths: 1};
