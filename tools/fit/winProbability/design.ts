@@ -8,9 +8,10 @@ import {
 } from '../../../packages/analysis/src/winProbability/clock';
 import {signOf} from '../../../packages/analysis/src/winProbability/course';
 import {LEAD_NAMES} from '../../../packages/analysis/src/winProbability/leads';
-import type {
-  Coefficients,
-  HeroTerms,
+import {
+  riches,
+  type Coefficients,
+  type HeroTerms,
 } from '../../../packages/analysis/src/winProbability/model';
 import {WARES} from '../../../packages/analysis/src/winProbability/purchases';
 import {
@@ -25,10 +26,11 @@ import type {Problem, Row} from './regression';
 const CURVE_RIDGE = 2.5;
 const CURVE_STIFFNESS = 100;
 const HERO_RIDGES: HeroTerms = {
-  strength: 850,
-  scaling: 850,
+  strength: 750,
+  scaling: 750,
   peak: 160,
   gold: 210,
+  rich: 100,
   xp: 260,
 };
 const PATCH_PEAK_RIDGE = 420;
@@ -54,6 +56,7 @@ const HERO_COLUMNS = new Map(
       scaling: newColumn(HERO_RIDGES.scaling),
       peak: newColumn(HERO_RIDGES.peak),
       gold: newColumn(HERO_RIDGES.gold),
+      rich: newColumn(HERO_RIDGES.rich),
       xp: newColumn(HERO_RIDGES.xp),
     },
   ]),
@@ -125,6 +128,7 @@ export function rowsOf(
         row.add(columns.scaling, sign * lateness(minute));
         row.add(columns.peak, sign * peakness(minute));
         row.add(columns.gold, sign * (at(gold, player) - 1));
+        row.add(columns.rich, sign * riches(at(gold, player)));
         row.add(columns.xp, sign * (at(xp, player) - 1));
       }
     });
@@ -139,6 +143,10 @@ export function rowsOf(
   });
 }
 
+function bounded(weight: number): number {
+  return Math.max(-LEAST_WEALTH_WEIGHT, weight);
+}
+
 export function coefficientsOf(
   weights: number[],
   bounties: Bounties,
@@ -149,16 +157,22 @@ export function coefficientsOf(
     bounties,
     weights: namedCurves(LEAD_NAMES, weights, DECIMALS),
     heroes: Object.fromEntries(
-      [...HERO_COLUMNS].map(([id, {strength, scaling, peak, gold, xp}]) => [
-        id,
-        {
-          strength: read(strength),
-          scaling: read(scaling),
-          peak: read(peak),
-          gold: Math.max(-LEAST_WEALTH_WEIGHT, read(gold)),
-          xp: Math.max(-LEAST_WEALTH_WEIGHT, read(xp)),
-        },
-      ]),
+      [...HERO_COLUMNS].map(
+        ([id, {strength, scaling, peak, gold, rich, xp}]) => [
+          id,
+          {
+            strength: read(strength),
+            scaling: read(scaling),
+            peak: read(peak),
+            gold: bounded(read(gold)),
+            rich: roundTo(
+              bounded(read(gold) + read(rich)) - bounded(read(gold)),
+              DECIMALS,
+            ),
+            xp: bounded(read(xp)),
+          },
+        ],
+      ),
     ),
     patchPeaks: Object.fromEntries(
       [...PATCH_COLUMNS].map(([patch, columns]) => [

@@ -16,7 +16,10 @@ const CALMING_PASSES = 2;
 
 export function train(all: Game[]): Coefficients {
   const games = all.filter(
-    ({match, timeline}) => timeline.hasLogs && match.queue !== 'turbo',
+    ({match, timeline}) =>
+      timeline.hasLogs &&
+      match.queue !== 'turbo' &&
+      match.players.every(line => line.xpm > 0),
   );
   const bounties = fitBounties(games);
   const rowsByGame = games.map(game => rowsOf(game, rowTimes(game), bounties));

@@ -23,6 +23,8 @@ export interface HeroTerms {
   peak: number;
   /** Times the hero's gold above the usual. Never so negative that it outweighs the gold lead's own weight. */
   gold: number;
+  /** Times `riches`: some heroes do more than others with a fortune. Bounded together with `gold`. */
+  rich: number;
   xp: number;
 }
 
@@ -60,14 +62,21 @@ const NEUTRAL_HERO: HeroTerms = {
   scaling: 0,
   peak: 0,
   gold: 0,
+  rich: 0,
   xp: 0,
 };
 const NEUTRAL_ITEM: ItemTerms = {lasting: 0, early: 0};
 /** No game is surer than about 999 in 1,000. */
 const MAX_LOGIT = 7;
+const RICH_FROM = 1.1;
 
 export function chanceOfLogit(logit: number): number {
   return 1 / (1 + Math.exp(-clamp(logit, -MAX_LOGIT, MAX_LOGIT)));
+}
+
+/** How far a hero's gold, where 1 is usual, is beyond a little above the usual. */
+export function riches(gold: number): number {
+  return Math.max(0, gold - RICH_FROM);
 }
 
 export function winModelOf({
@@ -83,9 +92,16 @@ export function winModelOf({
     const situation = new Situation(course, queue, bounties);
     const peaks = patchPeaks[patchAt(new Date(startedAt * 1000)).name];
     const lineUp = players.map(({heroId}): HeroTerms => {
-      const {strength, scaling, peak, gold, xp} =
+      const {strength, scaling, peak, gold, rich, xp} =
         heroes[heroId] ?? NEUTRAL_HERO;
-      return {strength, scaling, peak: peak + (peaks?.[heroId] ?? 0), gold, xp};
+      return {
+        strength,
+        scaling,
+        peak: peak + (peaks?.[heroId] ?? 0),
+        gold,
+        rich,
+        xp,
+      };
     });
     const bought = itemTermsBySample(situation, wareTerms);
     const chance = (timeSec: number, sampledBySec: number): number => {
@@ -126,6 +142,7 @@ function heroLogit(
         hero.scaling * late +
         hero.peak * peak +
         hero.gold * ((gold[player] ?? 1) - 1) +
+        hero.rich * riches(gold[player] ?? 1) +
         hero.xp * ((xp[player] ?? 1) - 1));
     player++;
   }
