@@ -115,6 +115,10 @@ test('a failed review says why, and Retry brings it', async ({
   await page.route('**/reviews/*', route =>
     route.fulfill({json: {...review, ...state}}),
   );
+  // Without the socket, the screen asks again by itself.
+  await page.routeWebSocket('**/notifications/socket', socket =>
+    socket.close(),
+  );
   await openAs(page, player);
   await openMatch(page, game.id);
   await button(page, 'Open review').click();

@@ -51,6 +51,12 @@ export function isPractisable(gap: Gap, games: readonly CoachGame[]): boolean {
   return shown >= Math.min(MIN_LATEST_MEASURED, latest.length / 2);
 }
 
+/** In the mode that the target will be set for: one bad game in another mode makes no focus. */
+function isBehindOnAverage({habit, measured}: Gap): boolean {
+  const {own, peers} = averagesOf(inMainMode(measured));
+  return habit.shape === 'count' ? own > peers : own < peers;
+}
+
 /** The surest of the dear weaknesses; failing any, the habit with the least margin. */
 export function pickFocus(
   gaps: readonly Gap[],
@@ -63,9 +69,9 @@ export function pickFocus(
   );
   const priority = (gap: Gap): number => gap.priority;
   return (
-    maxBy(weaknessesIn(open), priority) ??
+    maxBy(weaknessesIn(open).filter(isBehindOnAverage), priority) ??
     maxBy(
-      common.filter(({affected}) => affected > 0),
+      common.filter(gap => gap.affected > 0 && isBehindOnAverage(gap)),
       priority,
     ) ??
     maxBy(

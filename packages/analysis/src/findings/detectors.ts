@@ -5,6 +5,7 @@ import {idleBuyback} from './alive/idleBuyback';
 import {missedFight} from './alive/missedFight';
 import {quietFight} from './alive/quietFight';
 import {unconvertedFight} from './alive/unconvertedFight';
+import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
 import {unusedSave} from './alive/unusedSave';
 import {deathAfterBuyback} from './deaths/afterBuyback';
 import {deathAfterRespawn} from './deaths/afterRespawn';
@@ -37,6 +38,7 @@ export const DETECTORS: readonly Detector[] = [
   quietFight,
   unusedSave,
   unconvertedFight,
+  unconvertedPickOffs,
   idleAegis,
   freeRoshan,
   freeBuilding,

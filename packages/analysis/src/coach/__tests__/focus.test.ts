@@ -66,6 +66,11 @@ describe('the focus', () => {
     return {grade, ...nextFocus({plan: last, grade}, games, 2 * FROM)};
   };
 
+  it('is not a habit that showed only in a game of another mode', () => {
+    const games = played([game(0, 42), {...game(4), queue: 'turbo'}]);
+    expect(firstFocus(games, FROM).kind).toBe('lane_last_hits');
+  });
+
   it('lies halfway from the player to their peers', () => {
     expect(plan).toMatchObject({
       kind: 'lane_last_hits',

@@ -112,6 +112,12 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'won a fight 3-0 at 25:12 and had 5 heroes alive against 2',
     ],
     [
+      'unconverted_pick_offs',
+      MID,
+      script().kill(2000, 5).kill(2020, 6),
+      'Sven and Puck were dead together at 33:40',
+    ],
+    [
       'idle_buyback',
       CARRY,
       buyback(

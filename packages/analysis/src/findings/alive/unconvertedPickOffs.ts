@@ -1,0 +1,64 @@
+import {clock, listed} from '../../format';
+import {otherSide, sideOf} from '../../match/sides';
+import {takenBetween} from '../../study/objectives';
+import {heroOf} from '../../study/playerView';
+import {aliveAt, isDeadAt} from '../../study/replay';
+import {detector, fightAt} from '../detector';
+import {CONVERSION_SEC} from './unconvertedFight';
+
+/** Earlier, a single pair of kills does not open a building. */
+const FROM_SEC = 1200;
+/** Both must stay dead this long after the second kill. */
+const USABLE_SEC = 30;
+/** As after a fight, the chance starts to drain once the dust has settled. */
+const SETTLE_SEC = 15;
+
+export const unconvertedPickOffs = detector({
+  kind: 'unconverted_pick_offs',
+  title: 'Nothing taken with two of them dead',
+  find(view) {
+    const {replay, side, player, match} = view;
+    return replay.deaths.flatMap(({timeSec: killSec, player: victim}) => {
+      if (
+        killSec < FROM_SEC ||
+        sideOf(victim) === side ||
+        killSec + CONVERSION_SEC > match.durationSec ||
+        fightAt(view, killSec)
+      ) {
+        return [];
+      }
+      const dead = replay.deaths.filter(
+        death =>
+          sideOf(death.player) !== side &&
+          death.timeSec <= killSec &&
+          death.backAtSec >= killSec + USABLE_SEC,
+      );
+      const isOpen =
+        dead.length >= 2 &&
+        dead.every(death => !fightAt(view, death.timeSec)) &&
+        !isDeadAt(replay, player, killSec + SETTLE_SEC) &&
+        aliveAt(replay, side, killSec + SETTLE_SEC) -
+          aliveAt(replay, otherSide(side), killSec + SETTLE_SEC) >=
+          2;
+      return isOpen &&
+        takenBetween(
+          replay.objectives,
+          side,
+          killSec - USABLE_SEC,
+          killSec + CONVERSION_SEC,
+        ).length === 0
+        ? {
+            timeSec: killSec + SETTLE_SEC,
+            killSec,
+            dead: dead.map(death => heroOf(view, death.player)),
+          }
+        : [];
+    });
+  },
+  happened: ({dead, killSec}) =>
+    `${listed(dead)} were dead together at ${clock(killSec)}, and you were alive. Your team took no building or Roshan in the next ${CONVERSION_SEC} s.`,
+  advice: () => [
+    'Two kills without a fight are as good as a won one. Group at once, on Roshan or on the tower with creeps nearest to it.',
+    'Hunt on the side of the map where a kill opens something: near Roshan, or behind a pushed lane.',
+  ],
+});
