@@ -2,8 +2,9 @@ import type {PushAlert} from '@gma/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import noop from 'lodash/noop';
 import union from 'lodash/union';
+import {ACCOUNT_PREFIX} from '../storage';
 
-const KEY = 'gma.device.announcedAlerts';
+const KEY = `${ACCOUNT_PREFIX}announcedAlerts`;
 const REMEMBERED = 300;
 
 let lastClaim: Promise<unknown> = Promise.resolve();

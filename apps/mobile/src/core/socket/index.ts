@@ -6,6 +6,7 @@ import ReconnectingWebSocket from 'partysocket/ws';
 import {AppState} from 'react-native';
 import type {ZodType} from 'zod';
 import {API_URL} from '../config';
+import {checkConnection} from '../connectivity';
 import {currentToken, endSession} from '../session';
 
 const PING_EVERY_MS = 15_000;
@@ -83,6 +84,7 @@ export function openSocket<Frame>({
     awaitsAnswer = false;
     const status = code - SOCKET_REFUSAL_BASE;
     if (!FINAL_REFUSALS.includes(status)) {
+      void checkConnection();
       onDown();
       return;
     }

@@ -11,6 +11,7 @@ import {AppText} from './AppText';
 import {FocusFade} from './FocusFade';
 import {IconButton} from './IconButton';
 import {InboxButton} from './InboxButton';
+import {OfflineBanner} from './Offline';
 
 interface Props {
   title: string;
@@ -64,6 +65,7 @@ export function PageFrame({
           </View>
         </View>
       </View>
+      <OfflineBanner />
       <FocusFade>{children}</FocusFade>
       {footer ? (
         <View style={[styles.footer, {paddingBottom: bottom + space.md}]}>

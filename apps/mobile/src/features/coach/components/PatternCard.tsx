@@ -13,8 +13,7 @@ import {
   NumberedSteps,
   Row,
 } from '@shared/components';
-import {gameClock, signed} from '@shared/utils/format';
-import {percent} from '../services/wording';
+import {gameClock, percent, signed} from '@shared/utils/format';
 import {COACH} from '../strings';
 
 const COURSES = {

@@ -14,8 +14,8 @@ import {
   PageScroll,
   Row,
 } from '@shared/components';
-import {signed} from '@shared/utils/format';
-import {percent, weekInWords} from '../services/wording';
+import {percent, signed} from '@shared/utils/format';
+import {weekInWords} from '../services/wording';
 import {COACH} from '../strings';
 import {FocusHeading} from './FocusHeading';
 

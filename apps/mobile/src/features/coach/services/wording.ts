@@ -5,7 +5,3 @@ export function weekInWords(weekStart: string): string {
   const monday = moment.utc(weekStart);
   return `${monday.format('D MMM')} – ${monday.add(6, 'days').format('D MMM YYYY')}`;
 }
-
-export function percent(share: number): string {
-  return `${Math.round(100 * share)}%`;
-}

@@ -1,12 +1,14 @@
 import type {UnfinishedReview} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useOffline} from '@core/connectivity';
 import {NotifyPromise} from '@features/notifications/components/NotifyPromise';
 import {
   AppText,
   Button,
   EmptyState,
   ErrorNote,
+  OfflineReason,
   PageScroll,
   ProgressCard,
 } from '@shared/components';
@@ -21,6 +23,7 @@ export function UnfinishedBody({
 }): ReactElement {
   const {t} = useTranslation([REVIEW, COMMON]);
   const retry = useReviewRequest();
+  const isOffline = useOffline();
   const wait = review.waitingForReplay ? 'replay' : 'analysing';
   return (
     <PageScroll>
@@ -38,8 +41,10 @@ export function UnfinishedBody({
           <Button
             label={t('common:retry')}
             busy={retry.isPending}
+            disabled={isOffline}
             onPress={() => retry.mutate(review.matchId)}
           />
+          <OfflineReason text={t('offer.offline')} />
           <AppText variant="caption" color="textSecondary" centered>
             {t('failed.free')}
           </AppText>
