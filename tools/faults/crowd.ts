@@ -5,6 +5,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {ImportStatus, Session} from '@gma/contract';
+import type {ServerOptions} from '@gma/server';
 import {freePort, startPostgres} from '../postgres';
 import {GAME_PATTERNS} from './gamePatterns';
 import {writeGame, type Game} from './matchFiles';
@@ -17,6 +18,11 @@ const PROGRAM = `
   await startServer(JSON.parse(process.argv[1]));
   process.send('ready');`;
 
+export type DatabaseKind = 'embedded' | 'postgres';
+
+/** Returns what went wrong. */
+export type FaultRun = () => Promise<string[]>;
+
 export interface Player {
   accountId: number;
   token: string;
@@ -24,7 +30,7 @@ export interface Player {
   matchId: number;
 }
 
-/** A backend in a process of its own, on its own PostgreSQL, reading a folder of matches. */
+/** A backend in a process of its own, on its own database, reading a folder of matches. */
 export interface Arena {
   url: string;
   /** Returns its ID. */
@@ -38,35 +44,64 @@ export interface Arena {
   setClock(now: Date): Promise<unknown>;
   /** Kills the backend without warning, and starts another. */
   crash(): Promise<void>;
+  /** Starts a worker process beside it, and returns its address. */
+  addWorker(): Promise<string>;
+  /** Crashes PostgreSQL, and starts it again. */
+  restartDatabase(): Promise<void>;
+}
+
+export class Refusal extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+type Kill = () => Promise<void>;
+
+async function startBackend(options: ServerOptions): Promise<Kill> {
+  const child = spawn(
+    process.execPath,
+    [
+      '--import',
+      'tsx',
+      '--input-type=module',
+      '--eval',
+      PROGRAM,
+      JSON.stringify(options),
+    ],
+    {stdio: ['ignore', 'inherit', 'inherit', 'ipc']},
+  );
+  const exited = once(child, 'exit');
+  await Promise.race([
+    once(child, 'message'),
+    exited.then(() => Promise.reject(new Error('The backend did not start'))),
+  ]);
+  return async () => {
+    child.kill('SIGKILL');
+    await exited;
+  };
 }
 
 export async function withArena<Result>(
   settings: Record<string, string>,
   use: (arena: Arena) => Promise<Result>,
+  database: DatabaseKind = 'postgres',
 ): Promise<Result> {
-  const postgres = await startPostgres();
+  const postgres = database === 'postgres' ? await startPostgres() : undefined;
   const matchesDir = mkdtempSync(join(tmpdir(), 'gma-crowd-'));
+  const dataDir = mkdtempSync(join(tmpdir(), 'gma-data-'));
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const env = {...settings, DATABASE_URL: postgres.url};
-  let kill = async (): Promise<void> => {};
+  const env = {...settings, DATABASE_URL: postgres?.url};
+  const options = {port, dataDir, matchesDir, env};
+  const workers: Kill[] = [];
+  let kill: Kill = async () => {};
 
   async function start(): Promise<void> {
-    const options = JSON.stringify({port, dataDir: '', matchesDir, env});
-    const child = spawn(
-      process.execPath,
-      ['--import', 'tsx', '--input-type=module', '--eval', PROGRAM, options],
-      {stdio: ['ignore', 'inherit', 'inherit', 'ipc']},
-    );
-    const exited = once(child, 'exit');
-    kill = async () => {
-      child.kill('SIGKILL');
-      await exited;
-    };
-    await Promise.race([
-      once(child, 'message'),
-      exited.then(() => Promise.reject(new Error('The backend did not start'))),
-    ]);
+    kill = await startBackend(options);
   }
 
   const call: Arena['call'] = async (token, method, path, body) => {
@@ -80,7 +115,7 @@ export async function withArena<Result>(
     });
     const text = await reply.text();
     if (!reply.ok) {
-      throw new Error(`${method} ${path}: ${text}`);
+      throw new Refusal(reply.status, `${method} ${path}: ${text}`);
     }
     return text && JSON.parse(text);
   };
@@ -93,11 +128,19 @@ export async function withArena<Result>(
       call,
       setClock: now => call('', 'POST', '/local/clock', {now}),
       crash: () => kill().then(start),
+      async addWorker() {
+        const own = {role: 'worker', port: await freePort()} as const;
+        workers.push(await startBackend({...options, ...own}));
+        return `http://127.0.0.1:${own.port}`;
+      },
+      restartDatabase: async () => postgres?.restart(),
     });
   } finally {
-    await kill();
-    await postgres.stop();
-    rmSync(matchesDir, {recursive: true, force: true});
+    await Promise.all([kill, ...workers].map(end => end()));
+    await postgres?.stop();
+    for (const folder of [matchesDir, dataDir]) {
+      rmSync(folder, {recursive: true, force: true});
+    }
   }
 }
 

@@ -16,6 +16,7 @@ import {
   type Arena,
   type Player,
 } from './crowd';
+import {problemsOf} from './history';
 
 const FRIENDS = 50;
 const FOLLOWERS_EACH = 20;
@@ -29,29 +30,29 @@ const CUT_EVERY = 97;
 const tokenOf = (phone: string, {accountId}: Player): string =>
   createHash('sha256').update(`${phone}/${accountId}`).digest('hex');
 
-const apns = await startApnsStandIn();
+type Apns = Awaited<ReturnType<typeof startApnsStandIn>>;
+
 const deadTokens = new Set<string>();
-apns.answer = token => {
-  const turn = apns.seen.length + 1;
-  if (deadTokens.has(token)) {
-    return 410;
-  }
-  if (turn % CUT_EVERY === 0) {
-    return turn % 2 ? 'drop' : 'dropAfter';
-  }
-  return FAULTS[(turn * 7) % FAULT_CYCLE] ?? 200;
-};
 
-const problems = await withArena(
-  {...apns.env, LOG_LEVEL: 'silent'},
-  run,
-).finally(apns.close);
-problems.slice(0, 20).forEach(problem => console.error(problem));
-console.log(problems.length === 0 ? 'Passed' : `${problems.length} problems`);
-process.exitCode = problems.length === 0 ? 0 : 1;
+/** Friends finish games while APNs fails and the backend is killed. */
+export async function failPushes(): Promise<string[]> {
+  const apns = await startApnsStandIn();
+  apns.answer = token => {
+    const turn = apns.seen.length + 1;
+    if (deadTokens.has(token)) {
+      return 410;
+    }
+    if (turn % CUT_EVERY === 0) {
+      return turn % 2 ? 'drop' : 'dropAfter';
+    }
+    return FAULTS[(turn * 7) % FAULT_CYCLE] ?? 200;
+  };
+  return withArena({...apns.env, LOG_LEVEL: 'silent'}, arena =>
+    run(arena, apns),
+  ).finally(apns.close);
+}
 
-/** Friends finish games while APNs fails and the backend is killed. Returns what went wrong. */
-async function run(arena: Arena): Promise<string[]> {
+async function run(arena: Arena, apns: Apns): Promise<string[]> {
   const players = await gather(
     arena,
     FRIENDS * (1 + FOLLOWERS_EACH),
@@ -87,8 +88,10 @@ async function run(arena: Arena): Promise<string[]> {
   }).catch(console.error);
 
   report(apns.seen);
-  const found = await forAll(followers, follower => check(arena, follower));
-  return [...found.flat(), ...(await checkDeadTokens(arena, followers))];
+  const found = await forAll(followers, follower =>
+    check(arena, apns, follower),
+  );
+  return [...found.flat(), ...(await checkDeadTokens(arena, apns, followers))];
 }
 
 async function equip(
@@ -111,24 +114,29 @@ async function equip(
   }
 }
 
-async function check(arena: Arena, follower: Player): Promise<string[]> {
+async function check(
+  arena: Arena,
+  apns: Apns,
+  follower: Player,
+): Promise<string[]> {
   const items = Inbox.parse(
     await arena.call(follower.token, 'GET', '/notifications'),
   ).notifications.filter(item => item.kind === 'friend_finished');
   const pushes = apns.seen.filter(
     push => push.token === tokenOf('new', follower),
   );
-  return [
+  return problemsOf(follower, [
     items.length !== 1 && `has ${items.length} in the inbox`,
     !pushes.some(wasDelivered) && 'got no push',
     pushes.some(push => push.headers['apns-collapse-id'] !== items[0]?.id) &&
       'got a push under another collapse ID',
-  ].flatMap(fault => (fault ? `Player ${follower.accountId} ${fault}` : []));
+  ]);
 }
 
 /** Once a token's 410 has been heard, a later notification must not be sent to it. */
 async function checkDeadTokens(
   arena: Arena,
+  apns: Apns,
   followers: Player[],
 ): Promise<string[]> {
   const owners = followers.filter(each => deadTokens.has(tokenOf('old', each)));

@@ -10,33 +10,55 @@ import {
 import {join} from 'node:path';
 import {PGlite} from '@electric-sql/pglite';
 import pg from 'pg';
+import PgBoss from 'pg-boss';
 import {databaseOn} from '../../core/database/embedded';
 
 const SERVER = join(import.meta.dirname, '../../..');
-const MIGRATIONS = join(SERVER, 'migrations');
+export const MIGRATIONS = join(SERVER, 'migrations');
 const CACHE = join(SERVER, 'node_modules/.cache');
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-/** A fresh database that outlives its servers: on PostgreSQL if TEST_DATABASE_URL is set, else PGlite in memory. */
+/** Emptied databases of this process. Emptying one is many times as fast as loading another. */
+const spares: PGlite[] = [];
+
+const EMPTY_ALL = `do $$ begin execute (
+  select 'truncate pgboss.job, pgboss.archive, ' || string_agg(quote_ident(tablename), ', ') || ' restart identity'
+  from pg_tables where schemaname = 'public'); end $$`;
+
+/** A database without tables that outlives its servers: on PostgreSQL if TEST_DATABASE_URL is set, else PGlite in memory. */
+export async function blankDatabase() {
+  if (!POSTGRES_URL) {
+    const client = await PGlite.create();
+    return embedded(client, () => client.close());
+  }
+  const name = `gma_test_${randomUUID().replaceAll('-', '')}`;
+  const url = new URL(POSTGRES_URL);
+  url.pathname = name;
+  await administer(`create database ${name}`);
+  return {
+    env: {DATABASE_URL: url.href},
+    open: () => undefined,
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
+}
+
+/** Like `blankDatabase`, but it may have its tables already. They are empty. */
 export async function freshDatabase() {
   if (POSTGRES_URL) {
-    const name = `gma_test_${randomUUID().replaceAll('-', '')}`;
-    const url = new URL(POSTGRES_URL);
-    url.pathname = name;
-    await administer(`create database ${name}`);
-    return {
-      env: {DATABASE_URL: url.href},
-      open: () => undefined,
-      drop: () => administer(`drop database ${name} with (force)`),
-    };
+    return blankDatabase();
   }
-  const client = await PGlite.create({loadDataDir: await migratedDump()});
-  return {
-    env: {},
-    open: () => databaseOn(client, async () => {}),
-    drop: () => client.close(),
-  };
+  const client =
+    spares.pop() ?? (await PGlite.create({loadDataDir: await migratedDump()}));
+  let dropped: Promise<unknown> | undefined;
+  return embedded(
+    client,
+    () => (dropped ??= client.exec(EMPTY_ALL).then(() => spares.push(client))),
+  );
+}
+
+function embedded(client: PGlite, drop: () => Promise<unknown>) {
+  return {env: {}, open: () => databaseOn(client, async () => {}), drop};
 }
 
 async function administer(statement: string) {
@@ -54,10 +76,11 @@ async function migratedDump() {
   for (const name of readdirSync(MIGRATIONS).filter(n => n.endsWith('.sql'))) {
     hash.update(readFileSync(join(MIGRATIONS, name)));
   }
-  const path = join(CACHE, `database-${hash.digest('hex').slice(0, 16)}.tar`);
+  const path = join(CACHE, `tables-${hash.digest('hex').slice(0, 16)}.tar`);
   if (!existsSync(path)) {
     const client = await PGlite.create();
     await databaseOn(client, async () => {}).migrate(MIGRATIONS);
+    await client.exec(PgBoss.getConstructionPlans());
     const dump = await client.dumpDataDir('none');
     await client.close();
     const unfinished = `${path}.${randomUUID()}`;

@@ -48,12 +48,15 @@ export async function sourcedServer(sources: Sources | 'none', env = {}) {
     vi.waitFor(
       async () => {
         const {rows} = await running.ctx.db.execute(
-          sql`select name from pgboss.job where state <= 'active' and name like 'import.%'`,
+          sql`select name from pgboss.job where state <= 'active' and (name like 'import.%' or name = 'sweep')`,
         );
         expect(rows).toEqual([]);
       },
       {...PATIENCE, interval: 50},
     );
+
+  // The first sweep must not meet what a test sets up.
+  await settle();
 
   return {
     ...upstreams,

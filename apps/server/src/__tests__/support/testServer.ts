@@ -61,7 +61,7 @@ export async function sharedServer(setup: Setup = {}) {
   const settle = () =>
     vi.waitFor(async () => {
       const {rows} = await running.ctx.db.execute(
-        sql`select name from pgboss.job where state <= 'active' and name not like '%pgboss%'`,
+        sql`select name from pgboss.job where state <= 'active'`,
       );
       expect(rows).toEqual([]);
     }, PATIENCE);
@@ -90,7 +90,8 @@ export async function sharedServer(setup: Setup = {}) {
       const player = await signInAt(url, playerId, timeZone);
       await player.refresh();
       await settle();
-      return player;
+      // Sign-in does not wait long for a profile, so the import may be what read it.
+      return {...player, user: await player.get('/me')};
     },
     /** With `now`, the server was down until then. */
     async restart(now?: string) {

@@ -32,7 +32,7 @@ export class JobQueue {
   };
   private readonly jobs: Job<unknown>[];
   private timer: NodeJS.Timeout | undefined;
-  private sweptMinute = 0;
+  private nextSweepAt = 0;
   private ticking: Promise<void> | null = null;
 
   constructor(
@@ -143,10 +143,9 @@ export class JobQueue {
     }
     await this.boss.expire();
     workers.forEach(worker => worker.wake());
-    const minute = Math.floor(Date.now() / MINUTE_MS);
-    if (minute !== this.sweptMinute) {
+    if (performance.now() >= this.nextSweepAt) {
       await this.enqueue(this.database.db, this.sweepJob, [{}]);
-      this.sweptMinute = minute;
+      this.nextSweepAt = performance.now() + MINUTE_MS;
     }
   }
 }

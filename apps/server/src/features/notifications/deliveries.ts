@@ -3,6 +3,7 @@ import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {isDue, type Job} from '../../core/jobs';
+import {durations} from '../../core/metrics';
 import {push} from './devices';
 import {alertsFor} from './inbox';
 import {deliveries, devices} from './tables';
@@ -13,6 +14,12 @@ const FIRST_WAIT_MS = 30 * SECOND_MS;
 const LONGEST_WAIT_MS = HOUR_MS;
 /** APNs's clock and ours can differ by this much. */
 const CLOCK_SLACK_MS = MINUTE_MS;
+
+const delays = durations(
+  'gma_notification_delay_seconds',
+  'From storing a notification until APNs accepts its alert',
+  ['kind'],
+);
 
 /** Sends a burst's newest state to one device. The row stays until that has worked, so a crash loses nothing. */
 export const deliver: Job<{deliveryId: string}> = {
@@ -43,6 +50,10 @@ export const deliver: Job<{deliveryId: string}> = {
         lifeMs: due.expiresAt.getTime() - clock.now().getTime(),
       }));
 
+    if (due && outcome?.type === 'sent' && !delivery.isUpdate) {
+      const delayMs = clock.now().getTime() - due.createdAt.getTime();
+      delays(ctx).observe({kind: due.alert.kind}, delayMs / SECOND_MS);
+    }
     if (outcome?.type === 'refused') {
       log.warn({reason: outcome.reason}, 'APNs refused a notification');
     } else if (outcome?.type === 'deadToken') {

@@ -32,6 +32,7 @@ interface Entry extends NotificationRow {
 
 export interface TimedAlert {
   alert: PushAlert;
+  createdAt: Date;
   expiresAt: Date;
 }
 
@@ -81,6 +82,7 @@ function alertsAmong(entries: Entry[], now: Date): TimedAlert[] {
   return [...grouped(live, entry => entry.burstId).values()]
     .filter(([newest]) => !newest.read)
     .map(([{id, kind, userId, burstId, content, ...newest}, ...older]) => ({
+      createdAt: newest.createdAt,
       expiresAt: newest.expiresAt,
       alert: {
         ...content,

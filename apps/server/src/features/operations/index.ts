@@ -5,6 +5,7 @@ import type {Feature} from '../../core/feature';
 import {ApiError, bearerToken, PUBLIC} from '../../core/http';
 import {hashOf} from '../../core/secrets';
 import {scraped} from './gauges';
+import {measureNewGameDelay} from './newGameDelay';
 
 const Settings = z.object({
   METRICS_TOKEN: z
@@ -24,6 +25,7 @@ const PROBE = {
 /** For whoever runs the backend. A worker serves these routes and no others. */
 export const operationsFeature: Feature = {
   name: 'operations',
+  hooks: [measureNewGameDelay],
   routes(api, ctx) {
     api.get(
       '/health',

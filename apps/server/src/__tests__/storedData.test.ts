@@ -1,0 +1,64 @@
+import {cpSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {gunzipSync} from 'node:zlib';
+import {expect, onTestFinished, test} from 'vitest';
+import {Clock} from '../core/clock';
+import {openPostgres} from '../core/database/postgres';
+import {startServer} from '../server';
+import {clientOf} from './support/client';
+import {blankDatabase, MIGRATIONS} from './support/databases';
+import {storedFacts} from './support/everyFeature';
+import {ScriptedSource} from './support/ScriptedSource';
+import {tempFolder} from './support/tempFolder';
+
+const FIXTURES = join(import.meta.dirname, 'fixtures');
+const RELEASES = readdirSync(FIXTURES).filter(name => /^\d/.test(name));
+
+/** Today's migrations, up to and including the named one. */
+function migrationsUpTo(tag: string) {
+  const folder = tempFolder();
+  cpSync(MIGRATIONS, folder, {recursive: true});
+  const path = join(folder, 'meta/_journal.json');
+  const journal = JSON.parse(readFileSync(path, 'utf8'));
+  const last = journal.entries.findIndex(entry => entry.tag === tag);
+  expect(last, `the migration ${tag}`).not.toBe(-1);
+  journal.entries.length = last + 1;
+  writeFileSync(path, JSON.stringify(journal));
+  return folder;
+}
+
+test.each(RELEASES)(
+  'a database of release %s opens, with all that it held',
+  async release => {
+    const read = (name: string) => readFileSync(join(FIXTURES, release, name));
+    const {lastMigration, now, token, pages, facts} = JSON.parse(
+      String(read('manifest.json')),
+    );
+    const {env, open, drop} = await blankDatabase();
+    onTestFinished(drop);
+    const old = open() ?? (await openPostgres(env.DATABASE_URL, console));
+    await old.migrate(migrationsUpTo(lastMigration));
+    await old.executeSql(String(gunzipSync(read('data.sql.gz'))));
+    await old.close();
+
+    const clock = new Clock();
+    clock.set(new Date(now));
+    // Its source knows no match, so all that shows comes from the database.
+    const server = await startServer(
+      {port: 0, dataDir: '', env},
+      {clock, database: open(), source: new ScriptedSource()},
+    );
+    onTestFinished(server.close);
+    const owner = clientOf(() => server.url, token);
+    expect(Object.keys(facts).length).toBeGreaterThan(100);
+    expect(await storedFacts(owner, pages)).toMatchObject(facts);
+
+    // It also takes new records beside the old.
+    const chat = pages.find(page => page.endsWith('/chat'));
+    const before = await owner.get(chat);
+    await owner.post(chat, {text: 'How was my lane?'});
+    expect((await owner.get(chat)).messages).toHaveLength(
+      before.messages.length + 2,
+    );
+  },
+);

@@ -1,0 +1,33 @@
+import {chosenSteps} from '../steps';
+import type {DatabaseKind, FaultRun} from './crowd';
+import {restartDatabaseUnderLoad} from './databaseRestart';
+import {killDuringImports, killDuringMonday, killDuringReviews} from './kills';
+import {failPushes} from './notifications';
+
+const SHOWN_PROBLEMS = 20;
+
+const onBoth = (
+  name: string,
+  run: (database: DatabaseKind) => Promise<string[]>,
+): Record<string, FaultRun> => ({
+  [`${name}-embedded`]: () => run('embedded'),
+  [`${name}-postgres`]: () => run('postgres'),
+});
+
+const RUNS: Record<string, FaultRun> = {
+  ...onBoth('import', killDuringImports),
+  ...onBoth('review', killDuringReviews),
+  ...onBoth('monday', killDuringMonday),
+  'database-restart': restartDatabaseUnderLoad,
+  notifications: failPushes,
+};
+
+for (const [name, run] of chosenSteps(RUNS)) {
+  console.log(`\n${name}`);
+  const problems = await run().catch((error: Error) => [error.stack]);
+  problems.slice(0, SHOWN_PROBLEMS).forEach(problem => console.error(problem));
+  console.log(problems.length === 0 ? 'Passed' : `${problems.length} problems`);
+  if (problems.length > 0) {
+    process.exitCode = 1;
+  }
+}
