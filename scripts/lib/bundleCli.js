@@ -15,13 +15,7 @@ const DEFINE_REQUIRE =
   "import{createRequire as __createRequire}from'node:module';const require=__createRequire(import.meta.url);";
 
 /** Most of dotaconstants' bulk, and nothing that the coach reads. To use one, take it off this list. */
-const TOOLTIP_FIELDS = [
-  'attrib',
-  'description',
-  'hint',
-  'lore',
-  'notes',
-];
+const TOOLTIP_FIELDS = ['attrib', 'description', 'hint', 'lore', 'notes'];
 
 /**
  * V8 reads a large table several times faster as JSON than as code. Marked pure, an unused table is left out.

@@ -38,7 +38,14 @@ export const INSTALL = {
 export const BUILD_CLI = buildStep(
   'Building gma',
   'gma.js',
-  ['apps/cli', 'apps/server', 'packages', 'tools/sample-matches', 'scripts'],
+  [
+    'apps/cli',
+    'apps/companion',
+    'apps/server',
+    'packages',
+    'tools/sample-matches',
+    'scripts',
+  ],
   async () => (await import('./bundleCli.js')).bundleCli(),
 );
 

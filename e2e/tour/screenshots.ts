@@ -1,0 +1,85 @@
+import {join} from 'node:path';
+import sharp from 'sharp';
+import {
+  button,
+  expect,
+  matchRows,
+  openAs,
+  openMatch,
+  PLAYERS,
+  test,
+} from '../support';
+
+const IMAGES = join(import.meta.dirname, '../../docs/images');
+const GAP = 24;
+
+async function sideBySide(name: string, shots: Buffer[]) {
+  const {width, height} = await sharp(shots[0]).metadata();
+  await sharp({
+    create: {
+      width: shots.length * (width + GAP) - GAP,
+      height,
+      channels: 3,
+      background: '#fff',
+    },
+  })
+    .composite(
+      shots.map((input, index) => ({
+        input,
+        left: index * (width + GAP),
+        top: 0,
+      })),
+    )
+    .png({palette: true})
+    .toFile(join(IMAGES, `${name}.png`));
+}
+
+test("the manual's screenshots, from sample matches", async ({
+  page,
+  backend,
+}) => {
+  await backend.setClock('2027-01-01T12:00:00Z');
+  const player = await backend.player(PLAYERS.regular);
+  await backend.setClock('2027-01-08T12:00:00Z');
+  await player.importGames();
+  await player.setPlan('pro');
+  const loss = (await player.matches()).find(
+    game => game.result === 'loss' && game.queue === 'ranked',
+  );
+  await player.review(loss.id);
+  const shot = async () => {
+    await expect(page.getByRole('progressbar', {name: /loading/i})).toHaveCount(
+      0,
+    );
+    await page.waitForLoadState('networkidle');
+    return page.screenshot();
+  };
+  const tab = async (name: string) => {
+    await page.getByRole('tab', {name}).click();
+    await page.waitForTimeout(1000);
+    return shot();
+  };
+
+  await page.clock.setFixedTime('2027-01-08T12:00:00Z');
+  await openAs(page, player);
+  await expect(matchRows(page).first()).toBeVisible();
+  const matches = await shot();
+  const [stats, coach, meta] = [
+    await tab('Stats'),
+    await tab('Coach'),
+    await tab('Meta'),
+  ];
+  await tab('Matches');
+  await openMatch(page, loss.id);
+  await button(page, 'Open review').click();
+  await expect(page.getByRole('region', {name: 'Win chance'})).toBeAttached();
+  const verdict = await shot();
+  await page
+    .getByRole('region', {name: 'Win chance'})
+    .evaluate(element => element.scrollIntoView());
+  await page.mouse.wheel(0, -24);
+  const chart = await shot();
+
+  await sideBySide('review', [verdict, chart, coach]);
+  await sideBySide('tabs', [matches, stats, meta]);
+});
