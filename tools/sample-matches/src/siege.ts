@@ -5,7 +5,7 @@ import {aliveOn, byPosition, type Game} from './game';
 const LANES = ['top', 'mid', 'bot'];
 const LANE_BUILDINGS = ['tower1', 'tower2', 'tower3', 'melee_rax', 'range_rax'];
 const BASE_BUILDINGS = ['tower4', 'tower4'];
-export const ANCIENT = 'fort';
+const ANCIENT = 'fort';
 export const ROSHAN = 'roshan';
 
 /** The earliest that each of a lane's buildings falls, as a share of the game's length. */

@@ -61,7 +61,7 @@ export const ROUTINES: readonly Routine[] = [
   },
 ];
 
-export function routineByKind(kind: string): Routine | undefined {
+function routineByKind(kind: string): Routine | undefined {
   return ROUTINES.find(routine => routine.kind === kind);
 }
 

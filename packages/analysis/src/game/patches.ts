@@ -8,7 +8,7 @@ export interface Patch {
 }
 
 /** Oldest first, without the lettered ones. */
-export const PATCHES: readonly Patch[] = patch;
+const PATCHES: readonly Patch[] = patch;
 
 /** The patch in force at a moment, and the one before it. The first patch serves for earlier moments. */
 export function patchAt(

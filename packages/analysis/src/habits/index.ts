@@ -1,4 +1,4 @@
 export type {Habit} from './habit';
 export {habitByKind, HABITS} from './habits';
 export {peerRateOf, type HabitReading} from './readings';
-export {figureInWords, nextTarget, targetInWords} from './targets';
+export {figureInWords, targetInWords} from './targets';

@@ -7,7 +7,7 @@ import type {Observation} from './habit';
 /** A cost spread over a whole game is priced this far through it. */
 const TYPICAL_SHARE_OF_GAME = 0.7;
 
-export function typicalSec({match}: PlayerView): number {
+function typicalSec({match}: PlayerView): number {
   return match.durationSec * TYPICAL_SHARE_OF_GAME;
 }
 

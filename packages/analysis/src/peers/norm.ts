@@ -41,7 +41,7 @@ export interface Expectation {
 }
 
 export const BRACKETS = 8;
-export const UNRANKED_GROUP = BRACKETS;
+const UNRANKED_GROUP = BRACKETS;
 export const TURBO_GROUP = BRACKETS + 1;
 
 /** A hero that never heals can still buy a Mekansm: its spread keeps this share of the position's. */

@@ -2,7 +2,7 @@ import {samplePayload} from '@gma/sample-matches';
 import {HERO_UNIT_PREFIX, heroById, readMatch} from '../..';
 
 /** A ranked sample game of over 35 minutes. */
-export const SAMPLE_ID = 99_000_416_000;
+const SAMPLE_ID = 99_000_416_000;
 
 /** A sample payload after `change` has had its way with it. */
 export function changed(change = _payload => {}) {
