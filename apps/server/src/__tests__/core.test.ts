@@ -63,13 +63,16 @@ test('an import that was killed resumes, and a second server on its folder is re
   await server.kill();
 
   server = await serverProcess(options);
-  const refusal =
-    database || expect(openEmbedded(dataDir)).rejects.toThrow('Another server');
+  if (!database) {
+    // Suspended, it cannot renew its lock.
+    server.signal('SIGSTOP');
+    await expect(openEmbedded(dataDir)).rejects.toThrow('Another server');
+    server.signal('SIGCONT');
+  }
   const {imported, total} = await player.importDone();
   expect(imported).toBeGreaterThanOrEqual(60);
   expect(total).toBe(imported);
   expect(await player.allMatches()).toHaveLength(imported);
-  await refusal;
 }, 120_000);
 
 test.skipIf(!POSTGRES_URL)(

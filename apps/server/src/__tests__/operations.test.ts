@@ -1,8 +1,11 @@
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {startApnsStandIn} from '../../../../tools/faults/apnsStandIn';
 import {MINUTE_MS, SECOND_MS} from '../core/clock';
 import {readConfig} from '../core/config';
 import {isOutage} from '../core/database';
+import {PUBLIC} from '../core/http';
 import {startServer} from '../server';
 import {clientOf, PATIENCE, signInAt} from './support/client';
 import {freshDatabase, POSTGRES_URL} from './support/databases';
@@ -181,6 +184,49 @@ test('the log holds no token, sign-in code or query', async () => {
   expect(lines.map(line => JSON.parse(line).req?.url)).toContain('/nowhere');
   expect(lines.join()).not.toContain('secret-code');
   expect(lines.join()).not.toContain(player.token);
+});
+
+test('open goals stop at 20, however many are sent at once', async () => {
+  const player = await (await testServer({source})).signIn(1);
+  const goal = {metric: 'custom', label: 'Buy a ward', windowGames: 5};
+  const replies = await Promise.all(
+    Array.from({length: 22}, () => player.send('POST', '/goals', goal)),
+  );
+  expect(replies.flatMap(({body}) => body.error?.code ?? [])).toEqual([
+    'too_many_goals',
+    'too_many_goals',
+  ]);
+  expect((await player.get('/goals')).goals).toHaveLength(20);
+});
+
+test('closing lets a request finish, and hands an interrupted job to the next process', async () => {
+  const seen = [];
+  const job = {
+    name: 'slow',
+    concurrency: 1,
+    async run(ctx) {
+      seen.push('job');
+      if (seen.length < 3) {
+        await ctx.pause(MINUTE_MS);
+      }
+    },
+  };
+  const routes = (api, ctx) =>
+    void api.get('/slow', {config: PUBLIC}, async () => {
+      seen.push('request');
+      await once(ctx.closing, 'abort');
+      return sleep(100, 'finished');
+    });
+  const server = await testServer({
+    features: [{name: 'test', jobs: [job], routes}],
+  });
+  await server.ctx.jobs.enqueue(server.ctx.db, job, [{}]);
+  const reply = server.get('/slow');
+  await vi.waitFor(() => expect(seen).toHaveLength(2), PATIENCE);
+  await server.restart();
+  expect(await reply).toBe('finished');
+  await server.settle();
+  expect(seen.toSorted()).toEqual(['job', 'job', 'request']);
 });
 
 test('a lost database is an outage, and a bad query is not', () => {

@@ -31,5 +31,5 @@ export async function serverProcess(options: ServerOptions) {
     once(child, 'message'),
     exited.then(() => Promise.reject(new Error('The server did not start'))),
   ]);
-  return {url: url as string, kill};
+  return {url: url as string, kill, signal: name => child.kill(name)};
 }
