@@ -2,6 +2,7 @@ import {registerStrings} from '@core/i18n';
 
 const strings = {
   title: 'Live',
+  offline: 'Live needs a connection',
   intro: {
     title: 'A coach beside you',
     hint: 'With the desktop companion, this screen shows the best heroes for your position during the draft, then tips, next items and timers.',

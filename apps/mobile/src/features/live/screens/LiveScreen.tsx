@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PageFrame, QueryState} from '@shared/components';
+import {OnlineOnly, PageFrame, QueryState} from '@shared/components';
 import {LiveIntro} from '../components/LiveIntro';
 import {SessionView} from '../components/SessionView';
 import {liveSessionQuery} from '../queries/session';
@@ -11,15 +11,17 @@ export function LiveScreen(): ReactElement {
   const {t} = useTranslation(LIVE);
   return (
     <PageFrame title={t('title')}>
-      <QueryState query={useQuery(liveSessionQuery)}>
-        {({session}) =>
-          session ? (
-            <SessionView key={session.id} code={session.pairCode} />
-          ) : (
-            <LiveIntro />
-          )
-        }
-      </QueryState>
+      <OnlineOnly reason={t('offline')}>
+        <QueryState query={useQuery(liveSessionQuery)}>
+          {({session}) =>
+            session ? (
+              <SessionView key={session.id} code={session.pairCode} />
+            ) : (
+              <LiveIntro />
+            )
+          }
+        </QueryState>
+      </OnlineOnly>
     </PageFrame>
   );
 }
