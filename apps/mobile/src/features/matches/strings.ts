@@ -67,12 +67,12 @@ const strings = {
     damage: '{{damage}} dmg',
     itemTimeline: 'Item timeline',
     finalItems: 'Final items',
-    noItems: 'This match has no record of your items.',
+    noItems: 'This match has no record of the items.',
     skills: 'Skill order',
     skillPicks: '{{name}}: picks {{picks}}',
     talent: 'Talent: {{name}}',
-    skillsHint: 'The numbers are the order in which you spent your points.',
-    noSkills: 'This match has no record of your skill order.',
+    skillsHint: 'The numbers are the order in which the points were spent.',
+    noSkills: 'This match has no record of the skill order.',
   },
 } as const;
 

@@ -35,6 +35,9 @@ const styles = StyleSheet.create({
     height: SIZE,
     alignItems: 'center',
     borderRadius: radius.pill,
+    // The ring keeps it apart from blue content that scrolls beneath.
+    borderWidth: 2,
+    borderColor: colors.card,
     backgroundColor: colors.primary,
     boxShadow: shadows.primary,
   },

@@ -8,6 +8,7 @@ export * from './Card';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './Disc';
+export * from './Drill';
 export * from './EmptyState';
 export * from './ErrorNote';
 export * from './Figure';

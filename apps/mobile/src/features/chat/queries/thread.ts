@@ -1,12 +1,11 @@
 import {ChatThread} from '@gma/contract';
-import {useNavigation} from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useState} from 'react';
-import {ApiError, queryClient, request} from '@core/api';
+import {queryClient, request} from '@core/api';
 import {streamAnswer} from '../services/streamAnswer';
 
 const pathOf = (reviewId: string): string => `/reviews/${reviewId}/chat`;
@@ -36,7 +35,6 @@ interface Asker {
 }
 
 export function useAsker(reviewId: string): Asker {
-  const navigation = useNavigation();
   const [exchange, setExchange] = useState<Exchange | null>(null);
   const queryKey = threadKey(reviewId);
   const {mutate, isPending, error} = useMutation({
@@ -54,13 +52,10 @@ export function useAsker(reviewId: string): Asker {
         () => setExchange(null),
         () => undefined,
       ),
-    onError: failure => {
+    onError: () => {
       setExchange(null);
-      // An answer cut off on its way is in the thread. This call also ends a session that has expired.
+      // An answer cut off on its way is in the thread.
       void queryClient.invalidateQueries({queryKey});
-      if (failure instanceof ApiError && failure.status === 403) {
-        navigation.navigate('Paywall', {reason: failure.message});
-      }
     },
   });
   return {

@@ -9,6 +9,7 @@ import {
   Badge,
   Card,
   Column,
+  Drill,
   Figure,
   NumberedSteps,
   Row,
@@ -57,14 +58,7 @@ export function FocusCard({focus, showsSteps}: Props): ReactElement {
         <AppText color="textQuiet">{focus.standing}</AppText>
         <GameChecks games={focus.games} />
       </Column>
-      <Column gap="xs" style={[styles.panel, styles.drill]}>
-        <AppText variant="overline" color="primaryTint">
-          {t('focus.drill')}
-        </AppText>
-        <AppText variant="row" color="onFill">
-          {focus.drill}
-        </AppText>
-      </Column>
+      <Drill label={t('focus.drill')} text={focus.drill} />
       {showsSteps && <NumberedSteps steps={focus.steps} />}
     </Card>
   );
@@ -76,5 +70,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
     backgroundColor: colors.card,
   },
-  drill: {backgroundColor: colors.primary},
 });

@@ -11,9 +11,6 @@ import {PageFrame, PageScroll, QueryState} from '@shared/components';
 import {useFriendGame} from '../queries/friends';
 import {FRIENDS} from '../strings';
 
-/** The scoreboard calls the line in `slot` "You", and the viewer is on none. */
-const NO_SLOT = -1;
-
 export function FriendGameScreen({
   route: {params},
 }: ScreenProps<'FriendGame'>): ReactElement {
@@ -30,7 +27,8 @@ export function FriendGameScreen({
             {Side.options.map(side => (
               <TeamScoreboard
                 key={side}
-                match={{...match, slot: NO_SLOT}}
+                match={match}
+                isOwn={false}
                 side={side}
               />
             ))}

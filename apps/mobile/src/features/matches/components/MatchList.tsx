@@ -26,6 +26,9 @@ import {ImportProgress} from './ImportProgress';
 import {MatchListRow} from './MatchListRow';
 import {SimulatedLabel} from './SimulatedLabel';
 
+/** A few new games arrive too soon to need a progress card. */
+const LONG_IMPORT_GAMES = 5;
+
 interface Props {
   cache: MatchCache;
   refresh: Refresh;
@@ -40,6 +43,12 @@ export function MatchList({cache, refresh}: Props): ReactElement {
     () => scroller.current?.scrollToOffset({offset: 0, animated: false}),
     [list.search, list.filters],
   );
+
+  const {status} = refresh;
+  const showsProgress =
+    status?.running &&
+    (cache.matches.length === 0 ||
+      status.total - status.imported >= LONG_IMPORT_GAMES);
 
   const renderFoot = (): ReactElement | null => {
     if (!cache.complete) {
@@ -62,10 +71,7 @@ export function MatchList({cache, refresh}: Props): ReactElement {
         />
       );
     }
-    if (refresh.status?.running) {
-      return <ImportProgress status={refresh.status} />;
-    }
-    return refresh.status?.sourceDown ? null : (
+    return status?.running || status?.sourceDown ? null : (
       <EmptyState
         icon="sword-cross"
         title={t('empty.title')}
@@ -119,6 +125,7 @@ export function MatchList({cache, refresh}: Props): ReactElement {
             <SimulatedLabel />
             <ErrorNote error={refresh.error} />
             <ImportNotices />
+            {showsProgress && <ImportProgress status={status} />}
           </Column>
         }
         ListFooterComponent={renderFoot()}

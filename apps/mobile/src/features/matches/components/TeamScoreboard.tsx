@@ -13,9 +13,12 @@ import {MATCHES} from '../strings';
 export function TeamScoreboard({
   match,
   side,
+  isOwn = true,
 }: {
   match: MatchDetail;
   side: Side;
+  /** False for a friend's game, whose line keeps its name. */
+  isOwn?: boolean;
 }): ReactElement {
   const {t} = useTranslation(MATCHES);
   const team = sortBy(
@@ -41,7 +44,8 @@ export function TeamScoreboard({
         <PlayerLine
           key={line.slot}
           line={line}
-          mine={line.slot === match.slot}
+          marked={line.slot === match.slot}
+          isOwn={isOwn}
         />
       ))}
     </Card>
@@ -50,15 +54,17 @@ export function TeamScoreboard({
 
 function PlayerLine({
   line,
-  mine,
+  marked,
+  isOwn,
 }: {
   line: ScoreboardLine;
-  mine: boolean;
+  marked: boolean;
+  isOwn: boolean;
 }): ReactElement {
   const {t} = useTranslation(MATCHES);
   const hero = useHeroLookup()(line.hero).name;
   return (
-    <Row accessible top gap="md" style={[styles.line, mine && styles.mine]}>
+    <Row accessible top gap="md" style={[styles.line, marked && styles.marked]}>
       <HeroImage heroId={line.hero} size={36} />
       <Column fill>
         <Row top>
@@ -71,7 +77,7 @@ function PlayerLine({
               {dotted(
                 line.abandoned && t('detail.abandoned'),
                 t('detail.level', {level: line.level}),
-                mine ? t('detail.you') : line.name,
+                marked && isOwn ? t('detail.you') : line.name,
               )}
             </AppText>
           </Column>
@@ -107,6 +113,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -space.sm,
     borderRadius: radius.group,
   },
-  mine: {backgroundColor: colors.primaryTint},
+  marked: {backgroundColor: colors.primaryTint},
   score: {alignItems: 'flex-end'},
 });

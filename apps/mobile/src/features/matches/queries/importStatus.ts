@@ -1,6 +1,7 @@
 import {ImportStatus} from '@gma/contract';
 import {queryOptions} from '@tanstack/react-query';
 import {queryClient, request} from '@core/api';
+import {matchListQuery} from './matchList';
 
 const IMPORT_KEY = ['import'];
 const RUNNING_POLL_MS = 400;
@@ -16,6 +17,15 @@ export const importStatusQuery = queryOptions({
       (before?.backfilling && !status.backfilling)
     ) {
       refreshAfterImport();
+    } else if (
+      before?.running &&
+      status.imported > before.imported &&
+      queryClient.getQueryData(matchListQuery.queryKey)
+    ) {
+      // A slow source takes minutes, so the list grows as its games come in.
+      void queryClient.invalidateQueries(matchListQuery, {
+        cancelRefetch: false,
+      });
     }
     return status;
   },

@@ -1,9 +1,15 @@
 import type {HabitPlan} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {AppText, Badge, Card, Column, Glyph, Row} from '@shared/components';
-import {colors, radius, space} from '@shared/constants';
+import {
+  AppText,
+  Badge,
+  Card,
+  Column,
+  Drill,
+  Glyph,
+  Row,
+} from '@shared/components';
 import {REVIEW} from '../strings';
 
 export function HabitCard({plan}: {plan: HabitPlan}): ReactElement {
@@ -25,22 +31,7 @@ export function HabitCard({plan}: {plan: HabitPlan}): ReactElement {
           <Badge accent="warning" icon="repeat" label={plan.recurrence} />
         </Row>
       )}
-      <Column gap="xs" style={styles.drill}>
-        <AppText variant="overline" color="primaryTint">
-          {t('habit.drill')}
-        </AppText>
-        <AppText variant="row" color="onFill">
-          {plan.drill}
-        </AppText>
-      </Column>
+      <Drill label={t('habit.drill')} text={plan.drill} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  drill: {
-    padding: space.md,
-    borderRadius: radius.group,
-    backgroundColor: colors.primary,
-  },
-});
