@@ -18,8 +18,10 @@ export interface Postgres {
   stop(): Promise<void>;
 }
 
-/** A throw-away cluster of Debian's PostgreSQL, on a free loopback port. */
-export async function startPostgres(): Promise<Postgres> {
+/** A throw-away cluster of Debian's PostgreSQL, on a free loopback port. Settings are `name=value`. */
+export async function startPostgres(
+  settings: string[] = [],
+): Promise<Postgres> {
   const programs = newestPrograms();
   const folder = mkdtempSync(join(tmpdir(), 'gma-postgres-'));
   const owner = await unprivilegedUser();
@@ -38,7 +40,7 @@ export async function startPostgres(): Promise<Postgres> {
       'pg_ctl',
       'start',
       `--log=${join(folder, 'log')}`,
-      `--options=-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=200`,
+      `--options=-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=200 ${settings.map(each => `-c ${each}`).join(' ')}`,
     );
   const halt = (): Promise<unknown> =>
     call('pg_ctl', 'stop', '--mode=immediate');

@@ -5,7 +5,8 @@ import {startPostgres} from './postgres';
 // Ctrl-C reaches the tests too; this process stays to stop the cluster.
 process.on('SIGINT', () => {});
 
-const postgres = await startPostgres();
+// Making and dropping a database for each test would otherwise wait on the disk.
+const postgres = await startPostgres(['fsync=off']);
 try {
   const tests = spawn(
     'npx',

@@ -1,22 +1,15 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {ImportStatus, Session} from '@gma/contract';
-import type {ServerOptions} from '@gma/server';
 import {freePort, startPostgres} from '../postgres';
+import {startBackend, type BackendProcess} from './backendProcess';
 import {GAME_PATTERNS} from './gamePatterns';
 import {writeGame, type Game} from './matchFiles';
 
 const CALLS_AT_ONCE = 20;
 const PATIENCE_MS = 300_000;
-const PROGRAM = `
-  const {startServer} = await import(${JSON.stringify(import.meta.resolve('@gma/server'))});
-  process.on('disconnect', () => process.exit());
-  await startServer(JSON.parse(process.argv[1]));
-  process.send('ready');`;
 
 export type DatabaseKind = 'embedded' | 'postgres';
 
@@ -59,32 +52,6 @@ export class Refusal extends Error {
   }
 }
 
-type Kill = () => Promise<void>;
-
-async function startBackend(options: ServerOptions): Promise<Kill> {
-  const child = spawn(
-    process.execPath,
-    [
-      '--import',
-      'tsx',
-      '--input-type=module',
-      '--eval',
-      PROGRAM,
-      JSON.stringify(options),
-    ],
-    {stdio: ['ignore', 'inherit', 'inherit', 'ipc']},
-  );
-  const exited = once(child, 'exit');
-  await Promise.race([
-    once(child, 'message'),
-    exited.then(() => Promise.reject(new Error('The backend did not start'))),
-  ]);
-  return async () => {
-    child.kill('SIGKILL');
-    await exited;
-  };
-}
-
 export async function withArena<Result>(
   settings: Record<string, string>,
   use: (arena: Arena) => Promise<Result>,
@@ -97,11 +64,12 @@ export async function withArena<Result>(
   const url = `http://127.0.0.1:${port}`;
   const env = {...settings, DATABASE_URL: postgres?.url};
   const options = {port, dataDir, matchesDir, env};
-  const workers: Kill[] = [];
-  let kill: Kill = async () => {};
+  const workers: BackendProcess[] = [];
+  let backend: BackendProcess | undefined;
 
-  async function start(): Promise<void> {
-    kill = await startBackend(options);
+  async function startAnew(): Promise<void> {
+    await backend?.kill();
+    backend = await startBackend(options);
   }
 
   const call: Arena['call'] = async (token, method, path, body) => {
@@ -121,22 +89,26 @@ export async function withArena<Result>(
   };
 
   try {
-    await start();
+    await startAnew();
     return await use({
       url,
       addGame: game => writeGame(matchesDir, GAME_PATTERNS, game),
       call,
       setClock: now => call('', 'POST', '/local/clock', {now}),
-      crash: () => kill().then(start),
+      crash: startAnew,
       async addWorker() {
-        const own = {role: 'worker', port: await freePort()} as const;
-        workers.push(await startBackend({...options, ...own}));
-        return `http://127.0.0.1:${own.port}`;
+        const worker = await startBackend({
+          ...options,
+          role: 'worker',
+          port: 0,
+        });
+        workers.push(worker);
+        return worker.url;
       },
       restartDatabase: async () => postgres?.restart(),
     });
   } finally {
-    await Promise.all([kill, ...workers].map(end => end()));
+    await Promise.all([backend, ...workers].map(each => each?.kill()));
     await postgres?.stop();
     for (const folder of [matchesDir, dataDir]) {
       rmSync(folder, {recursive: true, force: true});

@@ -39,7 +39,7 @@ export async function blankDatabase() {
   return {
     env: {DATABASE_URL: url.href},
     open: () => undefined,
-    drop: () => administer(`drop database ${name} with (force)`),
+    drop: () => administer(`drop database if exists ${name} with (force)`),
   };
 }
 
