@@ -49,7 +49,7 @@ export function reviewOf(
     mistakes,
     strengths,
     positives: strengths.map(standalone),
-    ...storyOf(view, curve, result),
+    ...storyOf(view, curve, result, mistakes),
     leaks: leaksOf(view, habits, chosen.habitKind),
     ...chosen,
     ...buildNotesOf(view),

@@ -29,6 +29,7 @@ export interface DeathScene {
   conceded: Objective[];
   /** The fight or trade that it was part of went the team's way, so it is no mistake. */
   paidOff: boolean;
+  /** Before the death, or before the fight that it was part of. */
   chanceBefore: number;
   /** Had earned the most gold on the team. */
   wasTopEarner: boolean;
@@ -110,7 +111,10 @@ export function deathScenesOf(
         paidOff: fight
           ? fight.winner === side || swingFor(fight, side) >= 0
           : tradePaidOff(replay, death, returns),
-        chanceBefore: chanceFor(side, replay.chance.at(timeSec - 1)),
+        chanceBefore: chanceFor(
+          side,
+          replay.chance.at((fight?.firstDeathSec ?? timeSec) - 1),
+        ),
         wasTopEarner:
           maxBy(teamOf(side), ally =>
             totalAt(at(players, ally).gold, sampleTimes, timeSec - 1),

@@ -17,8 +17,8 @@ export const deathInFight = deathDetector({
         `You dealt ${whole(share.damage)} of the team's ${whole(share.teamDamage)} damage.`,
     ),
   advice: ({chanceBefore, killer}, {support}, {fight, share}) => [
-    fight.enemiesDeadBefore > fight.alliesDeadBefore &&
-      'Your team led the fight on kills when you fell. After the first kill, step back and check your health and spells before you go for another.',
+    fight.enemiesDeadBefore >= fight.alliesDeadBefore + 2 &&
+      'Your team was two kills up when you fell. Once you are that far ahead, step back and check your health and spells before you go for another.',
     !support &&
       share.damage < SMALL_SHARE * share.teamDamage &&
       'You died before your damage counted. Wait for their opening spells to go elsewhere, then hit the nearest safe target.',
@@ -30,6 +30,8 @@ export const deathInFight = deathDetector({
       'Cast from your longest range, then step back out until your spells are ready again.',
     fight.alliesDeadBefore > 0 &&
       'When the first teammate falls, decide at once: all in on one target, or all out.',
+    fight.alliesDeadBefore === 0 &&
+      'You were the first of your team to fall. Keep track of who can reach you, and back off as soon as they turn to you.',
     killer !== null &&
       `Keep one defensive spell or item for ${killer} instead of spending everything at the start.`,
   ],

@@ -48,6 +48,14 @@ describe('what lost the game', () => {
     );
   });
 
+  test('does not clear a player whose listed mistake lies in it', () => {
+    const game = thrown();
+    game.payload.teamfights[0].players[CARRY].damage = 100;
+    expect(game.review(CARRY).whatLostTheGame).toContain(
+      'see the mistake at 30:00',
+    );
+  });
+
   test('tells a winner what nearly lost it', () => {
     const game = thrown();
     game.payload.radiant_win = true;

@@ -1,3 +1,4 @@
+import type {Mistake} from '@gma/contract';
 import {
   atTimes,
   chance,
@@ -31,6 +32,8 @@ export interface Account extends Decline {
   ownDeathTimes: number[];
   diedFirst: boolean;
   missedFightSec: number | null;
+  /** A listed mistake in it that is neither a death nor that fight. */
+  otherMistakeSec: number | null;
   ownKills: number;
   /** The player's lane, where the fall began during laning. */
   lane: 'won' | 'even' | 'lost' | null;
@@ -39,7 +42,11 @@ export interface Account extends Decline {
 const MAX_FIGHTS_NAMED = 2;
 const MIN_GOLD_SHIFT = 1000;
 
-export function accountOf(decline: Decline, view: ReplayView): Account {
+export function accountOf(
+  decline: Decline,
+  view: ReplayView,
+  mistakes: readonly Mistake[],
+): Account {
   const {replay, side, player} = view;
   const [fromSec, toSec] = [decline.from.timeSec, decline.to.timeSec];
   const deaths = replay.deaths.filter(
@@ -79,6 +86,14 @@ export function accountOf(decline: Decline, view: ReplayView): Account {
       .map(death => death.timeSec),
     diedFirst: losses.length > 1 && losses[0]?.player === player,
     missedFightSec: missed?.firstDeathSec ?? null,
+    otherMistakeSec:
+      mistakes.find(
+        ({timeSec, kind}) =>
+          timeSec > fromSec &&
+          timeSec <= toSec &&
+          timeSec !== missed?.firstDeathSec &&
+          !kind.startsWith('death'),
+      )?.timeSec ?? null,
     ownKills: deaths.filter(death => death.killer === player).length,
     lane:
       decline.pace === 'slide' &&
@@ -114,15 +129,18 @@ export function eventsInWords({
   const showsGold =
     goldLeadTo < goldLeadFrom - MIN_GOLD_SHIFT &&
     (pace === 'slide' || worst.length === 0);
-  return sentences(
-    worst.length > 0 &&
-      isAllFights &&
-      `Your team lost ${worst.length > 1 ? 'fights' : 'a fight'} ${fights}.`,
-    !isAllFights &&
-      `Your team lost ${heroes}${worst.length > 0 ? `, with ${worst.length > 1 ? 'fights' : 'a fight'} that went ${fights}` : ''}.`,
-    conceded.length > 0 && `They took ${named(conceded)}.`,
-    showsGold &&
-      `Gold earned went from ${lead(goldLeadFrom)} to ${lead(goldLeadTo)}.`,
+  return (
+    sentences(
+      worst.length > 0 &&
+        isAllFights &&
+        `Your team lost ${worst.length > 1 ? 'fights' : 'a fight'} ${fights}.`,
+      !isAllFights &&
+        `Your team lost ${heroes}${worst.length > 0 ? `, with ${worst.length > 1 ? 'fights' : 'a fight'} that went ${fights}` : ''}.`,
+      conceded.length > 0 && `They took ${named(conceded)}.`,
+      showsGold &&
+        `Gold earned went from ${lead(goldLeadFrom)} to ${lead(goldLeadTo)}.`,
+    ) ||
+    'No death or building explains it: the fall came from items, levels and how the line-ups scale.'
   );
 }
 
@@ -131,6 +149,7 @@ export function partInWords({
   ownDeathTimes,
   diedFirst,
   missedFightSec,
+  otherMistakeSec,
   ownKills,
   lane,
 }: Account): string | false {
@@ -155,7 +174,10 @@ export function partInWords({
     lane !== 'lost'
   ) {
     const kills = ownKills > 0 ? [`took ${counted(ownKills, 'kill')}`] : [];
-    return `The replay shows no fault of yours in it: you ${listed([...deeds, 'did not die', ...kills])}.`;
+    const part = listed([...deeds, 'did not die', ...kills]);
+    return otherMistakeSec === null
+      ? `The replay shows no fault of yours in it: you ${part}.`
+      : `You ${part}, but see the mistake at ${clock(otherMistakeSec)}.`;
   }
   return `Your part: you ${listed(deeds)}.`;
 }

@@ -1,4 +1,4 @@
-import type {Result, ReviewContent} from '@gma/contract';
+import type {Mistake, Result, ReviewContent} from '@gma/contract';
 import {chance, clock, score, sentences} from '../../format';
 import {maxBy} from '../../numbers';
 import type {Curve} from '../../study/curve';
@@ -42,6 +42,7 @@ export function storyOf(
   view: PlayerView,
   curve: Curve,
   result: Result | null,
+  mistakes: readonly Mistake[],
 ): Story {
   const abandon = abandonsInWords(view);
   if (!view.replay) {
@@ -92,7 +93,7 @@ export function storyOf(
       turningPoint: null,
     };
   }
-  const account = accountOf(decline, view);
+  const account = accountOf(decline, view, mistakes);
   const body = sentences(eventsInWords(account), partInWords(account));
   return {
     whatLostTheGame:
@@ -188,9 +189,9 @@ function recovery(
 }
 
 function noDecline(curve: Curve, result: Result | null): string {
-  const last = curve.at(-1);
+  const [last, low] = [curve.at(-1), lowPoint(curve)];
   if (result === 'win') {
-    return `Nothing came close to losing it: your chance never fell below ${chance(Math.min(...curve.map(point => point.p)))}, and had no real dip after laning.`;
+    return `Nothing came close to losing it: ${low ? `after laning your chance never fell below ${chance(low.p)}, and had no real dip` : 'it was over within laning'}.`;
   }
   return sentences(
     result === null && 'This game has no result.',

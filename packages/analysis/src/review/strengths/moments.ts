@@ -115,6 +115,24 @@ function wonFights(view: ReplayView): GoodMoment[] {
   });
 }
 
+/** The gain is the team's, so the account says who else fell in its 30 s. */
+function alsoFell(
+  view: ReplayView,
+  timeSec: number,
+  victim: number,
+): string | false {
+  const others = view.replay.deaths.filter(
+    death =>
+      death.player !== victim &&
+      death.timeSec >= timeSec &&
+      death.timeSec <= timeSec + PRICE_WINDOW_SEC,
+  );
+  return (
+    others.length > 0 &&
+    `${listed(others.map(death => heroOf(view, death.player)))} fell too.`
+  );
+}
+
 function pickOffs(view: ReplayView): GoodMoment[] {
   const {replay, player, side} = view;
   return replay.deaths
@@ -135,6 +153,7 @@ function pickOffs(view: ReplayView): GoodMoment[] {
       text: () =>
         sentences(
           `You killed ${heroOf(view, victim)}, and your team lost nobody for it.`,
+          alsoFell(view, timeSec, victim),
           followUp(view, timeSec, timeSec),
         ),
     }));
