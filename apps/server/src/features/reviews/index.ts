@@ -1,7 +1,7 @@
 import {Review, ReviewRequest} from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
-import {ownReview, toReview} from './queries';
+import {readReview, toReview} from './queries';
 import {requestReview, reviewSubscribersNewGames} from './requests';
 import {rewriteWithTimeline, startDueReviews, writeReview} from './writing';
 
@@ -33,8 +33,7 @@ export const reviewsFeature: Feature = {
           response: {200: Review},
         },
       },
-      async ({caller, params}) =>
-        toReview(await ownReview(ctx.db, caller.id, params.id)),
+      ({caller, params}) => readReview(ctx, caller.id, params.id),
     );
   },
 };
