@@ -8,6 +8,7 @@ const STEAM_ID_BASE = 76561197960265728n;
 /** Valve's mark for an anonymous player, and one past the last account ID. */
 const ANONYMOUS = 4294967295n;
 
+const SHOWN_LENGTH = 40;
 const BARE_ID = /^#?(\d{1,20})$/;
 const STEAM_ID_3 = /^\[?U:1:(\d{1,10})\]?$/i;
 const PROFILE_LINK =
@@ -31,7 +32,7 @@ export function parsePlayerId(input: string | number): number {
   const accountId = id > STEAM_ID_BASE ? id - STEAM_ID_BASE : id;
   if (accountId <= 0n || accountId >= ANONYMOUS) {
     throw new PlayerIdError(
-      'That is not a player ID. Use the Friend ID from the Dota 2 profile, a SteamID64, or a profile link.',
+      `"${typed.slice(0, SHOWN_LENGTH)}" is not a player ID. Use the Friend ID from the Dota 2 profile, a SteamID64, or a profile link.`,
     );
   }
   return Number(accountId);
