@@ -50,7 +50,9 @@ describe('signing in', () => {
     );
     expect(reply.status).toBe(400);
     expect(reply.body).toContain('value="&quot;&gt;abc"');
-    expect(reply.body).toContain('That is not a player ID');
+    expect(reply.body).toContain(
+      '&quot;&quot;&gt;abc&quot; is not a player ID',
+    );
   });
 
   test('a code works once, and only with its verifier', async () => {
