@@ -1,9 +1,10 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 import fastify, {type FastifyInstance} from 'fastify';
-import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {validatorCompiler} from 'fastify-type-provider-zod';
 import type {Config} from '../config';
 import {notFound, sendError} from './errors';
 import {refuseForeignCallers, screenInput} from './guards';
+import {serializeReply} from './serializeReply';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const RECEIVE_TIMEOUT_MS = 30_000;
@@ -26,7 +27,7 @@ export function createApp(config: Config): FastifyInstance {
     },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeReply);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('route');

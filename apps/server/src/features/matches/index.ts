@@ -8,11 +8,10 @@ import {
 } from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
-import {importStatus} from '../import/status';
 import {matchDetail} from './detail';
 import {forgetPlayer} from './forgetPlayer';
 import {storeLobbies} from './lobbies';
-import {pageOfGames} from './queries';
+import {pageOfGames} from './page';
 
 export const matchesFeature: Feature = {
   name: 'matches',
@@ -27,13 +26,8 @@ export const matchesFeature: Feature = {
           response: {200: MatchPage},
         },
       },
-      async ({caller, query}) => {
-        const [page, status] = await Promise.all([
-          pageOfGames(ctx.db, caller.id, query.limit, query.cursor),
-          importStatus(ctx, caller.id),
-        ]);
-        return {...page, private: status.private};
-      },
+      ({caller, query}) =>
+        pageOfGames(ctx, caller.id, query.limit, query.cursor),
     );
 
     api.get(

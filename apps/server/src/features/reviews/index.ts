@@ -33,7 +33,11 @@ export const reviewsFeature: Feature = {
           response: {200: Review},
         },
       },
-      ({caller, params}) => readReview(ctx, caller.id, params.id),
+      async ({caller, params}, reply) => {
+        const review = await readReview(ctx, caller.id, params.id);
+        // Already JSON, which Fastify sends as it is.
+        return reply.type('application/json').send(review as never);
+      },
     );
   },
 };

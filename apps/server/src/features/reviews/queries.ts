@@ -1,5 +1,5 @@
 import type {Review} from '@gma/contract';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, getTableColumns, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {notFound} from '../../core/http';
@@ -10,18 +10,28 @@ const IS_OWN = and(
   eq(reviews.userId, sql.placeholder('userId')),
 );
 
-/** Prepared, as the app polls a pending review. */
+/** The content stays text: decoding and encoding it again would be most of a read's cost. */
 const ownQuery = perServer(({db}) =>
-  db.select().from(reviews).where(IS_OWN).prepare('own_review'),
+  db
+    .select({
+      ...getTableColumns(reviews),
+      content: sql<string | null>`${reviews.content}::text`,
+    })
+    .from(reviews)
+    .where(IS_OWN)
+    .prepare('own_review'),
 );
 
-/** Throws a 404 unless the review is this user's. */
+/** The Review as JSON. Throws a 404 unless it is this user's. */
 export async function readReview(
   ctx: Context,
   userId: string,
   id: string,
-): Promise<Review> {
-  return toReview(found(await ownQuery(ctx).execute({id, userId})));
+): Promise<string> {
+  const {content, ...row} = found(await ownQuery(ctx).execute({id, userId}));
+  return content === null
+    ? JSON.stringify(toReview({...row, content}))
+    : `${JSON.stringify({id: row.id, error: row.error, createdAt: row.createdAt, status: 'ready'}).slice(0, -1)},${content.slice(1)}`;
 }
 
 /** As `readReview`, but the stored row, and also within a transaction. */
@@ -35,7 +45,7 @@ export async function ownReview(
   );
 }
 
-function found([review]: ReviewRow[]): ReviewRow {
+function found<Row>([review]: Row[]): Row {
   if (!review) {
     throw notFound('review');
   }
