@@ -36,15 +36,13 @@ export async function threadOf(
     .orderBy(desc(chatMessages.sequence))
     .limit(MESSAGES_KEPT);
   return {
-    messages: rows
-      .reverse()
-      .map(({id, role, text, createdAt}) => ({
-        id,
-        reviewId,
-        role,
-        text,
-        createdAt: createdAt.toISOString(),
-      })),
+    messages: rows.reverse().map(({id, role, text, createdAt}) => ({
+      id,
+      reviewId,
+      role,
+      text,
+      createdAt: createdAt.toISOString(),
+    })),
     questionsLeft: await questionsLeft(ctx.db, plan, reviewId),
     starters: startersOf(game).filter(starter =>
       rows.every(row => row.text !== starter),
