@@ -60,7 +60,7 @@ test("the manual's screenshots, from sample matches", async ({
     return shot();
   };
 
-  await page.clock.setFixedTime('2027-01-08T12:00:00Z');
+  await page.clock.setSystemTime('2027-01-08T12:00:00Z');
   await openAs(page, player);
   await expect(matchRows(page).first()).toBeVisible();
   const matches = await shot();
