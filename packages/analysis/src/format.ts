@@ -14,6 +14,10 @@ export function whole(value: number): string {
     : `${whole(Math.trunc(rounded / 1000))},${digits.slice(-3)}`;
 }
 
+export function percent(share: number): string {
+  return `${Math.round(100 * share)}%`;
+}
+
 /** A chance as a whole percentage that never claims certainty. */
 export function chance(p: number): string {
   return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;

@@ -1,5 +1,5 @@
 import type {Position, Tone} from '@gma/contract';
-import {clock, counted, listed} from '../format';
+import {clock, counted, listed, percent} from '../format';
 import {heroName} from '../game/heroes';
 import {bracketName} from '../game/ranks';
 import type {
@@ -67,10 +67,8 @@ function names(items: string[], joiner?: string): string {
   return listed(items.map(itemName), joiner);
 }
 
-function percent(share: number): string {
-  return share > 0 && share < 0.005
-    ? 'under 1%'
-    : `${Math.round(share * 100)}%`;
+function shareInWords(share: number): string {
+  return share > 0 && share < 0.005 ? 'under 1%' : percent(share);
 }
 
 function sayTiming(timing: ItemTiming): string {
@@ -117,7 +115,7 @@ function sayMissing(missing: MissingAnswer): string {
   const usual =
     share === null
       ? ''
-      : `${names(items.slice(0, 1))} is in ${percent(share)} of ${roleOf(missing)} games`;
+      : `${names(items.slice(0, 1))} is in ${shareInWords(share)} of ${roleOf(missing)} games`;
   switch (threat) {
     case 'disables':
     case 'magic':
@@ -141,11 +139,11 @@ function saySkills(order: SkillOrder & {tone: Tone}): string {
     return `${own}.`;
   }
   const {skill, share, ownShare, games} = order.usual;
-  const sample = `${percent(ownShare)} of ${counted(games, `${roleOf(order)} game`)}`;
+  const sample = `${shareInWords(ownShare)} of ${counted(games, `${roleOf(order)} game`)}`;
   if (skill === order.skill) {
     return `${own}, the usual choice: ${sample}.`;
   }
-  const usual = `${skill} (${percent(share)})`;
+  const usual = `${skill} (${shareInWords(share)})`;
   return order.tone === 'bad'
     ? `${own}, as in only ${sample}. Unless the lane calls for it, max ${usual} first.`
     : `${own}, as in ${sample}; the most common choice is ${usual}.`;

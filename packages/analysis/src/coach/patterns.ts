@@ -1,4 +1,5 @@
 import type {Pattern} from '@gma/contract';
+import {percent} from '../format';
 import {figureInWords, type Habit} from '../habits';
 import {overlaps} from '../habits/habits';
 import {averageInWords, measureOf} from '../habits/targets';
@@ -20,7 +21,7 @@ import {
   type Sighting,
 } from './routines';
 import {gapsOf, weaknessesIn, type Gap} from './weaknesses';
-import {ofGames, percent} from './words';
+import {ofGames} from './words';
 
 type Found = Omit<Pattern, 'id' | 'goal'>;
 

@@ -1,9 +1,9 @@
 import type {ScoreParts, ScoreStory} from '@gma/contract';
-import {capitalised, counted, sentences} from '../format';
+import {capitalised, counted, percent, sentences} from '../format';
 import {maxBy, roundTo, sumBy} from '../numbers';
 import {winsIn} from './games';
 import {PARTS, scoreOf, WEIGHTS, type PlayerRecord, type Score} from './score';
-import {ofGames, percent, points, signed} from './words';
+import {ofGames, points, signed} from './words';
 
 type Part = keyof ScoreParts;
 

@@ -1,3 +1,4 @@
+import {percent} from '../format';
 import {HABITS, type Habit} from '../habits';
 import {overlaps} from '../habits/habits';
 import {FITTED_SPREADS} from '../habits/readings';
@@ -13,7 +14,7 @@ import {
   type CoachGame,
 } from './games';
 import {meanCost, type Gap} from './weaknesses';
-import {percent, signed} from './words';
+import {signed} from './words';
 
 interface Change {
   /** In standard deviations of luck; positive for the better. */

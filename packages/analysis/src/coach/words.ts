@@ -7,10 +7,6 @@ export function signed(value: number, decimals = 0): string {
   return `${size === 0 ? '' : value < 0 ? '−' : '+'}${size}`;
 }
 
-export function percent(share: number): string {
-  return `${Math.round(100 * share)}%`;
-}
-
 /** `9 of 16 games`. */
 export function ofGames(count: number, games: number): string {
   return `${count} of ${counted(games, 'game')}`;

@@ -1,4 +1,4 @@
-import {counted, times, whole} from '../../format';
+import {counted, percent, times, whole} from '../../format';
 import type {MetricName} from '../../peers';
 
 interface Merit {
@@ -15,8 +15,6 @@ interface Merit {
   did(value: number): string;
   show?(value: number): string;
 }
-
-const percent = (share: number): string => `${whole(100 * share)}%`;
 
 export const MERITS: Merit[] = [
   {
