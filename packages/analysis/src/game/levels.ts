@@ -20,7 +20,3 @@ export function respawnSec(level: number, queue: Queue): number {
     ? Math.round(seconds * TURBO_RESPAWN_SHARE)
     : seconds;
 }
-
-export function aegisLifeSec(queue: Queue): number {
-  return queue === 'turbo' ? 240 : 300;
-}

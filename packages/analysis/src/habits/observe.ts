@@ -1,4 +1,5 @@
 import type {Detector} from '../findings/detector';
+import {incomeScale} from '../game/mechanics';
 import type {MetricName} from '../peers';
 import type {PlayerView, ReplayView} from '../study/playerView';
 import {chanceOfDeath, chanceOfGold} from '../winProbability';
@@ -25,7 +26,7 @@ export function worthOfGold(
   timeSec = typicalSec(view),
 ): number {
   const {queue} = view.match;
-  return chanceOfGold(queue === 'turbo' ? 2 * gold : gold, timeSec, queue);
+  return chanceOfGold(gold * incomeScale(queue), timeSec, queue);
 }
 
 export function hasLogs(view: PlayerView): view is ReplayView {

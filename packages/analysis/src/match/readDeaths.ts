@@ -1,5 +1,6 @@
 import {HERO_UNIT_PREFIX, heroById, HEROES} from '../game/heroes';
-import {aegisLifeSec, levelAtXp} from '../game/levels';
+import {levelAtXp} from '../game/levels';
+import {aegisLifeSec} from '../game/mechanics';
 import {at} from '../numbers';
 import type {PlayerPayload} from './payload';
 import {byTime, totalAt} from './samples';

@@ -1,4 +1,5 @@
 import type {Outcome, Side} from '@gma/contract';
+import {incomeScale} from '../game/mechanics';
 import type {ConfirmedDeath} from '../match/confirmedDeaths';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {FightPart, Match, Timeline} from '../match/types';
@@ -139,7 +140,7 @@ function judged(
   const present = (side: Side): number =>
     teamOf(side).filter(player => parts && tookPart(at(parts, player))).length;
   const losses = {radiant: lost('radiant'), dire: lost('dire')};
-  const goldPerDeath = GOLD_PER_DEATH * (match.queue === 'turbo' ? 2 : 1);
+  const goldPerDeath = GOLD_PER_DEATH * incomeScale(match.queue);
   const radiantGold =
     total('radiant', 'goldDelta') - total('dire', 'goldDelta');
   const margin =

@@ -1,4 +1,5 @@
 import type {Outcome} from '@gma/contract';
+import {incomeScale} from '../game/mechanics';
 import {totalAt} from '../match/samples';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {Lane, Match, Timeline} from '../match/types';
@@ -53,7 +54,7 @@ export function laneResultOf(
     sumBy(compared(allies), sampled(field)) -
     sumBy(compared(opponents), sampled(field));
   const [goldLead, xpLead] = [lead('gold'), lead('xp')];
-  const scale = match.queue === 'turbo' ? 2 : 1;
+  const scale = incomeScale(match.queue);
   const needed = WINNING_LEAD * Math.sqrt(compared(allies).length) * scale;
   const wins = (sign: number): boolean =>
     (sign * (goldLead + xpLead)) / 2 >= needed &&

@@ -1,5 +1,5 @@
 import type {Queue} from '@gma/contract';
-import {aegisLifeSec} from '../game/levels';
+import {aegisLifeSec} from '../game/mechanics';
 import {byTime} from '../match/samples';
 import {signOf, type Course} from './course';
 import {BUYBACK_COOLDOWN_SEC} from './events';

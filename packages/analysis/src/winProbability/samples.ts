@@ -1,5 +1,5 @@
 import type {Queue} from '@gma/contract';
-import {OBSERVER_LIFE_SEC} from '../game/wards';
+import {OBSERVER_LIFE_SEC} from '../game/mechanics';
 import {sampleIndexAt} from '../match/samples';
 import {at} from '../numbers';
 import {HEAD_START, normalMinute, usualGold, usualXp, wealthOf} from './clock';

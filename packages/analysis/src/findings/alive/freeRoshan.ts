@@ -1,5 +1,5 @@
 import {chance, sentences} from '../../format';
-import {OBSERVER_LIFE_SEC} from '../../game/wards';
+import {OBSERVER_LIFE_SEC} from '../../game/mechanics';
 import {chanceFor} from '../../study/price';
 import {detector} from '../detector';
 import {uncontested} from './uncontested';

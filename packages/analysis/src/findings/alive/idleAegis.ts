@@ -1,5 +1,5 @@
 import {clock} from '../../format';
-import {aegisLifeSec} from '../../game/levels';
+import {aegisLifeSec} from '../../game/mechanics';
 import {takenBetween} from '../../study/objectives';
 import {detector} from '../detector';
 

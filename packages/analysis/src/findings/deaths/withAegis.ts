@@ -1,5 +1,5 @@
 import {clock, sentences} from '../../format';
-import {aegisLifeSec} from '../../game/levels';
+import {aegisLifeSec} from '../../game/mechanics';
 import {company, deathDetector, killedYou} from './deathDetector';
 
 export const deathWithAegis = deathDetector({

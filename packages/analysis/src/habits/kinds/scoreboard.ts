@@ -1,4 +1,5 @@
 import {times, whole} from '../../format';
+import {incomeScale} from '../../game/mechanics';
 import type {Habit} from '../habit';
 import {figure, worthOfDeath, worthOfGold} from '../observe';
 
@@ -64,7 +65,7 @@ export const lowLevels: Habit = {
   observe(view) {
     const gold =
       (GOLD_PER_XP * view.match.durationSec) /
-      (view.match.queue === 'turbo' ? 120 : 60);
+      (60 * incomeScale(view.match.queue));
     return view.support ? figure(view, 'xpm', worthOfGold(view, gold)) : null;
   },
   evidence: ({value, usual}) =>

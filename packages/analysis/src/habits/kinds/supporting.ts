@@ -1,4 +1,5 @@
 import {counted, whole} from '../../format';
+import {incomeScale} from '../../game/mechanics';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
@@ -101,7 +102,7 @@ export const laneExperience: Habit = {
           'xpAt10',
           worthOfGold(
             view,
-            view.match.queue === 'turbo' ? GOLD_PER_XP / 2 : GOLD_PER_XP,
+            GOLD_PER_XP / incomeScale(view.match.queue),
             LANING_ENDS_SEC,
           ),
         )

@@ -1,0 +1,12 @@
+import type {Queue} from '@gma/contract';
+
+export const OBSERVER_LIFE_SEC = 360;
+
+/** How much gold and XP a mode pays for what earns 1 in a normal game. */
+export function incomeScale(queue: Queue): number {
+  return queue === 'turbo' ? 2 : 1;
+}
+
+export function aegisLifeSec(queue: Queue): number {
+  return queue === 'turbo' ? 240 : 300;
+}

@@ -1,1 +1,0 @@
-export const OBSERVER_LIFE_SEC = 360;
