@@ -4,17 +4,17 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {deleteUser} from '../features/auth/users';
 import {currentFocusKind} from '../features/coach/focusQueries';
 import {buildReports} from '../features/reports/building';
-import {reportBuilt} from '../features/reports/hooks';
+
 import {ScriptedSource} from './support/ScriptedSource';
-import {recorder, sharedServer, TEST_NOW} from './support/testServer';
+import {sharedServer, TEST_NOW} from './support/testServer';
 
 const source = new ScriptedSource();
-const built = recorder(reportBuilt);
+
 let server: Awaited<ReturnType<typeof sharedServer>>;
 let lastAccount = 500;
 
 beforeAll(async () => {
-  server = await sharedServer({source, features: [built]});
+  server = await sharedServer({source});
 });
 afterAll(() => server.close());
 beforeEach(() => server.setClock(TEST_NOW));
@@ -31,7 +31,7 @@ async function newPlayer(context, history: number, timeZone?: string) {
     ...player,
     coach: async () => Coach.parse(await player.get('/coach')),
     reports: async () => ReportList.parse(await player.get('/reports')).reports,
-    events: () => built.events.filter(({user}) => user.id === player.user.id),
+    notices: async () => (await player.get('/notifications')).notifications,
     play(startedAt: Date, deaths = 3) {
       const match = source.add([account], startedAt);
       match.startedAt = startedAt.getTime() / 1000;
@@ -166,10 +166,9 @@ describe('the weekly report', () => {
       {weekStart: '2026-03-16', games: 0, headline: 'No games this week.'},
       {weekStart: '2026-03-09', games: 0},
     ]);
-    expect(player.events()).toMatchObject([
-      {isCatchUp: true},
-      {isCatchUp: true},
-      {isCatchUp: false, games: 1},
+    const [latest] = await player.reports();
+    expect(await player.notices()).toMatchObject([
+      {target: {reportId: latest.id}},
     ]);
   });
 
@@ -182,7 +181,7 @@ describe('the weekly report', () => {
     await server.setClock(TEST_NOW);
     await server.setClock('2026-03-16T06:00:00Z');
     expect(await player.reports()).toHaveLength(1);
-    expect(player.events()).toHaveLength(1);
+    expect(await player.notices()).toHaveLength(1);
   });
 
   it('starts again from a clock that was set far back', async context => {
@@ -218,6 +217,6 @@ describe('the weekly report', () => {
     player.play(new Date('2026-03-13T12:00:00Z'));
     await server.advance(HOUR_MS);
     expect(await player.get(`/reports/${id}`)).toMatchObject({games: 1});
-    expect(player.events()).toHaveLength(1);
+    expect(await player.notices()).toHaveLength(1);
   });
 });

@@ -83,6 +83,7 @@ it('leaves no trace in any table of a user who has used every feature', async ()
   await world.finish([{...leaver, id: LEAVER}]);
   await world.finish([{...fan, id: FAN}]);
   await leaver.get('/coach');
+  await leaver.get('/stats');
   await leaver.ok('PUT', '/notifications/device', {token: 'ab'.repeat(32)});
   const {pairCode} = await leaver.post('/live/pair');
   await server.post('/live/companion', {code: pairCode});

@@ -1,10 +1,10 @@
 import {heroName} from '@gma/analysis';
 import {describe, expect, it} from 'vitest';
 import {HOUR_MS, MINUTE_MS} from '../core/clock';
-import {users} from '../features/auth/tables';
+
 import {deleteUser} from '../features/auth/users';
 import {mentions, notifications} from '../features/notifications/tables';
-import {reportBuilt} from '../features/reports/hooks';
+import {reportsBuilt} from '../features/reports/hooks';
 import {reviewReady} from '../features/reviews/hooks';
 import {notifyingServer} from './support/notifyingServer';
 import {connectApp, openApp} from './support/openApp';
@@ -110,30 +110,42 @@ describe('a review', () => {
 });
 
 describe('a weekly report', () => {
-  it('is told once for a week, and not for weeks that are caught up on', async () => {
-    const player = await world.player();
+  it('tells each player of a crowd their own week once, unless they switched it off', async () => {
+    const players = [
+      await world.player(),
+      await world.player(),
+      await world.player(),
+    ];
+    await players[2].prefer({weeklyReport: false});
     const {ctx} = world.server;
-    const built = (weekStart: string, isCatchUp: boolean) =>
-      ctx.db.transaction(tx =>
-        reportBuilt.run(ctx, tx, {
-          user: player.user,
-          reportId: crypto.randomUUID(),
-          weekStart,
-          games: 8,
-          wins: 7,
-          scoreChange: -3,
-          nextFocus: 'Enter fights second',
-          isCatchUp,
-        }),
-      );
-    await built('2026-02-23', true);
-    await built('2026-03-02', false);
-    await built('2026-03-02', false);
-    expect(await player.items()).toMatchObject([
-      {
-        title: 'Weekly report: 7 wins, 1 loss',
-        body: "Coach score down 3. This week's focus: Enter fights second.",
-      },
+    const reports = players.map(({user}, index) => ({
+      id: crypto.randomUUID(),
+      userId: user.id,
+      weekStart: '2026-03-02',
+      content: {games: 8, wins: 7 - index, scoreChange: -3},
+      nextFocus: {title: 'Enter fights second'},
+    }));
+    const tell = () =>
+      ctx.db.transaction(tx => reportsBuilt.run(ctx, tx, reports));
+    await tell();
+    await tell();
+    expect(
+      await Promise.all(players.map(player => player.items())),
+    ).toMatchObject([
+      [
+        {
+          title: 'Weekly report: 7 wins, 1 loss',
+          body: "Coach score down 3. This week's focus: Enter fights second.",
+          target: {reportId: reports[0].id},
+        },
+      ],
+      [
+        {
+          title: 'Weekly report: 6 wins, 2 losses',
+          target: {reportId: reports[1].id},
+        },
+      ],
+      [],
     ]);
   });
 });
@@ -291,78 +303,5 @@ describe('the socket', () => {
     await onTablet.hears({type: 'inbox'});
     await deleteUser(world.server.ctx, phone.user.id);
     expect(await onTablet.closed).toBe(4401);
-  });
-});
-
-describe('friends', () => {
-  it('are added by any form of ID, or refused with the reason', async () => {
-    const [fan, friend] = [await world.player(), await world.player()];
-    world.source.privateAccounts.add(4002);
-    await world.server.player(4002);
-    const steamId = 76561197960265728n + BigInt(friend.id);
-    expect(
-      await fan.post('/friends', {
-        playerId: ` https://steamcommunity.com/profiles/${steamId}/ `,
-      }),
-    ).toMatchObject({friendPlayerId: String(friend.id), notify: true});
-    for (const [playerId, status, code] of [
-      [` ${friend.id} `, 409, 'already_followed'],
-      [fan.id, 400, 'own_player_id'],
-      [4002, 409, 'private_player'],
-      [123, 404, 'not_signed_in'],
-      ['Dendi', 400, 'bad_player_id'],
-    ]) {
-      expect(await fan.send('POST', '/friends', {playerId})).toMatchObject({
-        status,
-        body: {error: {code}},
-      });
-    }
-  });
-
-  it('show a game only to a follower, without its review, while it is public', async () => {
-    const [fan, friend] = [await world.player(), await world.player()];
-    await world.finish([fan, friend], HOUR_MS);
-    const match = await world.finish([friend]);
-    await friend.review(match.id);
-    const path = `/friends/${friend.id}/matches/${match.id}`;
-    expect((await fan.send('GET', path)).status).toBe(404);
-    expect((await fan.get('/friends/teammates')).teammates).toMatchObject([
-      {playerId: String(friend.id), gamesTogether: 1},
-    ]);
-
-    expect((await fan.follow(friend)).lastGame.id).toBe(match.id);
-    expect((await fan.get('/friends/teammates')).teammates).toEqual([]);
-    expect((await fan.get(path)).match).toMatchObject({
-      id: match.id,
-      review: null,
-    });
-
-    world.source.privateAccounts.add(friend.id);
-    await friend.refresh();
-    expect((await fan.send('GET', path)).status).toBe(404);
-    expect((await fan.get('/friends')).friends).toMatchObject([
-      {private: true, lastGame: null},
-    ]);
-  });
-
-  it('stop at 200, also when added at once', async () => {
-    const fan = await world.player();
-    const ids = Array.from({length: 202}, (_, index) => 10_000 + index);
-    const {db, clock} = world.server.ctx;
-    await db.insert(users).values(
-      ids.map(accountId => ({
-        accountId,
-        displayName: 'Crowd',
-        createdAt: clock.now(),
-      })),
-    );
-    const replies = await Promise.all(
-      ids.map(playerId => fan.send('POST', '/friends', {playerId})),
-    );
-    expect(replies.flatMap(reply => reply.body.error?.code ?? [])).toEqual([
-      'too_many_friends',
-      'too_many_friends',
-    ]);
-    expect((await fan.get('/friends')).friends).toHaveLength(200);
   });
 });

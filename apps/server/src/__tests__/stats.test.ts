@@ -5,10 +5,10 @@ import {sampleHistory} from '@gma/sample-matches';
 import {eq} from 'drizzle-orm';
 import {afterAll, beforeAll, expect, test, vi} from 'vitest';
 import {HAS_REAL_DATA, REAL_DATA_DIR} from '../../../../tools/data/realMatches';
-import {DAY_MS} from '../core/clock';
+import {DAY_MS, HOUR_MS} from '../core/clock';
 import {users} from '../features/auth/tables';
 import {studySettings} from '../features/matches/study';
-import {benchmarks} from '../features/stats/tables';
+import {benchmarks, statsViews} from '../features/stats/tables';
 import {PATIENCE} from './support/client';
 import {ScriptedSource} from './support/ScriptedSource';
 import {sharedServer} from './support/testServer';
@@ -68,6 +68,31 @@ test('a window holds the newest games, and a longer one all of them', async () =
   });
 });
 
+test('a read that was stored follows a new game, and its replay', async () => {
+  const player = await server.player(5);
+  const read = async () => {
+    const [first, again] = [
+      await player.get('/stats'),
+      await player.get('/stats'),
+    ];
+    expect(again).toEqual(first);
+    return first;
+  };
+  const newestImp = async () => (await player.allMatches())[0].imp;
+  expect((await read()).games).toBe(0);
+
+  const release = source.withholdTimeline(source.add([5], daysAgo(0)));
+  await player.refresh();
+  await server.settle();
+  expect(await read()).toMatchObject({games: 1, imp: await newestImp()});
+
+  await server.ctx.db.update(statsViews).set({view: '{"games":-1}'});
+  release();
+  await server.advance(HOUR_MS);
+  expect(await read()).toMatchObject({games: 1, imp: await newestImp()});
+  await player.ok('DELETE', '/me');
+});
+
 test('no games give no figures, and a bad window a reason', async () => {
   const player = await server.signIn(2);
   expect(await player.get('/stats')).toMatchObject({
@@ -92,7 +117,10 @@ test('each night learns once from real matches that the tables have not seen', a
   source.add([4], daysAgo(1));
   const [sample] = sampleHistory(1001, NOW / 1000);
   source.add([3], daysAgo(2.5), {id: sample.matchId});
-  await server.player(3);
+  const player = await server.player(3);
+  const medianGpm = async () =>
+    (await player.get('/stats')).peers.comparisons.gpm.median;
+  const fittedGpm = await medianGpm();
   await server.player(4);
   await server.ctx.db
     .update(users)
@@ -103,6 +131,7 @@ test('each night learns once from real matches that the tables have not seen', a
 
   await server.advance(DAY_MS);
   await expectLearnt(3);
+  expect(await medianGpm()).not.toBe(fittedGpm);
 
   releaseTimeline();
   await server.advance(DAY_MS);

@@ -1,6 +1,7 @@
 import {cpSync, readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
+import {Coach, Review, Stats} from '@gma/contract';
 import {expect, onTestFinished, test} from 'vitest';
 import {Clock} from '../core/clock';
 import {openPostgres} from '../core/database/postgres';
@@ -52,6 +53,12 @@ test.each(RELEASES)(
     const owner = clientOf(() => server.url, token);
     expect(Object.keys(facts).length).toBeGreaterThan(100);
     expect(await storedFacts(owner, pages)).toMatchObject(facts);
+
+    // These are sent as they were stored, so today's app must still understand them.
+    const review = pages.find(page => /^\/reviews\/[^/]+$/.test(page));
+    expect(Review.parse(await owner.get(review)).status).toBe('ready');
+    expect(Coach.parse(await owner.get('/coach')).focus).not.toBeNull();
+    expect(Stats.parse(await owner.get('/stats')).games).toBeGreaterThan(0);
 
     // It also takes new records beside the old.
     const chat = pages.find(page => page.endsWith('/chat'));

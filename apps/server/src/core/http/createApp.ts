@@ -4,7 +4,7 @@ import {validatorCompiler} from 'fastify-type-provider-zod';
 import type {Config} from '../config';
 import {notFound, sendError} from './errors';
 import {refuseForeignCallers, screenInput} from './guards';
-import {serializeReply} from './serializeReply';
+import {serializeReply} from './replies';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const RECEIVE_TIMEOUT_MS = 30_000;

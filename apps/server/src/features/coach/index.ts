@@ -2,6 +2,7 @@ import {Coach, GameFollowUp, MatchId} from '@gma/contract';
 import {and, eq, or, sql} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
+import {sendJson} from '../../core/http';
 import {timeZoneChanged, userSignedIn} from '../auth/hooks';
 import {gamesImported, importFinished, timelineArrived} from '../import/hooks';
 import {followUpOn} from './followUp';
@@ -57,11 +58,8 @@ export const coachFeature: Feature = {
           response: {200: Coach},
         },
       },
-      async ({caller}, reply) => {
-        const view = await readView(ctx, caller.id);
-        // Already JSON, which Fastify sends as it is.
-        return reply.type('application/json').send(view as never);
-      },
+      async ({caller}, reply) =>
+        sendJson(reply, await readView(ctx, caller.id)),
     );
 
     api.get(

@@ -1,19 +1,15 @@
 import {abilityById, itemById, shownPurchases, type Match} from '@gma/analysis';
 import type {MatchDetail} from '@gma/contract';
-import {and, eq} from 'drizzle-orm';
-import type {Context} from '../../core/context';
+import {and, eq, sql} from 'drizzle-orm';
+import {perServer, type Context} from '../../core/context';
 import {notFound} from '../../core/http';
 import {reviews} from '../reviews/tables';
 import {isGame, ROW_COLUMNS, toMatchRow} from './queries';
 import {isReplayExpected} from './replayLife';
 import {games, matches} from './tables';
 
-export async function matchDetail(
-  ctx: Context,
-  userId: string,
-  matchId: number,
-): Promise<MatchDetail> {
-  const [found] = await ctx.db
+const detailQuery = perServer(({db}) =>
+  db
     .select({
       row: ROW_COLUMNS,
       player: games.player,
@@ -26,7 +22,16 @@ export async function matchDetail(
       reviews,
       and(eq(reviews.userId, games.userId), eq(reviews.matchId, games.matchId)),
     )
-    .where(isGame(userId, matchId));
+    .where(isGame(sql.placeholder('userId'), sql.placeholder('matchId')))
+    .prepare('match_detail'),
+);
+
+export async function matchDetail(
+  ctx: Context,
+  userId: string,
+  matchId: number,
+): Promise<MatchDetail> {
+  const [found] = await detailQuery(ctx).execute({userId, matchId});
   const own = found?.stored.data.players[found.player];
   const winner = found?.stored.data.winner;
   if (!found || !own || !winner) {

@@ -8,6 +8,7 @@ import {
 } from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
+import {sendJson} from '../../core/http';
 import {matchDetail} from './detail';
 import {forgetPlayer} from './forgetPlayer';
 import {storeLobbies} from './lobbies';
@@ -26,8 +27,8 @@ export const matchesFeature: Feature = {
           response: {200: MatchPage},
         },
       },
-      ({caller, query}) =>
-        pageOfGames(ctx, caller.id, query.limit, query.cursor),
+      async ({caller, query: {limit, cursor}}, reply) =>
+        sendJson(reply, await pageOfGames(ctx, caller.id, limit, cursor)),
     );
 
     api.get(

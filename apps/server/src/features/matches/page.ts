@@ -1,4 +1,4 @@
-import type {MatchPage, MatchRow} from '@gma/contract';
+import type {MatchRow} from '@gma/contract';
 import {and, eq, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import {badRequest} from '../../core/http';
@@ -9,9 +9,10 @@ import {games} from './tables';
 const CURSOR = /^(\d{1,13})-(\d{1,16})$/;
 const BEFORE_ALL = {startedAt: 'infinity', matchId: 0};
 
-/** One statement and one value: decoding it costs far less than the rows would. */
+/** One statement, which also writes the JSON. It reads one game too many, to learn whether any follow. */
 const pageQuery = perServer(({db}) => {
   const userId = sql.placeholder('userId');
+  const limit = sql`${sql.placeholder('limit')}::int`;
   const {id, durationSec, startedAt, ...sameNames} = ROW_COLUMNS;
   const page = db
     .select({
@@ -31,7 +32,7 @@ const pageQuery = perServer(({db}) => {
       ),
     )
     .orderBy(...NEWEST_FIRST)
-    .limit(sql.placeholder('limit'))
+    .limit(sql.placeholder('withNext'))
     .as('page');
   const privacy = db
     .select({isPrivate: imports.isPrivate})
@@ -39,31 +40,32 @@ const pageQuery = perServer(({db}) => {
     .where(eq(imports.userId, userId));
   return db
     .select({
-      rows: sql<MatchRow[] | null>`json_agg(page)`,
+      json: sql<
+        string | null
+      >`array_to_json((array_agg(page))[:${limit}])::text`,
+      last: sql<MatchRow | null>`case when count(*) > ${limit} then to_json((array_agg(page))[${limit}]) end`,
       isPrivate: sql<boolean | null>`${privacy}`,
     })
     .from(page)
     .prepare('match_page');
 });
 
+/** A MatchPage as JSON. */
 export async function pageOfGames(
   ctx: Context,
   userId: string,
   limit: number,
   cursor: string | undefined,
-): Promise<MatchPage> {
+): Promise<string> {
   const [found] = await pageQuery(ctx).execute({
     userId,
-    limit: limit + 1,
+    limit,
+    withNext: limit + 1,
     ...(cursor ? placeOf(cursor) : BEFORE_ALL),
   });
-  const rows = found?.rows ?? [];
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    matches: rows.slice(0, limit),
-    nextCursor: last ? `${Date.parse(last.startedAt)}-${last.id}` : null,
-    private: found?.isPrivate ?? false,
-  };
+  const {json, last, isPrivate} = found ?? {};
+  const nextCursor = last ? `${Date.parse(last.startedAt)}-${last.id}` : null;
+  return `{"matches":${json ?? '[]'},"nextCursor":${JSON.stringify(nextCursor)},"private":${isPrivate ?? false}}`;
 }
 
 function placeOf(cursor: string): typeof BEFORE_ALL {

@@ -22,7 +22,10 @@ export const ROW_COLUMNS = {
   startedAt: games.startedAt,
 };
 
-export function isGame(userId: string, matchId: number): SQL | undefined {
+export function isGame(
+  userId: string | Placeholder,
+  matchId: number | Placeholder,
+): SQL | undefined {
   return and(eq(games.userId, userId), eq(games.matchId, matchId));
 }
 

@@ -1,5 +1,5 @@
 import {DAY_MS} from '../../core/clock';
-import {reportBuilt} from '../reports/hooks';
+import {reportsBuilt} from '../reports/hooks';
 import {reviewReady} from '../reviews/hooks';
 import {notify} from './notify';
 import {reportContent, reviewContent} from './wording';
@@ -10,23 +10,26 @@ const REPORT_LIFE_MS = 3 * DAY_MS;
 export const notifyOfReview = reviewReady.subscribe(
   async (ctx, tx, {user, reviewId, content, isUpgrade}) => {
     if (!isUpgrade) {
-      await notify(ctx, tx, [user.id], {
-        kind: 'review_ready',
-        cause: reviewId,
-        content: reviewContent(reviewId, content),
-        expiresAt: ctx.clock.after(REVIEW_LIFE_MS),
-      });
+      await notify(ctx, tx, 'review_ready', [
+        {
+          userId: user.id,
+          cause: reviewId,
+          content: reviewContent(reviewId, content),
+          expiresAt: ctx.clock.after(REVIEW_LIFE_MS),
+        },
+      ]);
     }
   },
 );
 
-export const notifyOfReport = reportBuilt.subscribe(async (ctx, tx, report) => {
-  if (!report.isCatchUp) {
-    await notify(ctx, tx, [report.user.id], {
-      kind: 'weekly_report',
+export const notifyOfReports = reportsBuilt.subscribe(
+  async (ctx, tx, built) => {
+    const news = built.map(report => ({
+      userId: report.userId,
       cause: report.weekStart,
       content: reportContent(report),
       expiresAt: ctx.clock.after(REPORT_LIFE_MS),
-    });
-  }
-});
+    }));
+    await notify(ctx, tx, 'weekly_report', news);
+  },
+);

@@ -1,4 +1,5 @@
 import {and, eq, gte, inArray, lte, sql} from 'drizzle-orm';
+import groupBy from 'lodash/groupBy';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
@@ -89,15 +90,14 @@ export async function planDeliveries(
       ),
     )
     .for('key share');
+  const phonesOf = groupBy(phones, phone => phone.userId);
   const rows = added.flatMap(({id, userId, burstId}) =>
-    phones
-      .filter(phone => phone.userId === userId)
-      .map(phone => ({
-        deviceId: phone.id,
-        burstId,
-        isUpdate: burstId !== id,
-        dueAt: ctx.clock.after(FIRST_WAIT_MS),
-      })),
+    (phonesOf[userId] ?? []).map(phone => ({
+      deviceId: phone.id,
+      burstId,
+      isUpdate: burstId !== id,
+      dueAt: ctx.clock.after(FIRST_WAIT_MS),
+    })),
   );
   if (rows.length === 0) {
     return;

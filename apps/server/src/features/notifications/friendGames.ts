@@ -1,4 +1,5 @@
 import {and, eq, inArray, ne, notExists, notInArray} from 'drizzle-orm';
+import chunk from 'lodash/chunk';
 import {HOUR_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
@@ -9,7 +10,7 @@ import {follows} from '../friends/tables';
 import {gamesImported} from '../import/hooks';
 import {endOf} from '../import/rows';
 import {accountsIn} from '../matches/study';
-import {inBatches, notify} from './notify';
+import {notify, ROWS_AT_ONCE} from './notify';
 import {announceInboxes} from './openApps';
 import {mentions, notifications} from './tables';
 
@@ -39,18 +40,14 @@ export const notifyFollowers = gamesImported.subscribe(
       )
       .orderBy(users.id)
       .for('key share');
-    const stored = await notify(
-      ctx,
-      tx,
-      followers.map(follower => follower.id),
-      {
-        kind: 'friend_finished',
-        cause: String(match.id),
-        content: null,
-        expiresAt: new Date(endOf(match).getTime() + FRESH_MS),
-      },
-    );
-    for (const some of inBatches(stored)) {
+    const news = followers.map(({id: userId}) => ({
+      userId,
+      cause: String(match.id),
+      content: null,
+      expiresAt: new Date(endOf(match).getTime() + FRESH_MS),
+    }));
+    const stored = await notify(ctx, tx, 'friend_finished', news);
+    for (const some of chunk(stored, ROWS_AT_ONCE)) {
       await tx
         .insert(mentions)
         .values(
@@ -104,7 +101,9 @@ async function forget(
         notExists(tx.select(named).from(mentions).where(others)),
       ),
     );
-  for (const some of inBatches(affected.map(row => row.userId))) {
-    await announceInboxes(ctx, tx, some);
-  }
+  await announceInboxes(
+    ctx,
+    tx,
+    affected.map(row => row.userId),
+  );
 }

@@ -1,5 +1,5 @@
 import type {Feature} from '../../core/feature';
-import {notifyOfReport, notifyOfReview} from './causes';
+import {notifyOfReports, notifyOfReview} from './causes';
 import {deliver, startDueDeliveries} from './deliveries';
 import {push} from './devices';
 import {forgetFormerFriends, notifyFollowers} from './friendGames';
@@ -15,7 +15,7 @@ export const notificationsFeature: Feature = {
   hooks: [
     ...refreshOpenApps,
     notifyOfReview,
-    notifyOfReport,
+    notifyOfReports,
     notifyFollowers,
     ...forgetFormerFriends,
     ...closeSocketsWithSession,

@@ -1,70 +1,68 @@
 import {randomUUID} from 'node:crypto';
 import type {NotificationKind} from '@gma/contract';
-import {and, between, eq, gt, inArray} from 'drizzle-orm';
+import {and, between, eq, gt, inArray, sql} from 'drizzle-orm';
+import chunk from 'lodash/chunk';
 import {MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {planDeliveries} from './deliveries';
 import {announceInboxes} from './openApps';
-import {wanting} from './prefs';
+import {wantedAmong} from './prefs';
 import {notifications, type Content} from './tables';
 
 /** Notifications of one kind that follow an unread one this soon share its alert. */
 const BURST_MS = 5 * MINUTE_MS;
-/** A statement takes at most 65,535 values, and a bus message 8,000 bytes. */
-const USERS_AT_ONCE = 150;
+/** A statement takes at most 65,535 values. */
+export const ROWS_AT_ONCE = 1000;
 
 interface News {
-  kind: NotificationKind;
+  userId: string;
   cause: string;
   content: Content | null;
   expiresAt: Date;
 }
 
 /**
- * Stores one piece of news for each user who wants it, and starts its delivery, all in the transaction
+ * Stores the news of each user who wants it, one piece each, and starts its delivery, all in the transaction
  * of its cause. Returns every such user's notification, also where an earlier call had stored it.
  */
 export async function notify(
   ctx: Context,
   tx: Tx,
-  userIds: string[],
-  news: News,
+  kind: NotificationKind,
+  news: News[],
 ): Promise<{id: string; userId: string}[]> {
   const stored = [];
-  for (const some of inBatches(userIds)) {
-    const wanters = await wanting(tx, news.kind, some);
-    if (wanters.length > 0) {
-      stored.push(...(await store(ctx, tx, wanters, news)));
+  for (const some of chunk(news, ROWS_AT_ONCE)) {
+    const wanted = await wantedAmong(tx, kind, some);
+    if (wanted.length > 0) {
+      stored.push(...(await store(ctx, tx, kind, wanted)));
     }
   }
   return stored;
 }
 
-export function inBatches<Item>(items: Item[]): Item[][] {
-  return Array.from({length: Math.ceil(items.length / USERS_AT_ONCE)}, (_, n) =>
-    items.slice(n * USERS_AT_ONCE, (n + 1) * USERS_AT_ONCE),
-  );
-}
-
 async function store(
   ctx: Context,
   tx: Tx,
-  userIds: string[],
-  news: News,
+  kind: NotificationKind,
+  news: News[],
 ): Promise<{id: string; userId: string}[]> {
   const createdAt = ctx.clock.now();
-  const bursts = await openBursts(ctx, tx, userIds, news.kind);
-  const rows = userIds.map(userId => {
+  const userIds = news.map(each => each.userId);
+  const bursts = await openBursts(ctx, tx, userIds, kind);
+  const rows = news.map(each => {
     const id = randomUUID();
-    return {...news, id, userId, burstId: bursts.get(userId) ?? id, createdAt};
+    const burstId = bursts.get(each.userId) ?? id;
+    return {...each, id, kind, burstId, createdAt};
   });
   const stored = await tx
     .insert(notifications)
     .values(rows)
+    // An update that changes nothing, so that the earlier row is returned.
     .onConflictDoUpdate({
       target: [notifications.userId, notifications.kind, notifications.cause],
-      set: {cause: news.cause},
+      set: {cause: sql`excluded.cause`},
     })
     .returning({id: notifications.id, userId: notifications.userId});
   const storedIds = new Set(stored.map(row => row.id));

@@ -4,6 +4,7 @@ import {
   SocketHello,
   type NotificationFrame,
 } from '@gma/contract';
+import chunk from 'lodash/chunk';
 import type {Topic} from '../../core/bus';
 import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
@@ -20,12 +21,17 @@ const FRAME: Topic<{userIds: string[]; frame: NotificationFrame}> = {
   name: 'notifications.frame',
 };
 
-export function announceInboxes(
+/** A bus message takes at most 8,000 bytes. */
+const USERS_IN_MESSAGE = 150;
+
+export async function announceInboxes(
   {bus}: Context,
   db: Db,
   userIds: string[],
 ): Promise<void> {
-  return bus.publish(db, INBOXES_CHANGED, userIds);
+  for (const some of chunk(userIds, USERS_IN_MESSAGE)) {
+    await bus.publish(db, INBOXES_CHANGED, some);
+  }
 }
 
 /** Changes that an open app shows unasked, whatever its user's notification settings say. */

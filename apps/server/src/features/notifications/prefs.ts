@@ -49,12 +49,13 @@ export function changePrefs(
   });
 }
 
-/** Those of the users who have not switched this kind off. */
-export async function wanting(
+/** The news of those users who have not switched this kind off. */
+export async function wantedAmong<News extends {userId: string}>(
   db: Db,
   kind: NotificationKind,
-  userIds: string[],
-): Promise<string[]> {
+  news: News[],
+): Promise<News[]> {
+  const userIds = news.map(each => each.userId);
   const rows = await db
     .select({userId: pushPrefs.userId})
     .from(pushPrefs)
@@ -65,5 +66,5 @@ export async function wanting(
       ),
     );
   const switchedOff = new Set(rows.map(row => row.userId));
-  return userIds.filter(id => !switchedOff.has(id));
+  return news.filter(each => !switchedOff.has(each.userId));
 }

@@ -116,12 +116,14 @@ export function testRoute(api: Api, ctx: Context): void {
     async ({caller, body: {kind}}, reply) => {
       const stored = await ctx.db.transaction(async tx => {
         await lockCaller(tx, caller.id);
-        return notify(ctx, tx, [caller.id], {
-          kind,
-          cause: randomUUID(),
-          content: testContent(kind),
-          expiresAt: ctx.clock.after(HOUR_MS),
-        });
+        return notify(ctx, tx, kind, [
+          {
+            userId: caller.id,
+            cause: randomUUID(),
+            content: testContent(kind),
+            expiresAt: ctx.clock.after(HOUR_MS),
+          },
+        ]);
       });
       if (stored.length === 0) {
         throw new ApiError(

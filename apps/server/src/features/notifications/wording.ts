@@ -1,5 +1,6 @@
-import {counted, heroName, listed} from '@gma/analysis';
+import {at, counted, heroName, listed} from '@gma/analysis';
 import type {NotificationKind, Result, ReviewContent} from '@gma/contract';
+import type {ReportRow} from '../reports/tables';
 import type {Content} from './tables';
 
 const NAMES_IN_TITLE = 3;
@@ -18,20 +19,12 @@ export function reviewContent(
   };
 }
 
-interface Week {
-  reportId: string;
-  games: number;
-  wins: number;
-  scoreChange: number | null;
-  nextFocus: string | null;
-}
-
-export function reportContent(week: Week): Content {
-  const {reportId, games, wins, scoreChange, nextFocus} = week;
+export function reportContent({id, content, nextFocus}: ReportRow): Content {
+  const {games, wins, scoreChange} = content;
   const record = `${counted(wins, 'win')}, ${counted(games - wins, 'loss', 'losses')}`;
   const news = [
     ...(games > 0 && scoreChange !== null ? [scoreNews(scoreChange)] : []),
-    ...(nextFocus ? [`This week's focus: ${nextFocus}.`] : []),
+    ...(nextFocus ? [`This week's focus: ${nextFocus.title}.`] : []),
   ];
   const otherwise =
     games > 0
@@ -40,7 +33,7 @@ export function reportContent(week: Week): Content {
   return {
     title: `Weekly report: ${games > 0 ? record : 'no games'}`,
     body: news.join(' ') || otherwise,
-    target: {type: 'report', reportId},
+    target: {type: 'report', reportId: id},
   };
 }
 
@@ -62,8 +55,8 @@ export interface FriendLine {
 }
 
 /** For all the friends in one match. A tap opens it as the first of them played it. */
-export function friendContent(lines: [FriendLine, ...FriendLine[]]): Content {
-  const [first] = lines;
+export function friendContent(lines: FriendLine[]): Content {
+  const first = at(lines, 0);
   const target = {
     type: 'friendGame',
     playerId: String(first.accountId),

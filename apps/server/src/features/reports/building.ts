@@ -1,5 +1,6 @@
 import {at} from '@gma/analysis';
 import {eq, inArray, sql} from 'drizzle-orm';
+import chunk from 'lodash/chunk';
 import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
@@ -13,7 +14,7 @@ import {goalLivesOf} from '../goals/queries';
 import {imports, type ImportRow} from '../import/tables';
 import {studySettings} from '../matches/study';
 import {closeWeeks, weeksDue, type DueWeek} from './closeWeeks';
-import {reportBuilt} from './hooks';
+import {reportsBuilt} from './hooks';
 import {reports, type ReportRow} from './tables';
 
 /** A user whose report could not be built yet is looked at again after this. */
@@ -147,7 +148,7 @@ async function storeReports(
     tx,
     due.map(({user}) => user.id),
   );
-  const built = due.flatMap(({user, schedule, weeks}, index) => {
+  const built = due.map(({user, schedule, weeks}, index) => {
     const record = {
       games: at(games, index),
       goals: goalsOf(user.id),
@@ -156,36 +157,24 @@ async function storeReports(
     };
     const {rows, focus} = closeWeeks(user, weeks, record, schedule.focus);
     schedule.focus = focus;
-    return rows.map(row => ({user, row, isCatchUp: row !== rows.at(-1)}));
+    return rows;
   });
-  const added = await insertNew(
+  const added = await insertNew(tx, built.flat());
+  const latest = built.flatMap(rows => rows.slice(-1));
+  await reportsBuilt.run(
+    ctx,
     tx,
-    built.map(({row}) => row),
+    latest.filter(({id}) => added.has(id)),
   );
-  for (const {user, row, isCatchUp} of built) {
-    if (added.has(row.id)) {
-      const {games: played, wins, scoreChange} = row.content;
-      await reportBuilt.run(ctx, tx, {
-        user,
-        reportId: row.id,
-        weekStart: row.weekStart,
-        games: played,
-        wins,
-        scoreChange,
-        nextFocus: row.nextFocus?.title ?? null,
-        isCatchUp,
-      });
-    }
-  }
 }
 
 /** A week already has its report when the clock has been set back over it. */
 async function insertNew(tx: Tx, rows: ReportRow[]): Promise<Set<string>> {
   const added = new Set<string>();
-  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
+  for (const some of chunk(rows, ROWS_PER_INSERT)) {
     const inserted = await tx
       .insert(reports)
-      .values(rows.slice(from, from + ROWS_PER_INSERT))
+      .values(some)
       .onConflictDoNothing()
       .returning({id: reports.id});
     inserted.forEach(({id}) => added.add(id));

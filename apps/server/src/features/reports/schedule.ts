@@ -1,4 +1,5 @@
 import {and, eq, gt, inArray, lte, or} from 'drizzle-orm';
+import chunk from 'lodash/chunk';
 import type {Context} from '../../core/context';
 import {timeZoneChanged} from '../auth/hooks';
 import {coachings} from '../coach/tables';
@@ -27,10 +28,7 @@ export async function startDueReports(ctx: Context): Promise<void> {
       .where(inArray(coachings.userId, due))
       .returning({userId: coachings.userId});
     const userIds = claimed.map(({userId}) => userId).sort();
-    const jobs = [];
-    for (let from = 0; from < userIds.length; from += USERS_PER_JOB) {
-      jobs.push({userIds: userIds.slice(from, from + USERS_PER_JOB)});
-    }
+    const jobs = chunk(userIds, USERS_PER_JOB).map(some => ({userIds: some}));
     await ctx.jobs.enqueue(tx, buildReports, jobs);
   });
 }

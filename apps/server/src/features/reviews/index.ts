@@ -1,6 +1,7 @@
 import {Review, ReviewRequest} from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
+import {sendJson} from '../../core/http';
 import {readReview, toReview} from './queries';
 import {requestReview, reviewSubscribersNewGames} from './requests';
 import {rewriteWithTimeline, startDueReviews, writeReview} from './writing';
@@ -33,11 +34,8 @@ export const reviewsFeature: Feature = {
           response: {200: Review},
         },
       },
-      async ({caller, params}, reply) => {
-        const review = await readReview(ctx, caller.id, params.id);
-        // Already JSON, which Fastify sends as it is.
-        return reply.type('application/json').send(review as never);
-      },
+      async ({caller, params}, reply) =>
+        sendJson(reply, await readReview(ctx, caller.id, params.id)),
     );
   },
 };

@@ -10,7 +10,6 @@ const IS_OWN = and(
   eq(reviews.userId, sql.placeholder('userId')),
 );
 
-/** The content stays text: decoding and encoding it again would be most of a read's cost. */
 const ownQuery = perServer(({db}) =>
   db
     .select({
@@ -29,9 +28,18 @@ export async function readReview(
   id: string,
 ): Promise<string> {
   const {content, ...row} = found(await ownQuery(ctx).execute({id, userId}));
-  return content === null
-    ? JSON.stringify(toReview({...row, content}))
-    : `${JSON.stringify({id: row.id, error: row.error, createdAt: row.createdAt, status: 'ready'}).slice(0, -1)},${content.slice(1)}`;
+  if (content === null) {
+    return JSON.stringify(toReview({...row, content}));
+  }
+  const {error, createdAt} = row;
+  const record = JSON.stringify({
+    id: row.id,
+    error,
+    createdAt,
+    status: 'ready',
+  });
+  // Joins two objects' fields without decoding the large one.
+  return `${record.slice(0, -1)},${content.slice(1)}`;
 }
 
 /** As `readReview`, but the stored row, and also within a transaction. */

@@ -1,4 +1,4 @@
-import type {FastifySerializerCompiler} from 'fastify';
+import type {FastifyReply, FastifySerializerCompiler} from 'fastify';
 import {z} from 'zod';
 
 /** Checks each reply against its schema, which also drops any field that the contract lacks. */
@@ -9,3 +9,8 @@ export const serializeReply: FastifySerializerCompiler<z.ZodType> = ({
   let compiled: z.ZodType | undefined;
   return reply => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
 };
+
+/** Sends a reply that the database holds as JSON. Decoding and checking it again would be most of a read's cost. */
+export function sendJson(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json').send(json);
+}
