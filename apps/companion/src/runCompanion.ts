@@ -1,5 +1,4 @@
 import {existsSync} from 'node:fs';
-import {z} from 'zod';
 import {Backend, backendAddress} from './backend';
 import {demoDigests} from './demo';
 import {writeFeedConfig} from './feedConfig';
@@ -12,12 +11,11 @@ import {SettingsFile} from './settings';
 const LOCAL_BACKEND = 'http://127.0.0.1:3000';
 const DEFAULT_PORT = 3570;
 const DEMO_STEP_MS = 1000;
-const Port = z.coerce.number().int().min(0).max(65535);
 
 export interface CompanionOptions {
   server?: string;
   gameDir?: string;
-  port?: string;
+  port?: number;
   configDir?: string;
   demo?: boolean;
 }
@@ -95,12 +93,7 @@ async function followRealGame(
     chosenFolder && existsSync(chosenFolder)
       ? chosenFolder
       : findGameFolder(usualSteamRoots());
-  const {data: port} = Port.safeParse(
-    options.port ?? remembered.port ?? DEFAULT_PORT,
-  );
-  if (port === undefined) {
-    throw new Error(`--port ${options.port}: give a number from 0 to 65535.`);
-  }
+  const port = options.port ?? remembered.port ?? DEFAULT_PORT;
 
   let hasHeard = false;
   const listener = await listenToGame(port, feedToken, digest => {

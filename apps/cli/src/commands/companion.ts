@@ -1,5 +1,6 @@
 import type {CompanionOptions} from '@gma/companion';
 import {Command, Option} from 'commander';
+import {parsePort} from '../serve/options';
 import {printable} from '../terminal';
 
 export function companionCommand(): Command {
@@ -13,6 +14,7 @@ export function companionCommand(): Command {
     .option(
       '--port <N>',
       'the local port that the game posts to (default: the last one used, or 3570)',
+      parsePort,
     )
     .addOption(
       new Option('--config-dir <DIR>', 'where the pairing is kept').env(

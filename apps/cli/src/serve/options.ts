@@ -14,7 +14,7 @@ export function backendOptions(command: Command, defaultPort: number): Command {
     .option('--matches <DIR>', 'serve these match files, not the samples');
 }
 
-function parsePort(text: string): number {
+export function parsePort(text: string): number {
   if (!/^\d+$/.test(text.trim()) || Number(text) > LAST_PORT) {
     throw new InvalidArgumentError(`Give a number from 0 to ${LAST_PORT}.`);
   }
