@@ -8,9 +8,10 @@ import {
   FREE_QUESTIONS_PER_REVIEW,
   type ChatThread,
   type Plan,
+  type ReviewContent,
 } from '@gma/contract';
-import {and, desc, eq, lt} from 'drizzle-orm';
-import type {Context} from '../../core/context';
+import {and, desc, eq, lt, not, sql} from 'drizzle-orm';
+import {perServer, type Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {ApiError, notFound, type Caller} from '../../core/http';
 import {lockCaller} from '../auth/users';
@@ -18,35 +19,59 @@ import {isGame} from '../matches/queries';
 import {prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
 import {ownReview} from '../reviews/queries';
+import {reviews, type ReviewRow} from '../reviews/tables';
 import {chatMessages} from './tables';
 
 /** Declined questions are free, so a thread needs a bound of its own. */
 const MESSAGES_KEPT = 400;
+
+const IS_COUNTED = eq(chatMessages.isCounted, true);
+
+const threadQueries = perServer(({db}) => {
+  const {id, reviewId, role, text, createdAt, sequence} = chatMessages;
+  const inThread = eq(reviewId, sql.placeholder('reviewId'));
+  return {
+    review: db
+      .select({
+        content: reviews.content,
+        spent: db.$count(chatMessages, and(inThread, IS_COUNTED)),
+      })
+      .from(reviews)
+      .where(
+        and(
+          eq(reviews.id, sql.placeholder('reviewId')),
+          eq(reviews.userId, sql.placeholder('userId')),
+        ),
+      )
+      .prepare('chat_review'),
+    newestFirst: db
+      .select({id, reviewId, role, text, createdAt})
+      .from(chatMessages)
+      .where(inThread)
+      .orderBy(desc(sequence))
+      .limit(MESSAGES_KEPT)
+      .prepare('chat_messages'),
+  };
+});
 
 export async function threadOf(
   ctx: Context,
   {id: userId, plan}: Caller,
   reviewId: string,
 ): Promise<ChatThread> {
-  const game = await gameOf(ctx, ctx.db, userId, reviewId);
-  const rows = await ctx.db
-    .select()
-    .from(chatMessages)
-    .where(eq(chatMessages.reviewId, reviewId))
-    .orderBy(desc(chatMessages.sequence))
-    .limit(MESSAGES_KEPT);
+  const queries = threadQueries(ctx);
+  const [review] = await queries.review.execute({reviewId, userId});
+  if (!review) {
+    throw notFound('review');
+  }
+  const starters = startersOf(readyContent(review));
+  const rows = await queries.newestFirst.execute({reviewId});
   return {
-    messages: rows.reverse().map(({id, role, text, createdAt}) => ({
-      id,
-      reviewId,
-      role,
-      text,
-      createdAt: createdAt.toISOString(),
-    })),
-    questionsLeft: await questionsLeft(ctx.db, plan, reviewId),
-    starters: startersOf(game).filter(starter =>
-      rows.every(row => row.text !== starter),
-    ),
+    messages: rows
+      .reverse()
+      .map(row => ({...row, createdAt: row.createdAt.toISOString()})),
+    questionsLeft: questionsLeft(plan, review.spent),
+    starters: starters.filter(text => rows.every(row => row.text !== text)),
   };
 }
 
@@ -63,7 +88,11 @@ export function recordQuestion(
   return ctx.db.transaction(async tx => {
     const {plan} = await lockCaller(tx, userId);
     const game = await gameOf(ctx, tx, userId, reviewId);
-    const left = await questionsLeft(tx, plan, reviewId);
+    const inThread = eq(chatMessages.reviewId, reviewId);
+    const left = questionsLeft(
+      plan,
+      await tx.$count(chatMessages, and(inThread, IS_COUNTED)),
+    );
     if (left === 0) {
       throw new ApiError(
         403,
@@ -71,7 +100,6 @@ export function recordQuestion(
         `You have asked the ${FREE_QUESTIONS_PER_REVIEW} free questions for this review.`,
       );
     }
-    const inThread = eq(chatMessages.reviewId, reviewId);
     const newestFirst = await tx
       .select({sequence: chatMessages.sequence, subject: chatMessages.subject})
       .from(chatMessages)
@@ -100,7 +128,7 @@ export function recordQuestion(
           and(
             inThread,
             lt(chatMessages.sequence, oldestKept.sequence),
-            eq(chatMessages.isCounted, false),
+            not(IS_COUNTED),
           ),
         );
     }
@@ -121,19 +149,21 @@ export async function keepWording(
     .where(eq(chatMessages.id, id));
 }
 
-async function questionsLeft(
-  db: Db,
-  plan: Plan,
-  reviewId: string,
-): Promise<number | null> {
-  if (plan !== 'free') {
-    return null;
+function questionsLeft(plan: Plan, spent: number): number | null {
+  return plan === 'free'
+    ? Math.max(0, FREE_QUESTIONS_PER_REVIEW - spent)
+    : null;
+}
+
+function readyContent({content}: Pick<ReviewRow, 'content'>): ReviewContent {
+  if (!content) {
+    throw new ApiError(
+      409,
+      'review_not_ready',
+      'The coach can answer once this review is ready.',
+    );
   }
-  const asked = await db.$count(
-    chatMessages,
-    and(eq(chatMessages.reviewId, reviewId), eq(chatMessages.isCounted, true)),
-  );
-  return Math.max(0, FREE_QUESTIONS_PER_REVIEW - asked);
+  return content;
 }
 
 async function gameOf(
@@ -142,22 +172,16 @@ async function gameOf(
   userId: string,
   reviewId: string,
 ): Promise<ChatGame> {
-  const {content, matchId} = await ownReview(db, userId, reviewId);
-  if (!content) {
-    throw new ApiError(
-      409,
-      'review_not_ready',
-      'The coach can answer once this review is ready.',
-    );
-  }
+  const row = await ownReview(db, userId, reviewId);
+  const review = readyContent(row);
   const [found] = await db
     .select({match: matches.data, player: games.player})
     .from(games)
     .innerJoin(matches, eq(matches.id, games.matchId))
-    .where(isGame(userId, matchId));
+    .where(isGame(userId, row.matchId));
   if (!found) {
     throw notFound('match');
   }
   const study = await prepareStudies(ctx, db, [found.match]);
-  return {study: study(found.match), player: found.player, review: content};
+  return {study: study(found.match), player: found.player, review};
 }

@@ -134,7 +134,7 @@ test('the coach declines what the match cannot show, and what is not about it', 
 
 test('every starter is answered', () => {
   for (const each of [...games, scoreboard]) {
-    for (const starter of startersOf(each)) {
+    for (const starter of startersOf(each.review)) {
       expect(talk(each, starter).answered, starter).toBe(true);
     }
   }
