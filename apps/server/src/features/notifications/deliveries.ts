@@ -1,5 +1,5 @@
 import {and, eq, gte, inArray, lte, sql} from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import groupBy from 'lodash/groupBy.js';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';

@@ -1,6 +1,6 @@
 import {INBOX_SIZE, PREF_OF_KIND} from '@gma/contract';
 import {and, desc, eq, gt, inArray, type SQL} from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import groupBy from 'lodash/groupBy.js';
 import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {users} from '../auth/tables';

@@ -1,5 +1,5 @@
 import {and, eq, inArray, ne, notExists, notInArray} from 'drizzle-orm';
-import chunk from 'lodash/chunk';
+import chunk from 'lodash/chunk.js';
 import {HOUR_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';

@@ -1,7 +1,7 @@
 import {at} from '@gma/analysis';
 import type {Inbox, PushAlert} from '@gma/contract';
 import {lt} from 'drizzle-orm';
-import groupBy from 'lodash/groupBy';
+import groupBy from 'lodash/groupBy.js';
 import {DAY_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {freshEntries, newestEntries, type Entry} from './entries';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {NotificationKind} from '@gma/contract';
 import {and, between, eq, gt, inArray, sql} from 'drizzle-orm';
-import chunk from 'lodash/chunk';
+import chunk from 'lodash/chunk.js';
 import {MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';

@@ -4,7 +4,7 @@ import {
   SocketHello,
   type NotificationFrame,
 } from '@gma/contract';
-import chunk from 'lodash/chunk';
+import chunk from 'lodash/chunk.js';
 import type {Topic} from '../../core/bus';
 import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';

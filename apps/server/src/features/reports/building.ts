@@ -1,6 +1,6 @@
 import {at} from '@gma/analysis';
 import {eq, inArray, sql} from 'drizzle-orm';
-import chunk from 'lodash/chunk';
+import chunk from 'lodash/chunk.js';
 import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';

@@ -1,5 +1,5 @@
 import {and, eq, gt, inArray, lte, or} from 'drizzle-orm';
-import chunk from 'lodash/chunk';
+import chunk from 'lodash/chunk.js';
 import type {Context} from '../../core/context';
 import {timeZoneChanged} from '../auth/hooks';
 import {coachings} from '../coach/tables';
