@@ -15,5 +15,5 @@ export async function openDatabase(
     return openPostgres(config.databaseUrl, log);
   }
   const {openEmbedded} = await import('./embedded');
-  return openEmbedded(dataDir);
+  return openEmbedded(dataDir, log);
 }
