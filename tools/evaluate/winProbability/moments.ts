@@ -1,8 +1,6 @@
-import {at, sumBy} from '@gma/analysis';
+import {at, PRICE_WINDOW_SEC, sumBy} from '@gma/analysis';
 import {signOf} from '../../../packages/analysis/src/winProbability/course';
 import type {Unseen} from './scores';
-
-const WINDOW_SEC = 30;
 
 /** The jumps where a new sample replaces the estimate, towards the leading team. News averages zero; a saw-tooth does not. */
 export function stepsAtSamples(unseen: Unseen[]): number[] {
@@ -29,13 +27,14 @@ export function loneDeaths(
         ({timeSec}, index, all) =>
           timeSec >= fromSec &&
           timeSec < toSec &&
-          (index === 0 || timeSec - at(all, index - 1).timeSec > WINDOW_SEC) &&
-          (all[index + 1]?.timeSec ?? Infinity) - timeSec > WINDOW_SEC,
+          (index === 0 ||
+            timeSec - at(all, index - 1).timeSec > PRICE_WINDOW_SEC) &&
+          (all[index + 1]?.timeSec ?? Infinity) - timeSec > PRICE_WINDOW_SEC,
       )
       .map(({timeSec, player}) => {
         const {before, after} = chance.across(
           timeSec - 1,
-          timeSec + WINDOW_SEC,
+          timeSec + PRICE_WINDOW_SEC,
         );
         return {
           charged: signOf(player) * (before - after),

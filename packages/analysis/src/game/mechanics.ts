@@ -1,6 +1,8 @@
 import type {Queue} from '@gma/contract';
 
 export const OBSERVER_LIFE_SEC = 360;
+/** A death after a buyback lasts this much longer. */
+export const BUYBACK_PENALTY_SEC = 25;
 
 /** How much gold and XP a mode pays for what earns 1 in a normal game. */
 export function incomeScale(queue: Queue): number {

@@ -1,4 +1,5 @@
 import {levelAtXp, respawnSec} from '../game/levels';
+import {BUYBACK_PENALTY_SEC} from '../game/mechanics';
 import {at} from '../numbers';
 import {byTime, totalAt} from './samples';
 import type {Death, Match, Timeline} from './types';
@@ -11,8 +12,6 @@ export interface ConfirmedDeath extends Death {
 
 /** Respawn talents and older patches shorten the table's time, but never to this share of it. */
 const SHORTEST_RESPAWN_SHARE = 0.6;
-/** A death after a buyback lasts this much longer. */
-const BUYBACK_PENALTY_SEC = 25;
 /** Allows for a level gained since the last XP sample. */
 const BUYBACK_SLACK_SEC = 20;
 

@@ -3,9 +3,9 @@ import {totalAt} from '../match/samples';
 import {teamOf} from '../match/sides';
 import type {Lane, Match} from '../match/types';
 import {at} from '../numbers';
+import {LANING_ENDS_SEC} from '../study/lanes';
 import {emptyFit, fitIndex, POSITIONS, type TeamFit} from './lineups';
 
-const LANING_END_SEC = 600;
 /** Earlier than this, lanes and farm have not yet told the players apart. */
 const SHORTEST_LANING_SEC = 300;
 
@@ -43,7 +43,7 @@ export function laneFit(match: Match, side: Side): TeamFit | null {
   teamOf(side).forEach((player, member) => {
     const {lane, lastHits, sentryTimes} = at(timeline.players, player);
     const earlyFarm =
-      Math.log(5 + totalAt(lastHits, timeline.sampleTimes, LANING_END_SEC)) -
+      Math.log(5 + totalAt(lastHits, timeline.sampleTimes, LANING_ENDS_SEC)) -
       SENTRY_WEIGHT * Math.log1p(sentryTimes.length);
     const finalFarm = Math.log(10 + at(match.players, player).lastHits);
     const lanePart = LANE_FIT[laneRole(lane, side)];

@@ -3,12 +3,8 @@ import {fightAt, type Finding} from '../findings/detector';
 import {DETECTORS} from '../findings/detectors';
 import {clock} from '../format';
 import type {ReplayView} from '../study/playerView';
-import {
-  pointsLost,
-  PRICE_WINDOW_SEC,
-  priceOf,
-  type Price,
-} from '../study/price';
+import {pointsLost, priceOf, type Price} from '../study/price';
+import {PRICE_WINDOW_SEC} from '../winProbability';
 
 interface PricedFinding {
   finding: Finding;

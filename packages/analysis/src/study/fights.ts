@@ -4,8 +4,7 @@ import type {ConfirmedDeath} from '../match/confirmedDeaths';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {FightPart, Match, Timeline} from '../match/types';
 import {at, clamp, sumBy} from '../numbers';
-import type {WinProbability} from '../winProbability';
-import {PRICE_WINDOW_SEC} from './price';
+import {PRICE_WINDOW_SEC, type WinProbability} from '../winProbability';
 import {takenBetween, type Objective} from './objectives';
 
 export interface StudiedFight {

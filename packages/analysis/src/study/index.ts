@@ -1,3 +1,4 @@
+export {LANING_ENDS_SEC} from './lanes';
 export {
   studyMatch,
   summaryOf,

@@ -1,5 +1,6 @@
 import type {Side} from '@gma/contract';
 import {roundTo} from '../numbers';
+import {PRICE_WINDOW_SEC} from '../winProbability';
 import type {Replay} from './replay';
 
 /** A team's chance just before a moment and 30 s after it. */
@@ -8,7 +9,6 @@ export interface Price {
   wpAfter: number;
 }
 
-export const PRICE_WINDOW_SEC = 30;
 const CHANCE_DECIMALS = 4;
 
 /** Rounded first, so that the two teams' chances add to exactly 1. */

@@ -1,5 +1,6 @@
 import type {Queue} from '@gma/contract';
 import {levelAtXp, respawnSec} from '../game/levels';
+import {BUYBACK_PENALTY_SEC} from '../game/mechanics';
 import {byTime, totalAt} from '../match/samples';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {Death} from '../match/types';
@@ -9,8 +10,6 @@ import type {Course} from './course';
 /** How often a logged death that could have been a revival was a real one. */
 const REAL_SHARE = {aegis: 0.8, reincarnation: 0.3};
 export const BUYBACK_COOLDOWN_SEC = 480;
-/** A death after a buyback lasts this much longer. */
-const BUYBACK_PENALTY_SEC = 25;
 /** A hero earns nothing on the way back from the fountain either. */
 const WALK_BACK_SEC = 15;
 export const LONGEST_RESPAWN_SEC =

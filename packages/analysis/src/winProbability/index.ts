@@ -1,2 +1,7 @@
 export type {WinProbability} from './model';
-export {chanceOfDeath, chanceOfGold, winProbabilityOf} from './shipped';
+export {
+  chanceOfDeath,
+  chanceOfGold,
+  PRICE_WINDOW_SEC,
+  winProbabilityOf,
+} from './shipped';

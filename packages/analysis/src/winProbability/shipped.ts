@@ -15,11 +15,13 @@ import {chanceOfLogit, winModelOf} from './model';
 
 export const winProbabilityOf = winModelOf(fitted);
 
+/** A moment's price is the change in the chance from the second before it to this long after. */
+export const PRICE_WINDOW_SEC = 30;
+
 /** How a team's gold and XP are usually shared out, richest first, twice over for the two teams. */
 const USUAL_SHARES = [1.4, 1.2, 1, 0.75, 0.65, 1.4, 1.2, 1, 0.75, 0.65];
 /** The part of a team's gold that goes to its three richest heroes. */
 const CORE_SHARE = 0.72;
-const PRICE_AFTER_SEC = 30;
 const LAST_PRICED_MINUTE = 90;
 /** By minute, filled in as they are asked for. */
 const DEATH_COSTS: number[] = [];
@@ -77,6 +79,6 @@ function priceLoneDeath(timeSec: number, queue: Queue): number {
   const {before, after} = winProbabilityOf(
     {players: [], queue, startedAt: 0},
     evenGame,
-  ).across(beforeSec, timeSec + PRICE_AFTER_SEC);
+  ).across(beforeSec, timeSec + PRICE_WINDOW_SEC);
   return before - after;
 }

@@ -5,7 +5,8 @@ import {outcomeFor, scoreFor} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {named, takenBetween} from '../../study/objectives';
 import {heroOf, type ReplayView} from '../../study/playerView';
-import {pointsLost, PRICE_WINDOW_SEC, priceOf} from '../../study/price';
+import {pointsLost, priceOf} from '../../study/price';
+import {PRICE_WINDOW_SEC} from '../../winProbability';
 import {isSameMoment} from '../mistakes';
 
 interface GoodMoment {
