@@ -7,13 +7,16 @@ const MAX_BYTES = 20 * 1024 * 1024;
 const TOO_LARGE = 'it is larger than the limit of 20 MB (unpacked)';
 /** One chunk holds a usual match, which saves joining a dozen. */
 const UNPACK_CHUNK_BYTES = 512 * 1024;
+/** The name cannot be trusted: a browser unpacks a `.gz` as it saves it, and curl leaves a `.json` packed. */
+const GZIP_MARK = Buffer.from([0x1f, 0x8b]);
 
 const CAUSES: Record<string, string> = {
   ENOENT: 'there is no such file',
+  ENOTDIR: 'there is no such file',
   EACCES: 'there is no permission to read it',
   ERR_BUFFER_TOO_LARGE: TOO_LARGE,
   Z_BUF_ERROR: 'the gzip data is cut short',
-  Z_DATA_ERROR: 'it is named .gz, but is not valid gzip data',
+  Z_DATA_ERROR: 'the gzip data is damaged',
 };
 
 /** Its message names the file and the cause. */
@@ -45,7 +48,7 @@ function readText(path: string): string {
     throw new UnusableMatchError(TOO_LARGE);
   }
   const stored = readFileSync(path);
-  const bytes = /\.gz$/i.test(path)
+  const bytes = GZIP_MARK.equals(stored.subarray(0, 2))
     ? gunzipSync(stored, {
         maxOutputLength: MAX_BYTES,
         chunkSize: UNPACK_CHUNK_BYTES,

@@ -27,6 +27,8 @@ describe('readMatchFile', () => {
     ['powershell.json', Buffer.from(`\uFEFF${json}`, 'utf16le')],
     ['steam.json', `{"result":${json}}`],
     ['packed.json.gz', gzipSync(json)],
+    ['unpacked.json.gz', json],
+    ['packed.json', gzipSync(json)],
     ['BOM.JSON.GZ', gzipSync(`\uFEFF${json}`)],
   ])('reads %s as it does a clean file', (name, content) => {
     expect(readMatchFile(saved(name, content))).toEqual(sampleMatch(ID));
@@ -38,7 +40,7 @@ describe('readMatchFile', () => {
     ['cut.json.gz', 'cut short', gzipSync(json).subarray(0, 900)],
     ['page.json', 'not valid JSON', '<html>Rate limited</html>'],
     ['other.json', 'not a Dota 2 match', '{"name":"package"}'],
-    ['plain.json.gz', 'not valid gzip', json],
+    ['damaged.json.gz', 'damaged', gzipSync(json).fill(0, 900, 910)],
     ['large.json', '20 MB', tooLarge],
     ['large.json.gz', '20 MB', gzipSync(tooLarge)],
   ])('names %s and says: %s', (name, cause, content) => {
