@@ -6,56 +6,35 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import {join} from 'node:path';
+import {basename, join} from 'node:path';
 import {build} from 'esbuild';
+import {purePackages, tablesAsJson} from './bundlePlugins.js';
 import {DIST, ROOT} from './npm.js';
 
 /** Bundled CommonJS code calls `require` for Node's own modules. */
 const DEFINE_REQUIRE =
   "import{createRequire as __createRequire}from'node:module';const require=__createRequire(import.meta.url);";
 
-/** Most of dotaconstants' bulk, and nothing that the coach reads. To use one, take it off this list. */
-const TOOLTIP_FIELDS = ['attrib', 'description', 'hint', 'lore', 'notes'];
-
 /**
- * V8 reads a large table several times faster as JSON than as code. Marked pure, an unused table is left out.
- * @type {import('esbuild').Plugin}
+ * Starting is most of what these commands cost. So each is bundled apart, with nothing that only
+ * the server needs, and is run by `loadCompiled`. A file exports one function, of the same name.
  */
-const tablesAsJson = {
-  name: 'tables-as-json',
-  setup(bundler) {
-    bundler.onLoad({filter: /dotaconstants.*\.json$/}, ({path}) => {
-      const compact = JSON.stringify(
-        JSON.parse(readFileSync(path, 'utf8')),
-        (field, value) => (TOOLTIP_FIELDS.includes(field) ? undefined : value),
-      );
-      return {
-        contents: `export default /* @__PURE__ */ JSON.parse(${JSON.stringify(compact)})`,
-      };
-    });
-  },
-};
+const SHORT_COMMANDS = [
+  'apps/cli/src/review/reviewFiles.ts',
+  'apps/cli/src/ask/askQuestions.ts',
+];
 
-/**
- * The analysis is pure, so a command need load only the files that it uses, not all that an index names.
- * @type {import('esbuild').Plugin}
- */
-const pureAnalysis = {
-  name: 'pure-analysis',
-  setup(bundler) {
-    const folder = join(ROOT, 'packages/analysis');
-    bundler.onResolve(
-      {filter: /^(@gma\/analysis$|dotaconstants$|\.)/},
-      async ({path, importer, resolveDir, kind, pluginData: isInner}) => {
-        if (isInner || (path.startsWith('.') && !importer.startsWith(folder))) {
-          return undefined;
-        }
-        const options = {resolveDir, kind, pluginData: true};
-        const found = await bundler.resolve(path, options);
-        return {errors: found.errors, path: found.path, sideEffects: false};
-      },
-    );
-  },
+/** @satisfies {import('esbuild').BuildOptions} */
+const COMMON = {
+  absWorkingDir: ROOT,
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  // Names stay, for readable stack traces.
+  minifySyntax: true,
+  plugins: [tablesAsJson, purePackages],
+  metafile: true,
+  logLevel: 'warning',
 };
 
 /** Writes dist/gma.js. Each command's code is a chunk of its own, loaded when it runs. */
@@ -63,31 +42,58 @@ export async function bundleCli() {
   for (const stale of ['chunks', 'migrations', 'node_modules']) {
     rmSync(join(DIST, stale), {recursive: true, force: true});
   }
-  const {metafile} = await build({
-    absWorkingDir: ROOT,
+  const short = await build({
+    ...COMMON,
+    entryPoints: SHORT_COMMANDS,
+    outdir: join(DIST, 'chunks'),
+    entryNames: '[name]-[hash]',
+    format: 'cjs',
+    // One non-ASCII comment in a library would double the source's size in memory.
+    minifyWhitespace: true,
+    banner: {js: "(function (module, require) {'use strict';"},
+    footer: {js: '})'},
+  });
+  const main = await build({
+    ...COMMON,
     entryPoints: {gma: 'apps/cli/src/index.ts'},
     outdir: DIST,
     chunkNames: 'chunks/[name]-[hash]',
-    bundle: true,
     splitting: true,
     format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    // Names stay, for readable stack traces.
-    minifySyntax: true,
     external: serverLibraries(),
     banner: {js: DEFINE_REQUIRE},
-    plugins: [tablesAsJson, pureAnalysis],
-    metafile: true,
-    logLevel: 'warning',
+    plugins: [loadersFor(short.metafile), ...COMMON.plugins],
   });
   cpSync(join(ROOT, 'apps/server/migrations'), join(DIST, 'migrations'), {
     recursive: true,
   });
   writeFileSync(
     join(DIST, 'THIRD_PARTY_NOTICES.txt'),
-    noticesFor(Object.keys(metafile.inputs)),
+    noticesFor(
+      Object.keys({...short.metafile.inputs, ...main.metafile.inputs}),
+    ),
   );
+}
+
+/**
+ * Puts a line that loads a short command's own bundle in place of its source.
+ * @param {import('esbuild').Metafile} bundles
+ * @returns {import('esbuild').Plugin}
+ */
+function loadersFor({outputs}) {
+  return {
+    name: 'short-commands',
+    setup(bundler) {
+      for (const [output, {entryPoint = ''}] of Object.entries(outputs)) {
+        const name = basename(entryPoint, '.ts');
+        bundler.onLoad({filter: new RegExp(`\\b${name}\\.ts$`)}, () => ({
+          resolveDir: import.meta.dirname,
+          contents: `import {loadCompiled} from './loadCompiled.js';
+            export const {${name}} = loadCompiled('${basename(output)}');`,
+        }));
+      }
+    },
+  };
 }
 
 /**
