@@ -1,3 +1,3 @@
-import {BUILD_CLI, BUILD_WEB, ensure, INSTALL} from './lib/steps.js';
+import {BUILD_CLI, BUILD_WEB, ensure} from './lib/steps.js';
 
-await ensure(INSTALL, BUILD_CLI, BUILD_WEB);
+await ensure(BUILD_CLI, BUILD_WEB);

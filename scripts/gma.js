@@ -2,9 +2,9 @@
 import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {DIST} from './lib/npm.js';
-import {BUILD_CLI, BUILD_WEB, ensure, INSTALL} from './lib/steps.js';
+import {BUILD_CLI, BUILD_WEB, ensure} from './lib/steps.js';
 
-await ensure(INSTALL, BUILD_CLI);
+await ensure(BUILD_CLI);
 if (process.argv[2] === 'serve') {
   stopWithNpm();
   await ensure(BUILD_WEB);

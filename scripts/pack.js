@@ -3,7 +3,7 @@
 import {cpSync, realpathSync, rmSync} from 'node:fs';
 import {basename, join, relative} from 'node:path';
 import {DIST, npm, ROOT} from './lib/npm.js';
-import {BUILD_CLI, BUILD_WEB, ensure, INSTALL} from './lib/steps.js';
+import {BUILD_CLI, BUILD_WEB, ensure} from './lib/steps.js';
 
 const NOT_RUN = /\.(map|d\.[cm]?ts)$/;
 
@@ -13,7 +13,7 @@ const isCheckoutInstall =
   realpathSync(process.env.npm_config_local_prefix ?? ROOT) === ROOT;
 
 if (!isCheckoutInstall) {
-  await ensure(INSTALL, BUILD_CLI, BUILD_WEB);
+  await ensure(BUILD_CLI, BUILD_WEB);
   rmSync(join(DIST, 'node_modules'), {recursive: true, force: true});
   for (const folder of serverLibraryFolders()) {
     cpSync(join(ROOT, folder), join(DIST, folder), {

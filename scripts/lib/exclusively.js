@@ -5,6 +5,7 @@ import {DIST} from './npm.js';
 
 const LOCK = join(DIST, '.lock');
 const RETRY_MS = 200;
+const QUIET_TRIES = 25;
 
 /**
  * Makes commands that start together take turns at installing and building.
@@ -13,7 +14,12 @@ const RETRY_MS = 200;
  */
 export async function exclusively(work) {
   mkdirSync(DIST, {recursive: true});
-  while (!tryToLock()) {
+  for (let tries = 1; !tryToLock(); tries++) {
+    if (tries === QUIET_TRIES) {
+      console.error(
+        `Waiting for another build. If none is running, delete ${LOCK}`,
+      );
+    }
     await setTimeout(RETRY_MS);
   }
   try {
@@ -32,15 +38,21 @@ function tryToLock() {
       throw error;
     }
   }
-  try {
-    process.kill(Number(readFileSync(LOCK, 'utf8')), 0);
-  } catch (error) {
-    // Signal 0 only asks whether the holder is alive.
-    if (codeOf(error) === 'ESRCH') {
-      rmSync(LOCK, {force: true});
-    }
+  if (isAbandoned()) {
+    rmSync(LOCK, {force: true});
   }
   return false;
+}
+
+function isAbandoned() {
+  try {
+    const holder = Number(readFileSync(LOCK, 'utf8'));
+    // Signal 0 only asks whether the holder is alive. A restarted container gives out the same IDs again.
+    process.kill(holder, 0);
+    return holder === process.pid;
+  } catch (error) {
+    return codeOf(error) === 'ESRCH';
+  }
 }
 
 /** @param {unknown} error */

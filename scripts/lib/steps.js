@@ -1,4 +1,3 @@
-import {createHash} from 'node:crypto';
 import {
   existsSync,
   readdirSync,
@@ -16,15 +15,16 @@ import {DIST, npm, ROOT, TO_STDERR} from './npm.js';
 const NOT_SOURCE =
   /^(\..*|node_modules|__tests__|android|ios|.*\.tsbuildinfo)$/;
 
+const INSTALLED = 'node_modules/.package-lock.json';
+
 /** @type {Step} */
-export const INSTALL = {
+const INSTALL = {
   notice: 'Installing dependencies',
   isDone() {
-    const record = 'node_modules/.package-lock.json';
-    if (!existsSync(join(ROOT, record))) {
+    if (!existsSync(join(ROOT, INSTALLED))) {
       return false;
     }
-    const installed = packagesIn(record);
+    const installed = packagesIn(INSTALLED);
     return Object.entries(packagesIn('package-lock.json')).every(
       ([path, {version, optional}]) =>
         path === '' || optional || installed[path]?.version === version,
@@ -61,16 +61,19 @@ export const BUILD_WEB = buildStep(
 );
 
 /**
- * Runs those of the steps that are stale, in order.
- * @param {Step[]} steps
+ * Makes those of the builds that are stale, in order, installing first if need be.
+ * @param {Step[]} builds
  */
-export async function ensure(...steps) {
-  for (const step of steps) {
-    if (!step.isDone()) {
+export async function ensure(...builds) {
+  for (const build of builds) {
+    // Every `gma` in a checkout passes here. A fresh build vouches for the install, which is slower to check.
+    if (!build.isDone()) {
       await exclusively(async () => {
-        if (!step.isDone()) {
-          console.error(`${step.notice}...`);
-          await step.run();
+        for (const step of [INSTALL, build]) {
+          if (!step.isDone()) {
+            console.error(`${step.notice}...`);
+            await step.run();
+          }
         }
       });
     }
@@ -87,13 +90,9 @@ export async function ensure(...steps) {
 function buildStep(notice, output, sources, build) {
   const stamp = join(DIST, `.built-${output.replace(/\W/g, '-')}`);
   const fingerprint = () =>
-    createHash('sha1')
-      .update(
-        ['package-lock.json', ...sources]
-          .flatMap(path => fileVersions(join(ROOT, path)))
-          .join('\n'),
-      )
-      .digest('hex');
+    ['package.json', 'package-lock.json', INSTALLED, ...sources]
+      .map(path => versionsOf(join(ROOT, path)))
+      .join('');
   return {
     notice,
     isDone: () =>
@@ -111,16 +110,18 @@ function buildStep(notice, output, sources, build) {
 }
 
 /**
+ * A line for each source file at or under the path.
  * @param {string} path
- * @returns {string[]}
+ * @returns {string}
  */
-function fileVersions(path) {
-  const stats = statSync(path);
-  return stats.isDirectory()
+function versionsOf(path) {
+  const stats = statSync(path, {throwIfNoEntry: false});
+  return stats?.isDirectory()
     ? readdirSync(path)
         .filter(name => !NOT_SOURCE.test(name))
-        .flatMap(name => fileVersions(join(path, name)))
-    : [`${path} ${stats.size} ${stats.mtimeMs}`];
+        .map(name => versionsOf(`${path}/${name}`))
+        .join('')
+    : `${path} ${stats?.size} ${stats?.mtimeMs}\n`;
 }
 
 /**
