@@ -1,5 +1,6 @@
 import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {heroName} from '@gma/analysis';
 import {sampleHistory, samplePayload} from '@gma/sample-matches';
 import {expect, test} from 'vitest';
 import {useGma} from './support';
@@ -44,6 +45,21 @@ test('each question gets one line, in order, as one conversation', async () => {
       answered: true,
     },
   ]);
+});
+
+test('the player can be named as for a review', async () => {
+  const {player_slot, hero_id} = payload.players.find(
+    line => line.account_id === 1001,
+  );
+  const [bySlot, ...others] = await Promise.all(
+    [
+      ['--slot', String(player_slot)],
+      ['--player', '1001'],
+      ['--hero', heroName(hero_id)],
+    ].map(choice => gma.run('ask', 'match.json', ...choice, 'my gpm')),
+  );
+  expect(bySlot).toMatchObject({status: 0, stderr: ''});
+  expect(others).toEqual([bySlot, bySlot]);
 });
 
 test('a bad question, slot or file is named on standard error', async () => {

@@ -9,6 +9,8 @@ it.each([
   ['natures prophet', "Nature's Prophet"],
   ['Nature’s Prophet', "Nature's Prophet"],
   ['furion', "Nature's Prophet"],
+  ['npc_dota_hero_furion', "Nature's Prophet"],
+  ['2', 'Axe'],
   ['jugg', 'Juggernaut'],
   ['maiden', 'Crystal Maiden'],
   ['ringmaster', 'Ring Master'],

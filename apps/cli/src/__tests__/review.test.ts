@@ -1,6 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdirSync, writeFileSync} from 'node:fs';
+import {mkdirSync, readdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {heroName, readMatch, reviewOf, SLOTS, studyMatch} from '@gma/analysis';
 import {ReviewContent} from '@gma/contract';
@@ -65,6 +65,14 @@ describe.concurrent('gma review', () => {
     );
   });
 
+  it('keeps its compiled code, and says the same from it', async () => {
+    const first = await run('review', 'game.json', '--all');
+    expect(readdirSync(join(ROOT, 'dist/chunks'))).toContainEqual(
+      expect.stringMatching(/^reviewFiles-.*\.cache$/),
+    );
+    expect(await run('review', 'game.json', '--all')).toEqual(first);
+  });
+
   it('reviews every slot that has a hero with --all', async () => {
     const {stdout} = await run('review', 'leaver.json', '--all', '--json');
     expect(linesOf(stdout).map(review => review.slot)).toEqual(
@@ -108,6 +116,7 @@ describe.concurrent('gma review', () => {
     ['game.json --all --slot 0', 'one of --slot'],
     ['game.json --slot 5', '128 to 132'],
     ['game.json --player 7', 'game.json: the match has no player 7'],
+    ['game.json --player 7', heroName(regular.hero_id)],
     ['game.json --player me', '"me"'],
     ['games --player 7', 'no match in games has player 7'],
     ['leaver.json --slot 3', 'no hero in slot 3'],

@@ -6,11 +6,15 @@ import {
 } from '@gma/analysis';
 import {QuestionText} from '@gma/contract';
 import {MatchFileError, readMatchFile} from '@gma/match-files';
-import {selectedIn, selectionOf} from '../review/selection';
+import {
+  absenceFrom,
+  selectedIn,
+  selectionOf,
+  type PlayerOptions,
+} from '../review/selection';
 import {print, printable, reportFailure} from '../terminal';
 
-export interface AskOptions {
-  slot: string;
+export interface AskOptions extends PlayerOptions {
   json?: boolean;
 }
 
@@ -18,16 +22,13 @@ export interface AskOptions {
 export async function askQuestions(
   path: string,
   questions: string[],
-  {slot, json}: AskOptions,
+  {json, ...options}: AskOptions,
 ): Promise<void> {
-  const selection = selectionOf({slot});
+  const selection = selectionOf(options, '--slot, --player or --hero');
   const match = readMatchFile(path);
   const [player] = selectedIn(match, selection);
   if (player === undefined) {
-    throw new MatchFileError(
-      path,
-      new Error(`the match has no ${selection.sought}`),
-    );
+    throw new MatchFileError(path, absenceFrom(match, selection));
   }
   const study = studyMatch(match);
   const game = {study, player, review: reviewOf(study, player, [])};

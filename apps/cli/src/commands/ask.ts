@@ -1,12 +1,12 @@
 import {Command} from 'commander';
 import type {AskOptions} from '../ask/askQuestions';
+import {playerOptions} from './options';
 
 export function askCommand(): Command {
-  return new Command('ask')
+  return playerOptions(new Command('ask'))
     .description('ask the coach about one match')
     .argument('<FILE>', 'a .json or .json.gz match file')
     .argument('<QUESTION...>', 'each in quotes; one may follow up on the last')
-    .requiredOption('--slot <N>', 'by player_slot: 0-4 Radiant, 128-132 Dire')
     .option('--json', 'print one line of JSON for each question')
     .action(async (path: string, questions: string[], options: AskOptions) => {
       const {askQuestions} = await import('../ask/askQuestions');

@@ -1,7 +1,7 @@
 import type {CompanionOptions} from '@gma/companion';
 import {Command, Option} from 'commander';
-import {parsePort} from '../serve/options';
 import {printable} from '../terminal';
+import {parsePort} from './options';
 
 export function companionCommand(): Command {
   return new Command('companion')

@@ -1,6 +1,6 @@
 import {Command} from 'commander';
-import {backendOptions} from '../serve/options';
 import type {ServeOptions} from '../serve/serve';
+import {backendOptions} from './options';
 
 const DEFAULT_PORT = 3000;
 

@@ -1,12 +1,15 @@
-import {at, HEROES, listed, type Hero} from '@gma/analysis';
+import {at, HERO_UNIT_PREFIX, HEROES, listed, type Hero} from '@gma/analysis';
 
 const SHORTEST_PREFIX = 3;
 
-/** The hero that a player means by a name, a nickname or the start of a name. */
+/** The hero that a player means by a name, a nickname, the start of a name, or what a match file calls it. */
 export function heroNamed(typed: string): Hero {
   const name = plain(typed);
   const readings: ((hero: Hero) => boolean)[] = [
-    hero => plain(hero.name) === name,
+    hero =>
+      [hero.name, HERO_UNIT_PREFIX + hero.key].some(
+        own => plain(own) === name,
+      ) || String(hero.id) === typed.trim(),
     hero =>
       [hero.key, ...hero.aliases, ...hero.name.split(' ')].some(
         alias => plain(alias) === name,

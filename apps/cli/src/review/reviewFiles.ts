@@ -4,7 +4,9 @@ import type {ReviewContent} from '@gma/contract';
 import {listMatchFiles, MatchFileError, readMatchFile} from '@gma/match-files';
 import {print, reportFailure} from '../terminal';
 import {startProgress} from './progress';
+import {reviewText} from './reviewText';
 import {
+  absenceFrom,
   selectedIn,
   selectionOf,
   type Selection,
@@ -26,10 +28,8 @@ export async function reviewFiles(
   paths: string[],
   options: ReviewOptions,
 ): Promise<void> {
-  const selection = selectionOf(options);
-  const render = options.json
-    ? jsonLine
-    : (await import('./reviewText')).reviewText;
+  const selection = selectionOf(options, '--slot, --player, --hero or --all');
+  const render = options.json ? jsonLine : reviewText;
   const files = paths.flatMap(filesAt);
   const progress = await startProgress(files.length);
   let reviewed = 0;
@@ -88,7 +88,7 @@ function reviewsIn(file: MatchFile, selection: Selection): ReviewContent[] {
   if (file.isListed && selection.searchesFolders) {
     return [];
   }
-  throw new Error(`the match has no ${selection.sought}`);
+  throw new Error(absenceFrom(match, selection));
 }
 
 function jsonLine(review: ReviewContent): string {

@@ -1,11 +1,20 @@
 import {parsePlayerId} from '@gma/contract';
-import {SLOTS, type Match, type MatchPlayer} from '@gma/analysis';
+import {
+  heroName,
+  listed,
+  SLOTS,
+  type Match,
+  type MatchPlayer,
+} from '@gma/analysis';
 import {heroNamed} from './heroNamed';
 
-export interface SelectionOptions {
+export interface PlayerOptions {
   slot?: string;
   player?: string;
   hero?: string;
+}
+
+export interface SelectionOptions extends PlayerOptions {
   all?: boolean;
 }
 
@@ -18,12 +27,14 @@ export interface Selection {
   fits: (player: MatchPlayer) => boolean;
 }
 
-export function selectionOf(options: SelectionOptions): Selection {
+/** `flags` names those that the command has. */
+export function selectionOf(
+  options: SelectionOptions,
+  flags: string,
+): Selection {
   const {slot, player, hero, all} = options;
   if ([slot, player, hero, all].filter(v => v !== undefined).length !== 1) {
-    throw new Error(
-      'say whose game to review, with one of --slot, --player, --hero or --all',
-    );
+    throw new Error(`say whose game you mean, with one of ${flags}`);
   }
   if (slot !== undefined) {
     const wanted = slotNumbered(slot);
@@ -57,6 +68,14 @@ export function selectedIn(match: Match, selection: Selection): number[] {
   return match.players.flatMap((line, player) =>
     line.heroId !== 0 && selection.fits(line) ? [player] : [],
   );
+}
+
+/** Says that nobody fits, and who could be asked for instead. */
+export function absenceFrom(match: Match, {sought}: Selection): string {
+  const heroes = match.players
+    .filter(line => line.heroId !== 0)
+    .map(line => heroName(line.heroId));
+  return `the match has no ${sought}; its heroes are ${listed(heroes)}`;
 }
 
 function slotNumbered(typed: string): number {

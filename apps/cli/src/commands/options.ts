@@ -14,6 +14,14 @@ export function backendOptions(command: Command, defaultPort: number): Command {
     .option('--matches <DIR>', 'serve these match files, not the samples');
 }
 
+/** Adds the ways in which `review` and `ask` both name a player. */
+export function playerOptions(command: Command): Command {
+  return command
+    .option('--slot <N>', 'by player_slot: 0-4 Radiant, 128-132 Dire')
+    .option('--player <ID>', 'by Dota account ID, SteamID64 or profile link')
+    .option('--hero <NAME>', 'by hero, such as "antimage" or "AM"');
+}
+
 export function parsePort(text: string): number {
   if (!/^\d+$/.test(text.trim()) || Number(text) > LAST_PORT) {
     throw new InvalidArgumentError(`Give a number from 0 to ${LAST_PORT}.`);
