@@ -36,7 +36,7 @@ async function openChat(page: Page, backend: Backend) {
   await button(page, 'Ask the coach').click();
 }
 
-test('an answer streams in, the thread is kept, and the sixth question opens the Paywall', async ({
+test('an answer streams in, the thread and a draft are kept, and the sixth question opens the Paywall', async ({
   page,
   backend,
   model,
@@ -75,6 +75,11 @@ test('an answer streams in, the thread is kept, and the sixth question opens the
   await expect(conversation).toContainText(/You had \d+ last hits/);
   await expect(conversation.getByText(/IMP [+-]?\d+/)).toBeInViewport();
 
+  // With little room, as over a keyboard, an answer is read from its start.
+  await page.setViewportSize({width: 320, height: 330});
+  await expect(conversation.getByText('how did I do')).toBeInViewport();
+  await page.setViewportSize({width: 390, height: 844});
+
   await ask('why did we lose');
   await expect(
     page.getByText('You have asked the 5 free questions'),
@@ -90,4 +95,5 @@ test('an answer streams in, the thread is kept, and the sixth question opens the
   await page.getByRole('button', {name: 'Back'}).last().click();
   await button(page, 'Ask the coach').click();
   await expect(conversation).toContainText('Here is your drill.');
+  await expect(field).toHaveValue('x'.repeat(500));
 });

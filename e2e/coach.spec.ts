@@ -71,14 +71,15 @@ test('acceptance 7: a goal of deaths ≤ 5 over 5 games is met once five such ga
   await openTab(page, 'Coach');
   await expect(goal.getByText('Met', {exact: true})).toBeVisible();
   await expect(goal.getByRole('img', {name: 'On target'})).toHaveCount(5);
-  await expect(page.getByText('10 of 10', {exact: true})).toBeVisible();
+  await button(page, 'Where the points come from').click();
+  await expect(page.getByText('10 of 10 pts', {exact: true})).toBeVisible();
 
   await button(page, 'Edit Deaths: at most 5').click();
   await button(page, 'Delete').click();
   await expect(heading(page, 'Delete this goal?')).toBeVisible();
   await button(page, 'Delete').last().click();
   await expect(goal).toHaveCount(0);
-  await expect(page.getByText('0 of 10', {exact: true})).toBeVisible();
+  await expect(page.getByText('0 of 10 pts', {exact: true})).toBeVisible();
 });
 
 test('acceptance 8: with fewer than five games, Coach says "Play more games" in place of a score', async ({
@@ -119,7 +120,7 @@ test('a pattern becomes a goal, and the focus is ticked in a review and graded o
     heading(page, '2 wins in 3 games. You met your focus.'),
   ).toBeVisible();
   await expect(page.getByText(/^Deaths: 3.3 over 3 games, down/)).toBeVisible();
-  await heading(page, 'Best game').click();
+  await page.getByRole('button', {name: /Win · .*IMP/}).click();
   await expect(page.getByText(String(best)).last()).toBeVisible();
 
   // By now no replay is awaited, and the game's week is long closed.

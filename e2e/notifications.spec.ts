@@ -101,9 +101,9 @@ test('a pending review explains the permission, and turns ready with no polling 
   await openMatch(page, matchId);
   await button(page, 'Review').click();
   await expect(page.getByText("We'll notify you")).toBeVisible();
-  await expect(page.getByText('Hear when a review is ready')).toBeVisible();
+  await expect(page.getByText('Get notified')).toBeVisible();
   await button(page, 'Turn on').click();
-  await expect(page.getByText('Hear when a review is ready')).toBeHidden();
+  await expect(page.getByText('Get notified')).toBeHidden();
 
   const reads = [];
   page.on(
@@ -129,7 +129,7 @@ test("a subscriber's game becomes their review, and their follower's news", asyn
   backend,
 }) => {
   const fanPage = await newPhone();
-  const star = await arrive(backend, page);
+  const star = await arrive(backend, page, 'default');
   const fan = await arrive(backend, fanPage);
   await star.setPlan('pro');
 
@@ -154,6 +154,8 @@ test("a subscriber's game becomes their review, and their follower's news", asyn
 
   const review = await star.review(matchId);
   await expect(page.getByText(review.verdict)).toBeVisible();
+  // Their reviews are never pending on screen, and still they are asked.
+  await expect(page.getByText('Get notified')).toBeVisible();
   await expect(heading(fanPage, `${star.name}'s game`)).toBeVisible();
   await expect(fanPage.getByText(review.heroName).last()).toBeVisible();
   await expect(fanPage.getByText(/· You$/)).toHaveCount(0);
@@ -254,4 +256,11 @@ test('each toggle stops its kind, while another player gets all three and opens 
     .toBeGreaterThan(0);
   expect((await quiet.inbox()).notifications).toEqual([]);
   expect(await banner(quietPage).count()).toBe(0);
+
+  await quietPage.getByRole('button', {name: /^Friends/}).click();
+  await expect(quietPage.getByText('switched off, for every')).toBeVisible();
+  await button(quietPage, 'Switch on').click();
+  await expect
+    .poll(() => quiet.call('GET', '/notifications/settings'))
+    .toMatchObject({friendFinished: true, weeklyReport: false});
 });

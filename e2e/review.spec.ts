@@ -93,6 +93,14 @@ test('markers and cards point at each other, and a drag reads off any moment', a
   await expect(marker(3)).toHaveAttribute('aria-selected', 'true');
   await expect(marker(3)).toBeInViewport();
 
+  // A tap on the plot need not hit a moment's dot.
+  const dots = page.getByRole('img', {name: 'win chance'}).locator('g circle');
+  const last = await dots.last().boundingBox();
+  await page.mouse.click(last.x + 12, last.y);
+  await expect(
+    page.getByRole('button', {name: /^(Mistake \d|Best moment) at/}).last(),
+  ).toHaveAttribute('aria-selected', 'true');
+
   const plot = await page.getByRole('img', {name: 'win chance'}).boundingBox();
   await page.mouse.move(plot.x + plot.width / 2, plot.y + 60);
   await page.mouse.down();
@@ -102,6 +110,26 @@ test('markers and cards point at each other, and a drag reads off any moment', a
     'aria-valuetext',
     /^\d+% at 0:00$/,
   );
+});
+
+test('the first screen has all three answers, and leads to their proof and to the scoreboard', async ({
+  page,
+  backend,
+}) => {
+  const review = await openEventfulReview(page, backend);
+  const strength = page.getByRole('button', {name: /Went well/});
+  const mistake = page.getByRole('button', {name: /Costliest mistake/});
+  await expect(strength).toContainText(review.strengths[0].title);
+  await expect(mistake).toContainText(review.mistakes[0].title);
+  await expect(heading(page, 'Habit to fix')).toBeInViewport();
+
+  await mistake.click();
+  await expect(page.getByText(review.mistakes[0].happened)).toBeInViewport();
+  await strength.click();
+  await expect(page.getByText(review.strengths[0].text)).toBeInViewport();
+
+  await button(page, 'Open the scoreboard').click();
+  await expect(heading(page, `Match ${review.matchId}`)).toBeVisible();
 });
 
 test('a failed review says why, and Retry brings it', async ({

@@ -29,6 +29,8 @@ const strings = {
     Live: 'Live',
   },
   settings: 'Settings',
+  inbox: 'Inbox',
+  inboxUnread: 'Inbox, {{unread}} unread',
   unknownHero: 'Unknown hero',
   result: {win: 'Win', loss: 'Loss'},
   queue: {

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {chanceAt, spreadOut} from '@features/review/services/moments';
+import {
+  chanceAt,
+  neighboursOf,
+  spreadOut,
+} from '@features/review/services/moments';
 import {gameClock, signed} from '@shared/utils/format';
 
 it('keeps markers in order, apart and inside the chart', () => {
@@ -36,6 +40,22 @@ it('reads the chance between and beyond the points of the curve', () => {
   ];
   expect([-10, 0, 30, 60, 90].map(sec => chanceAt(curve, sec))).toEqual([
     0.5, 0.5, 0.75, 1, 1,
+  ]);
+});
+
+it('steps from the time on show, and through moments that share a second', () => {
+  const moments = [60, 300, 300, 900].map((timeSec, id) => ({id, timeSec}));
+  const around = place => neighboursOf(moments, place).map(each => each?.id);
+  expect([0, 500, 1000].map(around)).toEqual([
+    [undefined, 0],
+    [2, 3],
+    [3, undefined],
+  ]);
+  expect(moments.map(around)).toEqual([
+    [undefined, 1],
+    [0, 2],
+    [1, 3],
+    [2, undefined],
   ]);
 });
 

@@ -9,7 +9,7 @@ const strings = {
   add: {
     title: 'Add a friend',
     field: 'Player ID or profile link',
-    placeholder: 'The Friend ID on their Dota 2 profile',
+    placeholder: 'Their Dota 2 Friend ID',
     follow: 'Follow',
     followName: 'Follow {{name}}',
     teammates: 'Recent teammates',

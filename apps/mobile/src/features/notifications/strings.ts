@@ -1,7 +1,7 @@
 import {registerStrings} from '@core/i18n';
 
 const strings = {
-  markAllRead: 'Mark all as read',
+  markAllRead: 'Mark all read',
   unread: 'Unread',
   dismiss: 'Dismiss',
   empty: {
@@ -14,8 +14,9 @@ const strings = {
     body: 'It was not counted. Tap to try again.',
   },
   ask: {
-    title: 'Hear when a review is ready',
-    text: 'A review can wait minutes for its replay. With your permission we tell you when it is done, when your weekly report is in, and when a friend finishes a game.',
+    line: 'Get notified when a review is ready.',
+    title: 'Turn on notifications',
+    text: 'Hear when a review or your weekly report is ready, and when a friend finishes a game.',
     allow: 'Turn on',
     later: 'Not now',
   },
@@ -26,10 +27,17 @@ const strings = {
     open: 'Open system settings',
   },
   pending: {
-    denied: 'Notifications are off on this device, so look in your inbox.',
-    switchedOff:
-      'Review notifications are switched off in Settings. This page updates by itself.',
+    promise: "We'll notify you when it is ready. You can leave this screen.",
+    inboxOnly: 'Notifications are off on this device, so look in your inbox.',
   },
+  switchedOff: {
+    review_ready:
+      'Review notifications are switched off. This page updates by itself.',
+    weekly_report: 'Notifications of new reports are switched off.',
+    friend_finished:
+      "Notifications of friends' games are switched off, for every friend.",
+  },
+  switchOn: 'Switch on',
   about: {
     review_ready: 'With the habit to fix',
     weekly_report: 'Mondays at 06:00',
@@ -37,7 +45,6 @@ const strings = {
   },
   quietHours: 'Quiet hours',
   quietHoursAbout: 'No sound from 23:00 to 08:00',
-  inbox: 'Inbox',
   unreadCount: '{{unread}} unread',
   friends: 'Friends',
   test: {

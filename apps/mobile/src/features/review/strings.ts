@@ -2,6 +2,7 @@ import {registerStrings} from '@core/i18n';
 
 const strings = {
   title: 'Review',
+  scoreboard: 'Open the scoreboard',
   offer: {
     offline: 'A new review needs a connection.',
     create: 'Review',
@@ -21,24 +22,24 @@ const strings = {
     replay: 'Waiting for the replay',
     replayText:
       'The replay holds the times and fights that a full review needs. If it takes over 30 minutes you get a scoreboard review, upgraded free when it comes.',
-    notify: "We'll notify you when it is ready. You can leave this screen.",
   },
   failed: {
     title: 'This review failed',
     free: 'A failed review does not count against your free reviews.',
   },
   imp: 'IMP {{imp}}',
+  highlights: {strength: 'Went well', mistake: 'Costliest mistake'},
   habit: {title: 'Habit to fix', drill: 'Your drill'},
   lost: {
     loss: 'What lost the game',
     win: 'What nearly lost it',
-    span: 'Turning point: {{from}} to {{to}}',
+    unscored: 'How the game went',
   },
   chart: {
     title: 'Win chance',
-    hint: 'Tap a marker, or drag along the line.',
-    hintWithBand:
-      'Tap a marker, or drag along the line. The amber band is the turning point.',
+    hint: 'Tap for the nearest moment, or drag along the line.',
+    dragHint: 'Drag along the line to read any moment.',
+    band: 'The amber band is the turning point, {{from}} to {{to}}.',
     label:
       "Your team's win chance: {{start}} at the start, {{low}} at its lowest, {{high}} at its highest and {{end}} at the end",
     reading: '{{chance}} at {{time}}',
@@ -78,6 +79,8 @@ const strings = {
   },
   fights: {
     title: 'Teamfights',
+    each_one: 'The fight',
+    each_other: 'All {{count}} fights',
     outcome: {won: 'Won', even: 'Even', lost: 'Lost'},
   },
 } as const;

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View, type ViewProps} from 'react-native';
+import {StyleSheet, type ViewProps} from 'react-native';
 import {colors, radius, shadows, space} from '../constants';
 import {AppText} from './AppText';
-import {Touchable} from './Touchable';
+import {Surface} from './Touchable';
 
 interface Props extends ViewProps {
   title?: string;
@@ -13,36 +13,28 @@ interface Props extends ViewProps {
 export function Card({
   title,
   chosen,
-  onPress,
   style,
   children,
   ...rest
 }: Props): ReactElement {
-  const look = [styles.card, chosen && styles.chosen, style];
-  const content = (
-    <>
+  return (
+    <Surface
+      {...rest}
+      aria-selected={rest.onPress && chosen}
+      style={[cardStyles.card, chosen && cardStyles.chosen, style]}>
       {title ? (
         <AppText role="heading" variant="cardTitle">
           {title}
         </AppText>
       ) : null}
       {children}
-    </>
-  );
-  return onPress ? (
-    <Touchable {...rest} aria-selected={chosen} onPress={onPress} style={look}>
-      {content}
-    </Touchable>
-  ) : (
-    <View {...rest} style={look}>
-      {content}
-    </View>
+    </Surface>
   );
 }
 
 const BORDER = 2;
 
-const styles = StyleSheet.create({
+export const cardStyles = StyleSheet.create({
   card: {
     gap: space.md,
     padding: space.lg - BORDER,

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 320,
+    maxHeight: '90%',
     borderRadius: radius.dialog,
     backgroundColor: colors.card,
     boxShadow: shadows.sheet,

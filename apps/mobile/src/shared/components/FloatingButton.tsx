@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, radius, shadows, space} from '../constants';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {Glyph} from './Glyph';
@@ -8,7 +8,9 @@ import {Touchable} from './Touchable';
 const SIZE = 56;
 
 /** The room that a list leaves at its foot, so that the button hides nothing. */
-export const FLOATING_BUTTON_CLEARANCE = SIZE + space.xl;
+export function FloatingButtonClearance(): ReactElement {
+  return <View style={styles.clearance} />;
+}
 
 interface Props {
   label: string;
@@ -28,6 +30,7 @@ export function FloatingButton({label, onPress}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  clearance: {height: SIZE},
   disc: {
     position: 'absolute',
     right: space.xl,
@@ -35,9 +38,6 @@ const styles = StyleSheet.create({
     height: SIZE,
     alignItems: 'center',
     borderRadius: radius.pill,
-    // The ring keeps it apart from blue content that scrolls beneath.
-    borderWidth: 2,
-    borderColor: colors.card,
     backgroundColor: colors.primary,
     boxShadow: shadows.primary,
   },

@@ -3,32 +3,23 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {registerStrings} from '@core/i18n';
 import {colors, radius, space} from '../constants';
 import {inboxQuery} from '../queries/inbox';
+import {COMMON} from '../strings';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 
 const LARGEST_COUNT = 99;
 
-const strings = {label: 'Inbox', unread: 'Inbox, {{unread}} unread'} as const;
-
-declare module '@core/i18n' {
-  interface Namespaces {
-    inboxButton: typeof strings;
-  }
-}
-const INBOX_BUTTON = registerStrings('inboxButton', strings);
-
 export function InboxButton(): ReactElement {
-  const {t} = useTranslation(INBOX_BUTTON);
+  const {t} = useTranslation(COMMON);
   const navigation = useNavigation();
   const unread = useQuery(inboxQuery).data?.unread ?? 0;
   return (
     <View>
       <IconButton
         icon="bell-outline"
-        label={unread > 0 ? t('unread', {unread}) : t('label')}
+        label={unread > 0 ? t('inboxUnread', {unread}) : t('inbox')}
         onPress={() => navigation.navigate('Inbox')}
       />
       {unread > 0 && (

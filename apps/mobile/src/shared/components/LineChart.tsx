@@ -35,8 +35,9 @@ interface Props {
   inFront?: (scale: ChartScale) => ReactNode;
   /** Views above the plot, in line with it. */
   above?: (scale: ChartScale) => ReactNode;
-  /** Gets the `x` under a tap or a sideways drag. An upward drag still scrolls the page. */
+  /** Gets the `x` under a sideways drag. An upward drag still scrolls the page. */
   onScrub?: (x: number) => void;
+  onTap?: (x: number) => void;
 }
 
 const INSET = {left: 34, right: 8, top: 8, bottom: 8};
@@ -55,6 +56,7 @@ export function LineChart({
   inFront,
   above,
   onScrub,
+  onTap,
 }: Props): ReactElement {
   const [width, setWidth] = useState(0);
   const clipId = useId().replace(/\W/g, '');
@@ -72,10 +74,9 @@ export function LineChart({
     height,
   };
 
-  const scrub = ({x}: {x: number}): void =>
-    onScrub?.(
-      clamp(first + ((x - INSET.left) / plotWidth) * span, first, last),
-    );
+  const valueAt = (x: number): number =>
+    clamp(first + ((x - INSET.left) / plotWidth) * span, first, last);
+  const scrub = ({x}: {x: number}): void => onScrub?.(valueAt(x));
   const gesture = Gesture.Race(
     Gesture.Pan()
       .enabled(!!onScrub)
@@ -85,10 +86,10 @@ export function LineChart({
       .onStart(scrub)
       .onUpdate(scrub),
     Gesture.Tap()
-      .enabled(!!onScrub)
+      .enabled(!!onTap)
       .runOnJS(true)
       .maxDistance(DRAG_SLOP)
-      .onStart(scrub),
+      .onStart(({x}) => onTap?.(valueAt(x))),
   );
 
   const floor = scale.y(baseline ?? low);

@@ -1,45 +1,13 @@
-import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import {AppText} from './AppText';
-import {Card} from './Card';
-import {Column} from './Layout';
+import type {ReactElement} from 'react';
+import {cardStyles} from './Card';
+import {ItemRow, type ItemRowProps} from './ItemRow';
 
-interface Props {
-  title: string;
-  caption?: string;
-  /** A HeroImage, ArtTile or IconTile. */
-  leading?: ReactNode;
-  trailing?: ReactNode;
-  onPress?: () => void;
+interface Props extends Omit<ItemRowProps, 'style'> {
   /** What a screen reader says in place of the row's text. */
   label?: string;
-  testID?: string;
 }
 
-export function ListRow({
-  title,
-  caption,
-  leading,
-  trailing,
-  label,
-  ...rest
-}: Props): ReactElement {
-  return (
-    <Card {...rest} aria-label={label} style={styles.row}>
-      {leading}
-      <Column fill gap="xs">
-        <AppText variant="row">{title}</AppText>
-        {caption ? (
-          <AppText variant="caption" color="textSecondary">
-            {caption}
-          </AppText>
-        ) : null}
-      </Column>
-      {trailing}
-    </Card>
-  );
+/** A row on a card of its own. */
+export function ListRow({label, ...row}: Props): ReactElement {
+  return <ItemRow {...row} aria-label={label} style={cardStyles.card} />;
 }
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center'},
-});

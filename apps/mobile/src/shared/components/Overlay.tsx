@@ -1,6 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, motionMs, space} from '../constants';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 
@@ -19,12 +20,12 @@ export function Overlay({
   children,
 }: Props): ReactElement {
   const slides = !useReducedMotion() && placement === 'bottom';
+  const paddingTop = useSafeAreaInsets().top;
   return (
     <Modal
       isVisible={visible}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      avoidKeyboard
       backdropColor={colors.scrim}
       backdropOpacity={0.5}
       animationIn={slides ? 'slideInUp' : 'fadeIn'}
@@ -32,13 +33,20 @@ export function Overlay({
       animationInTiming={motionMs.normal}
       animationOutTiming={motionMs.quick}
       backdropTransitionOutTiming={motionMs.quick}
-      style={styles[placement]}>
-      {children}
+      style={styles.modal}>
+      {/* The library avoids the keyboard on iOS alone, and an edge-to-edge window on Android does not shrink for it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, styles[placement], {paddingTop}]}>
+        {children}
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  center: {margin: space.lg},
-  bottom: {margin: 0, justifyContent: 'flex-end'},
+  modal: {margin: 0},
+  stage: {flex: 1, pointerEvents: 'box-none'},
+  center: {justifyContent: 'center', paddingHorizontal: space.lg},
+  bottom: {justifyContent: 'flex-end'},
 });

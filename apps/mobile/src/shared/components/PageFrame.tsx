@@ -8,10 +8,11 @@ import {colors, space} from '../constants';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {COMMON} from '../strings';
 import {AppText} from './AppText';
-import {FocusFade} from './FocusFade';
 import {IconButton} from './IconButton';
 import {InboxButton} from './InboxButton';
+import {Column} from './Layout';
 import {OfflineBanner} from './Offline';
+import {TabFade} from './TabFade';
 
 interface Props {
   title: string;
@@ -36,7 +37,11 @@ export function PageFrame({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The keyboard covers the home bar, so the room left for that goes under it.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.page}>
       <View style={[styles.bar, {paddingTop: top}]}>
         <View style={styles.header}>
           {isTab ? (
@@ -53,7 +58,7 @@ export function PageFrame({
           <AppText role="heading" variant="title" numberOfLines={1}>
             {title}
           </AppText>
-          <View style={styles.side}>
+          <View style={[styles.side, !isTab && styles.sized]}>
             {actions}
             {isTab && (
               <IconButton
@@ -66,7 +71,7 @@ export function PageFrame({
         </View>
       </View>
       <OfflineBanner />
-      <FocusFade>{children}</FocusFade>
+      {isTab ? <TabFade>{children}</TabFade> : <Column fill>{children}</Column>}
       {footer ? (
         <View style={[styles.footer, {paddingBottom: bottom + space.md}]}>
           {footer}
@@ -96,6 +101,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'flex-end',
   },
+  sized: {flexBasis: 'auto'},
   start: {justifyContent: 'flex-start'},
   footer: {
     gap: space.sm,

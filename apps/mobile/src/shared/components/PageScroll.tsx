@@ -1,5 +1,11 @@
 import type {ReactElement, Ref} from 'react';
-import {ScrollView, StyleSheet, type ScrollViewProps} from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
 import {space} from '../constants';
 import {useBottomInset} from '../hooks/useBottomInset';
 
@@ -22,6 +28,17 @@ export function PageScroll({
         {paddingBottom},
         contentContainerStyle,
       ]}
+    />
+  );
+}
+
+/** The same, for a list that can be long. */
+export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
+  const paddingBottom = useBottomInset() + space.xxl;
+  return (
+    <FlatList
+      {...props}
+      contentContainerStyle={[styles.content, {paddingBottom}]}
     />
   );
 }

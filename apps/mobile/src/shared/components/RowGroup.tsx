@@ -3,8 +3,8 @@ import {StyleSheet, Switch, View} from 'react-native';
 import {colors, radius, shadows, space} from '../constants';
 import {AppText} from './AppText';
 import {Glyph} from './Glyph';
-import {Column, Divider} from './Layout';
-import {Touchable} from './Touchable';
+import {ItemRow} from './ItemRow';
+import {Divider, Row} from './Layout';
 
 /** One card of `GroupRow`s and `SwitchRow`s, with a line between each two. */
 export function RowGroup({children}: {children: ReactNode}): ReactElement {
@@ -23,72 +23,65 @@ export function RowGroup({children}: {children: ReactNode}): ReactElement {
 interface Wording {
   label: string;
   caption?: string;
-  danger?: boolean;
 }
 
 export function GroupRow({
+  label,
   value,
-  onPress,
-  ...wording
-}: Wording & {value?: string; onPress?: () => void}): ReactElement {
-  const content = (
-    <>
-      <RowWording {...wording} />
-      {value ? <AppText color="textSecondary">{value}</AppText> : null}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-      {!wording.danger && <Glyph name="chevron-right" size={20} />}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+  danger,
+  ...row
+}: Wording & {
+  value?: string;
+  danger?: boolean;
+  onPress?: () => void;
+}): ReactElement {
+  return (
+    <ItemRow
+      {...row}
+      title={label}
+      titleColor={danger ? 'bad' : 'text'}
+      trailing={
+        <Row>
+          {value ? <AppText color="textSecondary">{value}</AppText> : null}
+          {row.onPress && !danger && <Glyph name="chevron-right" size={20} />}
+        </Row>
+      }
+      style={styles.row}
+    />
   );
 }
 
+/** The web build colours the thumb of a switch that is on by a prop of its own. */
+const THUMB = {thumbColor: colors.card, activeThumbColor: colors.card};
+
 export function SwitchRow({
+  label,
+  caption,
   value,
   onChange,
-  ...wording
 }: Wording & {
   value: boolean;
   onChange: (value: boolean) => void;
 }): ReactElement {
   return (
-    <Touchable
+    <ItemRow
       role="switch"
       aria-checked={value}
+      title={label}
+      caption={caption}
       onPress={() => onChange(!value)}
-      style={styles.row}>
-      <RowWording {...wording} />
-      {/* The whole row is the control; the switch only shows its state. */}
-      <View aria-hidden style={styles.inert}>
-        <Switch
-          value={value}
-          thumbColor={colors.card}
-          trackColor={{false: colors.borderStrong, true: colors.good}}
-        />
-      </View>
-    </Touchable>
-  );
-}
-
-function RowWording({label, caption, danger}: Wording): ReactElement {
-  return (
-    <Column fill>
-      <AppText
-        variant="row"
-        color={danger ? 'bad' : 'text'}
-        style={styles.label}>
-        {label}
-      </AppText>
-      {caption ? (
-        <AppText variant="caption" color="textSecondary">
-          {caption}
-        </AppText>
-      ) : null}
-    </Column>
+      trailing={
+        // The whole row is the control; the switch only shows its state.
+        <View aria-hidden style={styles.inert}>
+          <Switch
+            {...THUMB}
+            value={value}
+            trackColor={{false: colors.borderStrong, true: colors.good}}
+          />
+        </View>
+      }
+      style={styles.row}
+    />
   );
 }
 
@@ -98,12 +91,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.row,
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    padding: space.lg,
-  },
-  label: {fontWeight: '500'},
+  row: {padding: space.lg},
   inert: {pointerEvents: 'none'},
 });

@@ -45,7 +45,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   sheet: {
-    maxHeight: '90%',
+    maxHeight: '95%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,

@@ -2,8 +2,10 @@ import type {ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
+  View,
   type PressableProps,
   type StyleProp,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import {TOUCH_TARGET} from '../constants';
@@ -25,6 +27,18 @@ export function Touchable({style, ...rest}: Props): ReactElement {
         rest.disabled && styles.disabled,
       ]}
     />
+  );
+}
+
+/** A view, which is a button where it has an `onPress`. */
+export function Surface({
+  onPress,
+  ...view
+}: ViewProps & {onPress?: () => void}): ReactElement {
+  return onPress ? (
+    <Touchable {...view} onPress={onPress} />
+  ) : (
+    <View {...view} />
   );
 }
 

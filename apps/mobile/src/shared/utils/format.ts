@@ -8,6 +8,11 @@ export function gameClock(timeSec: number): string {
   return `${timeSec < 0 ? '-' : ''}${Math.floor(span.asMinutes())}:${String(span.seconds()).padStart(2, '0')}`;
 }
 
+/** `Wed 20 Jan, 13:00`, in the phone's time zone. */
+export function dayAndTime(instant: string): string {
+  return moment(instant).format('ddd D MMM, HH:mm');
+}
+
 /** A win chance, which never claims certainty. */
 export function winChance(p: number): string {
   return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;

@@ -3,7 +3,7 @@ import {
   QuestionText,
   type ChatThread,
 } from '@gma/contract';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
 import {useOffline} from '@core/connectivity';
@@ -23,9 +23,11 @@ import {
   TOUCH_TARGET,
   typography,
 } from '@shared/constants';
+import {useDraft} from '../hooks/useDraft';
 import {CHAT} from '../strings';
 
 interface Props {
+  reviewId: string;
   thread: ChatThread;
   isBusy: boolean;
   error: Error | null;
@@ -33,13 +35,14 @@ interface Props {
 }
 
 export function Composer({
+  reviewId,
   thread: {starters, questionsLeft},
   isBusy,
   error,
   ask,
 }: Props): ReactElement {
   const {t} = useTranslation(CHAT);
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useDraft(reviewId);
   const canChat = !useOffline();
   const isReady = canChat && !isBusy;
   const {data: question} = QuestionText.safeParse(draft);
@@ -61,8 +64,9 @@ export function Composer({
   return (
     <>
       <ErrorNote error={error} />
-      {canChat && starters.length > 0 && (
-        <ChipBar>
+      {canChat && draft === '' && starters.length > 0 && (
+        // The key scrolls a new set back to its start.
+        <ChipBar key={starters.join()}>
           {starters.map(starter => (
             <Chip
               key={starter}

@@ -1,8 +1,14 @@
 import type {ChatMessage} from '@gma/contract';
+import findLastIndex from 'lodash/findLastIndex';
 import moment from 'moment';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, type ScrollView} from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  View,
+  type ScrollView,
+} from 'react-native';
 import {Bubble, Column, EmptyState, PageScroll} from '@shared/components';
 import {colors, space} from '@shared/constants';
 import type {Exchange} from '../queries/thread';
@@ -13,14 +19,31 @@ interface Props {
   exchange: Exchange | null;
 }
 
-/** The thread, kept at its newest line as an answer grows or the keyboard opens. */
+/** The thread, kept at its end, or at the newest question once the answer outgrows the screen. */
 export function Conversation({messages, exchange}: Props): ReactElement {
   const {t} = useTranslation(CHAT);
   const scroll = useRef<ScrollView>(null);
-  const showEnd = (): void => scroll.current?.scrollToEnd({animated: false});
+  const question = useRef<View>(null);
+  const showNewest = (): void =>
+    question.current?.measure((_x, y) =>
+      scroll.current?.scrollTo({y, animated: false}),
+    );
+  const bubbles = [
+    ...(exchange?.earlier ?? messages).map(({role, text, createdAt}) => ({
+      mine: role === 'user',
+      text,
+      time: moment(createdAt).format('HH:mm'),
+    })),
+    ...(exchange ? [{mine: true, text: exchange.question}] : []),
+    ...(exchange?.answer ? [{mine: false, text: exchange.answer}] : []),
+  ];
+  const newest = findLastIndex(bubbles, 'mine');
   return (
-    <PageScroll ref={scroll} onLayout={showEnd} onContentSizeChange={showEnd}>
-      {messages.length === 0 && !exchange && (
+    <PageScroll
+      ref={scroll}
+      onLayout={showNewest}
+      onContentSizeChange={showNewest}>
+      {bubbles.length === 0 && (
         <EmptyState
           icon="message-text-outline"
           title={t('empty.title')}
@@ -28,18 +51,14 @@ export function Conversation({messages, exchange}: Props): ReactElement {
         />
       )}
       <Column gap="lg" testID="conversation" aria-live="polite">
-        {(exchange?.earlier ?? messages).map(({id, role, text, createdAt}) => (
-          <Bubble
-            key={id}
-            mine={role === 'user'}
-            text={text}
-            time={moment(createdAt).format('LT')}
-          />
+        {bubbles.map((bubble, index) => (
+          <View
+            key={index}
+            ref={index === newest ? question : undefined}
+            collapsable={false}>
+            <Bubble {...bubble} />
+          </View>
         ))}
-        {exchange && <Bubble mine text={exchange.question} />}
-        {exchange?.answer ? (
-          <Bubble mine={false} text={exchange.answer} />
-        ) : null}
         {exchange?.answer === '' && (
           <ActivityIndicator
             aria-label={t('thinking')}

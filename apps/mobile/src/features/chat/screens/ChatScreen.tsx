@@ -9,12 +9,17 @@ import {CHAT} from '../strings';
 
 export function ChatScreen({route}: ScreenProps<'Chat'>): ReactElement {
   const {t} = useTranslation(CHAT);
-  const thread = useThread(route.params.reviewId);
-  const {exchange, ...asker} = useAsker(route.params.reviewId);
+  const {reviewId} = route.params;
+  const thread = useThread(reviewId);
+  const {exchange, ...asker} = useAsker(reviewId);
   return (
     <PageFrame
       title={t('title')}
-      footer={thread.data && <Composer thread={thread.data} {...asker} />}>
+      footer={
+        thread.data && (
+          <Composer reviewId={reviewId} thread={thread.data} {...asker} />
+        )
+      }>
       <QueryState query={thread}>
         {({messages}) => (
           <Conversation messages={messages} exchange={exchange} />

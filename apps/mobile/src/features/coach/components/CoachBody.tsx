@@ -1,16 +1,14 @@
 import type {Coach} from '@gma/contract';
-import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import type {ScrollView} from 'react-native';
 import {GoalSection} from '@features/goals/components/GoalSection';
 import {
   AppText,
   Callout,
   Card,
   EmptyState,
-  FLOATING_BUTTON_CLEARANCE,
-  Glyph,
   IconTile,
   ListRow,
   PageScroll,
@@ -20,14 +18,15 @@ import {COACH} from '../strings';
 import {FocusCard} from './FocusCard';
 import {PatternCard} from './PatternCard';
 import {ScoreCard} from './ScoreCard';
-import {ScoreParts} from './ScoreParts';
 
 export function CoachBody({coach}: {coach: Coach}): ReactElement {
   const {t} = useTranslation(COACH);
   const navigation = useNavigation();
   const {score, story, focus, patterns} = coach;
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   return (
-    <PageScroll>
+    <PageScroll ref={page}>
       {score !== null && story ? (
         <ScoreCard score={score} story={story} />
       ) : (
@@ -51,10 +50,8 @@ export function CoachBody({coach}: {coach: Coach}): ReactElement {
         title={t('reports.title')}
         caption={t('reports.caption')}
         leading={<IconTile icon="calendar-check-outline" />}
-        trailing={<Glyph name="chevron-right" size={20} />}
         onPress={() => navigation.navigate('Reports')}
       />
-      {story && <ScoreParts story={story} />}
       <GoalSection />
       <Section title={t('patterns.title')} hint={t('patterns.hint')}>
         {patterns.map(pattern => (
@@ -70,11 +67,6 @@ export function CoachBody({coach}: {coach: Coach}): ReactElement {
           </Card>
         )}
       </Section>
-      <View style={styles.clearance} />
     </PageScroll>
   );
 }
-
-const styles = StyleSheet.create({
-  clearance: {height: FLOATING_BUTTON_CLEARANCE},
-});

@@ -8,6 +8,7 @@ import {
   AppText,
   Badge,
   Card,
+  CardHeading,
   Column,
   Drill,
   Figure,
@@ -16,7 +17,6 @@ import {
 } from '@shared/components';
 import {colors, radius, space} from '@shared/constants';
 import {COACH} from '../strings';
-import {FocusHeading} from './FocusHeading';
 
 interface Props {
   focus: Focus;
@@ -28,7 +28,7 @@ export function FocusCard({focus, showsSteps}: Props): ReactElement {
   const {t} = useTranslation(COACH);
   return (
     <Card chosen role="region" aria-label={t('focus.title')}>
-      <FocusHeading
+      <CardHeading
         overline={t('focus.title')}
         title={focus.title}
         badge={
@@ -37,7 +37,12 @@ export function FocusCard({focus, showsSteps}: Props): ReactElement {
           )
         }
       />
-      <AppText color="textQuiet">{focus.why}</AppText>
+      <Drill label={t('focus.drill')} text={focus.drill} />
+      <Column gap="xs" style={styles.panel}>
+        <AppText variant="row">{t('focus.thisWeek')}</AppText>
+        <AppText color="textQuiet">{focus.standing}</AppText>
+        <GameChecks games={focus.games} />
+      </Column>
       <Column gap="sm" style={styles.panel}>
         <AppText variant="row">{focus.measure}</AppText>
         <Row top wrap>
@@ -53,12 +58,7 @@ export function FocusCard({focus, showsSteps}: Props): ReactElement {
           {focus.aim}
         </AppText>
       </Column>
-      <Column gap="xs" style={styles.panel}>
-        <AppText variant="row">{t('focus.thisWeek')}</AppText>
-        <AppText color="textQuiet">{focus.standing}</AppText>
-        <GameChecks games={focus.games} />
-      </Column>
-      <Drill label={t('focus.drill')} text={focus.drill} />
+      <AppText color="textQuiet">{focus.why}</AppText>
       {showsSteps && <NumberedSteps steps={focus.steps} />}
     </Card>
   );

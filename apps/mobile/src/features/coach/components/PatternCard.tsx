@@ -1,14 +1,13 @@
 import type {Pattern} from '@gma/contract';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddGoalButton} from '@features/goals/components/AddGoalButton';
 import {GameLink} from '@features/goals/components/GameLink';
 import {
   AppText,
   Badge,
-  Button,
   Card,
-  Column,
+  Disclosure,
   Figure,
   NumberedSteps,
   Row,
@@ -29,22 +28,19 @@ interface Props {
 
 export function PatternCard({pattern, isFocus}: Props): ReactElement {
   const {t} = useTranslation(COACH);
-  const [showsGames, setShowsGames] = useState(false);
   const {gamesAffected: affected, gamesMeasured: measured, peerRate} = pattern;
   return (
     <Card role="group" aria-label={pattern.title}>
-      <Row top>
-        <Column fill>
-          <AppText role="heading" variant="cardTitle">
-            {pattern.title}
-          </AppText>
-        </Column>
+      <Row spread wrap gap="xs">
+        <AppText role="heading" variant="cardTitle">
+          {pattern.title}
+        </AppText>
         {isFocus && <Badge label={t('patterns.isFocus')} />}
       </Row>
       <Row top wrap>
         <Figure
           value={percent(affected / measured)}
-          label={t('patterns.own', {affected, measured})}
+          label={t('patterns.own')}
         />
         {peerRate !== null && (
           <Figure value={percent(peerRate)} label={t('patterns.peers')} />
@@ -69,32 +65,21 @@ export function PatternCard({pattern, isFocus}: Props): ReactElement {
       </Row>
       <NumberedSteps steps={pattern.steps} />
       {pattern.goal && <AddGoalButton suggestion={pattern.goal} />}
-      <Button
-        kind="link"
-        label={
-          showsGames
-            ? t('patterns.hideGames')
-            : t('patterns.showGames', {count: affected})
-        }
-        onPress={() => setShowsGames(!showsGames)}
-      />
-      {showsGames && (
-        <Column gap="xs">
-          {pattern.matches.map(game => (
-            <GameLink
-              key={game.matchId}
-              game={game}
-              detail={
-                game.momentsSec.length > 0
-                  ? t('patterns.moments', {
-                      times: game.momentsSec.map(gameClock).join(', '),
-                    })
-                  : undefined
-              }
-            />
-          ))}
-        </Column>
-      )}
+      <Disclosure label={t('patterns.games', {count: affected})}>
+        {pattern.matches.map(game => (
+          <GameLink
+            key={game.matchId}
+            game={game}
+            detail={
+              game.momentsSec.length > 0
+                ? t('patterns.moments', {
+                    times: game.momentsSec.map(gameClock).join(', '),
+                  })
+                : undefined
+            }
+          />
+        ))}
+      </Disclosure>
     </Card>
   );
 }

@@ -7,17 +7,20 @@ import {
   AppText,
   Badge,
   Card,
+  CardHeading,
   Column,
   Disc,
   Figure,
-  GameHeading,
+  HeroImage,
+  ItemRow,
   PageScroll,
   Row,
 } from '@shared/components';
-import {percent, signed} from '@shared/utils/format';
+import {useHeroLookup} from '@shared/queries/heroes';
+import {COMMON} from '@shared/strings';
+import {dotted, percent, signed} from '@shared/utils/format';
 import {weekInWords} from '../services/wording';
 import {COACH} from '../strings';
-import {FocusHeading} from './FocusHeading';
 
 const GRADES = {
   met: 'good',
@@ -27,15 +30,16 @@ const GRADES = {
 } as const;
 
 export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
-  const {t} = useTranslation(COACH);
+  const {t} = useTranslation([COACH, COMMON]);
   const navigation = useNavigation();
+  const heroOf = useHeroLookup();
   const {focusVerdict: verdict, nextFocus, bestGame, bestMatchId} = report;
   return (
     <PageScroll>
       <Summary report={report} />
       {verdict && (
         <Card role="region" aria-label={t('report.verdict')}>
-          <FocusHeading
+          <CardHeading
             overline={t('report.verdict')}
             title={verdict.title}
             badge={
@@ -48,13 +52,13 @@ export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
           <Column gap="xs">
             <AppText variant="row">{verdict.target}</AppText>
             <AppText color="textQuiet">{verdict.text}</AppText>
-            <GameChecks games={verdict.games} />
           </Column>
+          <GameChecks games={verdict.games} />
         </Card>
       )}
       {nextFocus && (
         <Card chosen role="region" aria-label={t('report.next')}>
-          <FocusHeading
+          <CardHeading
             overline={t('report.next')}
             title={nextFocus.title}
             badge={<Badge label={t(`report.step.${nextFocus.step}`)} />}
@@ -82,15 +86,17 @@ export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
         </>
       )}
       {bestGame && bestMatchId !== null && (
-        <Card
-          title={t('report.best')}
-          onPress={() =>
-            navigation.navigate('MatchDetail', {matchId: bestMatchId})
-          }>
-          <GameHeading
-            heroId={bestGame.heroId}
-            result={bestGame.result}
-            caption={bestGame.text}
+        <Card title={t('report.best')}>
+          <ItemRow
+            leading={<HeroImage heroId={bestGame.heroId} />}
+            title={heroOf(bestGame.heroId).name}
+            caption={dotted(
+              t(`common:result.${bestGame.result}`),
+              bestGame.text,
+            )}
+            onPress={() =>
+              navigation.navigate('MatchDetail', {matchId: bestMatchId})
+            }
           />
         </Card>
       )}

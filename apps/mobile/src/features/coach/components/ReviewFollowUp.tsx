@@ -7,27 +7,39 @@ import {AppText, Card, Column, Row} from '@shared/components';
 import {useFollowUp} from '../queries/coach';
 import {COACH} from '../strings';
 
-/** Under a review's habit: its goal, and how the game did against the weekly focus. The review stands without it. */
-export function ReviewFollowUp({review}: {review: ReadyReview}): ReactElement {
+// What the coach adds to a review, which stands without it.
+
+interface Props {
+  review: ReadyReview;
+}
+
+export function HabitGoal({review}: Props): ReactElement | null {
+  const goal = useFollowUp(review).data?.goal;
+  return goal ? <AddGoalButton suggestion={goal} /> : null;
+}
+
+export function FocusCheck({review}: Props): ReactElement | null {
   const {t} = useTranslation(COACH);
-  const {goal, focus} = useFollowUp(review).data ?? {};
+  const focus = useFollowUp(review).data?.focus;
+  if (!focus) {
+    return null;
+  }
   return (
-    <>
-      {goal && <AddGoalButton suggestion={goal} />}
-      {focus && (
-        <Card role="region" aria-label={t('followUp.title')}>
-          <Row top gap="md">
-            <CheckMark passed={focus.passed} />
-            <Column fill gap="xs">
-              <AppText role="heading" variant="overline" color="textSecondary">
-                {t('followUp.title')}
-              </AppText>
-              <AppText variant="row">{focus.title}</AppText>
-              <AppText color="textQuiet">{focus.text}</AppText>
-            </Column>
-          </Row>
-        </Card>
-      )}
-    </>
+    <Card role="region" aria-label={t('followUp.title')}>
+      <Row top gap="md">
+        <CheckMark passed={focus.passed} />
+        <Column fill gap="xs">
+          <AppText role="heading" variant="overline" color="textSecondary">
+            {t('followUp.title')}
+          </AppText>
+          <AppText variant="row">
+            {focus.title === review.habitPlan.title
+              ? t('followUp.sameHabit')
+              : focus.title}
+          </AppText>
+          <AppText color="textQuiet">{focus.text}</AppText>
+        </Column>
+      </Row>
+    </Card>
   );
 }

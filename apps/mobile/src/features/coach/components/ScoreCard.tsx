@@ -3,11 +3,19 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AnimatedCircularProgress} from 'react-native-circular-progress';
-import {AppText, Badge, Card, Column, Row} from '@shared/components';
+import {
+  AppText,
+  Badge,
+  Card,
+  Column,
+  Disclosure,
+  Row,
+} from '@shared/components';
 import {colors, motionMs} from '@shared/constants';
 import {useReducedMotion} from '@shared/hooks/useReducedMotion';
 import {signed} from '@shared/utils/format';
 import {COACH} from '../strings';
+import {ScoreParts} from './ScoreParts';
 
 const TRENDS = {
   up: {accent: 'good', icon: 'trending-up'},
@@ -64,6 +72,9 @@ export function ScoreCard({score, story}: Props): ReactElement {
         </Column>
       </Row>
       {trend && <AppText color="textQuiet">{trend.text}</AppText>}
+      <Disclosure label={t('score.parts')}>
+        <ScoreParts story={story} />
+      </Disclosure>
     </Card>
   );
 }

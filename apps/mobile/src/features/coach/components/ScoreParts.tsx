@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Callout,
-  Card,
   Column,
   LineChart,
   ProgressBar,
@@ -19,7 +18,7 @@ const GRID_STEP = 20;
 export function ScoreParts({story}: {story: ScoreStory}): ReactElement {
   const {t} = useTranslation(COACH);
   return (
-    <Card title={t('score.parts')}>
+    <Column gap="md">
       {story.breakdown.map(({part, earned, available, detail}) => (
         <Column key={part} gap="xs">
           <Row spread>
@@ -39,7 +38,7 @@ export function ScoreParts({story}: {story: ScoreStory}): ReactElement {
       ))}
       <Callout icon="lightbulb-on-outline" text={story.opportunity} />
       <History history={story.history} />
-    </Card>
+    </Column>
   );
 }
 

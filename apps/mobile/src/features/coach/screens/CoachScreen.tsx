@@ -3,7 +3,6 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {queryClient} from '@core/api';
-import {NewGoalButton} from '@features/goals/components/NewGoalButton';
 import {goalsQuery} from '@features/goals/queries/goals';
 import {PageFrame, QueryState} from '@shared/components';
 import {CoachBody} from '../components/CoachBody';
@@ -27,12 +26,7 @@ export function CoachScreen(): ReactElement {
   return (
     <PageFrame title={t('title')}>
       <QueryState query={query}>
-        {coach => (
-          <>
-            <CoachBody coach={coach} />
-            <NewGoalButton />
-          </>
-        )}
+        {coach => <CoachBody coach={coach} />}
       </QueryState>
     </PageFrame>
   );

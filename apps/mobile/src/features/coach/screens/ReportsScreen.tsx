@@ -2,11 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PermissionNotice} from '@features/notifications/components/PermissionNotice';
+import {UnlessSwitchedOff} from '@features/notifications/components/UnlessSwitchedOff';
 import {
   Button,
   EmptyState,
   ErrorNote,
-  Glyph,
   IconTile,
   ListRow,
   PageFrame,
@@ -49,7 +50,6 @@ export function ReportsScreen(): ReactElement {
                     <IconTile icon="calendar-blank-outline" accent="neutral" />
                   )
                 }
-                trailing={<Glyph name="chevron-right" size={20} />}
                 onPress={() =>
                   navigation.navigate('ReportDetail', {reportId: id})
                 }
@@ -66,6 +66,9 @@ export function ReportsScreen(): ReactElement {
                 onPress={() => void query.fetchNextPage()}
               />
             )}
+            <UnlessSwitchedOff kind="weekly_report">
+              <PermissionNotice />
+            </UnlessSwitchedOff>
           </PageScroll>
         )}
       </QueryState>

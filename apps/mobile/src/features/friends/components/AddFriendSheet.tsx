@@ -5,10 +5,9 @@ import {
   AppText,
   ArtTile,
   Button,
-  Column,
   IconButton,
+  ItemRow,
   QueryState,
-  Row,
   Sheet,
   TextField,
 } from '@shared/components';
@@ -28,6 +27,7 @@ export function AddFriendSheet({visible, onClose}: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const teammates = useQuery({...teammatesQuery, enabled: visible});
   const follow = useFollow();
+  const canFollow = typed.trim() !== '' && !follow.isPending;
   const isFollowing = (playerId: string): boolean =>
     follow.isPending && follow.variables === playerId;
 
@@ -50,7 +50,7 @@ export function AddFriendSheet({visible, onClose}: Props): ReactElement {
           setTyped(text);
           follow.reset();
         }}
-        onSubmitEditing={followTyped}
+        onSubmitEditing={() => canFollow && followTyped()}
         error={follow.error ? errorText(follow.error) : undefined}
         autoCapitalize="none"
         autoCorrect={false}
@@ -59,7 +59,7 @@ export function AddFriendSheet({visible, onClose}: Props): ReactElement {
       <Button
         label={t('add.follow')}
         busy={isFollowing(typed)}
-        disabled={typed.trim() === ''}
+        disabled={!canFollow}
         onPress={followTyped}
       />
       <AppText role="heading" variant="overline" color="textSecondary">
@@ -71,21 +71,22 @@ export function AddFriendSheet({visible, onClose}: Props): ReactElement {
             <AppText color="textSecondary">{t('add.noTeammates')}</AppText>
           ) : (
             list.teammates.map(({playerId, displayName: name, ...mate}) => (
-              <Row key={playerId} gap="md">
-                <ArtTile name={name} imageUrl={mate.avatarUrl} />
-                <Column fill>
-                  <AppText variant="row">{name}</AppText>
-                  <AppText variant="caption" color="textSecondary">
-                    {t('add.together', {count: mate.gamesTogether})}
-                  </AppText>
-                </Column>
-                <IconButton
-                  icon="account-plus-outline"
-                  label={t('add.followName', {name})}
-                  busy={isFollowing(playerId)}
-                  onPress={() => follow.mutate(playerId, {onSuccess: onClose})}
-                />
-              </Row>
+              <ItemRow
+                key={playerId}
+                leading={<ArtTile name={name} imageUrl={mate.avatarUrl} />}
+                title={name}
+                caption={t('add.together', {count: mate.gamesTogether})}
+                trailing={
+                  <IconButton
+                    icon="account-plus-outline"
+                    label={t('add.followName', {name})}
+                    busy={isFollowing(playerId)}
+                    onPress={() =>
+                      follow.mutate(playerId, {onSuccess: onClose})
+                    }
+                  />
+                }
+              />
             ))
           )
         }

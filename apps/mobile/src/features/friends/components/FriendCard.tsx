@@ -1,24 +1,22 @@
 import type {Friend} from '@gma/contract';
 import {useNavigation} from '@react-navigation/native';
-import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  AppText,
   ArtTile,
   Column,
   ErrorNote,
   GroupRow,
   IconButton,
-  Row,
+  ItemRow,
   RowGroup,
   SwitchRow,
 } from '@shared/components';
 import {space} from '@shared/constants';
 import {useHeroLookup} from '@shared/queries/heroes';
 import {COMMON} from '@shared/strings';
-import {dotted} from '@shared/utils/format';
+import {dayAndTime, dotted} from '@shared/utils/format';
 import {useFriendNotify} from '../queries/friends';
 import {FRIENDS} from '../strings';
 
@@ -36,20 +34,19 @@ export function FriendCard({friend, onRemove}: Props): ReactElement {
   return (
     <Column gap="sm" testID={`friend-${playerId}`}>
       <RowGroup>
-        <Row gap="md" style={styles.head}>
-          <ArtTile name={name} imageUrl={friend.avatarUrl} />
-          <Column fill gap="xs">
-            <AppText variant="row">{name}</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {t('playerId', {id: playerId})}
-            </AppText>
-          </Column>
-          <IconButton
-            icon="account-remove-outline"
-            label={t('remove.label', {name})}
-            onPress={onRemove}
-          />
-        </Row>
+        <ItemRow
+          style={styles.head}
+          leading={<ArtTile name={name} imageUrl={friend.avatarUrl} />}
+          title={name}
+          caption={t('playerId', {id: playerId})}
+          trailing={
+            <IconButton
+              icon="account-remove-outline"
+              label={t('remove.label', {name})}
+              onPress={onRemove}
+            />
+          }
+        />
         {game ? (
           <GroupRow
             label={t('lastGame', {
@@ -58,7 +55,7 @@ export function FriendCard({friend, onRemove}: Props): ReactElement {
             })}
             caption={dotted(
               `${game.kills} / ${game.deaths} / ${game.assists}`,
-              moment(game.startedAt).format('ddd D MMM, HH:mm'),
+              dayAndTime(game.startedAt),
             )}
             onPress={() =>
               navigation.navigate('FriendGame', {playerId, matchId: game.id})

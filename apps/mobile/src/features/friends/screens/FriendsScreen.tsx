@@ -2,17 +2,18 @@ import type {Friend} from '@gma/contract';
 import {useQuery} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {PermissionNotice} from '@features/notifications/components/PermissionNotice';
+import {UnlessSwitchedOff} from '@features/notifications/components/UnlessSwitchedOff';
 import {
+  Column,
   ConfirmDialog,
   EmptyState,
-  FLOATING_BUTTON_CLEARANCE,
   FloatingButton,
+  FloatingButtonClearance,
   PageFrame,
+  PageList,
   QueryState,
 } from '@shared/components';
-import {space} from '@shared/constants';
-import {useBottomInset} from '@shared/hooks/useBottomInset';
 import {AddFriendSheet} from '../components/AddFriendSheet';
 import {FriendCard} from '../components/FriendCard';
 import {friendsQuery, useUnfollow} from '../queries/friends';
@@ -26,16 +27,24 @@ export function FriendsScreen(): ReactElement {
   // Outlasts its dialog, whose title still shows while it fades.
   const [leaving, setLeaving] = useState<Friend>();
   const close = (): void => setDialog(null);
-  const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE + space.lg;
 
   return (
     <PageFrame title={t('title')}>
       <QueryState query={query}>
         {({friends}) => (
-          <FlatList
+          <PageList
             data={friends}
             keyExtractor={friend => friend.friendPlayerId}
-            contentContainerStyle={[styles.list, {paddingBottom}]}
+            ListFooterComponent={
+              <Column gap="md">
+                {friends.some(({notify}) => notify) && (
+                  <UnlessSwitchedOff kind="friend_finished">
+                    <PermissionNotice />
+                  </UnlessSwitchedOff>
+                )}
+                <FloatingButtonClearance />
+              </Column>
+            }
             renderItem={({item}) => (
               <FriendCard
                 friend={item}
@@ -76,7 +85,3 @@ export function FriendsScreen(): ReactElement {
     </PageFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  list: {flexGrow: 1, padding: space.lg, gap: space.md},
-});

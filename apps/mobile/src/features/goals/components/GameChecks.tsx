@@ -1,8 +1,8 @@
 import type {GameCheck} from '@gma/contract';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Column, Disc, IconButton, Row} from '@shared/components';
+import {Disc, Disclosure, Row} from '@shared/components';
 import {GOALS} from '../strings';
 import {GameLink} from './GameLink';
 
@@ -25,32 +25,27 @@ export function CheckMark({passed}: {passed: boolean | null}): ReactElement {
 /** A tick or cross for each game, oldest first, which opens out into the games. */
 export function GameChecks({games}: {games: GameCheck[]}): ReactElement | null {
   const {t} = useTranslation(GOALS);
-  const [isOpen, setIsOpen] = useState(false);
   if (games.length === 0) {
     return null;
   }
+  const passed = games.filter(game => game.passed).length;
   return (
-    <Column gap="xs">
-      <Row>
-        <Row fill wrap>
-          {games.map(({matchId, passed}) => (
-            <CheckMark key={matchId} passed={passed} />
+    <Disclosure
+      label={t('checks', {passed, count: games.length})}
+      summary={
+        <Row wrap gap="xs">
+          {games.map(game => (
+            <CheckMark key={game.matchId} passed={game.passed} />
           ))}
         </Row>
-        <IconButton
-          icon={isOpen ? 'chevron-up' : 'chevron-down'}
-          label={t(isOpen ? 'hideGames' : 'showGames')}
-          onPress={() => setIsOpen(!isOpen)}
+      }>
+      {games.map(game => (
+        <GameLink
+          key={game.matchId}
+          game={game}
+          trailing={<CheckMark passed={game.passed} />}
         />
-      </Row>
-      {isOpen &&
-        games.map(game => (
-          <GameLink
-            key={game.matchId}
-            game={game}
-            trailing={<CheckMark passed={game.passed} />}
-          />
-        ))}
-    </Column>
+      ))}
+    </Disclosure>
   );
 }

@@ -32,19 +32,21 @@ export function GoalCard({goal, onEdit}: Props): ReactElement {
   const progress = t('progress', {passed, windowGames});
   return (
     <Card role="group" aria-label={label}>
-      <Row>
-        <Column fill>
+      <Row top>
+        <Column fill gap="xs">
           <AppText variant="cardTitle">{label}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {dotted(
-              goal.isNamed &&
-                measure !== null &&
-                `${measure} ${goal.comparator === 'lte' ? '≤' : '≥'} ${goal.target}`,
-              progress,
-            )}
-          </AppText>
+          <Row wrap>
+            <Badge label={t(`status.${status}`)} accent={ACCENTS[status]} />
+            <AppText variant="caption" color="textSecondary">
+              {dotted(
+                goal.isNamed &&
+                  measure !== null &&
+                  `${measure} ${goal.comparator === 'lte' ? '≤' : '≥'} ${goal.target}`,
+                progress,
+              )}
+            </AppText>
+          </Row>
         </Column>
-        <Badge label={t(`status.${status}`)} accent={ACCENTS[status]} />
         <IconButton
           icon="pencil-outline"
           label={t('editNamed', {label})}

@@ -3,7 +3,14 @@ import {useQuery} from '@tanstack/react-query';
 import partition from 'lodash/partition';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Card, QueryState, Section} from '@shared/components';
+import {
+  AppText,
+  Button,
+  Card,
+  Disclosure,
+  QueryState,
+  Section,
+} from '@shared/components';
 import {goalsQuery} from '../queries/goals';
 import {GOALS} from '../strings';
 import {GoalCard} from './GoalCard';
@@ -12,8 +19,7 @@ import {GoalEditor} from './GoalEditor';
 export function GoalSection(): ReactElement {
   const {t} = useTranslation(GOALS);
   const query = useQuery(goalsQuery);
-  const [edited, setEdited] = useState<Goal | null>(null);
-  const [showsArchived, setShowsArchived] = useState(false);
+  const [edited, setEdited] = useState<Goal | 'new' | null>(null);
   const cardOf = (goal: Goal): ReactElement => (
     <GoalCard key={goal.id} goal={goal} onEdit={() => setEdited(goal)} />
   );
@@ -30,23 +36,27 @@ export function GoalSection(): ReactElement {
                   <AppText color="textSecondary">{t('empty')}</AppText>
                 </Card>
               )}
+              <Button
+                kind="quiet"
+                icon="plus"
+                label={t('create')}
+                onPress={() => setEdited('new')}
+              />
               {archived.length > 0 && (
-                <Button
-                  kind="link"
-                  label={
-                    showsArchived
-                      ? t('hideArchived')
-                      : t('showArchived', {count: archived.length})
-                  }
-                  onPress={() => setShowsArchived(!showsArchived)}
-                />
+                <Disclosure label={t('archived', {count: archived.length})}>
+                  {archived.map(cardOf)}
+                </Disclosure>
               )}
-              {showsArchived && archived.map(cardOf)}
             </>
           );
         }}
       </QueryState>
-      {edited && <GoalEditor start={edited} onClose={() => setEdited(null)} />}
+      {edited && (
+        <GoalEditor
+          start={edited === 'new' ? undefined : edited}
+          onClose={() => setEdited(null)}
+        />
+      )}
     </Section>
   );
 }

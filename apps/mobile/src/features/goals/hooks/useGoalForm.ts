@@ -71,6 +71,8 @@ export function useGoalForm(
           : {
               metric,
               habitKind: null,
+              // Five deaths are no target for GPM.
+              target: '',
               comparator: metric === 'deaths' ? 'lte' : 'gte',
             },
       ),

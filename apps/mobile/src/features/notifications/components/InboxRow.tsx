@@ -1,8 +1,10 @@
 import type {InboxItem} from '@gma/contract';
-import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Badge, Card, Column, Row} from '@shared/components';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Card, Column, Row} from '@shared/components';
+import {colors, radius, space} from '@shared/constants';
+import {dayAndTime} from '@shared/utils/format';
 import {openTarget} from '../services/targets';
 import {NOTIFICATIONS} from '../strings';
 import {TargetTile} from './TargetTile';
@@ -14,16 +16,28 @@ export function InboxRow({item}: {item: InboxItem}): ReactElement {
       <Row top gap="md">
         <TargetTile target={item.target} read={item.read} />
         <Column fill gap="xs">
-          <AppText variant="row">{item.title}</AppText>
-          <AppText color="textQuiet">{item.body}</AppText>
-          <Row spread>
-            <AppText variant="caption" color="textSecondary">
-              {moment(item.createdAt).format('ddd D MMM, HH:mm')}
-            </AppText>
-            {!item.read && <Badge label={t('unread')} />}
-          </Row>
+          <AppText variant={item.read ? 'label' : 'row'}>{item.title}</AppText>
+          <AppText variant="chip" color="textQuiet">
+            {item.body}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {dayAndTime(item.createdAt)}
+          </AppText>
         </Column>
+        {!item.read && (
+          <View role="img" aria-label={t('unread')} style={styles.unread} />
+        )}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  unread: {
+    width: 10,
+    height: 10,
+    marginTop: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+});

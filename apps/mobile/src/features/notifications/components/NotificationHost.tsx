@@ -1,6 +1,5 @@
 import {useIsMutating} from '@tanstack/react-query';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {REVIEW_REQUEST} from '@features/review/queries/review';
 import {Column} from '@shared/components';
 import {useCurrentRoute} from '../hooks/useCurrentRoute';
@@ -9,7 +8,6 @@ import {useNews} from '../hooks/useNews';
 import {useReadOnScreen} from '../hooks/useReadOnScreen';
 import {isShowing} from '../services/targets';
 import {NewsBanner} from './NewsBanner';
-import {PermissionPrompt} from './PermissionPrompt';
 
 /** Surrounds the signed-in screens with all that notifications need. */
 export function NotificationHost({
@@ -33,9 +31,7 @@ export function NotificationHost({
 
   return (
     <Column fill>
-      {/* The screens get their own insets, since the prompt can stand between them and the home bar. */}
-      <SafeAreaProvider>{children}</SafeAreaProvider>
-      <PermissionPrompt isOnReview={route?.name === 'Review'} />
+      {children}
       {news && !isOnScreen && !isOpeningReview && (
         <NewsBanner news={news} onClose={clearNews} />
       )}

@@ -12,13 +12,14 @@ import {
   SwitchRow,
 } from '@shared/components';
 import {inboxQuery} from '@shared/queries/inbox';
+import {COMMON} from '@shared/strings';
 import {pushSettingsQuery, usePrefsChange} from '../queries/settings';
 import {NOTIFICATIONS} from '../strings';
 import {PermissionNotice} from './PermissionNotice';
 import {TestNotifications} from './TestNotifications';
 
 export function NotificationSettings(): ReactElement {
-  const {t} = useTranslation([NOTIFICATIONS, PUSH_KINDS]);
+  const {t} = useTranslation([NOTIFICATIONS, PUSH_KINDS, COMMON]);
   const navigation = useNavigation();
   const query = useQuery(pushSettingsQuery);
   const unread = useQuery(inboxQuery).data?.unread;
@@ -31,7 +32,7 @@ export function NotificationSettings(): ReactElement {
           onPress={() => navigation.navigate('Friends')}
         />
         <GroupRow
-          label={t('inbox')}
+          label={t('common:inbox')}
           value={unread ? t('unreadCount', {unread}) : undefined}
           onPress={() => navigation.navigate('Inbox')}
         />

@@ -1,31 +1,21 @@
-import {useQuery} from '@tanstack/react-query';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Callout} from '@shared/components';
-import {usePromptStage} from '../hooks/usePromptStage';
-import {pushSettingsQuery, usePushPermission} from '../queries/settings';
+import {usePushPermission} from '../queries/settings';
 import {NOTIFICATIONS} from '../strings';
+import {UnlessSwitchedOff} from './UnlessSwitchedOff';
 
-/** A pending review's promise to notify, or why it cannot be kept. The first one calls up the permission prompt. */
-export function NotifyPromise({text}: {text: string}): ReactElement {
+/** A pending review's promise to notify, or why it cannot be kept. */
+export function NotifyPromise(): ReactElement {
   const {t} = useTranslation(NOTIFICATIONS);
-  const [stage, setStage] = usePromptStage();
   const permission = usePushPermission();
-  const isWanted = useQuery(pushSettingsQuery).data?.reviewReady ?? true;
-
-  useEffect(() => {
-    if (stage === 'early') {
-      setStage('due');
-    }
-  }, [stage, setStage]);
-
-  return isWanted ? (
-    <Callout icon="bell-outline" text={text}>
-      {permission === 'denied' && (
-        <AppText color="primaryDeep">{t('pending.denied')}</AppText>
-      )}
-    </Callout>
-  ) : (
-    <Callout icon="bell-off-outline" text={t('pending.switchedOff')} />
+  return (
+    <UnlessSwitchedOff kind="review_ready">
+      <Callout icon="bell-outline" text={t('pending.promise')}>
+        {permission && permission !== 'granted' && (
+          <AppText color="primaryDeep">{t('pending.inboxOnly')}</AppText>
+        )}
+      </Callout>
+    </UnlessSwitchedOff>
   );
 }

@@ -1,18 +1,32 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {push} from '@core/push';
-import {AppText, Button, Callout, Row} from '@shared/components';
-import {usePushPermission} from '../queries/settings';
+import {AppText, Button, Callout, ErrorNote, Row} from '@shared/components';
+import {usePermissionRequest, usePushPermission} from '../queries/settings';
 import {NOTIFICATIONS} from '../strings';
-import {PermissionAsk} from './PermissionAsk';
 
 /** What stands between this device and a notification, and the way past it. */
 export function PermissionNotice(): ReactElement | null {
   const {t} = useTranslation(NOTIFICATIONS);
   const permission = usePushPermission();
   const {openSystemSettings} = push;
+  const {mutate: ask, isPending, error} = usePermissionRequest();
+  if (permission === 'unasked') {
+    return (
+      <Callout icon="bell-outline" title={t('ask.title')} text={t('ask.text')}>
+        <ErrorNote error={error} />
+        <Row>
+          <Button
+            label={t('ask.allow')}
+            busy={isPending}
+            onPress={() => ask()}
+          />
+        </Row>
+      </Callout>
+    );
+  }
   if (permission !== 'denied') {
-    return permission === 'unasked' ? <PermissionAsk /> : null;
+    return null;
   }
   return (
     <Callout

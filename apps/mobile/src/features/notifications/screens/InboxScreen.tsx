@@ -6,28 +6,28 @@ import {
   Button,
   EmptyState,
   ErrorNote,
-  IconButton,
   PageFrame,
-  PageScroll,
+  PageList,
   QueryState,
 } from '@shared/components';
 import {inboxQuery} from '@shared/queries/inbox';
+import {COMMON} from '@shared/strings';
 import {InboxRow} from '../components/InboxRow';
 import {useMarkRead} from '../queries/reading';
 import {NOTIFICATIONS} from '../strings';
 
 export function InboxScreen(): ReactElement {
-  const {t} = useTranslation(NOTIFICATIONS);
+  const {t} = useTranslation([NOTIFICATIONS, COMMON]);
   const navigation = useNavigation();
   const query = useQuery(inboxQuery);
   const markRead = useMarkRead();
   return (
     <PageFrame
-      title={t('inbox')}
+      title={t('common:inbox')}
       actions={
         !!query.data?.unread && (
-          <IconButton
-            icon="check-all"
+          <Button
+            kind="link"
             label={t('markAllRead')}
             busy={markRead.isPending}
             onPress={() => markRead.mutate(undefined)}
@@ -36,12 +36,13 @@ export function InboxScreen(): ReactElement {
       }>
       <QueryState query={query}>
         {({notifications}) => (
-          <PageScroll>
-            <ErrorNote error={markRead.error} />
-            {notifications.map(item => (
-              <InboxRow key={item.id} item={item} />
-            ))}
-            {notifications.length === 0 && (
+          <PageList
+            data={notifications}
+            renderItem={({item}) => <InboxRow item={item} />}
+            ListHeaderComponent={
+              markRead.error && <ErrorNote error={markRead.error} />
+            }
+            ListEmptyComponent={
               <EmptyState
                 icon="bell-outline"
                 title={t('empty.title')}
@@ -51,8 +52,8 @@ export function InboxScreen(): ReactElement {
                   onPress={() => navigation.navigate('Friends')}
                 />
               </EmptyState>
-            )}
-          </PageScroll>
+            }
+          />
         )}
       </QueryState>
     </PageFrame>

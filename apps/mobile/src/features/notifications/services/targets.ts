@@ -2,7 +2,7 @@ import type {NotificationTarget} from '@gma/contract';
 import {StackActions, type Route} from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
 import {navigationRef, type StackParams} from '@navigation/routes';
-import {readEverythingAgain} from '../queries/readAgain';
+import {readAgain} from '../queries/readAgain';
 
 /** A target's other fields are its screen's parameters. */
 const SCREENS = {
@@ -11,6 +11,14 @@ const SCREENS = {
   friendGame: 'FriendGame',
   inbox: 'Inbox',
 } satisfies Record<NotificationTarget['type'], keyof StackParams>;
+
+/** How the key of each screen's query begins. */
+const RESOURCES: Record<NotificationTarget['type'], string> = {
+  review: 'reviews',
+  report: 'reports',
+  friendGame: 'friends',
+  inbox: 'notifications',
+};
 
 export function isShowing(
   route: Route<string> | undefined,
@@ -22,7 +30,7 @@ export function isShowing(
 /** What the screen has cached may be older than the notification. */
 export function openTarget(target: NotificationTarget): void {
   const {type, ...params} = target;
-  readEverythingAgain();
+  readAgain([RESOURCES[type]]);
   if (!isShowing(navigationRef.getCurrentRoute(), target)) {
     navigationRef.dispatch(StackActions.push(SCREENS[type], params));
   }

@@ -1,5 +1,6 @@
 import type {ReviewContent} from '@gma/contract';
 import clamp from 'lodash/clamp';
+import minBy from 'lodash/minBy';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -13,7 +14,7 @@ import {
 } from '@shared/components';
 import {gameClock, winChance} from '@shared/utils/format';
 import type {ChartCursor} from '../hooks/useChartCursor';
-import {chanceAt} from '../services/moments';
+import {chanceAt, neighboursOf} from '../services/moments';
 import {REVIEW} from '../strings';
 import {MomentStory} from './MomentStory';
 import {WinChanceChart} from './WinChanceChart';
@@ -27,18 +28,17 @@ interface Props {
 
 export function ChartCard({review, cursor}: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
-  const {chosen, earlier, later, choose} = cursor;
+  const {moments, chosen, choose} = cursor;
+  const {turningPoint} = review;
   // Kept here, so that a drag redraws this card alone. Any new choice of moment ends it.
   const [drag, setDrag] = useState<{timeSec: number; from: ChartCursor} | null>(
     null,
   );
   const draggedSec = drag?.from === cursor ? drag.timeSec : undefined;
-  const timeSec =
-    draggedSec ?? chosen?.timeSec ?? review.turningPoint?.fromSec ?? 0;
-  const p =
-    draggedSec === undefined && chosen
-      ? chosen.wpBefore
-      : chanceAt(review.winProbability, timeSec);
+  const timeSec = draggedSec ?? chosen?.timeSec ?? turningPoint?.fromSec ?? 0;
+  const underCursor = draggedSec === undefined ? chosen : undefined;
+  const p = underCursor?.wpBefore ?? chanceAt(review.winProbability, timeSec);
+  const [earlier, later] = neighboursOf(moments, underCursor ?? timeSec);
   const reading = t('chart.reading', {
     chance: winChance(p),
     time: gameClock(timeSec),
@@ -48,6 +48,10 @@ export function ChartCard({review, cursor}: Props): ReactElement {
       timeSec: clamp(Math.round(sec), 0, review.durationSec),
       from: cursor,
     });
+  const pickNear = (sec: number): void => {
+    const nearest = minBy(moments, moment => Math.abs(moment.timeSec - sec));
+    return nearest ? choose(nearest) : readAt(sec);
+  };
 
   return (
     <Card role="region" aria-label={t('chart.title')}>
@@ -88,10 +92,8 @@ export function ChartCard({review, cursor}: Props): ReactElement {
         cursor={cursor}
         reading={{timeSec, p}}
         onScrub={readAt}
+        onTap={pickNear}
       />
-      <AppText variant="caption" color="textSecondary">
-        {t(review.turningPoint ? 'chart.hintWithBand' : 'chart.hint')}
-      </AppText>
       {chosen && (
         <>
           <Divider />
@@ -100,6 +102,14 @@ export function ChartCard({review, cursor}: Props): ReactElement {
           </View>
         </>
       )}
+      <AppText variant="caption" color="textSecondary">
+        {t(moments.length > 0 ? 'chart.hint' : 'chart.dragHint')}{' '}
+        {turningPoint &&
+          t('chart.band', {
+            from: gameClock(turningPoint.fromSec),
+            to: gameClock(turningPoint.toSec),
+          })}
+      </AppText>
     </Card>
   );
 }

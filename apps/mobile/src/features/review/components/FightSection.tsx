@@ -1,7 +1,7 @@
 import type {ReviewContent} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, Divider, Section, Timeline} from '@shared/components';
+import {AppText, Card, Disclosure, Section, Timeline} from '@shared/components';
 import {dotted, gameClock, signed} from '@shared/utils/format';
 import {OUTCOME_ACCENTS} from '../services/outcomes';
 import {REVIEW} from '../strings';
@@ -30,10 +30,9 @@ export function FightSection({
       <Card>
         <AppText color="textQuiet">{fightNotes}</AppText>
         {entries.length > 0 && (
-          <>
-            <Divider />
+          <Disclosure label={t('fights.each', {count: entries.length})}>
             <Timeline entries={entries} />
-          </>
+          </Disclosure>
         )}
       </Card>
     </Section>

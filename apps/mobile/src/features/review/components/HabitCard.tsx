@@ -1,29 +1,25 @@
-import type {HabitPlan} from '@gma/contract';
+import type {ReadyReview} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {HabitGoal} from '@features/coach/components/ReviewFollowUp';
 import {
   AppText,
   Badge,
   Card,
+  CardHeading,
   Column,
   Drill,
-  Glyph,
   Row,
 } from '@shared/components';
 import {REVIEW} from '../strings';
 
-export function HabitCard({plan}: {plan: HabitPlan}): ReactElement {
+export function HabitCard({review}: {review: ReadyReview}): ReactElement {
   const {t} = useTranslation(REVIEW);
+  const plan = review.habitPlan;
   return (
     <Card chosen role="region" aria-label={t('habit.title')}>
       <Column gap="xs">
-        <Row gap="xs">
-          <Glyph name="target" size={16} color="primary" />
-          <AppText role="heading" variant="overline" color="primary">
-            {t('habit.title')}
-          </AppText>
-        </Row>
-        <AppText variant="title">{plan.title}</AppText>
+        <CardHeading overline={t('habit.title')} title={plan.title} />
         <AppText color="textQuiet">{plan.evidence}</AppText>
       </Column>
       {plan.recurrence !== null && (
@@ -32,6 +28,7 @@ export function HabitCard({plan}: {plan: HabitPlan}): ReactElement {
         </Row>
       )}
       <Drill label={t('habit.drill')} text={plan.drill} />
+      <HabitGoal review={review} />
     </Card>
   );
 }

@@ -29,7 +29,7 @@ export function MarkerRail({scale, cursor}: Props): ReactElement {
     EDGE,
     scale.width - EDGE,
   );
-  // On a narrow screen, many markers share the width rather than cover each other.
+  // On a narrow screen, many markers share the width rather than cover each other. A tap on the plot also picks one.
   const minWidth = Math.min(
     TOUCH_TARGET,
     Math.max(0, scale.width - 2 * EDGE) / Math.max(1, places.length - 1),

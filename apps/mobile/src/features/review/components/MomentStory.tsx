@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText, Column, Row} from '@shared/components';
 import {accents} from '@shared/constants';
 import {dotted, gameClock, signed, winChance} from '@shared/utils/format';
@@ -18,13 +18,13 @@ export function MomentStory({moment}: {moment: Moment}): ReactElement {
       <Row top>
         <MomentDisc moment={moment} />
         <Column fill>
-          <Row top spread>
-            <AppText variant="row">{moment.title}</AppText>
-            <View>
-              <AppText testID="points" variant="row" bold color={ink}>
-                {t('points', {points: signed(moment.points, 1)})}
-              </AppText>
-            </View>
+          <Row top wrap gap="xs">
+            <AppText variant="row" style={styles.title}>
+              {moment.title}
+            </AppText>
+            <AppText testID="points" variant="row" bold color={ink}>
+              {t('points', {points: signed(moment.points, 1)})}
+            </AppText>
           </Row>
           <AppText variant="caption" color="textSecondary">
             {dotted(
@@ -50,3 +50,6 @@ export function MomentStory({moment}: {moment: Moment}): ReactElement {
     </Column>
   );
 }
+
+// With large text the points drop under the title, rather than squeeze it.
+const styles = StyleSheet.create({title: {flex: 1, minWidth: '55%'}});

@@ -31,7 +31,7 @@ export function UnfinishedBody({
       {review.status === 'pending' ? (
         <ProgressCard title={t(`pending.${wait}`)}>
           <AppText color="textQuiet">{t(`pending.${wait}Text`)}</AppText>
-          <NotifyPromise text={t('pending.notify')} />
+          <NotifyPromise />
         </ProgressCard>
       ) : (
         <EmptyState

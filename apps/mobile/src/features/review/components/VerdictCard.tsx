@@ -1,13 +1,18 @@
 import type {ReviewContent} from '@gma/contract';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SimulatedLabel} from '@features/matches/components/SimulatedLabel';
-import {AppText, Callout, Card, GameHeading} from '@shared/components';
+import {AppText, Card, GameHeading, Glyph, Row} from '@shared/components';
 import {COMMON} from '@shared/strings';
 import {dotted, gameClock, signed} from '@shared/utils/format';
 import {REVIEW} from '../strings';
 
-export function VerdictCard({review}: {review: ReviewContent}): ReactElement {
+interface Props {
+  review: ReviewContent;
+  children: ReactNode;
+}
+
+export function VerdictCard({review, children}: Props): ReactElement {
   const {t} = useTranslation([REVIEW, COMMON]);
   const caption = dotted(
     t(`common:position.${review.position}`),
@@ -25,14 +30,15 @@ export function VerdictCard({review}: {review: ReviewContent}): ReactElement {
         {review.verdict}
       </AppText>
       {review.caveats.map(caveat => (
-        <Callout
-          key={caveat}
-          accent="warning"
-          icon="information-outline"
-          text={caveat}
-        />
+        <Row key={caveat} top>
+          <Glyph name="information-outline" size={18} color="warning" />
+          <AppText variant="chip" color="warning">
+            {caveat}
+          </AppText>
+        </Row>
       ))}
       <SimulatedLabel />
+      {children}
     </Card>
   );
 }

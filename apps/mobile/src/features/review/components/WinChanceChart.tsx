@@ -2,6 +2,7 @@ import type {ReviewContent} from '@gma/contract';
 import range from 'lodash/range';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {Circle, G, Line, Rect} from 'react-native-svg';
 import {LineChart, type ChartScale} from '@shared/components';
 import {accents, colors} from '@shared/constants';
@@ -14,6 +15,8 @@ const CHANCE_TICKS = [0, 0.5, 1].map(value => ({
   value,
   label: `${value * 100}%`,
 }));
+const TALLEST = 180;
+const SCREEN_SHARE = 0.22;
 const MOST_TIME_TICKS = 5;
 const TICK_UNIT_SEC = 300;
 
@@ -22,6 +25,7 @@ interface Props {
   cursor: ChartCursor;
   reading: {timeSec: number; p: number};
   onScrub: (timeSec: number) => void;
+  onTap: (timeSec: number) => void;
 }
 
 export function WinChanceChart({
@@ -29,9 +33,12 @@ export function WinChanceChart({
   cursor,
   reading,
   onScrub,
+  onTap,
 }: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
   const {winProbability: curve, turningPoint, durationSec} = review;
+  // A short phone keeps room under the chart for the chosen moment's story.
+  const height = Math.min(TALLEST, useWindowDimensions().height * SCREEN_SHARE);
   const chances = curve.map(({p}) => p);
   const tickSec =
     Math.ceil(durationSec / MOST_TIME_TICKS / TICK_UNIT_SEC) * TICK_UNIT_SEC;
@@ -102,7 +109,7 @@ export function WinChanceChart({
         end: winChance(chances.at(-1) ?? 0.5),
       })}
       points={curve.map(({timeSec, p}) => ({x: timeSec, y: p}))}
-      height={180}
+      height={height}
       yRange={[0, 1]}
       baseline={0.5}
       yTicks={CHANCE_TICKS}
@@ -114,6 +121,7 @@ export function WinChanceChart({
       inFront={drawMarks}
       above={cursor.moments.length > 0 ? drawRail : undefined}
       onScrub={onScrub}
+      onTap={onTap}
     />
   );
 }

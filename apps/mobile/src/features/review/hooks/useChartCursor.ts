@@ -8,8 +8,6 @@ export interface ChartCursor {
   /** The moment whose card is shown. None at first. It stays while a drag reads off other times. */
   chosen: Moment | undefined;
   choose: (moment: Moment) => void;
-  earlier: Moment | undefined;
-  later: Moment | undefined;
 }
 
 /** Which moment the chart and the lists point at. `reveal` brings the chart and its card into view. */
@@ -20,17 +18,15 @@ export function useChartCursor(
   const moments = useMemo(() => momentsOf(review), [review]);
   // An object, so that choosing the same moment again also gives a new cursor.
   const [choice, setChoice] = useState({id: ''});
-  return useMemo(() => {
-    const index = moments.findIndex(({id}) => id === choice.id);
-    return {
+  return useMemo(
+    () => ({
       moments,
-      chosen: moments[index],
+      chosen: moments.find(({id}) => id === choice.id),
       choose: ({id}) => {
         setChoice({id});
         reveal();
       },
-      earlier: moments[index - 1],
-      later: moments[index + 1],
-    };
-  }, [moments, choice, reveal]);
+    }),
+    [moments, choice, reveal],
+  );
 }

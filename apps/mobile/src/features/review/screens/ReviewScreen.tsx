@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AskCoachButton} from '@features/chat/components/AskCoachButton';
+import {PermissionPrompt} from '@features/notifications/components/PermissionPrompt';
 import type {ScreenProps} from '@navigation/routes';
-import {PageFrame, QueryState} from '@shared/components';
+import {IconButton, PageFrame, QueryState} from '@shared/components';
 import {ReviewBody} from '../components/ReviewBody';
 import {UnfinishedBody} from '../components/UnfinishedBody';
 import {useReview} from '../queries/review';
@@ -11,12 +13,24 @@ import {REVIEW} from '../strings';
 export function ReviewScreen({route}: ScreenProps<'Review'>): ReactElement {
   const {t} = useTranslation(REVIEW);
   const query = useReview(route.params.reviewId);
+  const navigation = useNavigation();
+  const {data} = query;
   return (
     <PageFrame
       title={t('title')}
-      footer={
-        query.data?.status === 'ready' && <AskCoachButton review={query.data} />
-      }>
+      actions={
+        data && (
+          <IconButton
+            icon="scoreboard-outline"
+            label={t('scoreboard')}
+            onPress={() =>
+              navigation.navigate('MatchDetail', {matchId: data.matchId})
+            }
+          />
+        )
+      }
+      footer={data?.status === 'ready' && <AskCoachButton review={data} />}>
+      {data && <PermissionPrompt />}
       <QueryState query={query}>
         {review =>
           review.status === 'ready' ? (

@@ -1,4 +1,5 @@
 import type {Mistake, ReviewContent, Strength} from '@gma/contract';
+import findLast from 'lodash/findLast';
 import sortBy from 'lodash/sortBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import type {Accent} from '@shared/constants';
@@ -69,6 +70,22 @@ export function momentsOf({mistakes, strengths}: ReviewContent): Moment[] {
     ],
     'timeSec',
   );
+}
+
+/** The moments on either side of one of them, or of a second. */
+export function neighboursOf(
+  moments: Moment[],
+  place: Moment | number,
+): [earlier: Moment | undefined, later: Moment | undefined] {
+  if (typeof place === 'number') {
+    return [
+      findLast(moments, ({timeSec}) => timeSec < place),
+      moments.find(({timeSec}) => timeSec >= place),
+    ];
+  }
+  // By index, since two can share a second.
+  const index = moments.indexOf(place);
+  return [moments[index - 1], moments[index + 1]];
 }
 
 /** The height of the drawn line at any second. */

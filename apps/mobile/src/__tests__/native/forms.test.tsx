@@ -1,0 +1,46 @@
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
+import {
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+  Text,
+} from 'react-native';
+import {useGoalForm} from '@features/goals/hooks/useGoalForm';
+import {Sheet} from '@shared/components';
+
+// Holds the sheet's animation still.
+jest.useFakeTimers();
+afterEach(() => jest.restoreAllMocks());
+
+it("lifts a sheet over Android's keyboard, for which the window does not shrink", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  render(
+    <Sheet visible title="Goal" onClose={jest.fn()}>
+      <Text>Field</Text>
+    </Sheet>,
+  );
+  const stage = () => screen.UNSAFE_getByType(KeyboardAvoidingView).children[0];
+  await act(async () => {
+    fireEvent(stage(), 'layout', {
+      persist() {},
+      nativeEvent: {layout: {x: 0, y: 0, width: 390, height: 800}},
+    });
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: {screenX: 0, screenY: 500, width: 390, height: 300},
+    });
+  });
+  expect(stage().children[0]).toHaveStyle({paddingBottom: 300});
+}, 120_000);
+
+it('does not carry a target over to another metric', () => {
+  const {result} = renderHook(() => useGoalForm(undefined));
+  act(() => result.current.change({target: '5'}));
+  act(() => result.current.chooseMetric('gpm'));
+  expect(result.current.values).toMatchObject({comparator: 'gte', target: ''});
+});
