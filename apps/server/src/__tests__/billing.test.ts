@@ -12,7 +12,7 @@ import {
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {readStoreSettings} from '../core/stores/settings';
 import {openSession} from '../features/auth/sessions';
-import {deleteUser} from '../features/auth/users';
+import {deleteUser} from '../features/account/deleteUser';
 import {subscriptions} from '../features/billing/tables';
 import {termsOf} from '../features/billing/terms';
 import {clientOf, PATIENCE} from './support/client';

@@ -1,7 +1,7 @@
 import {Coach, ReportList} from '@gma/contract';
 import {afterAll, beforeAll, beforeEach, describe, expect, it} from 'vitest';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
-import {deleteUser} from '../features/auth/users';
+import {deleteUser} from '../features/account/deleteUser';
 import {currentFocusKind} from '../features/coach/focusQueries';
 import {buildReports} from '../features/reports/building';
 

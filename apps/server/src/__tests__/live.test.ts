@@ -5,7 +5,7 @@ import {WebSocket} from 'ws';
 import {gamePost} from '../../../companion/src/__tests__/gamePosts';
 import {digestOf} from '../../../companion/src/digest';
 import {MINUTE_MS} from '../core/clock';
-import {deleteUser} from '../features/auth/users';
+import {deleteUser} from '../features/account/deleteUser';
 import {awaitedMatches} from '../features/live/tables';
 import {startServer} from '../server';
 import {clientOf, PATIENCE} from './support/client';

@@ -2,7 +2,7 @@ import {heroName} from '@gma/analysis';
 import {describe, expect, it} from 'vitest';
 import {HOUR_MS, MINUTE_MS} from '../core/clock';
 
-import {deleteUser} from '../features/auth/users';
+import {deleteUser} from '../features/account/deleteUser';
 import {mentions, notifications} from '../features/notifications/tables';
 import {reportsBuilt} from '../features/reports/hooks';
 import {reviewReady} from '../features/reviews/hooks';

@@ -8,7 +8,7 @@ import {
 } from '../../../../tools/faults/apnsStandIn';
 import {HOUR_MS, MINUTE_MS} from '../core/clock';
 import {choosePushGateway} from '../core/push';
-import {deleteUser} from '../features/auth/users';
+import {deleteUser} from '../features/account/deleteUser';
 import {isQuietHour} from '../features/notifications/prefs';
 import {friendContent} from '../features/notifications/wording';
 import {notifyingServer} from './support/notifyingServer';

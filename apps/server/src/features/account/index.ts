@@ -1,10 +1,8 @@
 import type {Feature} from '../../core/feature';
-import {deleteUser} from '../auth/users';
-import {forgetQueuedJobs} from './queuedJobs';
+import {deleteUser} from './deleteUser';
 
 export const accountFeature: Feature = {
   name: 'account',
-  hooks: [forgetQueuedJobs],
   routes(api, ctx) {
     api.delete(
       '/me',

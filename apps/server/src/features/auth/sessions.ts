@@ -8,7 +8,13 @@ import {signedOut, type Caller} from '../../core/http';
 import {hashOf, newSecret} from '../../core/secrets';
 import {userSignedIn, userSigningOut} from './hooks';
 import {sessions, users} from './tables';
-import {describeUser, readProfile, setTimeZone, shownName} from './users';
+import {
+  describeUser,
+  lockUsers,
+  readProfile,
+  setTimeZone,
+  shownName,
+} from './users';
 
 /** A slow source must not hold up a sign-in: the first import reads the profile again. */
 const PROFILE_WAIT_MS = 3 * SECOND_MS;
@@ -91,6 +97,7 @@ export async function closeSession(
   {id: userId, sessionId}: Caller,
 ): Promise<void> {
   await ctx.db.transaction(async tx => {
+    await lockUsers(tx, [userId]);
     await userSigningOut.run(ctx, tx, {userId, sessionId});
     await tx.delete(sessions).where(eq(sessions.id, sessionId));
   });

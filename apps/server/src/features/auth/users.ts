@@ -6,12 +6,13 @@ import type {Tx} from '../../core/database';
 import {ApiError, signedOut} from '../../core/http';
 import type {Urgency} from '../../core/matchSource';
 import {quotaOf} from '../reviews/quota';
-import {timeZoneChanged, userBeingDeleted} from './hooks';
-import {signInCodes, users, type UserRow} from './tables';
+import {timeZoneChanged} from './hooks';
+import {users, type UserRow} from './tables';
 
 /**
- * Makes changes to these users' records take turns, and holds off their deletion. Call it first in a
- * transaction, so that locks are always taken in one order. Deleted users are left out.
+ * Makes changes to these users' records take turns, and holds off their deletion. Deleted users are
+ * left out. No two transactions deadlock while all lock in one order: first, in one call, every user
+ * whose records they change; then matches, by ID; then those records; then jobs.
  */
 export function lockUsers(tx: Tx, ids: string[]): Promise<UserRow[]> {
   return tx
@@ -107,15 +108,4 @@ export async function setTimeZone(
     await timeZoneChanged.run(ctx, tx, {user: moved});
   }
   return moved;
-}
-
-export async function deleteUser(ctx: Context, id: string): Promise<void> {
-  await ctx.db.transaction(async tx => {
-    const user = await lockCaller(tx, id);
-    await userBeingDeleted.run(ctx, tx, {user});
-    await tx
-      .delete(signInCodes)
-      .where(eq(signInCodes.accountId, user.accountId));
-    await tx.delete(users).where(eq(users.id, id));
-  });
 }

@@ -1,12 +1,13 @@
 import type {Match} from '@gma/analysis';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, inArray} from 'drizzle-orm';
 import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {isDue, type Job} from '../../core/jobs';
+import {users} from '../auth/tables';
 import {lockUsers} from '../auth/users';
 import {isGame} from '../matches/queries';
 import {isReplayExpected} from '../matches/replayLife';
-import {prepareStudies} from '../matches/study';
+import {accountsIn, prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
 import {timelineArrived} from './hooks';
 import {noteOutage} from './noteOutage';
@@ -84,13 +85,16 @@ export async function startDueReplayChecks(ctx: Context): Promise<void> {
 export async function takeTimeline(ctx: Context, parsed: Match): Promise<void> {
   const study = (await prepareStudies(ctx, ctx.db, [parsed]))(parsed);
   await ctx.db.transaction(async tx => {
-    const seats = await tx
-      .select({userId: games.userId, player: games.player})
-      .from(games)
-      .where(eq(games.matchId, parsed.id));
+    const isThis = eq(games.matchId, parsed.id);
+    // Also those who do not hold it yet: their import may be storing it just now.
+    const players = await tx
+      .select({id: users.id})
+      .from(users)
+      .where(inArray(users.accountId, accountsIn(parsed)))
+      .union(tx.select({id: games.userId}).from(games).where(isThis));
     const present = await lockUsers(
       tx,
-      seats.map(seat => seat.userId),
+      players.map(player => player.id),
     );
     const [stored] = await tx
       .select({data: matches.data})
@@ -105,6 +109,10 @@ export async function takeTimeline(ctx: Context, parsed: Match): Promise<void> {
       .update(matches)
       .set(matchRowOf(ctx, match, study))
       .where(eq(matches.id, match.id));
+    const seats = await tx
+      .select({userId: games.userId, player: games.player})
+      .from(games)
+      .where(isThis);
     const updated = seats
       .filter(seat => present.some(user => user.id === seat.userId))
       .flatMap(seat => gameRowOf(seat.userId, match, study, seat.player) ?? []);

@@ -6,6 +6,7 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {users, type UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/users';
+import {follows} from '../friends/tables';
 import {accountsIn, prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
 import {gamesImported, type Arrival, type ImportedGame} from './hooks';
@@ -21,6 +22,8 @@ export interface Importer {
   userId: string;
   stage: 'first' | 'backfill' | 'poll';
 }
+
+type MatchInsert = typeof matches.$inferInsert;
 
 interface Recipient {
   userId: string;
@@ -42,7 +45,7 @@ export async function storeMatches(
   }
   const recipients = await recipientsOf(ctx, batch, importer);
   const study = await prepareStudies(ctx, ctx.db, batch);
-  const matchRows: (typeof matches.$inferInsert)[] = [];
+  const matchRows: MatchInsert[] = [];
   const found: ImportedGame[] = [];
   for (const match of batch.toSorted((a, b) => a.id - b.id)) {
     await nextTurn();
@@ -64,10 +67,7 @@ export async function storeMatches(
   }
 
   await ctx.db.transaction(async tx => {
-    const present = await lockUsers(
-      tx,
-      recipients.map(each => each.userId),
-    );
+    const present = await lockRecipients(tx, recipients, found);
     // What was fetched for a user who has since deleted their data must not be stored.
     const isOrphaned =
       importer && !present.some(user => user.id === importer.userId);
@@ -77,21 +77,70 @@ export async function storeMatches(
     if (isOrphaned || wanted.length === 0) {
       return;
     }
-    const added = await tx
-      .insert(matches)
-      .values(wanted)
-      .onConflictDoNothing()
-      .returning({matchId: matches.id, checkAt: matches.replayCheckAt});
-    await ctx.jobs.enqueue(
-      tx,
-      checkReplay,
-      added.flatMap(({matchId, checkAt}) => (checkAt ? [{matchId}] : [])),
-    );
+    const parsedSince = await addMatches(ctx, tx, wanted);
     for (const user of present) {
-      const own = found.filter(game => game.userId === user.id);
+      // A game left out counts as missing, and is studied again from the stored timeline.
+      const own = found.filter(
+        game => game.userId === user.id && !parsedSince.includes(game.matchId),
+      );
       await addGames(ctx, tx, user, own);
     }
   });
+}
+
+/** A new game also reaches its player's followers, so they are locked too. */
+async function lockRecipients(
+  tx: Tx,
+  recipients: Recipient[],
+  found: ImportedGame[],
+): Promise<UserRow[]> {
+  const ids = recipients.map(each => each.userId);
+  const withNews = found.flatMap(game =>
+    game.arrival === 'new' ? game.userId : [],
+  );
+  const followers =
+    withNews.length === 0
+      ? []
+      : await tx
+          .selectDistinct({id: follows.userId})
+          .from(follows)
+          .where(inArray(follows.friendId, withNews));
+  const locked = await lockUsers(tx, [...ids, ...followers.map(({id}) => id)]);
+  return locked.filter(user => ids.includes(user.id));
+}
+
+/** Adds or locks each match, in the order given. Returns the scoreboards whose timeline is stored by now. */
+async function addMatches(
+  ctx: Context,
+  tx: Tx,
+  rows: MatchInsert[],
+): Promise<number[]> {
+  const added = await tx
+    .insert(matches)
+    .values(rows)
+    // It changes nothing, but locks the row: a teammate's deletion could remove it.
+    .onConflictDoUpdate({
+      target: matches.id,
+      set: {isScored: matches.isScored},
+      setWhere: sql`false`,
+    })
+    .returning({matchId: matches.id, checkAt: matches.replayCheckAt});
+  await ctx.jobs.enqueue(
+    tx,
+    checkReplay,
+    added.flatMap(({matchId, checkAt}) => (checkAt ? [{matchId}] : [])),
+  );
+  if (added.length === rows.length) {
+    return [];
+  }
+  const scoreboards = rows.flatMap(row => (row.hasTimeline ? [] : row.id));
+  const parsed = await tx
+    .select({id: matches.id})
+    .from(matches)
+    .where(
+      and(inArray(matches.id, scoreboards), eq(matches.hasTimeline, true)),
+    );
+  return parsed.map(row => row.id);
 }
 
 function recipientsOf(
