@@ -1,8 +1,9 @@
 import type {ReviewContent, Side} from '@gma/contract';
-import {listed} from '../format';
+import {listed, sentences} from '../format';
 import {otherSide} from '../match/sides';
 import {at} from '../numbers';
 import type {MatchStudy} from '../study/studyMatch';
+import {clausesIn} from './reading/clauses';
 import type {Cue} from './reading/cues';
 import {followedUp} from './reading/followUp';
 import {readQuestion, type Question, type Subject} from './reading/question';
@@ -28,7 +29,47 @@ export interface CoachAnswer {
 const INVITATION =
   'Ask me about a death, a fight, an item, a hero or a time, such as "what was my biggest mistake?"';
 
+const MOST_QUESTIONS = 3;
+/** Half of a stored message, which leaves a model room to reword it. */
+const LONGEST_ANSWER = 2000;
+
+/** Answers each question of a message in turn. */
 export function answerQuestion(
+  game: ChatGame,
+  message: string,
+  previous: Subject | null,
+): CoachAnswer {
+  const clauses = clausesIn(message);
+  const replies: CoachAnswer[] = [];
+  let subject = previous;
+  if (clauses.length > 1) {
+    for (const {text, asks} of clauses) {
+      const reply = answerOne(game, text, subject);
+      subject = reply.subject;
+      if (asks && reply.topic !== 'unclear') {
+        replies.push(reply);
+      }
+    }
+  }
+  // Its parts may make sense only together: "Their carry. How did he do?"
+  const last = replies.at(-1) ?? answerOne(game, message, previous);
+  const texts = new Set([...replies, last].map(({text}) => text));
+  const text = sentences(...texts);
+  if (texts.size > MOST_QUESTIONS || text.length > LONGEST_ANSWER) {
+    return unclear(
+      'That is too much for one answer. Ask me fewer things at a time.',
+      previous,
+    );
+  }
+  const answered = [...replies, last].some(reply => reply.answered);
+  return {...last, text, answered, subject: answered ? last.subject : previous};
+}
+
+function unclear(text: string, subject: Subject | null): CoachAnswer {
+  return {text, answered: false, topic: 'unclear', subject};
+}
+
+function answerOne(
   game: ChatGame,
   text: string,
   previous: Subject | null,
@@ -44,18 +85,16 @@ export function answerQuestion(
     };
   }
   const subject = followedUp(question.subject, previous);
-  const asking = askingOf(game, subject);
+  const asking = askingOf(game, subject, question);
   const isPronounLost = asking.has('pronoun') && subject.players.length === 0;
   const topic = isPronounLost
     ? undefined
     : TOPICS.find(entry => entry.fits(asking));
   if (!topic) {
-    return {
-      text: isPronounLost ? 'Which hero do you mean?' : askBack(asking),
-      answered: false,
-      topic: 'unclear',
-      subject: previous,
-    };
+    return unclear(
+      isPronounLost ? 'Which hero do you mean?' : askBack(asking),
+      previous,
+    );
   }
   const said = topic.answer(asking);
   const {
@@ -69,12 +108,10 @@ export function answerQuestion(
     subject.place !== null &&
     mentioned.place === undefined;
   if (isRepeat && !declined) {
-    return {
-      text: 'Which do you mean: a mistake, a death, a fight or an item?',
-      answered: false,
-      topic: 'unclear',
-      subject: previous,
-    };
+    return unclear(
+      'Which do you mean: a mistake, a death, a fight or an item?',
+      previous,
+    );
   }
   return {
     text: answer,
@@ -90,7 +127,7 @@ function refusalOf({
   unclearHeroes,
 }: Question): string | null {
   if (isForeign) {
-    return `I can only talk about this game, and I did not find it in that question. ${INVITATION}`;
+    return `I can only talk about this game, in English, and I did not find it in that question. ${INVITATION}`;
   }
   if (absentHero !== null) {
     return `${absentHero} was ${absentHero.startsWith('No hero') ? '' : 'not '}in this game. Ask me about one of the ten who were.`;
@@ -107,7 +144,11 @@ function askBack({has}: Asking): string {
   return `${has('greeting') ? 'I am your coach for this game.' : 'I am not sure what you want to know about this game.'} ${INVITATION}`;
 }
 
-function askingOf({study, player, review}: ChatGame, subject: Subject): Asking {
+function askingOf(
+  {study, player, review}: ChatGame,
+  subject: Subject,
+  {hasUnknownWord}: Question,
+): Asking {
   const me = at(study.views, player);
   const has = (...anyOf: Cue[]): boolean =>
     anyOf.some(cue => subject.cues.includes(cue));
@@ -126,6 +167,7 @@ function askingOf({study, player, review}: ChatGame, subject: Subject): Asking {
     view: at(study.views, others[0] ?? player),
     others,
     team: teams.find(([cue]) => has(cue))?.[1] ?? null,
+    hasUnknownWord,
     has,
   };
 }

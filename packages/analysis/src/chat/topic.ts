@@ -19,6 +19,8 @@ export interface Asking extends Subject {
   others: number[];
   /** The team named, if one is. */
   team: Side | null;
+  /** Part of the question was not understood. */
+  hasUnknownWord: boolean;
   has(...anyOf: Cue[]): boolean;
 }
 
@@ -117,11 +119,22 @@ export function isMe({view, me}: Asking): boolean {
   return view.player === me.player;
 }
 
+/** The team that the question is about, rather than one of its players. */
+export function teamAsked({team, players, wording}: Asking): Side | null {
+  return players.length === 0 && !/\b(i|me|mine)\b/.test(wording) ? team : null;
+}
+
+/** `on your team` or `on their team`. */
+export function onTeam({me}: Asking, side: Side): string {
+  return `on ${side === me.side ? 'your' : 'their'} team`;
+}
+
 /** Everyone that the question names: the asker first, if they are set beside another. */
 export function everyoneNamed(asking: Asking): number[] {
   const {me, others, players} = asking;
   const isCompared =
     players.includes(me.player) ||
-    (asking.has('self') && asking.has('compare', 'against'));
+    (asking.has('self') && asking.has('compare', 'against', 'lead')) ||
+    /\b(me|i) and hero|hero and (me|i)\b/.test(asking.wording);
   return others.length === 0 || isCompared ? [me.player, ...others] : others;
 }

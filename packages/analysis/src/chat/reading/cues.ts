@@ -8,12 +8,12 @@ export const JARGON = {
   lastHits:
     'cs, lh, last hit, lasthit, creep, creep score, creep kill, csing, creep wave cleared, last hitter',
   denies: 'deny, denies, denied, dn',
-  farm: 'farm, gpm, gold per minute, gold per min, economy, jungle, efficiency, efficient, outfarm, income, flash farm, underfarm, make enough money, earn enough',
+  farm: 'farm, fat, gpm, gold per minute, gold per min, economy, jungle, efficiency, efficient, outfarm, income, flash farm, underfarm, make enough money, earn enough',
   netWorth: 'net worth, networth, nw',
   xp: 'xp, xpm, exp, underleveled, underlevelled, experience, outlevel, level fast enough',
   kda: 'kda, kd, k d a, k d, scoreline, stat line, statline, get fed, got fed, my score',
   killShare:
-    'participation, kill participation, kp, involvement, kill share, too passive, afk farm, too scared, active enough',
+    'participation, kill participation, kp, involvement, kill share, too passive, afk farm, join my team, play with my team, group up, too scared, active enough',
   towerDamage:
     'tower damage, building damage, tower dmg, building dmg, structure damage, damage to tower, damage to building, hit tower, hit building',
   wards: 'ward, obs, observer, vision, observer ward',
@@ -40,14 +40,16 @@ export const JARGON = {
   offLane: 'off lane, offlane, hard lane',
   pickOff: 'gank, pick off, pickoff, caught, catch out, solo kill',
   daring:
-    'overextend, overcommit, too aggressive, too aggro, too greedy, too deep, reckless, too risky, dive',
+    'overextend, too far forward, too far up, overcommit, too aggressive, too aggro, too greedy, too deep, reckless, too risky, dive',
+  startingItems:
+    'starting item, starting build, starting buy, start with, starting gold, opening item',
   detection: 'detection, invis, invisible, invisibility, true sight',
   skills:
     'talent, skill build, skill order, skill point, ability build, ability order, max, skill, leveling order, level order',
-  mvp: 'mvp, carried, hard carry us, carry us, carry the game, carry the team, carry them, carry this',
+  mvp: 'mvp, commend, carried, hard carry us, carry us, carry the game, carry the team, carry them, carry this',
   imp: 'imp',
   draft:
-    'draft, outdraft, lineup, line up, comp, composition, matchup, match up, hero choice, hero pick, my pick, our pick, good pick, bad pick, right pick, counterpick',
+    'draft, outdraft, was i counter, get counter, got counter, outpick, lineup, line up, comp, composition, matchup, match up, hero choice, hero pick, my pick, our pick, good pick, bad pick, right pick, counterpick',
   teleport: 'tp, teleport, town portal, tp scroll',
   mana: 'mana, hp, health, cooldown, cd',
   awareness:
@@ -55,13 +57,17 @@ export const JARGON = {
   movement:
     'positioning, out of position, my position, rotate, rotation, roam, pull, wave, equilibrium, ward spot, ward placement, ward location, location, spot, route, path, pattern, split push',
   casting:
-    'ult, ulti, ultimate, spell, cast, combo, skillshot, hook, arrow, chrono, ravage, black hole, accuracy, micro, aim, glyph, scan, neutral item',
+    'ult, ulti, ultimate, spell, cast, combo, skillshot, hook, arrow, chrono, ravage, black hole, accuracy, micro, aim, glyph, scan, neutral item, facet, innate, initiate, initiation, power spike, focus fire, target priority, right target, wrong target',
+  caring:
+    'protect, babysit, peel, save anyone, save my, save hero, make space, made space, create space, zone, harass, kill steal, steal kill, stole kill, ks, steal my, stole my, steal hero, steal farm, take hero farm, take my farm, took my farm',
+  feats:
+    'rampage, ultra kill, triple kill, double kill, streak, spree, godlike, courier, outpost, lotus pool, watcher, twin gate',
   spending:
-    'unspent, unreliable gold, gold lost, lose gold, lost gold, gold did i lose, lose the most gold, float',
+    'unspent, unreliable gold, gold lost, lose gold, lost gold, gold did i lose, lose the most gold, float, gold did i feed, gold did i give, gold did i spend, gold i spent, gold spent',
   conduct:
-    'toxic, flame, tilt, smurf, cheat, all chat, voice, comms, communication, grief, on purpose',
+    'toxic, i report, flame, tilt, smurf, cheat, all chat, voice, comms, communication, grief, on purpose',
   beyond:
-    'meta, patch, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international, mmr, right now, currently, these day, nowadays, strong hero, op hero, broken hero, buff, nerf, pro player, pro scene, tournament, cosmetic, skin, arcana, hotkey, keybind, setting',
+    'meta, patch, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, last game, last match, my usual, i usually, than usual for me, over time, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international, mmr, right now, currently, these day, nowadays, strong hero, op hero, broken hero, buff, nerf, pro player, pro scene, tournament, cosmetic, skin, arcana, hotkey, keybind, setting',
 } as const;
 
 /** Said of this game when the player, a hero or a team is in the question. */
@@ -69,19 +75,21 @@ export const PLAY = {
   die: 'die, died, dying, death, dead, feed, fed, feeder, int, survive, respawn, go down, went down, grey screen, gray screen, get kill, got kill, be kill, perish, fountain trip, stay alive, blown up, burst, bursted, casualty',
   kill: 'kill, killer, frag, murder, slay, slain, nemesis, victim, finish me, got me, hunt, take me out, took me out, take me down, took me down, take down, took down, finish off, eliminate, bully, farm me, takedown',
   assists: 'assist',
-  damage: 'damage, dmg, dps, hero damage, hit hardest, hit the hardest',
+  damage:
+    'damage, dmg, dps, dpm, hero damage, hit hardest, hit the hardest, damage dealer',
   healing: 'heal, healer, sustain',
   gold: 'gold, rich, richest, richer, poor, poorest, money, cash, wealth, wealthiest',
   level: 'level, lvl',
   fight: 'fight, fought, battle, engagement, clash, brawl, war, showdown, duel',
   tower: 'tower, building, t1, t2, t3, tier, push, siege, structure, throne',
   build:
-    'item, build, built, itemization, itemisation, itemize, inventory, gear, timing, slot, loadout, kit, shopping, starting item, itemise',
+    'item, build, built, itemization, itemisation, itemize, inventory, gear, timing, slot, loadout, kit, shopping, itemise',
   throwing:
-    'throw, threw, thrown, turning point, turn, swing, slip, choke, collapse, fall apart, fell apart, downhill, go south, take over, took over, take control, took control, pull ahead, pull away, snowball, upper hand, go badly, going badly, go bad, going bad, going wrong, go to shit, went to shit, went south, decide, decisive, key moment, point of no return, lose control, lost control, blow, blew, momentum, get away from, got away from, slip away, go sideways, went sideways, start lose, start to lose, tipping point, game changer, game change, lose the lead, lost the lead, lose our lead, lost our lead, lose grip, unravel, crumble, game over, game lost, point did it go wrong, give it away, gave it away, pivotal, critical moment, crucial moment, flip, bottle it, fumble',
+    'throw, threw, thrown, turning point, made the difference, make the difference, turn, swing, slip, choke, collapse, fall apart, fell apart, downhill, go south, take over, took over, take control, took control, pull ahead, pull away, snowball, upper hand, go badly, going badly, go bad, going bad, going wrong, go to shit, went to shit, went south, decide, decisive, key moment, point of no return, lose control, lost control, blow, blew, momentum, get away from, got away from, slip away, go sideways, went sideways, start lose, start to lose, tipping point, game changer, game change, lose the lead, lost the lead, lose our lead, lost our lead, lose grip, unravel, crumble, game over, game lost, point did it go wrong, give it away, gave it away, pivotal, critical moment, crucial moment, flip, bottle it, fumble',
   chance:
-    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, hopeless, in control, shot at, a shot, likely to win, likelihood, doomed, lost cause, salvage, recover, still win, win percentage, win percent, even game, competitive, in it, on track to win, possible to win',
-  lead: 'lead, ahead, behind, advantage, deficit, gold difference, gold diff, gold graph, gap',
+    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, hopeless, in control, shot at, a shot, likely to win, likelihood, doomed, lost cause, salvage, recover, still win, win percentage, win percent, even game, competitive, in it, on track to win, possible to win, impossible, win possible, win ever possible',
+  closing: 'close out',
+  lead: 'lead, ahead, behind, advantage, deficit, gold difference, gold diff, net worth difference, net worth diff, gold graph, gap',
   mistake:
     'mistake, error, blunder, misplay, mess up, screw up, fuck up, slip up, i do wrong, i did wrong, i go wrong, i went wrong, i do bad, i do badly, i do poorly, worst play, worst moment, worst decision, worst thing, bad play, bad decision, flaw, criticism, roast, dumb, stupid, stupidest, silly, goof, botch, mess it up, screw it up, wrong move, bad move, worst move, worst call, bad call, misstep, regret, sin, failure, fail, do poorly, did poorly, do badly, did badly, misjudge, embarrass, ashamed, cringe, sloppy, careless, punish',
   blame:
@@ -102,7 +110,7 @@ export const EVERYDAY = {
   who: 'who, whom, whose, which hero, which player, which enemy, what hero, anyone, anybody, someone, which of, which teammate, which one of, which guy, which opponent, which ally, what enemy, which of them, which core',
   when: 'when, what time, what point, which minute, what minute, how early, how fast, how soon, how quick',
   where: 'where',
-  why: 'why, how come, reason, cause, explain, elaborate, detail, tell me more, go on',
+  why: 'why, because, how come, reason, cause, explain, elaborate, detail, tell me more, go on',
   count: 'how many, how often, how much, number of, count, total',
   duration:
     'how long, duration, length, how much time, time spent, how many minute, game time, match time',
@@ -122,17 +130,19 @@ export const EVERYDAY = {
   result: 'result, outcome, final score, the score, kill score',
   miss: 'miss, absent, skip, show up, join, present, there for, part in, attend, absence, turn up, late to, late for, sit out, sat out, participate, involve, in every, in all',
   strength:
-    'do well, did well, done well, went well, go well, do right, did right, done right, went right, go right, do good, did good, strength, positive, highlight, proud, praise, compliment, good play, good moment, bright spot, best play, best moment, best thing, good thing, anything good, something good, something nice, keep doing, strong point, good part, bright side, silver lining, good at, good about, was good, anything right, something right, anything well, something well, nail, excel, shine, impress, upside, plus side, redeem, best part, best decision, best move, good decision,  happy with, pleased, credit, work well, keep up the, encourage, feel better, get right, got right',
+    'do well, did well, done well, went well, go well, do right, did right, done right, went right, go right, do good, did good, strength, positive, highlight, proud, praise, compliment, good play, good moment, bright spot, best play, best moment, best thing, good thing, anything good, something good, something nice, keep doing, strong point, good part, bright side, silver lining, good at, good about, was good, anything right, something right, anything well, something well, nail, excel, shine, impress, upside, plus side, redeem, best part, best decision, best move, good decision, happy with, pleased, deserve credit, work well, what work, work for me, keep up the, encourage, feel better, get right, got right',
   improve:
     'improve, improvement, habit, work on, focus, practice, practise, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
   instead:
     'instead, differently, avoid, prevent, have done, should i do, could i do, supposed to do',
   performance:
-    'perform, performance, play, impact, rate, rating, grade, stat, number, contribute, contribution, useful, how did i do, how was i, how i did, did i do ok, did i do okay, pull my weight, any good, suck, was i bad, was i good, trash, do my job, dead weight, pull weight, carry my weight, hold my own, hold up, effective, effort, assess, assessment, evaluate, evaluation, judge, garbage, noob, showing, fare, mark out of, out of 10, do alright, do overall, liability, how good, how bad, how well, gameplay, score me, score my',
+    'perform, performance, play, impact, rate, rating, grade, stat, number, contribute, contribution, useful, how did i do, how was i, how i did, did i do ok, i do enough, did i do okay, pull my weight, any good, suck, was i bad, was i good, trash, do my job, dead weight, pull weight, carry my weight, hold my own, hold up, effective, effort, assess, assessment, evaluate, evaluation, judge, garbage, noob, showing, fare, mark out of, out of 10, do alright, do overall, liability, how good, how bad, how well, gameplay, score me, score my',
   summary:
     'summary, summarise, summarize, sum up, recap, overview, rundown, tldr, tl dr, story, verdict, review, analyse, analyze, analysis, breakdown, break down, walk me through, game go, match go, gist, nutshell, big picture, in short, brief, briefly, lowdown, run through, run me through, overall thought',
   happen: 'happen, go on at, going on, occur',
-  role: 'what role, which role, my role, what position, which position, what pos, what hero did i, what hero was i, who did i play, what did i play,  what was i on',
+  role: 'what role, which role, my role, what position, which position, what pos, what hero did i, what hero was i, who did i play, what did i play, what was i on, which side was i, what side was i',
+  perMinute: 'per min, per minute, a minute, dpm',
+  share: 'percent, percentage, share, portion',
   rank: 'rank, bracket, medal, peer',
   leaver:
     'abandon, leaver, disconnect, dc, quit, leave the game, left the game, anyone leave, afk, rage quit, ragequit, someone leave, anybody leave',
@@ -141,7 +151,7 @@ export const EVERYDAY = {
   about: 'and, what about, how about, same for, also',
   greeting:
     'hi, hello, hey, yo, help, what can you, who are you, what can i ask',
-  thanks: 'thank, thx, ty, cheers, gg',
+  thanks: 'thank, thx, ty, cheers, gg, ez, wp',
 } as const;
 
 export type Cue = keyof (typeof JARGON & typeof PLAY & typeof EVERYDAY);
@@ -176,4 +186,5 @@ pace par particular pathetic percent percentage perfect perhaps plan plenty poor
 reach read ready reasonable receive record remain remind rest ridiculous rough round sad scratch sense serious session set several
 shape share shit shitty similar situation size small smart sorry sound speak specific speed standard state step strong struggle
 stuck style suppose surprise tank target term terms thanks tho till top tough toward towards track trouble true truth try type
-ugh unless unlike upset value versus view wait walk waste watch weak weird whatever whenever wise wish worry wow write yesterday tomorrow tonight`;
+ugh unless unlike upset value versus view wait walk waste watch weak weird whatever whenever wise wish worry wow write yesterday tomorrow tonight
+carry core midlaner offlaner support`;

@@ -36,6 +36,9 @@ const PERSONS: ReadonlySet<Cue> = new Set<Cue>([
   'most',
   'least',
 ]);
+const TEAMS: Cue[] = ['us', 'them', 'radiant', 'dire'];
+const RANKING: Cue[] = ['who', 'most', 'least'];
+const EXTREMES: Cue[] = ['best', 'worst', 'most', 'least'];
 /** Asked of a moment just described. */
 const OF_A_MOMENT: Cue[] = [
   'why',
@@ -81,19 +84,21 @@ export function followedUp(asked: Subject, previous: Subject | null): Subject {
       namesSomeone ||
       asked.span !== null ||
       asked.items.length > 0 ||
-      has('best', 'worst', 'when');
+      has(...EXTREMES, 'when');
     if (!isNew) {
       return asked;
     }
+    const isOfTeam = asked.players.length === 0 && has(...TEAMS);
     const dropped = (cue: Cue): boolean =>
       (namesSomeone &&
         PERSONS.has(cue) &&
+        !(isOfTeam && RANKING.includes(cue)) &&
         !(
           cue === 'self' &&
           previous.players.length > 0 &&
           asked.players.length > 0
         )) ||
-      (has('best', 'worst') && (cue === 'best' || cue === 'worst'));
+      (has(...EXTREMES) && EXTREMES.includes(cue));
     return {
       cues: [
         ...new Set([
@@ -110,7 +115,7 @@ export function followedUp(asked: Subject, previous: Subject | null): Subject {
   }
 
   const isBare = asked.cues.every(
-    cue => STEERING.has(cue) || cue === 'why' || cue === 'instead',
+    cue => STEERING.has(cue) || ['why', 'instead', 'improve'].includes(cue),
   );
   const pointsBack = has('that') || (isBare && has('why', 'instead'));
   const isOpen =
@@ -133,7 +138,17 @@ export function followedUp(asked: Subject, previous: Subject | null): Subject {
       return {...previous, cues: [...previous.cues, ...asked.cues]};
     }
   }
-  const keepsPlayer =
-    isFragment && has('about') && !namesSomeone && !has('who');
-  return {...asked, players: keepsPlayer ? previous.players : players};
+  // "And healing?" changes only what is counted.
+  if (isFragment && has('about') && !namesSomeone && !has('who')) {
+    const kept =
+      previous.cues.includes('who') && !previous.cues.includes('self')
+        ? [...RANKING, ...TEAMS]
+        : [];
+    return {
+      ...asked,
+      cues: [...asked.cues, ...previous.cues.filter(cue => kept.includes(cue))],
+      players: previous.players,
+    };
+  }
+  return {...asked, players};
 }

@@ -1,12 +1,46 @@
 /** Shorthand, and turns of phrase whose words would mislead one by one. */
 const IDIOMS: [RegExp, string][] = [
+  [/\bam i (improving|getting (any )?(better|worse))/g, 'over time'],
   [/\bam i\b|\bi am\b/g, 'i'],
   [/^y\b/, 'why'],
   [/\b(wat|wut|wht)\b/g, 'what'],
   [/\b(shud|shld)\b/g, 'should'],
   [/\b(cud|cld)\b/g, 'could'],
   [/\b(wen|whn)\b/g, 'when'],
+  [
+    /\b(involved|contribut\w+|participat\w+|part) (in|to) (\w+ ){0,3}kills\b/g,
+    'kill participation',
+  ],
+  [/\bhw\b/g, 'how'],
   [/\bb4\b/g, 'before'],
+  [/(?<!\d ?)%/g, ' percent '],
+  [/\/ ?min\b/g, ' per min'],
+  [/\bnot (my |the |about )*\w+,/g, ''],
+  [/\bi (felt|feel|was) (so |totally )?useless\b/g, 'how did i do'],
+  [/\b(hit|get|got|reach|reached) (6|six|12|18|25)\b(?= *\W*$)/g, 'level $2'],
+  [/\b(level|lvl) six\b/g, 'level 6'],
+  [
+    /\b(carry|offlaner?|supports?|pos ?[1-5]) (diff|gap)\b/g,
+    'our $1 compare their $1',
+  ],
+  [
+    /(?<=\b(?:chances?|odds|worth|nw|level|lvl|lead|ahead|behind) )(at the end of|after) (the )?(lanes?|laning)( phase| stage)?/g,
+    'at 10 min',
+  ],
+  [
+    /(?<=\b(?:die|died|deaths?|kills?|mistakes?|fights?|do|happened|wards?|wrong) )after (the )?(lanes?|laning)( phase| stage)?/g,
+    'after 10 min',
+  ],
+  [/\bteam (diff|gap)\b/g, 'how did my team perform'],
+  [/\b(kills|deaths|score) (at|@)(?= ?(minute |min )?\d)/g, '$1 by'],
+  [
+    /\b(end(ed)?|finish(ed)?|clos(e|ed)|won|win) ((it|this|the game|out) )*(any )?(faster|earlier|sooner|quicker)\b|\b(take|took|go|went|drag|dragged|last|lasted)( on)? (so|too|that) long\b|\b(couldn'?t|didn'?t) we (end|finish|close)\b|\bclos(e|ed|ing) (it|this|the game) out\b/g,
+    'close out',
+  ],
+  [
+    /\bwho(m)? should (i|we) (have )?(focus|target|hit|gone on)\w*/g,
+    'focus fire',
+  ],
   [
     /\b(based on|(a |one )?piece of|for my (role|position)|most of the|the tides?(?= turn))\b/g,
     '',

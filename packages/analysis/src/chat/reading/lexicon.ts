@@ -20,7 +20,8 @@ export interface Word {
 
 export interface Lexicon {
   meaningOf(words: readonly string[]): Meaning | undefined;
-  read(typed: string): Word;
+  /** Two words for "outfarmed", which also compares. */
+  read(typed: string): Word[];
 }
 
 const LEAST_FOR_ONE_TYPO = 5;
@@ -61,8 +62,8 @@ function buildLexicon(): Lexicon {
     formsOf(word).find(form => common.has(form)) ?? word;
   const known = new Set(common);
   const meanings = new Map<string, Meaning>();
-  const entry = (phrase: string): Meaning => {
-    const words = wordsIn(phrase).map(baseOf);
+  const entry = (phrase: string, formOf = baseOf): Meaning => {
+    const words = wordsIn(phrase).map(formOf);
     words.forEach(word => known.add(word));
     const key = words.join(' ');
     const meaning = meanings.get(key) ?? {
@@ -95,7 +96,10 @@ function buildLexicon(): Lexicon {
     if (cost > 0 && !/^(recipe|ward|tpscroll)/.test(key)) {
       const nicknames = ITEM_NICKNAMES[key]?.split(',') ?? [];
       for (const phrase of [name, key, ...nicknames]) {
-        entry(phrase).item ??= filler.has(phrase) ? null : key;
+        // As one word it keeps its ending, or "pers" and "bots" would be "per" and "bot".
+        const isOneWord = wordsIn(phrase).length === 1;
+        const meaning = entry(phrase, isOneWord ? word => word : baseOf);
+        meaning.item ??= filler.has(phrase) ? null : key;
       }
     }
   }
@@ -111,17 +115,36 @@ function buildLexicon(): Lexicon {
     },
     read(typed) {
       const forms = formsOf(typed);
-      const text = [baseOf(typed), ...forms].find(form => known.has(form));
+      const text = meanings.get(typed)?.item
+        ? typed
+        : [baseOf(typed), ...forms].find(form => known.has(form));
       // An adverb is never the topic, and is often one letter from it: "ultimately".
       if (text !== undefined || /\d|....ly$/.test(typed)) {
-        return {text: text ?? typed, spelling: 'known'};
+        return [{text: text ?? typed, spelling: 'known'}];
+      }
+      const root = rootsOf(typed).find(form =>
+        meanings.get(form)?.cues.some(cue => cue in JARGON || cue in PLAY),
+      );
+      if (root !== undefined) {
+        return [...(typed.startsWith('out') ? ['compare'] : []), root].map(
+          word => ({text: word, spelling: 'known'}),
+        );
       }
       const corrected = forms.map(correct).find(word => word !== undefined);
-      return corrected === undefined
-        ? {text: typed, spelling: 'unknown'}
-        : {text: corrected, spelling: 'corrected'};
+      return [
+        corrected === undefined
+          ? {text: typed, spelling: 'unknown'}
+          : {text: corrected, spelling: 'corrected'},
+      ];
     },
   };
+}
+
+/** What "outlaned", "overfarming" or "fragger" might be made from. */
+function rootsOf(word: string): string[] {
+  return formsOf(
+    word.replace(/^(out|over|under)(?=..)/, '').replace(/(?<=...)ers?$/, 'ed'),
+  );
 }
 
 /** The word, then what it might be an inflection of. */

@@ -1,7 +1,8 @@
 import {heroName} from '../../game/heroes';
 import {at} from '../../numbers';
 import type {PlayerView} from '../../study/playerView';
-import {JARGON, PLAY, type Cue} from './cues';
+import type {Cue} from './cues';
+import {isForeign} from './foreign';
 import {inPlainWords} from './idioms';
 import {lexicon, wordsIn, type Meaning, type Word} from './lexicon';
 import {rolesIn} from './roles';
@@ -30,11 +31,10 @@ export interface Question {
   unclearHeroes: string[];
   /** It has words that we do not know, and nothing ties it to the game. */
   isForeign: boolean;
+  hasUnknownWord: boolean;
 }
 
 const LONGEST_PHRASE = 5;
-const BEFORE_A_THING =
-  /^(my|an?|the|some|good|best|new|at|in|on|for|about|with|buy|play|learn|practi[cs]e)$/;
 /** Also plain English, so they never name a hero who is not in the game. */
 const PLAIN_WORDS =
   /^(earth|moon|kid|wolf|bear|tree|clock|sky|dawn|spider|slayer|princess|hood|bat|panda|spoon|keeper|night|dark|winter|king|queen|doctor|master|dragon|ancient|light|sand|troll|snap|spirit|hunter|beast|nature)$/;
@@ -56,9 +56,9 @@ export function readQuestion(typed: string, view: PlayerView): Question {
   const roles = rolesIn(inPlainWords(typed), view);
   const {span, rest} = spanIn(roles.rest, match.durationSec);
   const ordinals = new RegExp(`^(?:${PLACES.join('|')})$`);
-  const words = wordsIn(rest).map((word): Word =>
+  const words = wordsIn(rest).flatMap((word): Word[] =>
     ordinals.test(word)
-      ? {text: word, spelling: 'known'}
+      ? [{text: word, spelling: 'known'}]
       : lexicon().read(word),
   );
   const cues = new Set<Cue>();
@@ -124,33 +124,9 @@ export function readQuestion(typed: string, view: PlayerView): Question {
     },
     absentHero,
     unclearHeroes,
-    isForeign:
-      !namesThing &&
-      !isTiedToGame(sureCues, span !== null) &&
-      hasOtherSubject(words, sureCues),
+    isForeign: !namesThing && isForeign(words, sureCues, span !== null),
+    hasUnknownWord: words.some(word => word.spelling === 'unknown'),
   };
-}
-
-/** In a question about oneself, an unknown word matters only where it names a thing: "my cooking", "at chess". */
-function hasOtherSubject(words: Word[], cues: ReadonlySet<Cue>): boolean {
-  const isPersonal = cues.has('self') || cues.has('game') || cues.has('them');
-  return words.some(({text, spelling}, index) =>
-    BEFORE_A_THING.test(words[index - 1]?.text ?? '')
-      ? spelling === 'unknown' ||
-        (spelling === 'corrected' && !lexicon().meaningOf([text]))
-      : spelling === 'unknown' && !isPersonal,
-  );
-}
-
-function isTiedToGame(cues: ReadonlySet<Cue>, hasTime: boolean): boolean {
-  const isOfPlay = [...cues].some(cue => cue in PLAY);
-  return (
-    [...cues].some(cue => cue in JARGON) ||
-    cues.has('us') ||
-    (cues.has('game') && (cues.has('self') || isOfPlay)) ||
-    (isOfPlay && (cues.has('self') || cues.has('them') || hasTime)) ||
-    (hasTime && cues.has('happen'))
-  );
 }
 
 interface Phrase {
@@ -195,10 +171,12 @@ function phrasesIn(words: Word[]): Phrase[] {
 
 function placeIn(wording: string): number | null {
   const index = PLACES.findLastIndex(pattern =>
-    new RegExp(`\\b(?:${pattern})\\b(?! blood)`).test(wording),
+    new RegExp(`\\b(?:${pattern})\\b(?! blood| in\\b)`).test(wording),
   );
   if (index !== -1) {
     return index + 1;
   }
-  return /\b(last(?! hit)|final(?! score))\b/.test(wording) ? -1 : null;
+  return /\b(last(?! hit)|final(?! score))\b(?! in\b)/.test(wording)
+    ? -1
+    : null;
 }

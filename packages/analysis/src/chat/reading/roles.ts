@@ -5,7 +5,7 @@ import type {PlayerView} from '../../study/playerView';
 const ROLES: [pattern: string, positions: Position[]][] = [
   ['pos(?:ition)? ?(?:1|one)|(?:hard )?carry|safe ?laner', [1]],
   [
-    'pos(?:ition)? ?(?:2|two)|mid ?laner|mid player|mid(?! ?lane| tower| t\\d| rax| barr)',
+    'pos(?:ition)? ?(?:2|two)|mid ?laner|mid player|mid(?! ?lane|[ -]?game| tower| t\\d| rax| barr)',
     [2],
   ],
   ['pos(?:ition)? ?(?:3|three)|off ?laner', [3]],
@@ -16,6 +16,9 @@ const ROLES: [pattern: string, positions: Position[]][] = [
 ];
 const OWNER =
   "(?:(their|there|thier|enemy(?: team)?|opposing|opponent|other(?: team)?)|(our|my)|(radiant|dire)|(the|an?|as))(?:'?s)? ";
+/** "Did mid feed": a role that does something is the asker's teammate. */
+const BARE_SUBJECT =
+  /(?<=^|\b(?:did|does|why|was|were) )(?:mid|carry|offlaner|supports?)(?= (?:feed|fed|die|buy|bought|build|farm|ward|stack|play|throw|threw))/g;
 
 /** The players that a lower-case question names by role, and the question with `hero` in their place. */
 export function rolesIn(
@@ -23,7 +26,7 @@ export function rolesIn(
   {facts, side}: PlayerView,
 ): {players: number[]; rest: string} {
   const players: number[] = [];
-  let rest = text;
+  let rest = text.replace(BARE_SUBJECT, 'our $&');
   for (const [pattern, positions] of ROLES) {
     rest = rest.replace(
       new RegExp(`\\b(?:${OWNER})?(${pattern})(?:'?s)?\\b`, 'g'),

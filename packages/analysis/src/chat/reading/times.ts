@@ -6,6 +6,11 @@ export interface Span {
   toSec: number;
 }
 
+/** A stretch from 0:00 takes in what came before the horn. */
+export function isWithin({fromSec, toSec}: Span, timeSec: number): boolean {
+  return (timeSec >= fromSec || fromSec === 0) && timeSec <= toSec;
+}
+
 const LATE_GAME_SEC = 1500;
 const SPELLED: Record<string, number | undefined> = {
   five: 5,
@@ -31,19 +36,19 @@ const READINGS: Reading[] = [
   ],
   [`(?:first|opening) ${TIME}${UNIT}`, a => [0, a]],
   [`(?:last|final) ${TIME}${UNIT}`, (a, _, end) => [Math.max(0, end - a), end]],
-  [`before (?:the |minute )?${TIME}${UNIT}?`, a => [0, a]],
+  [`(?:before|by|until) (?:the |minute |min )?${TIME}${UNIT}?`, a => [0, a]],
   [`(?:after|past) (?:the |minute )?${TIME}${UNIT}?`, (a, _, end) => [a, end]],
   [String.raw`(\d{1,3}(?::[0-5]\d){1,2})`, a => [a, a]],
   [`${TIME}${UNIT}(?: mark)?`, a => [a, a]],
-  [`(?:minute|min|at|around|by|near) ${TIME}`, a => [a, a]],
+  [`(?:minute|min|at|around|near) ${TIME}`, a => [a, a]],
   [
-    'mid ?game',
+    'mid[ -]?game',
     (_a, _b, end) => [
       Math.min(LANING_ENDS_SEC, end),
       Math.min(LATE_GAME_SEC, end),
     ],
   ],
-  ['late ?game', (_a, _b, end) => [LATE_GAME_SEC, end]],
+  ['late[ -]?game', (_a, _b, end) => [LATE_GAME_SEC, end]],
 ];
 
 /** The time or stretch that a lower-case question names, and the question without it. */

@@ -6,16 +6,28 @@ import {
   sayBuild,
   shownPurchases,
 } from '../../builds';
-import {keptPurchasesOf} from '../../builds/purchases';
-import {maxedFirst} from '../../builds/skillOrder';
+import {keptPurchasesOf, purchaseLogOf} from '../../builds/purchases';
+import {maxedFirst, skillNameOf} from '../../builds/skillOrder';
 import {usualBuildOf} from '../../builds/timingChecks';
-import {clock, listed, sentences, whole} from '../../format';
+import {clock, listed, percent, sentences} from '../../format';
 import {abilityById} from '../../game/abilities';
 import {itemById} from '../../game/items';
-import {decline, entryAt, isMe, who, Who, type Topic} from '../topic';
-import {everOwned, itemStory} from './items';
+import {teamOf} from '../../match/sides';
+import {
+  decline,
+  entryAt,
+  isMe,
+  teamAsked,
+  who,
+  Who,
+  type Asking,
+  type Topic,
+} from '../topic';
+import {itemStory} from './items';
+import {everOwned} from './purchases';
 
 const USUAL_ITEMS_NAMED = 3;
+const OPENING_POINTS = 3;
 
 export const skills: Topic = {
   name: 'skills',
@@ -34,6 +46,17 @@ export const skills: Topic = {
         ? `${Who(asking, player)} took these talents: ${talents.map(talent => talent.name).join('; ')}. I have no benchmark to judge them by.`
         : `The match lists no talent for ${who(asking, player)}.`;
     }
+    const opening = line.skills.slice(0, OPENING_POINTS).map(skillNameOf);
+    if (
+      /\b(first|start|level 1|lvl 1)\b/.test(wording) &&
+      !wording.includes('max') &&
+      opening[0]
+    ) {
+      return {
+        place: 1,
+        text: `${Who(asking, player)} put the first points into ${opening.filter(Boolean).join(', then ')}.`,
+      };
+    }
     const check = buildChecksOf(study, player).find(
       ({kind}) => kind === 'skillOrder',
     );
@@ -47,6 +70,28 @@ export const skills: Topic = {
   },
 };
 
+export const startingItems: Topic = {
+  name: 'startingItems',
+  fits: ({has}) => has('startingItems'),
+  answer(asking) {
+    const {match, player} = asking.view;
+    const names = purchaseLogOf(match, player)
+      .filter(({timeSec}) => timeSec < 0)
+      .map(({item}) => itemName(item));
+    return names.length > 0
+      ? `Before the horn ${who(asking, player)} bought ${listed([...new Set(names)])}. I have no benchmark to judge that by.`
+      : decline('This match does not show the starting items.');
+  },
+};
+
+function finalBuild(asking: Asking, player: number): string {
+  const names = shownPurchases(
+    {...asking.study.match, timeline: null},
+    player,
+  ).flatMap(({itemId}) => itemById(itemId)?.name ?? []);
+  return `${Who(asking, player)} finished with ${listed(names) || 'no items'}.`;
+}
+
 export const build: Topic = {
   name: 'build',
   fits: ({has}) => has('build', 'buy') && !has('wards', 'sentries'),
@@ -58,6 +103,10 @@ export const build: Topic = {
       study,
       wording,
     } = asking;
+    const team = teamAsked(asking);
+    if (team) {
+      return sentences(...teamOf(team).map(each => finalBuild(asking, each)));
+    }
     const kept = keptPurchasesOf(match, player);
     if (
       place !== null &&
@@ -68,9 +117,6 @@ export const build: Topic = {
         text: itemStory(asking, player, own.item),
       }));
     }
-    const final = shownPurchases({...match, timeline: null}, player).flatMap(
-      ({itemId}) => itemById(itemId)?.name ?? [],
-    );
     const isFinal = kept.length === 0 || place === -1 || asking.has('end');
     const owned = everOwned(match, player);
     const lacking =
@@ -83,7 +129,7 @@ export const build: Topic = {
       /\b(should|shouldve|better|instead|miss|need|else|wrong)\b/.test(wording);
     return sentences(
       isFinal
-        ? `${Who(asking, player)} finished with ${listed(final) || 'no items'}.`
+        ? finalBuild(asking, player)
         : `${Who(asking, player)} built ${listed(kept.map(own => `${itemName(own.item)} (${clock(own.boughtSec)})`))}.`,
       isMe(asking) &&
         review.buildChecks
@@ -96,7 +142,7 @@ export const build: Topic = {
       isMe(asking) &&
         wantsAdvice &&
         lacking.length > 0 &&
-        `Common on this hero and not in your build: ${listed(lacking.map(({key, share}) => `${itemName(key)} (${whole(100 * share)}% of games)`))}.`,
+        `Common on this hero and not in your build: ${listed(lacking.map(({key, share}) => `${itemName(key)} (${percent(share)} of games)`))}.`,
     );
   },
 };

@@ -1,62 +1,15 @@
-import {
-  chance,
-  clock,
-  counted,
-  listed,
-  ordinal,
-  score,
-  sentences,
-  whole,
-} from '../../format';
-import {otherSide, teamOf} from '../../match/sides';
-import {at, maxBy, sumBy} from '../../numbers';
-import {goldLeadAt, lead} from '../../review/story/account';
-import {
-  entryAt,
-  fromReplay,
-  type Asking,
-  type Reply,
-  type Topic,
-} from '../topic';
-import {adviceAt} from './deaths';
+import {chance, clock, counted, ordinal, sentences} from '../../format';
+import {isWithin} from '../reading/times';
+import {entryAt, type Topic} from '../topic';
 import {gameOf} from './players';
 
-function resultInWords({review: {result, durationSec}, me}: Asking): string {
-  const killsOf = (side: typeof me.side): number =>
-    sumBy(teamOf(side), player => at(me.match.players, player).kills);
-  const outcome =
-    result === null
-      ? 'This game was not scored. It ended'
-      : `Your team ${result === 'win' ? 'won' : 'lost'}`;
-  return `${outcome} at ${clock(durationSec)}, with the kills ${score({kills: killsOf(me.side), losses: killsOf(otherSide(me.side))})}.`;
-}
-
-function story(asking: Asking): Reply {
-  const {result, whatLostTheGame, mistakes, turningPoint} = asking.review;
-  const inside = mistakes.find(
-    ({timeSec}) =>
-      turningPoint &&
-      timeSec >= turningPoint.fromSec &&
-      timeSec <= turningPoint.toSec,
-  );
-  return {
-    timeSec: inside?.timeSec,
-    text: sentences(
-      result === 'win' && 'You won this one.',
-      result === 'loss' &&
-        asking.has('win') &&
-        asking.team === asking.me.side &&
-        'You lost this one.',
-      whatLostTheGame,
-      inside !== undefined && adviceAt(asking, inside.timeSec),
-    ),
-  };
-}
+const OF_MINE = /\b(i|me|mine|my(?! team| ally))\b/;
 
 export const mistakes: Topic = {
   name: 'mistakes',
-  fits: ({has, others, wording, place}) =>
+  fits: ({has, others, wording, place, team}) =>
     others.length === 0 &&
+    (place !== null || team === null || OF_MINE.test(wording)) &&
     ((has('mistake') && !has('lane', 'fight', 'teamfight')) ||
       (place !== null &&
         place > 1 &&
@@ -80,12 +33,14 @@ export const mistakes: Topic = {
           'lane',
         ))),
   answer(asking) {
-    const {review, place, has} = asking;
-    const all = review.mistakes;
+    const {review, place, has, span} = asking;
+    const all = review.mistakes.filter(
+      ({timeSec}) => span === null || isWithin(span, timeSec),
+    );
     if (all.length === 0 && place === null) {
       return sentences(
         review.depth === 'full'
-          ? 'No single moment of yours cost your team enough to list.'
+          ? `No single moment of yours${span ? ' in that stretch' : ''} cost your team enough to list.`
           : 'This match has only a scoreboard, so I cannot point to a moment.',
         `What I would fix: ${review.habit}`,
       );
@@ -97,12 +52,17 @@ export const mistakes: Topic = {
       ({timeSec, wpBefore, wpAfter, text}, wanted) => ({
         timeSec,
         text: sentences(
-          `Your ${wanted === 1 ? '' : `${ordinal(wanted)} `}costliest moment was at ${clock(timeSec)}, when your team's chance fell from ${chance(wpBefore)} to ${chance(wpAfter)}.`,
+          `Your ${wanted === 1 ? '' : `${ordinal(wanted)} `}costliest moment${span ? ' in that stretch' : ''} was at ${clock(timeSec)}, when your team's chance fell from ${chance(wpBefore)} to ${chance(wpAfter)}.`,
           text,
           place === null &&
-            (has('count') || !has('most', 'worst')) &&
+            (has('count') ||
+              !has('most', 'worst') ||
+              /\b(\d|three|five)\b/.test(asking.wording)) &&
             all.length > 1 &&
-            `I list ${counted(all.length - 1, 'more', 'more')}, at ${listed(all.slice(1).map(other => clock(other.timeSec)))}.`,
+            `I list ${counted(all.length - 1, 'more', 'more')}: ${all
+              .slice(1)
+              .map(other => `${other.title} (${clock(other.timeSec)})`)
+              .join('; ')}.`,
         ),
       }),
     );
@@ -114,6 +74,7 @@ export const blame: Topic = {
   fits: ({has, others, wording}) =>
     others.length === 0 &&
     has('blame') &&
+    !has('win') &&
     (has('self', 'who') || /fault|blame/.test(wording)),
   answer: asking =>
     sentences(
@@ -123,118 +84,6 @@ export const blame: Topic = {
       asking.review.whatLostTheGame,
       gameOf(asking, asking.me.player),
     ),
-};
-
-export const turningPoint: Topic = {
-  name: 'turningPoint',
-  fits: ({has, others}) =>
-    others.length === 0 &&
-    (has('throwing') ||
-      (has('when', 'where') && has('lose') && !has('tower', 'barracks'))),
-  answer: asking =>
-    fromReplay(asking, 'when the game turned', () =>
-      (asking.review.result === 'win' &&
-        !/thr[eo]w|chok|slip/.test(asking.wording)) ||
-      (asking.review.result === 'win' &&
-        asking.team === otherSide(asking.me.side))
-        ? howItWasWon(asking)
-        : story(asking),
-    ),
-};
-
-export const chances: Topic = {
-  name: 'chance',
-  fits: ({has, others, wording}) =>
-    others.length === 0 &&
-    ((has('chance', 'lead') && !has('farm', 'xp', 'lastHits', 'level')) ||
-      /\bwere we (\w+ )?win/.test(wording)),
-  answer: asking =>
-    fromReplay(asking, 'who was ahead when', view => {
-      const {review, has} = asking;
-      const points = review.winProbability.filter(
-        ({timeSec}) => timeSec > 0 && timeSec < review.durationSec,
-      );
-      const isWin = review.result === 'win';
-      const extreme = maxBy(points, ({p}) => (isWin ? -p : p));
-      const leadAt = (sign: number): string | false => {
-        const timeSec =
-          maxBy(
-            view.replay.timeline.sampleTimes,
-            each => sign * goldLeadAt(view, each),
-          ) ?? 0;
-        const gold = goldLeadAt(view, timeSec);
-        return sign * gold > 0 && lead(gold) !== 'level'
-          ? `at ${sign > 0 ? 'best' : 'worst'} ${lead(gold)} (${clock(timeSec)})`
-          : `never ${sign > 0 ? 'ahead' : 'behind'}`;
-      };
-      const odds =
-        extreme !== undefined &&
-        `Your team's ${isWin ? 'lowest' : 'best'} chance was ${chance(extreme.p)}, at ${clock(extreme.timeSec)}.`;
-      const gold = `In gold earned you were ${leadAt(1)}, and ${leadAt(-1)}.`;
-      return {
-        timeSec: extreme?.timeSec,
-        text: has('lead')
-          ? sentences(gold, odds)
-          : sentences(
-              review.verdict.replace(/ Your numbers.*/, ''),
-              odds,
-              gold,
-            ),
-      };
-    }),
-};
-
-function howItWasWon(asking: Asking): Reply {
-  const {review} = asking;
-  const best = maxBy(
-    review.fights.filter(fight => fight.wpSwing >= 1),
-    fight => fight.wpSwing,
-  );
-  return {
-    timeSec: best?.startSec,
-    text: sentences(
-      resultInWords(asking),
-      review.verdict,
-      best !== undefined &&
-        `The fight that helped most was at ${clock(best.startSec)}: ${score(best)}, worth ${whole(best.wpSwing)} points of win chance. ${best.part}`,
-      best === undefined && (review.positives[0] ?? false),
-    ),
-  };
-}
-
-export const outcome: Topic = {
-  name: 'outcome',
-  fits: ({has, others, wording}) =>
-    others.length === 0 &&
-    has('lose', 'win', 'blame') &&
-    !(has('self') && has('improve', 'instead')) &&
-    !/^how (can|do) i /.test(wording),
-  answer(asking) {
-    const {has, review, wording, team, me} = asking;
-    if (
-      /^(so |and )?(did (we|i|they)|who|which (team|side)|was (it|this) a)\b/.test(
-        wording,
-      ) &&
-      !has('why', 'blame')
-    ) {
-      return sentences(resultInWords(asking), review.verdict);
-    }
-    const isAboutOurLoss =
-      has('lose', 'blame') !==
-      (team === otherSide(me.side) && !wording.includes('beat'));
-    return review.result === 'win' && !isAboutOurLoss
-      ? howItWasWon(asking)
-      : story(asking);
-  },
-};
-
-export const result: Topic = {
-  name: 'result',
-  fits: ({has}) =>
-    has('result') ||
-    (has('duration') && (has('game') || !has('self'))) ||
-    (has('when') && has('end')),
-  answer: resultInWords,
 };
 
 export const strengths: Topic = {
@@ -275,18 +124,4 @@ export const habit: Topic = {
           'habit',
           text => ({text}),
         ),
-};
-
-export const summary: Topic = {
-  name: 'summary',
-  fits: ({has, wording}) =>
-    has('summary', 'happen') ||
-    /\b(how was|about) (the|this|that) (game|match)/.test(wording),
-  answer: asking =>
-    sentences(
-      resultInWords(asking),
-      asking.review.verdict,
-      asking.review.whatLostTheGame,
-      `To fix: ${asking.review.habitPlan.title}.`,
-    ),
 };

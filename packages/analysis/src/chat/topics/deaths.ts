@@ -8,11 +8,11 @@ import {
   listed,
   score,
   sentences,
-  times,
 } from '../../format';
 import type {ConfirmedDeath} from '../../match/confirmedDeaths';
 import {sideOf} from '../../match/sides';
 import {at, maxBy, sumBy} from '../../numbers';
+import {scoreFor, type StudiedFight} from '../../study/fights';
 import {isUntraded, type DeathScene} from '../../study/deathScenes';
 import {named} from '../../study/objectives';
 import type {ReplayView} from '../../study/playerView';
@@ -22,6 +22,8 @@ import {
   everyoneNamed,
   fromLogs,
   isMe,
+  onTeam,
+  teamAsked,
   who,
   Who,
   withTeam,
@@ -34,6 +36,14 @@ const MOST_TIMES_LISTED = 8;
 
 export function deathsOf({replay, player}: ReplayView): ConfirmedDeath[] {
   return at(replay.deathsOf, player);
+}
+
+/** Scenes stop at an abandon and before the last stand, so they cannot count deaths. */
+export function fightOf(
+  {replay}: ReplayView,
+  death: ConfirmedDeath,
+): StudiedFight | undefined {
+  return replay.fights.find(fight => fight.deaths.includes(death));
 }
 
 export function untimed(view: ReplayView): string | false {
@@ -57,13 +67,15 @@ export function adviceAt({me}: Asking, timeSec: number): string | false {
 export function deathInWords(
   asking: Asking,
   view: ReplayView,
-  {timeSec, killer}: ConfirmedDeath,
+  death: ConfirmedDeath,
 ): string {
+  const {timeSec, killer} = death;
+  const fight = fightOf(view, death);
   const scene = view.scenes.find(entry => entry.timeSec === timeSec);
   const {wpBefore, wpAfter} = priceOf(view.replay, asking.me.side, timeSec);
   const victim = who(asking, view.player);
-  const setting = scene?.fight
-    ? ` in a fight that went ${score(scene.fight)}${view.side === asking.me.side ? '' : ' for them'}`
+  const setting = fight
+    ? ` in a fight that went ${score(scoreFor(fight, view.side))}${view.side === asking.me.side ? '' : ' for them'}`
     : scene && isUntraded(scene)
       ? ', with nothing taken in return'
       : '';
@@ -115,7 +127,7 @@ export const oneDeath: Topic = {
     }),
 };
 
-function costOf(
+export function costOf(
   {replay, side}: ReplayView,
   {timeSec}: {timeSec: number},
 ): number {
@@ -139,40 +151,14 @@ export const timeDead: Topic = {
     }),
 };
 
-export const pickOffs: Topic = {
-  name: 'pickOffs',
-  fits: ({has}) => has('pickOff', 'daring'),
-  answer: asking =>
-    fromLogs(asking, 'how heroes died', view => {
-      const alone = view.scenes.filter(
-        scene => !scene.fight && isUntraded(scene),
-      );
-      const worst = maxBy(alone, scene => costOf(view, scene));
-      return worst
-        ? {
-            timeSec: worst.timeSec,
-            text: sentences(
-              asking.has('daring') &&
-                'I cannot see how far you went, only what it cost.',
-              `${Who(asking, view.player)} died outside a teamfight with nothing taken in return ${times(alone.length)}, ${atTimes(alone.map(scene => scene.timeSec))}.`,
-              isMe(asking) && adviceAt(asking, worst.timeSec),
-            ),
-          }
-        : `The replay shows no pick-off on ${who(asking, view.player)}: no death came outside a fight with nothing in return.`;
-    }),
-};
-
 export const deaths: Topic = {
   name: 'deaths',
   fits: asking =>
     asking.has('die') &&
     !asking.has('who', 'kill', 'assists') &&
     everyoneNamed(asking).length === 1 &&
-    !(
-      asking.team &&
-      asking.others.length === 0 &&
-      !/\bi\b/.test(asking.wording)
-    ),
+    !(asking.team && asking.has('compare')) &&
+    teamAsked(asking) === null,
   answer(asking) {
     const {view, has} = asking;
     const count = standingInWords(asking, 'die', view.player);
@@ -185,7 +171,7 @@ export const deaths: Topic = {
         timed.scenes.filter(scene => !scene.paidOff),
         scene => costOf(timed, scene),
       );
-      const inFights = timed.scenes.filter(scene => scene.fight).length;
+      const inFights = own.filter(death => fightOf(timed, death)).length;
       const moments = own.map(death => death.timeSec);
       return {
         timeSec: worst?.timeSec,
@@ -225,7 +211,7 @@ export const buybacks: Topic = {
         /buyback|bought back/.test(text),
       );
       const nobody = isOfAll
-        ? `Nobody${team ? ` on ${team === asking.me.side ? 'your' : 'their'} team` : ''} bought back.`
+        ? `Nobody${team ? ` ${onTeam(asking, team)}` : ''} bought back.`
         : `${Who(asking, view.player)} never bought back.`;
       return sentences(
         ...buyers.map(

@@ -1,5 +1,6 @@
 import {
   atTimes,
+  capitalised,
   clock,
   counted,
   listed,
@@ -7,18 +8,27 @@ import {
   sentences,
   whole,
 } from '../../format';
-import {sideOf} from '../../match/sides';
-import {at} from '../../numbers';
+import {otherSide, sideOf, teamOf} from '../../match/sides';
+import {at, maxBy} from '../../numbers';
 import {fightNotesOf} from '../../review/fightNotes';
 import {shareIn} from '../../study/fightShare';
-import {swingFor, type StudiedFight} from '../../study/fights';
+import {
+  outcomeFor,
+  scoreFor,
+  swingFor,
+  type StudiedFight,
+} from '../../study/fights';
 import {heroOf, type ReplayView} from '../../study/playerView';
+import {isWithin} from '../reading/times';
 import {
   entryAt,
   fromReplay,
   isMe,
+  teamAsked,
+  teamName,
   who,
   Who,
+  withTeam,
   type Asking,
   type Topic,
 } from '../topic';
@@ -41,6 +51,33 @@ function retold(asking: Asking, view: ReplayView, text: string): string {
         );
 }
 
+/** What was asked of one fight, beyond its story. */
+function detail(
+  asking: Asking,
+  {deaths: [first], parts}: StudiedFight,
+): string | false {
+  const {has, team} = asking;
+  if (has('damage') && !parts) {
+    return 'The replay has no damage figures for this fight.';
+  }
+  if (has('damage') && has('who') && parts) {
+    const top =
+      maxBy(
+        [...parts.keys()].filter(
+          player => (team ?? sideOf(player)) === sideOf(player),
+        ),
+        player => at(parts, player).damage,
+      ) ?? 0;
+    return `${capitalised(withTeam(asking, top))} dealt the most damage in it: ${whole(at(parts, top).damage)}.`;
+  }
+  return (
+    has('who') &&
+    has('die') &&
+    first !== undefined &&
+    `${capitalised(withTeam(asking, first.player))} died first.`
+  );
+}
+
 export function fightInWords(
   asking: Asking,
   view: ReplayView,
@@ -54,7 +91,7 @@ export function fightInWords(
       ...new Set(
         fight.deaths
           .filter(death => (sideOf(death.player) === me.side) === isOurs)
-          .map(death => heroOf(me, death.player)),
+          .map(death => who(asking, death.player)),
       ),
     ]) || 'nobody';
   const ownDeath = fight.deaths.find(death => death.player === me.player);
@@ -63,6 +100,7 @@ export function fightInWords(
     `Your team ${VERBS[report.outcome]} the fight at ${clock(report.startSec)}, ${score(report)} on kills, and its chance ${points === 0 ? 'hardly moved' : `${points > 0 ? 'rose' : 'fell'} ${counted(Math.abs(report.wpSwing), 'point')}`}.`,
     fight.deaths.length > 0 &&
       `It lost ${fallen(true)}; they lost ${fallen(false)}.`,
+    detail(asking, fight),
     retold(asking, view, at(fightNotesOf(view).fights, index).part),
     isMe(asking) &&
       ownDeath !== undefined &&
@@ -86,14 +124,59 @@ function attendance(asking: Asking, view: ReplayView): string {
   );
 }
 
+function deathsIn(
+  asking: Asking,
+  view: ReplayView,
+  all: StudiedFight[],
+): string {
+  const fatal = all.filter(fight => shareIn(fight, view).died);
+  const first = fatal.filter(fight => fight.deaths[0]?.player === view.player);
+  return sentences(
+    `${Who(asking, view.player)} died in ${fatal.length} of ${counted(all.length, 'teamfight')}${asking.span ? ' in that stretch' : ''}.`,
+    fatal.length > 0 &&
+      view.replay.timeline.hasLogs &&
+      (first.length > 0
+        ? `That was the fight's first death ${atTimes(first.map(fight => fight.firstDeathSec))}.`
+        : "It was never the fight's first death."),
+  );
+}
+
 export const fights: Topic = {
   name: 'fights',
-  fits: ({has}) => has('fight', 'teamfight'),
+  // Of the asker's part in them, a scoreboard still has the kill share.
+  fits: ({has, me, place, wording}) =>
+    has('fight', 'teamfight') &&
+    (me.replay !== null ||
+      place !== null ||
+      has('best', 'worst', 'most', 'count') ||
+      !/\bi\b/.test(wording)),
   answer: asking =>
     fromReplay(asking, 'single fights', view => {
-      const {has, place, review, me} = asking;
-      const all = view.replay.fights;
-      if (has('miss') && place === null) {
+      const {has, place, review, me, span} = asking;
+      const all = view.replay.fights.filter(
+        fight => span === null || isWithin(span, fight.firstDeathSec),
+      );
+      if (
+        has('die') &&
+        !has('who', 'worst', 'most') &&
+        !teamAsked(asking) &&
+        place === null
+      ) {
+        return deathsIn(asking, view, all);
+      }
+      if (asking.wording.includes('wipe') && place === null) {
+        return sentences(
+          ...[me.side, otherSide(me.side)].map(side => {
+            const wipes = all.filter(({deaths}) =>
+              teamOf(side).every(player =>
+                deaths.some(death => death.player === player),
+              ),
+            );
+            return `${capitalised(teamName(asking, side))} ${wipes.length > 0 ? `lost all five in the fighting ${atTimes(wipes.map(fight => fight.firstDeathSec))}` : 'never lost all five in one logged fight'}.`;
+          }),
+        );
+      }
+      if (has('miss') && place === null && span === null) {
         return attendance(asking, view);
       }
       const swing = (fight: StudiedFight): number => swingFor(fight, me.side);
@@ -108,7 +191,16 @@ export const fights: Topic = {
                   /\b(important|big|key)\b/.test(asking.wording))
               ? (fight: StudiedFight) => Math.abs(swing(fight))
               : null;
-      if (all.length === 0 || (place === null && !weight)) {
+      if (span && place === null && !weight) {
+        const said = all.map(
+          fight =>
+            `${VERBS[outcomeFor(fight, me.side)]} at ${clock(fight.firstDeathSec)} (${score(scoreFor(fight, me.side))})`,
+        );
+        return all.length === 0
+          ? 'There was no teamfight in that stretch.'
+          : `Of the teamfights in that stretch, your team ${listed(said)}.`;
+      }
+      if (view.replay.fights.length === 0 || (place === null && !weight)) {
         return isMe(asking)
           ? review.fightNotes
           : retold(asking, view, fightNotesOf(view).fightNotes);

@@ -1,10 +1,10 @@
-import {whole} from '../../format';
+import {percent, whole} from '../../format';
 import type {MatchPlayer} from '../../match/types';
 import {at, roundTo} from '../../numbers';
 import {METRICS, type MetricName, type Standing} from '../../peers';
 import {peersInWords} from '../../review/peerWords';
 import type {Cue} from '../reading/cues';
-import {Who, type Asking} from '../topic';
+import {decline, Who, type Asking, type Reply} from '../topic';
 
 export interface Figure {
   cue: Cue;
@@ -106,13 +106,22 @@ export const FIGURES: Figure[] = [
   {cue: 'die', metric: 'deaths', did: n => `had ${n} deaths`},
   {cue: 'kill', metric: 'kills', did: n => `had ${n} kills`},
 ];
+
+export function missing({me}: Asking): Reply {
+  return decline(
+    me.replay
+      ? 'The data of this match does not have that figure.'
+      : 'This match has only a scoreboard, which does not have that figure.',
+  );
+}
+
 export function scoreline({kills, deaths, assists}: MatchPlayer): string {
   return `${kills}/${deaths}/${assists}`;
 }
 
 export function amountOf(metric: MetricName, value: number): string {
   if (metric === 'killShare') {
-    return `${whole(100 * value)}%`;
+    return percent(value);
   }
   return value < 10 || metric === 'kda'
     ? String(roundTo(value, 1))

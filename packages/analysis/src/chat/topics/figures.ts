@@ -1,27 +1,27 @@
-import type {Side} from '@gma/contract';
-import {capitalised, counted, listed, sentences, whole} from '../../format';
-import {otherSide, teamOf} from '../../match/sides';
+import {capitalised, counted, percent, sentences, whole} from '../../format';
+import {teamOf} from '../../match/sides';
 import {at, sumBy} from '../../numbers';
-import {type MetricName} from '../../peers';
+import type {MetricName} from '../../peers';
+import type {Cue} from '../reading/cues';
 import {
   decline,
   everyoneNamed,
   isMe,
-  teamName,
+  teamAsked,
   Who,
-  withTeam,
   type Asking,
-  type Reply,
   type Topic,
 } from '../topic';
 import {
   amountOf,
   deed,
   FIGURES,
+  missing,
   standingInWords,
   verdictOn,
   type Figure,
 } from './figureWords';
+import {isRanking, ranked, teamTotals} from './rankings';
 
 const ASIDES: Partial<Record<MetricName, string>> = {
   sentries: 'sentries placed',
@@ -30,6 +30,12 @@ const ASIDES: Partial<Record<MetricName, string>> = {
   lastHitsAt10: 'last hits at 10:00',
   lastHits: 'last hits',
 };
+/** Subjects that a figure answers where their own topic cannot. */
+const STAND_INS: Partial<Record<Cue, Cue[]>> = {
+  towerDamage: ['tower'],
+  killShare: ['fight', 'teamfight'],
+};
+const MOST_FIGURES = 3;
 const RATIOS: MetricName[] = ['kda', 'killShare'];
 
 /** Kills and deaths go last, and only alone: "wards killed" asks about wards. */
@@ -37,64 +43,10 @@ function figuresAsked({has, wording}: Asking): Figure[] {
   const isDewarding =
     has('wards') && /\b(kill|destroy|clear|remove|find)\b/.test(wording);
   const asked = FIGURES.filter(({cue}) =>
-    isDewarding ? cue === 'dewards' : has(cue),
+    isDewarding ? cue === 'dewards' : has(cue, ...(STAND_INS[cue] ?? [])),
   );
   const plain = asked.filter(({cue}) => !['die', 'kill', 'gold'].includes(cue));
-  return (plain.length > 0 ? plain : asked).slice(0, 2);
-}
-
-function missing({me}: Asking): Reply {
-  return decline(
-    me.replay
-      ? 'The data of this match does not have that figure.'
-      : 'This match has only a scoreboard, which does not have that figure.',
-  );
-}
-
-function ranked(
-  asking: Asking,
-  valueOf: (player: number) => number | null | undefined,
-  said: (value: number) => string,
-): Reply {
-  const {team, me, has} = asking;
-  const isLeast = has('least') || (has('worst') && !has('die'));
-  const rows = (
-    team ? teamOf(team) : [...teamOf(me.side), ...teamOf(otherSide(me.side))]
-  )
-    .flatMap(player => {
-      const value = valueOf(player);
-      return value == null ? [] : {player, value};
-    })
-    .sort((a, b) => (isLeast ? a.value - b.value : b.value - a.value));
-  const [first] = rows;
-  if (!first) {
-    return missing(asking);
-  }
-  const leaders = rows
-    .filter(row => row.value === first.value)
-    .map(row => row.player);
-  const own = rows.find(row => row.player === me.player);
-  const where = team
-    ? `on ${team === me.side ? 'your' : 'their'} team`
-    : 'in the game';
-  return {
-    player: first.player,
-    text: sentences(
-      leaders.length === rows.length
-        ? `Everyone ${where} ${said(first.value)}.`
-        : `${capitalised(listed(leaders.map(player => withTeam(asking, player))))} ${leaders.length > 1 ? 'each ' : ''}${said(first.value)}, the ${isLeast ? 'least' : 'most'} ${where}.`,
-      own !== undefined &&
-        own.value !== first.value &&
-        `You ${said(own.value)}.`,
-    ),
-  };
-}
-
-function isRanking({has, others}: Asking): boolean {
-  return (
-    others.length === 0 &&
-    (has('who') || (has('most', 'least') && !has('count')))
-  );
+  return (plain.length > 0 ? plain : asked).slice(0, MOST_FIGURES);
 }
 
 export const leader: Topic = {
@@ -112,9 +64,10 @@ export const leader: Topic = {
 
 export const wealth: Topic = {
   name: 'netWorth',
-  fits: ({has, team}) =>
+  fits: ({has, others}) =>
     has('netWorth', 'level') ||
-    (has('gold') && team === null && !has('who', 'most', 'least', 'farm')),
+    (has('lead') && others.length > 0 && !has('lastHits', 'xp')) ||
+    (has('gold') && !has('farm', 'perMinute')),
   answer(asking) {
     const {players} = asking.study.match;
     const isLevel = asking.has('level');
@@ -127,37 +80,45 @@ export const wealth: Topic = {
     if (isRanking(asking)) {
       return ranked(asking, valueOf, said);
     }
-    return everyoneNamed(asking)
+    const team = teamAsked(asking);
+    if (team && !isLevel) {
+      return teamTotals(asking, team, valueOf, said);
+    }
+    return (team ? teamOf(team) : everyoneNamed(asking))
       .map(player => {
         const value = valueOf(player);
         return sentences(
           value === null
             ? 'This match does not record net worth.'
             : `${Who(asking, player)} ${said(value)}.`,
-          standingInWords(asking, isLevel ? 'xp' : 'gold', player),
+          !team && standingInWords(asking, isLevel ? 'xp' : 'gold', player),
         );
       })
       .join(' ');
   },
 };
 
-function teamTotals(asking: Asking, figure: Figure, team: Side): string {
-  return [team, otherSide(team)]
-    .map(side => {
-      const total = sumBy(
-        teamOf(side),
-        player => at(asking.study.standings, player)[figure.metric]?.value ?? 0,
-      );
-      return `${capitalised(teamName(asking, side))} ${deed(figure, total)} in all.`;
-    })
-    .join(' ');
+/** "CS per minute", "my share of the damage". */
+function reckoned(asking: Asking, {metric}: Figure): string | false {
+  const {has, view, study} = asking;
+  const valueOf = (player: number): number =>
+    at(study.standings, player)[metric]?.value ?? 0;
+  if ([...RATIOS, 'gpm', 'xpm'].includes(metric)) {
+    return false;
+  }
+  const total = sumBy(teamOf(view.side), valueOf);
+  return has('perMinute')
+    ? `That is ${amountOf(metric, (60 * valueOf(view.player)) / Math.max(1, view.match.durationSec))} a minute.`
+    : has('share') &&
+        total > 0 &&
+        `That is ${percent(valueOf(view.player) / total)} of the team's.`;
 }
 
 export const figures: Topic = {
   name: 'figure',
   fits: asking => figuresAsked(asking).length > 0,
   answer(asking) {
-    const {view, team, others, has, review} = asking;
+    const {view, has, review} = asking;
     const asked = figuresAsked(asking);
     const figure = at(asked, 0);
     const standing = view.standings[figure.metric];
@@ -173,12 +134,22 @@ export const figures: Topic = {
       );
     }
     if (
-      team &&
-      others.length === 0 &&
-      !RATIOS.includes(figure.metric) &&
-      !/\b(i|me)\b/.test(asking.wording)
+      has('damage', 'healing', 'stuns') &&
+      !has('compare') &&
+      /\b(to|on|from) (me|hero)\b|\b(heal|stun) (me|hero)\b/.test(
+        asking.wording.replace(/\bfrom me\b/, ''),
+      )
     ) {
-      return teamTotals(asking, figure, team);
+      return decline('I have the total of each hero, but not whom it was on.');
+    }
+    const team = teamAsked(asking);
+    if (team && !RATIOS.includes(figure.metric) && !has('share')) {
+      return teamTotals(
+        asking,
+        team,
+        player => at(asking.study.standings, player)[figure.metric]?.value,
+        total => deed(figure, total),
+      );
     }
     const players = everyoneNamed(asking);
     const asides = (figure.beside ?? []).flatMap(metric => {
@@ -193,7 +164,9 @@ export const figures: Topic = {
           figure.metric,
         );
     const wantsTip =
-      verdictOn(figure.metric, standing) < 0 || has('improve', 'instead');
+      verdictOn(figure.metric, standing) < 0 ||
+      has('improve', 'instead') ||
+      /^how (do|can|to|should)\b/.test(asking.wording);
     const teamKills = sumBy(
       teamOf(view.side),
       ally => at(view.match.players, ally).kills,
@@ -202,10 +175,13 @@ export const figures: Topic = {
       ...asked.flatMap(({cue}) =>
         players.map(player => standingInWords(asking, cue, player)),
       ),
+      players.length === 1 && asked.length === 1 && reckoned(asking, figure),
       players.length === 1 &&
         asked.length === 1 &&
         asides.length > 0 &&
         `${capitalised(asides.join('; '))}.`,
+      /bount|wisdom|power rune/.test(asking.wording) &&
+        'That counts runes of every kind.',
       figure.metric === 'kills' &&
         players.length === 1 &&
         `The team had ${counted(teamKills, 'kill')}.`,

@@ -1,24 +1,26 @@
 import type {Topic} from '../topic';
-import {build, skills} from './build';
+import {build, skills, startingItems} from './build';
+import {blame, habit, mistakes, strengths} from './coaching';
+import {counter} from './counters';
+import {counts} from './counts';
 import {
-  blame,
   chances,
-  habit,
-  mistakes,
+  closing,
   outcome,
   result,
-  strengths,
   summary,
+  teamFault,
   turningPoint,
-} from './coaching';
-import {buybacks, deaths, oneDeath, pickOffs, timeDead} from './deaths';
-import {duel, firstBlood, killers, victims} from './kills';
+} from './course';
+import {buybacks, deaths, oneDeath, timeDead} from './deaths';
+import {duel, firstBlood, killers, otherKillers, victims} from './kills';
 import {fights} from './fights';
 import {figures, leader, wealth} from './figures';
-import {counter, item} from './items';
-import {unseen} from './limits';
+import {item} from './items';
+import {theory, unseen} from './limits';
 import {bosses, buildings, lanes} from './map';
-import {ending, levelTime, moment} from './moments';
+import {afterTheEnd, ending, levelTime, moment} from './moments';
+import {ganks, pickOffs} from './pickOffs';
 import {
   leavers,
   lineUp,
@@ -33,8 +35,14 @@ import {
 /** The first that fits answers, so the particular stands before the general. */
 export const TOPICS: readonly Topic[] = [
   unseen,
+  theory,
+  afterTheEnd,
+  startingItems,
   item,
+  otherKillers,
+  counts,
   moment,
+  closing,
   buybacks,
   bosses,
   firstBlood,
@@ -50,6 +58,7 @@ export const TOPICS: readonly Topic[] = [
   mistakes,
   lanes,
   fights,
+  ganks,
   duel,
   victims,
   killers,
@@ -67,6 +76,7 @@ export const TOPICS: readonly Topic[] = [
   otherPlayer,
   ending,
   result,
+  teamFault,
   outcome,
   strengths,
   habit,

@@ -1,17 +1,7 @@
-import {
-  answersTo,
-  itemName,
-  ownsOrUpgraded,
-  sayBuild,
-  type ThreatName,
-} from '../../builds';
+import {itemName, ownsOrUpgraded, sayBuild} from '../../builds';
 import {finalItemsOf, isMadeFrom} from '../../builds/itemKinds';
 import {usualItemOf} from '../../builds/itemTimings';
-import {
-  bigPurchasesOf,
-  keptPurchasesOf,
-  purchaseLogOf,
-} from '../../builds/purchases';
+import {keptPurchasesOf, purchaseLogOf} from '../../builds/purchases';
 import {timingChecks, usualBuildOf} from '../../builds/timingChecks';
 import {
   atTimes,
@@ -20,18 +10,19 @@ import {
   counted,
   listed,
   ordinal,
+  percent,
   sentences,
   times,
-  whole,
 } from '../../format';
+import {itemByKey} from '../../game/items';
 import {roleName} from '../../game/roles';
 import {sideOf} from '../../match/sides';
-import type {Match} from '../../match/types';
 import {at} from '../../numbers';
 import {heroOf} from '../../study/playerView';
 import {
   everyoneNamed,
   fromReplay,
+  onTeam,
   Who,
   whose,
   withTeam,
@@ -39,33 +30,10 @@ import {
   type Reply,
   type Topic,
 } from '../topic';
+import {answersAgainst} from './counters';
+import {everOwned, timesBought} from './purchases';
 
-const THREAT_WORDS: Record<ThreatName, string> = {
-  disables: 'disables',
-  magic: 'magic damage',
-  evasion: 'evasion',
-  healing: 'healing',
-  invisibility: 'invisibility',
-  illusions: 'illusions',
-  passives: 'passives',
-};
 const JUDGED_ITEMS = 3;
-
-export function everOwned(match: Match, player: number): string[] {
-  return [
-    ...purchaseLogOf(match, player).map(({item}) => item),
-    ...finalItemsOf(match, player).map(({key}) => key),
-  ];
-}
-
-function timesBought(match: Match, player: number, item: string): number[] {
-  const big = bigPurchasesOf(match, player).find(own => own.item === item);
-  return big
-    ? [big.boughtSec, ...big.againSec]
-    : purchaseLogOf(match, player).flatMap(own =>
-        own.item === item ? own.timeSec : [],
-      );
-}
 
 export function itemStory(
   asking: Asking,
@@ -89,7 +57,7 @@ export function itemStory(
   const usual = usualItemOf(usualBuildOf(study, player), item);
   const share =
     usual !== undefined &&
-    `It is in ${whole(100 * usual.share)}% of ${roleName(at(study.positions, player))} ${heroOf(study, player)} games.`;
+    `It is in ${percent(usual.share)} of ${roleName(at(study.positions, player))} ${heroOf(study, player)} games.`;
   const verdict =
     player === asking.me.player &&
     asking.review.buildChecks.find(
@@ -137,15 +105,15 @@ function owners(asking: Asking, items: string[]): string {
   return items
     .map(item => {
       const buyers = match.players.flatMap((_, player) => {
-        const [first] = timesBought(match, player, item);
+        const [first, ...later] = timesBought(match, player, item);
         return (team === null || sideOf(player) === team) &&
           ownsOrUpgraded(everOwned(match, player), item)
-          ? `${withTeam(asking, player)}${first === undefined ? '' : ` (${clock(first)})`}`
+          ? `${withTeam(asking, player)}${first === undefined ? '' : ` (${clock(first)}${later.length > 0 ? `, ${times(later.length + 1)} in all` : ''})`}`
           : [];
       });
       return buyers.length > 0
         ? `${capitalised(listed(buyers))} had ${itemName(item)}.`
-        : `The match shows no ${itemName(item)}${team ? ` on ${team === asking.me.side ? 'your' : 'their'} team` : ' on either team'}.`;
+        : `The ${match.timeline ? 'match shows' : 'final items show'} no ${itemName(item)} ${team ? onTeam(asking, team) : 'on either team'}.`;
     })
     .join(' ');
 }
@@ -156,7 +124,8 @@ function useInFights(asking: Asking, item: string): Reply | string {
     'when items were used',
     ({match, player, replay}) => {
       const [boughtSec] = timesBought(match, player, item);
-      if (boughtSec === undefined) {
+      // The fights alone say nothing of what is used up between them.
+      if (boughtSec === undefined || itemByKey(item)?.isConsumable) {
         return itemStory(asking, player, item);
       }
       const parts = replay.fights.flatMap(fight =>
@@ -164,11 +133,21 @@ function useInFights(asking: Asking, item: string): Reply | string {
           ? {fight, part: at(fight.parts, player)}
           : [],
       );
+      const used = parts.filter(({part}) =>
+        ownsOrUpgraded(part.itemsUsed, item),
+      );
+      // One never pressed may have nothing to press, and one that is gone may have been sold.
+      const isUsable =
+        (used.length > 0 || item === 'black_king_bar') &&
+        ownsOrUpgraded(
+          finalItemsOf(match, player).map(({key}) => key),
+          item,
+        );
       const unused = parts.filter(
-        ({part}) => part.deaths > 0 && !part.itemsUsed.includes(item),
+        each => isUsable && each.part.deaths > 0 && !used.includes(each),
       );
       return sentences(
-        `${Who(asking, player)} bought ${itemName(item)} at ${clock(boughtSec)}, and used it in ${parts.filter(({part}) => part.itemsUsed.includes(item)).length} of the ${counted(parts.length, 'recorded teamfight')} after that.`,
+        `${Who(asking, player)} bought ${itemName(item)} at ${clock(boughtSec)}, and used it in ${used.length} of the ${counted(parts.length, 'recorded teamfight')} after that.`,
         unused.length > 0 &&
           `${Who(asking, player)} died without using it in the fighting ${atTimes(unused.map(({fight}) => fight.firstDeathSec))}. The log cannot show stuns or cooldowns.`,
       );
@@ -203,66 +182,5 @@ export const item: Topic = {
       ),
       isAgainst && answersAgainst(asking, at(others, 0)),
     );
-  },
-};
-
-function answersAgainst({me, study: {match}}: Asking, enemy: number): string {
-  const hero = heroOf(me, enemy);
-  if (sideOf(enemy) === me.side) {
-    return `${hero} was on your team, so there was nothing to counter.`;
-  }
-  const owned = everOwned(match, me.player);
-  const answers = answersTo(
-    at(match.players, enemy).heroId,
-    me.line.heroId,
-    me.position,
-  ).map(({threat, items}) => {
-    const had = items.find(key => ownsOrUpgraded(owned, key));
-    const moments = had ? timesBought(match, me.player, had) : [];
-    return {
-      threat: THREAT_WORDS[threat],
-      advice: had
-        ? `you had the answer: ${itemName(had)}${moments.length > 0 ? `, bought ${atTimes(moments)}` : ''}`
-        : `buy ${listed(items.map(itemName), 'or')}; the match shows ${items.length > 1 ? 'none of them' : 'none'} on you`,
-    };
-  });
-  const lines = [...new Set(answers.map(({advice}) => advice))].map(
-    advice =>
-      `Against ${hero}'s ${listed(answers.flatMap(answer => (answer.advice === advice ? answer.threat : [])))}, ${advice}.`,
-  );
-  return (
-    lines.join(' ') ||
-    `I know no item that ${roleName(me.position)} ${heroOf(me, me.player)} players buy just for ${hero}, so keep to your usual build.`
-  );
-}
-
-export const counter: Topic = {
-  name: 'counter',
-  fits: ({has, others, wording}) =>
-    others.length > 0 &&
-    !has('lane', 'midLane') &&
-    (/\b(counter|deal with|dealt with|handle|stop|answer to|shut down|play against|survive hero)\b/.test(
-      wording,
-    ) ||
-      (has('buy', 'build') &&
-        (has('against') || /\b(i|me)\b.* for hero/.test(wording)) &&
-        !/\b(compare|my \w+ vs)/.test(wording)) ||
-      (has('against') &&
-        /\b(should|could|can|do i|good|work)\b/.test(wording) &&
-        !/how did/.test(wording))),
-  answer(asking) {
-    const {me, others} = asking;
-    return others
-      .map(enemy => {
-        const kills =
-          me.replay?.deaths.filter(
-            death => death.killer === enemy && death.player === me.player,
-          ).length ?? 0;
-        return sentences(
-          answersAgainst(asking, enemy),
-          kills > 0 && `${heroOf(me, enemy)} killed you ${times(kills)}.`,
-        );
-      })
-      .join(' ');
   },
 };

@@ -22,7 +22,7 @@ import {
   type Reply,
   type Topic,
 } from '../topic';
-import {untimed} from './deaths';
+import {deathsOf, untimed} from './deaths';
 
 /** The players behind some deaths, the most frequent first. */
 function tally(
@@ -142,11 +142,12 @@ export const duel: Topic = {
 export const victims: Topic = {
   name: 'victims',
   fits: ({has, wording, place}) =>
-    has('kill') &&
-    (/\b(who|whom|which|when)\b.*\b(did|do|have) (i|hero|he|she) .*kill|victim/.test(
-      wording,
-    ) ||
-      (place !== null && /\b(my|hero) \w+ kill/.test(wording))),
+    /^who (fed|feed) hero|\blist (all )?(my|hero) kill/.test(wording) ||
+    (has('kill') &&
+      (/\b(who|whom|which|when)\b.*\b(did|do|have) (i|hero|he|she) .*kill|victim/.test(
+        wording,
+      ) ||
+        (place !== null && /\b(my|hero) \w+ kill/.test(wording)))),
   answer: asking =>
     fromLogs(asking, 'who killed whom', view =>
       asking.place === null || asking.has('most')
@@ -167,15 +168,35 @@ export const killers: Topic = {
   name: 'killers',
   fits: ({has, wording, place}) =>
     (place === null || has('most')) &&
+    !has('compare') &&
     (/\b(kill|murder|hunt|got|finish) (me|hero|him|her)\b|\bkill by|killer|nemesis/.test(
       wording,
     ) ||
       (has('who') &&
         has('die', 'pickOff') &&
-        /\b(i|me|my death|die to)\b/.test(wording) &&
-        !has('compare'))),
+        /\b(i|me|my death|die to)\b/.test(wording))),
   answer: asking =>
     fromLogs(asking, 'who killed whom', view =>
       tallyInWords(asking, view, 'killer'),
     ),
+};
+
+export const otherKillers: Topic = {
+  name: 'otherKillers',
+  fits: ({wording}) =>
+    /\b(die|died|death|kill) (to|by|from) (a |the |their )?(tower|creep|neutral|fountain|rosh|torm)/.test(
+      wording,
+    ),
+  answer: asking =>
+    fromLogs(asking, 'who killed whom', view => {
+      const moments = deathsOf(view)
+        .filter(death => death.killer === null)
+        .map(death => death.timeSec);
+      return sentences(
+        moments.length > 0
+          ? `${Who(asking, view.player)} died with no enemy hero on the last hit ${times(moments.length)}, ${atTimes(moments)}. The replay does not say to what.`
+          : `Every timed death of ${isMe(asking) ? 'yours' : whose(asking, view.player)} was to an enemy hero.`,
+        untimed(view),
+      );
+    }),
 };

@@ -20,7 +20,15 @@ const UNSEEN: [Cue, string][] = [
   ],
   [
     'casting',
-    'I cannot see single spells, neutral items or how they were used. I can tell you your damage in each fight.',
+    'I cannot see single spells, targets, facets or neutral items. I can tell you your damage in each fight.',
+  ],
+  [
+    'caring',
+    'The match data does not show who helped whom, or who left farm and kills to whom. I can tell you your healing, stuns, wards and part in the fights.',
+  ],
+  [
+    'feats',
+    'I do not follow streaks, multi-kills, couriers or outposts. I can go through kills, fights, towers and Roshan.',
   ],
   [
     'spending',
@@ -35,6 +43,19 @@ const UNSEEN: [Cue, string][] = [
     'Here I only know this one game. The Meta tab has heroes and patches, and the Stats and Coach tabs have your other games.',
   ],
 ];
+
+const OF_DOTA =
+  /^what does (\w+ ){1,3}do$|^how much (does|is) (\w+ ){1,3}cost$|^how (do (i|you)|to) (play|build|use) hero$|^is hero (\w+ )?(op|broken|viable)\b|^how does .* work$/;
+
+/** How Dota works, rather than how this game went. */
+export const theory: Topic = {
+  name: 'theory',
+  fits: ({wording, has}) => OF_DOTA.test(wording) && !has('imp'),
+  answer: () =>
+    decline(
+      'I go through this game, and cannot teach heroes or items in general. The Meta tab has builds and matchups.',
+    ),
+};
 
 /** What no replay of ours can show. */
 export const unseen: Topic = {

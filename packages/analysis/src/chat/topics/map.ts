@@ -18,16 +18,20 @@ import {
   fromReplay,
   isMe,
   teamName,
+  Who,
   withTeam,
   type Asking,
   type Reply,
   type Topic,
 } from '../topic';
+import {fightInWords} from './fights';
 import {standingInWords} from './figureWords';
 
 const LANES: Lane[] = ['top', 'middle', 'bottom'];
 /** An Aegis is picked up soon after the kill. */
 const PICK_UP_SEC = 120;
+const NEAR_SEC = 30;
+const MOST_TIMED = 3;
 
 function laneNamed({has, team, me}: Asking): Lane | undefined {
   const isRadiant = (team ?? me.side) === 'radiant';
@@ -72,8 +76,13 @@ export const lanes: Topic = {
   answer: asking =>
     fromReplay(asking, 'how the lanes went', view => {
       const {review, has, others, wording} = asking;
-      const lane =
-        laneNamed(asking) ?? (isMe(asking) ? undefined : view.own.lane);
+      // Of "my supports", the one who shared the lane is meant.
+      const isOwn =
+        isMe(asking) ||
+        others.some(
+          other => asking.me.replay && asking.me.lane?.partners.includes(other),
+        );
+      const lane = laneNamed(asking) ?? (isOwn ? undefined : view.own.lane);
       const isOfAll =
         others.length === 0 &&
         lane === undefined &&
@@ -158,6 +167,23 @@ export const bosses: Topic = {
       if (taken.length === 0) {
         return `The replay shows neither team taking ${name}.`;
       }
+      if (asking.has('fight', 'teamfight')) {
+        const fought = view.replay.fights.filter(({startSec, endSec}) =>
+          taken.some(
+            ({timeSec}) =>
+              timeSec >= startSec - NEAR_SEC && timeSec <= endSec + NEAR_SEC,
+          ),
+        );
+        return entryAt(
+          fought,
+          asking.place ?? 1,
+          `${capitalised(kind)} fight`,
+          fight => ({
+            timeSec: fight.firstDeathSec,
+            text: fightInWords(asking, view, fight),
+          }),
+        );
+      }
       if (asking.place !== null) {
         return entryAt(
           taken,
@@ -182,8 +208,17 @@ export const bosses: Topic = {
 
 export const buildings: Topic = {
   name: 'buildings',
-  fits: ({has}) =>
-    has('tower', 'barracks', 'objectives') && !has('damage', 'towerDamage'),
+  // A player's part in them is building damage, which a scoreboard has too.
+  fits: ({has, me, wording}) =>
+    has('tower', 'barracks', 'objectives') &&
+    !has('damage', 'towerDamage') &&
+    !(has('tower') && has('who') && has('most', 'least')) &&
+    !(
+      has('tower') &&
+      !me.replay &&
+      !has('when', 'count') &&
+      /\bi\b/.test(wording)
+    ),
   answer: asking =>
     fromReplay(asking, 'when objectives fell', view => {
       const {has, place, team, wording} = asking;
@@ -191,7 +226,9 @@ export const buildings: Topic = {
         ? ['barracks']
         : has('objectives')
           ? ['tower', 'barracks', 'roshan', 'tormentor']
-          : ['tower', 'barracks'];
+          : /tower|\bt\d/.test(wording)
+            ? ['tower']
+            : ['tower', 'barracks'];
       const lane =
         laneNamed(asking)?.replace('middle', 'mid') ??
         /\btop\b/.exec(wording)?.[0];
@@ -217,10 +254,12 @@ export const buildings: Topic = {
       }
       return sentences(
         bySide(asking, taken, own =>
-          own[0]
-            ? `took ${named(own)}, ${own.length > 1 ? 'the first ' : ''}at ${clock(own[0].timeSec)}`
-            : `took ${has('barracks') ? 'no barracks' : 'none'}`,
+          own.length > MOST_TIMED
+            ? `took ${named(own)}, the first at ${clock(at(own, 0).timeSec)}`
+            : `took ${listed(own.map(({name, timeSec}) => `${name} at ${clock(timeSec)}`)) || (has('barracks') ? 'no barracks' : 'none')}`,
         ),
+        has('lastHits') &&
+          `${Who(asking, view.player)} had the last hit on ${taken.filter(({lastHitBy}) => lastHitBy === view.player).length}.`,
         has('self') &&
           !has('barracks') &&
           standingInWords(asking, 'towerDamage', view.player),

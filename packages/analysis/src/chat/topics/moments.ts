@@ -13,12 +13,12 @@ import {levelAtXp} from '../../game/levels';
 import {sampleIndexAt} from '../../match/samples';
 import {otherSide, sideOf} from '../../match/sides';
 import {at, maxBy} from '../../numbers';
-import {goldLeadAt, lead} from '../../review/story/account';
+import {lead} from '../../review/story/account';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import {named, takenBetween} from '../../study/objectives';
 import type {ReplayView} from '../../study/playerView';
 import {chanceFor} from '../../study/price';
-import type {Span} from '../reading/times';
+import {isWithin, type Span} from '../reading/times';
 import {
   decline,
   everyoneNamed,
@@ -30,6 +30,7 @@ import {
   type Reply,
   type Topic,
 } from '../topic';
+import {leadName, ownLeadAt} from './course';
 import {deathInWords, deathsOf} from './deaths';
 import {fightInWords} from './fights';
 
@@ -39,10 +40,6 @@ const MOST_KILLS_NAMED = 3;
 
 function chanceAt({me}: Asking, {replay}: ReplayView, timeSec: number): string {
   return chance(chanceFor(me.side, replay.chance.at(timeSec)));
-}
-
-function ownLeadAt({me}: Asking, view: ReplayView, timeSec: number): string {
-  return lead(goldLeadAt(view, timeSec) * (view.side === me.side ? 1 : -1));
 }
 
 function totalsAt(
@@ -93,8 +90,8 @@ function stretch(
 ): string {
   const {me} = asking;
   const {deaths, objectives} = view.replay;
-  const inside = deaths.filter(
-    ({timeSec}) => (timeSec >= fromSec || fromSec === 0) && timeSec <= toSec,
+  const inside = deaths.filter(({timeSec}) =>
+    isWithin({fromSec, toSec}, timeSec),
   );
   const losses = inside.filter(
     death => sideOf(death.player) === me.side,
@@ -119,7 +116,7 @@ function stretch(
         `${capitalised(teamName(asking, side))} took ${named(taken)}.`
       );
     }),
-    `Your chance went from ${chanceAt(asking, view, fromSec)} to ${chanceAt(asking, view, toSec)}, and your team ended it ${ownLeadAt(asking, view, toSec)} in gold earned.`,
+    `Your chance went from ${chanceAt(asking, view, fromSec)} to ${chanceAt(asking, view, toSec)}, and your team ended it ${lead(ownLeadAt(asking, view, toSec))} in ${leadName(asking)}.`,
   );
 }
 
@@ -185,43 +182,46 @@ function around(asking: Asking, view: ReplayView, timeSec: number): Reply {
   };
 }
 
+export const afterTheEnd: Topic = {
+  name: 'moment',
+  fits: ({span, review}) =>
+    span !== null &&
+    span.fromSec >
+      review.durationSec + (span.fromSec === span.toSec ? NEAR_SEC / 2 : 0),
+  answer: ({review}) =>
+    decline(`The game ended at ${clock(review.durationSec)}, before that.`),
+};
+
 export const moment: Topic = {
   name: 'moment',
   fits: ({span, has}) =>
     span !== null &&
-    !has('lane', 'wards', 'sentries', 'runes', 'buyback', 'roshan'),
+    !has('lane', 'buyback', 'roshan', 'tormentor') &&
+    // Over a stretch, these have lists of their own.
+    (span.fromSec === span.toSec || !has('mistake', 'fight', 'teamfight')),
   answer: asking =>
     fromReplay(asking, 'what happened when', view => {
       const {has} = asking;
       const {durationSec} = view.match;
       const {fromSec = 0, toSec = 0} = asking.span ?? {};
-      if (fromSec > durationSec + (fromSec === toSec ? NEAR_SEC / 2 : 0)) {
-        return decline(`The game ended at ${clock(durationSec)}, before that.`);
-      }
       const span = {
         fromSec: Math.min(fromSec, durationSec),
         toSec: Math.min(toSec, durationSec),
       };
       const isInstant = fromSec === toSec;
       if (
-        has('damage', 'healing', 'stacks', 'stuns', 'towerDamage', 'assists') &&
-        !has('fight', 'teamfight', 'that')
-      ) {
-        return decline(
-          'I have that figure only for the whole game, not by time.',
-        );
-      }
-      if (
-        isInstant &&
+        (isInstant || fromSec === 0) &&
+        asking.others.length === 0 &&
         (has('lead', 'chance') ||
           (/\b(win|lose|winning|losing)\b/.test(asking.wording) &&
             !has('fight', 'teamfight', 'why', 'tower')))
       ) {
-        return `At ${clock(span.toSec)} your team was ${chanceAt(asking, view, span.toSec)} to win, and ${ownLeadAt(asking, view, span.toSec)} in gold earned.`;
+        return `At ${clock(span.toSec)} your team was ${chanceAt(asking, view, span.toSec)} to win, and ${lead(ownLeadAt(asking, view, span.toSec))} in ${leadName(asking)}.`;
       }
       if (
-        has('lastHits', 'denies', 'farm', 'gold', 'netWorth', 'xp', 'level') &&
-        !has('lead')
+        has('lead')
+          ? asking.others.length > 0
+          : has('lastHits', 'denies', 'farm', 'gold', 'netWorth', 'xp', 'level')
       ) {
         const end = totalsAt(asking, view, span.toSec);
         const start =

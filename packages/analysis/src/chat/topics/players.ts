@@ -1,27 +1,48 @@
-import {capitalised, clock, listed, sentences, whole} from '../../format';
-import {bracketName} from '../../game/ranks';
+import {
+  capitalised,
+  clock,
+  listed,
+  ordinal,
+  sentences,
+  whole,
+} from '../../format';
 import {roleName} from '../../game/roles';
 import {otherSide, sideOf, teamOf} from '../../match/sides';
 import {at, maxBy} from '../../numbers';
 import {abandonsInWords} from '../../review/caveats';
 import {mistakesOf} from '../../review/mistakes';
+import {peersInWords} from '../../review/peerWords';
 import {heroOf} from '../../study/playerView';
+import type {Cue} from '../reading/cues';
 import {
-  decline,
   everyoneNamed,
   isMe,
+  onTeam,
+  teamAsked,
   whose,
   withTeam,
   type Asking,
   type Topic,
 } from '../topic';
-import {scoreline} from './figureWords';
+import {deed, FIGURES, scoreline, verdictOn} from './figureWords';
 
 /** As the review's verdict: within this, a game is level with its peers'. */
 const TYPICAL_IMP = 10;
+const SCOREBOARD: Cue[] = [
+  'farm',
+  'xp',
+  'damage',
+  'towerDamage',
+  'kill',
+  'die',
+  'assists',
+];
 
 const JUDGING =
   /\bhow (did|was|were) (i|my game)|^(?!what|which|should|how)(\w+ ){0,3}(i|my game|this|that|it) .*\b(good|bad|badly|ok|okay|alright|decent|fine|terrible|awful|well|average|par|solid|poor|poorly|great|horrible)\b/;
+
+/** Whether the asker carried, was carried, or won it. */
+const OF_CREDIT = /\bi (\w+ )?(carry|carried)\b(?! my)|\bi .*reason we w[io]n/;
 
 function impOf({study}: Asking, player: number): string {
   const imp = at(study.imps, player);
@@ -42,9 +63,10 @@ export function gameOf(asking: Asking, player: number): string {
 
 export const standout: Topic = {
   name: 'standout',
-  fits: ({has, others}) =>
+  fits: ({has, others, wording}) =>
     others.length === 0 &&
     (has('mvp') ||
+      OF_CREDIT.test(wording) ||
       (has('best', 'worst') &&
         (has('who', 'hero') ||
           (has('us', 'them') && has('self', 'performance')))) ||
@@ -56,18 +78,24 @@ export const standout: Topic = {
     const sign = has('worst', 'least') && !wording.includes('hurt') ? -1 : 1;
     const side = /threat|dangerous|hurt/.test(wording)
       ? otherSide(me.side)
-      : team;
+      : OF_CREDIT.test(wording)
+        ? me.side
+        : team;
     const pool = (
       side ? teamOf(side) : [...teamOf('radiant'), ...teamOf('dire')]
     ).filter(player => at(study.match.players, player).heroId !== 0);
     const player =
       maxBy(pool, each => sign * at(study.imps, each)) ?? me.player;
+    const above = pool.filter(
+      each => at(study.imps, each) > at(study.imps, me.player),
+    );
     return {
       player,
       text: sentences(
-        `Against what is usual for each hero and role, the ${sign > 0 ? 'best' : 'weakest'} game ${side ? `on ${side === me.side ? 'your' : 'their'} team` : 'of the ten'} was ${player === me.player ? 'yours' : whose(asking, player)}.`,
+        `Against what is usual for each hero and role, the ${sign > 0 ? 'best' : 'weakest'} game ${side ? onTeam(asking, side) : 'of the ten'} was ${player === me.player ? 'yours' : whose(asking, player)}.`,
         gameOf(asking, player),
-        player !== me.player && `You had ${impOf(asking, me.player)}.`,
+        player !== me.player &&
+          `You had ${impOf(asking, me.player)}${pool.includes(me.player) ? `, which comes ${ordinal(above.length + 1)}` : ''}.`,
       ),
     };
   },
@@ -114,14 +142,8 @@ export const rank: Topic = {
   fits: ({has, wording}) =>
     has('rank') &&
     /\b(what|which) (rank|bracket|medal)|average (rank|medal)/.test(wording),
-  answer({study, view}) {
-    const {ranked, bracket} = at(study.contexts, view.player);
-    return ranked
-      ? `I compare this game with ${bracketName(bracket)} players on the same hero and position.`
-      : decline(
-          'This match carries no ranks, so I compare you with the lobby.',
-        );
-  },
+  answer: ({me}) =>
+    `I compare your figures with what is usual for ${peersInWords(me)}.`,
 };
 
 export const leavers: Topic = {
@@ -132,13 +154,11 @@ export const leavers: Topic = {
 
 export const teamGame: Topic = {
   name: 'team',
-  fits: ({team, others, wording, has}) =>
-    team !== null &&
-    others.length === 0 &&
-    !/\b(i|me)\b/.test(wording) &&
-    (has('performance') ||
+  fits: asking =>
+    teamAsked(asking) !== null &&
+    (asking.has('performance', 'mistake') ||
       /\b(team|teammate|ally|allies|enemy|enemies|opponent|they) (do|good|bad|any good)\b/.test(
-        wording,
+        asking.wording,
       )),
   answer(asking) {
     const {study, team, me} = asking;
@@ -154,7 +174,11 @@ export const teamGame: Topic = {
 
 export const otherPlayer: Topic = {
   name: 'player',
-  fits: ({others}) => others.length > 0,
+  // A scoreline is no answer to a word that we could not read, or to what the asker did to a hero.
+  fits: ({others, has, hasUnknownWord, wording}) =>
+    others.length > 0 &&
+    (has('performance', 'compare', 'summary', 'mistake', 'blame', 'improve') ||
+      !(hasUnknownWord || /\b(i|we) (have )?\w+ hero\b/.test(wording))),
   answer(asking) {
     const {view, me, has, others} = asking;
     const players =
@@ -163,27 +187,47 @@ export const otherPlayer: Topic = {
       /\b(i|me)\b/.test(asking.wording)
         ? [me.player, ...others]
         : everyoneNamed(asking);
-    const [worst] =
-      view.replay && has('mistake', 'throwing', 'blame')
-        ? mistakesOf(view)
-        : [];
+    const seeksFault =
+      has('mistake', 'throwing', 'blame') ||
+      /wrong|done better/.test(asking.wording);
+    const [worst] = view.replay && seeksFault ? mistakesOf(view) : [];
     return sentences(
       ...players.map(player => gameOf(asking, player)),
+      seeksFault &&
+        !worst &&
+        (view.replay
+          ? 'No single moment of theirs cost enough to list.'
+          : 'The scoreboard cannot point to a moment.'),
       worst !== undefined &&
         `${capitalised(whose(asking, view.player))} costliest moment was at ${clock(worst.timeSec)}, when ${sideOf(view.player) === me.side ? 'your' : 'their'} team's chance fell ${whole(worst.wpDelta)} points.`,
     );
   },
 };
 
+function belowPar({me}: Asking): string | false {
+  const deeds = FIGURES.filter(({cue}) => SCOREBOARD.includes(cue)).flatMap(
+    figure => {
+      const standing = me.standings[figure.metric];
+      return standing && verdictOn(figure.metric, standing) < 0
+        ? deed(figure, standing.value)
+        : [];
+    },
+  );
+  return deeds.length > 0 && `Worse than par: you ${listed(deeds)}.`;
+}
+
 export const ownGame: Topic = {
   name: 'performance',
-  fits: ({has, players, me, wording}) =>
+  fits: ({has, players, me, wording, hasUnknownWord}) =>
     has('imp') ||
     players.includes(me.player) ||
-    (has('self') && (has('performance', 'rank') || JUDGING.test(wording))),
+    (has('self') &&
+      (has('performance', 'rank') ||
+        (!hasUnknownWord && JUDGING.test(wording)))),
   answer: asking =>
     sentences(
       gameOf(asking, asking.me.player),
+      asking.has('why') && belowPar(asking),
       asking.has('imp') &&
         'IMP is our own figure, from -100 to 100, where 0 is typical for the hero and position.',
       asking.review.strengths[0] !== undefined &&
