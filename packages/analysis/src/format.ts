@@ -67,6 +67,8 @@ export function score({
   return `${kills}-${losses}`;
 }
 
+export const OUTCOME_VERBS = {won: 'won', lost: 'lost', even: 'drew'} as const;
+
 /** Joins the sentences that are there. */
 export function sentences(...parts: (string | false | null)[]): string {
   let text = '';

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {Rate, Tone} from './common';
 import {Depth, MatchId, Position, Result} from './game';
 
-/** The team's chance just before a moment and 30 s after it. */
+/** The team's chance just before a moment and 30 s after it; for a won fight, after the whole fight. */
 const PricedMoment = z.object({
   timeSec: z.int(),
   wpBefore: Rate,
@@ -48,7 +48,7 @@ export type Leak = z.infer<typeof Leak>;
 export const HabitPlan = z.object({
   title: z.string(),
   evidence: z.string(),
-  /** Such as "Third time in your last five games." */
+  /** Such as "Third time in your last 5 games." */
   recurrence: z.string().nullable(),
   drill: z.string(),
 });

@@ -39,6 +39,8 @@ export function faultsOf(
     review.habit,
     review.laneNotes,
     review.fightNotes,
+    ...review.fights.map(fight => fight.part),
+    ...review.leaks.map(leak => leak.text),
     ...review.caveats,
     ...positives,
     ...mistakes.map(mistake => mistake.text),
@@ -76,6 +78,15 @@ export function faultsOf(
     'states only scores that the logs allow': mistakes.every(mistake =>
       hasPossibleScore(mistake, match, player),
     ),
+    'gives a praised fight the points of the fight list':
+      review.strengths.every(
+        ({kind, moment}) =>
+          kind !== 'won_fight' ||
+          review.fights.some(
+            ({startSec, wpSwing}) =>
+              startSec === moment?.timeSec && wpSwing === moment.wpGain,
+          ),
+      ),
     'has two to four strengths': positives.length >= 2 && positives.length <= 4,
     'gives no support a last-hitting drill': !(
       isSupport(review.position) && LAST_HIT_HABITS.includes(review.habitKind)

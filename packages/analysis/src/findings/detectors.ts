@@ -14,6 +14,8 @@ import {deathFirstInFight} from './deaths/firstInFight';
 import {deathInFight} from './deaths/inFight';
 import {deathInLane} from './deaths/inLane';
 import {deathInLostFight} from './deaths/inLostFight';
+import {deathInSiege} from './deaths/inSiege';
+import {deathAfterFight, deathBeforeFight} from './deaths/nearFight';
 import {deathOutnumbered} from './deaths/outnumbered';
 import {deathPickedOff} from './deaths/pickedOff';
 import {deathWithAegis} from './deaths/withAegis';
@@ -31,6 +33,9 @@ export const DETECTORS: readonly Detector[] = [
   deathInLostFight,
   deathAfterRespawn,
   deathInFight,
+  deathInSiege,
+  deathBeforeFight,
+  deathAfterFight,
   deathPickedOff,
   deathBadTrade,
   idleBuyback,

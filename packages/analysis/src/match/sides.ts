@@ -27,3 +27,7 @@ export function resultOf(match: Match, player: number): Result | null {
   }
   return match.winner === sideOf(player) ? 'win' : 'loss';
 }
+
+export function hasAbandon(match: Match): boolean {
+  return match.players.some(line => line.abandoned);
+}

@@ -1,16 +1,20 @@
 import type {FightReport, ReviewContent} from '@gma/contract';
-import {clock, counted, listed, score, sentences, whole} from '../format';
-import {otherSide} from '../match/sides';
-import {maxBy, roundTo, sumBy} from '../numbers';
 import {
-  outcomeFor,
-  scoreFor,
-  swingFor,
-  type StudiedFight,
-} from '../study/fights';
+  clock,
+  counted,
+  listed,
+  OUTCOME_VERBS,
+  score,
+  sentences,
+  whole,
+} from '../format';
+import {otherSide} from '../match/sides';
+import {maxBy, sumBy} from '../numbers';
+import {outcomeFor, scoreFor, type StudiedFight} from '../study/fights';
 import {shareIn, type FightShare} from '../study/fightShare';
 import {named, takenBetween} from '../study/objectives';
 import type {PlayerView, ReplayView} from '../study/playerView';
+import {pointsGained, priceFor} from '../study/price';
 
 const NOTABLE_HEALING = 400;
 const NOTABLE_SWING = 5;
@@ -35,7 +39,7 @@ export function fightNotesOf(
       outcome: outcomeFor(fight, view.side),
       kills,
       losses,
-      wpSwing: roundTo(100 * swingFor(fight, view.side), 1),
+      wpSwing: pointsGained(priceFor(view.side, fight.chance)),
       part: sentences(
         partInWords(share, diedFirst(fight, view.player)),
         decider(fight, view),
@@ -59,7 +63,7 @@ function decider(fight: StudiedFight, {replay}: ReplayView): string | false {
   }
   const taken = takenBetween(replay.objectives, winner, startSec, endSec);
   return taken.length > 0
-    ? `It was decided by ${named(taken)}.`
+    ? `Taking ${named(taken)} decided it.`
     : `A gap of ${whole(Math.abs(radiantGold))} gold decided it.`;
 }
 
@@ -78,7 +82,7 @@ function partInWords(
     return {
       absent: 'You took no part in it.',
       dead: 'You were dead as it began.',
-      unknown: 'You survived; the replay has no damage figures for it.',
+      unknown: 'You did not die; the replay has no damage figures for it.',
     }[presence];
   }
   const deeds = [
@@ -92,8 +96,10 @@ function partInWords(
 }
 
 function overview(fights: FightReport[], shares: FightShare[]): string {
-  const total = (outcome: FightReport['outcome']): number =>
-    fights.filter(fight => fight.outcome === outcome).length;
+  const record = Object.entries(OUTCOME_VERBS).flatMap(([outcome, verb]) => {
+    const count = fights.filter(fight => fight.outcome === outcome).length;
+    return count > 0 ? `${verb} ${count}` : [];
+  });
   const present = shares.filter(share => share.presence === 'present');
   const teamDamage = sumBy(present, share => share.teamDamage);
   const biggest = (sign: number, name: string): string | false => {
@@ -101,14 +107,14 @@ function overview(fights: FightReport[], shares: FightShare[]): string {
     return (
       fight !== undefined &&
       sign * fight.wpSwing >= NOTABLE_SWING &&
-      `${name} was at ${clock(fight.startSec)}: ${score(fight)}, ${sign > 0 ? '+' : '-'}${whole(sign * fight.wpSwing)} points. ${fight.part}`
+      `${name} was at ${clock(fight.startSec)}: ${score(fight)}, ${sign > 0 ? '+' : '-'}${whole(sign * fight.wpSwing)} points.`
     );
   };
   return sentences(
-    `Of ${counted(fights.length, 'teamfight')}, your team won ${total('won')}, lost ${total('lost')} and drew ${total('even')}.`,
+    `Of ${counted(fights.length, 'teamfight')}, your team ${listed(record)}.`,
     present.length === 0
       ? 'The replay shows no part of yours in them.'
-      : `You were in ${present.length} and died in ${present.filter(share => share.died).length || 'none'}${teamDamage > 0 ? `, dealing ${whole((100 * sumBy(present, share => share.damage)) / teamDamage)}% of the team's damage in them` : ''}.`,
+      : `You were in ${shares.some(share => share.presence === 'unknown') ? 'at least ' : ''}${present.length} and died in ${present.filter(share => share.died).length || 'none'}${teamDamage > 0 ? `, dealing ${whole((100 * sumBy(present, share => share.damage)) / teamDamage)}% of the team's damage in them` : ''}.`,
     biggest(1, 'The best'),
     biggest(-1, 'The costliest'),
   );

@@ -55,7 +55,7 @@ export function chooseHabit(
     title: habit.title,
     evidence: sentences(
       !reading.present &&
-        'You were not clearly behind your peers anywhere; this is where you had the least margin.',
+        'No habit stood out in this game; this is where you had the least margin.',
       evidenceOf(chosen, view),
     ),
     recurrence:

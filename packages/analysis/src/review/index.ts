@@ -25,13 +25,15 @@ export function reviewOf(
   const {match, line} = view;
   const result = resultOf(match, player);
   const curve = study.curveOf(view.side);
-  const mistakes = view.replay ? mistakesOf(view) : [];
+  // With no experience at all, the player never left the fountain.
+  const mistakes = view.replay && line.xpm > 0 ? mistakesOf(view) : [];
   const habits = at(study.habits, player);
   const chosen = chooseHabit(view, habits, earlierGames);
+  const leaks = leaksOf(view, habits, chosen.habitKind);
   const strengths = strengthsOf(
     view,
     mistakes.map(mistake => mistake.timeSec),
-    chosen.habitKind,
+    [chosen.habitKind, ...leaks.map(leak => leak.kind)],
   );
   return {
     matchId: match.id,
@@ -50,7 +52,7 @@ export function reviewOf(
     strengths,
     positives: strengths.map(standalone),
     ...storyOf(view, curve, result, mistakes),
-    leaks: leaksOf(view, habits, chosen.habitKind),
+    leaks,
     ...chosen,
     ...buildNotesOf(view),
     ...laneNotesOf(view),

@@ -1,5 +1,5 @@
 import type {LaneReport, ReviewContent, Tone} from '@gma/contract';
-import {capitalised, listed, sentences, whole} from '../format';
+import {capitalised, listed, OUTCOME_VERBS, sentences, whole} from '../format';
 import {roundTo} from '../numbers';
 import {METRICS, type MetricName} from '../peers';
 import {LANING_ENDS_SEC, type LaneResult} from '../study/lanes';
@@ -13,7 +13,6 @@ const FIGURES: {metric: MetricName; label: string; coresOnly: boolean}[] = [
   {metric: 'deathsAt10', label: 'deaths', coresOnly: false},
 ];
 const NOTABLE_Z = 0.6;
-const VERBS = {won: 'won', even: 'drew', lost: 'lost'} as const;
 
 export function laneNotesOf(
   view: PlayerView,
@@ -85,5 +84,5 @@ export function laneInWords(
     side(goldLead) === side(xpLead)
       ? `${gold} and ${xp} ${side(goldLead)}`
       : `${gold} ${side(goldLead)} and ${xp} ${side(xpLead)}`;
-  return `${listed(['You', ...names(partners)])} ${VERBS[outcome]} ${lane === 'middle' ? 'mid' : `the ${lane} lane`} against ${listed(names(opponents))}: ${margin} at 10:00${compares === 'cores' ? ", comparing each side's richest hero" : ''}.`;
+  return `${listed(['You', ...names(partners)])} ${OUTCOME_VERBS[outcome]} ${lane === 'middle' ? 'mid' : `the ${lane} lane`} against ${listed(names(opponents))}: ${margin} at 10:00${compares === 'cores' ? ", comparing each side's richest hero" : ''}.`;
 }

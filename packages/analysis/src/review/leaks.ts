@@ -3,6 +3,7 @@ import {itemDelayOf, itemName} from '../builds';
 import {clock} from '../format';
 import {worthOfGold} from '../habits/observe';
 import type {ObservedHabit} from '../habits/readings';
+import {hasAbandon} from '../match/sides';
 import type {PlayerView} from '../study/playerView';
 import {evidenceOf} from './habitPlan';
 
@@ -12,13 +13,13 @@ const LATE_SEC = 180;
 /** Waiting for an item idles about this much gold for each minute of the wait. An assumption. */
 const IDLE_GOLD_PER_MINUTE = 150;
 
-/** Costs that have no single moment, other than the habit itself. */
+/** Costs that have no single moment, other than the habit itself. An abandon skews the figures that they rest on. */
 export function leaksOf(
   view: PlayerView,
   observed: ObservedHabit[],
   habitKind: string,
 ): Leak[] {
-  if (view.line.abandoned) {
+  if (hasAbandon(view.match)) {
     return [];
   }
   const slow = observed.filter(

@@ -1,5 +1,6 @@
 import type {Result} from '@gma/contract';
 import {chance, clock} from '../format';
+import {hasAbandon} from '../match/sides';
 import {at} from '../numbers';
 import type {Curve} from '../study/curve';
 import {LANING_ENDS_SEC} from '../study/lanes';
@@ -26,7 +27,7 @@ export function verdictOf(
 ): string {
   const {match, facts, player} = view;
   const name = result ?? 'game with no result';
-  if (match.players.some(line => line.abandoned)) {
+  if (hasAbandon(match)) {
     return `A ${name}, marked by an abandon.`;
   }
   if (!hasPlayed(view)) {
@@ -52,8 +53,13 @@ function shapeOf(curve: Curve, result: Result): string {
   }
   const lastOpenSec =
     curve.findLast(point => winners(point) < DECIDED)?.timeSec ?? 0;
-  if (lastOpenSec <= EARLY_SEC && lastOpenSec < (curve.at(-1)?.timeSec ?? 0)) {
-    return `A one-sided ${result}, settled by ${clock(Math.ceil(lastOpenSec / 60 + 0.01) * 60)}`;
+  const settledSec = (Math.floor(lastOpenSec / 60) + 1) * 60;
+  if (
+    lowest >= BEHIND &&
+    lastOpenSec <= EARLY_SEC &&
+    settledSec < (curve.at(-1)?.timeSec ?? 0)
+  ) {
+    return `A one-sided ${result}, settled by ${clock(settledSec)}`;
   }
   if (
     curve.some(point => point.timeSec >= EARLY_SEC && winners(point) < 0.5) ||

@@ -1,3 +1,4 @@
+import type {Side} from '@gma/contract';
 import {heroName} from '../game/heroes';
 import type {ConfirmedDeath} from '../match/confirmedDeaths';
 import {totalAt} from '../match/samples';
@@ -5,7 +6,7 @@ import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {Match} from '../match/types';
 import {at, maxBy} from '../numbers';
 import {scoreFor, swingFor, type StudiedFight} from './fights';
-import {takenBetween, type Objective} from './objectives';
+import {isInBase, takenBetween, type Objective} from './objectives';
 import {chanceFor} from './price';
 import type {Replay} from './replay';
 
@@ -20,9 +21,15 @@ export interface DeathScene {
   /** The player's previous death. */
   previous: ConfirmedDeath | null;
   fight: FightScene | null;
+  /** A fight that this death was not part of, but came within 30 s of. */
+  nearFight: StudiedFight | null;
+  /** The enemy took a building in the base within 30 s either side. */
+  underSiege: boolean;
   /** Heroes who died within 30 s either side. */
   alliesLost: string[];
   enemiesLost: string[];
+  /** One of those teammates died before the player did. */
+  followedAlly: boolean;
   /** What the team took within 30 s either side. */
   gained: Objective[];
   /** What the enemy took before the player was back. */
@@ -60,6 +67,10 @@ export function deathScenesOf(
   const side = sideOf(player);
   const nameOf = (other: number): string =>
     heroName(at(match.players, other).heroId);
+  const namesOf = (deaths: ConfirmedDeath[]): string[] =>
+    deaths
+      .map(death => nameOf(death.player))
+      .filter((name, index, names) => names.indexOf(name) === index);
   const own = at(replay.deathsOf, player);
   const {players, sampleTimes} = replay.timeline;
   return own
@@ -75,23 +86,19 @@ export function deathScenesOf(
           other.player !== player &&
           Math.abs(other.timeSec - timeSec) <= TRADE_WINDOW_SEC,
       );
-      const lostBy = (team: string): string[] =>
-        near
-          .filter(other => sideOf(other.player) === team)
-          .map(other => nameOf(other.player));
+      const allies = near.filter(other => sideOf(other.player) === side);
+      const enemies = near.filter(other => sideOf(other.player) !== side);
+      const takenNearBy = (team: Side): Objective[] =>
+        takenBetween(
+          replay.objectives,
+          team,
+          timeSec - TRADE_WINDOW_SEC,
+          timeSec + TRADE_WINDOW_SEC,
+        );
       const fight = replay.fights.find(candidate =>
         candidate.deaths.includes(death),
       );
-      const gained = takenBetween(
-        replay.objectives,
-        side,
-        timeSec - TRADE_WINDOW_SEC,
-        timeSec + TRADE_WINDOW_SEC,
-      );
-      const returns = [
-        ...gained,
-        ...near.filter(other => sideOf(other.player) !== side),
-      ];
+      const gained = takenNearBy(side);
       return {
         timeSec,
         killer: death.killer === null ? null : nameOf(death.killer),
@@ -99,8 +106,11 @@ export function deathScenesOf(
         boughtBack: death.boughtBack,
         previous: own[index - 1] ?? null,
         fight: fight ? fightScene(fight, death) : null,
-        alliesLost: lostBy(side),
-        enemiesLost: lostBy(otherSide(side)),
+        nearFight: fight ? null : fightNear(replay, timeSec),
+        underSiege: takenNearBy(otherSide(side)).some(isInBase),
+        alliesLost: namesOf(allies),
+        enemiesLost: namesOf(enemies),
+        followedAlly: allies.some(ally => ally.timeSec < timeSec),
         gained,
         conceded: takenBetween(
           replay.objectives,
@@ -110,7 +120,8 @@ export function deathScenesOf(
         ),
         paidOff: fight
           ? fight.winner === side || swingFor(fight, side) >= 0
-          : tradePaidOff(replay, death, returns),
+          : (allies.length === 0 && gained.some(isBarracks)) ||
+            tradePaidOff(replay, death, [...gained, ...enemies]),
         chanceBefore: chanceFor(
           side,
           replay.chance.at((fight?.firstDeathSec ?? timeSec) - 1),
@@ -126,6 +137,26 @@ export function deathScenesOf(
 /** No enemy died and the team took nothing within 30 s either side. */
 export function isUntraded(scene: DeathScene): boolean {
   return scene.enemiesLost.length === 0 && scene.gained.length === 0;
+}
+
+/** The base was falling around this death, or fell before the player was back: there was nowhere to leave to. */
+export function wasForTheBase({underSiege, conceded}: DeathScene): boolean {
+  return underSiege || conceded.some(isInBase);
+}
+
+/** They are gone for good, so they are worth one life whatever the next 30 s show. */
+function isBarracks({kind}: Objective): boolean {
+  return kind === 'barracks';
+}
+
+function fightNear({fights}: Replay, timeSec: number): StudiedFight | null {
+  return (
+    fights.find(
+      ({firstDeathSec, lastDeathSec}) =>
+        timeSec >= firstDeathSec - TRADE_WINDOW_SEC &&
+        timeSec <= lastDeathSec + TRADE_WINDOW_SEC,
+    ) ?? null
+  );
 }
 
 function tradePaidOff(

@@ -4,7 +4,11 @@ import type {ConfirmedDeath} from '../match/confirmedDeaths';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {FightPart, Match, Timeline} from '../match/types';
 import {at, clamp, sumBy} from '../numbers';
-import {PRICE_WINDOW_SEC, type WinProbability} from '../winProbability';
+import {
+  PRICE_WINDOW_SEC,
+  type ChanceChange,
+  type WinProbability,
+} from '../winProbability';
 import {takenBetween, type Objective} from './objectives';
 
 export interface StudiedFight {
@@ -22,8 +26,8 @@ export interface StudiedFight {
   radiantGold: number;
   /** Null when it was even. */
   winner: Side | null;
-  /** The change in Radiant's chance over the whole fight. */
-  radiantSwing: number;
+  /** Radiant's chance before and after the whole fight. */
+  chance: ChanceChange;
 }
 
 /** The parser's rule: three deaths close together, padded by 15 s. */
@@ -89,7 +93,8 @@ export function wentAgainst(fight: StudiedFight, side: Side): boolean {
 }
 
 export function swingFor(fight: StudiedFight, side: Side): number {
-  return side === 'radiant' ? fight.radiantSwing : -fight.radiantSwing;
+  const {before, after} = fight.chance;
+  return side === 'radiant' ? after - before : before - after;
 }
 
 /** Kills for and against, from one side's point of view. */
@@ -175,6 +180,6 @@ function judged(
         : margin > 0
           ? 'radiant'
           : 'dire',
-    radiantSwing: after - before,
+    chance: {before, after},
   };
 }

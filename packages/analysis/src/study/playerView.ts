@@ -79,6 +79,11 @@ export function hasPlayed({match, line}: PlayerView): boolean {
   return match.durationSec >= MIN_JUDGED_GAME_SEC && line.xpm > 0;
 }
 
+/** Deaths on the scoreboard that the logs give no time for. */
+export function untimedDeaths({line, replay, player}: ReplayView): number {
+  return line.deaths - at(replay.deathsOf, player).length;
+}
+
 export function heroOf({match}: {match: Match}, player: number): string {
   return heroName(at(match.players, player).heroId);
 }

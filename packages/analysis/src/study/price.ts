@@ -1,9 +1,9 @@
 import type {Side} from '@gma/contract';
 import {roundTo} from '../numbers';
-import {PRICE_WINDOW_SEC} from '../winProbability';
+import {PRICE_WINDOW_SEC, type ChanceChange} from '../winProbability';
 import type {Replay} from './replay';
 
-/** A team's chance just before a moment and 30 s after it. */
+/** A team's chance before and after something happened. */
 export interface Price {
   wpBefore: number;
   wpAfter: number;
@@ -17,15 +17,23 @@ export function chanceFor(side: Side, radiantChance: number): number {
   return side === 'radiant' ? rounded : roundTo(1 - rounded, CHANCE_DECIMALS);
 }
 
-export function priceOf(replay: Replay, side: Side, timeSec: number): Price {
-  const {before, after} = replay.chance.across(
-    timeSec - 1,
-    timeSec + PRICE_WINDOW_SEC,
-  );
+export function priceFor(side: Side, {before, after}: ChanceChange): Price {
   return {wpBefore: chanceFor(side, before), wpAfter: chanceFor(side, after)};
+}
+
+/** From just before a moment to 30 s after it. */
+export function priceOf(replay: Replay, side: Side, timeSec: number): Price {
+  return priceFor(
+    side,
+    replay.chance.across(timeSec - 1, timeSec + PRICE_WINDOW_SEC),
+  );
 }
 
 /** Percentage points of win chance lost; negative for a gain. */
 export function pointsLost({wpBefore, wpAfter}: Price): number {
   return roundTo((wpBefore - wpAfter) * 100, 2);
+}
+
+export function pointsGained({wpBefore, wpAfter}: Price): number {
+  return pointsLost({wpBefore: wpAfter, wpAfter: wpBefore});
 }

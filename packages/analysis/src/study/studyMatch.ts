@@ -4,6 +4,7 @@ import {
   type HabitReading,
   type ObservedHabit,
 } from '../habits/readings';
+import {hasAbandon} from '../match/sides';
 import type {Match} from '../match/types';
 import {at} from '../numbers';
 import {
@@ -82,7 +83,7 @@ export function studyMatch(
 }
 
 export function summaryOf(study: MatchStudy, player: number): GameSummary {
-  const abandoned = study.match.players.some(line => line.abandoned);
+  const abandoned = hasAbandon(study.match);
   return {
     position: at(study.positions, player),
     imp: at(study.imps, player),

@@ -1,4 +1,4 @@
-export type {WinProbability} from './model';
+export type {ChanceChange, WinProbability} from './model';
 export {
   chanceOfDeath,
   chanceOfGold,

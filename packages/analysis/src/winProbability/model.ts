@@ -7,11 +7,16 @@ import {LEAD_NAMES, type LeadName} from './leads';
 import {WARES} from './purchases';
 import {Situation, type Bounties} from './situation';
 
+export interface ChanceChange {
+  before: number;
+  after: number;
+}
+
 export interface WinProbability {
   /** Radiant's chance at any second. Events at that second count. */
   at(timeSec: number): number;
   /** Both ends rest on the gold and XP sample of `fromSec`, so a later sample's step never passes for an event's cost. */
-  across(fromSec: number, toSec: number): {before: number; after: number};
+  across(fromSec: number, toSec: number): ChanceChange;
 }
 
 /** Log-odds for the hero's team. */

@@ -13,6 +13,7 @@ export const idleAegis = detector({
         event.timeSec > takenSec && event.timeSec <= timeSec;
       const idle =
         holder === player &&
+        replay.timeline.hasLogs &&
         timeSec < match.durationSec &&
         !takenBetween(replay.objectives, side, takenSec + 1, timeSec).some(
           ({kind}) => kind !== 'tormentor',
@@ -27,7 +28,7 @@ export const idleAegis = detector({
       return idle ? {timeSec, takenSec} : [];
     }),
   happened: ({takenSec}) =>
-    `You took the Aegis at ${clock(takenSec)}, and its time ran out with no building taken and no fight won.`,
+    `You took the Aegis at ${clock(takenSec)}. In the time that it lasts, your team took no building and won no fight.`,
   advice: () => [
     'An Aegis is a timer. Push out the lanes in its first minute, then walk at a tower with your team and make them fight you.',
     'If your team is not ready to use it, take their jungle and outer towers with it instead of farming your own.',

@@ -1,4 +1,3 @@
-import {sentences} from '../../format';
 import {otherSide, sideOf} from '../../match/sides';
 import {named, takenBetween} from '../../study/objectives';
 import {detector} from '../detector';
@@ -35,9 +34,7 @@ export const idleBuyback = detector({
         : [];
     }),
   happened: ({conceded}) =>
-    sentences(
-      `You bought back, but no enemy died in the next ${EFFECT_SEC} s and they still took ${named(conceded)}.`,
-    ),
+    `You bought back, but no enemy died in the next ${EFFECT_SEC} s and they still took ${named(conceded)}.`,
   advice: () => [
     'Buy back when it gives your team the numbers to fight. If it does not, let the building go and keep the gold for the next push.',
     'Ask who else has buyback before you spend yours.',

@@ -49,18 +49,18 @@ export const unconvertedFight = detector({
       .map(fight => ({
         // The chance drains as their timers run, from the moment that the fight is over.
         timeSec: fight.endSec,
-        wonSec: fight.lastDeathSec,
+        fightSec: fight.firstDeathSec,
         ...scoreFor(fight, side),
         allies: aliveAt(replay, side, fight.lastDeathSec),
         enemies: aliveAt(replay, otherSide(side), fight.lastDeathSec),
       }));
   },
   happened: fight =>
-    `Your team won a fight ${score(fight)} at ${clock(fight.wonSec)} and had ${fight.allies} heroes alive against ${fight.enemies}, you among them. It took no building or Roshan in the next ${CONVERSION_SEC} s, and the edge ran out with their timers.`,
+    `The fight at ${clock(fight.fightSec)} went ${score(fight)} and left ${fight.allies} of your heroes alive, you among them, against ${fight.enemies || 'none'}. Your team took no building or Roshan within ${CONVERSION_SEC} s of its last kill.`,
   advice: (_, {support}) => [
     support
       ? 'Ping the nearest tower or Roshan as the last kill lands, and walk there: someone has to call it.'
-      : 'With two enemies dead, walk to the nearest tower or Roshan before any camp.',
+      : 'With two or more enemies dead, walk to the nearest tower or Roshan before any camp.',
     'Push the lanes out before you fight, so that a win leaves creeps at a tower.',
     'Heal on the way instead of going home: their timers are the only window you get.',
   ],

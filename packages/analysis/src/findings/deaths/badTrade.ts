@@ -1,4 +1,4 @@
-import {listed} from '../../format';
+import {listed, sentences} from '../../format';
 import {isUntraded} from '../../study/deathScenes';
 import {named} from '../../study/objectives';
 import {deathDetector, killedYou} from './deathDetector';
@@ -10,17 +10,21 @@ export const deathBadTrade = deathDetector({
   happened(scene) {
     const {enemiesLost, gained, alliesLost} = scene;
     const returns = [
-      enemiesLost.length > 0 && `killed ${listed([...new Set(enemiesLost)])}`,
+      enemiesLost.length > 0 && `killed ${listed(enemiesLost)}`,
       gained.length > 0 && `took ${named(gained)}`,
     ].filter(deed => deed !== false);
-    return `${killedYou(scene)} in an exchange that favoured them: your team ${listed(returns)}, and lost ${listed(['you', ...new Set(alliesLost)])}.`;
+    return sentences(
+      `${killedYou(scene)} in an exchange that favoured them.`,
+      `Within 30 s of it your team ${listed(returns)}${alliesLost.length > 0 ? `, and also lost ${listed(alliesLost)}` : ''}.`,
+    );
   },
-  advice: ({wasTopEarner, gained}) => [
-    gained.length > 0 &&
+  advice: ({wasTopEarner, gained, enemiesLost, timeSec}) => [
+    gained.some(taken => taken.timeSec <= timeSec) &&
       'An objective tells them where your team is. Leave as it falls instead of staying for more.',
     wasTopEarner &&
-      'As the richest hero on your team, you lose any one-for-one trade. Go for a kill only if you can walk away from it.',
-    'Before you commit to a kill, count who can arrive in the next ten seconds, and leave as soon as it is done.',
-    'When a kill takes longer than you planned, drop it: their help is on the way.',
+      'You had earned the most gold on your team, so few things are worth your life. Commit only where you can walk away.',
+    enemiesLost.length > 0 &&
+      'Before you commit to a kill, count who can arrive in the next ten seconds, and leave as soon as it is done.',
+    'When a kill or a building takes longer than you planned, drop it: their help is on the way.',
   ],
 });

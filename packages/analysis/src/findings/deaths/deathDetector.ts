@@ -53,10 +53,8 @@ export function company(scene: DeathScene): string | null {
   }
   return (
     sentences(
-      alliesLost.length > 0 &&
-        `${listed([...new Set(alliesLost)])} died within 30 s of you.`,
-      enemiesLost.length > 0 &&
-        `They lost ${listed([...new Set(enemiesLost)])}.`,
+      alliesLost.length > 0 && `${listed(alliesLost)} died within 30 s of you.`,
+      enemiesLost.length > 0 && `They lost ${listed(enemiesLost)}.`,
     ) || null
   );
 }

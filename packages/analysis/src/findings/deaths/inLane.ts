@@ -38,9 +38,11 @@ export const deathInLane = deathDetector({
       company(scene),
     );
   },
-  advice: ({timeSec, killer}, {support}, {nth, fromAnotherLane}) => [
+  advice: ({timeSec, killer, fight}, {support}, {nth, fromAnotherLane}) => [
     timeSec <= RUNE_FIGHT_SEC &&
       'A bounty rune is worth less than a death: contest it only when you have the numbers.',
+    fight !== null &&
+      'An early skirmish goes to the side that brings more heroes. Count who can arrive before you join one or stay in it.',
     fromAnotherLane &&
       'When an enemy from another lane is off the map, play next to your tower until they show.',
     nth > 1 &&

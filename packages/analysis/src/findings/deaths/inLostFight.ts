@@ -1,5 +1,5 @@
 import {counted, score} from '../../format';
-import {isInBase} from '../../study/objectives';
+import {wasForTheBase} from '../../study/deathScenes';
 import {deathDetector, killedYou} from './deathDetector';
 
 const MIN_DEFICIT = 2;
@@ -9,13 +9,13 @@ const TIME_TO_LEAVE_SEC = 5;
 export const deathInLostFight = deathDetector({
   kind: 'death_in_lost_fight',
   title: 'Died in a fight already lost',
-  judge({fight, conceded}) {
+  judge(scene) {
+    const {fight} = scene;
     const afterAllySec = fight?.secAfterAlly ?? 0;
-    // There is nowhere to leave to in a fight for the base.
     return fight &&
       fight.alliesDeadBefore - fight.enemiesDeadBefore >= MIN_DEFICIT &&
       afterAllySec >= TIME_TO_LEAVE_SEC &&
-      !conceded.some(isInBase)
+      !wasForTheBase(scene)
       ? {fight, afterAllySec}
       : null;
   },

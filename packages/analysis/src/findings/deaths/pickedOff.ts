@@ -10,6 +10,8 @@ function isPickOff(scene: DeathScene): boolean {
   return (
     scene.timeSec >= LANING_ENDS_SEC &&
     scene.fight === null &&
+    scene.nearFight === null &&
+    !scene.underSiege &&
     isUntraded(scene)
   );
 }
@@ -24,12 +26,12 @@ export const deathPickedOff = deathDetector({
       company(scene),
     ),
   advice: (
-    {wasTopEarner, chanceBefore, conceded, alliesLost, killer},
+    {wasTopEarner, chanceBefore, conceded, followedAlly, killer},
     {support},
   ) => [
     conceded.some(taken => taken.kind === 'roshan') &&
       'While Roshan is up, one death can hand him over. Stay within reach of your team until he has fallen.',
-    alliesLost.length > 0 &&
+    followedAlly &&
       'When a teammate is caught and you cannot turn it, leave: one death is cheaper than two.',
     wasTopEarner &&
       'You had earned the most gold on your team, so you were the kill they wanted. Farm on your own side until you can see their catch.',

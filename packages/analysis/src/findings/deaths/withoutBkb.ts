@@ -16,10 +16,11 @@ export const deathWithoutBkb = deathDetector({
     if (!fight || boughtSec === null) {
       return null;
     }
+    // A fight that the parse left out may have put it on cooldown.
     const usedIn = (other: StudiedFight): boolean =>
       other.startSec <= timeSec &&
       other.endSec >= timeSec - COOLDOWN_SEC &&
-      (other.parts?.[view.player]?.itemsUsed.includes(BKB) ?? false);
+      (other.parts?.[view.player]?.itemsUsed.includes(BKB) ?? true);
     return view.replay.fights.some(usedIn) ? null : {boughtSec, fight};
   },
   happened: (scene, {boughtSec, fight}) =>

@@ -83,7 +83,25 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'death_bad_trade',
       CARRY,
       script().kill(1795, 9).kill(1800, CARRY).kill(1828, MID),
-      'your team killed Lich, and lost you and Lina',
+      'your team killed Lich, and also lost Lina',
+    ],
+    [
+      'death_in_siege',
+      CARRY,
+      script().building(1790, 'goodguys_tower3_mid').kill(1800, CARRY),
+      'while they were taking buildings in your base',
+    ],
+    [
+      'death_before_fight',
+      CARRY,
+      script().kill(1480, CARRY).fight(1500, [HARD, SOFT, MID]),
+      '20 s before the fight at 25:00, which went 0-3',
+    ],
+    [
+      'death_after_fight',
+      CARRY,
+      script().fight(1500, [HARD, SOFT, MID]).kill(1532, CARRY),
+      '20 s after its last death Pudge killed you',
     ],
     [
       'missed_fight',
@@ -109,7 +127,7 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'unconverted_fight',
       OFFLANE,
       script().fight(1500, [5, 6, 7]),
-      'won a fight 3-0 at 25:12 and had 5 heroes alive against 2',
+      'at 25:00 went 3-0 and left 5 of your heroes alive, you among them, against 2',
     ],
     [
       'unconverted_pick_offs',
@@ -176,6 +194,15 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'a death traded for a tower',
       'death_picked_off',
       script().building(1790, 'badguys_tower2_top').kill(1800, CARRY),
+    ],
+    [
+      'one life for barracks',
+      'death_bad_trade',
+      script()
+        .gold(CARRY, 11, 9000)
+        .gold(5, 11, 9000)
+        .building(2195, 'badguys_range_rax_mid')
+        .kill(2200, CARRY),
     ],
     [
       'a fight missed while dead',
@@ -257,9 +284,7 @@ describe('the ranked list', () => {
     });
     const review = game.review(CARRY);
     expect(review.mistakes.map(mistake => mistake.timeSec)).toEqual([800]);
-    expect(review.whatLostTheGame).toContain(
-      'abandoned by your Rubick (at 16:40)',
-    );
+    expect(review.whatLostTheGame).toContain('Your Rubick abandoned at 16:40');
     expect(game.review(SOFT).habitKind).toBe('abandoning');
   });
 });

@@ -1,10 +1,11 @@
-import type {Mistake} from '@gma/contract';
+import type {Mistake, Outcome} from '@gma/contract';
 import {
   atTimes,
   chance,
   clock,
   counted,
   listed,
+  OUTCOME_VERBS,
   score,
   sentences,
   times,
@@ -17,7 +18,7 @@ import {outcomeFor, scoreFor, swingFor} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import {named, takenBetween, type Objective} from '../../study/objectives';
-import type {ReplayView} from '../../study/playerView';
+import {untimedDeaths, type ReplayView} from '../../study/playerView';
 import type {Decline} from './decline';
 
 /** What happened while a team's chance fell, and the player's part in it. */
@@ -34,9 +35,11 @@ export interface Account extends Decline {
   missedFightSec: number | null;
   /** A listed mistake in it that is neither a death nor that fight. */
   otherMistakeSec: number | null;
+  /** Some deaths of the player's have no time, and may lie in it. */
+  mayHaveDied: boolean;
   ownKills: number;
   /** The player's lane, where the fall began during laning. */
-  lane: 'won' | 'even' | 'lost' | null;
+  lane: Outcome | null;
 }
 
 const MAX_FIGHTS_NAMED = 2;
@@ -94,6 +97,7 @@ export function accountOf(
           timeSec !== missed?.firstDeathSec &&
           !kind.startsWith('death'),
       )?.timeSec ?? null,
+    mayHaveDied: untimedDeaths(view) > 0,
     ownKills: deaths.filter(death => death.killer === player).length,
     lane:
       decline.pace === 'slide' &&
@@ -115,7 +119,7 @@ export function eventsInWords({
   goldLeadFrom,
   goldLeadTo,
   pace,
-}: Account): string | false {
+}: Account): string {
   const worst = lostFights.slice(0, MAX_FIGHTS_NAMED).sort(byTime);
   const fights = listed(
     worst.map(fight => `${score(fight)} at ${clock(fight.timeSec)}`),
@@ -139,8 +143,7 @@ export function eventsInWords({
       conceded.length > 0 && `They took ${named(conceded)}.`,
       showsGold &&
         `Gold earned went from ${lead(goldLeadFrom)} to ${lead(goldLeadTo)}.`,
-    ) ||
-    'No death or building explains it: the fall came from items, levels and how the line-ups scale.'
+    ) || `Your team lost no ${tally ? 'hero or ' : ''}building in that time.`
   );
 }
 
@@ -150,23 +153,20 @@ export function partInWords({
   diedFirst,
   missedFightSec,
   otherMistakeSec,
+  mayHaveDied,
   ownKills,
   lane,
 }: Account): string | false {
-  const laneWords =
-    lane &&
-    {won: 'won your lane', even: 'drew your lane', lost: 'lost your lane'}[
-      lane
-    ];
+  const laneWords = lane && `${OUTCOME_VERBS[lane]} your lane`;
   if (!tally) {
     return laneWords !== null && `You ${laneWords}.`;
   }
   const deeds = [
     laneWords,
-    ownDeathTimes.length > 0 &&
-      `died ${ownDeathTimes.length > 1 ? `${times(ownDeathTimes.length)}, ` : diedFirst ? 'first, ' : ''}${atTimes(ownDeathTimes)}`,
     missedFightSec !== null &&
       `were alive but not in the fight at ${clock(missedFightSec)}`,
+    ownDeathTimes.length > 0 &&
+      `died ${ownDeathTimes.length > 1 ? `${times(ownDeathTimes.length)}, ` : diedFirst ? 'first, ' : ''}${atTimes(ownDeathTimes)}`,
   ].filter(deed => typeof deed === 'string');
   if (
     ownDeathTimes.length === 0 &&
@@ -174,7 +174,11 @@ export function partInWords({
     lane !== 'lost'
   ) {
     const kills = ownKills > 0 ? [`took ${counted(ownKills, 'kill')}`] : [];
-    const part = listed([...deeds, 'did not die', ...kills]);
+    const part = listed([
+      ...deeds,
+      mayHaveDied ? 'had no recorded death' : 'did not die',
+      ...kills,
+    ]);
     return otherMistakeSec === null
       ? `The replay shows no fault of yours in it: you ${part}.`
       : `You ${part}, but see the mistake at ${clock(otherMistakeSec)}.`;

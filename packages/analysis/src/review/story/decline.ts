@@ -6,8 +6,8 @@ type Point = Curve[number];
 
 /** A stretch over which a team's chance fell. */
 export interface Decline {
-  /** `turn`: a few minutes decided it. `slide`: no few minutes did. */
-  pace: 'turn' | 'slide';
+  /** `turn`: a few minutes decided it. `slide`: no few minutes did. `finish`: it ended while still open. */
+  pace: 'turn' | 'slide' | 'finish';
   from: Point;
   to: Point;
 }
@@ -22,7 +22,7 @@ export const STILL_IN_IT = 0.33;
 export const LEVEL = 0.45;
 const GONE = 0.12;
 
-/** How a lost game was lost: the steepest drop that was never made good, or else the slow slide. */
+/** How a lost game was lost: the steepest drop that was never made good, or else its last minutes or the slow slide. */
 export function fatalDecline(curve: Curve): Decline {
   let ceiling = 0;
   const highestLater = curve.map(() => 0);
@@ -40,6 +40,13 @@ export function fatalDecline(curve: Curve): Decline {
   if (turn && turn.from.p - turn.to.p >= MIN_TURN) {
     return turn;
   }
+  const last = at(curve, curve.length - 1);
+  if (last.p >= STILL_IN_IT) {
+    const from = curve.find(
+      point => point.timeSec >= last.timeSec - MAX_TURN_SEC,
+    );
+    return {pace: 'finish', from: from ?? last, to: last};
+  }
   const from =
     curve.findLast(point => point.p >= Math.min(LEVEL, ceiling)) ??
     at(curve, 0);
@@ -48,7 +55,7 @@ export function fatalDecline(curve: Curve): Decline {
       point.timeSec > from.timeSec &&
       Math.max(point.p, at(highestLater, index)) < GONE,
   );
-  return {pace: 'slide', from, to: gone ?? at(curve, curve.length - 1)};
+  return {pace: 'slide', from, to: gone ?? last};
 }
 
 /** The lowest chance after laning: no game is nearly lost before that. */

@@ -27,6 +27,7 @@ import {scoreboardStory} from './scoreboardStory';
 type Story = Pick<ReviewContent, 'whatLostTheGame' | 'turningPoint'>;
 
 const FAVOURED = 0.7;
+const RECOVERED = 0.6;
 const UNDERDOG = 0.42;
 const NEARLY_LOST = 0.25;
 const REAL_SCARE = 0.15;
@@ -34,7 +35,7 @@ const LONG_BEHIND_SEC = 240;
 const LOST_LANES_GOLD = 1000;
 const MIN_DIP = 0.05;
 
-/** Both teams' players share a curve, so its declines are searched for once. */
+/** A team's five players share a curve, so its declines are searched for once. */
 const DECLINES = new WeakMap<Curve, Decline | null>();
 
 /** What lost the game, or in a win what nearly did. */
@@ -59,7 +60,7 @@ export function storyOf(
   if (abandon !== null && (atAbandon === undefined || atAbandon.p > 0.15)) {
     const standing =
       atAbandon !== undefined &&
-      `Your team's chance was ${chance(atAbandon.p)} until then.`;
+      `Your team's chance was ${chance(atAbandon.p)} at that point.`;
     return {
       whatLostTheGame: sentences(
         abandon,
@@ -87,7 +88,7 @@ export function storyOf(
     );
   }
   const decline = DECLINES.get(curve);
-  if (!decline || decline.from.p - decline.to.p < MIN_DIP) {
+  if (!decline || !isTelling(decline, view)) {
     return {
       whatLostTheGame: sentences(noDecline(curve, result), abandon),
       turningPoint: null,
@@ -114,6 +115,13 @@ export function storyOf(
   };
 }
 
+/** A finish is the story even with no fall in it, provided that the replay reaches the end. */
+function isTelling({pace, from, to}: Decline, {match}: ReplayView): boolean {
+  return pace === 'finish'
+    ? to.timeSec === match.durationSec
+    : from.p - to.p >= MIN_DIP;
+}
+
 /** Traces the loss back to where the team stood before it: well ahead, or behind for an earlier reason. */
 function leadUp(
   {from, pace}: Decline,
@@ -129,7 +137,7 @@ function leadUp(
     return 'The line-ups put your team behind from the horn.';
   }
   const levelSec = before.findLast(point => point.p >= LEVEL)?.timeSec ?? 0;
-  if (pace === 'slide' || from.timeSec - levelSec < LONG_BEHIND_SEC) {
+  if (pace !== 'turn' || from.timeSec - levelSec < LONG_BEHIND_SEC) {
     return false;
   }
   const goldLead = goldLeadAt(view, LANING_ENDS_SEC);
@@ -139,6 +147,9 @@ function leadUp(
 }
 
 function lossInWords(decline: Decline): string {
+  if (decline.pace === 'finish') {
+    return `The game was still open when it ended: in the last minutes your chance went ${swingInWords(decline)}.`;
+  }
   if (decline.pace === 'slide') {
     return `No single moment lost it: your chance slid ${swingInWords(decline)}.`;
   }
@@ -161,7 +172,7 @@ function scareInWords(
   if (lowest < STILL_IN_IT || decline.from.p - decline.to.p >= REAL_SCARE) {
     return `The biggest scare came when ${swing}.`;
   }
-  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In the worst stretch past the lanes, ${swing}.`;
+  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In its worst stretch, ${swing}.`;
 }
 
 /** How a game that was nearly lost came back. */
@@ -174,9 +185,15 @@ function recovery(
   if (low.p >= STILL_IN_IT) {
     return false;
   }
+  const backSec =
+    curve.find(({timeSec, p}) => timeSec > low.timeSec && p >= RECOVERED)
+      ?.timeSec ?? Infinity;
   const best = maxBy(
     replay.fights.filter(
-      fight => fight.lastDeathSec >= low.timeSec && fight.winner === side,
+      fight =>
+        fight.lastDeathSec >= low.timeSec &&
+        fight.firstDeathSec <= backSec &&
+        fight.winner === side,
     ),
     fight => swingFor(fight, side),
   );

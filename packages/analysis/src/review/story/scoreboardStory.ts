@@ -1,7 +1,7 @@
 import type {Result, Side} from '@gma/contract';
 import {counted, sentences, whole} from '../../format';
 import {roleName} from '../../game/roles';
-import {otherSide, teamOf} from '../../match/sides';
+import {hasAbandon, otherSide, teamOf} from '../../match/sides';
 import type {MatchPlayer} from '../../match/types';
 import {at, sumBy} from '../../numbers';
 import {heroOf, type PlayerView} from '../../study/playerView';
@@ -34,6 +34,7 @@ export function scoreboardStory(
     `Your team took ${counted(kills, 'kill')} to their ${theirKills}, and earned ${whole(Math.abs(goldLead))} gold a minute ${goldLead < 0 ? 'less' : 'more'} than them.`,
     result === 'loss' &&
       kills > theirKills &&
+      !hasAbandon(match) &&
       'The kills were there, so look at what your team did with them.',
     deaths > 0 &&
       `You had ${line.deaths || 'none'} of its ${counted(deaths, 'death')}.`,

@@ -14,7 +14,8 @@ const MAX_Z = 2.5;
 
 /**
  * The player's best figures against their peers, up to `most`. If fewer than `least` deserve praise,
- * the next best are added and called what they are. Figures like the `spent` ones are left out.
+ * the next best are added and called what they are. The `spent` figures are left out,
+ * and those like them are used only to make up `least`.
  */
 export function bestFigures(
   view: PlayerView,
@@ -22,10 +23,13 @@ export function bestFigures(
   most: number,
   spent: (MetricName | undefined)[],
 ): Strength[] {
+  const spentThemes = MERITS.filter(merit => spent.includes(merit.metric)).map(
+    merit => merit.theme,
+  );
   const ranked = MERITS.flatMap(merit => {
     const standing = view.standings[merit.metric];
     const weight = merit.weight[view.support ? 1 : 0];
-    if (!standing || weight === 0) {
+    if (!standing || weight === 0 || spent.includes(merit.metric)) {
       return [];
     }
     const z = METRICS[merit.metric].higherIsBetter ? standing.z : -standing.z;
@@ -35,23 +39,22 @@ export function bestFigures(
     return {
       merit,
       standing,
+      isFresh: !spentThemes.includes(merit.theme),
       z: counts ? sure : Math.min(z, LEVEL_Z),
       rank: counts ? (z > 0 ? Math.min(z, MAX_Z) * weight : z / weight) : -100,
     };
   }).sort(
     (a, b) =>
-      Number(b.z >= PRAISE_Z) - Number(a.z >= PRAISE_Z) || b.rank - a.rank,
+      Number(b.isFresh) - Number(a.isFresh) ||
+      Number(b.z >= PRAISE_Z) - Number(a.z >= PRAISE_Z) ||
+      b.rank - a.rank,
   );
-  const themes = new Set(
-    MERITS.filter(merit => spent.includes(merit.metric)).map(
-      merit => merit.theme,
-    ),
-  );
+  const themes = new Set<string>();
   const best: Strength[] = [];
-  for (const {merit, standing, z} of ranked) {
+  for (const {merit, standing, isFresh, z} of ranked) {
     if (
       themes.has(merit.theme) ||
-      best.length >= (z >= PRAISE_Z ? most : least)
+      best.length >= (isFresh && z >= PRAISE_Z ? most : least)
     ) {
       continue;
     }
@@ -63,7 +66,7 @@ export function bestFigures(
         ? {kind: merit.metric, title: merit.title, text: figure, moment: null}
         : {
             kind: 'steady',
-            title: `${merit.label} ${z > -LEVEL_Z ? 'a little above' : z > LEVEL_Z ? 'level with' : 'came closest to'} your peers`,
+            title: `${merit.label}: ${z > -LEVEL_Z ? 'ahead of your peers' : z > LEVEL_Z ? 'level with your peers' : 'among your better figures'}`,
             text: figure,
             moment: null,
           },

@@ -8,10 +8,11 @@ import {bestMoments} from './moments';
 const MIN_STRENGTHS = 2;
 const MAX_STRENGTHS = 4;
 
+/** `faults` are the kinds of habit that the review criticises, so that it praises nothing like them. */
 export function strengthsOf(
   view: PlayerView,
   mistakeTimes: readonly number[],
-  habitKind: string,
+  faults: readonly string[],
 ): Strength[] {
   const found = view.replay ? bestMoments(view, mistakeTimes) : [];
   const lane = view.replay && view.lane?.outcome === 'won' ? view.lane : null;
@@ -29,7 +30,10 @@ export function strengthsOf(
       view,
       MIN_STRENGTHS - found.length,
       MAX_STRENGTHS - found.length,
-      [habitByKind(habitKind)?.metric, lane ? 'lastHitsAt10' : undefined],
+      [
+        ...faults.map(kind => habitByKind(kind)?.metric),
+        lane ? 'lastHitsAt10' : undefined,
+      ],
     ),
   ];
 }

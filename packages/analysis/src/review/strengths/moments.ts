@@ -5,7 +5,7 @@ import {outcomeFor, scoreFor} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {named, takenBetween} from '../../study/objectives';
 import {heroOf, type ReplayView} from '../../study/playerView';
-import {pointsLost, priceOf} from '../../study/price';
+import {pointsGained, priceFor, priceOf, type Price} from '../../study/price';
 import {PRICE_WINDOW_SEC} from '../../winProbability';
 import {isSameMoment} from '../mistakes';
 
@@ -13,6 +13,8 @@ interface GoodMoment {
   kind: string;
   title: string;
   timeSec: number;
+  /** Without one, it is priced over 30 s like a mistake. */
+  price?: Price;
   text(): string;
 }
 
@@ -24,7 +26,7 @@ const BUYBACK_EFFECT_SEC = 45;
 const BIG_SHARE = {core: 0.27, support: 0.17};
 const BIG_HEAL = 800;
 
-/** The player's best moments, priced like mistakes, and never one that is listed as a mistake too. */
+/** The player's best moments, and never one that is listed as a mistake too. */
 export function bestMoments(
   view: ReplayView,
   mistakeTimes: readonly number[],
@@ -37,8 +39,9 @@ export function bestMoments(
   ]
     .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
     .map(moment => {
-      const price = priceOf(view.replay, view.side, moment.timeSec);
-      return {moment, price, wpGain: -pointsLost(price)};
+      const price =
+        moment.price ?? priceOf(view.replay, view.side, moment.timeSec);
+      return {moment, price, wpGain: pointsGained(price)};
     })
     .filter(({wpGain}) => wpGain >= MIN_POINTS)
     .sort((a, b) => b.wpGain - a.wpGain);
@@ -107,6 +110,7 @@ function wonFights(view: ReplayView): GoodMoment[] {
           ? 'Sustained a won fight'
           : 'A big part in a won fight',
       timeSec: fight.firstDeathSec,
+      price: priceFor(view.side, fight.chance),
       text: () =>
         sentences(
           `In a fight that went ${score(scoreFor(fight, view.side))}, you ${listed(deeds())}.`,
@@ -116,21 +120,23 @@ function wonFights(view: ReplayView): GoodMoment[] {
   });
 }
 
-/** The gain is the team's, so the account says who else fell in its 30 s. */
-function alsoFell(
-  view: ReplayView,
-  timeSec: number,
-  victim: number,
-): string | false {
-  const others = view.replay.deaths.filter(
-    death =>
-      death.player !== victim &&
-      death.timeSec >= timeSec &&
-      death.timeSec <= timeSec + PRICE_WINDOW_SEC,
-  );
-  return (
-    others.length > 0 &&
-    `${listed(others.map(death => heroOf(view, death.player)))} fell too.`
+/** The gain is the team's, so the account names all who fell in its 30 s. */
+function killsInWords(view: ReplayView, timeSec: number): string {
+  const fallen = (byPlayer: boolean): string =>
+    listed(
+      view.replay.deaths
+        .filter(
+          death =>
+            (death.killer === view.player) === byPlayer &&
+            death.timeSec >= timeSec &&
+            death.timeSec <= timeSec + PRICE_WINDOW_SEC,
+        )
+        .map(death => heroOf(view, death.player)),
+    );
+  const others = fallen(false);
+  return sentences(
+    `You killed ${fallen(true)}, and your team lost nobody for it.`,
+    others !== '' && `${others} fell too.`,
   );
 }
 
@@ -147,14 +153,13 @@ function pickOffs(view: ReplayView): GoodMoment[] {
             Math.abs(death.timeSec - kill.timeSec) <= PRICE_WINDOW_SEC,
         ),
     )
-    .map(({timeSec, player: victim}) => ({
+    .map(({timeSec}) => ({
       kind: 'clean_kill',
       title: 'A clean kill',
       timeSec,
       text: () =>
         sentences(
-          `You killed ${heroOf(view, victim)}, and your team lost nobody for it.`,
-          alsoFell(view, timeSec, victim),
+          killsInWords(view, timeSec),
           followUp(view, timeSec, timeSec),
         ),
     }));

@@ -1,0 +1,96 @@
+import {describe, expect, test} from 'vitest';
+import {CARRY, ENEMY, HARD, MID, OFFLANE, script, SOFT} from './script';
+
+const PUDGE_AS_SUPPORT = [8, 25, 2, 14, 26, 18, 13, 29, 86, 31];
+const mistakeAt = (game, player, timeSec) =>
+  game.review(player).mistakes.find(mistake => mistake.timeSec === timeSec);
+
+describe('a pick-off', () => {
+  test.each([
+    ['in a siege', script().building(1790, 'goodguys_tower3_mid')],
+    ['just after a fight', script().fight(1768, [HARD, SOFT, MID])],
+    ['just before a fight', script().fight(1820, [HARD, SOFT, MID])],
+  ])('is not a death %s', (_, game) => {
+    const {reading} = game
+      .kill(1800, CARRY)
+      .study()
+      .habits[CARRY].find(({habit}) => habit.kind === 'caught_alone');
+    expect(reading.value).toBe(0);
+  });
+
+  test('is blamed on a rescue only if the teammate fell first', () => {
+    const game = script().kill(1500, CARRY).kill(1510, MID);
+    expect(mistakeAt(game, MID, 1510).advice).toContain('teammate is caught');
+    expect(mistakeAt(game, CARRY, 1500).advice).not.toContain('is caught');
+  });
+});
+
+describe('advice', () => {
+  test('tells no melee hero to cast from range', () => {
+    const advice = game =>
+      mistakeAt(game.fight(1500, [MID, SOFT, HARD]), SOFT, 1506).advice;
+    expect(advice(script())).toContain('longest range');
+    expect(advice(script({heroes: PUDGE_AS_SUPPORT}))).not.toContain('range');
+  });
+
+  test('tells nobody who was defending the base to fight under a tower', () => {
+    const game = script()
+      .gold(5, 11, 5000)
+      .fight(1800, [MID, OFFLANE, HARD])
+      .building(1830, 'goodguys_melee_rax_mid');
+    expect(mistakeAt(game, OFFLANE, 1806).advice).toContain('base at stake');
+  });
+});
+
+describe('what lost the game', () => {
+  test('is its last minutes, if the chance never fell', () => {
+    const game = script()
+      .gold(CARRY, 11, 15_000)
+      .kill(2350, CARRY)
+      .building(2380, 'goodguys_tower4');
+    expect(game.review(CARRY).whatLostTheGame).toMatch(
+      /still open when it ended.*at 40:00.*a tier 4 tower.*you died at 39:10/,
+    );
+  });
+
+  test('does not say that a player with an untimed death did not die', () => {
+    const game = script().fight(1800, [HARD, SOFT, MID, OFFLANE]);
+    ENEMY.forEach(enemy => game.gold(enemy, 31, 3000));
+    game.players[CARRY].deaths = 1;
+    expect(game.review(CARRY).whatLostTheGame).toContain('no recorded death');
+  });
+
+  test('credits a comeback to no fight that came after it', () => {
+    const game = script()
+      .gold(5, 12, 6000)
+      .gold(CARRY, 18, 12_000)
+      .fight(2100, [5, 6, 7]);
+    game.payload.radiant_win = true;
+    const {verdict, whatLostTheGame} = game.review(CARRY);
+    expect(verdict).toContain('A comeback');
+    expect(whatLostTheGame).not.toContain('35:00');
+  });
+});
+
+test("a player's two kills are both called theirs", () => {
+  const game = script().kill(900, 5, CARRY).kill(910, 9, CARRY);
+  expect(game.review(CARRY).strengths[0].text).toBe(
+    'You killed Sven and Lich, and your team lost nobody for it.',
+  );
+});
+
+test('the fight notes repeat no sentence of the fight list', () => {
+  const game = script().fight(1200, [5, 6, 7]).fight(1800, [HARD, SOFT, MID]);
+  const {fights, fightNotes} = game.review(CARRY);
+  expect(fightNotes).toMatch(/won 1 and lost 1\..*20:00: 3-0.*30:00: 0-3/);
+  fights.forEach(({part}) => expect(fightNotes).not.toContain(part));
+});
+
+test('a Turbo scoreboard promises no win chance', () => {
+  const game = script();
+  game.payload.game_mode = 23;
+  game.players.forEach(player => delete player.gold_t);
+  expect(game.review(CARRY).caveats).toContain(
+    'Turbo: your figures are compared only with Turbo.',
+  );
+});
