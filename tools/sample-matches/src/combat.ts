@@ -1,14 +1,13 @@
-import {at, levelAtXp, otherSide, respawnSec} from '@gma/analysis';
+import {
+  at,
+  LANING_ENDS_SEC,
+  levelAtXp,
+  otherSide,
+  respawnSec,
+} from '@gma/analysis';
 import type {Side} from '@gma/contract';
 import {advanceTo} from './farm';
-import {
-  aliveOn,
-  byPosition,
-  laneOf,
-  LANING_ENDS_SEC,
-  type Game,
-  type Player,
-} from './game';
+import {aliveOn, byPosition, laneOf, type Game, type Player} from './game';
 
 // Relative weights for each position.
 const KILLING = [2.7, 2.5, 1.6, 1.1, 0.9];

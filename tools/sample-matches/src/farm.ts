@@ -1,5 +1,5 @@
-import {at} from '@gma/analysis';
-import {byPosition, LANING_ENDS_SEC, type Game, type Player} from './game';
+import {at, LANING_ENDS_SEC} from '@gma/analysis';
+import {byPosition, type Game, type Player} from './game';
 
 // Per minute alive, for each position, in each ten minutes of the game.
 const LAST_HITS = [

@@ -63,8 +63,6 @@ export interface Game extends Fixture {
   objectives: Objective[];
 }
 
-export const LANING_ENDS_SEC = 600;
-
 export function byPosition<T>(row: readonly T[], player: Player): T {
   return at(row, player.position - 1);
 }

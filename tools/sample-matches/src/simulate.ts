@@ -1,8 +1,8 @@
-import {otherSide} from '@gma/analysis';
+import {LANING_ENDS_SEC, otherSide} from '@gma/analysis';
 import type {Side} from '@gma/contract';
 import {buyBack, pickOff, teamFight} from './combat';
 import {advanceTo, sample} from './farm';
-import {aliveOn, LANING_ENDS_SEC, radiantLead, type Game} from './game';
+import {aliveOn, radiantLead, type Game} from './game';
 import {lineupOf} from './lineup';
 import type {Fixture} from './schedule';
 import {finish, takeObjective} from './siege';
