@@ -1,10 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {findBrowser, NO_BROWSER} from './scripts/lib/browser.js';
-
-const executablePath = findBrowser();
-if (!executablePath) {
-  throw new Error(NO_BROWSER);
-}
+import {findBrowser} from './scripts/lib/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,7 +8,7 @@ export default defineConfig({
   expect: {timeout: 20_000},
   reporter: 'list',
   use: {
-    launchOptions: {executablePath},
+    launchOptions: {executablePath: findBrowser()},
     viewport: {width: 390, height: 844},
     locale: 'en-US',
     timezoneId: 'Europe/Berlin',

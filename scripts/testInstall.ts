@@ -12,7 +12,6 @@ import {
 } from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {createInterface} from 'node:readline';
 import {pathToFileURL} from 'node:url';
 import {ReviewContent} from '@gma/contract';
 import {at} from '@gma/analysis';
@@ -21,6 +20,8 @@ import {
   sampleHistory,
   samplePayload,
 } from '@gma/sample-matches';
+import {announcedUrl} from '../tools/announcedUrl';
+import {clientOf} from '../tools/client';
 import {npm, ROOT} from './lib/npm.js';
 
 const GMA = 'node_modules/.bin/gma';
@@ -76,33 +77,15 @@ async function checkServe(cwd: string): Promise<void> {
     const [, script] = /<script[^>]* src="([^"]+)"/.exec(page) ?? [];
     assert(script, 'The page loads no script');
     assert.doesNotMatch(await textAt(url, script), /^<!doctype/i);
-    await textAt(url, '/session', {
-      method: 'POST',
-      headers: {'content-type': 'application/json'},
-      body: JSON.stringify({playerId: accountId}),
-    });
+    await clientOf(url).signIn(accountId);
   } finally {
     server.kill();
   }
   assert.deepEqual(await exited, [0, null]);
 }
 
-async function announcedUrl(output: NodeJS.ReadableStream): Promise<string> {
-  for await (const line of createInterface(output)) {
-    const [, url] = /ready at (\S+)/.exec(line) ?? [];
-    if (url) {
-      return url;
-    }
-  }
-  throw new Error('gma serve ended without an address');
-}
-
-async function textAt(
-  origin: string,
-  path: string,
-  init?: RequestInit,
-): Promise<string> {
-  const response = await fetch(new URL(path, origin), init);
+async function textAt(origin: string, path: string): Promise<string> {
+  const response = await fetch(new URL(path, origin));
   assert(response.ok, `${path} answered ${response.status}`);
   return response.text();
 }

@@ -1,4 +1,4 @@
-import {execFile} from 'node:child_process';
+import {execFile, spawnSync} from 'node:child_process';
 import {once} from 'node:events';
 import {chownSync, existsSync, mkdtempSync, readdirSync, rmSync} from 'node:fs';
 import {createServer, type AddressInfo} from 'node:net';
@@ -14,8 +14,8 @@ export interface Postgres {
   url: string;
   /** Ends it as a crash would, and starts it again on the same port and data. */
   restart(): Promise<void>;
-  /** Also deletes its data. */
-  stop(): Promise<void>;
+  /** Also deletes its data. The end of this process does the same. */
+  stop(): void;
 }
 
 /** A throw-away cluster of Debian's PostgreSQL, on a free loopback port. Settings are `name=value`. */
@@ -28,11 +28,9 @@ export async function startPostgres(
   if (owner) {
     chownSync(folder, owner.uid, owner.gid);
   }
+  const asOwner = {...owner, cwd: folder};
   const call = (program: string, ...args: string[]): Promise<unknown> =>
-    run(join(programs, program), ['--pgdata', folder, ...args], {
-      ...owner,
-      cwd: folder,
-    });
+    run(join(programs, program), ['--pgdata', folder, ...args], asOwner);
 
   const port = await freePort();
   const start = (): Promise<unknown> =>
@@ -42,33 +40,36 @@ export async function startPostgres(
       `--log=${join(folder, 'log')}`,
       `--options=-h 127.0.0.1 -p ${port} -c unix_socket_directories= -c max_connections=200 ${settings.map(each => `-c ${each}`).join(' ')}`,
     );
-  const halt = (): Promise<unknown> =>
-    call('pg_ctl', 'stop', '--mode=immediate');
-  const remove = (): void => rmSync(folder, {recursive: true, force: true});
-
-  try {
-    await call(
-      'initdb',
-      '--username=postgres',
-      '--auth=trust',
-      '--encoding=UTF8',
-      '--locale=C.UTF-8',
-      '--no-sync',
+  // Synchronous, so that it can run as this process exits: Ctrl-C does not reach the cluster.
+  const halt = (): unknown =>
+    spawnSync(
+      join(programs, 'pg_ctl'),
+      ['stop', '--pgdata', folder, '--mode=immediate'],
+      asOwner,
     );
-    await start();
-  } catch (error) {
-    remove();
-    throw error;
+  function stop(): void {
+    process.off('exit', stop);
+    halt();
+    rmSync(folder, {recursive: true, force: true});
   }
+  process.on('exit', stop);
+
+  await call(
+    'initdb',
+    '--username=postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--locale=C.UTF-8',
+    '--no-sync',
+  );
+  await start();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     async restart() {
-      await halt();
+      halt();
       await start();
     },
-    async stop() {
-      await halt().finally(remove);
-    },
+    stop,
   };
 }
 

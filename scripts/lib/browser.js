@@ -6,7 +6,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const MAC_CHROME =
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-export const NO_BROWSER =
+const NO_BROWSER =
   'The browser tests need Chromium, and none was found. Get it with "npx playwright install chromium" ' +
   'or your package manager ("apt install chromium"), or set CHROMIUM_PATH to a Chrome or Chromium program.';
 
@@ -20,5 +20,9 @@ export function findBrowser() {
         ...NAMES.flatMap(name => folders.map(folder => join(folder, name))),
         MAC_CHROME,
       ];
-  return candidates.find(path => existsSync(path));
+  const found = candidates.find(path => existsSync(path));
+  if (!found) {
+    throw new Error(NO_BROWSER);
+  }
+  return found;
 }

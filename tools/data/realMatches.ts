@@ -19,27 +19,30 @@ export interface RealMatch {
   kind: 'amateur' | 'pub' | 'pro';
 }
 
-/** Every usable match in the given folders. */
-export function loadRealMatches(...folders: RealFolder[]): RealMatch[] {
+export function listRealFiles(folder: RealFolder): string[] {
   if (!HAS_REAL_DATA) {
     throw new Error(
       `No real matches in ${REAL_DATA_DIR}. Set GMA_REAL_DATA to the folder that holds index.csv.`,
     );
   }
+  return listMatchFiles(join(REAL_DATA_DIR, folder));
+}
+
+/** Every usable match in the given folders. */
+export function loadRealMatches(...folders: RealFolder[]): RealMatch[] {
+  const paths = folders.flatMap(listRealFiles);
   const kinds = readKinds();
-  return folders
-    .flatMap(folder => listMatchFiles(join(REAL_DATA_DIR, folder)))
-    .flatMap(path => {
-      try {
-        const match = readMatchFile(path);
-        return [{match, path, kind: kinds.get(match.id) ?? 'pro'}];
-      } catch (error) {
-        if (error instanceof MatchFileError) {
-          return [];
-        }
-        throw error;
+  return paths.flatMap(path => {
+    try {
+      const match = readMatchFile(path);
+      return [{match, path, kind: kinds.get(match.id) ?? 'pro'}];
+    } catch (error) {
+      if (error instanceof MatchFileError) {
+        return [];
       }
-    });
+      throw error;
+    }
+  });
 }
 
 export function realMatchPath(folder: RealFolder, matchId: number): string {

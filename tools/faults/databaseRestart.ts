@@ -1,6 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {GoalList} from '@gma/contract';
-import {forAll, Refusal, until, withArena, type Arena} from './crowd';
+import {DAY_MS} from '../../apps/server/src/core/clock';
+import {Refusal} from '../client';
+import {withArena, type Arena} from './arena';
+import {forAll, until} from './pacing';
 import {
   askForReviews,
   awaitImports,
@@ -8,7 +11,7 @@ import {
   problemsOf,
   regulars,
   type Regular,
-} from './history';
+} from './regulars';
 
 const PLAYERS = 60;
 const GOALS_EACH = 8;
@@ -22,7 +25,7 @@ export function restartDatabaseUnderLoad(): Promise<string[]> {
     const players = await regulars(arena, {
       players: PLAYERS,
       games: 4,
-      lastAt: Date.now() - 86_400_000,
+      lastAt: Date.now() - DAY_MS,
     });
     const tally = {goals: 0, unavailable: 0, hasEnded: false};
     const load = forAll(players, player => play(arena, player, tally)).finally(

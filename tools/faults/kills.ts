@@ -1,22 +1,23 @@
+import {sumBy} from '@gma/analysis';
 import {MatchPage, ReportList, type WeeklyReport} from '@gma/contract';
-import {forAll, until, withArena, type Arena, type DatabaseKind} from './crowd';
+import {DAY_MS} from '../../apps/server/src/core/clock';
+import {withArena, type Arena, type DatabaseKind} from './arena';
+import {forAll, until} from './pacing';
 import {
   askForReviews,
   awaitImports,
   checkReviews,
   countInInbox,
+  importedRegulars,
   importOf,
   problemsOf,
   regulars,
   startImports,
   type Regular,
-} from './history';
+} from './regulars';
 
-const DAY_MS = 86_400_000;
 const QUIET = {LOG_LEVEL: 'error'};
 const TOO_LATE = 'The work had ended before the kill, so the run shows nothing';
-
-const total = (counts: number[]): number => counts.reduce((a, b) => a + b, 0);
 
 /** Imports that were acknowledged must end with each game once, unasked. */
 export function killDuringImports(database: DatabaseKind): Promise<string[]> {
@@ -29,7 +30,7 @@ export function killDuringImports(database: DatabaseKind): Promise<string[]> {
     for (const share of [0.1, 0.4]) {
       await until('games to be stored', async () => {
         const statuses = await forAll(players, each => importOf(arena, each));
-        stored = total(statuses.map(status => status.imported));
+        stored = sumBy(statuses, status => status.imported);
         return stored >= share * all;
       });
       await arena.crash();
@@ -54,15 +55,13 @@ export function killDuringImports(database: DatabaseKind): Promise<string[]> {
 
 export function killDuringReviews(database: DatabaseKind): Promise<string[]> {
   async function run(arena: Arena): Promise<string[]> {
-    const players = await regulars(arena, {
+    const players = await importedRegulars(arena, {
       players: 60,
       games: 4,
       lastAt: Date.now() - DAY_MS,
     });
-    await startImports(arena, players);
-    await awaitImports(arena, players);
     const acknowledged = (): number =>
-      total(players.map(player => player.reviewIds.size));
+      sumBy(players, player => player.reviewIds.size);
 
     const asking = forAll(players, player => askForReviews(arena, player)).then(
       () => [TOO_LATE],
@@ -93,13 +92,11 @@ export function killDuringMonday(database: DatabaseKind): Promise<string[]> {
   async function run(arena: Arena): Promise<string[]> {
     const joinedAt = Date.now() - 8 * DAY_MS;
     await arena.setClock(new Date(joinedAt));
-    const players = await regulars(arena, {
+    const players = await importedRegulars(arena, {
       players: 200,
       games: 2,
       lastAt: joinedAt,
     });
-    await startImports(arena, players);
-    await awaitImports(arena, players);
     async function reportsOf({token}: Regular): Promise<WeeklyReport[]> {
       return ReportList.parse(await arena.call(token, 'GET', '/reports'))
         .reports;

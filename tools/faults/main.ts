@@ -1,10 +1,13 @@
 import {chosenSteps} from '../steps';
-import type {DatabaseKind, FaultRun} from './crowd';
+import type {DatabaseKind} from './arena';
 import {restartDatabaseUnderLoad} from './databaseRestart';
 import {killDuringImports, killDuringMonday, killDuringReviews} from './kills';
 import {failPushes} from './notifications';
 
 const SHOWN_PROBLEMS = 20;
+
+/** Returns what went wrong. */
+type FaultRun = () => Promise<string[]>;
 
 const onBoth = (
   name: string,

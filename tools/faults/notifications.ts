@@ -1,22 +1,17 @@
 import {createHash} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {Inbox, Session} from '@gma/contract';
+import {Inbox} from '@gma/contract';
+import {DAY_MS} from '../../apps/server/src/core/clock';
 import {
   startApnsStandIn,
   wasDelivered,
   type Answer,
+  type ApnsStandIn,
   type SeenPush,
 } from './apnsStandIn';
-import {
-  forAll,
-  gather,
-  groupsOf,
-  until,
-  withArena,
-  type Arena,
-  type Player,
-} from './crowd';
-import {problemsOf} from './history';
+import {withArena, type Arena} from './arena';
+import {forAll, groupsOf, until} from './pacing';
+import {importedRegulars, problemsOf, type Regular} from './regulars';
 
 const FRIENDS = 50;
 const FOLLOWERS_EACH = 20;
@@ -27,10 +22,8 @@ const FAULTS: Answer[] = [403, 403, 429, 429, 429, 500, 500, 500, 500];
 const FAULT_CYCLE = 30;
 const CUT_EVERY = 97;
 
-const tokenOf = (phone: string, {accountId}: Player): string =>
+const tokenOf = (phone: string, {accountId}: Regular): string =>
   createHash('sha256').update(`${phone}/${accountId}`).digest('hex');
-
-type Apns = Awaited<ReturnType<typeof startApnsStandIn>>;
 
 const deadTokens = new Set<string>();
 
@@ -52,12 +45,12 @@ export async function failPushes(): Promise<string[]> {
   ).finally(apns.close);
 }
 
-async function run(arena: Arena, apns: Apns): Promise<string[]> {
-  const players = await gather(
-    arena,
-    FRIENDS * (1 + FOLLOWERS_EACH),
-    new Date(Date.now() - 86_400_000),
-  );
+async function run(arena: Arena, apns: ApnsStandIn): Promise<string[]> {
+  const players = await importedRegulars(arena, {
+    players: FRIENDS * (1 + FOLLOWERS_EACH),
+    games: 1,
+    lastAt: Date.now() - DAY_MS,
+  });
   const friends = players.slice(0, FRIENDS);
   const followers = players.slice(FRIENDS);
   await forAll([...followers.entries()], ([index, follower]) =>
@@ -96,11 +89,11 @@ async function run(arena: Arena, apns: Apns): Promise<string[]> {
 
 async function equip(
   arena: Arena,
-  follower: Player,
-  friend: Player | undefined,
+  follower: Regular,
+  friend: Regular | undefined,
   index: number,
 ): Promise<void> {
-  const {token, accountId: playerId} = follower;
+  const {token, accountId} = follower;
   const register = (session: string, phone: string): Promise<unknown> =>
     arena.call(session, 'PUT', '/notifications/device', {
       token: tokenOf(phone, follower),
@@ -108,16 +101,16 @@ async function equip(
   await arena.call(token, 'POST', '/friends', {playerId: friend?.accountId});
   await register(token, 'new');
   if (index % DEAD_TOKEN_EVERY === 0) {
-    const second = await arena.call('', 'POST', '/session', {playerId});
-    await register(Session.parse(second).token, 'old');
+    const second = await arena.signIn(accountId);
+    await register(second.token, 'old');
     deadTokens.add(tokenOf('old', follower));
   }
 }
 
 async function check(
   arena: Arena,
-  apns: Apns,
-  follower: Player,
+  apns: ApnsStandIn,
+  follower: Regular,
 ): Promise<string[]> {
   const items = Inbox.parse(
     await arena.call(follower.token, 'GET', '/notifications'),
@@ -136,8 +129,8 @@ async function check(
 /** Once a token's 410 has been heard, a later notification must not be sent to it. */
 async function checkDeadTokens(
   arena: Arena,
-  apns: Apns,
-  followers: Player[],
+  apns: ApnsStandIn,
+  followers: Regular[],
 ): Promise<string[]> {
   const owners = followers.filter(each => deadTokens.has(tokenOf('old', each)));
   const fire = async (kind: string): Promise<SeenPush[]> => {

@@ -4,15 +4,15 @@ import {
   Inbox,
   MatchDetail,
   Review,
-  Session,
   User,
   type NotificationKind,
 } from '@gma/contract';
-import {forAll, groupsOf, Refusal, until, type Arena} from './crowd';
+import {HOUR_MS} from '../../apps/server/src/core/clock';
+import {Refusal} from '../client';
+import type {Arena} from './arena';
+import {forAll, groupsOf, until} from './pacing';
 
-const HOUR_MS = 3_600_000;
-
-/** A free player with several games. */
+/** A signed-in player, on the free plan at first. */
 export interface Regular {
   accountId: number;
   token: string;
@@ -21,10 +21,17 @@ export interface Regular {
   reviewIds: Set<string>;
 }
 
+interface Crowd {
+  players: number;
+  games: number;
+  /** When their last game ended, in milliseconds. */
+  lastAt: number;
+}
+
 /** Signs players in, ten to a lobby, with an hourly game each up to `lastAt`. Nothing is imported yet. */
 export async function regulars(
   arena: Arena,
-  {players, games, lastAt}: {players: number; games: number; lastAt: number},
+  {players, games, lastAt}: Crowd,
 ): Promise<Regular[]> {
   const accounts = Array.from({length: players}, (_, n) => 100_000 + n);
   const seats = groupsOf(accounts, 10).flatMap(accountIds => {
@@ -34,11 +41,20 @@ export async function regulars(
     return accountIds.map(accountId => ({accountId, matchIds}));
   });
   return forAll(seats, async seat => {
-    const {token} = Session.parse(
-      await arena.call('', 'POST', '/session', {playerId: seat.accountId}),
-    );
+    const {token} = await arena.signIn(seat.accountId);
     return {...seat, token, reviewIds: new Set<string>()};
   });
+}
+
+/** The same, with their games imported. */
+export async function importedRegulars(
+  arena: Arena,
+  crowd: Crowd,
+): Promise<Regular[]> {
+  const players = await regulars(arena, crowd);
+  await startImports(arena, players);
+  await awaitImports(arena, players);
+  return players;
 }
 
 export async function importOf(

@@ -1,0 +1,35 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+
+const CALLS_AT_ONCE = 20;
+const PATIENCE_MS = 300_000;
+
+export function groupsOf<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({length: Math.ceil(items.length / size)}, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+/** A few at a time. */
+export async function forAll<Item, Result>(
+  items: Item[],
+  work: (item: Item) => Promise<Result>,
+): Promise<Result[]> {
+  const results = [];
+  for (const some of groupsOf(items, CALLS_AT_ONCE)) {
+    results.push(...(await Promise.all(some.map(work))));
+  }
+  return results;
+}
+
+export async function until(
+  what: string,
+  isDone: () => boolean | Promise<boolean>,
+): Promise<void> {
+  const deadline = Date.now() + PATIENCE_MS;
+  while (!(await isDone())) {
+    if (Date.now() > deadline) {
+      throw new Error(`Gave up waiting for ${what}`);
+    }
+    await sleep(100);
+  }
+}
