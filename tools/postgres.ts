@@ -9,6 +9,12 @@ import {promisify} from 'node:util';
 const run = promisify(execFile);
 const INSTALLED = '/usr/lib/postgresql';
 
+// Dying of a signal would skip the exit hook that stops a cluster. So would the `tsx` command,
+// which kills a process that is slow to end: run these tools with `node --import tsx`.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => process.exit(1));
+}
+
 export interface Postgres {
   /** For `DATABASE_URL` or `TEST_DATABASE_URL`. */
   url: string;
