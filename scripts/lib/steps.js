@@ -45,6 +45,7 @@ export const BUILD_CLI = buildStep(
     'packages',
     'tools/sample-matches',
     'scripts',
+    'package.json',
   ],
   async () => (await import('./bundleCli.js')).bundleCli(),
 );
@@ -90,7 +91,7 @@ export async function ensure(...builds) {
 function buildStep(notice, output, sources, build) {
   const stamp = join(DIST, `.built-${output.replace(/\W/g, '-')}`);
   const fingerprint = () =>
-    ['package.json', 'package-lock.json', INSTALLED, ...sources]
+    ['package-lock.json', INSTALLED, ...sources]
       .map(path => versionsOf(join(ROOT, path)))
       .join('');
   return {
