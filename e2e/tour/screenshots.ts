@@ -73,11 +73,12 @@ test("the manual's screenshots, from sample matches", async ({
   await openMatch(page, loss.id);
   await button(page, 'Open review').click();
   await expect(page.getByRole('region', {name: 'Win chance'})).toBeAttached();
+  await button(page, 'Not now').click();
   const verdict = await shot();
-  await page
-    .getByRole('region', {name: 'Win chance'})
-    .evaluate(element => element.scrollIntoView());
-  await page.mouse.wheel(0, -24);
+  await page.getByRole('region', {name: 'Win chance'}).evaluate(element => {
+    element.style.scrollMarginTop = '12px';
+    element.scrollIntoView();
+  });
   const chart = await shot();
 
   await sideBySide('review', [verdict, chart, coach]);

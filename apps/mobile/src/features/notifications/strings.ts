@@ -28,7 +28,7 @@ const strings = {
   },
   pending: {
     promise: "We'll notify you when it is ready. You can leave this screen.",
-    inboxOnly: 'Notifications are off on this device, so look in your inbox.',
+    inboxOnly: 'Only in the app, while this device has notifications off.',
   },
   switchedOff: {
     review_ready:

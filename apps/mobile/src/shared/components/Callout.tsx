@@ -34,13 +34,15 @@ export function Callout({
         {backgroundColor: colors[tint]},
       ]}>
       {icon && <Glyph name={icon} size={20} color={ink} />}
-      <Column fill gap="xs">
-        {title ? (
-          <AppText bold color={ink}>
-            {title}
-          </AppText>
-        ) : null}
-        <AppText color={ink}>{text}</AppText>
+      <Column fill gap="sm">
+        <Column gap="xs">
+          {title ? (
+            <AppText bold color={ink}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText color={ink}>{text}</AppText>
+        </Column>
         {children}
       </Column>
     </Row>

@@ -40,5 +40,10 @@ export function Disclosure({label, summary, children}: Props): ReactElement {
 const styles = StyleSheet.create({
   // The line's height is for the thumb, so it may reach into the padding below.
   closed: {marginBottom: -space.sm},
-  line: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
 });

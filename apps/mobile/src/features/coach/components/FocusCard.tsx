@@ -47,12 +47,12 @@ export function FocusCard({focus, showsSteps}: Props): ReactElement {
         <AppText variant="row">{focus.measure}</AppText>
         <Row top wrap>
           <Figure label={t('focus.baseline')} value={focus.baseline} />
+          <Figure label={t('focus.peers')} value={focus.peers} />
           <Figure
             label={t('focus.target')}
             value={upperFirst(focus.target)}
             accent="primary"
           />
-          <Figure label={t('focus.peers')} value={focus.peers} />
         </Row>
         <AppText variant="caption" color="textSecondary">
           {focus.aim}

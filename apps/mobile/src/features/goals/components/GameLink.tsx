@@ -20,16 +20,16 @@ export function GameLink({game, detail, trailing}: Props): ReactElement {
   const {t} = useTranslation(COMMON);
   const navigation = useNavigation();
   const {name} = useHeroLookup()(game.heroId);
+  const played = dotted(
+    t(`result.${game.result}`),
+    moment(game.startedAt).format('D MMM'),
+  );
+  const figures = dotted(game.figure, detail ?? null);
   return (
     <ItemRow
       leading={<HeroImage heroId={game.heroId} size={36} />}
       title={name}
-      caption={dotted(
-        t(`result.${game.result}`),
-        moment(game.startedAt).format('D\u00a0MMM'),
-        game.figure,
-        detail ?? null,
-      )}
+      caption={figures ? `${played}\n${figures}` : played}
       trailing={trailing}
       onPress={() =>
         navigation.navigate('MatchDetail', {matchId: game.matchId})
