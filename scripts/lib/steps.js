@@ -90,10 +90,14 @@ export async function ensure(...builds) {
  */
 function buildStep(notice, output, sources, build) {
   const stamp = join(DIST, `.built-${output.replace(/\W/g, '-')}`);
+  // The install's record counts by its size, as npm rewrites it even when nothing has changed.
   const fingerprint = () =>
-    ['package-lock.json', INSTALLED, ...sources]
-      .map(path => versionsOf(join(ROOT, path)))
-      .join('');
+    [
+      statSync(join(ROOT, INSTALLED), {throwIfNoEntry: false})?.size,
+      ...['package-lock.json', ...sources].map(path =>
+        versionsOf(join(ROOT, path)),
+      ),
+    ].join('\n');
   return {
     notice,
     isDone: () =>
@@ -116,13 +120,13 @@ function buildStep(notice, output, sources, build) {
  * @returns {string}
  */
 function versionsOf(path) {
-  const stats = statSync(path, {throwIfNoEntry: false});
-  return stats?.isDirectory()
+  const stats = statSync(path);
+  return stats.isDirectory()
     ? readdirSync(path)
         .filter(name => !NOT_SOURCE.test(name))
         .map(name => versionsOf(`${path}/${name}`))
         .join('')
-    : `${path} ${stats?.size} ${stats?.mtimeMs}\n`;
+    : `${path} ${stats.size} ${stats.mtimeMs}\n`;
 }
 
 /**
