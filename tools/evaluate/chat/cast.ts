@@ -15,55 +15,61 @@ import {
   type Timeline,
 } from '@gma/analysis';
 import type {Position, Side} from '@gma/contract';
+import {
+  bigItem,
+  finalItemsOf,
+} from '../../../packages/analysis/src/builds/itemKinds';
 import {keptPurchasesOf} from '../../../packages/analysis/src/builds/purchases';
 
 /** One game, and who and what its questions name. */
 export interface Cast extends ChatGame {
   match: Match;
-  timeline: Timeline;
   line: MatchPlayer;
-  deaths: ConfirmedDeath[];
-  ownDeaths: ConfirmedDeath[];
   /** The enemy's carry. */
   foe: number;
   /** The team's offlaner. */
   ally: number;
-  item: {item: string; boughtSec: number};
+  /** The first big item; on a scoreboard, any that was held at the end. */
+  item: string;
+  /** Null for a scoreboard. */
+  logs: Logs | null;
 }
 
-/** Null unless every question makes sense: a loss of 20 minutes or more, with two mistakes, two deaths and a big item. */
+export interface Logs {
+  timeline: Timeline;
+  deaths: ConfirmedDeath[];
+  ownDeaths: ConfirmedDeath[];
+}
+
+/** Null unless every question makes sense: 20 minutes or more, a whole scoreboard, a big item, and in a replay two mistakes and two deaths. */
 export function castOf(game: ChatGame): Cast | null {
   const {study, player, review} = game;
   const {match} = study;
   const {timeline} = match;
-  const [item] = keptPurchasesOf(match, player);
-  if (
-    !timeline?.hasLogs ||
-    !item ||
-    review.result !== 'loss' ||
-    review.mistakes.length < 2 ||
-    match.durationSec < 1200
-  ) {
-    return null;
-  }
   const playing = (side: Side, position: Position): number =>
     teamOf(side).find(other => study.positions[other] === position) ?? player;
-  const deaths = confirmedDeaths(match, timeline);
-  const ownDeaths = deaths.filter(death => death.player === player);
   const side = sideOf(player);
   const ally = playing(side, 3);
-  return ownDeaths.length < 2 || ally === player
+  const item = timeline
+    ? keptPurchasesOf(match, player)[0]?.item
+    : finalItemsOf(match, player).find(({key}) => bigItem(key))?.key;
+  const deaths = timeline ? confirmedDeaths(match, timeline) : [];
+  const ownDeaths = deaths.filter(death => death.player === player);
+  const isTooThin =
+    match.players.some(
+      line => line.netWorth === null || line.heroDamage === null,
+    ) ||
+    (timeline && (ownDeaths.length < 2 || review.mistakes.length < 2));
+  return !item || isTooThin || ally === player || match.durationSec < 1200
     ? null
     : {
         ...game,
         match,
-        timeline,
         line: at(match.players, player),
-        deaths,
-        ownDeaths,
         foe: playing(otherSide(side), 1),
         ally,
         item,
+        logs: timeline && {timeline, deaths, ownDeaths},
       };
 }
 
@@ -80,11 +86,18 @@ export function filled(question: string, cast: Cast): string {
     absent: HEROES.findLast(({id}) =>
       cast.match.players.every(line => line.heroId !== id),
     )?.name,
-    item: itemName(cast.item.item).toLowerCase(),
-    deathTime: clock(Math.max(0, at(cast.ownDeaths, 0).timeSec)),
+    item: itemName(cast.item).toLowerCase(),
+    deathTime: clock(Math.max(0, cast.logs?.ownDeaths[0]?.timeSec ?? 600)),
   };
   return question.replace(
     /\{(\w+)\}/g,
     (_, name: string) => values[name] ?? name,
   );
 }
+
+export function lineOf({match}: Cast, player: number): MatchPlayer {
+  return at(match.players, player);
+}
+
+/** Pieces of text that a right answer must all hold. */
+export type Facts = (string | RegExp)[];

@@ -1,83 +1,142 @@
 import {
   answerQuestion,
+  at,
   reviewOf,
   studyMatch,
   type CoachAnswer,
 } from '@gma/analysis';
+import type {Result} from '@gma/contract';
 import type {RealMatch} from '../../data/realMatches';
 import {castOf, filled, type Cast} from './cast';
-import {EXPECTATIONS} from './expectations';
-import {QUESTIONS} from './questions';
+import {OF_ANY_GAME} from './expectations';
+import {QUESTIONS, type Expectation} from './questions';
+import {OF_A_REPLAY} from './replayExpectations';
 import {unsupportedIn} from './supportedNumbers';
 
-const GAMES = 20;
+const GAMES_A_GROUP = 12;
 const TARGET = 0.9;
 
+const isScoreboard = ({match, kind}: RealMatch): boolean =>
+  kind === 'pub' && !match.timeline;
+
+const GROUPS: [
+  name: string,
+  suits: (real: RealMatch) => boolean,
+  results: Result[],
+][] = [
+  ['Losses with a replay', ({match}) => match.timeline !== null, ['loss']],
+  ['Wins with a replay', ({match}) => match.timeline !== null, ['win']],
+  [
+    'Scoreboards',
+    real => isScoreboard(real) && real.match.queue !== 'turbo',
+    ['win', 'loss'],
+  ],
+  [
+    'Turbo scoreboards',
+    real => isScoreboard(real) && real.match.queue === 'turbo',
+    ['win', 'loss'],
+  ],
+];
+
+type Grade = 'right' | 'declined' | 'amiss';
+
 /** One player from each of the newest matches that suit the questions, in varied positions. */
-function castsIn(real: RealMatch[]): Cast[] {
+function castsIn(real: RealMatch[], results: Result[]): Cast[] {
   const casts: Cast[] = [];
   for (const {match} of real.toSorted((a, b) => b.match.id - a.match.id)) {
     const study = studyMatch(match);
+    const position = [1, 2, 4, 5][
+      Math.floor(casts.length / results.length) % 4
+    ];
+    const result = results[casts.length % results.length];
     const cast = match.players
       .map((_, player) =>
         castOf({study, player, review: reviewOf(study, player, [])}),
       )
-      .find(each => each?.review.position === [1, 2, 4, 5][casts.length % 4]);
-    if (cast && casts.push(cast) === GAMES) {
+      .find(
+        each =>
+          each &&
+          each.review.position === position &&
+          each.review.result === result,
+      );
+    if (cast && casts.push(cast) === GAMES_A_GROUP) {
       break;
     }
   }
   return casts;
 }
 
-export function evaluateChat(real: RealMatch[]): boolean {
-  const casts = castsIn(real).map(cast => ({
-    cast,
-    unsupported: unsupportedIn(cast),
-  }));
-  const totals = {right: 0, declined: 0, wrong: 0, unsupported: 0};
-  for (const [topic, ...conversation] of QUESTIONS) {
-    const misses: string[] = [];
-    for (const {cast, unsupported} of casts) {
-      const questions = conversation.map(question => filled(question, cast));
-      let reply: CoachAnswer = {
-        text: '',
-        answered: false,
-        topic: '',
-        subject: null,
-      };
-      for (const question of questions) {
-        reply = answerQuestion(cast, question, reply.subject);
-      }
-      const {text, answered} = reply;
-      const facts = EXPECTATIONS[topic](cast);
-      const isRight =
-        facts === null
-          ? !answered
-          : answered &&
-            facts.every(fact =>
-              typeof fact === 'string' ? text.includes(fact) : fact.test(text),
-            );
-      totals[isRight ? 'right' : answered ? 'wrong' : 'declined']++;
-      if (!isRight) {
-        misses.push(`${cast.match.id}, ${reply.topic}: ${text.slice(0, 110)}`);
-      }
-      for (const number of unsupported(text, questions.join(' '))) {
-        totals.unsupported++;
-        console.log(`Unsupported ${number} in ${cast.match.id}: ${text}`);
-      }
-    }
-    if (misses.length > 0) {
-      console.log(
-        `Missed in ${misses.length} games: "${conversation.join(' / ')}" (${misses[0]})`,
-      );
-    }
+function gradeOf(
+  topic: Expectation,
+  cast: Cast,
+  {text, answered}: CoachAnswer,
+): Grade {
+  if (topic === 'declined') {
+    return answered ? 'amiss' : 'right';
   }
-  const asked = QUESTIONS.length * casts.length;
-  const share = (count: number): string =>
-    `${((100 * count) / asked).toFixed(1)}%`;
-  console.log(
-    `${QUESTIONS.length} model-written questions on ${casts.length} games: ${share(totals.right)} right, ${share(totals.declined)} declined in error, ${share(totals.wrong)} answered amiss; ${totals.unsupported} unsupported numbers.`,
+  const facts = isOfAnyGame(topic)
+    ? OF_ANY_GAME[topic](cast)
+    : cast.logs && OF_A_REPLAY[topic]({...cast, ...cast.logs});
+  const isRight = facts
+    ? answered &&
+      facts.every(fact =>
+        typeof fact === 'string' ? text.includes(fact) : fact.test(text),
+      )
+    : text.includes('only a scoreboard');
+  return isRight ? 'right' : answered ? 'amiss' : 'declined';
+}
+
+function isOfAnyGame(topic: Expectation): topic is keyof typeof OF_ANY_GAME {
+  return topic in OF_ANY_GAME;
+}
+
+function lastReply(cast: Cast, [first = '', ...later]: string[]): CoachAnswer {
+  return later.reduce(
+    (reply, question) => answerQuestion(cast, question, reply.subject),
+    answerQuestion(cast, first, null),
   );
-  return totals.right >= TARGET * asked && totals.unsupported === 0;
+}
+
+export function evaluateChat(real: RealMatch[]): boolean {
+  const rows = GROUPS.flatMap(([group, suits, results]) =>
+    castsIn(real.filter(suits), results).flatMap(cast => {
+      const unsupported = unsupportedIn(cast);
+      return QUESTIONS.map(([topic, ...conversation]) => {
+        const questions = conversation.map(question => filled(question, cast));
+        const reply = lastReply(cast, questions);
+        return {
+          group,
+          asked: conversation.join(' / '),
+          example: `${cast.match.id}, ${reply.topic}: ${reply.text}`,
+          grade: gradeOf(topic, cast, reply),
+          numbers: unsupported(reply.text, questions.join(' ')),
+        };
+      });
+    }),
+  );
+  const misses = rows.filter(({grade}) => grade !== 'right');
+  for (const asked of new Set(misses.map(row => row.asked))) {
+    const own = misses.filter(row => row.asked === asked);
+    console.log(
+      `Missed in ${own.length} games: "${asked}" (${at(own, 0).example.slice(0, 130)})`,
+    );
+  }
+  const unsupported = rows.filter(({numbers}) => numbers.length > 0);
+  for (const {numbers, example} of unsupported) {
+    console.log(`Unsupported ${numbers.join(' ')} in ${example}`);
+  }
+  for (const name of [...GROUPS.map(([group]) => group), 'All']) {
+    const own = rows.filter(({group}) => name === 'All' || group === name);
+    const share = (grade: Grade): string =>
+      `${((100 * own.filter(row => row.grade === grade).length) / own.length).toFixed(1)}%`;
+    console.log(
+      `${name}, ${own.length / QUESTIONS.length} games: ${share('right')} right, ${share('declined')} declined in error, ${share('amiss')} answered amiss.`,
+    );
+  }
+  console.log(
+    `${QUESTIONS.length} model-written questions; ${unsupported.length} answers with unsupported numbers.`,
+  );
+  return (
+    misses.length <= (1 - TARGET) * rows.length && unsupported.length === 0
+  );
 }

@@ -4,15 +4,18 @@ import type {Cast} from './cast';
 /** Smaller counts occur somewhere in every match, so only the expected facts can check them. */
 const CHECKED = /\d+:\d\d|\d{1,3}(?:,\d{3})+|\d{3,}/g;
 const WINDOW_SEC = 60;
+const SIDES = ['radiant', 'dire'] as const;
+const TOTALLED = ['kills', 'deaths', 'heroDamage', 'netWorth', 'gpm'] as const;
 
 /** Lists the times and the numbers from 100 up that neither the match, its benchmarks nor its ten reviews hold. */
 export function unsupportedIn({
   study,
   match,
-  timeline,
-  deaths,
+  logs,
 }: Cast): (answer: string, question: string) => string[] {
   const {standings, replay} = study;
+  const {timeline, deaths = []} = logs ?? {};
+  const sampleTimes = timeline?.sampleTimes ?? [];
   const reviews = match.players.map((_, player) => ({
     ...reviewOf(study, player, []),
     winProbability: [],
@@ -22,9 +25,9 @@ export function unsupportedIn({
   const events = JSON.stringify([timeline, replay?.fights, reviews]).matchAll(
     /Sec":(-?\d+)/g,
   );
-  const leads = timeline.sampleTimes.map((_, index) => {
+  const leads = sampleTimes.map((_, index) => {
     const earned = (team: readonly number[]): number =>
-      sumBy(team, player => timeline.players[player]?.gold[index] ?? 0);
+      sumBy(team, player => timeline?.players[player]?.gold[index] ?? 0);
     return (
       100 *
       Math.round(
@@ -34,7 +37,7 @@ export function unsupportedIn({
   });
   const seconds = [
     match.durationSec,
-    ...timeline.sampleTimes,
+    ...sampleTimes,
     ...Array.from(events, ([, timeSec]) => Math.abs(Number(timeSec))),
     ...study.curveOf('radiant').map(({timeSec}) => timeSec),
     ...match.players.map((_, player) =>
@@ -48,6 +51,13 @@ export function unsupportedIn({
     ...standings.flatMap(row =>
       Object.values(row).map(standing =>
         String(Math.round(standing?.expected ?? 0)),
+      ),
+    ),
+    ...SIDES.flatMap(side =>
+      TOTALLED.map(field =>
+        String(
+          sumBy(teamOf(side), player => match.players[player]?.[field] ?? 0),
+        ),
       ),
     ),
     ...leads.map(String),

@@ -37,7 +37,7 @@ export const mistakes: Topic = {
     const all = review.mistakes.filter(
       ({timeSec}) => span === null || isWithin(span, timeSec),
     );
-    if (all.length === 0 && place === null) {
+    if (all.length === 0 && (place === null || review.depth !== 'full')) {
       return sentences(
         review.depth === 'full'
           ? `No single moment of yours${span ? ' in that stretch' : ''} cost your team enough to list.`

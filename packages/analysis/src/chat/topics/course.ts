@@ -75,7 +75,7 @@ export const turningPoint: Topic = {
   answer: asking =>
     fromReplay(asking, 'when the game turned', () =>
       (asking.review.result === 'win' &&
-        !/thr[eo]w|chok|slip/.test(asking.wording)) ||
+        !/thr[eo]w|chok|slip|los[et]|wrong/.test(asking.wording)) ||
       (asking.review.result === 'win' &&
         asking.team === otherSide(asking.me.side))
         ? howItWasWon(asking)
