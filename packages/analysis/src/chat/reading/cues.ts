@@ -9,9 +9,9 @@ export const JARGON = {
     'cs, lh, last hit, lasthit, creep, creep score, creep kill, csing, creep wave cleared, last hitter',
   denies: 'deny, denies, denied, dn',
   farm: 'farm, fat, gpm, gold per minute, gold per min, economy, jungle, efficiency, efficient, outfarm, income, flash farm, underfarm, make enough money, earn enough',
-  netWorth: 'net worth, networth, nw',
+  netWorth: 'net worth, i worth, he worth, networth, nw',
   xp: 'xp, xpm, exp, underleveled, underlevelled, experience, outlevel, level fast enough',
-  kda: 'kda, kd, k d a, k d, scoreline, stat line, statline, get fed, got fed, my score',
+  kda: 'kda, what did i go, kd, k d a, k d, scoreline, stat line, statline, get fed, got fed, my score',
   killShare:
     'participation, kill participation, kp, involvement, kill share, too passive, afk farm, join my team, play with my team, group up, too scared, active enough',
   towerDamage:
@@ -46,18 +46,18 @@ export const JARGON = {
   detection: 'detection, invis, invisible, invisibility, true sight',
   skills:
     'talent, skill build, skill order, skill point, ability build, ability order, max, skill, leveling order, level order',
-  mvp: 'mvp, commend, carried, hard carry us, carry us, carry the game, carry the team, carry them, carry this',
+  mvp: 'mvp, commend, deserve the credit, deserve the most credit, carried, hard carry us, carry us, carry the game, carry the team, carry them, carry this',
   imp: 'imp',
   draft:
     'draft, outdraft, was i counter, get counter, got counter, outpick, lineup, line up, comp, composition, matchup, match up, hero choice, hero pick, my pick, our pick, good pick, bad pick, right pick, counterpick',
   teleport: 'tp, teleport, town portal, tp scroll',
   mana: 'mana, hp, health, cooldown, cd',
   awareness:
-    'awareness, map aware, minimap, mini map, the map, camera, apm, reaction, ping, fps, lag',
+    'awareness, map aware, minimap, mini map, the map, camera, apm, reaction, react, ping, fps, lag',
   movement:
-    'positioning, out of position, my position, rotate, rotation, roam, pull, wave, equilibrium, ward spot, ward placement, ward location, location, spot, route, path, pattern, split push',
+    'positioning, out of position, wrong place, right place, was i stand, did i stand, my position, rotate, rotation, roam, pull, wave, equilibrium, ward spot, ward placement, ward location, location, spot, route, path, pattern, split push',
   casting:
-    'ult, ulti, ultimate, spell, cast, combo, skillshot, hook, arrow, chrono, ravage, black hole, accuracy, micro, aim, glyph, scan, neutral item, facet, innate, initiate, initiation, power spike, focus fire, target priority, right target, wrong target',
+    'ult, ulti, ultimate, spell, cast, combo, skillshot, hook, arrow, chrono, ravage, black hole, accuracy, micro, aim, glyph, scan, neutral item, facet, innate, initiate, initiation, power spike, focus fire, target priority, right target, wrong target, on the right hero, on the wrong hero',
   caring:
     'protect, babysit, peel, save anyone, save my, save hero, make space, made space, create space, zone, harass, kill steal, steal kill, stole kill, ks, steal my, stole my, steal hero, steal farm, take hero farm, take my farm, took my farm',
   feats:
@@ -67,13 +67,13 @@ export const JARGON = {
   conduct:
     'toxic, i report, flame, tilt, smurf, cheat, all chat, voice, comms, communication, grief, on purpose',
   beyond:
-    'meta, patch, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, last game, last match, my usual, i usually, than usual for me, over time, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international, mmr, right now, currently, these day, nowadays, strong hero, op hero, broken hero, buff, nerf, pro player, pro scene, tournament, cosmetic, skin, arcana, hotkey, keybind, setting',
+    'meta, patch, ban, this week, this month, lately, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, last game, last match, my usual, i usually, than usual for me, over time, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international, mmr, right now, currently, these day, nowadays, strong hero, op hero, broken hero, buff, nerf, pro player, pro scene, tournament, cosmetic, skin, arcana, hotkey, keybind, setting',
 } as const;
 
 /** Said of this game when the player, a hero or a team is in the question. */
 export const PLAY = {
   die: 'die, died, dying, death, dead, feed, fed, feeder, int, survive, respawn, go down, went down, grey screen, gray screen, get kill, got kill, be kill, perish, fountain trip, stay alive, blown up, burst, bursted, casualty',
-  kill: 'kill, killer, frag, murder, slay, slain, nemesis, victim, finish me, got me, hunt, take me out, took me out, take me down, took me down, take down, took down, finish off, eliminate, bully, farm me, takedown',
+  kill: 'kill, killer, frag, murder, slay, slain, nemesis, victim, finish me, got me, get me, hunt, take me out, took me out, take me down, took me down, take down, took down, finish off, eliminate, bully, farm me, takedown',
   assists: 'assist',
   damage:
     'damage, dmg, dps, dpm, hero damage, hit hardest, hit the hardest, damage dealer',
@@ -83,11 +83,11 @@ export const PLAY = {
   fight: 'fight, fought, battle, engagement, clash, brawl, war, showdown, duel',
   tower: 'tower, building, t1, t2, t3, tier, push, siege, structure, throne',
   build:
-    'item, build, built, itemization, itemisation, itemize, inventory, gear, timing, slot, loadout, kit, shopping, itemise',
+    'item, build, built, itemization, itemisation, itemize, inventory, gear, equip, timing, slot, loadout, kit, shopping, itemise',
   throwing:
     'throw, threw, thrown, turning point, made the difference, make the difference, turn, swing, slip, choke, collapse, fall apart, fell apart, downhill, go south, take over, took over, take control, took control, pull ahead, pull away, snowball, upper hand, go badly, going badly, go bad, going bad, going wrong, go to shit, went to shit, went south, decide, decisive, key moment, point of no return, lose control, lost control, blow, blew, momentum, get away from, got away from, slip away, go sideways, went sideways, start lose, start to lose, tipping point, game changer, game change, lose the lead, lost the lead, lose our lead, lost our lead, lose grip, unravel, crumble, game over, game lost, point did it go wrong, give it away, gave it away, pivotal, critical moment, crucial moment, flip, bottle it, fumble',
   chance:
-    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, hopeless, in control, shot at, a shot, likely to win, likelihood, doomed, lost cause, salvage, recover, still win, win percentage, win percent, even game, competitive, in it, on track to win, possible to win, impossible, win possible, win ever possible',
+    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, hopeless, in control, shot at, a shot, likely to win, likelihood, doomed, lost cause, salvage, recover, still win, win percentage, win percent, even game, competitive, in it, on track to win, possible to win, in doubt, impossible, win possible, win ever possible',
   closing: 'close out',
   lead: 'lead, ahead, behind, advantage, deficit, gold difference, gold diff, net worth difference, net worth diff, gold graph, gap',
   mistake:
@@ -108,7 +108,7 @@ export const EVERYDAY = {
   pronoun: 'he, him, his, she, her, hes, that guy, that hero',
   that: 'that, there, then, it, those',
   who: 'who, whom, whose, which hero, which player, which enemy, what hero, anyone, anybody, someone, which of, which teammate, which one of, which guy, which opponent, which ally, what enemy, which of them, which core',
-  when: 'when, what time, what point, which minute, what minute, how early, how fast, how soon, how quick',
+  when: 'when, timestamp, what time, what point, which minute, what minute, how early, how fast, how soon, how quick',
   where: 'where',
   why: 'why, because, how come, reason, cause, explain, elaborate, detail, tell me more, go on',
   count: 'how many, how often, how much, number of, count, total',
@@ -126,13 +126,13 @@ export const EVERYDAY = {
   buy: 'buy, bought, purchase, rush, pick up, shop, acquire, grab, opt for, sell',
   use: 'use, press, pop, activate, click',
   lose: 'lose, lost, loss, defeat, went wrong, go wrong, beaten, beat us, cost us the game, not win, didnt win, didnt we win, couldnt we win, not close, downfall, undoing, get destroyed, got destroyed, get rekt, got rekt, get stomped, got stomped, get smashed, got smashed, get wrecked, got wrecked, take the l, kill our game, sank, sink, fall short, fell short',
-  win: 'win, won, victory, winner',
+  win: 'win, the w, won, victory, winner',
   result: 'result, outcome, final score, the score, kill score',
   miss: 'miss, absent, skip, show up, join, present, there for, part in, attend, absence, turn up, late to, late for, sit out, sat out, participate, involve, in every, in all',
   strength:
     'do well, did well, done well, went well, go well, do right, did right, done right, went right, go right, do good, did good, strength, positive, highlight, proud, praise, compliment, good play, good moment, bright spot, best play, best moment, best thing, good thing, anything good, something good, something nice, keep doing, strong point, good part, bright side, silver lining, good at, good about, was good, anything right, something right, anything well, something well, nail, excel, shine, impress, upside, plus side, redeem, best part, best decision, best move, good decision, happy with, pleased, deserve credit, work well, what work, work for me, keep up the, encourage, feel better, get right, got right',
   improve:
-    'improve, improvement, habit, work on, focus, practice, practise, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
+    'improve, improvement, habit, work on, focus, practice, practise, homework, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
   instead:
     'instead, differently, avoid, prevent, have done, should i do, could i do, supposed to do',
   performance:
@@ -146,7 +146,7 @@ export const EVERYDAY = {
   rank: 'rank, bracket, medal, peer',
   leaver:
     'abandon, leaver, disconnect, dc, quit, leave the game, left the game, anyone leave, afk, rage quit, ragequit, someone leave, anybody leave',
-  next: 'next, another, else, after that, other one',
+  next: 'next, another, else, after that, other one, one after',
   end: 'end, ending, finish',
   about: 'and, what about, how about, same for, also',
   greeting:
@@ -187,4 +187,4 @@ reach read ready reasonable receive record remain remind rest ridiculous rough r
 shape share shit shitty similar situation size small smart sorry sound speak specific speed standard state step strong struggle
 stuck style suppose surprise tank target term terms thanks tho till top tough toward towards track trouble true truth try type
 ugh unless unlike upset value versus view wait walk waste watch weak weird whatever whenever wise wish worry wow write yesterday tomorrow tonight
-carry core midlaner offlaner support`;
+carry core midlaner offlaner support herald crusader archon legend immortal trench`;

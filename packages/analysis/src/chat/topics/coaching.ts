@@ -1,8 +1,10 @@
 import {chance, clock, counted, ordinal, sentences} from '../../format';
 import {isWithin} from '../reading/times';
-import {entryAt, type Topic} from '../topic';
+import {decline, entryAt, type Topic} from '../topic';
 import {gameOf} from './players';
 
+const NO_MOMENTS =
+  'This match has only a scoreboard, so I cannot point to a moment.';
 const OF_MINE = /\b(i|me|mine|my(?! team| ally))\b/;
 
 export const mistakes: Topic = {
@@ -37,11 +39,14 @@ export const mistakes: Topic = {
     const all = review.mistakes.filter(
       ({timeSec}) => span === null || isWithin(span, timeSec),
     );
-    if (all.length === 0 && (place === null || review.depth !== 'full')) {
+    if (review.depth !== 'full' && place !== null) {
+      return decline(NO_MOMENTS);
+    }
+    if (all.length === 0 && place === null) {
       return sentences(
         review.depth === 'full'
           ? `No single moment of yours${span ? ' in that stretch' : ''} cost your team enough to list.`
-          : 'This match has only a scoreboard, so I cannot point to a moment.',
+          : NO_MOMENTS,
         `What I would fix: ${review.habit}`,
       );
     }

@@ -164,7 +164,9 @@ export const item: Topic = {
       asking.items.length > 0 ? asking.items.slice(0, 3) : ['dust', 'gem'];
     if (
       others.length === 0 &&
-      (has('who') || (team !== null && !/\b(i|my(?! team))\b/.test(wording)))
+      (has('who') ||
+        (/\b(their|enemy) /.test(wording) && !has('against')) ||
+        (team !== null && !/\b(i|my(?! team))\b/.test(wording)))
     ) {
       return owners(asking, items);
     }

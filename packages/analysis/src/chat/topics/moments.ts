@@ -23,6 +23,7 @@ import {
   decline,
   everyoneNamed,
   fromReplay,
+  teamAsked,
   teamName,
   who,
   Who,
@@ -213,6 +214,8 @@ export const moment: Topic = {
         (isInstant || fromSec === 0) &&
         asking.others.length === 0 &&
         (has('lead', 'chance') ||
+          (teamAsked(asking) !== null &&
+            has('gold', 'netWorth', 'xp', 'farm')) ||
           (/\b(win|lose|winning|losing)\b/.test(asking.wording) &&
             !has('fight', 'teamfight', 'why', 'tower')))
       ) {
