@@ -2,9 +2,10 @@ import {createHash} from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {openAuthSessionAsync} from 'expo-web-browser';
 import {getGenericPassword} from 'react-native-keychain';
-import {queryClient, send} from '@core/api';
+import {queryClient, request, send} from '@core/api';
 import {beginSession, currentToken, endSession} from '@core/session';
 import {signIn} from '@features/auth/services/signIn';
+import {z} from 'zod';
 
 jest.mock('expo-web-browser', () => ({openAuthSessionAsync: jest.fn()}));
 jest.mock('expo-crypto', () => {
@@ -83,4 +84,19 @@ it('ignores a late 401 that was meant for an earlier session', async () => {
   fetch.mockImplementation(() => beginSession('new').then(() => reply(401)));
   await expect(send('GET', '/me')).rejects.toMatchObject({status: 401});
   expect(currentToken()).toBe('new');
+});
+
+it('gives up on a reply that stops halfway, as on one that never starts', async () => {
+  jest.useFakeTimers();
+  fetch.mockImplementation(async (_url, {signal}) => ({
+    ok: true,
+    json: () =>
+      new Promise((_resolve, reject) =>
+        signal.addEventListener('abort', () => reject(new Error('Aborted'))),
+      ),
+  }));
+  const failure = request(z.unknown(), 'GET', '/me').catch(error => error);
+  await jest.advanceTimersByTimeAsync(20_000);
+  jest.useRealTimers();
+  expect(await failure).toMatchObject({code: 'unreachable'});
 });

@@ -2,6 +2,7 @@ import {ErrorReply} from '@gma/contract';
 import type {ZodType} from 'zod';
 import {API_URL} from '../config';
 import {checkConnection} from '../connectivity';
+import {withTimeout} from '../connectivity/withTimeout';
 import {currentToken, endSession} from '../session';
 import {ApiError} from './ApiError';
 
@@ -17,28 +18,48 @@ export function onPlanRefusal(listener: (reason: string) => void): () => void {
 }
 
 /** Calls the backend and returns the successful response unread: for an empty or streamed reply. */
-export async function send(
+export function send(
   method: Method,
   path: string,
   body?: unknown,
 ): Promise<Response> {
+  return withTimeout(TIMEOUT_MS, signal => call(method, path, body, signal));
+}
+
+/** Calls the backend and checks its reply against the contract. */
+export async function request<Reply>(
+  schema: ZodType<Reply>,
+  method: Method,
+  path: string,
+  body?: unknown,
+): Promise<Reply> {
   const token = currentToken();
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
+  const reply: unknown = await withTimeout(TIMEOUT_MS, async signal =>
+    (await call(method, path, body, signal)).json().catch(unreachable),
+  );
+  // One account's data must never reach the next one's cache.
+  if (token && token !== currentToken()) {
+    throw new ApiError(401, 'signed_out', 'This session has ended.');
+  }
+  return schema.parse(reply);
+}
+
+async function call(
+  method: Method,
+  path: string,
+  body: unknown,
+  signal: AbortSignal,
+): Promise<Response> {
+  const token = currentToken();
   const response = await fetch(API_URL + path, {
     method,
-    signal: timeout.signal,
+    signal,
     headers: {
       ...(token && {Authorization: `Bearer ${token}`}),
       ...(body !== undefined && {'Content-Type': 'application/json'}),
     },
     body: JSON.stringify(body),
-  })
-    .catch((cause: Error) => {
-      void checkConnection();
-      throw new ApiError(0, 'unreachable', cause.message);
-    })
-    .finally(() => clearTimeout(timer));
+  }).catch(unreachable);
   if (response.ok) {
     return response;
   }
@@ -59,20 +80,9 @@ export async function send(
   throw error;
 }
 
-/** Calls the backend and checks its reply against the contract. */
-export async function request<Reply>(
-  schema: ZodType<Reply>,
-  method: Method,
-  path: string,
-  body?: unknown,
-): Promise<Reply> {
-  const token = currentToken();
-  const reply: unknown = await (await send(method, path, body)).json();
-  // One account's data must never reach the next one's cache.
-  if (token && token !== currentToken()) {
-    throw new ApiError(401, 'signed_out', 'This session has ended.');
-  }
-  return schema.parse(reply);
+function unreachable(cause: Error): never {
+  void checkConnection();
+  throw new ApiError(0, 'unreachable', cause.message);
 }
 
 async function readError(response: Response): Promise<ApiError> {

@@ -3,6 +3,7 @@ import random from 'lodash/random';
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {API_URL} from '../config';
+import {withTimeout} from './withTimeout';
 
 const PROBE_TIMEOUT_MS = 5_000;
 /** A range, so that a restarted backend is not met by every phone at once. */
@@ -16,16 +17,10 @@ export async function checkConnection(): Promise<void> {
     return;
   }
   isProbing = true;
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), PROBE_TIMEOUT_MS);
-  let isReachable = false;
-  try {
-    isReachable = (await fetch(`${API_URL}/health`, {signal: timeout.signal}))
-      .ok;
-  } catch {
-    // No answer is the answer.
-  }
-  clearTimeout(timer);
+  const isReachable = await withTimeout(
+    PROBE_TIMEOUT_MS,
+    async signal => (await fetch(`${API_URL}/health`, {signal})).ok,
+  ).catch(() => false);
   isProbing = false;
   onlineManager.setOnline(isReachable);
 }
