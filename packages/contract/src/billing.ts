@@ -61,5 +61,8 @@ export const Entitlement = z.object({
   accountToken: z.uuid(),
   /** The stores that this server accepts. */
   stores: z.array(StoreName),
+  /** The operator's terms of use and privacy policy, where they are set. */
+  termsUrl: z.string().nullable().default(null),
+  privacyUrl: z.string().nullable().default(null),
 });
 export type Entitlement = z.infer<typeof Entitlement>;

@@ -13,6 +13,7 @@ import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {readStoreSettings} from '../core/stores/settings';
 import {openSession} from '../features/auth/sessions';
 import {deleteUser} from '../features/account/deleteUser';
+import {legalLinksOf} from '../features/billing/legalLinks';
 import {subscriptions} from '../features/billing/tables';
 import {termsOf} from '../features/billing/terms';
 import {clientOf, PATIENCE} from './support/client';
@@ -330,6 +331,7 @@ test('production has no free purchases, no store without settings, and a sandbox
       PLAY_KEY_FILE: '',
       PLAY_PUSH_ACCOUNT: '',
       STORE_SANDBOX: 'true',
+      TERMS_URL: ' https://coach.example.test/terms/ ',
     },
   });
   const {token, user} = await openSession(production.ctx, 1, null);
@@ -337,7 +339,11 @@ test('production has no free purchases, no store without settings, and a sandbox
   const product = {plan: 'pro', period: 'monthly'};
   const {proof} = await (await newPlayer()).post('/local/purchases', product);
 
-  expect((await player.get('/billing')).stores).toEqual(['apple']);
+  expect(await player.get('/billing')).toMatchObject({
+    stores: ['apple'],
+    termsUrl: 'https://coach.example.test/terms/',
+    privacyUrl: null,
+  });
   expect((await player.send('POST', '/local/purchases', product)).status).toBe(
     404,
   );
@@ -360,6 +366,13 @@ test('a half-set or unreadable store names its setting', () => {
       PLAY_KEY_FILE: stores.env.APP_STORE_KEY_FILE,
     }),
   ).toThrow("PLAY_KEY_FILE: expected the path of a service account's");
+});
+
+test('a legal link that is no web address names its setting', () => {
+  const config = {env: {PRIVACY_URL: 'coach.example.test/privacy'}};
+  expect(() => legalLinksOf({config})).toThrow(
+    'PRIVACY_URL: expected an address',
+  );
 });
 
 test('a running plan is always checked again by the time that it must end', () => {

@@ -5,6 +5,7 @@ import type {Db, Tx} from '../../core/database';
 import {signedOut} from '../../core/http';
 import {storesOf} from '../../core/stores';
 import {users} from '../auth/tables';
+import {legalLinksOf} from './legalLinks';
 import {subscriptions, type SubscriptionRow} from './tables';
 
 /** The active subscription with the highest plan, or else the last that ended. */
@@ -51,6 +52,7 @@ export async function describeEntitlement(
     trialUsed: user.trialUsed,
     accountToken: userId,
     stores: [...(await storesOf(ctx)).keys()],
+    ...legalLinksOf(ctx),
     // Local mode can set a plan that no subscription explains.
     subscription:
       row && planFrom(row) === user.plan

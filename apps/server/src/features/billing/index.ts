@@ -4,6 +4,7 @@ import {PUBLIC} from '../../core/http';
 import {noticePath, storesOf} from '../../core/stores';
 import {checkSubscription, clearAlarm, startDueChecks} from './checks';
 import {describeEntitlement} from './entitlement';
+import {legalLinksOf} from './legalLinks';
 import {dropOldNotices, receiveNotice} from './notices';
 import {buyLocally, claimPurchase} from './purchases';
 
@@ -15,7 +16,11 @@ export const billingFeature: Feature = {
   jobs: [checkSubscription],
   sweeps: [startDueChecks, dropOldNotices],
   async start(ctx) {
-    await storesOf(ctx);
+    const stores = await storesOf(ctx);
+    const {termsUrl, privacyUrl} = legalLinksOf(ctx);
+    if (!ctx.config.isLocal && stores.size > 0 && !(termsUrl && privacyUrl)) {
+      ctx.log.warn('Set TERMS_URL and PRIVACY_URL: the stores ask for both');
+    }
   },
   stop: clearAlarm,
   routes(api, ctx) {
