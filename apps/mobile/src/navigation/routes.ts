@@ -1,3 +1,4 @@
+import type {PaidPlan} from '@gma/contract';
 import {
   createNavigationContainerRef,
   type NavigatorScreenParams,
@@ -25,7 +26,7 @@ export type StackParams = {
   HeroDetail: {heroId: number};
   ProScene: undefined;
   Settings: undefined;
-  Paywall: {reason: string} | undefined;
+  Paywall: {reason: string; needed?: PaidPlan} | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = {

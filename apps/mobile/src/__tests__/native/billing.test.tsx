@@ -6,6 +6,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
+import {Linking} from 'react-native';
 import {queryClient} from '@core/api';
 import {entitlementQuery, PlanWatcher} from '@core/billing';
 import {nativeStore as native} from '@core/billing/nativeStore';
@@ -30,6 +31,7 @@ const PRO = {
 };
 let entitlement;
 let claimStatus;
+let onUpdate;
 
 beforeEach(() => {
   claimStatus = 200;
@@ -63,7 +65,10 @@ beforeEach(() => {
     unfinished: async () => unfinished,
     finish: jest.fn(async () => (unfinished = [])),
     sync: async () => true,
-    addListener: () => ({remove() {}}),
+    addListener: (_event, listener) => {
+      onUpdate = listener;
+      return {remove() {}};
+    },
   });
 });
 afterEach(() => queryClient.clear());
@@ -96,6 +101,14 @@ it("sells at the store's prices, for this account", async () => {
   expect(native.finish).toHaveBeenCalledWith('7');
 });
 
+it("links to the operator's own pages, and to no others", async () => {
+  entitlement.termsUrl = 'https://coach.example.test/terms';
+  show();
+  await tap('Terms of use');
+  expect(Linking.openURL).toHaveBeenCalledWith(entitlement.termsUrl);
+  expect(screen.queryByText('Privacy policy')).toBeNull();
+});
+
 it('keeps a purchase unfinished until the backend has it', async () => {
   claimStatus = 503;
   show();
@@ -106,6 +119,36 @@ it('keeps a purchase unfinished until the backend has it', async () => {
   await tap('Restore purchases');
   await see('Your plan is restored.');
   expect(native.finish).toHaveBeenCalledWith('7');
+});
+
+it('confirms a purchase that the store also announces, as Google Play does', async () => {
+  const answer = fetch;
+  global.fetch = async (...call) => {
+    await new Promise(resolve => setTimeout(resolve, 20));
+    return answer(...call);
+  };
+  const buy = native.purchase;
+  native.purchase = () => buy().finally(() => setTimeout(onUpdate, 5));
+  show();
+  await tap('Try Pro free');
+  await see('Your purchase is complete.');
+});
+
+it('restores, and does not sell again, a plan that the store account already has', async () => {
+  native.owned = async () => [BOUGHT];
+  show();
+  await tap('Try Pro free');
+  await see('Your plan is restored.');
+  expect(native.purchase).not.toHaveBeenCalled();
+});
+
+it('does not call a change complete that the store keeps for the next renewal', async () => {
+  const plan = 'ultimate';
+  Object.assign(entitlement, {plan, subscription: {...PRO.subscription, plan}});
+  native.purchase = async () => 'purchased';
+  show();
+  await tap('Switch to Pro, monthly');
+  await see(/starts at your next renewal/);
 });
 
 it('delivers at start what an earlier run paid for', async () => {

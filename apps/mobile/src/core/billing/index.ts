@@ -2,14 +2,14 @@ import type {Entitlement} from '@gma/contract';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {Platform} from 'react-native';
-import {queryClient} from '../api';
-import {entitlementQuery, watchEntitlement} from './entitlement';
+import {queryClient, readEverythingAgain} from '../api';
+import {entitlementQuery, isRunning, watchEntitlement} from './entitlement';
 import {localBilling} from './localBilling';
 import {nativeStore} from './nativeStore';
 import {storeBilling} from './storeBilling';
 import type {BillingService} from './types';
 
-export {entitlementQuery};
+export {entitlementQuery, isRunning};
 export * from './types';
 
 const phoneBilling =
@@ -37,10 +37,7 @@ export function PlanWatcher(): null {
       const changed = plan !== undefined && plan !== entitlement.plan;
       plan = entitlement.plan;
       if (changed) {
-        void queryClient.invalidateQueries({
-          predicate: ({queryKey}) =>
-            queryKey[0] !== entitlementQuery.queryKey[0],
-        });
+        readEverythingAgain(entitlementQuery.queryKey);
       }
     });
   }, [service]);

@@ -1,5 +1,4 @@
 import {requireOptionalNativeModule} from 'expo';
-import type {PurchaseOutcome} from './types';
 
 export interface NativePurchase {
   id: string;
@@ -13,7 +12,10 @@ export interface NativeStore {
     ids: string[],
   ): Promise<{id: string; price: string; trial?: string | null}[]>;
   /** What was bought then appears in `unfinished`. */
-  purchase(productId: string, accountToken: string): Promise<PurchaseOutcome>;
+  purchase(
+    productId: string,
+    accountToken: string,
+  ): Promise<'purchased' | 'cancelled' | 'pending'>;
   /** The store account's running subscriptions. */
   owned(): Promise<NativePurchase[]>;
   /** Paid for, but not yet delivered. */

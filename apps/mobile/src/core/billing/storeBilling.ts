@@ -9,11 +9,12 @@ import {ApiError} from '../api';
 import {
   claim,
   getEntitlement,
+  isRunning,
   restoreOutcome,
   watchEntitlement,
 } from './entitlement';
 import type {NativePurchase, NativeStore} from './nativeStore';
-import {UnconfirmedPurchase, type BillingService} from './types';
+import {UnconfirmedPurchase, type BillingService, type Outcome} from './types';
 
 /** The phone's own store takes the money; only the backend, having asked that store, gives the plan. */
 export function storeBilling(
@@ -39,13 +40,16 @@ export function storeBilling(
   }
 
   /** A failure matters only if the plan just bought is missing: older purchases may be waiting too. */
-  async function confirm({plan, period}: StoreProduct): Promise<void> {
+  async function confirm(product: StoreProduct): Promise<Outcome> {
     const [failure] = await deliver(await native.unfinished());
-    const {subscription: now} = await getEntitlement();
-    const isBought = now?.plan === plan && now.period === period;
-    if (!now?.active || (failure && !isBought)) {
+    const entitlement = await getEntitlement();
+    if (isRunning(product, entitlement)) {
+      return 'purchased';
+    }
+    if (failure || !entitlement.subscription?.active) {
       throw failure ?? new UnconfirmedPurchase();
     }
+    return 'deferred';
   }
 
   async function catchUp(): Promise<void> {
@@ -72,19 +76,23 @@ export function storeBilling(
     async purchase(plan, period) {
       // Before any money moves: the backend is there, and this store account pays for no other player.
       await deliverOwned();
-      const {accountToken} = await getEntitlement();
-      const outcome = await native.purchase(
-        storeProductId({plan, period}),
-        accountToken,
-      );
-      if (outcome === 'purchased') {
-        await confirm({plan, period}).catch(error => {
-          throw error instanceof ApiError && error.refused
-            ? error
-            : new UnconfirmedPurchase();
-        });
+      const product = {plan, period};
+      const entitlement = await getEntitlement();
+      if (isRunning(product, entitlement)) {
+        return 'restored';
       }
-      return outcome;
+      const outcome = await native.purchase(
+        storeProductId(product),
+        entitlement.accountToken,
+      );
+      if (outcome !== 'purchased') {
+        return outcome;
+      }
+      return confirm(product).catch(error => {
+        throw error instanceof ApiError && error.refused
+          ? error
+          : new UnconfirmedPurchase();
+      });
     },
 
     async restore() {

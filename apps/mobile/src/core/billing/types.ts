@@ -13,16 +13,22 @@ export interface Offer extends StoreProduct {
   trialDays: number;
 }
 
-export type PurchaseOutcome = 'purchased' | 'cancelled' | 'pending';
-export type RestoreOutcome = 'restored' | 'nothingToRestore';
+/** `pending` waits for the payment's approval, and `deferred` for the next renewal. */
+export type Outcome =
+  | 'purchased'
+  | 'cancelled'
+  | 'pending'
+  | 'deferred'
+  | 'restored'
+  | 'nothingToRestore';
 
 /** A refusal or a failure rejects, and leaves the last known plan. */
 export interface BillingService {
   readonly store: StoreName;
   getOffers(): Promise<Offer[]>;
   getEntitlement(): Promise<Entitlement>;
-  purchase(plan: PaidPlan, period: BillingPeriod): Promise<PurchaseOutcome>;
-  restore(): Promise<RestoreOutcome>;
+  purchase(plan: PaidPlan, period: BillingPeriod): Promise<Outcome>;
+  restore(): Promise<Outcome>;
   /** Hears each reading of the entitlement, until the returned function is called. */
   onChange(listener: (entitlement: Entitlement) => void): () => void;
 }

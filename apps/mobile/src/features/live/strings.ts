@@ -8,10 +8,9 @@ const strings = {
     hint: 'With the desktop companion, this screen shows the best heroes for your position during the draft, then tips, next items and timers.',
     pair: 'Pair the companion',
     locked: 'Live help comes with Ultimate.',
-    seePlans: 'See plans',
   },
   code: {
-    title: 'Waiting for the code',
+    title: 'Waiting for your computer',
     label: 'Pair code {{digits}}',
     run: 'On the computer that runs Dota 2, run:\ngma companion --server {{server}}',
     type: 'Type this code there. To try Live without Dota 2, add --demo.',

@@ -2,6 +2,7 @@ import {registerStrings} from '@core/i18n';
 
 const strings = {
   title: 'Plans',
+  seePlans: 'See plans',
   headline: 'A coach for every game',
   period: {monthly: 'Monthly', yearly: 'Yearly'},
   price: {monthly: '{{price}} a month', yearly: '{{price}} a year'},
@@ -15,6 +16,8 @@ const strings = {
     yearly: 'Switch to {{plan}}, yearly',
   },
   restore: 'Restore purchases',
+  legal: {termsUrl: 'Terms of use', privacyUrl: 'Privacy policy'},
+  continue: 'Continue',
   renewal:
     'Your store account is charged when you confirm, or when a free trial ends. The plan renews at that price until you cancel it in the store, at least a day before it renews.',
   noCharge:
@@ -34,6 +37,8 @@ const strings = {
     purchased: 'Your purchase is complete.',
     pending:
       'The store is waiting for the payment to be approved. Your plan starts when it is.',
+    deferred:
+      'The store has your change. A lower plan or another period starts at your next renewal.',
     restored: 'Your plan is restored.',
     nothingToRestore: 'There is no running subscription to restore.',
   },
@@ -53,7 +58,7 @@ const strings = {
   current: 'Your plan',
   includes: {
     free: 'The full match list, stats and {{reviews}} reviews a month.',
-    pro: 'Unlimited reviews and questions, the full meta and the pro scene.',
+    pro: 'A review after every game, unlimited questions, the full meta and the pro scene.',
     ultimate: 'Everything in Pro, plus draft help and live tips on your phone.',
   },
 } as const;

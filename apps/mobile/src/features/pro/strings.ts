@@ -17,6 +17,10 @@ const strings = {
     hint: 'Games show here as they start.',
   },
   liveOffline: 'Live games need a connection',
+  about: {
+    title: 'Follow the pros',
+    hint: 'Leagues, teams, their players, and the score of each pro game as it is played.',
+  },
   locked: 'The pro scene is part of Pro and Ultimate.',
 } as const;
 

@@ -1,11 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PlanOffer} from '@features/paywall/components/PlanOffer';
 import {
-  AppText,
   Button,
-  Column,
   EmptyState,
   ErrorNote,
   PageScroll,
@@ -17,36 +15,31 @@ import {LIVE} from '../strings';
 
 export function LiveIntro(): ReactElement {
   const {t} = useTranslation(LIVE);
-  const navigation = useNavigation();
   const newCode = useNewCode();
+  const about = {
+    icon: 'access-point',
+    title: t('intro.title'),
+    hint: t('intro.hint'),
+  } as const;
   return (
     <QueryState query={useQuery(meQuery)}>
       {({plan}) => (
         <PageScroll>
-          <EmptyState
-            icon="access-point"
-            title={t('intro.title')}
-            hint={t('intro.hint')}>
-            {plan === 'ultimate' ? (
+          {plan === 'ultimate' ? (
+            <EmptyState {...about}>
               <Button
                 label={t('intro.pair')}
                 busy={newCode.isPending}
                 onPress={() => newCode.mutate()}
               />
-            ) : (
-              <Column gap="md">
-                <AppText bold centered>
-                  {t('intro.locked')}
-                </AppText>
-                <Button
-                  label={t('intro.seePlans')}
-                  onPress={() =>
-                    navigation.navigate('Paywall', {reason: t('intro.locked')})
-                  }
-                />
-              </Column>
-            )}
-          </EmptyState>
+            </EmptyState>
+          ) : (
+            <PlanOffer
+              {...about}
+              reason={t('intro.locked')}
+              needed="ultimate"
+            />
+          )}
           <ErrorNote error={newCode.error} />
         </PageScroll>
       )}

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PAYWALL} from '@features/paywall/strings';
 import {Button, Callout, Row} from '@shared/components';
-import {META} from '../strings';
 
 /** Stands where a subscriber sees more, and leads to the Paywall. */
 export function LockedNote({
@@ -12,7 +12,7 @@ export function LockedNote({
   title?: string;
   text: string;
 }): ReactElement {
-  const {t} = useTranslation(META);
+  const {t} = useTranslation(PAYWALL);
   const navigation = useNavigation();
   return (
     <Callout icon="lock-outline" title={title} text={text}>

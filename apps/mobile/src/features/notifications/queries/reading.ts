@@ -1,7 +1,6 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import {send} from '@core/api';
+import {send, readAgain} from '@core/api';
 import {inboxQuery} from '@shared/queries/inbox';
-import {readAgain} from './readAgain';
 
 /** Marks the given notifications as read, or all of them. */
 export function useMarkRead(): UseMutationResult<

@@ -1,12 +1,12 @@
 import {NOTIFICATION_SOCKET_PATH, NotificationFrame} from '@gma/contract';
 import noop from 'lodash/noop';
+import {readAgain, readEverythingAgain} from '@core/api';
 import {push} from '@core/push';
 import {openSocket} from '@core/socket';
 import {matchDetailKey} from '@features/matches/queries/matchDetail';
 import {reviewKey} from '@features/review/queries/review';
 import {inboxQuery} from '@shared/queries/inbox';
 import {meQuery} from '@shared/queries/me';
-import {readAgain, readEverythingAgain} from '../queries/readAgain';
 import {setFeedConnected} from './feedStatus';
 
 /** Keeps the open app up to date with the backend. Returns how to stop. */

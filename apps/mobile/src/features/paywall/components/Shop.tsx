@@ -1,12 +1,13 @@
 import {BillingPeriod, PaidPlan, type Entitlement} from '@gma/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
+import union from 'lodash/union';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {
-  BillingService,
-  Offer,
-  PurchaseOutcome,
-  RestoreOutcome,
+import {
+  isRunning,
+  type BillingService,
+  type Offer,
+  type Outcome,
 } from '@core/billing';
 import {
   AppText,
@@ -21,6 +22,7 @@ import {
 import {COMMON} from '@shared/strings';
 import {PAYWALL} from '../strings';
 import {BillingNote} from './BillingNote';
+import {LegalLinks} from './LegalLinks';
 import {OfferButton} from './OfferButton';
 import {PlanCard} from './PlanCard';
 
@@ -30,10 +32,17 @@ interface Props {
   billing: BillingService;
   entitlement: Entitlement;
   intro: ReactNode;
+  /** The plan that the player came for, which leads. */
+  needed: PaidPlan;
 }
 
 /** The Paywall where plans can be bought. */
-export function Shop({billing, entitlement, intro}: Props): ReactElement {
+export function Shop({
+  billing,
+  entitlement,
+  intro,
+  needed,
+}: Props): ReactElement {
   const {t} = useTranslation([PAYWALL, COMMON]);
   const {subscription, trialUsed} = entitlement;
   const running = subscription?.active ? subscription : null;
@@ -43,7 +52,7 @@ export function Shop({billing, entitlement, intro}: Props): ReactElement {
     queryFn: () => billing.getOffers(),
     staleTime: 0,
   });
-  const order = useMutation<PurchaseOutcome | RestoreOutcome, Error, Order>({
+  const order = useMutation<Outcome, Error, Order>({
     mutationFn: wanted =>
       wanted === 'restore'
         ? billing.restore()
@@ -83,14 +92,13 @@ export function Shop({billing, entitlement, intro}: Props): ReactElement {
             />
           </>
         )}
-        {PaidPlan.options.map(plan => {
+        {union([needed], PaidPlan.options).map(plan => {
           const offer = offers.data?.find(
             each => each.plan === plan && each.period === period,
           );
-          const isOwned = running?.plan === plan && running.period === period;
           return (
             <PlanCard key={plan} plan={plan} entitlement={entitlement}>
-              {offer && !isOwned && (
+              {offer && !isRunning(offer, entitlement) && (
                 <OfferButton
                   offer={offer}
                   isSwitch={running !== null}
@@ -113,6 +121,7 @@ export function Shop({billing, entitlement, intro}: Props): ReactElement {
         <AppText variant="caption" color="textSecondary" centered>
           {isLocal ? t('trialRule') : `${t('trialRule')} ${t('renewal')}`}
         </AppText>
+        <LegalLinks />
       </PageScroll>
     </PageFrame>
   );

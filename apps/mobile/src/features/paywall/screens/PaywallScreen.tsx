@@ -12,6 +12,7 @@ import {
   PageScroll,
   QueryState,
 } from '@shared/components';
+import {LegalLinks} from '../components/LegalLinks';
 import {PlanCard} from '../components/PlanCard';
 import {Shop} from '../components/Shop';
 import {PAYWALL} from '../strings';
@@ -20,18 +21,14 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
   const {t} = useTranslation(PAYWALL);
   const query = useQuery(entitlementQuery);
   const entitlement = query.data;
-  const [planAtOpening] = useState(entitlement?.plan ?? 'free');
-  const hasUpgraded =
-    Plan.options.indexOf(entitlement?.plan ?? 'free') >
-    Plan.options.indexOf(planAtOpening);
+  const {reason, needed = 'pro'} = route.params ?? {};
+  const rank = Plan.options.indexOf(entitlement?.plan ?? 'free');
+  const [rankAtOpening] = useState(rank);
+  const isLifted = rank > rankAtOpening && rank >= Plan.options.indexOf(needed);
   const intro = (
     <>
-      {route.params && !hasUpgraded && (
-        <Callout
-          accent="warning"
-          icon="lock-outline"
-          text={route.params.reason}
-        />
+      {reason !== undefined && !isLifted && (
+        <Callout accent="warning" icon="lock-outline" text={reason} />
       )}
       <AppText role="heading" variant="headline">
         {t('headline')}
@@ -44,7 +41,14 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
   const otherStore =
     active && store !== 'local' && store !== billing?.store && store;
   if (billing && !otherStore) {
-    return <Shop billing={billing} entitlement={entitlement} intro={intro} />;
+    return (
+      <Shop
+        billing={billing}
+        entitlement={entitlement}
+        intro={intro}
+        needed={needed}
+      />
+    );
   }
   const whyNotSold = otherStore
     ? t(`billedElsewhere.${otherStore}`)
@@ -63,6 +67,7 @@ export function PaywallScreen({route}: ScreenProps<'Paywall'>): ReactElement {
             </>
           )}
         </QueryState>
+        <LegalLinks />
       </PageScroll>
     </PageFrame>
   );

@@ -3,7 +3,7 @@ import {useQuery} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {LockedNote} from '@features/meta/components/LockedNote';
+import {PlanOffer} from '@features/paywall/components/PlanOffer';
 import {
   Chip,
   ChipBar,
@@ -26,7 +26,13 @@ export function ProSceneScreen(): ReactElement {
         {({plan}) =>
           plan === 'free' ? (
             <PageScroll>
-              <LockedNote text={t('locked')} />
+              <PlanOffer
+                icon="trophy-outline"
+                title={t('about.title')}
+                hint={t('about.hint')}
+                reason={t('locked')}
+                needed="pro"
+              />
             </PageScroll>
           ) : (
             <>

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {APP_VERSION} from '@core/config';
 import {NotificationSettings} from '@features/notifications/components/NotificationSettings';
+import {useLegalLinks} from '@features/paywall/hooks/useLegalLinks';
 import {
   AppText,
   ArtTile,
@@ -21,6 +22,7 @@ import {SETTINGS} from '../strings';
 export function SettingsScreen(): ReactElement {
   const {t} = useTranslation([SETTINGS, COMMON]);
   const {data: me} = useQuery(meQuery);
+  const legalLinks = useLegalLinks();
   return (
     <PageFrame title={t('title')}>
       <PageScroll>
@@ -31,9 +33,12 @@ export function SettingsScreen(): ReactElement {
             caption={t('playerId', {id: me.playerId})}
           />
         )}
-        <NotificationSettings />
         <PlanSettings />
+        <NotificationSettings />
         <RowGroup>
+          {legalLinks.map(link => (
+            <GroupRow key={link.label} {...link} />
+          ))}
           <GroupRow label={t('version')} value={APP_VERSION} />
         </RowGroup>
         <AccountActions />

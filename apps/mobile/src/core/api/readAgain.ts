@@ -1,14 +1,17 @@
 import type {QueryFilters, QueryKey} from '@tanstack/react-query';
-import {queryClient} from '@core/api';
+import {queryClient} from './queryClient';
 
 /** The backend says that these have changed. */
 export function readAgain(queryKey: QueryKey): void {
   void restart({queryKey});
 }
 
-/** New games or a new week change nearly all that the app shows. */
-export function readEverythingAgain(): void {
-  void restart({predicate: ({queryKey}) => queryKey[0] !== 'heroes'});
+/** New games, a new week or a new plan change nearly all that the app shows. `source` is the query that told of it. */
+export function readEverythingAgain(source?: QueryKey): void {
+  void restart({
+    predicate: ({queryKey: [resource]}) =>
+      resource !== 'heroes' && resource !== source?.[0],
+  });
 }
 
 /** A query's very first read is not restarted by invalidation, and may have left before the change. */
