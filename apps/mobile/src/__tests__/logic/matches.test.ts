@@ -49,6 +49,8 @@ describe('search and filters', () => {
     ['antimage', {}, [7001, 8003]],
     ['  NATURES prophet ', {}, [7002]],
     ['Nature’s', {}, [7002]],
+    ['NP', {}, [7002]],
+    ['am', {}, [7001, 8003]],
     ['#7002', {}, [7002]],
     ['пудж', {}, []],
     ['anti mage', {result: 'loss'}, [8003]],

@@ -7,12 +7,12 @@ const strings = {
   last_other: 'Your last {{count}} games',
   basis: {
     bracket:
-      'Against the {{bracket}} median on the same heroes and positions, from a sample of {{samples}}.',
+      'Against the {{bracket}} median on the same heroes and positions, from {{samples}} scoreboard lines.',
     lobby:
-      'Against the other players in your own lobbies, allowing for hero and position, from a sample of {{samples}}.',
+      'Against the other players in your own lobbies, allowing for hero and position, from {{samples}} scoreboard lines.',
   },
-  turbo_one: '{{count}} Turbo game is compared with Turbo only.',
-  turbo_other: '{{count}} Turbo games are compared with Turbo only.',
+  turbo_one: 'Your Turbo game is compared with Turbo only.',
+  turbo_other: 'Your {{count}} Turbo games are compared with Turbo only.',
   name: {
     winRate: 'Win rate',
     imp: 'Average IMP',
@@ -21,9 +21,11 @@ const strings = {
     deaths: 'Deaths per game',
   },
   delta: '{{delta}} vs median {{median}}',
-  points: '{{value}} pts',
+  points_one: '{{value}} pt',
+  points_other: '{{value}} pts',
   tone: {good: 'Better', neutral: 'On par', bad: 'Worse'},
-  imp: 'IMP is our own measure of impact: 0 is a typical game.',
+  legend:
+    'On par means that luck alone could explain the gap. IMP is our own measure of impact: 0 is a typical game.',
   form: {
     title: 'Form',
     hint: 'Win rate over each run of {{size}} games, oldest first.',

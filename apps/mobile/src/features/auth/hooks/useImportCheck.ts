@@ -2,7 +2,7 @@ import {MatchPage, type ImportStatus} from '@gma/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {request} from '@core/api';
-import {isImportOnHold, releaseImport} from '@core/session/deletion';
+import {isImportOnHold} from '@core/session/deletion';
 import {
   importStatusQuery,
   startImport,
@@ -39,7 +39,6 @@ export function useImportCheck(): ImportCheck {
       const isOnHold = !isAsked && !returning && (await isImportOnHold());
       if (!isOnHold) {
         await startImport();
-        await releaseImport();
       }
       return {returning, isOnHold};
     },

@@ -2,6 +2,7 @@ import {useQuery} from '@tanstack/react-query';
 import sortBy from 'lodash/sortBy';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {asksForHero} from '@features/meta/services/heroSearch';
 import {
   AppText,
   Chip,
@@ -11,7 +12,6 @@ import {
   Sheet,
 } from '@shared/components';
 import {heroesQuery} from '@shared/queries/heroes';
-import {searchKey} from '@shared/utils/searchKey';
 import {LIVE} from '../strings';
 
 interface Props {
@@ -43,8 +43,7 @@ function HeroSearch({
       <QueryState query={useQuery(heroesQuery)}>
         {heroes => {
           const found = sortBy(Object.values(heroes), 'name').filter(
-            ({id, name}) =>
-              !taken.includes(id) && searchKey(name).includes(searchKey(text)),
+            ({id, name}) => !taken.includes(id) && asksForHero(text, name),
           );
           return found.length === 0 ? (
             <AppText color="textSecondary">{t('lineup.noHero')}</AppText>

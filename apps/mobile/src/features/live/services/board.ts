@@ -69,8 +69,11 @@ export function applyEvent(
   }
 }
 
-export function isSilent({heardAt}: Board, now: number): boolean {
-  return heardAt !== null && now - heardAt >= LIVE_SILENCE_MS;
+/** Not after a game has ended, when closing Dota 2 is no fault. */
+export function isSilent({state, heardAt}: Board, now: number): boolean {
+  return (
+    state !== 'ended' && heardAt !== null && now - heardAt >= LIVE_SILENCE_MS
+  );
 }
 
 /** The clock runs on between posts, but not in a pause, and not once the feed is lost. */

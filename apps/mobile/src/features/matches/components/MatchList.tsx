@@ -44,11 +44,11 @@ export function MatchList({cache, refresh}: Props): ReactElement {
     [list.search, list.filters],
   );
 
+  const hasGames = cache.matches.length > 0;
   const {status} = refresh;
   const showsProgress =
     status?.running &&
-    (cache.matches.length === 0 ||
-      status.total - status.imported >= LONG_IMPORT_GAMES);
+    (!hasGames || status.total - status.imported >= LONG_IMPORT_GAMES);
 
   const renderFoot = (): ReactElement | null => {
     if (!cache.complete) {
@@ -62,7 +62,7 @@ export function MatchList({cache, refresh}: Props): ReactElement {
         </OnlineOnly>
       );
     }
-    if (cache.matches.length > 0) {
+    if (hasGames) {
       return list.shown.length > 0 ? null : (
         <EmptyState
           icon="magnify"
@@ -83,7 +83,7 @@ export function MatchList({cache, refresh}: Props): ReactElement {
 
   return (
     <>
-      {cache.matches.length > 0 && (
+      {hasGames && (
         <Column gap="xs" style={styles.controls}>
           <SearchField
             label={t('search')}
@@ -135,7 +135,10 @@ export function MatchList({cache, refresh}: Props): ReactElement {
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[
+          styles.content,
+          hasGames && styles.underControls,
+        ]}
       />
     </>
   );
@@ -143,5 +146,6 @@ export function MatchList({cache, refresh}: Props): ReactElement {
 
 const styles = StyleSheet.create({
   controls: {paddingHorizontal: space.lg, paddingTop: space.md},
-  content: {padding: space.lg, paddingTop: space.xs},
+  content: {padding: space.lg},
+  underControls: {paddingTop: space.xs},
 });

@@ -1,5 +1,7 @@
 import type {ImportStatus} from '@gma/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {useOffline} from '@core/connectivity';
 import {importStatusQuery, startImport} from '../queries/importStatus';
 
 export interface Refresh {
@@ -12,9 +14,12 @@ export interface Refresh {
 
 export function useRefresh(): Refresh {
   const {data: status, isError} = useQuery(importStatusQuery);
-  const {mutate, isPending, isSuccess, error} = useMutation({
+  const {mutate, isPending, isSuccess, error, reset} = useMutation({
     mutationFn: startImport,
   });
+  // An outage's failure must not outlast it.
+  const isOffline = useOffline();
+  useEffect(() => reset(), [isOffline, reset]);
   return {
     start: () => mutate(),
     requested: isPending || (isSuccess && !isError && !!status?.running),

@@ -1,6 +1,7 @@
 import {ImportStatus} from '@gma/contract';
 import {queryOptions} from '@tanstack/react-query';
-import {queryClient, request} from '@core/api';
+import {queryClient, readEverythingAgain, request} from '@core/api';
+import {releaseImport} from '@core/session/deletion';
 import {matchListQuery} from './matchList';
 
 const IMPORT_KEY = ['import'];
@@ -16,7 +17,7 @@ export const importStatusQuery = queryOptions({
       (before?.running && !status.running) ||
       (before?.backfilling && !status.backfilling)
     ) {
-      refreshAfterImport();
+      readEverythingAgain(IMPORT_KEY);
     } else if (
       before?.running &&
       status.imported > before.imported &&
@@ -39,17 +40,10 @@ export const importStatusQuery = queryOptions({
 
 export async function startImport(): Promise<void> {
   const status = await request(ImportStatus, 'POST', '/import/refresh');
+  await releaseImport();
   await queryClient.cancelQueries(importStatusQuery);
   queryClient.setQueryData(IMPORT_KEY, status);
   if (!status.running) {
-    refreshAfterImport();
+    readEverythingAgain(IMPORT_KEY);
   }
-}
-
-/** New games change nearly all that the app shows. */
-function refreshAfterImport(): void {
-  void queryClient.invalidateQueries({
-    predicate: ({queryKey: [resource]}) =>
-      resource !== 'import' && resource !== 'heroes',
-  });
 }

@@ -4,6 +4,7 @@ import isUndefined from 'lodash/isUndefined';
 import memoize from 'lodash/memoize';
 import omitBy from 'lodash/omitBy';
 import type {z} from 'zod';
+import {asksForHero} from '@features/meta/services/heroSearch';
 import {searchKey} from '@shared/utils/searchKey';
 
 export const MatchFilters = MatchRow.pick({
@@ -22,9 +23,7 @@ export function filterMatches(
   heroName: (id: number) => string,
 ): MatchRow[] {
   const key = searchKey(search);
-  const heroFits = memoize((id: number) =>
-    searchKey(heroName(id)).includes(key),
-  );
+  const heroFits = memoize((id: number) => asksForHero(search, heroName(id)));
   const wanted: MatchFilters = omitBy(filters, isUndefined);
   return filter<MatchRow>(matches, wanted).filter(
     match => heroFits(match.hero) || String(match.id).includes(key),

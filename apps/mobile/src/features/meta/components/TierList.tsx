@@ -1,5 +1,6 @@
 import type {HeroStat, Meta} from '@gma/contract';
-import {useState, type ReactElement} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {
@@ -13,8 +14,8 @@ import {
 import {space} from '@shared/constants';
 import {useHeroLookup} from '@shared/queries/heroes';
 import {percent, signed} from '@shared/utils/format';
-import {searchKey} from '@shared/utils/searchKey';
 import {useBracketName} from '../hooks/useBracketName';
+import {asksForHero} from '../services/heroSearch';
 import {META} from '../strings';
 import {FeedNote} from './FeedNote';
 import {HeroRow} from './HeroRow';
@@ -25,10 +26,12 @@ export function TierList({meta}: {meta: Meta}): ReactElement {
   const heroOf = useHeroLookup();
   const bracketName = useBracketName();
   const [search, setSearch] = useState('');
+  const scroller = useRef<FlatList<HeroStat>>(null);
+  useScrollToTop(scroller);
   const isWhole = meta.lockedHeroes === 0;
-  const wanted = isWhole ? searchKey(search) : '';
+  const wanted = isWhole ? search : '';
   const shownBracket = meta.heroes[0]?.bracket ?? meta.bracket;
-  const empty = wanted ? 'noneFound' : 'noGames';
+  const empty = meta.heroes.length > 0 ? 'noneFound' : 'noGames';
 
   const renderHero = ({item}: {item: HeroStat}): ReactElement => (
     <HeroRow
@@ -47,8 +50,9 @@ export function TierList({meta}: {meta: Meta}): ReactElement {
 
   return (
     <FlatList
+      ref={scroller}
       data={meta.heroes.filter(({heroId}) =>
-        searchKey(heroOf(heroId).name).includes(wanted),
+        asksForHero(wanted, heroOf(heroId).name),
       )}
       keyExtractor={hero => String(hero.heroId)}
       renderItem={renderHero}

@@ -18,16 +18,19 @@ export function StatCards({stats, peers}: Props): ReactElement {
   const {t} = useTranslation(STATS);
   const bracketName = useBracketName();
 
+  // Each gap is between the rounded figures, so that the three add up as shown.
   const wordsFor = (
     name: StatName,
   ): Record<'value' | 'median' | 'delta', string> => {
-    const {median, delta} = peers.comparisons[name];
+    const {median} = peers.comparisons[name];
     const value = stats[name] ?? 0;
     if (name === 'winRate') {
+      const [own, usual] = [percent(value), percent(median)];
+      const gap = parseFloat(own) - parseFloat(usual);
       return {
-        value: percent(value),
-        median: percent(median),
-        delta: t('points', {value: signed(delta * 100)}),
+        value: own,
+        median: usual,
+        delta: t('points', {value: signed(gap), count: Math.abs(gap)}),
       };
     }
     const decimals = DECIMALS[name];
@@ -35,7 +38,6 @@ export function StatCards({stats, peers}: Props): ReactElement {
     return {
       value: name === 'imp' ? signed(value, decimals) : own,
       median: name === 'imp' ? signed(median) : usual,
-      // From the rounded figures, so that the three add up as shown.
       delta: signed(Number(own) - Number(usual), decimals),
     };
   };
@@ -81,7 +83,7 @@ export function StatCards({stats, peers}: Props): ReactElement {
         })}
       </Row>
       <AppText variant="caption" color="textSecondary">
-        {t('imp')}
+        {t('legend')}
       </AppText>
     </>
   );

@@ -1,7 +1,9 @@
 import {Stats, STATS_WINDOWS, StatsWindow} from '@gma/contract';
+import {useScrollToTop} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 import {request} from '@core/api';
 import {useStoredState} from '@core/storage';
 import {SimulatedLabel} from '@features/matches/components/SimulatedLabel';
@@ -27,9 +29,11 @@ export function StatsScreen(): ReactElement {
     queryFn: () => request(Stats, 'GET', `/stats?window=${size}`),
     enabled: size !== undefined,
   });
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
   return (
     <PageFrame title={t('title')}>
-      <PageScroll>
+      <PageScroll ref={scroller}>
         <ChipBar>
           {STATS_WINDOWS.map(option => (
             <Chip
