@@ -6,13 +6,16 @@ import {
   matchRows,
   openAs,
   openMatch,
+  openPlans,
+  planRow,
   PLAYERS,
+  signInThroughPage,
+  tab,
   test,
 } from './support';
 
 const banner = (page: Page) =>
   page.getByRole('status').filter({hasText: 'Offline', visible: true});
-const tab = (page: Page, name: string) => page.getByRole('tab', {name});
 const storedCache = (page: Page) =>
   page.evaluate(() => localStorage.getItem('gma.account.cache') ?? '');
 
@@ -28,15 +31,6 @@ async function airplaneSwitch(page: Page) {
     airplane.isOn ? socket.close() : void socket.connectToServer(),
   );
   return airplane;
-}
-
-/** With no reload, which would empty the local store's memory. */
-async function signInAgain(page: Page, playerId: number) {
-  const opening = page.waitForEvent('popup');
-  await button(page, 'Sign in with game account').click();
-  const popup = await opening;
-  await popup.getByLabel('Player ID').fill(String(playerId));
-  await button(popup, 'Sign in').click({noWaitAfter: true});
 }
 
 test('acceptance 11: after a restart in airplane mode, a cached review renders and Ask is disabled under the Offline banner', async ({
@@ -71,6 +65,8 @@ test('acceptance 11: after a restart in airplane mode, a cached review renders a
   await page.context().setOffline(false);
   await page.reload();
   await expect(banner(page)).toBeVisible();
+  await button(page, 'Check for new matches').click();
+  await expect(page.getByRole('alert')).toContainText('cannot be reached');
   await openMatch(page, reviewed.id);
   await button(page, 'Open review').click();
   await expect(heading(page, 'Habit to fix')).toBeVisible();
@@ -97,12 +93,13 @@ test('acceptance 11: after a restart in airplane mode, a cached review renders a
   await button(page, 'Back').click();
 
   await button(page, 'Settings').click();
-  const plan = page.getByRole('button', {name: /^Plan\b/});
+  const plan = planRow(page);
   await expect(plan).toContainText('Ultimate');
   await player.setPlan('pro');
   airplane.isOn = false;
   await expect(banner(page)).toBeHidden({timeout: 15_000});
   await expect(plan).toContainText('Pro');
+  await expect(page.getByText('cannot be reached')).toHaveCount(0);
 
   await button(page, 'Sign out').click();
   await expect.poll(() => storedCache(page)).toBe('');
@@ -118,11 +115,7 @@ test('acceptance 12: Delete my data signs out every device, and the next sign-in
   const second = await newPhone();
   await openAs(second, await backend.player(PLAYERS.support));
   await expect(matchRows(second).first()).toBeVisible();
-  const openPlans = async () => {
-    await button(page, 'Settings').click();
-    await page.getByRole('button', {name: /^Plan\b/}).click();
-  };
-  await openPlans();
+  await openPlans(page);
   await button(page, 'Try Pro free').click();
   await expect(page.getByText('Your purchase is complete.')).toBeVisible();
   await button(page, 'Back').click();
@@ -145,13 +138,13 @@ test('acceptance 12: Delete my data signs out every device, and the next sign-in
       refreshes.push(request);
     }
   });
-  await signInAgain(page, PLAYERS.support);
+  await signInThroughPage(page, PLAYERS.support);
   await expect(page.getByText('No matches imported')).toBeVisible();
   expect(refreshes).toEqual([]);
   await button(page, 'Import my matches').click();
   await expect(matchRows(page).first()).toBeVisible({timeout: 30_000});
 
-  await openPlans();
+  await openPlans(page);
   await expect(page.getByTestId('plan-free')).toContainText('Your plan');
   await button(page, 'Restore purchases').click();
   await expect(page.getByText('Your plan is restored.')).toBeVisible();

@@ -4,10 +4,10 @@ import {mkdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
 import {gamePost} from '../apps/companion/src/__tests__/gamePosts';
-import {button, expect, heading, openAs, PLAYERS, test} from './support';
+import {button, expect, heading, openAs, PLAYERS, tab, test} from './support';
+import {GMA} from './support/backend';
 
-const GMA = join(import.meta.dirname, '../dist/gma.js');
-const openLive = (page: Page) => page.getByRole('tab', {name: 'Live'}).click();
+const openLive = (page: Page) => tab(page, 'Live').click();
 const suggestions = (page: Page) => page.getByTestId(/^suggestions-\d+$/);
 const banner = (page: Page) => page.getByText('Disconnected', {exact: true});
 
@@ -111,11 +111,16 @@ test('without Ultimate, Live leads to the Paywall; with it, the demo plays', asy
   backend,
 }) => {
   const player = await backend.player(PLAYERS.newcomer);
-  await player.setPlan('pro');
+  await player.setPlan('free');
   await openAs(page, player);
   await openLive(page);
   await button(page, 'See plans').click();
-  await expect(button(page, 'Back')).toBeVisible();
+  await expect(page.getByTestId(/^plan-/).first()).toContainText('Ultimate');
+  await button(page, 'Try Pro free').click();
+  await expect(page.getByText('Your purchase is complete.')).toBeVisible();
+  await expect(
+    page.getByText('Live help comes with Ultimate').filter({visible: true}),
+  ).toHaveCount(1);
 
   const code = await showCode(page, player);
   startCompanion('--server', backend.url, '--demo').type(code);

@@ -1,8 +1,8 @@
 import type {Page} from '@playwright/test';
-import {button, expect, heading, openAs, PLAYERS, test} from './support';
+import {button, expect, heading, openAs, PLAYERS, tab, test} from './support';
 
 const heroRows = (page: Page) => page.getByTestId(/^hero-\d+$/);
-const openMeta = (page: Page) => page.getByRole('tab', {name: 'Meta'}).click();
+const openMeta = (page: Page) => tab(page, 'Meta').click();
 
 test('acceptance 9: a free player sees ten heroes, and builds are locked', async ({
   page,

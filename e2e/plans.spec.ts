@@ -1,23 +1,17 @@
-import type {Page} from '@playwright/test';
 import {
   button,
   expect,
   heading,
   openAs,
   openMatch,
+  openPlans,
+  planRow,
   PLAYERS,
+  signInThroughPage,
   test,
 } from './support';
 
 const DAY_MS = 86_400_000;
-
-const planRow = (page: Page) => page.getByRole('button', {name: /^Plan\b/});
-
-async function openPlans(page: Page) {
-  await button(page, 'Settings').click();
-  await planRow(page).click();
-  await expect(heading(page, 'Plans')).toBeVisible();
-}
 
 test('a purchase lifts the quota, and at its expiry the reviews stay readable', async ({
   page,
@@ -39,7 +33,7 @@ test('a purchase lifts the quota, and at its expiry the reviews stay readable', 
   await expect(page.getByTestId('plan-pro')).toContainText(
     'Yearly · Free trial until',
   );
-  await button(page, 'Back').click();
+  await button(page, 'Continue').click();
   await expect(page.getByText('No free reviews left')).toBeHidden();
   await button(page, 'Review').click();
   await expect(heading(page, 'Habit to fix')).toBeVisible();
@@ -75,12 +69,7 @@ test('Restore brings back a purchase, but not for a second account', async ({
 
   await button(page, 'Back').click();
   await button(page, 'Sign out').click();
-  // With no reload, which would empty the local store's memory.
-  const opening = page.waitForEvent('popup');
-  await button(page, 'Sign in with game account').click();
-  const popup = await opening;
-  await popup.getByLabel('Player ID').fill(String(PLAYERS.support));
-  await button(popup, 'Sign in').click({noWaitAfter: true});
+  await signInThroughPage(page, PLAYERS.support);
   await openPlans(page);
   await button(page, 'Restore purchases').click();
   await expect(page.getByRole('alert')).toContainText(

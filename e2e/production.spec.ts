@@ -1,14 +1,21 @@
 import {readFileSync} from 'node:fs';
 import {once} from 'node:events';
 import {connect, createServer, type AddressInfo} from 'node:net';
-import {join} from 'node:path';
 import {pipeline} from 'node:stream';
 import {gunzipSync} from 'node:zlib';
 import {test as base} from '@playwright/test';
 import {tsImport} from 'tsx/esm/api';
-import {button, expect, heading, matchRows, openSignInPage} from './support';
+import {HAS_REAL_DATA, realMatchPath} from '../tools/data/location';
+import {
+  button,
+  confine,
+  expect,
+  heading,
+  matchRows,
+  openSignInPage,
+  readAsApp,
+} from './support';
 import {startBackend} from './support/backend';
-import {HAS_REAL_MATCHES, REAL_MATCHES_DIR} from './support/realData';
 
 const PLAYER = 900003761;
 const REAL_GAMES = [8795407380, 8793983629];
@@ -58,11 +65,9 @@ const test = base.extend<{
   baseURL: ({production}, use) => use(production.url),
   context: async ({context, production}, use) => {
     const origins = [production.url, production.openId.url];
-    await context.route(
-      url => !origins.includes(url.origin),
-      route => route.abort(),
-    );
+    const expectNoErrors = await confine(context, origins);
     await use(context);
+    expectNoErrors();
   },
 });
 
@@ -70,8 +75,8 @@ test("in production, Steam sign-in leads to last night's game, its review and it
   page,
   production: {world, data},
 }) => {
-  for (const id of HAS_REAL_MATCHES ? REAL_GAMES : []) {
-    const file = readFileSync(join(REAL_MATCHES_DIR, `${id}.json.gz`));
+  for (const id of HAS_REAL_DATA ? REAL_GAMES : []) {
+    const file = readFileSync(realMatchPath('matches', id));
     world.add(JSON.parse(String(gunzipSync(file)))).isParsed = true;
   }
   const lastNight = world.play([PLAYER], new Date(Date.now() - 10 * HOUR_MS));
@@ -95,11 +100,8 @@ test("in production, Steam sign-in leads to last night's game, its review and it
   await expect(heading(page, 'Habit to fix')).toBeVisible();
   await expect(page.getByRole('img', {name: 'win chance'})).toBeVisible();
 
-  const {title, kind} = await page.evaluate(async () => {
-    const authorization = `Bearer ${localStorage.getItem('gma.session')}`;
-    const reply = await fetch('/notifications', {headers: {authorization}});
-    return (await reply.json()).notifications[0];
-  });
+  const [{title, kind}] = (await readAsApp(page, '/notifications'))
+    .notifications;
   expect(kind).toBe('review_ready');
   await button(page, 'Back').click();
   await button(page, 'Back').click();

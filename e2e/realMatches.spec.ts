@@ -1,4 +1,5 @@
-import {HAS_REAL_MATCHES, REAL_MATCHES_DIR} from './support/realData';
+import {join} from 'node:path';
+import {HAS_REAL_DATA, REAL_DATA_DIR} from '../tools/data/location';
 import {
   button,
   expect,
@@ -10,8 +11,8 @@ import {
 
 const PLAYER = 900003761;
 
-test.skip(!HAS_REAL_MATCHES, `No real matches in ${REAL_MATCHES_DIR}`);
-test.use({matchesDir: REAL_MATCHES_DIR});
+test.skip(!HAS_REAL_DATA, `No real matches in ${REAL_DATA_DIR}`);
+test.use({matchesDir: join(REAL_DATA_DIR, 'matches')});
 
 test("a real player's 116 games are imported, and a tap gives a review", async ({
   page,

@@ -6,6 +6,7 @@ import {
   openAs,
   openSignInPage,
   PLAYERS,
+  readAsApp,
   signInThroughPage,
   test,
 } from './support';
@@ -28,13 +29,7 @@ test('acceptance 1: sign-in shows import progress, then the games, newest first'
 
   await expect(matchRows(page).first()).toBeVisible();
   await expect(page.getByText('Simulated matches')).toBeVisible();
-  const me = await page.evaluate(async () => {
-    const headers = {
-      authorization: `Bearer ${localStorage.getItem('gma.session')}`,
-    };
-    return (await fetch('/me', {headers})).json();
-  });
-  expect(me.timeZone).toBe('Europe/Berlin');
+  expect((await readAsApp(page, '/me')).timeZone).toBe('Europe/Berlin');
 
   const games = await (await backend.player(PLAYERS.regular)).matches();
   expect(games.length).toBeGreaterThanOrEqual(60);

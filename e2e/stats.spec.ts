@@ -1,4 +1,4 @@
-import {button, expect, heading, openAs, PLAYERS, test} from './support';
+import {button, expect, heading, openAs, PLAYERS, tab, test} from './support';
 
 const FIRST_DAY = Date.UTC(2026, 2, 1);
 /** The newcomer starts with three games, and plays three more in this time. */
@@ -22,7 +22,7 @@ test('acceptance 5: a window of 50 over 30 games reads "last 30", with the KDA o
     (total('kills') + total('assists')) / Math.max(1, total('deaths'));
 
   await openAs(page, player);
-  await page.getByRole('tab', {name: 'Stats'}).click();
+  await tab(page, 'Stats').click();
   await expect(heading(page, 'Your last 25 games')).toBeVisible();
   await button(page, '50 games').click();
   await expect(heading(page, 'Your last 30 games')).toBeVisible();

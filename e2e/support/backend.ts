@@ -6,7 +6,7 @@ import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {expect} from '@playwright/test';
 
-const GMA = join(import.meta.dirname, '../../dist/gma.js');
+export const GMA = join(import.meta.dirname, '../../dist/gma.js');
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;
 export type Player = Awaited<ReturnType<Backend['player']>>;

@@ -50,42 +50,49 @@ export const test = base.extend<
   },
   baseURL: ({backend}, use) => use(backend.url),
   context: async ({context, backend}, use) => {
-    const errors = await confine(context, backend);
+    const expectNoErrors = await confine(context, [backend.url]);
     await use(context);
-    expect(errors, 'uncaught errors in the app').toEqual([]);
+    expectNoErrors();
   },
   newPhone: async ({browser, backend}, use) => {
     const opened: BrowserContext[] = [];
+    const checks: (() => void)[] = [];
     await use(async () => {
       const context = await browser.newContext();
       opened.push(context);
-      await confine(context, backend);
+      checks.push(await confine(context, [backend.url]));
       return context.newPage();
     });
     await Promise.all(opened.map(context => context.close()));
+    checks.forEach(expectNoErrors => expectNoErrors());
   },
 });
 
-/** Lets no request leave for another host, such as Steam's for pictures, and collects uncaught errors. */
-async function confine(context: BrowserContext, backend: Backend) {
+/** Lets no request leave for another host, such as Steam's for pictures, and returns a check for uncaught errors. */
+export async function confine(context: BrowserContext, origins: string[]) {
   const errors: Error[] = [];
   context.on('weberror', webError => errors.push(webError.error()));
   await context.route(
-    url => url.origin !== backend.url,
+    url => !origins.includes(url.origin),
     route => route.abort(),
   );
-  return errors;
+  return () => expect(errors, 'uncaught errors in the app').toEqual([]);
 }
 
 export const button = (page: Page, name: string) =>
   page.getByRole('button', {name, exact: true});
 export const heading = (page: Page, name: string) =>
   page.getByRole('heading', {name, exact: true});
+export const tab = (page: Page, name: string) => page.getByRole('tab', {name});
+export const planRow = (page: Page) =>
+  page.getByRole('button', {name: /^Plan\b/});
 export const matchRows = (page: Page) => page.getByTestId(/^match-\d+$/);
 
-/** Opens the platform's sign-in page from Welcome. */
+/** Opens the platform's sign-in page from Welcome. An app that is already open is not reloaded. */
 export async function openSignInPage(page: Page) {
-  await page.goto('/');
+  if (page.url() === 'about:blank') {
+    await page.goto('/');
+  }
   const popup = page.waitForEvent('popup');
   await button(page, 'Sign in with game account').click();
   return popup;
@@ -112,4 +119,19 @@ export async function openAs(page: Page, {token}: Player) {
 export async function openMatch(page: Page, matchId: number) {
   await page.getByRole('searchbox').fill(String(matchId));
   await page.getByTestId(`match-${matchId}`).click();
+}
+
+/** Opens the Paywall from any tab. */
+export async function openPlans(page: Page) {
+  await button(page, 'Settings').click();
+  await planRow(page).click();
+  await expect(heading(page, 'Plans')).toBeVisible();
+}
+
+/** Reads from the backend with the session that the app holds. */
+export function readAsApp(page: Page, path: string) {
+  return page.evaluate(async url => {
+    const authorization = `Bearer ${localStorage.getItem('gma.session')}`;
+    return (await fetch(url, {headers: {authorization}})).json();
+  }, path);
 }

@@ -1,16 +1,10 @@
-import {existsSync, readFileSync} from 'node:fs';
-import {join, resolve} from 'node:path';
+import {readFileSync} from 'node:fs';
+import {join} from 'node:path';
 import type {Match} from '@gma/analysis';
 import {listMatchFiles, MatchFileError, readMatchFile} from '@gma/match-files';
+import {HAS_REAL_DATA, REAL_DATA_DIR, type RealFolder} from './location';
 
-/** Real matches are not ours to ship, so they live outside the repository. */
-export const REAL_DATA_DIR = resolve(
-  process.env.GMA_REAL_DATA ??
-    join(import.meta.dirname, '../../../shared/data'),
-);
-export const HAS_REAL_DATA = existsSync(join(REAL_DATA_DIR, 'index.csv'));
-
-export type RealFolder = 'matches' | 'training' | 'unparsed';
+export * from './location';
 
 export interface RealMatch {
   match: Match;
@@ -43,10 +37,6 @@ export function loadRealMatches(...folders: RealFolder[]): RealMatch[] {
       throw error;
     }
   });
-}
-
-export function realMatchPath(folder: RealFolder, matchId: number): string {
-  return join(REAL_DATA_DIR, folder, `${matchId}.json.gz`);
 }
 
 function readKinds(): Map<number, RealMatch['kind']> {
