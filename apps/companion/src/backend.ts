@@ -44,8 +44,8 @@ export class Backend {
 
   /** Trades the phone's code for a pairing token. */
   async pair(code: string): Promise<string> {
-    const text = await this.call('POST', '/live/companion', null, {code});
-    return PairingGrant.parse(JSON.parse(text)).token;
+    const grant = await this.call('POST', '/live/companion', null, {code});
+    return PairingGrant.parse(grant).token;
   }
 
   async checkPairing(token: string): Promise<void> {
@@ -61,7 +61,7 @@ export class Backend {
     path: string,
     token: string | null,
     body?: object,
-  ): Promise<string> {
+  ): Promise<unknown> {
     let status = 0;
     let message = `The coach at ${this.address} cannot be reached.`;
     try {
@@ -76,12 +76,12 @@ export class Backend {
         body: JSON.stringify(body),
       });
       if (reply.ok) {
-        return await reply.text();
+        return reply.status === 204 ? null : await reply.json();
       }
       ({message} = ErrorReply.parse(await reply.json()).error);
       status = reply.status;
     } catch {
-      // A proxy's own error page is no word from the coach either.
+      // A proxy's error page, or a Wi-Fi login page, is no word from the coach either.
     }
     throw new BackendError(status, message);
   }

@@ -1,8 +1,10 @@
+import {once} from 'node:events';
 import {mkdirSync, readFileSync, statSync, writeFileSync} from 'node:fs';
+import {createServer} from 'node:http';
 import {join} from 'node:path';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {tempFolder} from '../../../server/src/__tests__/support/tempFolder';
-import {backendAddress} from '../backend';
+import {Backend, backendAddress} from '../backend';
 import {writeFeedConfig} from '../feedConfig';
 import {findGameFolder, gameFolderIn} from '../gameFolder';
 import {SettingsFile} from '../settings';
@@ -58,4 +60,15 @@ test('reads an address as typed, and allows plain http only to loopback', () => 
   expect(backendAddress('http://[::1]:3000/')).toBe('http://[::1]:3000');
   expect(() => backendAddress('http://coach.example')).toThrow(/Use https/);
   expect(() => backendAddress('ftp://coach.example')).toThrow(/expected/);
+});
+
+test('a page that is not the coach is an outage, not a delivery', async () => {
+  const page = createServer((_, response) => response.end('<html>'));
+  onTestFinished(() => void page.close());
+  await once(page.listen(0, '127.0.0.1'), 'listening');
+  const backend = new Backend(`http://127.0.0.1:${page.address().port}`);
+  await expect(backend.pair('123456')).rejects.toThrow(/cannot be reached/);
+  await expect(backend.send('t', {game: null})).rejects.toMatchObject({
+    status: 0,
+  });
 });
