@@ -18,9 +18,7 @@ import {
 } from './suggestions';
 import {timersOf} from './timers';
 
-export type {LivePlayer};
-
-export interface LiveAdvice {
+interface LiveAdvice {
   draft: LiveDraft;
   items: NextItem[];
   timers: LiveTimer[];

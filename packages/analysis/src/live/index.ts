@@ -1,2 +1,3 @@
-export {liveAdviceOf, type LiveAdvice, type LivePlayer} from './advice';
+export {liveAdviceOf} from './advice';
 export {followGame, isAnotherGame, type FollowedGame} from './followGame';
+export type {LivePlayer} from './suggestions';

@@ -1,7 +1,7 @@
 import type {NextItem, Position} from '@gma/contract';
 import {answersTo, heroBuildsOf, ownsOrUpgraded} from '../builds';
 import {isMadeFrom} from '../builds/itemKinds';
-import {chance, listed, sentences} from '../format';
+import {listed, percent, sentences} from '../format';
 import {heroName, itemByKey, roleName} from '../game';
 import {sumBy} from '../numbers';
 import {dangersOf, THREAT_WORDS} from './dangers';
@@ -59,7 +59,7 @@ export function nextItemsOf(
         goldLeft: Math.max(0, item.cost - heldWorth(key, [...game.items])),
         reason: sentences(
           answer,
-          `Bought in ${chance(share)} of ${roleName(build.position)} ${heroName(heroId)} games.`,
+          `Bought in ${percent(share)} of ${roleName(build.position)} ${heroName(heroId)} games.`,
         ),
       };
     })

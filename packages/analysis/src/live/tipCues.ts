@@ -1,5 +1,6 @@
 import type {GameDigest} from '@gma/contract';
 import {clock, counted, whole} from '../format';
+import {LANING_ENDS_SEC} from '../study/lanes';
 
 interface Change {
   before: GameDigest;
@@ -16,7 +17,6 @@ export interface Cue {
 
 /** A reminder that is later than this is dropped. */
 const LATE_SEC = 20;
-const LANING_END_SEC = 600;
 
 const atMinutes =
   (...minutes: number[]): Trigger =>
@@ -36,7 +36,7 @@ const onDeath =
     now.clockSec >= fromSec &&
     `death ${Math.floor(now.clockSec / 600)}`;
 
-const afterLaneDeath = onDeath(LANING_END_SEC);
+const afterLaneDeath = onDeath(LANING_ENDS_SEC);
 
 const onRoshan: Trigger = ({now}) => {
   const kill = now.events.findLast(({kind}) => kind === 'roshanKilled');
@@ -86,7 +86,7 @@ export const FOCUS_CUES: Record<string, Cue[] | undefined> = {
       ({now}) =>
         now.alive &&
         now.healthPercent < 50 &&
-        now.clockSec < LANING_END_SEC &&
+        now.clockSec < LANING_ENDS_SEC &&
         `hurt ${Math.floor(now.clockSec / 240)}`,
       'You are under half health. Heal before you go near the wave.',
     ),
@@ -189,7 +189,7 @@ export const FOCUS_CUES: Record<string, Cue[] | undefined> = {
 export const GENERAL_CUES: Cue[] = [
   cue(
     ({before, now}) =>
-      now.clockSec >= LANING_END_SEC &&
+      now.clockSec >= LANING_ENDS_SEC &&
       now.deaths === before.deaths &&
       [before, now].every(
         ({alive, items}) =>

@@ -4,6 +4,7 @@ import {
   clock,
   counted,
   listed,
+  OUTCOME_VERBS,
   score,
   sentences,
   whole,
@@ -33,8 +34,6 @@ import {
   type Topic,
 } from '../topic';
 import {adviceAt} from './deaths';
-
-const VERBS = {won: 'won', even: 'drew', lost: 'lost'} as const;
 
 /** The review's words about a player, turned to the third person for anyone but the asker. */
 function retold(asking: Asking, view: ReplayView, text: string): string {
@@ -97,7 +96,7 @@ export function fightInWords(
   const ownDeath = fight.deaths.find(death => death.player === me.player);
   const points = Math.round(report.wpSwing);
   return sentences(
-    `Your team ${VERBS[report.outcome]} the fight at ${clock(report.startSec)}, ${score(report)} on kills, and its chance ${points === 0 ? 'hardly moved' : `${points > 0 ? 'rose' : 'fell'} ${counted(Math.abs(report.wpSwing), 'point')}`}.`,
+    `Your team ${OUTCOME_VERBS[report.outcome]} the fight at ${clock(report.startSec)}, ${score(report)} on kills, and its chance ${points === 0 ? 'hardly moved' : `${points > 0 ? 'rose' : 'fell'} ${counted(Math.abs(report.wpSwing), 'point')}`}.`,
     fight.deaths.length > 0 &&
       `It lost ${fallen(true)}; they lost ${fallen(false)}.`,
     detail(asking, fight),
@@ -194,7 +193,7 @@ export const fights: Topic = {
       if (span && place === null && !weight) {
         const said = all.map(
           fight =>
-            `${VERBS[outcomeFor(fight, me.side)]} at ${clock(fight.firstDeathSec)} (${score(scoreFor(fight, me.side))})`,
+            `${OUTCOME_VERBS[outcomeFor(fight, me.side)]} at ${clock(fight.firstDeathSec)} (${score(scoreFor(fight, me.side))})`,
         );
         return all.length === 0
           ? 'There was no teamfight in that stretch.'

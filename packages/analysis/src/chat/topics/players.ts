@@ -44,6 +44,9 @@ const JUDGING =
 /** Whether the asker carried, was carried, or won it. */
 const OF_CREDIT = /\bi (\w+ )?(carry|carried)\b(?! my)|\bi .*reason we w[io]n/;
 
+const OF_A_DEED =
+  /\b(i|we) (have )?\w+ hero\b|hero \w+ (me|us)\b|^what (did|was) hero (?!do|like)\w/;
+
 function impOf({study}: Asking, player: number): string {
   const imp = at(study.imps, player);
   return `IMP ${imp > 0 ? '+' : ''}${imp}`;
@@ -174,11 +177,15 @@ export const teamGame: Topic = {
 
 export const otherPlayer: Topic = {
   name: 'player',
-  // A scoreline is no answer to a word that we could not read, or to what the asker did to a hero.
+  // A scoreline is no answer to a word that we could not read, or to a deed that no other topic knew.
   fits: ({others, has, hasUnknownWord, wording}) =>
     others.length > 0 &&
     (has('performance', 'compare', 'summary', 'mistake', 'blame', 'improve') ||
-      !(hasUnknownWord || /\b(i|we) (have )?\w+ hero\b/.test(wording))),
+      !(
+        hasUnknownWord ||
+        has('count', 'when', 'where', 'who') ||
+        OF_A_DEED.test(wording)
+      )),
   answer(asking) {
     const {view, me, has, others} = asking;
     const players =
