@@ -73,7 +73,6 @@ test("the manual's screenshots, from sample matches", async ({
   await openMatch(page, loss.id);
   await button(page, 'Open review').click();
   await expect(page.getByRole('region', {name: 'Win chance'})).toBeAttached();
-  await button(page, 'Not now').click();
   const verdict = await shot();
   await page.getByRole('region', {name: 'Win chance'}).evaluate(element => {
     element.style.scrollMarginTop = '12px';
