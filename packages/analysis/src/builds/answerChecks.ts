@@ -16,6 +16,8 @@ const SHORT_GAME_SEC = {normal: 25 * 60, turbo: 18 * 60};
 /** An item for one enemy is situational, so few games have it. One for staying alive must be a staple. */
 const LEAST_SHARE = {situational: 0.08, survival: 0.3};
 const TIME_TO_ANSWER_SEC = 600;
+/** An item bought later than this before the end answered nothing. */
+const TIME_TO_USE_SEC = 120;
 const LEAST_DEATHS = 5;
 /** Starting items, boots, wards and gold lost on death. */
 const UPKEEP_GOLD = 4000;
@@ -63,8 +65,7 @@ export function answerChecks(
       enemyItem,
       enemyHeroIds: enemies.map(enemy => at(contexts, enemy).heroId),
     };
-    const owned = ownedBy(match, player);
-    const item = threat.answers.find(key => owned.includes(key));
+    const item = threat.answers.find(key => hadInTime(match, player, key));
     if (item !== undefined) {
       findings.push({kind: 'answered', tone: 'good', ...about, item});
       continue;
@@ -98,6 +99,14 @@ function ownedBy(match: Match, player: number): string[] {
   return finalItemsOf(match, player)
     .map(item => item.key)
     .concat(purchaseLogOf(match, player).map(({item}) => item));
+}
+
+/** Without a log, the final inventory has to serve. */
+function hadInTime(match: Match, player: number, key: string): boolean {
+  const bought = purchaseLogOf(match, player).find(({item}) => item === key);
+  return bought
+    ? bought.timeSec <= match.durationSec - TIME_TO_USE_SEC
+    : finalItemsOf(match, player).some(item => item.key === key);
 }
 
 function isAboutSurvival({name}: Threat): boolean {

@@ -2,7 +2,7 @@ import {at, maxBy} from '../numbers';
 import {answerChecks} from './answerChecks';
 import type {BuildFinding, BuildStudy, ItemTiming} from './findings';
 import {bigItem, finalItemsOf, isMadeFrom, ownsOrUpgraded} from './itemKinds';
-import {usualItemOf} from './itemTimings';
+import {paceOf, usualItemOf} from './itemTimings';
 import {keptPurchasesOf, purchaseLogOf, type BigPurchase} from './purchases';
 import {skillCheck} from './skillOrder';
 import {timingChecks, usualBuildOf} from './timingChecks';
@@ -56,7 +56,7 @@ function purchaseFindings(
   if (repeated.some(own => own.item !== second?.item)) {
     return [first, timesOf(repeated)];
   }
-  return second ? [first, second] : [first];
+  return second ? [first, {...second, isSecond: true}] : [first];
 }
 
 function delayOf({boughtSec, usualSec}: ItemTiming): number {
@@ -75,16 +75,23 @@ function timesOf(bought: BigPurchase[]): BuildFinding {
 }
 
 function finalItemFindings(study: BuildStudy, player: number): BuildFinding[] {
-  const {match, contexts} = study;
-  const {heroId, position} = at(contexts, player);
+  const {match, contexts, benchmarks} = study;
+  const context = at(contexts, player);
+  const {heroId, position} = context;
   const held = finalItemsOf(match, player).map(item => item.key);
   if (held.length === 0 && purchaseLogOf(match, player).length === 0) {
     return [];
   }
   const build = usualBuildOf(study, player);
-  const common = Object.keys(build?.items ?? {}).filter(
-    key => (usualItemOf(build, key)?.share ?? 0) >= STAPLE_SHARE,
-  );
+  const pace = paceOf(benchmarks.itemTimings.pace, context)?.factor ?? 1;
+  const common = Object.keys(build?.items ?? {}).filter(key => {
+    const usual = usualItemOf(build, key);
+    return (
+      usual &&
+      usual.share >= STAPLE_SHARE &&
+      usual.baseSec * pace <= match.durationSec
+    );
+  });
   const staples = common.filter(
     key => !common.some(other => isMadeFrom(other, key)),
   );

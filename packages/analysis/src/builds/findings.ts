@@ -30,6 +30,8 @@ export interface ItemTiming extends HeroRole {
   delayedBy: string[];
   /** Whose usual time it is. Null where no rank is known. */
   peers: number | 'turbo' | null;
+  /** The finding before it has already said whose usual times these are. */
+  isSecond?: true;
 }
 
 /** Times with no verdict: there is no fair benchmark, or the item was bought again. */
@@ -62,19 +64,19 @@ export interface Answered extends EnemyThreat {
 export interface SkillOrder extends HeroRole {
   kind: 'skillOrder';
   skill: string;
-  /** Null where the tables cannot say. Shares are of `games` in which some skill was maxed. */
+  /** Null where the tables cannot say. `games` are those in which some skill was maxed. */
   usual: {
     skill: string;
-    share: number;
-    ownShare: number;
     games: number;
+    usualGames: number;
+    ownGames: number;
   } | null;
 }
 
 export interface FinalItems extends HeroRole {
   kind: 'finalItems';
   items: string[];
-  /** The items in most of this hero and position's games: those owned, and those not. */
+  /** The items in most of this hero and position's games, and due by this one's end: those owned, and those not. */
   staplesOwned: string[];
   staplesLacking: string[];
 }

@@ -1,4 +1,5 @@
 import type {HeroInfo} from '@gma/contract';
+import {capitalised} from '../format';
 import {itemByKey, patchAt, roleName} from '../game';
 import {maxBy} from '../numbers';
 import {FITTED_BENCHMARKS, FITTED_UNTIL} from '../peers/benchmarks';
@@ -19,9 +20,8 @@ export function shownBuildsOf(heroId: number): HeroInfo['builds'] {
       return item ? {item, usualSec, share} : [];
     });
     const maxed = maxedFirstCountsOf(heroId, position);
-    const role = roleName(position);
     return {
-      name: role.charAt(0).toUpperCase() + role.slice(1),
+      name: capitalised(roleName(position)),
       position,
       games: samples,
       items: known.map(({item}) => item.id),

@@ -46,7 +46,7 @@ export function sayBuild(finding: BuildFinding): string {
     case 'missingAnswer':
       return sayMissing(finding);
     case 'answered':
-      return `${itemName(finding.item)} was the right answer to ${threatOf(finding)}.`;
+      return `You had ${itemName(finding.item)} to answer ${threatOf(finding)}.`;
     case 'skillOrder':
       return saySkills(finding);
     case 'finalItems':
@@ -67,10 +67,6 @@ function names(items: string[], joiner?: string): string {
   return listed(items.map(itemName), joiner);
 }
 
-function shareInWords(share: number): string {
-  return share > 0 && share < 0.005 ? 'under 1%' : percent(share);
-}
-
 function sayTiming(timing: ItemTiming): string {
   const {kind, item, boughtSec, usualSec, againSec, delayedBy, peers} = timing;
   const among =
@@ -79,7 +75,8 @@ function sayTiming(timing: ItemTiming): string {
       : peers === 'turbo'
         ? ' in Turbo'
         : ` at ${bracketName(peers)} rank`;
-  const usual = `the usual ${clock(usualSec)} for ${roleOf(timing)}${among}`;
+  const whose = timing.isSecond ? '' : ` for ${roleOf(timing)}${among}`;
+  const usual = `the usual ${clock(usualSec)}${whose}`;
   const gapSec = Math.abs(boughtSec - usualSec);
   const gap = counted(gapSec / 60, 'minute');
   const verdict = {
@@ -115,7 +112,7 @@ function sayMissing(missing: MissingAnswer): string {
   const usual =
     share === null
       ? ''
-      : `${names(items.slice(0, 1))} is in ${shareInWords(share)} of ${roleOf(missing)} games`;
+      : `${names(items.slice(0, 1))} is in ${percent(share)} of ${roleOf(missing)} games`;
   switch (threat) {
     case 'disables':
     case 'magic':
@@ -138,15 +135,15 @@ function saySkills(order: SkillOrder & {tone: Tone}): string {
   if (order.usual === null) {
     return `${own}.`;
   }
-  const {skill, share, ownShare, games} = order.usual;
-  const sample = `${shareInWords(ownShare)} of ${counted(games, `${roleOf(order)} game`)}`;
+  const {skill, games, usualGames, ownGames} = order.usual;
+  const sample = `${ownGames || 'none'} of ${counted(games, `${roleOf(order)} game`)}`;
   if (skill === order.skill) {
     return `${own}, the usual choice: ${sample}.`;
   }
-  const usual = `${skill} (${shareInWords(share)})`;
+  const usual = `${own}, as in ${sample}; ${skill} came first in ${usualGames}.`;
   return order.tone === 'bad'
-    ? `${own}, as in only ${sample}. Unless the lane calls for it, max ${usual} first.`
-    : `${own}, as in ${sample}; the most common choice is ${usual}.`;
+    ? `${usual} Do the same, unless the lane calls for something else.`
+    : usual;
 }
 
 function sayFinalItems(final: FinalItems): string {
@@ -158,6 +155,6 @@ function sayFinalItems(final: FinalItems): string {
     return `${ended} Most ${roleOf(final)} games ${items[0] ? 'also ' : ''}include ${names(staplesLacking)}.`;
   }
   return staplesOwned[0]
-    ? `${ended} That covers the usual core for ${roleOf(final)}: ${names(staplesOwned)}.`
+    ? `${ended} That covers the usual core for ${roleOf(final)} in a game of this length: ${names(staplesOwned)}.`
     : ended;
 }

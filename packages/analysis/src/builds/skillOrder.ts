@@ -87,12 +87,12 @@ export function skillCheck(
   ) {
     return {...about, tone: 'neutral', usual: null};
   }
-  const share = (counts[top] ?? 0) / games;
+  const usualGames = counts[top] ?? 0;
   const ownShare = own / games;
-  const isFault = ownShare < RARE_SHARE && share >= AGREED_SHARE;
+  const isFault = ownShare < RARE_SHARE && usualGames / games >= AGREED_SHARE;
   return {
     ...about,
     tone: ownShare >= COMMON_SHARE ? 'good' : isFault ? 'bad' : 'neutral',
-    usual: {skill: top, share, ownShare, games},
+    usual: {skill: top, games, usualGames, ownGames: own},
   };
 }

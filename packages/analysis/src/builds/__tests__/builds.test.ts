@@ -86,6 +86,19 @@ describe('item timings', () => {
     ).toEqual([1568, 3182]);
   });
 
+  it('name the peers once', () => {
+    const text = notes(gameWith(['bfury', 900], ['manta', 1900]));
+    expect(text.match(/the usual \d/g)).toHaveLength(2);
+    expect(text.match(/Legend rank/g)).toHaveLength(1);
+  });
+
+  it('miss no item that usually comes after the game had ended', () => {
+    const lacking = durationSec =>
+      ofKind({...plainMatch(), durationSec}, 'finalItems').staplesLacking;
+    expect(lacking(2400)).toContain('manta');
+    expect(lacking(1080)).not.toContain('manta');
+  });
+
   it('blame the order, not the farm, when an odd item came first', () => {
     const finding = ofKind(
       gameWith(['radiance', 900], ['bfury', 1500]),
@@ -139,6 +152,12 @@ describe('answers to the line-up', () => {
       ofKind(against('phantom_assassin', ['monkey_king_bar', 2000]), 'answered')
         .item,
     ).toBe('monkey_king_bar');
+  });
+
+  it('earn neither praise nor blame when bought as the game ends', () => {
+    const late = against('phantom_assassin', ['monkey_king_bar', 2390]);
+    expect(ofKind(late, 'answered')).toBeUndefined();
+    expect(ofKind(late, 'missingAnswer')).toBeUndefined();
   });
 
   it('are not asked for in a short game, a win, or without the gold', () => {
@@ -201,7 +220,7 @@ describe('skill order', () => {
     const finding = learning(fury, ward, fury, fury, ultimate, fury);
     expect(finding.tone).toBe('good');
     expect(sayBuild(finding)).toMatch(
-      /^You maxed Blade Fury first.*\d+% of \d+/,
+      /^You maxed Blade Fury first.*\d+ of \d+/,
     );
     expect(sayBuild(finding)).not.toMatch(/level/i);
   });
