@@ -1,7 +1,50 @@
+import {meanBy} from '../../../packages/analysis/src/coach/games';
 import type {RealMatch} from '../../data/realMatches';
 import {historiesOf} from '../../fit/habits/histories';
-import {reportOnFocus} from './focusReport';
+import {trialsOf, type Trial} from './trials';
+
+const LEAST_STILL_WORSE = 0.6;
+const MOST_FOR_ONE_FOCUS = 0.3;
+
+function share(
+  trials: Trial[],
+  value: (trial: Trial) => boolean | number,
+): string {
+  return `${(100 * meanBy(trials, trial => Number(value(trial)))).toFixed(1)}%`;
+}
+
+function summaryOf(trials: Trial[]): Record<string, string | number> {
+  return {
+    trials: trials.length,
+    'still worse': share(trials, trial => trial.isStillWorse),
+    'any habit': share(trials, trial => trial.chance),
+    'points a game': meanBy(trials, trial => trial.costAfter).toFixed(2),
+    'goal met': share(trials, trial => trial.isGoalMet),
+    'week met': share(trials, trial => trial.isWeekMet),
+  };
+}
 
 export function evaluateFocus(real: RealMatch[]): boolean {
-  return reportOnFocus(historiesOf(real));
+  const trials = trialsOf(historiesOf(real));
+  const first = trials.filter(trial => trial.isFirst);
+  const amateurs = (some: Trial[]): Trial[] =>
+    some.filter(trial => trial.isAmateur);
+  console.log('The focus picked from 20 games, in the next 20:');
+  console.table({
+    'First 40 games': summaryOf(first),
+    'First 40, amateurs': summaryOf(amateurs(first)),
+    'Every 20 games': summaryOf(trials),
+    'Every 20, amateurs': summaryOf(amateurs(trials)),
+  });
+
+  const kinds = [...new Set(first.map(trial => trial.kind))]
+    .map(kind => ({kind, count: first.filter(t => t.kind === kind).length}))
+    .sort((a, b) => b.count - a.count);
+  console.log(
+    `Share of players: ${kinds.map(({kind}) => `${kind} ${share(first, trial => trial.kind === kind)}`).join(', ')}`,
+  );
+  return (
+    meanBy(first, trial => Number(trial.isStillWorse)) >= LEAST_STILL_WORSE &&
+    kinds.every(({count}) => count <= MOST_FOR_ONE_FOCUS * first.length)
+  );
 }

@@ -24,8 +24,9 @@ const SHOWN_METRICS: MetricName[] = [
 ];
 const SETS = ['pro', 'amateur', 'public', 'turbo', 'before 2020'];
 const MOST_MEAN_IMP = 5;
-/** Beyond the two standard errors that a small group's mean strays by chance. */
-const MOST_MEAN_Z = 0.2;
+const MOST_MEAN_Z = 0.25;
+/** A core who wards is many deviations out, so this mean also gets two standard errors. */
+const MOST_MEAN_OBSERVERS_Z = 0.2;
 
 interface Judged {
   set: string;
@@ -99,7 +100,9 @@ export function evaluatePeers(real: RealMatch[]): boolean {
       group => Math.abs(momentsOf(impOf(group)).mean) <= MOST_MEAN_IMP,
     ) &&
     groups.every(([, group]) =>
-      SHOWN_METRICS.every((_, index) => isNearZero(zOf(group, index))),
+      SHOWN_METRICS.every((metric, index) =>
+        isNearZero(metric, zOf(group, index)),
+      ),
     )
   );
 }
@@ -140,12 +143,13 @@ function impOf(group: Judged[]): number[] {
   return group.map(player => player.imp);
 }
 
-function isNearZero(scores: number[]): boolean {
+function isNearZero(metric: MetricName, scores: number[]): boolean {
   const {mean, sd} = momentsOf(scores);
-  return (
-    scores.length === 0 ||
-    Math.abs(mean) <= MOST_MEAN_Z + (2 * sd) / Math.sqrt(scores.length)
-  );
+  const most =
+    metric === 'observers'
+      ? MOST_MEAN_OBSERVERS_Z + (2 * sd) / Math.sqrt(scores.length)
+      : MOST_MEAN_Z;
+  return scores.length === 0 || Math.abs(mean) <= most;
 }
 
 function summary(values: number[], decimals: number): string {

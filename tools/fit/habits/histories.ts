@@ -1,4 +1,11 @@
-import {resultOf, studyMatch, summaryOf, type CoachGame} from '@gma/analysis';
+import {
+  resultOf,
+  studyMatch,
+  summaryOf,
+  type CoachGame,
+  type Match,
+  type MatchStudy,
+} from '@gma/analysis';
 import type {RealMatch} from '../../data/realMatches';
 
 export interface History {
@@ -10,12 +17,15 @@ export interface History {
 }
 
 /** Each real player's games, as an import would store them. */
-export function historiesOf(real: RealMatch[]): History[] {
+export function historiesOf(
+  real: RealMatch[],
+  studyOf: (match: Match) => MatchStudy = studyMatch,
+): History[] {
   const players = new Map<number, {games: CoachGame[]; amateur: number}>();
   for (const {match, kind} of new Map(
     real.map(entry => [entry.match.id, entry]),
   ).values()) {
-    const study = studyMatch(match);
+    const study = studyOf(match);
     match.players.forEach((line, player) => {
       const result = resultOf(match, player);
       if (line.accountId === null || !result) {

@@ -3,6 +3,7 @@ import {
   HABITS,
   roundTo,
   studyMatch,
+  type Habit,
   type MatchStudy,
   type Norm,
 } from '@gma/analysis';
@@ -18,25 +19,31 @@ import {fitSpreads} from './spreads';
 
 /** How often peers do each thing that has no benchmark, how often each habit shows by position, and how much of it is luck. */
 export function fitHabits(real: RealMatch[]): void {
-  const studies = fittingLobbies(real).map(({match, contexts}) => ({
+  const lobbies = fittingLobbies(real);
+  const studies = lobbies.map(({match, contexts}) => ({
     ...studyMatch(match),
     contexts,
   }));
   const norms = Object.fromEntries(
-    HABITS.filter(habit => !habit.metric).map(habit => [
+    HABITS.filter(habit => !habit.metric || habit.hasOwnPeers).map(habit => [
       habit.kind,
       normOf(habit, studies),
     ]),
   );
+  // With the norms just fitted: the shipped ones are older, and lack a new habit.
+  const histories = historiesOf(lobbies, match => {
+    const study = studyMatch(match);
+    return {...study, habits: observeHabits(study, study.views, norms)};
+  });
   const tables: HabitTables = {
     norms,
     rates: ratesOf(studies, norms),
-    spreads: fitSpreads(historiesOf(real)),
+    spreads: fitSpreads(histories),
   };
   writeFitted('habits', tables);
 }
 
-function normOf(habit: (typeof HABITS)[number], studies: MatchStudy[]): Norm {
+function normOf(habit: Habit, studies: MatchStudy[]): Norm {
   const observations = studies.flatMap(({views, contexts}) =>
     contexts.flatMap((context, player) => {
       const seen = views[player] && habit.observe(views[player]);

@@ -6,6 +6,7 @@ import {
 } from '../../../packages/analysis/src/peers';
 import {
   IMP_METRICS,
+  IMP_SPREAD,
   meritOf,
   unroundedImps,
   type ImpModel,
@@ -13,7 +14,6 @@ import {
 import {POSITIONS} from '../../../packages/analysis/src/position';
 import type {RealLobby} from './lobbies';
 
-const IMP_SPREAD = 22;
 /** Strong, because the metrics overlap and plain regression would reward little but tower damage. */
 const RIDGE = 1;
 /** The rest is split evenly: kills, damage and healing are a player's own work, while the result is the team's. */

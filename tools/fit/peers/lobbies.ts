@@ -41,6 +41,7 @@ export function lobbyOf(entry: RealMatch): RealLobby {
       ...context,
       ranked: true,
       bracket: lobby,
+      rankLead: 0,
     })),
   };
 }

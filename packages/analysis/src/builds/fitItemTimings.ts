@@ -113,7 +113,7 @@ function buildOf(
     const merged = (field: 'baseSec' | 'spentBefore'): number =>
       Math.round(
         blended(
-          medianOf(fresh.map(own => own[field])),
+          middleOf(fresh.map(own => own[field])),
           fresh.length,
           before?.[field] ?? 0,
           remembered,
@@ -132,7 +132,7 @@ function buildOf(
   return {games, items};
 }
 
-function medianOf(values: number[]): number {
+function middleOf(values: number[]): number {
   return values.length === 0
     ? 0
     : at(Float64Array.from(values).sort(), values.length >> 1);

@@ -1,7 +1,7 @@
 import type {Position} from '@gma/contract';
 import {at} from '../numbers';
 import type {PeerContext} from '../peers/context';
-import {expectationOf, type Norm} from '../peers/norm';
+import {expectationOf, USUAL_LENGTH_SEC, type Norm} from '../peers/norm';
 
 /** Plain JSON. An item's usual time is its hero's time for it, times the pace of the player's rank or mode. */
 export interface ItemTimings {
@@ -60,7 +60,7 @@ export function usualItemOf(
 
 /** Pace is by position and rank alone: the hero is in the item's own time, and no purchase knows the game's length. */
 export function paceContext(context: PeerContext): PeerContext {
-  return {...context, heroId: 0, durationSec: 2400};
+  return {...context, heroId: 0, durationSec: USUAL_LENGTH_SEC};
 }
 
 /** `factor` scales an item's `baseSec`; `slack` is one standard deviation, as a share of the usual time. */

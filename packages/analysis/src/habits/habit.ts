@@ -31,6 +31,8 @@ export interface Habit {
   tier: 'basics' | 'advanced' | 'scoreboard';
   /** The benchmark that has its peers. Without one, the habit has a fitted table of its own. */
   metric?: MetricName;
+  /** The benchmark counts games that cannot show the habit, so it has its own table all the same. */
+  hasOwnPeers?: true;
   /** Null when this game cannot show it. */
   observe(view: PlayerView): Observation | null;
   evidence(evidence: HabitEvidence): string;

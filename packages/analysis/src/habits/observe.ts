@@ -7,6 +7,9 @@ import type {Observation} from './habit';
 
 /** A cost spread over a whole game is priced this far through it. */
 const TYPICAL_SHARE_OF_GAME = 0.7;
+/** Assumed worths. A cause and its symptom are compared by cost, so they must share them. */
+export const LAST_HIT_GOLD = 40;
+const GOLD_PER_XP = 0.4;
 
 function typicalSec({match}: PlayerView): number {
   return match.durationSec * TYPICAL_SHARE_OF_GAME;
@@ -27,6 +30,15 @@ export function worthOfGold(
 ): number {
   const {queue} = view.match;
   return chanceOfGold(gold * incomeScale(queue), timeSec, queue);
+}
+
+/** `xp` is as this game's mode counts it. */
+export function worthOfXp(
+  view: PlayerView,
+  xp: number,
+  timeSec = typicalSec(view),
+): number {
+  return chanceOfGold(GOLD_PER_XP * xp, timeSec, view.match.queue);
 }
 
 export function hasLogs(view: PlayerView): view is ReplayView {

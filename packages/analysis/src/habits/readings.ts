@@ -5,6 +5,7 @@ import {comparisonsOf, type Norm, type Standing} from '../peers';
 import type {MatchFacts, PlayerView} from '../study/playerView';
 import type {Habit, Observation} from './habit';
 import {HABITS} from './habits';
+import {shortfallOf} from './targets';
 
 /** One habit in one game, against the player's peers. Plain JSON. */
 export interface HabitReading {
@@ -45,9 +46,9 @@ export interface HabitTables {
 
 const FITTED = fitted as HabitTables;
 export const FITTED_SPREADS = FITTED.spreads;
-/** A count shows the habit from this far above the peers', and an amount from this many standard deviations below. */
+/** A rare event shows the habit from this many more than the peers', and any other figure from this many standard deviations. */
 const CLEARLY_MORE = 0.6;
-const CLEARLY_LESS_Z = -0.5;
+const CLEARLY_WORSE_Z = 0.5;
 
 /** Every measurable habit of each of the ten players. */
 export function observeHabits(
@@ -86,12 +87,12 @@ export function peerRateOf(kind: string, position: Position): number | null {
 }
 
 function standingsFor(
-  {metric}: Habit,
+  {metric, hasOwnPeers}: Habit,
   observations: (Observation | null)[],
   facts: MatchFacts,
   norm: Norm | undefined,
 ): (Standing | null)[] {
-  if (metric) {
+  if (metric && !hasOwnPeers) {
     return facts.standings.map(standings => standings[metric]);
   }
   return norm && observations.some(Boolean)
@@ -104,20 +105,20 @@ function standingsFor(
 }
 
 function readingOf(
-  {shape, metric}: Habit,
+  habit: Habit,
   {value, scale, unitCost, moments}: Observation,
   standing: Standing,
 ): HabitReading {
   const expected = standing.expected * scale;
-  const shortfall = shape === 'count' ? value - expected : expected - value;
+  const shortfall = shortfallOf(habit, value, expected);
   // A scoreboard count runs to a dozen, so it is judged on its spread like an amount.
-  const isRareEvent = shape === 'count' && !metric;
+  const isRareEvent = habit.shape === 'count' && !habit.metric;
   return {
     value: roundTo(value, 2),
     expected: roundTo(expected, 2),
     present: isRareEvent
       ? shortfall >= CLEARLY_MORE
-      : (shape === 'count' ? -standing.z : standing.z) <= CLEARLY_LESS_Z,
+      : shortfallOf(habit, standing.z, 0) >= CLEARLY_WORSE_Z,
     cost: roundTo(100 * shortfall * unitCost, 2),
     moments,
   };

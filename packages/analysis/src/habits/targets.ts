@@ -33,11 +33,32 @@ export function measureOf({unit, isPercentage}: Habit): string {
   return isPercentage ? `Share ${unit}` : capitalised(unit);
 }
 
-/** A figure over several games, which keeps a decimal where it is small. */
+/** A figure over several games keeps a decimal where it is small. */
+function averageDecimals(
+  {decimals, isPercentage}: Habit,
+  value: number,
+): number {
+  return value < 20 && !isPercentage ? 1 : decimals;
+}
+
+export function averageAsShown(habit: Habit, value: number): number {
+  return roundTo(value, averageDecimals(habit, value));
+}
+
 export function averageInWords(habit: Habit, value: number): string {
-  return value < 20 && !habit.isPercentage
-    ? value.toFixed(1)
-    : figureInWords(habit, value);
+  const shown = averageAsShown(habit, value);
+  return averageDecimals(habit, value) === 1
+    ? shown.toFixed(1)
+    : figureInWords(habit, shown);
+}
+
+/** How much worse `value` is than `other`; negative where it is better. */
+export function shortfallOf(
+  {shape}: Habit,
+  value: number,
+  other: number,
+): number {
+  return shape === 'count' ? value - other : other - value;
 }
 
 export function figureInWords(

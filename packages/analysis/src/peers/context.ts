@@ -1,6 +1,6 @@
 import type {Position} from '@gma/contract';
 import type {Match} from '../match/types';
-import {at} from '../numbers';
+import {at, clamp, sumBy} from '../numbers';
 
 /** All that decides who a player's peers are. */
 export interface PeerContext {
@@ -10,11 +10,15 @@ export interface PeerContext {
   bracket: number;
   /** False when nobody in the lobby has a known rank, so that `bracket` is a guess and must not be named. */
   ranked: boolean;
+  /** Brackets above the mean of the other nine: about 0 in matchmaking, but not in a party or a league. */
+  rankLead: number;
   durationSec: number;
   turbo: boolean;
 }
 
 export const ARCHON = 4;
+/** A wider gap is mostly a second account. */
+const MOST_RANK_LEAD = 3;
 
 /** `knownBrackets` is by player index, and fills in where the match has no rank. */
 export function peerContextsOf(
@@ -26,11 +30,20 @@ export function peerContextsOf(
     (line, player) => line.bracket ?? knownBrackets[player] ?? null,
   );
   const lobby = middleBracket(brackets);
+  const filled = brackets.map(bracket => bracket ?? lobby ?? ARCHON);
+  const total = sumBy(filled, bracket => bracket);
+  const leadOf = (own: number): number =>
+    own - (total - own) / (filled.length - 1);
   return match.players.map((line, player) => ({
     heroId: line.heroId,
     position: at(positions, player),
-    bracket: brackets[player] ?? lobby ?? ARCHON,
+    bracket: at(filled, player),
     ranked: lobby !== null,
+    rankLead: clamp(
+      leadOf(at(filled, player)),
+      -MOST_RANK_LEAD,
+      MOST_RANK_LEAD,
+    ),
     durationSec: match.durationSec,
     turbo: match.queue === 'turbo',
   }));

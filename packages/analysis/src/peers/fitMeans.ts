@@ -1,4 +1,4 @@
-import {at, sumBy} from '../numbers';
+import {at, clamp, sumBy} from '../numbers';
 import {POSITIONS} from '../position';
 import {BRACKETS, TURBO_GROUP, type Norm, type PositionNorm} from './norm';
 import {priorWeight, Tally, THIN_SAMPLES} from './shrinkage';
@@ -9,8 +9,8 @@ export interface Row {
   column: number;
   group: number;
   length: number;
+  rankLead: number;
   value: number;
-  weight: number;
   /** The fitted mean, which `fitMeans` fills in. */
   mean: number;
 }
@@ -31,25 +31,32 @@ const LEAST_MULTIPLIER = 0.01;
 const HERO_PULL = 15;
 const HERO_POSITION_PULL = 20;
 const STORED_HERO_PULL = 80;
+/** In players a bracket from their lobby: the pull of the lead's slope toward 0, and toward a stored one. */
+const LEAD_PULL = 100;
+const STORED_LEAD_PULL = 1000;
+const MOST_LEAD_STEP = 0.1;
 const MIDDLE_GROUP = 3;
 
-/** Quasi-Poisson backfitting: levels, game length and heroes in turn, each against the other two. */
+/** Quasi-Poisson backfitting: levels, game length, rank lead and heroes in turn, each against the others. */
 export function fitMeans(
   rows: Row[],
   prior: Norm | undefined,
-): {curves: Curve[]; heroes: Heroes} {
+): {curves: Curve[]; heroes: Heroes; leadSlope: number} {
   const byColumn = POSITIONS.map((_, column) =>
     rows.filter(row => row.column === column),
   );
   let heroes = prior?.heroes ?? {};
+  let leadSlope = prior?.leadSlope ?? 0;
   const curves = POSITIONS.map((_, column): Curve => {
     const {slope = 0, bend = 0} = prior?.positions[column] ?? {};
     return {levels: [], slope, bend};
   });
   const heroOf = (row: Row): number => heroes[row.heroId]?.[row.column] ?? 1;
+  const gameFactor = ({slope, bend}: Curve, {length, rankLead}: Row): number =>
+    Math.exp(length * (slope + bend * length) + leadSlope * rankLead);
   const baseOf = (row: Row): number => {
     const curve = at(curves, row.column);
-    return at(curve.levels, row.group) * lengthFactor(curve, row);
+    return at(curve.levels, row.group) * gameFactor(curve, row);
   };
   const updateMeans = (own: Row[]): void =>
     own.forEach(row => {
@@ -61,8 +68,8 @@ export function fitMeans(
       const before = prior?.positions[column];
       const tallies = Array.from({length: TURBO_GROUP + 1}, () => new Tally());
       for (const row of own) {
-        const expected = heroOf(row) * lengthFactor(curve, row);
-        tallies[row.group]?.add(row.value, expected, row.weight);
+        const expected = heroOf(row) * gameFactor(curve, row);
+        tallies[row.group]?.add(row.value, expected);
       }
       curve.levels = levelsOf(tallies, before);
       updateMeans(own);
@@ -72,13 +79,10 @@ export function fitMeans(
     });
     if (pass < PASSES) {
       heroes = fitHeroes(rows, baseOf, prior?.heroes);
+      leadSlope += leadStep(rows, (prior?.leadSlope ?? 0) - leadSlope, prior);
     }
   }
-  return {curves, heroes};
-}
-
-function lengthFactor({slope, bend}: Curve, {length}: Row): number {
-  return Math.exp(length * (slope + bend * length));
+  return {curves, heroes, leadSlope};
 }
 
 function levelsOf(
@@ -104,7 +108,7 @@ function rankTrend(tallies: Tally[]): (group: number) => number {
     group: group < BRACKETS ? group : MIDDLE_GROUP,
     level: tally.ratio(0, 0),
     weight:
-      (tally.weight / (tally.weight + 4 * THIN_SAMPLES)) *
+      (tally.count / (tally.count + 4 * THIN_SAMPLES)) *
       (group < BRACKETS ? 1 : 1e-6),
   }));
   const mean = (value: (point: (typeof points)[0]) => number): number =>
@@ -124,26 +128,25 @@ function stepLength(
   rows: Row[],
   before: PositionNorm | undefined,
 ): void {
-  const mass = sumBy(rows, row => row.weight * row.mean);
+  const mass = sumBy(rows, row => row.mean);
   if (mass === 0) {
     return;
   }
-  const meanX = sumBy(rows, row => row.weight * row.mean * row.length) / mass;
-  const meanY =
-    sumBy(rows, row => row.weight * row.mean * row.length ** 2) / mass;
-  const perPlayer = mass / sumBy(rows, row => row.weight);
+  const meanX = sumBy(rows, row => row.mean * row.length) / mass;
+  const meanY = sumBy(rows, row => row.mean * row.length ** 2) / mass;
+  const perPlayer = mass / rows.length;
   const ridge = perPlayer * (before ? 50 : 2);
   let [xx, xy, yy] = [ridge, 0, ridge];
   let xError = ridge * ((before?.slope ?? 0) - curve.slope);
   let yError = ridge * ((before?.bend ?? 0) - curve.bend);
-  for (const {length, weight, mean, value} of rows) {
+  for (const {length, mean, value} of rows) {
     const x = length - meanX;
     const y = length * length - meanY;
-    xx += weight * mean * x * x;
-    xy += weight * mean * x * y;
-    yy += weight * mean * y * y;
-    xError += weight * (value - mean) * x;
-    yError += weight * (value - mean) * y;
+    xx += mean * x * x;
+    xy += mean * x * y;
+    yy += mean * y * y;
+    xError += (value - mean) * x;
+    yError += (value - mean) * y;
   }
   const determinant = xx * yy - xy * xy;
   const slopeStep = (yy * xError - xy * yError) / determinant;
@@ -151,6 +154,30 @@ function stepLength(
   const damping = Math.max(1, Math.hypot(slopeStep, bendStep));
   curve.slope += slopeStep / damping;
   curve.bend += bendStep / damping;
+}
+
+/** One ridge-penalised Newton step, with leads centred in each group so that it does not fight the levels. */
+function leadStep(
+  rows: Row[],
+  toPrior: number,
+  prior: Norm | undefined,
+): number {
+  const mass = sumBy(rows, row => row.mean);
+  if (mass === 0) {
+    return 0;
+  }
+  const leads = Array.from({length: TURBO_GROUP + 1}, () => new Tally());
+  for (const {group, rankLead, mean} of rows) {
+    at(leads, group).add(rankLead * mean, mean);
+  }
+  let precision = (mass / rows.length) * (prior ? STORED_LEAD_PULL : LEAD_PULL);
+  let error = precision * toPrior;
+  for (const {group, rankLead, mean, value} of rows) {
+    const lead = rankLead - at(leads, group).ratio(0, 0);
+    precision += mean * lead * lead;
+    error += (value - mean) * lead;
+  }
+  return clamp(error / precision, -MOST_LEAD_STEP, MOST_LEAD_STEP);
 }
 
 function fitHeroes(
@@ -166,8 +193,8 @@ function fitHeroes(
       tallies.set(row.heroId, hero);
     }
     const base = baseOf(row);
-    hero.all.add(row.value / base, 1, row.weight);
-    hero.columns[row.column]?.add(row.value, base, row.weight);
+    hero.all.add(row.value / base, 1);
+    hero.columns[row.column]?.add(row.value, base);
   }
   const heroes = {...stored};
   for (const [heroId, {all, columns}] of tallies) {

@@ -17,7 +17,6 @@ export interface Observation {
   context: PeerContext;
   /** Never negative. */
   value: number;
-  weight?: number;
 }
 
 export type Shape = 'count' | 'amount';
@@ -38,17 +37,17 @@ export function fitNorm(
   prior?: Norm,
 ): Norm {
   const rows: Row[] = observations
-    .filter(({value, weight = 1}) => Number.isFinite(value) && weight > 0)
-    .map(({context, value, weight = 1}) => ({
+    .filter(({value}) => Number.isFinite(value))
+    .map(({context, value}) => ({
       heroId: context.heroId,
       column: context.position - 1,
       group: groupOf(context),
       length: lengthOf(context),
+      rankLead: context.rankLead,
       value: Math.max(0, value),
-      weight,
       mean: 1,
     }));
-  const {curves, heroes} = fitMeans(rows, prior);
+  const {curves, heroes, leadSlope} = fitMeans(rows, prior);
   const power =
     prior?.power ??
     maxBy(POWERS[shape], candidate => likelihoodOf(rows, candidate)) ??
@@ -98,18 +97,15 @@ export function fitNorm(
       medianZ: roundTo(medianZ, 2),
     };
   });
-  return shape === 'count'
-    ? {power, leastSpread: LEAST_COUNT_SPREAD, positions, heroes}
-    : {power, positions, heroes};
+  const norm = {power, leadSlope: roundTo(leadSlope, 3), positions, heroes};
+  return shape === 'count' ? {...norm, leastSpread: LEAST_COUNT_SPREAD} : norm;
 }
 
 function meanSquaredError(rows: Row[], power: number, most: number): number {
-  const total = sumBy(
-    rows,
-    ({value, mean, weight}) =>
-      weight * Math.min(most, (value - mean) ** 2 / raised(mean, power)),
+  const total = sumBy(rows, ({value, mean}) =>
+    Math.min(most, (value - mean) ** 2 / raised(mean, power)),
   );
-  return total / (sumBy(rows, row => row.weight) || 1);
+  return total / (rows.length || 1);
 }
 
 /** The normal log-likelihood, up to a constant, of variance growing by this power. */
@@ -117,10 +113,7 @@ function likelihoodOf(rows: Row[], power: number): number {
   return -sumBy(POSITIONS, position => {
     const own = rows.filter(row => row.column === position - 1);
     const dispersion = meanSquaredError(own, power, Infinity) || 1;
-    return sumBy(
-      own,
-      row => row.weight * Math.log(dispersion * raised(row.mean, power)),
-    );
+    return sumBy(own, row => Math.log(dispersion * raised(row.mean, power)));
   });
 }
 

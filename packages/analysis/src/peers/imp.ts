@@ -23,6 +23,8 @@ export const IMP_METRICS: readonly MetricName[] = [
 /** One entry a position. The weights follow `IMP_METRICS` and are never negative. */
 export type ImpModel = {weights: number[]; centre: number; scale: number}[];
 
+/** The standard deviation that IMP is scaled to. */
+export const IMP_SPREAD = 22;
 /** A win lifts all five scoreboards. Taking off part of the allies' lets a good game show in a loss. */
 const ALLY_SHARE = 0.35;
 /** No single figure can carry a game. */

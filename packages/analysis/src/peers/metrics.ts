@@ -1,8 +1,10 @@
+import type {Side} from '@gma/contract';
 import {confirmedDeaths} from '../match/confirmedDeaths';
 import {totalAt} from '../match/samples';
 import {sideOf, teamOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
 import {at, sumBy} from '../numbers';
+import {LANING_ENDS_SEC} from '../study/lanes';
 import type {Shape} from './fitNorm';
 
 export interface Metric {
@@ -11,8 +13,6 @@ export interface Metric {
   /** Null where the match cannot show it. */
   measure: (match: Match, player: number) => number | null;
 }
-
-const TEN_MINUTES = 600;
 
 export function kdaOf(line: {
   kills: number;
@@ -38,11 +38,11 @@ function atTen(shape: Shape, read: (own: PlayerTimeline) => number[]): Metric {
     shape,
     higherIsBetter: true,
     measure: ({timeline}, player) =>
-      timeline?.sampleTimes.includes(TEN_MINUTES)
+      timeline?.sampleTimes.includes(LANING_ENDS_SEC)
         ? totalAt(
             read(at(timeline.players, player)),
             timeline.sampleTimes,
-            TEN_MINUTES,
+            LANING_ENDS_SEC,
           )
         : null,
   };
@@ -56,18 +56,19 @@ function logged(
     shape,
     higherIsBetter: true,
     measure: ({timeline, durationSec}, player) =>
-      timeline?.hasLogs && durationSec >= TEN_MINUTES
+      timeline?.hasLogs && durationSec >= LANING_ENDS_SEC
         ? read(at(timeline.players, player))
         : null,
   };
 }
 
+export function killsOf(match: Match, side: Side): number {
+  return sumBy(teamOf(side), ally => at(match.players, ally).kills);
+}
+
 function killShare(match: Match, player: number): number | null {
   const {kills, assists} = at(match.players, player);
-  const teamKills = sumBy(
-    teamOf(sideOf(player)),
-    ally => at(match.players, ally).kills,
-  );
+  const teamKills = killsOf(match, sideOf(player));
   return teamKills === 0 ? null : Math.min(1, (kills + assists) / teamKills);
 }
 
@@ -75,13 +76,13 @@ function killShare(match: Match, player: number): number | null {
 const earlyVictims = new WeakMap<Match, number[]>();
 
 function deathsAt10(match: Match, player: number): number | null {
-  if (!match.timeline?.hasLogs || match.durationSec < TEN_MINUTES) {
+  if (!match.timeline?.hasLogs || match.durationSec < LANING_ENDS_SEC) {
     return null;
   }
   const victims =
     earlyVictims.get(match) ??
     confirmedDeaths(match, match.timeline)
-      .filter(death => death.timeSec <= TEN_MINUTES)
+      .filter(death => death.timeSec <= LANING_ENDS_SEC)
       .map(death => death.player);
   earlyVictims.set(match, victims);
   return sumBy(victims, victim => Number(victim === player));

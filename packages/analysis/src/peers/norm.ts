@@ -1,12 +1,14 @@
 import {at, clamp} from '../numbers';
 import type {PeerContext} from './context';
 
-/** What to expect of one measure that is never negative: level x hero x game length. Plain JSON. */
+/** What to expect of one measure that is never negative: level x hero x game length x rank lead. Plain JSON. */
 export interface Norm {
   /** Variance grows as the mean to this power. */
   power: number;
   /** Set for counts, so that one event where almost none is expected is not a wonder. */
   leastSpread?: number;
+  /** The log of the mean is this much higher for each bracket of `rankLead`. */
+  leadSlope: number;
   /** Position 1 first. */
   positions: PositionNorm[];
   /** By hero ID: a multiplier for each position. */
@@ -24,7 +26,7 @@ export interface PositionNorm {
 }
 
 export interface GroupNorm {
-  /** The mean on an average hero in a game of 40 minutes. */
+  /** The mean on an average hero in a game of 40 minutes among equals. */
   level: number;
   /** Variance over the mean to the norm's `power`. */
   dispersion: number;
@@ -46,7 +48,7 @@ export const TURBO_GROUP = BRACKETS + 1;
 
 /** A hero that never heals can still buy a Mekansm: its spread keeps this share of the position's. */
 const LEAST_SPREAD_SHARE = 0.4;
-const USUAL_LENGTH_SEC = 2400;
+export const USUAL_LENGTH_SEC = 2400;
 /** The curve is not trusted past the lengths that it was fitted on. */
 const SHORTEST_SEC = 600;
 const LONGEST_SEC = 5400;
@@ -69,7 +71,11 @@ export function expectationOf(norm: Norm, context: PeerContext): Expectation {
   const {groups, slope, bend, medianZ} = at(norm.positions, column);
   const {level, dispersion, samples} = at(groups, groupOf(context));
   const length = lengthOf(context);
-  const anyHero = level * Math.exp(length * (slope + bend * length));
+  const anyHero =
+    level *
+    Math.exp(
+      length * (slope + bend * length) + norm.leadSlope * context.rankLead,
+    );
   const mean = anyHero * (norm.heroes[context.heroId]?.[column] ?? 1);
   const modelled = Math.sqrt(dispersion * raised(mean, norm.power));
   const spread = Math.max(

@@ -26,19 +26,19 @@ export function significant(value: number): number {
 
 /** Sums from which a multiplier is estimated as seen over expected. */
 export class Tally {
-  weight = 0;
+  count = 0;
   private seen = 0;
   private expected = 0;
 
-  add(seen: number, expected: number, weight: number): void {
-    this.seen += seen * weight;
-    this.expected += expected * weight;
-    this.weight += weight;
+  add(seen: number, expected: number): void {
+    this.seen += seen;
+    this.expected += expected;
+    this.count++;
   }
 
   ratio(assumed: number, assumedWeight: number): number {
-    return this.weight === 0
+    return this.count === 0
       ? assumed
-      : blended(this.seen / this.expected, this.weight, assumed, assumedWeight);
+      : blended(this.seen / this.expected, this.count, assumed, assumedWeight);
   }
 }

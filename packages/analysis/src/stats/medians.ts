@@ -3,7 +3,7 @@ import type {Match} from '../match/types';
 import {at, roundTo, sumBy} from '../numbers';
 import {FITTED_BENCHMARKS, type Benchmarks} from '../peers/benchmarks';
 import {comparisonsOf, EVEN_TRUST_SAMPLES} from '../peers/comparisons';
-import {ARCHON, peerContextsOf} from '../peers/context';
+import {ARCHON, peerContextsOf, type PeerContext} from '../peers/context';
 import {kdaOf} from '../peers/metrics';
 import {expectationOf, groupOf} from '../peers/norm';
 import {positionsOf} from '../position';
@@ -68,78 +68,101 @@ export function lobbyFiguresOf(
   });
 }
 
+function contextOf(game: PlayedGame, bracket: number | null): PeerContext {
+  return {
+    heroId: game.hero,
+    position: game.position,
+    bracket: bracket ?? ARCHON,
+    ranked: bracket !== null,
+    rankLead: 0,
+    durationSec: game.durationSec,
+    turbo: game.queue === 'turbo',
+  };
+}
+
+/** The lobby stands in for an unranked player, and where the table is thin. */
+function standInFor(
+  {lobby}: PlayedGame,
+  {ranked}: PeerContext,
+  samples: number,
+): LobbyFigures | null {
+  return !ranked || samples < EVEN_TRUST_SAMPLES ? (lobby ?? null) : null;
+}
+
+/** One figure's median over these games; 0 without any. */
+export function medianOf(
+  name: Figure,
+  games: readonly PlayedGame[],
+  bracket: number | null,
+  {norms}: Benchmarks = FITTED_BENCHMARKS,
+): Median {
+  let [total, variance] = [0, 0];
+  for (const game of games) {
+    const context = contextOf(game, bracket);
+    const {mean, median, spread, samples} = expectationOf(norms[name], context);
+    total += standInFor(game, context, samples)?.[name] ?? mean;
+    // The median of a sum lies as far from its mean as that of a single game does.
+    total += (median - mean) / games.length;
+    variance += spread ** 2;
+  }
+  const count = Math.max(1, games.length);
+  return {
+    value: Math.max(0, total) / count,
+    noise: Math.sqrt(variance) / count,
+  };
+}
+
 /**
  * The bracket's medians for these games, each on its own hero, position, length and mode, so
- * Turbo meets only Turbo. The lobby stands in for an unranked player (`bracket` null), and
- * where the table is thin. Null without games.
+ * Turbo meets only Turbo. `bracket` is null for an unranked player. Null without games.
  */
 export function mediansOf(
   games: readonly PlayedGame[],
   bracket: number | null,
-  {norms}: Benchmarks = FITTED_BENCHMARKS,
+  benchmarks = FITTED_BENCHMARKS,
 ): Medians | null {
   if (games.length === 0) {
     return null;
   }
   const samplesByGroup = new Map<string, number>();
-  const peers = games.map(game => {
-    const context = {
-      heroId: game.hero,
-      position: game.position,
-      bracket: bracket ?? ARCHON,
-      ranked: bracket !== null,
-      durationSec: game.durationSec,
-      turbo: game.queue === 'turbo',
-    };
-    const table = mapFigures(name => expectationOf(norms[name], context));
-    const {samples} = table.gpm;
-    const lobby =
-      bracket === null || samples < EVEN_TRUST_SAMPLES ? game.lobby : null;
-    if (!lobby) {
+  let lobbies = 0;
+  for (const game of games) {
+    const context = contextOf(game, bracket);
+    const {samples} = expectationOf(benchmarks.norms.gpm, context);
+    if (standInFor(game, context, samples)) {
+      lobbies++;
+    } else {
       samplesByGroup.set(`${game.position}:${groupOf(context)}`, samples);
     }
-    return {table, lobby};
-  });
-  const count = games.length;
-  const totals = mapFigures((name): Median => {
-    const mean = sumBy(
-      peers,
-      ({table, lobby}) => lobby?.[name] ?? table[name].mean,
-    );
-    // The median of a sum lies as far from its mean as that of a single game does.
-    const skew =
-      sumBy(peers, ({table}) => table[name].median - table[name].mean) / count;
-    return {
-      value: Math.max(0, mean + skew),
-      noise: Math.sqrt(sumBy(peers, ({table}) => table[name].spread ** 2)),
-    };
-  });
-  const perGame = ({value, noise}: Median): Median => ({
-    value: value / count,
-    noise: noise / count,
-  });
-  const lobbies = peers.filter(({lobby}) => lobby).length;
+  }
+  const medians = mapFigures(name =>
+    medianOf(name, games, bracket, benchmarks),
+  );
   return {
-    gpm: perGame(totals.gpm),
-    deaths: perGame(totals.deaths),
-    kda: kdaMedianOf(totals),
+    gpm: medians.gpm,
+    deaths: medians.deaths,
+    kda: kdaMedianOf(medians, games.length),
     samples:
       sumBy([...samplesByGroup.values()], samples => samples) +
       OTHERS_IN_LOBBY * lobbies,
-    basis: lobbies > count / 2 ? 'lobby' : 'bracket',
+    basis: lobbies > games.length / 2 ? 'lobby' : 'bracket',
   };
 }
 
-function kdaMedianOf({kills, deaths, assists}: Record<Figure, Median>): Median {
+/** KDA is taken over the totals. */
+function kdaMedianOf(
+  {kills, deaths, assists}: Record<Figure, Median>,
+  games: number,
+): Median {
   const value = kdaOf({
-    kills: kills.value,
-    deaths: deaths.value,
-    assists: assists.value,
+    kills: kills.value * games,
+    deaths: deaths.value * games,
+    assists: assists.value * games,
   });
   return {
     value,
     noise:
       Math.hypot(kills.noise, assists.noise, value * deaths.noise) /
-      Math.max(1, deaths.value),
+      Math.max(1 / games, deaths.value),
   };
 }

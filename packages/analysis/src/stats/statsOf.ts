@@ -1,6 +1,7 @@
 import type {Result, Stats, Tone} from '@gma/contract';
 import {sumBy} from '../numbers';
 import type {Benchmarks} from '../peers/benchmarks';
+import {IMP_SPREAD} from '../peers/imp';
 import {kdaOf, METRICS} from '../peers/metrics';
 import {POSITIONS} from '../position';
 import {mediansOf, type Median, type PlayedGame} from './medians';
@@ -17,8 +18,7 @@ export interface ScoredGame extends PlayedGame {
 const FORM_GAMES = 5;
 const BEST_HERO_GAMES = 3;
 /** One game's standard deviation. */
-const WIN_SPREAD = 0.5;
-const IMP_SPREAD = 22;
+export const RESULT_SPREAD = 0.5;
 
 export function statsOf(
   newestFirst: readonly ScoredGame[],
@@ -62,7 +62,7 @@ export function statsOf(
       samples: medians.samples,
       comparisons: {
         // Every bracket wins half its games, and IMP is already measured from the peers.
-        winRate: compare(winRate, {value: 0.5, noise: WIN_SPREAD / root}),
+        winRate: compare(winRate, {value: 0.5, noise: RESULT_SPREAD / root}),
         imp: compare(imp, {value: 0, noise: IMP_SPREAD / root}),
         kda: compare(kda, medians.kda, METRICS.kda),
         gpm: compare(gpm, medians.gpm, METRICS.gpm),

@@ -4,10 +4,8 @@ import {maxBy, sumBy} from '../../numbers';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {ReplayView} from '../../study/playerView';
 import type {Habit, Observation} from '../habit';
-import {figure, hasLogs, wasFair, worthOfGold} from '../observe';
+import {figure, hasLogs, LAST_HIT_GOLD, wasFair, worthOfGold} from '../observe';
 
-/** A lane creep's gold, with half of its experience counted as gold too. */
-const LAST_HIT_GOLD = 45;
 const FARMING_ENDS_SEC = 1800;
 const STRETCH_SEC = 300;
 
@@ -32,7 +30,7 @@ export const laneLastHits: Habit = {
   drill: goal =>
     `Before you queue, last-hit for five minutes in demo mode, and in lane hit a hero only when no creep is low. Last hits at 10:00: ${goal}.`,
   steps: [
-    'Warm up with five minutes of last hits in demo mode.',
+    'Time your hit by the allied creeps that are attacking your target.',
     'Secure each ranged creep, with a spell if you must.',
     'Pull creep aggro to bring the wave to you instead of walking into their range.',
   ],

@@ -59,7 +59,7 @@ export const riskyLaning: Habit = {
   steps: [
     'In the loading screen, decide which of their spells kills you, and at what level.',
     'Under half health, heal before you go near the wave again.',
-    'When their mid or other support is off the map, play next to your tower.',
+    'When a hero is missing from another lane, play next to your tower.',
   ],
 };
 
@@ -80,8 +80,8 @@ export const firstIn: Habit = {
   drill: (goal, {position}) =>
     `Next game, ${position === 3 ? 'jump only when three teammates are close enough to follow' : 'stay out of sight until one of their stuns has gone on somebody else'}. Fights that open with your death: ${goal}.`,
   steps: [
-    'Name the enemy who starts their fights, and stay out of their reach until you see them.',
-    'As the teams gather, stand in fog or behind your toughest hero.',
+    'Name the enemy who starts their fights, and hold back until you see them.',
+    'As the teams gather, wait where they cannot see you.',
     'If starting is your job, count your teammates in range first.',
   ],
 };

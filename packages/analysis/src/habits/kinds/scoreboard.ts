@@ -1,11 +1,15 @@
 import {times, whole} from '../../format';
-import {incomeScale} from '../../game/mechanics';
+import {killsOf} from '../../peers/metrics';
 import type {Habit} from '../habit';
-import {figure, worthOfDeath, worthOfGold} from '../observe';
+import {
+  figure,
+  LAST_HIT_GOLD,
+  worthOfDeath,
+  worthOfGold,
+  worthOfXp,
+} from '../observe';
 
 // The scoreboard has no moments, so these are assumed worths, in gold or in deaths.
-const LAST_HIT_GOLD = 40;
-const GOLD_PER_XP = 0.4;
 const GOLD_PER_TOWER_DAMAGE = 0.3;
 const DAMAGE_PER_DEATH = 8000;
 /** Taking part in a kill is one hero's share of it. */
@@ -25,7 +29,7 @@ export const dyingOften: Habit = {
   drill: goal =>
     `Next game, ask before each move who can kill you and where they are. Deaths: ${goal}.`,
   steps: [
-    'Before each move, ask who can kill you and where they are.',
+    'In the loading screen, name the two enemies who can catch you.',
     'After each death, name the one thing that would have avoided it.',
     'Buy a defensive item as soon as the same hero has killed you twice.',
   ],
@@ -62,12 +66,10 @@ export const lowLevels: Habit = {
   decimals: 0,
   tier: 'scoreboard',
   metric: 'xpm',
-  observe(view) {
-    const gold =
-      (GOLD_PER_XP * view.match.durationSec) /
-      (60 * incomeScale(view.match.queue));
-    return view.support ? figure(view, 'xpm', worthOfGold(view, gold)) : null;
-  },
+  observe: view =>
+    view.support
+      ? figure(view, 'xpm', worthOfXp(view, view.match.durationSec / 60))
+      : null,
   evidence: ({value, usual}) =>
     `You gained ${whole(value)} XP a minute; ${usual}.`,
   drill: goal =>
@@ -89,12 +91,11 @@ export const lowInvolvement: Habit = {
   tier: 'scoreboard',
   metric: 'killShare',
   observe(view) {
-    const {line, standings} = view;
-    const share = standings.killShare?.value;
-    if (!share) {
+    const share = view.standings.killShare?.value;
+    if (share === undefined) {
       return null;
     }
-    const killsPerPercent = (line.kills + line.assists) / share / 100;
+    const killsPerPercent = killsOf(view.match, view.side) / 100;
     return {
       value: 100 * share,
       scale: 100,
@@ -108,7 +109,7 @@ export const lowInvolvement: Habit = {
     `Next game, whenever three teammates group, move towards them. Your part in the team's kills: ${goal}.`,
   steps: [
     'Look at your teammates on the map after every wave or camp.',
-    'When three of them group, move in their direction.',
+    'Keep a teleport scroll for a fight under your own tower.',
     'When your ultimate is ready, ask for a smoke.',
   ],
 };
@@ -131,7 +132,7 @@ export const lowDamage: Habit = {
     `Next game, hit the closest safe target in every fight instead of waiting for the perfect one. Hero damage a minute: ${goal}.`,
   steps: [
     'Look for a fight each time you finish a big item.',
-    'Hit the closest safe target instead of walking past it.',
+    'Use your spells on heroes early, so that they are ready again in the same fight.',
     'Buy what lets you stay in the fight before more damage.',
   ],
 };
@@ -139,22 +140,23 @@ export const lowDamage: Habit = {
 export const ignoringTowers: Habit = {
   kind: 'ignoring_towers',
   title: 'Hit buildings when you are free to',
-  unit: 'building damage',
+  unit: 'building damage in a win',
   shape: 'amount',
   decimals: 0,
   tier: 'scoreboard',
   metric: 'towerDamage',
-  // The losing side rarely reaches a building, so only a win can show this.
+  // The losing side rarely reaches a building, so only a win can show this, and only against other wins.
+  hasOwnPeers: true,
   observe: view =>
     view.support || view.match.winner !== view.side
       ? null
       : figure(view, 'towerDamage', worthOfGold(view, GOLD_PER_TOWER_DAMAGE)),
   evidence: ({value, usual}) =>
-    `You dealt ${whole(value)} damage to buildings; ${usual}.`,
+    `You dealt ${whole(value)} damage to buildings; in a win, ${usual}.`,
   drill: goal =>
     `Next game, after each kill near a tower, hit it before any camp. Building damage: ${goal}.`,
   steps: [
-    'After each kill, look for the nearest tower before any camp.',
+    'Push the wave in before a fight, so that a win leaves creeps at their tower.',
     'When they show on the far side of the map, hit the tower on yours.',
     'Push with the siege creep wave, every five minutes.',
   ],

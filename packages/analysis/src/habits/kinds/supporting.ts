@@ -1,15 +1,13 @@
 import {counted, whole} from '../../format';
-import {incomeScale} from '../../game/mechanics';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
-import {figure, wasFair, worthOfGold} from '../observe';
+import {figure, wasFair, worthOfGold, worthOfXp} from '../observe';
 
 // The data cannot price vision, so these are its assumed worth in gold.
 const OBSERVER_GOLD = 250;
 const DEWARD_GOLD = 400;
 const STACK_GOLD = 150;
-const GOLD_PER_XP = 0.6;
 const TEN_MINUTES = 600;
 
 function supportedThroughout(view: PlayerView): boolean {
@@ -97,15 +95,7 @@ export const laneExperience: Habit = {
   metric: 'xpAt10',
   observe: view =>
     view.support && wasFair(view, LANING_ENDS_SEC)
-      ? figure(
-          view,
-          'xpAt10',
-          worthOfGold(
-            view,
-            GOLD_PER_XP / incomeScale(view.match.queue),
-            LANING_ENDS_SEC,
-          ),
-        )
+      ? figure(view, 'xpAt10', worthOfXp(view, 1, LANING_ENDS_SEC))
       : null,
   evidence: ({value, usual}) =>
     `You had ${whole(value)} XP at 10:00; ${usual}.`,

@@ -7,7 +7,7 @@ import {
 } from '../../findings/alive/unconvertedFight';
 import {deathAfterBuyback} from '../../findings/deaths/afterBuyback';
 import type {Detector} from '../../findings/detector';
-import {atTimes, counted, spelled} from '../../format';
+import {atTimes, counted, spelled, times} from '../../format';
 import type {Habit} from '../habit';
 import {hasLogs, tally} from '../observe';
 
@@ -26,7 +26,7 @@ export const missingFights: Habit = {
     `Next game, whenever three teammates group, move towards them or tell them that you are not coming. Lost fights without you: ${goal}.`,
   steps: [
     'Look at your teammates on the map after every wave or camp.',
-    'When three of them group, farm in their direction.',
+    'Keep a teleport scroll ready, and stay within reach of a fight.',
     'If you will not join, say so before the fight, not during it.',
   ],
 };
@@ -70,8 +70,8 @@ export const hastyBuybacks: Habit = {
     view.replay.timeline.buybacks.some(({player}) => player === view.player)
       ? tally(view, wastedBuyback, 1)
       : null,
-  evidence: ({moments, usual}) =>
-    `A buyback of yours ended in a second death or changed nothing, ${atTimes(moments)}; ${usual}.`,
+  evidence: ({value, moments, usual}) =>
+    `A buyback of yours ended in a second death or changed nothing ${times(value)}, ${atTimes(moments)}; ${usual}.`,
   drill: goal =>
     `Next game, count who will be alive beside you before you buy back, and come back behind them. Wasted buybacks: ${goal}.`,
   steps: [

@@ -8,6 +8,7 @@ const contextOf = (change = {}) => ({
   position: 1,
   bracket: 5,
   ranked: true,
+  rankLead: 0,
   durationSec: 2400,
   turbo: false,
   ...change,
@@ -55,6 +56,19 @@ describe('fitNorm', () => {
     expect(meanOf(norm, {bracket: 2})).toBeLessThan(40);
   });
 
+  it('tells a low rank from being outranked by the lobby', () => {
+    const norm = fitNorm(
+      [
+        ...seen(600, 5, {bracket: 2}),
+        ...seen(600, 7, {bracket: 2, rankLead: -3}),
+        ...seen(600, 5, {bracket: 5}),
+      ],
+      'count',
+    );
+    expect(meanOf(norm, {bracket: 2})).toBeCloseTo(5, 0);
+    expect(meanOf(norm, {bracket: 2, rankLead: -3})).toBeCloseTo(7, 0);
+  });
+
   it('moves with new matches, and gives Turbo a level of its own', () => {
     const prior = fitNorm(seen(1000, 500), 'amount');
     const withTurbo = fitNorm(seen(200, 1400, {turbo: true}), 'amount', prior);
@@ -75,6 +89,7 @@ describe('fitNorm', () => {
       position: fc.integer({min: 1, max: 5}),
       bracket: fc.integer({min: 1, max: 8}),
       ranked: fc.boolean(),
+      rankLead: fc.integer({min: -3, max: 3}),
       durationSec: fc.nat(9000),
       turbo: fc.boolean(),
     });

@@ -7,6 +7,7 @@ import {
   peerContextsOf,
   refreshBenchmarks,
 } from '..';
+import {studyMatch, summaryOf} from '../../study';
 import {
   anyMatch,
   IN_ORDER,
@@ -71,6 +72,26 @@ describe('standings', () => {
       return studied(match, IN_ORDER).standings[0].gpm.expected;
     };
     expect(barWith(20)).toBe(barWith(300));
+  });
+});
+
+describe('habits', () => {
+  const readings = match => summaryOf(studyMatch(match), 0).habits;
+
+  it('hold building damage in a win against other wins', () => {
+    const match = {...plainMatch(), winner: 'radiant'};
+    expect(readings(match).ignoring_towers.expected).toBeGreaterThan(
+      1.3 * studied(match).standings[0].towerDamage.expected,
+    );
+  });
+
+  it('count a part in none of the kills', () => {
+    const match = plainMatch();
+    Object.assign(match.players[0], {kills: 0, assists: 0});
+    expect(readings(match).low_involvement).toMatchObject({
+      value: 0,
+      present: true,
+    });
   });
 });
 
