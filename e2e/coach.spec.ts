@@ -119,7 +119,9 @@ test('a pattern becomes a goal, and the focus is ticked in a review and graded o
   await expect(
     heading(page, '2 wins in 3 games. You met your focus.'),
   ).toBeVisible();
-  await expect(page.getByText(/^Deaths: 3.3 over 3 games, down/)).toBeVisible();
+  await expect(
+    page.getByText(/^Deaths: you averaged 3.3 over 3 games, down/),
+  ).toBeVisible();
   await page.getByRole('button', {name: /Win · .*IMP/}).click();
   await expect(page.getByText(String(best)).last()).toBeVisible();
 

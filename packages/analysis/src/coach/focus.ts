@@ -8,7 +8,13 @@ import type {
 import {capitalised, counted, sentences} from '../format';
 import {isSupport} from '../game/roles';
 import {figureInWords, habitByKind, targetInWords, type Habit} from '../habits';
-import {asShown, averageInWords, measureOf} from '../habits/targets';
+import {
+  asShown,
+  averageInWords,
+  measureOf,
+  shortfallOf,
+} from '../habits/targets';
+import {clamp} from '../numbers';
 import {
   barIn,
   isScaled,
@@ -23,6 +29,7 @@ import {
   isTurbo,
   linkTo,
   measuredIn,
+  MIN_WEEK_GAMES,
   playedBetween,
   type CoachGame,
   type Measured,
@@ -30,7 +37,6 @@ import {
 import {gapsOf} from './weaknesses';
 import {ofGames} from './words';
 
-const MIN_GRADED_GAMES = 3;
 /** A missed week is `closer` when it closed this much of the gap to the peers. */
 const CLOSER_SHARE = 0.25;
 
@@ -72,6 +78,15 @@ interface Tally {
   needed: number;
 }
 
+/** The nearest to the aim, since rounding up would make 7 in 10 mean 3 of 3; but at least half, and more than before. */
+function neededOf({aim, hitBefore}: FocusPlan, games: number): number {
+  return clamp(
+    Math.round((aim * games) / 10),
+    Math.max(Math.ceil(games / 2), Math.floor((hitBefore * games) / 10) + 1),
+    games,
+  );
+}
+
 /** Null for a plan whose habit a later release has dropped. */
 function tallyOf(
   plan: FocusPlan,
@@ -89,7 +104,7 @@ function tallyOf(
     judged,
     checks,
     hits: checks.filter(({passed}) => passed).length,
-    needed: Math.ceil((plan.aim * judged.length) / 10),
+    needed: neededOf(plan, judged.length),
   };
 }
 
@@ -106,7 +121,7 @@ export function focusOf(
   const {habit, checks, hits, needed} = tally;
   const target = targetInWords(habit, plan.target);
   const {position} = plan;
-  const short = MIN_GRADED_GAMES - checks.length;
+  const short = MIN_WEEK_GAMES - checks.length;
   return {
     kind: habit.kind,
     title: habit.title,
@@ -146,10 +161,10 @@ export function gradeFocus(
   }
   const {habit, judged, checks, hits, needed} = tally;
   const {own, peers} = averagesOf(judged);
-  const gapBefore = plan.baseline - plan.peers;
-  const gain = (habit.shape === 'count' ? 1 : -1) * (gapBefore - (own - peers));
+  const gapBefore = shortfallOf(habit, plan.baseline, plan.peers);
+  const gain = gapBefore - shortfallOf(habit, own, peers);
   let grade: FocusGrade = 'missed';
-  if (judged.length < MIN_GRADED_GAMES) {
+  if (judged.length < MIN_WEEK_GAMES) {
     grade = 'untested';
   } else if (hits >= needed) {
     grade = 'met';
@@ -164,7 +179,7 @@ export function gradeFocus(
     games: checks,
     text:
       grade === 'untested'
-        ? `${judged.length === 0 ? 'No game' : `Only ${counted(judged.length, 'game')}`} could show it, and a grade needs ${MIN_GRADED_GAMES}.`
+        ? `${judged.length === 0 ? 'No game' : `Only ${counted(judged.length, 'game')}`} could show it, and a grade needs ${MIN_WEEK_GAMES}.`
         : `You hit the target in ${ofGames(hits, judged.length)}, and needed ${needed}. You averaged ${inWords(own)} to your peers' ${inWords(peers)}; before, it was ${inWords(plan.baseline)} to their ${inWords(plan.peers)}.`,
   };
 }

@@ -1,19 +1,20 @@
 import type {Position} from '@gma/contract';
 import {counted, sentences} from '../format';
 import {targetInWords, type Habit, type HabitReading} from '../habits';
-import {asShown, averageInWords, measureOf, stepAt} from '../habits/targets';
+import {asShown, averageAsShown, measureOf, stepAt} from '../habits/targets';
 import {clamp, maxBy, roundTo} from '../numbers';
 import {
   averagesOf,
   inMainMode,
   isMostlyTurbo,
+  isVisiblyBehind,
   meanBy,
   RECENT_GAMES,
   type CoachGame,
   type Measured,
 } from './games';
 import {isWeakness, weaknessesIn, type Gap} from './weaknesses';
-import {ofGames, points} from './words';
+import {againstPeers, ofGames, points} from './words';
 
 /** A focus as it is stored: all that was decided when it was set. */
 export interface FocusPlan {
@@ -36,25 +37,20 @@ export interface FocusPlan {
   aim: number;
 }
 
-/** A habit for a role that the player has left cannot be practised. */
 const LATEST_GAMES = 10;
-const MIN_LATEST_MEASURED = 3;
+/** A habit of the player's second role would leave most weeks with too few games to grade. */
+const SHARE_TO_START = 0.5;
 const SETTLED_GAMES = 10;
 const LEAST_AIM = 5;
 const AIM_STEP = 2;
 /** For a player who is not behind: the target is this much better than their average. */
 const STRETCH = 0.05;
 
-export function isPractisable(gap: Gap, games: readonly CoachGame[]): boolean {
+/** Of the latest games, the share that can show the habit. */
+export function latestShareOf(gap: Gap, games: readonly CoachGame[]): number {
   const latest = games.slice(0, LATEST_GAMES);
-  const shown = gap.measured.filter(({game}) => latest.includes(game)).length;
-  return shown >= Math.min(MIN_LATEST_MEASURED, latest.length / 2);
-}
-
-/** In the mode that the target will be set for: one bad game in another mode makes no focus. */
-function isBehindOnAverage({habit, measured}: Gap): boolean {
-  const {own, peers} = averagesOf(inMainMode(measured));
-  return habit.shape === 'count' ? own > peers : own < peers;
+  const shown = gap.measured.filter(({game}) => latest.includes(game));
+  return shown.length / latest.length;
 }
 
 /** The surest of the dear weaknesses; failing any, the habit with the least margin. */
@@ -62,22 +58,25 @@ export function pickFocus(
   gaps: readonly Gap[],
   games: readonly CoachGame[],
 ): Gap | undefined {
-  const open = gaps.filter(gap => isPractisable(gap, games));
+  const open = gaps.filter(gap => latestShareOf(gap, games) >= SHARE_TO_START);
   // A thin margin is worth a week only if most games will show it.
   const common = open.filter(
     ({measured}) => measured.length >= Math.min(games.length, RECENT_GAMES) / 2,
   );
   const priority = (gap: Gap): number => gap.priority;
   return (
-    maxBy(weaknessesIn(open).filter(isBehindOnAverage), priority) ??
+    maxBy(weaknessesIn(open), priority) ??
     maxBy(
-      common.filter(gap => gap.affected > 0 && isBehindOnAverage(gap)),
+      common.filter(
+        gap => gap.affected > 0 && isVisiblyBehind(gap.habit, gap.measured),
+      ),
       priority,
     ) ??
     maxBy(
       common.filter(({habit}) => habit.shape === 'amount'),
       priority,
     ) ??
+    maxBy(open, priority) ??
     maxBy(gaps, priority)
   );
 }
@@ -91,7 +90,7 @@ export function isScaled({shape, metric}: Habit): boolean {
 export function barIn(
   habit: Habit,
   {target, peers}: Pick<FocusPlan, 'target' | 'peers'>,
-  {expected}: HabitReading,
+  {expected}: Pick<HabitReading, 'expected'>,
 ): number {
   if (!isScaled(habit) || peers === 0) {
     return target;
@@ -108,17 +107,18 @@ export function reaches(habit: Habit, value: number, bar: number): boolean {
   return habit.shape === 'count' ? shown <= bar : shown >= bar;
 }
 
-/** Halfway from a figure to the peers', in round numbers, and always better than that figure. */
+/** Halfway from a figure to the peers', in round numbers, and always better than that figure as it is shown. */
 function stepTowards(habit: Habit, own: number, peers: number): number {
   const halfway = (own + peers) / 2;
+  const shown = averageAsShown(habit, own);
   if (habit.shape === 'count') {
-    return Math.max(0, Math.min(Math.round(halfway), Math.ceil(own) - 1));
+    return Math.max(0, Math.min(Math.round(halfway), Math.ceil(shown) - 1));
   }
   const step = stepAt(own, habit.decimals);
   const wanted = own < peers ? halfway : own * (1 + STRETCH);
   const steps = Math.max(
     Math.round(wanted / step),
-    Math.floor(roundTo(own / step, 6)) + 1,
+    Math.floor(roundTo(shown / step, 6)) + 1,
   );
   return Math.min(
     roundTo(steps * step, habit.decimals),
@@ -127,13 +127,26 @@ function stepTowards(habit: Habit, own: number, peers: number): number {
 }
 
 /** The next target after this one. Null when that would ask for more than the peers do. */
-export function raisedFrom(
+function raisedFrom(
   habit: Habit,
   target: number,
   peers: number,
 ): number | null {
   const next = stepTowards(habit, target, peers);
   return next !== target && reaches(habit, peers, next) ? next : null;
+}
+
+/** A met plan's next target: tougher as a figure, and also against the peers of the games played since. */
+export function raisedTarget(
+  plan: FocusPlan,
+  {habit, measured}: Gap,
+): number | null {
+  const {peers} = averagesOf(inMainMode(measured));
+  const rescaled = barIn(habit, plan, {expected: peers});
+  const tougher = reaches(habit, rescaled, plan.target)
+    ? rescaled
+    : plan.target;
+  return raisedFrom(habit, tougher, peers);
 }
 
 /** Without a `target`, it is set halfway to the peers. */
@@ -168,15 +181,14 @@ export function planFor(
       : null) ??
     halfway;
   const hitBefore = hitsInTen(chosen);
-  const isProvisional = games.length < SETTLED_GAMES;
   return {
     peers,
     target: chosen,
     kind: habit.kind,
-    why: whyOf(gap, games.length, isProvisional),
+    why: whyOf(gap, games.length),
     from,
     week: 1,
-    isProvisional,
+    isProvisional: games.length < SETTLED_GAMES,
     turbo: isMostlyTurbo(measured.map(({game}) => game)),
     position: usualPosition(measured),
     baseline: own,
@@ -201,17 +213,15 @@ function usualPosition(measured: readonly Measured[]): Position {
   );
 }
 
-function whyOf(gap: Gap, played: number, isProvisional: boolean): string {
+export function whyOf(gap: Gap, played: number): string {
   const {habit, measured, affected, cost} = gap;
-  const {own, peers} = averagesOf(inMainMode(measured));
-  const figures = `${measureOf(habit)}: you average ${averageInWords(habit, own)}, and your peers ${averageInWords(habit, peers)}.`;
-  if (isProvisional) {
-    return `A first reading from ${counted(played, 'game')}, to be checked on Monday. ${figures}`;
+  if (played < SETTLED_GAMES) {
+    return `A first reading from ${counted(played, 'game')}, to be checked on Monday. ${againstPeers(habit, measured)}`;
   }
   return isWeakness(gap)
     ? sentences(
         `You were clearly behind your peers here in ${ofGames(affected, measured.length)}.`,
         `Allowing for luck, it costs you about ${points(cost)} of win chance a game.`,
       )
-    : `No other habit of yours is clearly behind your peers, and this is where you have the least margin. ${figures}`;
+    : 'This is not a clear weakness, so the week is for sharpening it.';
 }

@@ -1,5 +1,6 @@
 import type {GameCheck, Result} from '@gma/contract';
 import type {Habit, HabitReading} from '../habits';
+import {averageAsShown, shortfallOf} from '../habits/targets';
 import {sumBy} from '../numbers';
 import type {PlayedGame} from '../stats';
 import type {GameSummary} from '../study/studyMatch';
@@ -20,6 +21,11 @@ export interface CoachGame
 
 /** The score, the patterns and the focus all rest on this many games. */
 export const RECENT_GAMES = 20;
+/** A week with fewer games that show a figure gets no verdict on it. */
+export const MIN_WEEK_GAMES = 3;
+
+/** A smaller gap to the peers leaves no room for a target between the two. */
+const VISIBLE_SHARE = 0.03;
 
 export interface Measured extends HabitReading {
   game: CoachGame;
@@ -63,6 +69,11 @@ export function isMostlyTurbo(games: readonly CoachGame[]): boolean {
   return games.filter(isTurbo).length > games.length / 2;
 }
 
+/** Whether the player has lately played more Turbo than anything else. */
+export function isTurboPlayer(games: readonly CoachGame[]): boolean {
+  return isMostlyTurbo(games.slice(0, RECENT_GAMES));
+}
+
 /** Figures are only averaged within Turbo, or outside it: whichever has more of these games. */
 export function inMainMode(measured: readonly Measured[]): Measured[] {
   const turbo = isMostlyTurbo(measured.map(({game}) => game));
@@ -85,6 +96,18 @@ export function averagesOf(measured: readonly Measured[]): {
     own: meanBy(measured, ({value}) => value),
     peers: meanBy(measured, ({expected}) => expected),
   };
+}
+
+/** Whether the plain averages, as the player reads them, bear out a claim that they are behind. */
+export function isVisiblyBehind(
+  habit: Habit,
+  measured: readonly Measured[],
+): boolean {
+  const {own, peers} = averagesOf(inMainMode(measured));
+  return (
+    shortfallOf(habit, own, peers) > VISIBLE_SHARE * peers &&
+    averageAsShown(habit, own) !== averageAsShown(habit, peers)
+  );
 }
 
 export function winsIn(games: readonly CoachGame[]): number {

@@ -3,8 +3,8 @@ import type {Habit} from '../habits';
 import {asShown, stepAt} from '../habits/targets';
 import {at, clamp, roundTo} from '../numbers';
 import {
-  isMostlyTurbo,
   isTurbo,
+  isTurboPlayer,
   measuredIn,
   RECENT_GAMES,
   type CoachGame,
@@ -18,11 +18,6 @@ const PASSING_SHARE = 0.7;
 const SHORTEST_WINDOW = 5;
 /** A run that is already under way never meets the goal alone. */
 const NEW_GAMES_NEEDED = 3;
-
-/** Which mode a goal from a habit is judged in. */
-export function isTurboPlayer(games: readonly CoachGame[]): boolean {
-  return isMostlyTurbo(games.slice(0, RECENT_GAMES));
-}
 
 /** A goal that cuts out the player's worst games. Null where none of their games shows the habit. */
 export function suggestGoal(

@@ -1,6 +1,11 @@
 export {firstFocus, gameAgainstFocus, gradeFocus} from './focus';
 export type {FocusPlan} from './focusPlan';
-export {playedBetween, RECENT_GAMES, type CoachGame} from './games';
+export {
+  isTurboPlayer,
+  playedBetween,
+  RECENT_GAMES,
+  type CoachGame,
+} from './games';
 export {
   advanceGoal,
   goalInWords,
@@ -9,7 +14,7 @@ export {
   type GoalLife,
   type JudgedGoal,
 } from './goals';
-export {isTurboPlayer, suggestGoal} from './goalSuggestion';
+export {suggestGoal} from './goalSuggestion';
 export {nextFocus} from './nextFocus';
 export {COACHED_GAMES, overviewOf} from './overview';
 export {reviewWeek} from './report';

@@ -2,21 +2,31 @@ import type {FocusGrade, NextFocus} from '@gma/contract';
 import {targetInWords} from '../habits';
 import {isCauseOf, overlaps} from '../habits/habits';
 import {
-  isPractisable,
+  latestShareOf,
   pickFocus,
   planFor,
-  raisedFrom,
+  raisedTarget,
+  reaches,
   targetLine,
+  whyOf,
   type FocusPlan,
 } from './focusPlan';
-import {isTurboPlayer} from './goalSuggestion';
-import type {CoachGame} from './games';
+import {isTurboPlayer, type CoachGame} from './games';
 import {gapsOf, isWeakness, type Gap} from './weaknesses';
 
 /** After this many graded weeks a habit has had its turn. */
 const MOST_WEEKS = 3;
 /** A dear weakness is never given up for one that costs less than this share of it. */
 const WORTHY_SHARE = 0.4;
+
+/** A habit for a role that the player has left cannot be practised. */
+const SHARE_TO_KEEP = 0.3;
+
+const STAYING = {
+  met: 'You met the target. Hold it for another week, so that it sticks.',
+  closer: 'You are getting closer, so the target stays for another week.',
+  missed: 'The target stays for another week. Read the drill before each game.',
+};
 
 interface FocusTurn {
   plan: FocusPlan;
@@ -52,11 +62,11 @@ export function nextFocus(
   const {plan, grade} = last;
   if (
     !current ||
-    !isPractisable(current, games) ||
+    latestShareOf(current, games) < SHARE_TO_KEEP ||
     (plan.turbo !== isTurboPlayer(games) &&
       plan.turbo !== planFor(current, games, from).turbo)
   ) {
-    return start(best, 'Your latest games cannot show the old focus. ');
+    return start(best, 'Too few of your latest games can show the old focus. ');
   }
   if (plan.isProvisional && best.habit !== current.habit) {
     return start(best, 'More games have changed the picture. ');
@@ -74,8 +84,7 @@ export function nextFocus(
   const week = plan.week + 1;
   const isBehind = isWeakness(current);
   const isMet = grade === 'met';
-  const raised =
-    isMet && isBehind ? raisedFrom(habit, plan.target, plan.peers) : null;
+  const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
   const other = pickFocus(
     // A habit that will not move can be tried from its cause.
     gaps.filter(gap => (isMet ? !overlaps(gap.habit, habit) : gap !== current)),
@@ -98,10 +107,10 @@ export function nextFocus(
   if (isWorthIt && !isBehind) {
     return start(other, 'The old focus no longer stands out in your games. ');
   }
-  if (isWorthIt && hasHadItsTurn) {
+  if (other && hasHadItsTurn && (isWorthIt || !isBehind)) {
     return start(
       other,
-      `After ${plan.week} weeks on one habit, a new approach. `,
+      `After ${plan.week} weeks on one habit, it is time for another. `,
     );
   }
   if (raised !== null) {
@@ -112,19 +121,19 @@ export function nextFocus(
       `You met the target of ${targetInWords(habit, plan.target)}, so it takes another step towards your peers.`,
     );
   }
+  // A stretch past the peers is no use to a player who has since fallen behind them.
+  const isOutOfReach =
+    !isMet && isBehind && !reaches(habit, plan.peers, plan.target);
+  const kept =
+    plan.isProvisional || isOutOfReach
+      ? planFor(current, games, from)
+      : {...plan, why: whyOf(current, games.length)};
   return turn(
     'kept',
     current,
-    {
-      ...(plan.isProvisional ? planFor(current, games, from) : plan),
-      from,
-      week,
-    },
-    {
-      met: 'That is the level of your peers. Hold it for another week, so that it sticks.',
-      closer: 'You are getting closer, so the target stays for another week.',
-      missed:
-        'It is still the best use of your week, so the target stays. Read the drill before each game.',
-    }[grade],
+    {...kept, from, week},
+    kept.target === plan.target
+      ? STAYING[grade]
+      : 'The habit stays, with a target set afresh from your latest games.',
   );
 }

@@ -2,16 +2,9 @@ import type {Pattern} from '@gma/contract';
 import {percent} from '../format';
 import {figureInWords, type Habit} from '../habits';
 import {overlaps} from '../habits/habits';
-import {averageInWords, measureOf} from '../habits/targets';
+import {averageInWords} from '../habits/targets';
 import {roundTo} from '../numbers';
-import {
-  averagesOf,
-  inMainMode,
-  linkTo,
-  RECENT_GAMES,
-  winsIn,
-  type CoachGame,
-} from './games';
+import {linkTo, RECENT_GAMES, winsIn, type CoachGame} from './games';
 import {suggestGoal} from './goalSuggestion';
 import {
   ROUTINES,
@@ -21,7 +14,7 @@ import {
   type Sighting,
 } from './routines';
 import {gapsOf, weaknessesIn, type Gap} from './weaknesses';
-import {ofGames} from './words';
+import {againstPeers, ofGames} from './words';
 
 type Found = Omit<Pattern, 'id' | 'goal'>;
 
@@ -48,11 +41,10 @@ export function patternsOf(
 }
 
 function habitPattern({habit, measured, affected, peerRate, cost}: Gap): Found {
-  const {own, peers} = averagesOf(inMainMode(measured));
   return {
     kind: habit.kind,
     title: habit.title,
-    evidence: `${measureOf(habit)}: you average ${averageInWords(habit, own)}, and your peers ${averageInWords(habit, peers)}. You were clearly behind them in ${ofGames(affected, measured.length)}.`,
+    evidence: `${againstPeers(habit, measured)} You were clearly behind them in ${ofGames(affected, measured.length)}.`,
     steps: [...habit.steps],
     gamesAffected: affected,
     gamesMeasured: measured.length,

@@ -47,7 +47,7 @@ export function reviewWeek(
     winRate: wins / Math.max(1, week.length),
     headline: played
       ? sentences(
-          `${counted(wins, 'win')} in ${counted(week.length, 'game')}.`,
+          `${wins === 0 ? 'No wins' : counted(wins, 'win')} in ${counted(week.length, 'game')}.`,
           focusVerdict && FOCUS_NEWS[focusVerdict.grade],
         )
       : 'No games this week.',

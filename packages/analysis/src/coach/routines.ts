@@ -1,5 +1,6 @@
 import {habitByKind, type Habit} from '../habits';
 import {at} from '../numbers';
+import {RESULT_SPREAD} from '../stats/statsOf';
 import {winsIn, type CoachGame} from './games';
 
 /** A habit that shows between games rather than in one, so it needs no replay. */
@@ -24,7 +25,7 @@ export const ROUTINES: readonly Routine[] = [
     kind: 'wide_pool',
     title: 'Stay with the heroes that you know',
     measure: 'Picks outside your pool',
-    when: `on a hero that you had not played in the ${POOL_GAMES} games before`,
+    when: 'on a hero that you had not played lately',
     steps: [
       'Write down three heroes for your main position, and one for your second.',
       'Pick from that list, even when a counter-pick looks better.',
@@ -32,9 +33,10 @@ export const ROUTINES: readonly Routine[] = [
     ],
     shows(games, index) {
       const before = games.slice(index + 1, index + 1 + POOL_GAMES);
+      const {hero} = at(games, index);
       return before.length < MIN_POOL_GAMES
         ? null
-        : before.every(({hero}) => hero !== at(games, index).hero);
+        : before.every(game => game.hero !== hero);
     },
   },
   {
@@ -90,7 +92,6 @@ const MIN_GAMES_EACH_WAY = 8;
 const MIN_DEVIATIONS = 1.645;
 /** An assumption: real differences in win rate have this standard deviation. */
 const LIKELY_GAP = 0.05;
-const RESULT_VARIANCE = 0.25;
 
 /** How much less often the player wins with the routine than without, less luck. Null without good evidence. */
 export function tollOf(
@@ -103,7 +104,7 @@ export function tollOf(
     return null;
   }
   const seen = winsIn(others) / others.length - winsIn(shown) / shown.length;
-  const variance = RESULT_VARIANCE * (1 / shown.length + 1 / others.length);
+  const variance = RESULT_SPREAD ** 2 * (1 / shown.length + 1 / others.length);
   const trust = LIKELY_GAP ** 2 / (LIKELY_GAP ** 2 + variance);
   return seen < MIN_DEVIATIONS * Math.sqrt(variance)
     ? null

@@ -1,7 +1,7 @@
 import type {ScoreParts} from '@gma/contract';
 import {clamp, sumBy} from '../numbers';
 import type {Benchmarks} from '../peers';
-import {mediansOf} from '../stats';
+import {medianOf} from '../stats/medians';
 import {
   meanBy,
   newestFirst,
@@ -48,8 +48,12 @@ export function scoreOf(record: PlayerRecord, until = Infinity): Score {
   const games = newestFirst(played).slice(0, RECENT_GAMES);
   const imp = meanBy(games, game => game.imp);
   const deaths = meanBy(games, game => game.deaths);
-  const medianDeaths =
-    mediansOf(games, record.bracket, record.benchmarks)?.deaths.value ?? 0;
+  const medianDeaths = medianOf(
+    'deaths',
+    games,
+    record.bracket,
+    record.benchmarks,
+  ).value;
   const goals = goalTallyAt(record.goals, played, until);
   const parts = {
     winRate: winsIn(games) / Math.max(1, games.length),

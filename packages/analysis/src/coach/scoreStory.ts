@@ -27,7 +27,9 @@ const NAMES: Record<Part, string> = {
 const FIGURES: Record<Part, (score: Score) => string> = {
   winRate: ({parts}) => percent(parts.winRate),
   imp: ({imp}) => signed(imp),
-  deaths: ({deaths}) => deaths.toFixed(1),
+  // The median follows the heroes played, so the part can rise with more deaths.
+  deaths: ({deaths, medianDeaths}) =>
+    `${deaths.toFixed(1)} (median ${medianDeaths.toFixed(1)})`,
   goals: ({goals}) => `${goals.met} of ${goals.counted} met`,
 };
 
@@ -109,11 +111,11 @@ export function trendBetween(
           ? `${size}: more than luck explains.`
           : mover === 'goals'
             ? `${size}.`
-            : `${size}, which is within normal swings.`,
+            : `${size}: within normal swings.`,
       Math.abs(move) >= SMALLEST_MOVE &&
         (mover === 'goals' && after.goals.met < before.goals.met
           ? `A met goal was archived or changed, which cost ${points(move)}. Set a new one to earn them back.`
-          : `${capitalised(NAMES[mover])} moved most, from ${FIGURES[mover](before)} to ${FIGURES[mover](after)}, which ${move > 0 ? 'added' : 'cost'} ${points(move)}.`),
+          : `${capitalised(NAMES[mover])} went from ${FIGURES[mover](before)} to ${FIGURES[mover](after)}, which ${move > 0 ? 'added' : 'cost'} ${points(move)}.`),
     ),
   };
 }
@@ -137,9 +139,12 @@ function opportunityIn(score: Score): string {
   const how = {
     imp: `5 more IMP a game adds ${points((5 * WEIGHTS.imp) / 100)}`,
     deaths: `one death fewer a game adds ${points(WEIGHTS.deaths / (2 * Math.max(1, score.medianDeaths)))}`,
-    goals: 'set one and meet it',
+    goals:
+      score.goals.counted === 0
+        ? 'meeting one earns them all'
+        : 'meet the ones that you have set',
   }[own];
   return left('winRate') > left(own)
-    ? `Win rate offers the most, ${open('winRate')}, but it follows from your play. Start with ${NAMES[own]}, where ${open(own)} are open: ${how}.`
-    : `The most points are in ${NAMES[own]}, ${open(own)}: ${how}.`;
+    ? `Win rate offers the most, ${open('winRate')}, but it follows from your play. Start with ${NAMES[own]} (${open(own)} open): ${how}.`
+    : `You have most to gain in ${NAMES[own]}, with ${open(own)} open: ${how}.`;
 }

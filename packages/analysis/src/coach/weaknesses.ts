@@ -3,6 +3,7 @@ import {isCauseOf} from '../habits/habits';
 import {FITTED_SPREADS, type Spread} from '../habits/readings';
 import {clamp, maxBy} from '../numbers';
 import {
+  isVisiblyBehind,
   meanBy,
   measuredIn,
   RECENT_GAMES,
@@ -91,7 +92,8 @@ export function isWeakness(gap: Gap): boolean {
     gap.affected >= MIN_AFFECTED &&
     gap.affected / gap.measured.length > gap.peerRate &&
     gap.cost >= MIN_COST &&
-    gap.certainty >= MIN_CERTAINTY
+    gap.certainty >= MIN_CERTAINTY &&
+    isVisiblyBehind(gap.habit, gap.measured)
   );
 }
 

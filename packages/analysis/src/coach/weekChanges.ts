@@ -2,14 +2,18 @@ import {percent} from '../format';
 import {HABITS, type Habit} from '../habits';
 import {overlaps} from '../habits/habits';
 import {FITTED_SPREADS} from '../habits/readings';
-import {averageInWords, measureOf} from '../habits/targets';
+import {averageInWords, measureOf, shortfallOf} from '../habits/targets';
+import {IMP_SPREAD} from '../peers/imp';
+import {RESULT_SPREAD} from '../stats/statsOf';
 import {
   averagesOf,
   inMainMode,
   isMostlyTurbo,
   isTurbo,
+  isVisiblyBehind,
   meanBy,
   measuredIn,
+  MIN_WEEK_GAMES,
   winsIn,
   type CoachGame,
 } from './games';
@@ -23,15 +27,13 @@ interface Change {
   habit?: Habit;
 }
 
-const MIN_WEEK_GAMES = 2;
 const MIN_EARLIER_GAMES = 5;
 const MIN_DEVIATIONS = 1.5;
 /** Points of win chance a game. A smaller change is not worth a line. */
 const MIN_WORTH = 1;
+/** The plain figure must show this much of a change against the peers, or it was mostly the heroes that changed. */
+const PLAIN_SHARE = 0.5;
 const MAX_LINES = 3;
-/** Standard deviations from game to game. */
-const RESULT_NOISE = 0.5;
-const IMP_NOISE = 21;
 
 /**
  * What moved between the week and the games before it, the clearest first. Where nothing got
@@ -87,26 +89,26 @@ function overallChanges(
 ): Change[] {
   const figures = [
     {
-      name: 'Win rate',
-      noise: RESULT_NOISE,
+      lead: 'Win rate:',
+      noise: RESULT_SPREAD,
       of: (games: readonly CoachGame[]) => winsIn(games) / games.length,
       inWords: percent,
     },
     {
-      name: 'IMP',
-      noise: IMP_NOISE,
+      lead: 'IMP: you averaged',
+      noise: IMP_SPREAD,
       of: (games: readonly CoachGame[]) => meanBy(games, ({imp}) => imp),
       inWords: signed,
     },
   ];
-  return figures.flatMap(({name, noise, of, inWords}) => {
+  return figures.flatMap(({lead, noise, of, inWords}) => {
     const luck = luckOf(noise, week.length, earlier.length);
     const [now, before] = [of(week), of(earlier)];
     return luck === null
       ? []
       : {
           size: (now - before) / luck,
-          text: `${name}: ${moved(inWords, [now, before], [week.length, earlier.length])}.`,
+          text: `${lead} ${moved(inWords, [now, before], [week.length, earlier.length])}.`,
         };
   });
 }
@@ -118,33 +120,37 @@ function habitChange(
 ): Change | null {
   const spread = FITTED_SPREADS[habit.kind];
   const now = inMainMode(measuredIn(week, habit));
+  if (!spread || now.length < MIN_WEEK_GAMES) {
+    return null;
+  }
   const turbo = isMostlyTurbo(now.map(({game}) => game));
   const before = measuredIn(earlier, habit).filter(
     ({game}) => isTurbo(game) === turbo,
   );
-  const luck = spread && luckOf(spread.noise, now.length, before.length);
-  if (!spread || !luck) {
+  const luck = luckOf(spread.noise, now.length, before.length);
+  if (!luck) {
     return null;
   }
   const cost = meanCost(now, spread);
   const gain = meanCost(before, spread) - cost;
   const {own, peers} = averagesOf(now);
-  const was = averagesOf(before).own;
-  const better = habit.shape === 'count' ? -1 : 1;
+  const {own: was, peers: peersWere} = averagesOf(before);
+  const plainGain = shortfallOf(habit, was, own);
+  const gainOnPeers = plainGain - shortfallOf(habit, peersWere, peers);
   const inWords = (value: number): string => averageInWords(habit, value);
-  // The plain figure must agree, or only the heroes changed; and level with the peers needs no work.
   if (
     Math.abs(gain) < MIN_WORTH ||
-    better * (own - was) * gain <= 0 ||
+    Math.sign(gain) * plainGain <= PLAIN_SHARE * Math.abs(gainOnPeers) ||
     inWords(own) === inWords(was) ||
-    (gain < 0 && cost < MIN_WORTH)
+    // Level with the peers needs no work.
+    (gain < 0 && (cost < MIN_WORTH || !isVisiblyBehind(habit, now)))
   ) {
     return null;
   }
   return {
     habit,
     size: gain / luck,
-    text: `${measureOf(habit)}: ${moved(inWords, [own, was], [now.length, before.length])}. Your peers average ${inWords(peers)}.`,
+    text: `${measureOf(habit)}: you averaged ${moved(inWords, [own, was], [now.length, before.length])}. Your peers average ${inWords(peers)}.`,
   };
 }
 
@@ -152,8 +158,9 @@ function stillBehind(habit: Habit, week: readonly CoachGame[]): string | null {
   const measured = inMainMode(measuredIn(week, habit));
   const {own, peers} = averagesOf(measured);
   const [yours, theirs] = [own, peers].map(each => averageInWords(habit, each));
-  const isBehind = habit.shape === 'count' ? own > peers : own < peers;
-  return isBehind && yours !== theirs && measured.some(({present}) => present)
-    ? `${measureOf(habit)}: ${yours}, still behind your peers' ${theirs}.`
+  return measured.length > 1 &&
+    isVisiblyBehind(habit, measured) &&
+    measured.some(({present}) => present)
+    ? `${measureOf(habit)}: you averaged ${yours} over ${measured.length} games, still behind your peers' ${theirs}.`
     : null;
 }

@@ -31,6 +31,14 @@ describe('patterns', () => {
     expect(pattern.matches[0].momentsSec).toHaveLength(3);
   });
 
+  it('need a gap that the plain averages show', () => {
+    const dear = {habits: {lane_last_hits: amount(30, 44, 1)}};
+    const cheap = {habits: {lane_last_hits: amount(57, 44, 0.1)}};
+    expect(kinds(played([...times(10, dear), ...times(10, cheap)]))).toEqual(
+      [],
+    );
+  });
+
   it('show a cause or its symptom, never both', () => {
     const dying = (deaths, pickOffs) => ({
       habits: {
@@ -90,6 +98,12 @@ describe('the focus', () => {
     );
   });
 
+  it('is not a habit of a role that is seldom played', () => {
+    const support = {position: 5, habits: {caught_alone: count(1, 0.7)}};
+    const games = times(7, [game(1, 10), support, support]).flat();
+    expect(firstFocus(played(games), FROM).kind).toBe('caught_alone');
+  });
+
   it('fits its target to each game, and passes over Turbo', () => {
     const week = played(
       [
@@ -125,7 +139,41 @@ describe('the focus', () => {
       ...plan,
       target: 44,
     });
-    expect(next.kind === plan.kind ? next.target : 44).toBe(44);
+    expect(next).toMatchObject({kind: plan.kind, target: 44});
+  });
+
+  it('is raised against the peers too, when the heroes have changed', () => {
+    const week = times(10, {habits: {lane_last_hits: amount(62, 76)}});
+    const {next, plan: raised} = turnAfter(week);
+    expect(next.step).toBe('raised');
+    expect(raised.target / raised.peers).toBeGreaterThan(34 / 44);
+  });
+
+  it('drops a stretch past the peers once the player is behind them', () => {
+    const stretch = {...plan, baseline: 50, target: 53, why: 'Ahead.'};
+    const {next, plan: kept} = turnAfter(times(4, game(1, 24)), stretch);
+    expect(next.step).toBe('kept');
+    expect(kept).toMatchObject({baseline: 24, target: 34, why: plan.why});
+  });
+
+  it('takes 7 games in 10 to mean 2 of 3', () => {
+    const week = [game(1, 40), game(1, 20), game(1, 40)];
+    const grade = hitBefore =>
+      turnAfter(week, {...plan, aim: hitBefore + 1, hitBefore}).grade;
+    expect(grade(6)).toBe('met');
+    expect(grade(7)).not.toBe('met');
+  });
+
+  it('asks for more than the average that it shows', () => {
+    const games = played(
+      times(20, {habits: {lane_last_hits: amount(43.6, 44)}}),
+    );
+    const {baseline, target} = focusOf(
+      firstFocus(games, FROM),
+      games,
+      Infinity,
+    );
+    expect([baseline, target]).toEqual(['44', 'at least 45']);
   });
 
   it('is replaced once the weakness is gone, or the role has changed', () => {
@@ -194,9 +242,21 @@ describe('a report', () => {
 
   it('reads each figure in its good direction', () => {
     expect(reportOn(times(4, game(0, 20)))).toMatchObject({
-      improved: [expect.stringMatching(/^Pick-offs: 0.0 over 4 games, down/)],
-      needsWork: [expect.stringMatching(/^Last hits at 10:00: 20 .* down/)],
+      improved: [
+        expect.stringMatching(
+          /^Pick-offs: you averaged 0.0 over 4 games, down/,
+        ),
+      ],
+      needsWork: [
+        expect.stringMatching(/^Last hits at 10:00: you averaged 20 .* down/),
+      ],
     });
+  });
+
+  it('takes no praise from a change of heroes, or from two games', () => {
+    const habits = {lane_last_hits: amount(45, 25)};
+    expect(reportOn(times(6, {habits})).improved).toEqual([]);
+    expect(reportOn(times(2, game(0, 70))).improved).toEqual([]);
   });
 
   it('takes no praise from Turbo alone', () => {
