@@ -151,7 +151,7 @@ export const LivePulse = GameDigest.pick({
 export type LivePulse = z.infer<typeof LivePulse>;
 
 /** Times are spans, so that a phone with a wrong clock still counts right. */
-export const LiveStanding = z.object({
+const LiveStanding = z.object({
   session: LiveSession,
   codeLeftMs: z.number().nullable(),
   silentMs: z.number().nullable(),
