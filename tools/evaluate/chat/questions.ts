@@ -5,8 +5,8 @@ export type Expectation =
   'declined' | keyof typeof OF_ANY_GAME | keyof typeof OF_A_REPLAY;
 
 /**
- * Model-written after the engine was finished, and never used to tune it. Questions in a list are one
- * conversation, and the last is scored. `{name}` is filled from each game: see `cast.ts`.
+ * Model-written. The engine has since been mended on their misses, so they guard against regressions, and
+ * only a new set measures it. A list is one conversation, whose last answer is scored. `cast.ts` fills `{name}`.
  */
 export const QUESTIONS: [Expectation, ...string[]][] = [
   ['whyLost', 'ugh. what sank us'],

@@ -46,8 +46,12 @@ export function answerQuestion(
     for (const {text, asks} of clauses) {
       const reply = answerOne(game, text, subject);
       subject = reply.subject;
-      if (asks && reply.topic !== 'unclear') {
+      const isUnclear = reply.topic === 'unclear';
+      if (asks && !isUnclear) {
         replies.push(reply);
+      } else if (!asks && isUnclear) {
+        // A remark with no answer can still name the "he" of the question.
+        subject = readQuestion(text, at(game.study.views, game.player)).subject;
       }
     }
   }

@@ -29,7 +29,7 @@ export const JARGON = {
     'rax, barrack, mega, megas, mega creep, high ground, highground, hg',
   objectives: 'objective, convert',
   firstBlood: 'first blood, firstblood, fb',
-  teamfight: 'teamfight, team fight, tf, skirmish, wipe, teamwipe',
+  teamfight: 'teamfight, 5v5, team fight, tf, skirmish, wipe, teamwipe',
   lane: 'lane, laning, laning phase, laning stage, early game, lane partner, lane opponent',
   allLanes: 'lanes',
   topLane:
@@ -55,9 +55,9 @@ export const JARGON = {
   awareness:
     'awareness, map aware, minimap, mini map, the map, camera, apm, reaction, react, ping, fps, lag',
   movement:
-    'positioning, out of position, wrong place, right place, was i stand, did i stand, my position, rotate, rotation, roam, pull, wave, equilibrium, ward spot, ward placement, ward location, location, spot, route, path, pattern, split push',
+    'positioning, out of position, wrong place, right place, was i stand, did i stand, my position, rotate, rotation, roam, pull, wave, equilibrium, block, ward spot, ward placement, ward location, location, spot, route, path, pattern, split push',
   casting:
-    'ult, ulti, ultimate, spell, cast, combo, skillshot, hook, arrow, chrono, ravage, black hole, accuracy, micro, aim, glyph, scan, neutral item, facet, innate, initiate, initiation, power spike, focus fire, target priority, right target, wrong target, on the right hero, on the wrong hero',
+    'ult, ulti, ultimate, spell, cast, combo, skillshot, hook, arrow, chrono, ravage, black hole, accuracy, micro, aim, glyph, scan, magical, physical, pure damage, neutral item, facet, innate, initiate, initiation, power spike, focus fire, target priority, right target, wrong target, on the right hero, on the wrong hero',
   caring:
     'protect, babysit, peel, save anyone, save my, save hero, make space, made space, create space, zone, harass, kill steal, steal kill, stole kill, ks, steal my, stole my, steal hero, steal farm, take hero farm, take my farm, took my farm',
   feats:
@@ -67,7 +67,7 @@ export const JARGON = {
   conduct:
     'toxic, i report, flame, tilt, smurf, cheat, all chat, voice, comms, communication, grief, on purpose',
   beyond:
-    'meta, patch, ban, this week, this month, lately, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, last game, last match, my usual, i usually, than usual for me, over time, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international, mmr, right now, currently, these day, nowadays, strong hero, op hero, broken hero, buff, nerf, pro player, pro scene, tournament, cosmetic, skin, arcana, hotkey, keybind, setting',
+    'meta, patch, season, to spam, hero to pick, hero to learn, ban, this week, this month, lately, tier list, next pick, should i pick, should i play next, should i spam, should i learn, last week, last game, last match, my usual, i usually, than usual for me, over time, previous game, other game, recent game, overall win rate, my win rate, my winrate, league of legend, lol champion, valorant, csgo, cs2, fortnite, the international, mmr, right now, currently, these day, nowadays, strong hero, op hero, broken hero, buff, nerf, pro player, pro scene, tournament, cosmetic, skin, arcana, hotkey, keybind, setting',
 } as const;
 
 /** Said of this game when the player, a hero or a team is in the question. */
@@ -85,10 +85,10 @@ export const PLAY = {
   build:
     'item, build, built, itemization, itemisation, itemize, inventory, gear, equip, timing, slot, loadout, kit, shopping, itemise',
   throwing:
-    'throw, threw, thrown, turning point, made the difference, make the difference, turn, swing, slip, choke, collapse, fall apart, fell apart, downhill, go south, take over, took over, take control, took control, pull ahead, pull away, snowball, upper hand, go badly, going badly, go bad, going bad, going wrong, go to shit, went to shit, went south, decide, decisive, key moment, point of no return, lose control, lost control, blow, blew, momentum, get away from, got away from, slip away, go sideways, went sideways, start lose, start to lose, tipping point, game changer, game change, lose the lead, lost the lead, lose our lead, lost our lead, lose grip, unravel, crumble, game over, game lost, point did it go wrong, give it away, gave it away, pivotal, critical moment, crucial moment, flip, bottle it, fumble',
+    'throw, threw, thrown, turning point, table turn, made the difference, make the difference, turn, swing, slip, choke, collapse, fall apart, fell apart, downhill, go south, take over, took over, take control, took control, pull ahead, pull away, snowball, upper hand, go badly, going badly, go bad, going bad, going wrong, go to shit, went to shit, went south, decide, decisive, key moment, point of no return, lose control, lost control, blow, blew, momentum, get away from, got away from, slip away, go sideways, went sideways, start lose, start to lose, tipping point, game changer, game change, lose the lead, lost the lead, lose our lead, lost our lead, lose grip, unravel, crumble, game over, game lost, point did it go wrong, give it away, gave it away, pivotal, critical moment, crucial moment, flip, bottle it, fumble',
   chance:
-    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, hopeless, in control, shot at, a shot, likely to win, likelihood, doomed, lost cause, salvage, recover, still win, win percentage, win percent, even game, competitive, in it, on track to win, possible to win, in doubt, impossible, win possible, win ever possible',
-  closing: 'close out',
+    'chance, odds, probability, win rate, winrate, winnable, unwinnable, favour, favor, favourite, favorite, comeback, come back, ever win, have won, close, stomp, one side, back and forth, hopeless, in control, shot at, a shot, likely to win, likelihood, doomed, lost cause, salvage, recover, still win, win percentage, win percent, even game, competitive, in it, on track to win, possible to win, in doubt, impossible, win possible, win ever possible',
+  closing: 'close out, stall, drag it out',
   lead: 'lead, ahead, behind, advantage, deficit, gold difference, gold diff, net worth difference, net worth diff, gold graph, gap',
   mistake:
     'mistake, error, blunder, misplay, mess up, screw up, fuck up, slip up, i do wrong, i did wrong, i go wrong, i went wrong, i do bad, i do badly, i do poorly, worst play, worst moment, worst decision, worst thing, bad play, bad decision, flaw, criticism, roast, dumb, stupid, stupidest, silly, goof, botch, mess it up, screw it up, wrong move, bad move, worst move, worst call, bad call, misstep, regret, sin, failure, fail, do poorly, did poorly, do badly, did badly, misjudge, embarrass, ashamed, cringe, sloppy, careless, punish',
@@ -120,10 +120,10 @@ export const EVERYDAY = {
   worst:
     'worst, weakest, weak link, costliest, costly, expensive, useless, lvp, hurt, cost, dumbest, underperform, damaging, painful, harmful, disastrous, bottom frag, least impact',
   compare:
-    'compare, comparison, than, versus, vs, outfarm, outplay, stack up, next to, relative, outdamage, outlevel, outperform, outscore, measure up, keep up with, side by side, or me, me or',
+    'compare, comparison, than, versus, vs, outfarm, outplay, stack up, next to, relative, outlevel, outperform, outscore, measure up, keep up with, side by side, or me, me or',
   against:
     'against, vs, versus, counter, deal with, dealt with, handle, stop, beat, answer to, shut down, into',
-  buy: 'buy, bought, purchase, rush, pick up, shop, acquire, grab, opt for, sell',
+  buy: 'buy, bought, purchase, rush, pick up, shop, acquire, grab, opt for, go for, went for, sell',
   use: 'use, press, pop, activate, click',
   lose: 'lose, lost, loss, defeat, went wrong, go wrong, beaten, beat us, cost us the game, not win, didnt win, didnt we win, couldnt we win, not close, downfall, undoing, get destroyed, got destroyed, get rekt, got rekt, get stomped, got stomped, get smashed, got smashed, get wrecked, got wrecked, take the l, kill our game, sank, sink, fall short, fell short',
   win: 'win, the w, won, victory, winner',
@@ -132,7 +132,7 @@ export const EVERYDAY = {
   strength:
     'do well, did well, done well, went well, go well, do right, did right, done right, went right, go right, do good, did good, strength, positive, highlight, proud, praise, compliment, good play, good moment, bright spot, best play, best moment, best thing, good thing, anything good, something good, something nice, keep doing, strong point, good part, bright side, silver lining, good at, good about, was good, anything right, something right, anything well, something well, nail, excel, shine, impress, upside, plus side, redeem, best part, best decision, best move, good decision, happy with, pleased, deserve credit, work well, what work, work for me, keep up the, encourage, feel better, get right, got right',
   improve:
-    'improve, improvement, habit, work on, focus, practice, practise, homework, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
+    'improve, improvement, habit, work on, focus, practice, practise, hardstuck, hold me back, leak, homework, drill, train, tip, advice, advise, suggestion, recommend, better, next game, next time, next match, fix, lesson, learn, takeaway, take away, weakness, climb, rank up, change, priority, stop doing, most important thing, one thing, pointer, hint, guidance, exercise, goal, concentrate, level up my, step up, get good, git gud, win more, do next, brush up, polish, sharpen, tighten, weak spot, weak point, weakest area, area, remember, pay attention, keep in mind, going forward, from now on, coach me, teach',
   instead:
     'instead, differently, avoid, prevent, have done, should i do, could i do, supposed to do',
   performance:

@@ -22,6 +22,13 @@ const IDIOMS: [RegExp, string][] = [
   [/\bkills\b.*\b(part of|involved in|in on)\b/g, 'kill participation'],
   [/^what (was|were) (.+) (holding|carrying)\b/g, 'what did $2 build'],
   [/\bmost (of )?(the |our )?(?=(team ?)?fights\b)/g, ''],
+  [/\b(came|come) out on top\b/g, 'won'],
+  [/^and (the )?next time\W*$/g, 'next'],
+  [/\b(against|vs|versus|counter) that\W*$/g, '$1 him'],
+  [
+    /(?<=\bi (stack|ward|heal)\w* (\w+ )?)for (my|our) (carry|cores?|mid|offlaner)\b/g,
+    '',
+  ],
   [/\bhw\b/g, 'how'],
   [/\bb4\b/g, 'before'],
   [/(?<!\d ?)%/g, ' percent '],
@@ -45,7 +52,7 @@ const IDIOMS: [RegExp, string][] = [
   [/\bteam (diff|gap)\b/g, 'how did my team perform'],
   [/\b(kills|deaths|score) (at|@)(?= ?(minute |min )?\d)/g, '$1 by'],
   [
-    /\b(end(ed)?|finish(ed)?|clos(e|ed)|won|win) ((it|this|the game|out) )*(any )?(faster|earlier|sooner|quicker)\b|\b(take|took|go|went|drag|dragged|last|lasted)( on)? (so|too|that) long\b|\b(couldn'?t|didn'?t) we (end|finish|close)\b|\bclos(e|ed|ing) (it|this|the game) out\b/g,
+    /\b(end(ed)?|finish(ed)?|clos(e|ed)|won|win) ((it|this|the game|out) )*(any )?(faster|earlier|sooner|quicker)\b|\b(take|took|go|went|drag|dragged|last|lasted)( on)? (so|too|that) long\b|\b(couldn'?t|didn'?t) we (just )?(end|finish|close)\b|\bclos(e|ed|ing) (it|this|the game) out\b/g,
     'close out',
   ],
   [

@@ -12,7 +12,8 @@ export const mistakes: Topic = {
   fits: ({has, others, wording, place, team}) =>
     others.length === 0 &&
     (place !== null || team === null || OF_MINE.test(wording)) &&
-    ((has('mistake') && !has('lane', 'fight', 'teamfight')) ||
+    ((has('worst') && /\bmy (play|move|decision)/.test(wording)) ||
+      (has('mistake') && !has('lane', 'fight', 'teamfight')) ||
       (place !== null &&
         place > 1 &&
         has('throwing', 'lose', 'blame') &&

@@ -169,7 +169,7 @@ export const killers: Topic = {
   fits: ({has, wording, place}) =>
     (place === null || has('most')) &&
     !has('compare') &&
-    (/\b(kill|murder|hunt|got|finish) (me|hero|him|her)\b|\bkill by|killer|nemesis/.test(
+    (/\b(kill|murder|hunt|got|finish|farm|bully) (me|hero|him|her)\b|\bkill by|killer|nemesis/.test(
       wording,
     ) ||
       (has('who') &&

@@ -20,7 +20,7 @@ const UNSEEN: [Cue, string][] = [
   ],
   [
     'casting',
-    'I cannot see single spells, targets, facets or neutral items. I can tell you your damage in each fight.',
+    'I cannot see single spells, their targets or damage types, facets or neutral items. I can tell you your damage in each fight.',
   ],
   [
     'caring',

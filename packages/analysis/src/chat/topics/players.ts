@@ -72,7 +72,9 @@ export const standout: Topic = {
       OF_CREDIT.test(wording) ||
       (has('best', 'worst') &&
         (has('who', 'hero') ||
-          (has('us', 'them') && has('self', 'performance')))) ||
+          (has('us', 'them') &&
+            has('self', 'performance') &&
+            !/\bmy (play|move|decision)/.test(wording)))) ||
       (has('who') &&
         has('performance', 'strength') &&
         has('most', 'least', 'strength'))),
