@@ -23,6 +23,22 @@ test('acceptance 9: a free player sees ten heroes, and builds are locked', async
   await expect(heading(page, 'Builds')).toHaveCount(0);
 });
 
+test("without hero rates, Meta still leads to each hero's page", async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.newcomer);
+  const meta = await player.call('GET', '/meta');
+  await page.route('/meta', route =>
+    route.fulfill({json: {...meta, source: 'none', heroes: []}}),
+  );
+  await openAs(page, player);
+  await openMeta(page);
+  await expect(page.getByText('no source for hero rates')).toBeVisible();
+  await button(page, 'Abaddon').click();
+  await expect(heading(page, 'Talents')).toBeVisible();
+});
+
 test('a subscriber gets every hero, builds, and live games that refresh only while shown', async ({
   page,
   backend,

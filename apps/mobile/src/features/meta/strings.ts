@@ -30,7 +30,7 @@ const strings = {
     sample: 'Sample data, not real figures',
     updated: 'Updated {{ago}}',
     none: {
-      title: 'Not available here',
+      title: 'No figures here',
       hint: 'This service has no source for hero rates or the pro scene.',
     },
     pending: {

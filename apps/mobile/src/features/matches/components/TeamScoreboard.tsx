@@ -67,9 +67,12 @@ function PlayerLine({
     <Row accessible top gap="md" style={[styles.line, marked && styles.marked]}>
       <HeroImage heroId={line.hero} size={36} />
       <Column fill>
-        <Row top>
+        <Row spread wrap style={styles.lead}>
+          <AppText variant="row">{hero}</AppText>
+          <AppText variant="row">{`${line.kills} / ${line.deaths} / ${line.assists}`}</AppText>
+        </Row>
+        <Row>
           <Column fill>
-            <AppText variant="row">{hero}</AppText>
             <AppText
               variant="caption"
               color={line.abandoned ? 'bad' : 'textSecondary'}
@@ -81,12 +84,9 @@ function PlayerLine({
               )}
             </AppText>
           </Column>
-          <Column style={styles.score}>
-            <AppText variant="row">{`${line.kills} / ${line.deaths} / ${line.assists}`}</AppText>
-            <AppText
-              variant="caption"
-              color="textSecondary">{`${t('detail.imp')} ${signed(line.imp)}`}</AppText>
-          </Column>
+          <AppText
+            variant="caption"
+            color="textSecondary">{`${t('detail.imp')} ${signed(line.imp)}`}</AppText>
         </Row>
         <AppText variant="caption" color="textSecondary">
           {dotted(
@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
   },
   marked: {backgroundColor: colors.primaryTint},
-  score: {alignItems: 'flex-end'},
+  lead: {rowGap: 0},
 });

@@ -7,7 +7,7 @@ import {signed} from '@shared/utils/format';
 
 interface Props {
   heroId: number;
-  caption: string;
+  caption?: string;
   figure?: string;
   /** In points, where more is better. */
   change?: number | null;

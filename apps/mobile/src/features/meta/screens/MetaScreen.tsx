@@ -9,7 +9,8 @@ import {useStoredState} from '@core/storage';
 import {Button, PageFrame, QueryState, Row} from '@shared/components';
 import {space} from '@shared/constants';
 import {BracketPicker} from '../components/BracketPicker';
-import {FeedNote, hasFigures, PENDING_POLL_MS} from '../components/FeedNote';
+import {hasFigures, PENDING_POLL_MS} from '../components/FeedNote';
+import {HeroIndex} from '../components/HeroIndex';
 import {TierList} from '../components/TierList';
 import {META} from '../strings';
 
@@ -48,7 +49,11 @@ export function MetaScreen(): ReactElement {
       </Row>
       <QueryState query={query}>
         {meta =>
-          hasFigures(meta) ? <TierList meta={meta} /> : <FeedNote feed={meta} />
+          hasFigures(meta) ? (
+            <TierList meta={meta} />
+          ) : (
+            <HeroIndex feed={meta} />
+          )
         }
       </QueryState>
     </PageFrame>

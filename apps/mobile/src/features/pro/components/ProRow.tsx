@@ -37,9 +37,8 @@ export function ProRow({
       return (
         <ListRow
           title={name}
-          caption={t('record', data)}
+          caption={dotted(t('rating', data), t('record', data))}
           leading={<ArtTile name={name} imageUrl={data.logoUrl} />}
-          trailing={<AppText variant="label">{t('rating', data)}</AppText>}
         />
       );
     case 'player':

@@ -3,16 +3,13 @@ import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
 import {request} from '@core/api';
 import {
   FeedNote,
   hasFigures,
   PENDING_POLL_MS,
 } from '@features/meta/components/FeedNote';
-import {EmptyState, ErrorNote, QueryState} from '@shared/components';
-import {space} from '@shared/constants';
-import {useBottomInset} from '@shared/hooks/useBottomInset';
+import {EmptyState, ErrorNote, PageList, QueryState} from '@shared/components';
 import {PRO} from '../strings';
 import {ProRow} from './ProRow';
 
@@ -20,7 +17,6 @@ const LIVE_POLL_MS = 30_000;
 
 export function ProRows({kind}: {kind: ProKind}): ReactElement {
   const {t} = useTranslation(PRO);
-  const paddingBottom = useBottomInset() + space.lg;
   const isLive = kind === 'liveGame';
   const query = useQuery({
     queryKey: ['pro', kind],
@@ -36,7 +32,7 @@ export function ProRows({kind}: {kind: ProKind}): ReactElement {
     <QueryState query={query}>
       {list =>
         hasFigures(list) ? (
-          <FlatList
+          <PageList
             data={list.entities}
             keyExtractor={entity => entity.id}
             renderItem={({item}) => <ProRow entity={item} />}
@@ -53,7 +49,6 @@ export function ProRows({kind}: {kind: ProKind}): ReactElement {
                 hint={t(`${empty}.hint`)}
               />
             }
-            contentContainerStyle={[styles.content, {paddingBottom}]}
           />
         ) : (
           <FeedNote feed={list} />
@@ -62,7 +57,3 @@ export function ProRows({kind}: {kind: ProKind}): ReactElement {
     </QueryState>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {paddingHorizontal: space.lg, gap: space.sm},
-});

@@ -64,5 +64,5 @@ export function ProSceneScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: {paddingHorizontal: space.lg, paddingVertical: space.sm},
+  tabs: {paddingHorizontal: space.lg, paddingTop: space.sm},
 });
