@@ -40,14 +40,18 @@ export const test = base.extend<
     },
     {scope: 'worker'},
   ],
-  backend: async ({running, matchesDir}, use, {file}) => {
-    if (!running.backend || running.file !== file) {
-      await running.backend?.stop();
-      running.backend = await startBackend(matchesDir);
-      running.file = file;
-    }
-    await use(running.backend);
-  },
+  backend: [
+    async ({running, matchesDir}, use, {file}) => {
+      if (!running.backend || running.file !== file) {
+        await running.backend?.stop();
+        running.backend = await startBackend(matchesDir);
+        running.file = file;
+      }
+      await use(running.backend);
+    },
+    // A start on a busy machine must not use up the first test's time.
+    {timeout: 120_000},
+  ],
   baseURL: ({backend}, use) => use(backend.url),
   context: async ({context, backend}, use) => {
     const expectNoErrors = await confine(context, [backend.url]);
