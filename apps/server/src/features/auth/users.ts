@@ -1,7 +1,7 @@
 import type {User} from '@gma/contract';
-import {asc, eq, inArray} from 'drizzle-orm';
+import {asc, eq, inArray, sql} from 'drizzle-orm';
 import moment from 'moment-timezone';
-import type {Context} from '../../core/context';
+import {perServer, type Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {ApiError, signedOut} from '../../core/http';
 import type {Urgency} from '../../core/matchSource';
@@ -32,8 +32,16 @@ export async function lockCaller(tx: Tx, id: string): Promise<UserRow> {
   return user;
 }
 
+const userQuery = perServer(({db}) =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('id')))
+    .prepare('user'),
+);
+
 export async function describeUser(ctx: Context, id: string): Promise<User> {
-  const [user] = await ctx.db.select().from(users).where(eq(users.id, id));
+  const [user] = await userQuery(ctx).execute({id});
   if (!user) {
     throw signedOut();
   }

@@ -10,7 +10,7 @@ import {
 } from 'drizzle-orm';
 import {z} from 'zod';
 import {MINUTE_MS} from '../../core/clock';
-import type {Context} from '../../core/context';
+import {perServer, type Context} from '../../core/context';
 import type {Job} from '../../core/jobs';
 import {
   matchDataServer,
@@ -21,6 +21,8 @@ import {feeds} from './tables';
 
 const RETRY_MS = 10 * MINUTE_MS;
 
+type FeedRow = typeof feeds.$inferSelect;
+
 interface FeedPlan<Data> {
   name: string;
   everyMs: number;
@@ -29,6 +31,29 @@ interface FeedPlan<Data> {
   /** For local mode without a match-data server. */
   sample(now: Date): Data;
 }
+
+/** Each process keeps the replies that it has decoded, and only asks whether a newer one is stored. */
+const storedReplies = perServer(({db}) => {
+  const isNamed = eq(feeds.name, sql.placeholder('name'));
+  const timeQuery = db
+    .select({fetchedAt: feeds.fetchedAt})
+    .from(feeds)
+    .where(isNamed)
+    .prepare('feed_time');
+  const kept = new Map<string, FeedRow | undefined>();
+  return async (name: string): Promise<FeedRow | undefined> => {
+    const [latest] = await timeQuery.execute({name});
+    if (latest?.fetchedAt?.getTime() !== kept.get(name)?.fetchedAt?.getTime()) {
+      const [row] = await db
+        .select()
+        .from(feeds)
+        .where(isNamed)
+        .execute({name});
+      kept.set(name, row);
+    }
+    return kept.get(name);
+  };
+});
 
 /** Something from the match-data server that a job fetches and stores, so that no request waits for it. */
 export class Feed<Data> {
@@ -53,10 +78,7 @@ export class Feed<Data> {
           }
         : {source: 'none', updatedAt: null, data: null};
     }
-    const [stored] = await ctx.db
-      .select()
-      .from(feeds)
-      .where(eq(feeds.name, this.plan.name));
+    const stored = await storedReplies(ctx)(this.plan.name);
     return stored?.fetchedAt
       ? {
           source: 'server',

@@ -1,5 +1,6 @@
 import {HEROES, patchAt, sumBy} from '@gma/analysis';
 import {eq} from 'drizzle-orm';
+import memoize from 'lodash/memoize.js';
 import {z} from 'zod';
 import {DAY_MS, HOUR_MS} from '../../core/clock';
 import {UpstreamError} from '../../core/upstream';
@@ -69,8 +70,8 @@ export const heroFeed = new Feed<HeroCounts>({
 });
 
 /** Waves over the hero IDs: steady, plausible in size, and meaning nothing. */
-function sampleCounts(patchesAgo: number): HeroCount[] {
-  return HEROES.map(({id}) => {
+const sampleCounts = memoize((patchesAgo: number): HeroCount[] =>
+  HEROES.map(({id}) => {
     const drift = (bracket: number): number =>
       Math.sin(id * 5 + bracket / 3) + patchesAgo * Math.cos(id * 11);
     const picks = BRACKETS.map(bracket =>
@@ -82,5 +83,5 @@ function sampleCounts(patchesAgo: number): HeroCount[] {
       ),
     );
     return {heroId: id, picks, wins};
-  });
-}
+  }),
+);

@@ -1,4 +1,5 @@
 import type {ProEntity} from '@gma/contract';
+import uniqBy from 'lodash/uniqBy.js';
 import {z} from 'zod';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../core/clock';
 import type {Upstream} from '../../core/upstream';
@@ -49,13 +50,9 @@ export const leagueFeed = new Feed<ProEntity[]>({
     const played = await list(upstream, '/proMatches', ProMatchRow);
     const leagues = await list(upstream, '/leagues', LeagueRow);
     const tiers = new Map(leagues.map(row => [row.leagueid, row.tier]));
-    return played
-      .sort((a, b) => b.start_time - a.start_time)
-      .filter(
-        (game, index) =>
-          tiers.get(game.leagueid) !== 'excluded' &&
-          played.findIndex(each => each.leagueid === game.leagueid) === index,
-      )
+    const newestFirst = played.toSorted((a, b) => b.start_time - a.start_time);
+    return uniqBy(newestFirst, game => game.leagueid)
+      .filter(game => tiers.get(game.leagueid) !== 'excluded')
       .map(({leagueid, league_name, start_time}) => ({
         id: String(leagueid),
         kind: 'league',
