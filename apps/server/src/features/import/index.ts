@@ -1,4 +1,5 @@
 import {ImportStatus} from '@gma/contract';
+import {MINUTE_MS} from '../../core/clock';
 import type {Feature} from '../../core/feature';
 import {lockCaller} from '../auth/users';
 import {backfill, resumeBackfills} from './backfill';
@@ -7,6 +8,8 @@ import {look, poll, requestLook, startDuePolls} from './looks';
 import {checkReplay, startDueReplayChecks} from './replays';
 import {retrySetAside, startDueRetries} from './retries';
 import {importStatus} from './status';
+
+const REFRESHES_PER_MINUTE = 20;
 
 export const importFeature: Feature = {
   name: 'import',
@@ -23,7 +26,20 @@ export const importFeature: Feature = {
 
     api.post(
       '/import/refresh',
-      {schema: {summary: 'Look for new games now', response}},
+      {
+        // A refresh goes before all other calls, so one caller could spend every player's budget.
+        config: {
+          rateLimit:
+            ctx.source.callsPerDay === undefined
+              ? undefined
+              : {
+                  max: REFRESHES_PER_MINUTE,
+                  timeWindow: MINUTE_MS,
+                  keyGenerator: ({caller}) => caller.id,
+                },
+        },
+        schema: {summary: 'Look for new games now', response},
+      },
       async ({caller}) => {
         await ctx.db.transaction(async tx => {
           await lockCaller(tx, caller.id);
