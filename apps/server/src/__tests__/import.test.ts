@@ -1,6 +1,6 @@
 import {studyMatch, summaryOf} from '@gma/analysis';
 import {expect, test} from 'vitest';
-import {DAY_MS, MINUTE_MS} from '../core/clock';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {gamesImported} from '../features/import/hooks';
 import {takeTimeline} from '../features/import/replays';
 import {imports} from '../features/import/tables';
@@ -64,6 +64,30 @@ test('a gap of more than a page is filled', async () => {
   source.addHistory([1], 105);
   await server.setClock(TEST_NOW);
   expect((await player.get('/import')).imported).toBe(105);
+});
+
+test('past 500 games, a metered source gives a page every four hours', async () => {
+  const {source, server} = await setUp();
+  const player = await server.player(1);
+  const entries = source
+    .addHistory([1], 3)
+    .map(({id, startedAt}) => ({matchId: id, startedAt}));
+  Object.assign(source, {
+    callsPerDay: 100_000,
+    history: async (_account, cursor) => ({
+      games: [entries[Number(cursor)]],
+      nextCursor: cursor === '2' ? null : String(Number(cursor) + 1),
+    }),
+  });
+  await server.ctx.db.update(imports).set({imported: 498});
+  expect(await player.refresh()).toMatchObject({imported: 500});
+  await server.advance(3 * HOUR_MS);
+  expect(await player.get('/import')).toMatchObject({
+    imported: 500,
+    backfilling: false,
+  });
+  await server.advance(HOUR_MS);
+  expect(await player.get('/import')).toMatchObject({imported: 501});
 });
 
 test('polls spread over the ten minutes, and one fetch serves every user in a match', async () => {

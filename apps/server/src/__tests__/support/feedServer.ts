@@ -1,25 +1,10 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import type {AddressInfo} from 'node:net';
+import {loopback} from './upstreams/loopback';
 
 /** A loopback match-data server for meta and pro. A path that `replies` lacks is a 404. */
 export async function feedServer(replies: Record<string, unknown>) {
-  const calls: string[] = [];
-  const server = createServer(async (request, response) => {
-    const path = request.url.split('?')[0];
-    calls.push(path);
-    const reply = await replies[path];
-    response.statusCode = reply === undefined ? 404 : 200;
-    response.end(JSON.stringify(reply ?? {error: 'Not Found'}));
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    replies,
-    callsTo: (path: string) => calls.filter(each => each === path).length,
-    close() {
-      server.closeAllConnections();
-      server.close();
-    },
-  };
+  const {url, callsTo, close} = await loopback(async call => {
+    const body = await replies[call.url.pathname];
+    return body === undefined ? {status: 404} : {body};
+  });
+  return {url, close, replies, callsTo: path => callsTo(path).length};
 }

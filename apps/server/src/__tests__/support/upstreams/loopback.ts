@@ -29,7 +29,9 @@ export const FAULTS: Answer[] = [
 ];
 
 /** A server on a free loopback port, which keeps its calls. `fault` can answer in its place. */
-export async function loopback(answer: (call: Call) => Answer) {
+export async function loopback(
+  answer: (call: Call) => Answer | Promise<Answer>,
+) {
   const server = createServer(async (request, response) => {
     const call = {
       method: request.method ?? '',
@@ -38,7 +40,7 @@ export async function loopback(answer: (call: Call) => Answer) {
       body: await text(request).catch(() => ''),
     };
     standIn.calls.push(call);
-    const reply = standIn.fault(call) ?? answer(call);
+    const reply = standIn.fault(call) ?? (await answer(call));
     if (reply === 'hang up') {
       request.socket.destroy();
       return;
