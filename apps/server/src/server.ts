@@ -1,5 +1,4 @@
 import {setMaxListeners} from 'node:events';
-import type {AddressInfo} from 'node:net';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {FastifyInstance} from 'fastify';
@@ -119,13 +118,13 @@ export async function startServer(
       ),
     };
 
+    const started: Feature[] = [];
     closers.push(async () => {
       await ctx.jobs.stop();
       for (const feature of started.toReversed()) {
         await feature.stop?.(ctx);
       }
     });
-    const started: Feature[] = [];
     await database.exclusively(async () => {
       await database.migrate(
         options.migrationsDir ?? join(import.meta.dirname, '../migrations'),
@@ -147,29 +146,35 @@ export async function startServer(
         ? {features: [operationsFeature], findCaller}
         : {features, findCaller, webRoot: options.webRoot, hasDocs: true},
     );
-    const port = await listen(app, config.host, options.port);
+    const url = await listen(app, config.host, options.port);
     if (options.role !== 'api') {
       await ctx.jobs.startWorkers(ctx);
     }
-    const host = config.host === '0.0.0.0' ? '127.0.0.1' : config.host;
-    return {url: `http://${host}:${port}`, ctx, close};
+    return {url, ctx, close};
   } catch (error) {
     await close();
     throw error;
   }
 }
 
-async function listen(
+/** Returns the server's address. */
+function listen(
   app: FastifyInstance,
   host: string,
   port: number,
-): Promise<number> {
-  await app.listen({host, port}).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE'
-      ? new SetupError(`Port ${port} is in use. Choose another with --port.`)
+): Promise<string> {
+  return app.listen({host, port}).catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'EADDRINUSE') {
+      throw new SetupError(
+        `Port ${port} is in use. Choose another with --port.`,
+      );
+    }
+    throw error.syscall
+      ? new SetupError(
+          `Cannot listen on port ${port} of ${host} (${error.code}). Check --port and HOST.`,
+        )
       : error;
   });
-  return (app.server.address() as AddressInfo).port;
 }
 
 /** Requests in progress may finish, but a client that only holds a connection open cannot delay the end. */

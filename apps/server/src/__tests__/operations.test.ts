@@ -164,13 +164,6 @@ test.each([
   },
 );
 
-test.each([
-  ['TRUSTED_PROXIES', 'true'],
-  ['REQUESTS_PER_MINUTE', '6,000'],
-])('a bad %s is named', (name, value) => {
-  expect(() => readConfig({[name]: value})).toThrow(name);
-});
-
 test('the log holds no token, sign-in code or query', async () => {
   const written = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
   onTestFinished(() => written.mockRestore());

@@ -7,29 +7,67 @@ export class SetupError extends Error {
   override name = 'SetupError';
 }
 
+/** A base address, to which paths are added. */
 export const HttpUrl = z
   .url({
     protocol: /^https?$/,
     error: 'expected an address that starts with https:// or http://',
   })
-  .transform(url => url.replace(/\/+$/, ''));
+  .refine(url => !/[?#]/.test(url), 'expected an address with no ? or #')
+  .transform(url => new URL(url).href.replace(/\/+$/, ''));
+
+/** Digits alone, since 3.000 is three to some and three thousand to others. */
+export const Count = z
+  .string()
+  .regex(/^0*[1-9]\d{0,14}$/, 'expected a number above zero, in digits alone')
+  .transform(Number);
 
 /** Where a proxy of one's own stands: on the same machine, or in a private network. */
 const PRIVATE_NETWORKS = ['loopback', 'uniquelocal'];
 const REQUESTS_PER_MINUTE = 6000;
 
-const Proxy = z.union(
-  [z.enum(PRIVATE_NETWORKS), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
-  {error: 'expected none, or addresses and ranges such as 10.0.0.0/8'},
+const PublicUrl = HttpUrl.refine(
+  url =>
+    /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])([:/]|$))/.test(url),
+  'sign-in needs an address that starts with https://',
+).refine(
+  url => !/^https?:\/\/[^/]*@/.test(url),
+  'expected no user or password, which every player would see',
 );
 
+const Host = z
+  .string()
+  .transform(host => host.replace(/^\[(.*)\]$/, '$1'))
+  .pipe(
+    z.union([z.hostname(), z.ipv6()], {
+      error: 'expected a name or an IP address alone, such as 0.0.0.0',
+    }),
+  );
+
+const DatabaseUrl = z
+  .string()
+  .regex(/^postgres(ql)?:\/\//i, 'expected a postgres:// address')
+  .refine(
+    // The driver also takes a user without a host.
+    url => URL.canParse(url.replace('@/', '@localhost/')),
+    "expected a valid address; a password's #, ? and / must be percent-encoded",
+  )
+  .transform(url => url.replace(/(?<=\w)\/+$/, ''));
+
+const Proxy = z
+  .union(
+    [z.enum(PRIVATE_NETWORKS), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+    {error: 'expected none, or addresses and ranges such as 10.0.0.0/8'},
+  )
+  .refine(
+    range => !range.endsWith('/0'),
+    'a range of every address would let any client pass for another',
+  );
+
 const CoreSettings = z.object({
-  PUBLIC_URL: HttpUrl.optional(),
-  HOST: z.string().optional(),
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address')
-    .optional(),
+  PUBLIC_URL: PublicUrl.optional(),
+  HOST: Host.optional(),
+  DATABASE_URL: DatabaseUrl.optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -38,14 +76,12 @@ const CoreSettings = z.object({
   TRUSTED_PROXIES: z
     .string()
     .toLowerCase()
-    .transform(list => (list === 'none' ? [] : list.split(/[\s,]+/)))
+    .transform(list =>
+      list === 'none' ? [] : list.split(/[\s,]+/).filter(Boolean),
+    )
     .pipe(z.array(Proxy))
     .optional(),
-  REQUESTS_PER_MINUTE: z.coerce
-    .number({error: 'expected a whole number'})
-    .int('expected a whole number')
-    .positive('expected at least 1')
-    .optional(),
+  REQUESTS_PER_MINUTE: Count.optional(),
 });
 
 export interface Config {
@@ -79,7 +115,7 @@ export function readSettings<Schema extends z.ZodType>(
   if (!parsed.success) {
     throw new SetupError(
       parsed.error.issues
-        .map(issue => `Bad setting ${issue.path.join('.')}: ${issue.message}`)
+        .map(issue => `Bad setting ${String(issue.path[0])}: ${issue.message}`)
         .join('\n'),
     );
   }

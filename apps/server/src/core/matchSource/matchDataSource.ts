@@ -1,7 +1,7 @@
 import {bracketOfRankTier} from '@gma/analysis';
 import type {z} from 'zod';
 import {SECOND_MS} from '../clock';
-import {UpstreamError, type Upstream, type Urgency} from '../upstream';
+import {nullIfMissing, type Upstream, type Urgency} from '../upstream';
 import {Accepted, ServerHistory, ServerMatch, ServerPlayer} from './replies';
 import {
   HISTORY_PAGE_SIZE,
@@ -30,11 +30,7 @@ export function matchDataSource(
   const refresh = (accountId: number, urgency: Urgency): Promise<unknown> =>
     server
       .post(`/players/${accountId}/refresh`, {schema: Accepted, urgency})
-      .catch(error => {
-        if (!(error instanceof UpstreamError && error.status === 404)) {
-          throw error;
-        }
-      });
+      .catch(nullIfMissing);
 
   async function pageAt(
     accountId: number,

@@ -1,7 +1,7 @@
+import {steamIdOf} from '@gma/contract';
 import type {z} from 'zod';
 import {MINUTE_MS, SECOND_MS} from '../clock';
 import {
-  steamIdOf,
   UpstreamError,
   upstreamSettings,
   type Limit,

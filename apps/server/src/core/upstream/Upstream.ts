@@ -1,7 +1,7 @@
 import type {z} from 'zod';
 import {DAY_MS, MINUTE_MS} from '../clock';
 import {Budget} from './Budget';
-import {CallDeferredError, UpstreamError} from './errors';
+import {CallDeferredError, nullIfMissing, UpstreamError} from './errors';
 import {mayPass, send, withRetries} from './send';
 import type {Limit, UpstreamContext, Urgency} from './types';
 
@@ -68,12 +68,7 @@ export class Upstream {
     path: string,
     call: Call<Schema>,
   ): Promise<z.output<Schema> | null> {
-    return this.get(path, call).catch(error => {
-      if (error instanceof UpstreamError && error.status === 404) {
-        return null;
-      }
-      throw error;
-    });
+    return this.get(path, call).catch(nullIfMissing);
   }
 
   /** Only for requests that are safe to repeat. */

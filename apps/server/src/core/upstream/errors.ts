@@ -14,3 +14,11 @@ export class UpstreamError extends Error {
 export class CallDeferredError extends UpstreamError {
   override name = 'CallDeferredError';
 }
+
+/** For `catch`: turns a 404 into null. */
+export function nullIfMissing(error: unknown): null {
+  if (error instanceof UpstreamError && error.status === 404) {
+    return null;
+  }
+  throw error;
+}

@@ -1,6 +1,5 @@
-export {CallDeferredError, UpstreamError} from './errors';
+export {CallDeferredError, nullIfMissing, UpstreamError} from './errors';
 export {send, withRetries} from './send';
 export {matchDataServer, steamApi, upstreamSettings} from './services';
-export {accountOfSteamId, steamIdOf} from '@gma/contract';
 export type {Ledger, Limit, Spending, Urgency} from './types';
 export type {Upstream} from './Upstream';

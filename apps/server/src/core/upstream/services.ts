@@ -1,26 +1,19 @@
 import {z} from 'zod';
 import {DAY_MS, MINUTE_MS} from '../clock';
-import {HttpUrl, readSettings, type Env} from '../config';
+import {Count, HttpUrl, readSettings, type Env} from '../config';
 import type {Limit, UpstreamContext} from './types';
 import {Upstream} from './Upstream';
 
-const Calls = z.coerce
-  .number({error: 'expected a whole number'})
-  .int('expected a whole number')
-  .positive('expected at least 1');
 const Key = z.string().regex(/^[!-~]+$/, 'expected the key alone');
 
 const Settings = z.object({
-  MATCH_DATA_URL: HttpUrl.refine(
-    url => !/[?#]/.test(url),
-    'expected no query; a key goes in MATCH_DATA_KEY',
-  ).optional(),
+  MATCH_DATA_URL: HttpUrl.optional(),
   MATCH_DATA_KEY: Key.optional(),
-  MATCH_DATA_CALLS_PER_MINUTE: Calls.optional(),
-  MATCH_DATA_CALLS_PER_DAY: Calls.optional(),
+  MATCH_DATA_CALLS_PER_MINUTE: Count.optional(),
+  MATCH_DATA_CALLS_PER_DAY: Count.optional(),
   STEAM_API_KEY: Key.optional(),
   STEAM_API_URL: HttpUrl.default('https://api.steampowered.com'),
-  STEAM_MATCH_CALLS_PER_MINUTE: Calls.default(12),
+  STEAM_MATCH_CALLS_PER_MINUTE: Count.default(12),
 });
 
 export function upstreamSettings(env: Env): z.output<typeof Settings> {

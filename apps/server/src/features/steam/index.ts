@@ -1,7 +1,6 @@
 import cookies from '@fastify/cookie';
 import {SignInStart} from '@gma/contract';
 import {SECOND_MS} from '../../core/clock';
-import {SetupError} from '../../core/config';
 import type {Context} from '../../core/context';
 import type {Feature} from '../../core/feature';
 import {PUBLIC} from '../../core/http';
@@ -17,21 +16,12 @@ import {
 } from './attempts';
 import {isConfirmed, loginUrl, provider, readClaim} from './openId';
 
-const SAFE_ADDRESS = /^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$))/;
-
 /** Sign-in through Steam's OpenID page. Local mode has a page of its own instead. */
 export const steamFeature: Feature = {
   name: 'steam',
   sweeps: [dropSpentSignIns],
-  start(ctx) {
-    const {publicUrl} = ctx.config;
-    if (publicUrl && !SAFE_ADDRESS.test(new URL(publicUrl).origin)) {
-      throw new SetupError(
-        'Bad setting PUBLIC_URL: sign-in needs an address that starts with https://',
-      );
-    }
-    provider(ctx);
-  },
+  // Reads its setting now, so that a bad one stops the server.
+  start: ctx => void provider(ctx),
   async routes(api, ctx) {
     const {publicUrl} = ctx.config;
     if (!publicUrl) {

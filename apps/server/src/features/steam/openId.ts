@@ -1,13 +1,9 @@
+import {accountOfSteamId} from '@gma/contract';
 import {z} from 'zod';
 import {MINUTE_MS} from '../../core/clock';
 import {HttpUrl, readSettings} from '../../core/config';
 import {perServer, type Context} from '../../core/context';
-import {
-  accountOfSteamId,
-  send,
-  UpstreamError,
-  withRetries,
-} from '../../core/upstream';
+import {send, UpstreamError, withRetries} from '../../core/upstream';
 
 const NAMESPACE = 'http://specs.openid.net/auth/2.0';
 const ANY_IDENTITY = `${NAMESPACE}/identifier_select`;
