@@ -271,7 +271,7 @@ test('with too many players to poll, the feed finds their games, across a restar
   });
 
   // Far behind, it skips to the newest games, and a poll repairs the gap.
-  // A look that seems to be running holds a player's polls back until then.
+  // A look that seems to be running holds a player's polls back, until it is taken for lost.
   await server.ctx().db.update(imports).set({looksAsked: 99});
   playAmongOthers([]);
   const skipped = playAmongOthers([1]);
@@ -281,7 +281,7 @@ test('with too many players to poll, the feed finds their games, across a restar
   await server
     .ctx()
     .db.update(imports)
-    .set({looksDone: 99})
+    .set({nextLookAt: clock.after(-7 * HOUR_MS)})
     .where(eq(imports.userId, player.user.id));
   await server.advance(MINUTE_MS);
   expect(idsOf(await player.allMatches())).toContain(skipped.id);

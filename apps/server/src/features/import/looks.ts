@@ -1,4 +1,4 @@
-import {and, eq, gte, sql, type Column, type SQL} from 'drizzle-orm';
+import {and, eq, gte, lt, or, sql, type Column, type SQL} from 'drizzle-orm';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
@@ -17,6 +17,8 @@ import {imports, type ImportRow} from './tables';
 const PROFILE_LIFE_MS = DAY_MS;
 /** A source learns a new player's rank a little after it is first asked. */
 const RANK_DELAY_MS = HOUR_MS;
+/** A look that holds up a poll for this long has lost its job, as when its process died on every try. */
+const LOST_LOOK_MS = 6 * HOUR_MS;
 
 type LookUrgency = Exclude<Urgency, 'backfill'>;
 
@@ -91,7 +93,10 @@ export async function startDuePolls(ctx: Context): Promise<void> {
   const isFree =
     ctx.source.callsPerDay === undefined
       ? undefined
-      : gte(imports.looksDone, imports.looksAsked);
+      : or(
+          gte(imports.looksDone, imports.looksAsked),
+          lt(imports.nextLookAt, ctx.clock.after(-LOST_LOOK_MS)),
+        );
   await ctx.db.transaction(async tx => {
     const due = tx
       .select({userId: imports.userId})
