@@ -1,5 +1,6 @@
 import type {StudiedFight} from '../study/fights';
 import type {ReplayView, Role} from '../study/playerView';
+import type {TeamView} from '../study/replay';
 
 export interface Timed {
   timeSec: number;
@@ -45,10 +46,10 @@ export function detector<Evidence extends Timed>(
 }
 
 export function fightAt(
-  view: ReplayView,
+  {replay}: TeamView,
   timeSec: number,
 ): StudiedFight | undefined {
-  return view.replay.fights.find(
+  return replay.fights.find(
     fight => fight.startSec <= timeSec && timeSec <= fight.endSec,
   );
 }

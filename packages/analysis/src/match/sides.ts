@@ -21,11 +21,15 @@ export function teamOf(side: Side): readonly number[] {
   return TEAMS[side];
 }
 
-export function resultOf(match: Match, player: number): Result | null {
+export function resultFor(match: Match, side: Side): Result | null {
   if (match.winner === null) {
     return null;
   }
-  return match.winner === sideOf(player) ? 'win' : 'loss';
+  return match.winner === side ? 'win' : 'loss';
+}
+
+export function resultOf(match: Match, player: number): Result | null {
+  return resultFor(match, sideOf(player));
 }
 
 export function hasAbandon(match: Match): boolean {

@@ -23,8 +23,6 @@ export function reviewOf(
 ): ReviewContent {
   const view = at(study.views, player);
   const {match, line} = view;
-  const result = resultOf(match, player);
-  const curve = study.curveOf(view.side);
   // With no experience at all, the player never left the fountain.
   const mistakes = view.replay && line.xpm > 0 ? mistakesOf(view) : [];
   const habits = at(study.habits, player);
@@ -42,16 +40,16 @@ export function reviewOf(
     heroName: heroOf(view, player),
     position: view.position,
     imp: at(study.imps, player),
-    result,
+    result: resultOf(match, player),
     durationSec: match.durationSec,
     depth: view.replay ? 'full' : 'scoreboard',
-    verdict: verdictOf(view, curve, result),
+    verdict: verdictOf(view),
     caveats: caveatsOf(view),
-    winProbability: curve,
+    winProbability: study.curveOf(view.side),
     mistakes,
     strengths,
     positives: strengths.map(standalone),
-    ...storyOf(view, curve, result, mistakes),
+    ...storyOf(view, mistakes),
     leaks,
     ...chosen,
     ...buildNotesOf(view),

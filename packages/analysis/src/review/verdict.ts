@@ -1,10 +1,10 @@
-import type {Result} from '@gma/contract';
 import {chance, clock} from '../format';
-import {hasAbandon} from '../match/sides';
+import {hasAbandon, resultOf} from '../match/sides';
 import {at} from '../numbers';
-import type {Curve} from '../study/curve';
+import {curveOf, type Curve} from '../study/curve';
 import {LANING_ENDS_SEC} from '../study/lanes';
 import {hasPlayed, type PlayerView} from '../study/playerView';
+import {perTeam} from '../study/replay';
 
 const FAR_AHEAD = 0.78;
 const DECIDED = 0.9;
@@ -20,12 +20,9 @@ const PERFORMANCES: [fromImp: number, words: string][] = [
 ];
 
 /** The shape of the game and how the player did, in one line. */
-export function verdictOf(
-  view: PlayerView,
-  curve: Curve,
-  result: Result | null,
-): string {
+export function verdictOf(view: PlayerView): string {
   const {match, facts, player} = view;
+  const result = resultOf(match, player);
   const name = result ?? 'game with no result';
   if (hasAbandon(match)) {
     return `A ${name}, marked by an abandon.`;
@@ -35,11 +32,12 @@ export function verdictOf(
   }
   const imp = at(facts.imps, player);
   const performance = PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1];
-  return `${result === null || curve.length === 0 ? `A ${name}` : shapeOf(curve, result)}. Your numbers were ${performance} your peers'.`;
+  return `${result !== null && view.replay ? shapeOf(view) : `A ${name}`}. Your numbers were ${performance} your peers'.`;
 }
 
-function shapeOf(curve: Curve, result: Result): string {
-  const won = result === 'win';
+const shapeOf = perTeam(team => {
+  const curve = curveOf(team);
+  const won = team.match.winner === team.side;
   const winners = ({p}: Curve[number]): number => (won ? p : 1 - p);
   const lowest = curve.reduce(
     (low, point) =>
@@ -59,7 +57,7 @@ function shapeOf(curve: Curve, result: Result): string {
     lastOpenSec <= EARLY_SEC &&
     settledSec < (curve.at(-1)?.timeSec ?? 0)
   ) {
-    return `A one-sided ${result}, settled by ${clock(settledSec)}`;
+    return `A one-sided ${won ? 'win' : 'loss'}, settled by ${clock(settledSec)}`;
   }
   if (
     curve.some(point => point.timeSec >= EARLY_SEC && winners(point) < 0.5) ||
@@ -68,4 +66,4 @@ function shapeOf(curve: Curve, result: Result): string {
     return won ? 'A hard-fought win' : 'A loss that could have gone either way';
   }
   return won ? 'A steady win' : 'A loss played from behind';
-}
+});

@@ -1,27 +1,31 @@
-import type {ReviewContent, Side} from '@gma/contract';
-import type {Match} from '../match/types';
+import type {ReviewContent} from '@gma/contract';
 import {chanceFor} from './price';
-import type {Replay} from './replay';
+import {perTeam} from './replay';
 
 export type Curve = ReviewContent['winProbability'];
 
 const STEP_SEC = 20;
 
-/** Each side's chance on a fixed grid, plus the second before each death, where the chart's drops begin. */
-export function curvesOf(match: Match, replay: Replay): Record<Side, Curve> {
-  const times = new Set([match.durationSec]);
-  for (let timeSec = 0; timeSec < match.durationSec; timeSec += STEP_SEC) {
-    times.add(timeSec);
-  }
-  for (const {timeSec} of replay.timeline.deaths) {
-    times.add(Math.min(timeSec - 1, match.durationSec));
-  }
-  const radiant = Array.from(Int32Array.from(times).sort(), timeSec => ({
-    timeSec,
-    p: chanceFor('radiant', replay.chance.at(timeSec)),
-  }));
-  return {
-    radiant,
-    dire: radiant.map(({timeSec, p}) => ({timeSec, p: chanceFor('dire', p)})),
+/** The team's chance on a fixed grid, plus the second before each death, where the chart's drops begin. */
+export const curveOf = perTeam(({match: {durationSec}, replay, side}) => {
+  const curve: Curve = [];
+  let lastSec = -Infinity;
+  let gridSec = 0;
+  const add = (timeSec: number): void => {
+    if (timeSec > lastSec) {
+      curve.push({timeSec, p: chanceFor(side, replay.chance.at(timeSec))});
+      lastSec = timeSec;
+    }
   };
-}
+  const drawTo = (timeSec: number): void => {
+    for (; gridSec < timeSec; gridSec += STEP_SEC) {
+      add(gridSec);
+    }
+    add(timeSec);
+  };
+  for (const {timeSec} of replay.timeline.deaths) {
+    drawTo(Math.min(timeSec - 1, durationSec));
+  }
+  drawTo(durationSec);
+  return curve;
+});

@@ -2,7 +2,7 @@ import type {Side} from '@gma/contract';
 import {confirmedDeaths, type ConfirmedDeath} from '../match/confirmedDeaths';
 import {teamOf} from '../match/sides';
 import type {Match, Timeline} from '../match/types';
-import {at} from '../numbers';
+import {at, sumBy} from '../numbers';
 import {winProbabilityOf, type WinProbability} from '../winProbability';
 import {studyFights, type StudiedFight} from './fights';
 import {objectivesOf, type Objective} from './objectives';
@@ -18,6 +18,15 @@ export interface Replay {
   fights: StudiedFight[];
   /** Nothing from here on is judged: somebody has abandoned, or the samples have run out. */
   judgedUntilSec: number;
+  /** What `perTeam` has worked out so far. */
+  known: Record<Side, Map<unknown, unknown>>;
+}
+
+/** The match as one team lived it. */
+export interface TeamView {
+  match: Match;
+  replay: Replay;
+  side: Side;
 }
 
 const STALE_SAMPLE_SEC = 120;
@@ -45,6 +54,22 @@ export function studyReplay(match: Match, timeline: Timeline): Replay {
       ...abandons,
       (timeline.sampleTimes.at(-1) ?? 0) + STALE_SAMPLE_SEC,
     ),
+    known: {radiant: new Map(), dire: new Map()},
+  };
+}
+
+/** For work that is the same for a team's five players: it is done once, on first use. */
+export function perTeam<T extends object | string>(
+  work: (team: TeamView) => T,
+): (team: TeamView) => T {
+  return ({match, replay, side}) => {
+    const known = replay.known[side];
+    let result = known.get(work) as T | undefined;
+    if (result === undefined) {
+      result = work({match, replay, side});
+      known.set(work, result);
+    }
+    return result;
   };
 }
 
@@ -59,6 +84,7 @@ export function isDeadAt(
 }
 
 export function aliveAt(replay: Replay, side: Side, timeSec: number): number {
-  return teamOf(side).filter(player => !isDeadAt(replay, player, timeSec))
-    .length;
+  return sumBy(teamOf(side), player =>
+    isDeadAt(replay, player, timeSec) ? 0 : 1,
+  );
 }

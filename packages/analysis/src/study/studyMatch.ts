@@ -15,7 +15,7 @@ import {
   type Benchmarks,
 } from '../peers';
 import {positionsOf} from '../position';
-import {curvesOf, type Curve} from './curve';
+import {curveOf, type Curve} from './curve';
 import {
   MIN_JUDGED_GAME_SEC,
   viewOf,
@@ -70,7 +70,6 @@ export function studyMatch(
     replay,
   };
   const views = match.players.map((_, player) => viewOf(facts, player));
-  let curves: Record<Side, Curve> | undefined;
   return {
     ...facts,
     views,
@@ -78,7 +77,7 @@ export function studyMatch(
       match.durationSec < MIN_JUDGED_GAME_SEC
         ? views.map(() => [])
         : observeHabits(facts, views),
-    curveOf: side => (replay ? (curves ??= curvesOf(match, replay))[side] : []),
+    curveOf: side => (replay ? curveOf({match, replay, side}) : []),
   };
 }
 

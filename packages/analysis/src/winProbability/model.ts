@@ -122,10 +122,20 @@ export function winModelOf({
       }
       return chanceOfLogit(logit);
     };
+    // The chart, the prices and the advice of ten reviews all ask about the same seconds.
+    const readings = new Map<number, number>();
+    const read = (timeSec: number): number => {
+      let reading = readings.get(timeSec);
+      if (reading === undefined) {
+        reading = chance(timeSec, timeSec);
+        readings.set(timeSec, reading);
+      }
+      return reading;
+    };
     return {
-      at: timeSec => chance(timeSec, timeSec),
+      at: read,
       across: (fromSec, toSec) => ({
-        before: chance(fromSec, fromSec),
+        before: read(fromSec),
         after: chance(toSec, fromSec),
       }),
     };

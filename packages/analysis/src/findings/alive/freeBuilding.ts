@@ -9,13 +9,13 @@ export const freeBuilding = detector({
   kind: 'free_building',
   title: 'Gave up a building',
   find: view =>
-    uncontested(view, ({kind}) => kind === 'tower' || kind === 'barracks')
+    uncontested(view)
       .filter(
-        ({timeSec}) =>
-          chanceFor(view.side, view.replay.chance.at(timeSec - 1)) >=
+        ({kind, timeSec}) =>
+ (kind === 'tower' || kind === 'barracks') &&         chanceFor(view.side, view.replay.chance.at(timeSec - 1)) >=
           CAN_DEFEND,
       )
-      .map(({timeSec, name}) => ({timeSec, name})),
+,
   happened: ({name}) =>
     `They took ${name} with all five of you alive, no fight and nothing traded for it. That is on the whole team.`,
   advice: (_, {support}) => [

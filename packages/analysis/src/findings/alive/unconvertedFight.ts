@@ -3,7 +3,7 @@ import {otherSide} from '../../match/sides';
 import {scoreFor, type StudiedFight} from '../../study/fights';
 import {takenBetween} from '../../study/objectives';
 import type {ReplayView} from '../../study/playerView';
-import {aliveAt, isDeadAt} from '../../study/replay';
+import {aliveAt, isDeadAt, perTeam} from '../../study/replay';
 import {detector} from '../detector';
 
 export const CONVERSION_SEC = 90;
@@ -11,23 +11,23 @@ export const CONVERSION_SEC = 90;
 const FROM_SEC = 900;
 const MIN_EXTRA_HEROES = 2;
 
-/** Won fights that left the player alive, the team two heroes up, and time to use it. */
-export function openings({
-  replay,
-  side,
-  player,
-  match,
-}: ReplayView): StudiedFight[] {
-  return replay.fights.filter(
+const teamOpenings = perTeam(({replay, side, match}) =>
+  replay.fights.filter(
     ({winner, lastDeathSec}) =>
       winner === side &&
       lastDeathSec >= FROM_SEC &&
       lastDeathSec + CONVERSION_SEC <=
         Math.min(match.durationSec, replay.judgedUntilSec) &&
-      !isDeadAt(replay, player, lastDeathSec) &&
       aliveAt(replay, side, lastDeathSec) -
         aliveAt(replay, otherSide(side), lastDeathSec) >=
         MIN_EXTRA_HEROES,
+  ),
+);
+
+/** Won fights that left the player alive, the team two heroes up, and time to use it. */
+export function openings(view: ReplayView): StudiedFight[] {
+  return teamOpenings(view).filter(
+    ({lastDeathSec}) => !isDeadAt(view.replay, view.player, lastDeathSec),
   );
 }
 

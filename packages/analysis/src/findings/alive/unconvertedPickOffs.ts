@@ -2,7 +2,7 @@ import {clock, listed} from '../../format';
 import {otherSide, sideOf} from '../../match/sides';
 import {takenBetween} from '../../study/objectives';
 import {heroOf} from '../../study/playerView';
-import {aliveAt, isDeadAt} from '../../study/replay';
+import {aliveAt, isDeadAt, perTeam} from '../../study/replay';
 import {detector, fightAt} from '../detector';
 import {CONVERSION_SEC} from './unconvertedFight';
 
@@ -13,17 +13,14 @@ const USABLE_SEC = 30;
 /** As after a fight, the chance starts to drain once the dust has settled. */
 const SETTLE_SEC = 15;
 
-export const unconvertedPickOffs = detector({
-  kind: 'unconverted_pick_offs',
-  title: 'Nothing taken with two of them dead',
-  find(view) {
-    const {replay, side, player, match} = view;
+const unusedPickOffs = perTeam(team => {
+    const {replay, side, match} = team;
     return replay.deaths.flatMap(({timeSec: killSec, player: victim}) => {
       if (
         killSec < FROM_SEC ||
         sideOf(victim) === side ||
         killSec + CONVERSION_SEC > match.durationSec ||
-        fightAt(view, killSec)
+        fightAt(team, killSec)
       ) {
         return [];
       }
@@ -35,8 +32,7 @@ export const unconvertedPickOffs = detector({
       );
       const isOpen =
         dead.length >= 2 &&
-        dead.every(death => !fightAt(view, death.timeSec)) &&
-        !isDeadAt(replay, player, killSec + SETTLE_SEC) &&
+        dead.every(death => !fightAt(team, death.timeSec)) &&
         aliveAt(replay, side, killSec + SETTLE_SEC) -
           aliveAt(replay, otherSide(side), killSec + SETTLE_SEC) >=
           2;
@@ -50,11 +46,17 @@ export const unconvertedPickOffs = detector({
         ? {
             timeSec: killSec + SETTLE_SEC,
             killSec,
-            dead: dead.map(death => heroOf(view, death.player)),
+            dead: dead.map(death => heroOf(team, death.player)),
           }
         : [];
     });
-  },
+});
+
+export const unconvertedPickOffs = detector({
+  kind: 'unconverted_pick_offs',
+  title: 'Nothing taken with two of them dead',
+  find: view =>
+    unusedPickOffs(view).filter(({timeSec}) => !isDeadAt(view.replay, view.player, timeSec)),
   happened: ({dead, killSec}) =>
     `${listed(dead)} were dead together at ${clock(killSec)}, and you were alive. Your team took no building or Roshan in the next ${CONVERSION_SEC} s.`,
   advice: () => [

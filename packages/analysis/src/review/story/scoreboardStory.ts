@@ -1,17 +1,16 @@
-import type {Result, Side} from '@gma/contract';
+import type {Side} from '@gma/contract';
 import {counted, sentences, whole} from '../../format';
 import {roleName} from '../../game/roles';
-import {hasAbandon, otherSide, teamOf} from '../../match/sides';
+import {hasAbandon, otherSide, resultFor, teamOf} from '../../match/sides';
 import type {MatchPlayer} from '../../match/types';
 import {at, sumBy} from '../../numbers';
 import {heroOf, type PlayerView} from '../../study/playerView';
 
 /** The gaps that a scoreboard can show. It has no times, so no moment is named. */
 export function scoreboardStory(
-  view: PlayerView,
-  result: Result | null,
-): string {
+view: PlayerView): string {
   const {match, side, line, position, facts} = view;
+  const result = resultFor(match, side);
   const total = (team: Side, figure: (other: MatchPlayer) => number): number =>
     sumBy(teamOf(team), player => figure(at(match.players, player)));
   const enemy = otherSide(side);
