@@ -23,6 +23,8 @@ export type Bounties = Record<'gold' | 'xp', Record<Cause, number[]>>;
 
 /** A hero counts as less and less dead over this last part of the longest respawn. */
 const RETURN_SHARE = 1 / 8;
+/** An earlier bounty is weighed as at this minute: against the starting purse, first blood would cost twice what results show. */
+const FIRST_BOUNTY_MINUTE = 2;
 
 /** The state of a match at one second, for fitting and for use alike. Each `moveTo` overwrites it. */
 export class Situation {
@@ -105,8 +107,9 @@ export class Situation {
       gold[player] = sample.gold[player] ?? 1;
       xp[player] = sample.xp[player] ?? 1;
     }
-    const perGold = 1 / usualGold(this.minute);
-    const perXp = 1 / usualXp(this.minute);
+    const minute = Math.max(this.minute, FIRST_BOUNTY_MINUTE);
+    const perGold = 1 / usualGold(minute);
+    const perXp = 1 / usualXp(minute);
     for (
       let next =
         sampleIndexAt(this.payoutTimes, sample.timeSec - LONGEST_PAYOUT_SEC) +

@@ -22,6 +22,13 @@ describe('a death', () => {
     expect(readAt(-40, {deaths})).toBeLessThan(0.48);
   });
 
+  it('costs about as much at the horn as two minutes later', () => {
+    const [horn, later] = [5, 125].map(timeSec =>
+      cost(timeSec, {deaths: [deathOf(timeSec, 2)]}),
+    );
+    expect(horn / later).toBeLessThan(1.2);
+  });
+
   it('is still priced when the hero has respawned', () => {
     expect(cost(125, {deaths: [deathOf(125, 2)]})).toBeGreaterThan(0.02);
   });
@@ -134,6 +141,9 @@ it('reads a Turbo game as a normal one at a faster pace and with more gold', () 
 });
 
 describe('in an even game', () => {
+  const expectNear = (estimate, price) =>
+    expect(Math.abs(estimate / price - 1)).toBeLessThan(0.15);
+
   it('prices gold lower later and in Turbo, and none at nothing', () => {
     expect(chanceOfGold(0, 600, 'ranked')).toBe(0);
     expect(chanceOfGold(1000, 2400, 'ranked')).toBeGreaterThan(0);
@@ -155,15 +165,16 @@ describe('in an even game', () => {
       0,
       2000,
     );
-    expect(
-      chanceOfGold(2000, 1200, 'ranked') / (chanceIn(game).at(1200) - 0.5),
-    ).toBeCloseTo(1, 0);
+    expectNear(
+      chanceOfGold(2000, 1200, 'ranked'),
+      chanceIn(game).at(1200) - 0.5,
+    );
   });
 
   it('prices a death as the model does', () => {
-    expect(chanceOfDeath(LATE, 'ranked')).toBeCloseTo(
+    expectNear(
+      chanceOfDeath(LATE, 'ranked'),
       cost(LATE, {deaths: [deathOf(LATE, 2)]}),
-      1,
     );
     for (const timeSec of [-60, 0, 300, 1200, 7200]) {
       expect(chanceOfDeath(timeSec, 'turbo')).toBeGreaterThan(0.02);
