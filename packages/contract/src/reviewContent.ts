@@ -54,12 +54,11 @@ export const HabitPlan = z.object({
 });
 export type HabitPlan = z.infer<typeof HabitPlan>;
 
-export const BuildCheck = z.object({
+const BuildCheck = z.object({
   kind: z.string(),
   tone: Tone,
   text: z.string(),
 });
-export type BuildCheck = z.infer<typeof BuildCheck>;
 
 export const Outcome = z.enum(['won', 'even', 'lost']);
 export type Outcome = z.infer<typeof Outcome>;

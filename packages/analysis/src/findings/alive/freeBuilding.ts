@@ -9,13 +9,11 @@ export const freeBuilding = detector({
   kind: 'free_building',
   title: 'Gave up a building',
   find: view =>
-    uncontested(view)
-      .filter(
-        ({kind, timeSec}) =>
- (kind === 'tower' || kind === 'barracks') &&         chanceFor(view.side, view.replay.chance.at(timeSec - 1)) >=
-          CAN_DEFEND,
-      )
-,
+    uncontested(view).filter(
+      ({kind, timeSec}) =>
+        (kind === 'tower' || kind === 'barracks') &&
+        chanceFor(view.side, view.replay.chance.at(timeSec - 1)) >= CAN_DEFEND,
+    ),
   happened: ({name}) =>
     `They took ${name} with all five of you alive, no fight and nothing traded for it. That is on the whole team.`,
   advice: (_, {support}) => [

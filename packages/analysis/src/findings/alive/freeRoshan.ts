@@ -11,7 +11,8 @@ export const freeRoshan = detector({
   kind: 'free_roshan',
   title: 'Gave up Roshan',
   find: view =>
-    uncontested(view).filter(({kind}) => kind === 'roshan')
+    uncontested(view)
+      .filter(({kind}) => kind === 'roshan')
       .map(({timeSec}) => ({
         timeSec,
         chanceBefore: chanceFor(view.side, view.replay.chance.at(timeSec - 1)),

@@ -1,5 +1,6 @@
 import {otherSide, sideOf} from '../../match/sides';
 import {named, takenBetween} from '../../study/objectives';
+import {SAME_PUSH_SEC} from '../deaths/afterBuyback';
 import {detector} from '../detector';
 
 const EFFECT_SEC = 60;
@@ -20,6 +21,13 @@ export const idleBuyback = detector({
           death.timeSec >= timeSec &&
           death.timeSec <= untilSec,
       );
+      // That is a mistake of its own, and one buyback must not count twice.
+      const diedAgain = replay.deaths.some(
+        death =>
+          death.player === player &&
+          death.timeSec > timeSec &&
+          death.timeSec <= timeSec + SAME_PUSH_SEC,
+      );
       const conceded = takenBetween(
         replay.objectives,
         otherSide(side),
@@ -28,6 +36,7 @@ export const idleBuyback = detector({
       );
       // A buyback that made them walk away did its job.
       return !killed &&
+        !diedAgain &&
         conceded.length > 0 &&
         takenBetween(replay.objectives, side, timeSec, untilSec).length === 0
         ? {timeSec, conceded}

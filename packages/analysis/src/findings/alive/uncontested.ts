@@ -7,7 +7,8 @@ const TRADE_SEC = 90;
 
 /** Objectives that the enemy took for free: the player's whole team was alive, nobody died, and nothing was traded. */
 export const uncontested = perTeam(({replay, side}) =>
-  replay.objectives.filter(({timeSec, takenBy}) =>
+  replay.objectives.filter(
+    ({timeSec, takenBy}) =>
       takenBy === otherSide(side) &&
       replay.timeline.hasLogs &&
       !replay.deaths.some(
@@ -19,5 +20,6 @@ export const uncontested = perTeam(({replay, side}) =>
         side,
         timeSec - TRADE_SEC,
         timeSec + TRADE_SEC,
-      ).length === 0
-));
+      ).length === 0,
+  ),
+);

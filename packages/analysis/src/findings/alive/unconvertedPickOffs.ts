@@ -14,49 +14,51 @@ const USABLE_SEC = 30;
 const SETTLE_SEC = 15;
 
 const unusedPickOffs = perTeam(team => {
-    const {replay, side, match} = team;
-    return replay.deaths.flatMap(({timeSec: killSec, player: victim}) => {
-      if (
-        killSec < FROM_SEC ||
-        sideOf(victim) === side ||
-        killSec + CONVERSION_SEC > match.durationSec ||
-        fightAt(team, killSec)
-      ) {
-        return [];
-      }
-      const dead = replay.deaths.filter(
-        death =>
-          sideOf(death.player) !== side &&
-          death.timeSec <= killSec &&
-          death.backAtSec >= killSec + USABLE_SEC,
-      );
-      const isOpen =
-        dead.length >= 2 &&
-        dead.every(death => !fightAt(team, death.timeSec)) &&
-        aliveAt(replay, side, killSec + SETTLE_SEC) -
-          aliveAt(replay, otherSide(side), killSec + SETTLE_SEC) >=
-          2;
-      return isOpen &&
-        takenBetween(
-          replay.objectives,
-          side,
-          killSec - USABLE_SEC,
-          killSec + CONVERSION_SEC,
-        ).length === 0
-        ? {
-            timeSec: killSec + SETTLE_SEC,
-            killSec,
-            dead: dead.map(death => heroOf(team, death.player)),
-          }
-        : [];
-    });
+  const {replay, side, match} = team;
+  return replay.deaths.flatMap(({timeSec: killSec, player: victim}) => {
+    if (
+      killSec < FROM_SEC ||
+      sideOf(victim) === side ||
+      killSec + CONVERSION_SEC > match.durationSec ||
+      fightAt(team, killSec)
+    ) {
+      return [];
+    }
+    const dead = replay.deaths.filter(
+      death =>
+        sideOf(death.player) !== side &&
+        death.timeSec <= killSec &&
+        death.backAtSec >= killSec + USABLE_SEC,
+    );
+    const isOpen =
+      dead.length >= 2 &&
+      dead.every(death => !fightAt(team, death.timeSec)) &&
+      aliveAt(replay, side, killSec + SETTLE_SEC) -
+        aliveAt(replay, otherSide(side), killSec + SETTLE_SEC) >=
+        2;
+    return isOpen &&
+      takenBetween(
+        replay.objectives,
+        side,
+        killSec - USABLE_SEC,
+        killSec + CONVERSION_SEC,
+      ).length === 0
+      ? {
+          timeSec: killSec + SETTLE_SEC,
+          killSec,
+          dead: dead.map(death => heroOf(team, death.player)),
+        }
+      : [];
+  });
 });
 
 export const unconvertedPickOffs = detector({
   kind: 'unconverted_pick_offs',
   title: 'Nothing taken with two of them dead',
   find: view =>
-    unusedPickOffs(view).filter(({timeSec}) => !isDeadAt(view.replay, view.player, timeSec)),
+    unusedPickOffs(view).filter(
+      ({timeSec}) => !isDeadAt(view.replay, view.player, timeSec),
+    ),
   happened: ({dead, killSec}) =>
     `${listed(dead)} were dead together at ${clock(killSec)}, and you were alive. Your team took no building or Roshan in the next ${CONVERSION_SEC} s.`,
   advice: () => [

@@ -1,7 +1,7 @@
 import {clock, sentences} from '../../format';
 import {company, deathDetector, killedYou} from './deathDetector';
 
-const SAME_PUSH_SEC = 90;
+export const SAME_PUSH_SEC = 90;
 
 export const deathAfterBuyback = deathDetector({
   kind: 'death_after_buyback',

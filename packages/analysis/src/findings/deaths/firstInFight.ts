@@ -9,7 +9,7 @@ export const deathFirstInFight = deathDetector({
       ? {fight}
       : null,
   happened: (scene, {fight}) =>
-    `${killedYou(scene)} before anyone else had died, and the fight went ${score(fight)}.`,
+    `${killedYou(scene)} at the start of a fight that went ${score(fight)}.`,
   advice: ({wasTopEarner, killer}, {position, support}) => [
     position === 3 &&
       'Going in first is often your job, but only with your team in range to follow. Count them before you jump.',

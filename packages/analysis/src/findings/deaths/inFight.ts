@@ -4,7 +4,7 @@ import {wasForTheBase} from '../../study/deathScenes';
 import {shareIn} from '../../study/fightShare';
 import {deathDetector, killedYou} from './deathDetector';
 
-/** Under this share of the team's damage, a core died before it mattered. */
+/** Under this share of the team's damage, a carry or mid died before it mattered. */
 const SMALL_SHARE = 0.15;
 const BEHIND = 0.35;
 const AHEAD = 0.65;
@@ -26,10 +26,10 @@ export const deathInFight = deathDetector({
       share.teamDamage > 0 &&
         `You dealt ${share.damage > 0 ? whole(share.damage) : 'none'} of the team's ${whole(share.teamDamage)} damage.`,
     ),
-  advice: (scene, {support}, {fight, share, isRanged}) => [
+  advice: (scene, {position, support}, {fight, share, isRanged}) => [
     fight.enemiesDeadBefore >= fight.alliesDeadBefore + 2 &&
       'Your team was two kills up when you fell. Once you are that far ahead, step back and check your health and spells before you go for another.',
-    !support &&
+    position <= 2 &&
       share.damage < SMALL_SHARE * share.teamDamage &&
       'You died before your damage counted. Wait for their opening spells to go elsewhere, then hit the nearest safe target.',
     wasForTheBase(scene) &&

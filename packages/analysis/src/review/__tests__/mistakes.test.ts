@@ -31,7 +31,7 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'death_first_in_fight',
       HARD,
       script().fight(1500, [HARD, SOFT, 9, MID]),
-      'before anyone else had died, and the fight went 1-3',
+      'at the start of a fight that went 1-3',
     ],
     [
       'death_in_fight',

@@ -1,4 +1,5 @@
 import {describe, expect, test} from 'vitest';
+import {summaryOf} from '../..';
 import {CARRY, ENEMY, HARD, MID, OFFLANE, script, SOFT} from './script';
 
 const PUDGE_AS_SUPPORT = [8, 25, 2, 14, 26, 18, 13, 29, 86, 31];
@@ -60,6 +61,22 @@ describe('what lost the game', () => {
     expect(game.review(CARRY).whatLostTheGame).toContain('no recorded death');
   });
 
+  test('does not clear a player whose death may have been a revival', () => {
+    const game = script({heroes: [42, 25, 2, 86, 26, 18, 13, 29, 14, 31]})
+      .log(900, CARRY, 8)
+      .fight(1800, [HARD, SOFT, MID, OFFLANE, CARRY]);
+    ENEMY.forEach(enemy => game.gold(enemy, 31, 3000));
+    expect(game.review(CARRY).whatLostTheGame).toContain('cannot tell');
+  });
+
+  test('blames nobody for staying in lane during a skirmish', () => {
+    const game = script().fight(500, [HARD, SOFT, MID], {[CARRY]: {damage: 0}});
+    for (let minute = 9; minute <= 40; minute++) {
+      ENEMY.forEach(enemy => game.gold(enemy, minute, 100));
+    }
+    expect(game.review(CARRY).whatLostTheGame).toMatch(/0-3 at 8:20.*no fault/);
+  });
+
   test('credits a comeback to no fight that came after it', () => {
     const game = script()
       .gold(5, 12, 6000)
@@ -84,6 +101,16 @@ test('the fight notes repeat no sentence of the fight list', () => {
   const {fights, fightNotes} = game.review(CARRY);
   expect(fightNotes).toMatch(/won 1 and lost 1\..*20:00: 3-0.*30:00: 0-3/);
   fights.forEach(({part}) => expect(fightNotes).not.toContain(part));
+});
+
+test('a buyback that ends in a second death is wasted once', () => {
+  const game = script()
+    .kill(1800, CARRY)
+    .kill(1830, CARRY)
+    .building(1840, 'goodguys_tower3_mid');
+  game.players[CARRY].buyback_log.push({time: 1810});
+  const {habits} = summaryOf(game.study(), CARRY);
+  expect(habits.hasty_buybacks.moments).toEqual([1830]);
 });
 
 test('a Turbo scoreboard promises no win chance', () => {

@@ -1,9 +1,22 @@
-import {chance, clock, counted, listed, score, sentences, whole} from '../../format';
+import {
+  chance,
+  clock,
+  counted,
+  listed,
+  score,
+  sentences,
+  whole,
+} from '../../format';
 import type {ConfirmedDeath} from '../../match/confirmedDeaths';
 import {totalAt} from '../../match/samples';
 import {otherSide, sideOf, teamOf} from '../../match/sides';
 import {at, sumBy} from '../../numbers';
-import {outcomeFor, scoreFor, swingFor, type StudiedFight} from '../../study/fights';
+import {
+  outcomeFor,
+  scoreFor,
+  swingFor,
+  type StudiedFight,
+} from '../../study/fights';
 import {named, takenBetween} from '../../study/objectives';
 import type {TeamView} from '../../study/replay';
 import type {Decline} from './decline';
@@ -53,7 +66,8 @@ export function eventsInWords(
   const fights = worst.length > 1 ? 'fights' : 'a fight';
   const scores = listed(
     worst.map(
-      fight => `${score(scoreFor(fight, side))} at ${clock(fight.firstDeathSec)}`,
+      fight =>
+        `${score(scoreFor(fight, side))} at ${clock(fight.firstDeathSec)}`,
     ),
   );
   const losses = deaths.filter(death => sideOf(death.player) === side).length;

@@ -24,7 +24,9 @@ export function storyOf(
   }
   if (abandon !== null) {
     const {judgedUntilSec} = view.replay;
-    const last = curveOf(view).findLast(point => point.timeSec <= judgedUntilSec);
+    const last = curveOf(view).findLast(
+      point => point.timeSec <= judgedUntilSec,
+    );
     if (last === undefined || last.p > ALREADY_LOST) {
       return {
         whatLostTheGame: sentences(

@@ -1,5 +1,13 @@
 import type {Mistake} from '@gma/contract';
-import {atTimes, clock, counted, listed, OUTCOME_VERBS, times} from '../../format';
+import {teamFights} from '../../findings/alive/missedFight';
+import {
+  atTimes,
+  clock,
+  counted,
+  listed,
+  OUTCOME_VERBS,
+  times,
+} from '../../format';
 import {sideOf} from '../../match/sides';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
@@ -24,7 +32,9 @@ export function ownPartInWords(
     return lane !== undefined && `You ${listed(deeds)}.`;
   }
   const missed = lostFights.find(
-    fight => shareIn(fight, view).presence === 'absent',
+    fight =>
+      shareIn(fight, view).presence === 'absent' &&
+      teamFights(view).includes(fight),
   );
   if (missed) {
     deeds.push(
@@ -42,14 +52,23 @@ export function ownPartInWords(
   if (missed || own.length > 0 || lane === 'lost') {
     return `Your part: you ${listed(deeds)}.`;
   }
-  deeds.push(untimedDeaths(view) > 0 ? 'had no recorded death' : 'did not die');
+  const isInside = ({timeSec}: {timeSec: number}): boolean =>
+    timeSec > from.timeSec && timeSec <= to.timeSec;
+  const mayHaveDied = untimedDeaths(view) > 0;
+  if (
+    mayHaveDied &&
+    replay.timeline.deaths.some(
+      death => death.player === player && isInside(death),
+    )
+  ) {
+    return 'The replay cannot tell whether you died in it or were revived.';
+  }
+  deeds.push(mayHaveDied ? 'had no recorded death' : 'did not die');
   const kills = deaths.filter(death => death.killer === player).length;
   if (kills > 0) {
     deeds.push(`took ${counted(kills, 'kill')}`);
   }
-  const mistake = mistakes.find(
-    ({timeSec}) => timeSec > from.timeSec && timeSec <= to.timeSec,
-  );
+  const mistake = mistakes.find(isInside);
   return mistake
     ? `You ${listed(deeds)}, but see the mistake at ${clock(mistake.timeSec)}.`
     : `The replay shows no fault of yours in it: you ${listed(deeds)}.`;

@@ -7,8 +7,7 @@ import {at, sumBy} from '../../numbers';
 import {heroOf, type PlayerView} from '../../study/playerView';
 
 /** The gaps that a scoreboard can show. It has no times, so no moment is named. */
-export function scoreboardStory(
-view: PlayerView): string {
+export function scoreboardStory(view: PlayerView): string {
   const {match, side, line, position, facts} = view;
   const result = resultFor(match, side);
   const total = (team: Side, figure: (other: MatchPlayer) => number): number =>

@@ -6,8 +6,22 @@ import {curveOf, type Curve} from '../../study/curve';
 import {scoreFor, swingFor} from '../../study/fights';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import {perTeam, type TeamView} from '../../study/replay';
-import {accountOf, eventsInWords, goldLeadAt, lead, swingInWords, type Account} from './account';
-import {fatalDecline, LEVEL, lowPoint, STILL_IN_IT, worstScare, type Decline} from './decline';
+import {
+  accountOf,
+  eventsInWords,
+  goldLeadAt,
+  lead,
+  swingInWords,
+  type Account,
+} from './account';
+import {
+  fatalDecline,
+  LEVEL,
+  lowPoint,
+  STILL_IN_IT,
+  worstScare,
+  type Decline,
+} from './decline';
 
 /** What lost a team the game, or nearly did. A player's own part goes between the two texts. */
 interface TeamStory {
@@ -96,7 +110,7 @@ function lossInWords(decline: Decline): string {
   if (decline.pace === 'slide') {
     return `No single moment lost it: your chance slid ${swingInWords(decline)}.`;
   }
-  return `${decline.from.p >= LEVEL ? 'The game turned' : 'The way back closed'} when your chance fell ${swingInWords(decline)}.`;
+  return `${decline.from.p > UNDERDOG ? 'The game turned' : 'The way back closed'} when your chance fell ${swingInWords(decline)}.`;
 }
 
 function scareInWords(
