@@ -1,10 +1,18 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, type ViewProps} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import {space, type ColorName} from '../constants';
 import {AppText} from './AppText';
 import {Glyph} from './Glyph';
 import {Column} from './Layout';
 import {Surface} from './Touchable';
+
+/** From here on, a title has no room beside its trailing part. */
+const STACKED_FONT_SCALE = 1.5;
 
 export interface ItemRowProps extends ViewProps {
   title: string;
@@ -27,6 +35,8 @@ export function ItemRow({
   style,
   ...rest
 }: ItemRowProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  const isStacked = fontScale >= STACKED_FONT_SCALE && Boolean(trailing);
   return (
     <Surface {...rest} style={[styles.row, style]}>
       {leading}
@@ -39,8 +49,11 @@ export function ItemRow({
             {caption}
           </AppText>
         ) : null}
+        {isStacked && <View style={styles.stacked}>{trailing}</View>}
       </Column>
-      {trailing ?? (rest.onPress && <Glyph name="chevron-right" size={20} />)}
+      {!isStacked &&
+        (trailing ??
+          (rest.onPress && <Glyph name="chevron-right" size={20} />))}
     </Surface>
   );
 }
@@ -48,4 +61,10 @@ export function ItemRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   wording: {gap: 2},
+  stacked: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.md,
+  },
 });
