@@ -125,6 +125,14 @@ describe('bad input', () => {
     },
   );
 
+  test('an address past the limit is refused in that shape too', async () => {
+    const reply = await server.send('GET', `/matches?${'x'.repeat(20_000)}`);
+    expect([reply.status, reply.body.error.code]).toEqual([
+      431,
+      'headers_too_large',
+    ]);
+  });
+
   test('never causes a 500', async () => {
     const player = await server.signIn(3);
     const text = fc.oneof(

@@ -1,4 +1,5 @@
 import {STATUS_CODES} from 'node:http';
+import type {Socket} from 'node:net';
 import {PlayerIdError, type ErrorReply} from '@gma/contract';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {isOutage} from '../database';
@@ -39,6 +40,36 @@ export function sendError(
   const {statusCode, code, message} = refusal ?? faultOf(err);
   const body: ErrorReply = {error: {code, message}};
   void reply.status(statusCode).type('application/json').send(body);
+}
+
+const UNREADABLE: Record<string, ApiError> = {
+  ERR_HTTP_REQUEST_TIMEOUT: new ApiError(
+    408,
+    'request_timeout',
+    'The request took too long to arrive.',
+  ),
+  HPE_HEADER_OVERFLOW: new ApiError(
+    431,
+    'headers_too_large',
+    'The address and headers are too long.',
+  ),
+};
+
+/** For what never became a request, and so has no reply to send on. */
+export function refuseConnection(
+  error: NodeJS.ErrnoException,
+  socket: Socket,
+): void {
+  const {statusCode, code, message} =
+    UNREADABLE[error.code ?? ''] ??
+    badRequest('The request is not valid HTTP.');
+  const body = JSON.stringify({error: {code, message}} satisfies ErrorReply);
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${statusCode} ${STATUS_CODES[statusCode]}\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\nConnection: close\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }
 
 function faultOf(error: Error): ApiError {
