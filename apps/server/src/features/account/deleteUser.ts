@@ -2,6 +2,7 @@ import {eq, or, sql} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {signedOut} from '../../core/http';
+import {SESSION_ENDED} from '../../core/http/sockets';
 import {userBeingDeleted} from '../auth/hooks';
 import {signInCodes, users} from '../auth/tables';
 import {lockUsers} from '../auth/users';
@@ -31,6 +32,7 @@ export async function deleteUser(ctx: Context, id: string): Promise<void> {
       .where(eq(signInCodes.accountId, user.accountId));
     await tx.delete(users).where(eq(users.id, id));
     await forgetQueuedJobs(tx, id);
+    await ctx.bus.publish(tx, SESSION_ENDED, id);
   });
 }
 

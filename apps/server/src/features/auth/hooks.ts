@@ -3,9 +3,6 @@ import type {UserRow} from './tables';
 
 export const userSignedIn = new Hook<{user: UserRow; sessionId: string}>();
 
-/** The session's row still exists. */
-export const userSigningOut = new Hook<{userId: string; sessionId: string}>();
-
 export const timeZoneChanged = new Hook<{user: UserRow}>();
 
 /** The user's rows still exist, and will cascade. Remove here whatever else names them. */

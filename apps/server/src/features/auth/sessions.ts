@@ -5,8 +5,9 @@ import {eq, sql} from 'drizzle-orm';
 import {SECOND_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
 import {signedOut, type Caller} from '../../core/http';
+import {SESSION_ENDED} from '../../core/http/sockets';
 import {hashOf, newSecret} from '../../core/secrets';
-import {userSignedIn, userSigningOut} from './hooks';
+import {userSignedIn} from './hooks';
 import {sessions, users} from './tables';
 import {
   describeUser,
@@ -98,7 +99,7 @@ export async function closeSession(
 ): Promise<void> {
   await ctx.db.transaction(async tx => {
     await lockUsers(tx, [userId]);
-    await userSigningOut.run(ctx, tx, {userId, sessionId});
+    await ctx.bus.publish(tx, SESSION_ENDED, userId);
     await tx.delete(sessions).where(eq(sessions.id, sessionId));
   });
 }

@@ -110,12 +110,17 @@ export async function takeTimeline(ctx: Context, parsed: Match): Promise<void> {
       .set(matchRowOf(ctx, match, study))
       .where(eq(matches.id, match.id));
     const seats = await tx
-      .select({userId: games.userId, player: games.player})
+      .select({
+        userId: games.userId,
+        player: games.player,
+        bracket: users.bracket,
+      })
       .from(games)
+      .innerJoin(users, eq(users.id, games.userId))
       .where(isThis);
     const updated = seats
       .filter(seat => present.some(user => user.id === seat.userId))
-      .flatMap(seat => gameRowOf(seat.userId, match, study, seat.player) ?? []);
+      .flatMap(seat => gameRowOf(ctx, seat, match, study, seat.player) ?? []);
     for (const game of updated) {
       await tx.update(games).set(game).where(isGame(game.userId, match.id));
     }

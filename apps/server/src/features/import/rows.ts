@@ -1,8 +1,14 @@
-import {resultOf, summaryOf, type Match, type MatchStudy} from '@gma/analysis';
+import {
+  lobbyFiguresOf,
+  resultOf,
+  summaryOf,
+  type Match,
+  type MatchStudy,
+} from '@gma/analysis';
 import {SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {isReplayExpected} from '../matches/replayLife';
-import {accountsIn} from '../matches/study';
+import {accountsIn, studySettings} from '../matches/study';
 import type {GameRow, matches} from '../matches/tables';
 
 export function endOf(match: Match): Date {
@@ -33,7 +39,8 @@ export function matchRowOf(
 
 /** Null for an unscored game, which counts nowhere. */
 export function gameRowOf(
-  userId: string,
+  ctx: Context,
+  {userId, bracket}: {userId: string; bracket: number | null},
   match: Match,
   study: MatchStudy,
   player: number,
@@ -60,6 +67,12 @@ export function gameRowOf(
     gpm: line.gpm,
     xpm: line.xpm,
     imp: summary.imp,
+    lobby: lobbyFiguresOf(
+      match,
+      player,
+      bracket,
+      studySettings(ctx).benchmarks,
+    ),
     summary,
   };
 }

@@ -28,6 +28,7 @@ type MatchInsert = typeof matches.$inferInsert;
 interface Recipient {
   userId: string;
   accountId: number;
+  bracket: number | null;
   lookedAt: Date | null;
 }
 
@@ -55,7 +56,7 @@ export async function storeMatches(
         const player = match.players.findIndex(
           each => each.accountId === recipient.accountId,
         );
-        const row = gameRowOf(recipient.userId, match, studied, player);
+        const row = gameRowOf(ctx, recipient, match, studied, player);
         const arrival = arrivalOf(ctx, match, recipient, importer);
         return row ? [{...row, match, arrival}] : [];
       });
@@ -152,6 +153,7 @@ function recipientsOf(
     .select({
       userId: users.id,
       accountId: users.accountId,
+      bracket: users.bracket,
       lookedAt: imports.lookedAt,
     })
     .from(users)

@@ -9,6 +9,7 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
+import chunk from 'lodash/chunk.js';
 import type {Tx} from '../../core/database';
 import {userBeingDeleted} from '../auth/hooks';
 import {users, type UserRow} from '../auth/tables';
@@ -34,8 +35,8 @@ export const forgetPlayer = userBeingDeleted.subscribe(
     const ids = [...new Set([...named, ...played].map(row => row.id))].sort(
       (a, b) => a - b,
     );
-    for (let from = 0; from < ids.length; from += MATCHES_AT_ONCE) {
-      await forgetIn(tx, user, ids.slice(from, from + MATCHES_AT_ONCE));
+    for (const some of chunk(ids, MATCHES_AT_ONCE)) {
+      await forgetIn(tx, user, some);
     }
   },
 );

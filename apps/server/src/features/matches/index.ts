@@ -11,12 +11,12 @@ import type {Feature} from '../../core/feature';
 import {sendJson} from '../../core/http';
 import {matchDetail} from './detail';
 import {forgetPlayer} from './forgetPlayer';
-import {storeLobbies} from './lobbies';
+
 import {pageOfGames} from './page';
 
 export const matchesFeature: Feature = {
   name: 'matches',
-  hooks: [storeLobbies, forgetPlayer],
+  hooks: [forgetPlayer],
   routes(api, ctx) {
     api.get(
       '/matches',

@@ -64,7 +64,7 @@ export const games = pgTable(
     gpm: integer().notNull(),
     xpm: integer().notNull(),
     imp: smallint().notNull(),
-    /** Select it for `mediansOf`. Filled in just after the row is added, in the same transaction. */
+    /** Kept here so that no comparison with the lobby has to read a whole match. */
     lobby: json().$type<LobbyFigures>(),
     /** Large: leave it out of list reads. */
     summary: jsonb().$type<GameSummary>().notNull(),

@@ -6,7 +6,6 @@ import {forgetFormerFriends, notifyFollowers} from './friendGames';
 import {dropOldNotifications} from './inbox';
 import {refreshOpenApps, serveOpenApps} from './openApps';
 import {inboxRoutes, settingsRoutes, testRoute} from './routes';
-import {closeSocketsWithSession} from './sessionEnds';
 
 export const notificationsFeature: Feature = {
   name: 'notifications',
@@ -18,7 +17,6 @@ export const notificationsFeature: Feature = {
     notifyOfReports,
     notifyFollowers,
     ...forgetFormerFriends,
-    ...closeSocketsWithSession,
   ],
   // Reads the APNs settings now, so that a bad one stops the server.
   start: ctx => void push(ctx),
