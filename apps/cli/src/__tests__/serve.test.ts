@@ -1,6 +1,8 @@
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
-import {expect, it, vi} from 'vitest';
+import {Command} from 'commander';
+import {expect, it, onTestFinished, vi} from 'vitest';
+import {backendOptions} from '../commands/options';
 import {useGma} from './support';
 
 const {folder, run, start} = useGma();
@@ -37,6 +39,17 @@ it('serves until a signal, keeping its port and its database to itself', async (
   second.child.kill('SIGINT');
   expect((await second.ended).status).toBe(0);
 }, 120_000);
+
+it.each([
+  ['', 3000],
+  [' ', 3000],
+  [' 8080 ', 8080],
+])('reads PORT=%j as %i', (typed, port) => {
+  vi.stubEnv('PORT', typed);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  const command = backendOptions(new Command(), 3000).parse([], {from: 'user'});
+  expect(command.opts().port).toBe(port);
+});
 
 it.each([
   ['--matches missing', 'missing: there is no such folder'],

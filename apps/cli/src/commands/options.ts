@@ -8,7 +8,8 @@ export function backendOptions(command: Command, defaultPort: number): Command {
     .addOption(
       new Option('--port <N>', 'the port to listen on; 0 takes a free one')
         .env('PORT')
-        .argParser(parsePort)
+        // A blank setting counts as unset.
+        .argParser(text => (text.trim() ? parsePort(text) : defaultPort))
         .default(defaultPort),
     )
     .option('--matches <DIR>', 'serve these match files, not the samples');
