@@ -3,8 +3,8 @@ import {once} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {createInterface} from 'node:readline';
 import {expect} from '@playwright/test';
+import {announcedUrl} from '../../tools/announcedUrl';
 
 export const GMA = join(import.meta.dirname, '../../dist/gma.js');
 
@@ -29,17 +29,7 @@ export async function startBackend(matchesDir?: string, env = {}) {
     {stdio: ['ignore', 'pipe', 'inherit'], env},
   );
   const exited = once(server, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface(server.stdout).on('line', line => {
-      const [, address] = /ready at (\S+)/.exec(line) ?? [];
-      if (address) {
-        resolve(new URL(address).origin);
-      }
-    });
-    void exited.then(() =>
-      reject(new Error('The backend did not start. Has "npm run build" run?')),
-    );
-  });
+  const url = new URL(await announcedUrl(server.stdout)).origin;
 
   const caller =
     (token?: string) => async (method: string, path: string, body?: object) => {

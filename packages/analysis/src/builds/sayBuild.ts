@@ -12,7 +12,7 @@ import type {
   SkillOrder,
 } from './findings';
 import {itemName} from './itemKinds';
-import type {ThreatName} from './threats';
+import {THREAT_WORDS} from './threats';
 
 const ROLES: Record<Position, string> = {
   1: 'carry',
@@ -20,16 +20,6 @@ const ROLES: Record<Position, string> = {
   3: 'offlane',
   4: 'position 4',
   5: 'position 5',
-};
-
-const THREAT_WORDS: Record<ThreatName, string> = {
-  disables: 'the disables of',
-  magic: 'the magic damage of',
-  evasion: 'the evasion of',
-  healing: 'the healing of',
-  invisibility: 'the invisibility of',
-  illusions: 'the illusions of',
-  passives: 'the passives of',
 };
 
 const SAME_TIME_SEC = 90;
@@ -60,7 +50,7 @@ function roleOf(who: {heroId: number; position: Position}): string {
 
 function threatOf({threat, enemyHeroIds, enemyItem}: EnemyThreat): string {
   const holder = enemyItem === null ? '' : `${itemName(enemyItem)} on `;
-  return `${THREAT_WORDS[threat]} ${holder}${listed(enemyHeroIds.map(heroName))}`;
+  return `the ${THREAT_WORDS[threat]} of ${holder}${listed(enemyHeroIds.map(heroName))}`;
 }
 
 function names(items: string[], joiner?: string): string {

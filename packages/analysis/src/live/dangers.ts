@@ -1,6 +1,6 @@
 import type {HeroAdvice, Position} from '@gma/contract';
 import {answersTo, itemName, matchupsOf} from '../builds';
-import {THREATS, type Threat, type ThreatName} from '../builds/threats';
+import {THREAT_WORDS, THREATS, type Threat} from '../builds/threats';
 import {capitalised, listed, sentences} from '../format';
 import {heroName} from '../game';
 import {sumBy} from '../numbers';
@@ -8,16 +8,6 @@ import {sumBy} from '../numbers';
 const SHOWN_THREATS = 3;
 /** In win-rate points. A smaller edge is not worth a sentence. */
 export const NOTABLE_EDGE = 1;
-
-export const THREAT_WORDS: Record<ThreatName, string> = {
-  disables: 'disables',
-  magic: 'magic damage',
-  evasion: 'evasion',
-  healing: 'healing',
-  invisibility: 'invisibility',
-  illusions: 'illusions',
-  passives: 'strong passives',
-};
 
 /** What this line-up brings enough of to need an answer, and who brings it. */
 export function dangersOf(

@@ -1,10 +1,11 @@
 import type {NextItem, Position} from '@gma/contract';
 import {answersTo, heroBuildsOf, ownsOrUpgraded} from '../builds';
 import {isMadeFrom} from '../builds/itemKinds';
+import {THREAT_WORDS} from '../builds/threats';
 import {listed, percent, sentences} from '../format';
 import {heroName, itemByKey, roleName} from '../game';
 import {sumBy} from '../numbers';
-import {dangersOf, THREAT_WORDS} from './dangers';
+import {dangersOf} from './dangers';
 import type {FollowedGame} from './followGame';
 
 const SHOWN = 3;

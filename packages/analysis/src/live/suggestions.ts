@@ -1,9 +1,10 @@
 import type {HeroAdvice, Position} from '@gma/contract';
 import {heroBuildsOf, matchupsOf, usualPositionsOf} from '../builds';
+import {THREAT_WORDS} from '../builds/threats';
 import {counted, listed, sentences} from '../format';
 import {HEROES, heroName, roleName} from '../game';
 import {sumBy} from '../numbers';
-import {dangersOf, NOTABLE_EDGE, THREAT_WORDS} from './dangers';
+import {dangersOf, NOTABLE_EDGE} from './dangers';
 
 export interface PlayedGame {
   heroId: number;

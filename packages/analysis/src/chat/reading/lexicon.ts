@@ -104,7 +104,8 @@ function buildLexicon(): Lexicon {
     }
   }
 
-  const correct = spellerOf(known);
+  // Half the cost of the lexicon, and most questions have no unknown word.
+  let correct: ReturnType<typeof spellerOf> | undefined;
   return {
     meaningOf(words) {
       const [phrase = '', ...bases] = formsOf(words.join(' '));
@@ -130,6 +131,7 @@ function buildLexicon(): Lexicon {
           word => ({text: word, spelling: 'known'}),
         );
       }
+      correct ??= spellerOf(known);
       const corrected = forms.map(correct).find(word => word !== undefined);
       return [
         corrected === undefined

@@ -1,7 +1,7 @@
 import {answersTo, itemName, ownsOrUpgraded} from '../../builds';
+import {THREAT_WORDS} from '../../builds/threats';
 import {atTimes, listed, sentences, times} from '../../format';
 import {roleName} from '../../game/roles';
-import {THREAT_WORDS} from '../../live/dangers';
 import {sideOf} from '../../match/sides';
 import {at} from '../../numbers';
 import {heroOf} from '../../study/playerView';
