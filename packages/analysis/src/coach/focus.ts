@@ -132,7 +132,7 @@ export function focusOf(
     target,
     peers: averageInWords(habit, plan.peers),
     aim: sentences(
-      `Hit the target in ${plan.aim} ${plan.turbo ? 'Turbo ' : ''}games of 10; before, you did in ${plan.hitBefore}.`,
+      `Aim to hit the target in ${plan.aim} ${plan.turbo ? 'Turbo ' : ''}games of 10; before, you did in ${plan.hitBefore}.`,
       isScaled(habit) &&
         'It is adjusted to the hero, position and length of each game.',
     ),

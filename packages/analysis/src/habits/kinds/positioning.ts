@@ -89,7 +89,7 @@ export const firstIn: Habit = {
 export const overstaying: Habit = {
   kind: 'overstaying',
   title: 'Leave a fight that is lost',
-  unit: 'deaths in lost fights',
+  unit: 'deaths in fights already lost',
   shape: 'count',
   decimals: 0,
   tier: 'advanced',
