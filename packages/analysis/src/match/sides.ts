@@ -35,3 +35,10 @@ export function resultOf(match: Match, player: number): Result | null {
 export function hasAbandon(match: Match): boolean {
   return match.players.some(line => line.abandoned);
 }
+
+/** A whole team stayed away, as when a league enters a default as a game. */
+export function isWalkover({players}: Match): boolean {
+  return Object.values(TEAMS).some(team =>
+    team.every(player => players[player]?.xpm === 0),
+  );
+}

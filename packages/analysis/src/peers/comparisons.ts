@@ -2,6 +2,9 @@ import {at} from '../numbers';
 import type {PeerContext} from './context';
 import {expectationOf, raised, type Norm} from './norm';
 
+/** From this many standard deviations, a figure is called better or worse than the peers'. */
+export const NOTABLE_Z = 0.6;
+
 export interface Standing {
   value: number;
   /** The peers' mean. */

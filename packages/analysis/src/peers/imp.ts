@@ -1,5 +1,5 @@
 import fitted from '../fitted/imp.json';
-import {sideOf, teamOf} from '../match/sides';
+import {isWalkover, sideOf, teamOf} from '../match/sides';
 import type {Match} from '../match/types';
 import {at, clamp, roundTo, sumBy} from '../numbers';
 import type {PeerContext} from './context';
@@ -36,8 +36,9 @@ export function impsOf(
   contexts: readonly PeerContext[],
   standings: readonly Standings[],
 ): number[] {
+  const hasNoPlay = isWalkover(match);
   return unroundedImps(contexts, standings, fitted).map((imp, player) =>
-    at(match.players, player).heroId === 0
+    hasNoPlay || at(match.players, player).heroId === 0
       ? 0
       : roundTo(clamp(imp, -100, 100), 0),
   );

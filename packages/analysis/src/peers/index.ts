@@ -5,7 +5,7 @@ export {
   refreshBenchmarks,
   type Benchmarks,
 } from './benchmarks';
-export {comparisonsOf, type Standing} from './comparisons';
+export {comparisonsOf, NOTABLE_Z, type Standing} from './comparisons';
 export {ARCHON, peerContextsOf, type PeerContext} from './context';
 export {fitNorm, type Observation} from './fitNorm';
 export {impsOf} from './imp';

@@ -1,3 +1,4 @@
+import {hasAbandon} from '../match/sides';
 import type {Match} from '../match/types';
 import type {Benchmarks} from './benchmarks';
 import {comparisonsOf, type Standing} from './comparisons';
@@ -13,7 +14,7 @@ export function standingsOf(
   {norms}: Pick<Benchmarks, 'norms'>,
 ): Standings[] {
   const {players} = match;
-  const hasLeaver = players.some(line => line.abandoned);
+  const hasLeaver = hasAbandon(match);
   const columns = mapMetrics(name => {
     const {measure} = METRICS[name];
     const values = players.map((line, player) =>

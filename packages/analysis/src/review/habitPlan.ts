@@ -105,7 +105,7 @@ function tooLittlePlay({match}: PlayerView): HabitPlan {
     evidence: `This game ended at ${clock(match.durationSec)}, with too little play to show a habit.`,
     recurrence: null,
     drill:
-      'Next game, note your last hits and deaths at 10:00, and review it if it passes 20 minutes.',
+      'Next game, note your last hits and deaths at 10:00, and review it if it is played out.',
   };
 }
 

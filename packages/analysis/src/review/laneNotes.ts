@@ -1,7 +1,7 @@
 import type {LaneReport, ReviewContent, Tone} from '@gma/contract';
 import {capitalised, listed, OUTCOME_VERBS, sentences, whole} from '../format';
 import {roundTo} from '../numbers';
-import {METRICS, type MetricName} from '../peers';
+import {METRICS, NOTABLE_Z, type MetricName} from '../peers';
 import {LANING_ENDS_SEC, type LaneResult} from '../study/lanes';
 import {heroOf, type PlayerView} from '../study/playerView';
 
@@ -12,7 +12,6 @@ const FIGURES: {metric: MetricName; label: string; coresOnly: boolean}[] = [
   {metric: 'xpAt10', label: 'XP', coresOnly: false},
   {metric: 'deathsAt10', label: 'deaths', coresOnly: false},
 ];
-const NOTABLE_Z = 0.6;
 
 export function laneNotesOf(
   view: PlayerView,

@@ -65,5 +65,11 @@ const shapeOf = perTeam(team => {
   ) {
     return won ? 'A hard-fought win' : 'A loss that could have gone either way';
   }
-  return won ? 'A steady win' : 'A loss played from behind';
+  if (won) {
+    return 'A steady win';
+  }
+  const lastEvenSec = curve.findLast(({p}) => p >= 0.5)?.timeSec ?? 0;
+  return lastEvenSec < LANING_ENDS_SEC
+    ? 'A loss played from behind'
+    : `A loss that was still even at ${clock(lastEvenSec)}`;
 });

@@ -1,7 +1,7 @@
 import type {Position, Side} from '@gma/contract';
 import {heroName} from '../game/heroes';
 import {isSupport} from '../game/roles';
-import {sideOf} from '../match/sides';
+import {isWalkover, sideOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
 import {at} from '../numbers';
 import type {Benchmarks, MetricName, PeerContext, Standing} from '../peers';
@@ -48,7 +48,7 @@ export interface ReplayView extends CommonView {
 /** The match as one player lived it: all that a detector may read. */
 export type PlayerView = ScoreboardView | ReplayView;
 
-export const MIN_JUDGED_GAME_SEC = 600;
+const MIN_JUDGED_GAME_SEC = 600;
 
 export function viewOf(facts: MatchFacts, player: number): PlayerView {
   const {match, replay} = facts;
@@ -75,8 +75,12 @@ export function viewOf(facts: MatchFacts, player: number): PlayerView {
 }
 
 /** False for a game that was over at once, or forfeited without play. */
+export function wasContested(match: Match): boolean {
+  return match.durationSec >= MIN_JUDGED_GAME_SEC && !isWalkover(match);
+}
+
 export function hasPlayed({match, line}: PlayerView): boolean {
-  return match.durationSec >= MIN_JUDGED_GAME_SEC && line.xpm > 0;
+  return wasContested(match) && line.xpm > 0;
 }
 
 /** Deaths on the scoreboard that the logs give no time for. */

@@ -17,8 +17,8 @@ import {
 import {positionsOf} from '../position';
 import {curveOf, type Curve} from './curve';
 import {
-  MIN_JUDGED_GAME_SEC,
   viewOf,
+  wasContested,
   type MatchFacts,
   type PlayerView,
 } from './playerView';
@@ -73,10 +73,9 @@ export function studyMatch(
   return {
     ...facts,
     views,
-    habits:
-      match.durationSec < MIN_JUDGED_GAME_SEC
-        ? views.map(() => [])
-        : observeHabits(facts, views),
+    habits: wasContested(match)
+      ? observeHabits(facts, views)
+      : views.map(() => []),
     curveOf: side => (replay ? curveOf({match, replay, side}) : []),
   };
 }

@@ -15,7 +15,7 @@ import {at, maxBy, sumBy} from '../../numbers';
 import {scoreFor, type StudiedFight} from '../../study/fights';
 import {isUntraded, type DeathScene} from '../../study/deathScenes';
 import {named} from '../../study/objectives';
-import type {ReplayView} from '../../study/playerView';
+import {untimedDeaths, type ReplayView} from '../../study/playerView';
 import {pointsLost, priceOf} from '../../study/price';
 import {
   entryAt,
@@ -47,7 +47,7 @@ export function fightOf(
 }
 
 export function untimed(view: ReplayView): string | false {
-  const count = view.line.deaths - deathsOf(view).length;
+  const count = untimedDeaths(view);
   return (
     count > 0 &&
     `${capitalised(counted(count, 'death'))} ${count === 1 ? 'has' : 'have'} no recorded time or killer.`

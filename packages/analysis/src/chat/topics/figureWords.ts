@@ -1,7 +1,7 @@
 import {percent, whole} from '../../format';
 import type {MatchPlayer} from '../../match/types';
 import {at, roundTo} from '../../numbers';
-import {METRICS, type MetricName, type Standing} from '../../peers';
+import {METRICS, NOTABLE_Z, type MetricName, type Standing} from '../../peers';
 import {peersInWords} from '../../review/peerWords';
 import type {Cue} from '../reading/cues';
 import {decline, Who, type Asking, type Reply} from '../topic';
@@ -16,8 +16,6 @@ export interface Figure {
   /** For a player who fell short. */
   tip?: string;
 }
-
-const NOTABLE_Z = 0.6;
 
 export const FIGURES: Figure[] = [
   {

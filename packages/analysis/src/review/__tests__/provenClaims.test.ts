@@ -121,3 +121,32 @@ test('a Turbo scoreboard promises no win chance', () => {
     'Turbo: your figures are compared only with Turbo.',
   );
 });
+
+test('a walkover has no story, praise, habit or IMP, for either team', () => {
+  const game = script().gold(CARRY, 10, 5000);
+  ENEMY.forEach(player => (game.players[player].xp_per_min = 0));
+  for (const player of [CARRY, ENEMY[0]]) {
+    const review = game.review(player);
+    expect(review).toMatchObject({
+      imp: 0,
+      turningPoint: null,
+      habitKind: 'too_little_play',
+      whatLostTheGame: expect.stringContaining('play did not decide'),
+    });
+    for (const {title} of review.strengths) {
+      expect(title).toContain('too little play to judge');
+    }
+  }
+});
+
+test('a loss is played from behind only if it was behind when laning ended', () => {
+  const verdictWithGapFrom = minute => {
+    const game = script();
+    for (let now = 1; now < 40; now++) {
+      game.gold(now < minute ? CARRY : ENEMY[0], now, now < minute ? 120 : 500);
+    }
+    return game.review(CARRY).verdict;
+  };
+  expect(verdictWithGapFrom(2)).toContain('played from behind');
+  expect(verdictWithGapFrom(16)).toMatch(/still even at 1\d:\d\d/);
+});

@@ -1,5 +1,6 @@
 import type {Mistake, ReviewContent} from '@gma/contract';
 import {chance, sentences} from '../../format';
+import {isWalkover} from '../../match/sides';
 import {curveOf} from '../../study/curve';
 import type {PlayerView} from '../../study/playerView';
 import {abandonsInWords} from '../caveats';
@@ -16,6 +17,15 @@ export function storyOf(
   mistakes: readonly Mistake[],
 ): Pick<ReviewContent, 'whatLostTheGame' | 'turningPoint'> {
   const abandon = abandonsInWords(view);
+  if (isWalkover(view.match)) {
+    return {
+      whatLostTheGame: sentences(
+        abandon,
+        'One team gained no experience at all, so play did not decide this game.',
+      ),
+      turningPoint: null,
+    };
+  }
   if (!view.replay) {
     return {
       whatLostTheGame: sentences(abandon, scoreboardStory(view)),

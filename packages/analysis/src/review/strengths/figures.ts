@@ -1,12 +1,11 @@
 import type {Strength} from '@gma/contract';
 import {whole} from '../../format';
-import {METRICS, type MetricName} from '../../peers';
+import {METRICS, NOTABLE_Z, type MetricName} from '../../peers';
 import {hasPlayed, type PlayerView} from '../../study/playerView';
 import {peersInWords} from '../peerWords';
 import {MERITS} from './merits';
 
-/** Standard deviations better than the peers from which a figure is praised, and down to which it is level with them. */
-const PRAISE_Z = 0.6;
+/** In standard deviations: down to here, a figure is level with the peers'. */
 const LEVEL_Z = -0.3;
 const LOBBY_TRUST = 0.65;
 /** One freak figure must not hide the others. */
@@ -46,7 +45,7 @@ export function bestFigures(
   }).sort(
     (a, b) =>
       Number(b.isFresh) - Number(a.isFresh) ||
-      Number(b.z >= PRAISE_Z) - Number(a.z >= PRAISE_Z) ||
+      Number(b.z >= NOTABLE_Z) - Number(a.z >= NOTABLE_Z) ||
       b.rank - a.rank,
   );
   const themes = new Set<string>();
@@ -54,7 +53,7 @@ export function bestFigures(
   for (const {merit, standing, isFresh, z} of ranked) {
     if (
       themes.has(merit.theme) ||
-      best.length >= (isFresh && z >= PRAISE_Z ? most : least)
+      best.length >= (isFresh && z >= NOTABLE_Z ? most : least)
     ) {
       continue;
     }
@@ -62,15 +61,22 @@ export function bestFigures(
     const usual = (merit.show ?? whole)(standing.expected);
     const figure = `${merit.did(standing.value)}; ${usual} is usual${best.length === 0 ? ` for ${peersInWords(view)}` : ''}.`;
     best.push(
-      z >= PRAISE_Z
+      z >= NOTABLE_Z
         ? {kind: merit.metric, title: merit.title, text: figure, moment: null}
         : {
             kind: 'steady',
-            title: `${merit.label}: ${z > -LEVEL_Z ? 'ahead of your peers' : z > LEVEL_Z ? 'level with your peers' : 'among your better figures'}`,
+            title: `${merit.label}: ${hasPlayed(view) ? placeInWords(z) : 'too little play to judge'}`,
             text: figure,
             moment: null,
           },
     );
   }
   return best;
+}
+
+function placeInWords(z: number): string {
+  if (z > -LEVEL_Z) {
+    return 'ahead of your peers';
+  }
+  return z > LEVEL_Z ? 'level with your peers' : 'among your better figures';
 }

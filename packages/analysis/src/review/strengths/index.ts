@@ -1,6 +1,6 @@
 import type {Strength} from '@gma/contract';
 import {habitByKind} from '../../habits';
-import type {PlayerView} from '../../study/playerView';
+import {hasPlayed, type PlayerView} from '../../study/playerView';
 import {laneInWords} from '../laneNotes';
 import {bestFigures} from './figures';
 import {bestMoments} from './moments';
@@ -14,8 +14,9 @@ export function strengthsOf(
   mistakeTimes: readonly number[],
   faults: readonly string[],
 ): Strength[] {
-  const found = view.replay ? bestMoments(view, mistakeTimes) : [];
-  const lane = view.replay && view.lane?.outcome === 'won' ? view.lane : null;
+  const timed = view.replay && hasPlayed(view) ? view : null;
+  const found = timed ? bestMoments(timed, mistakeTimes) : [];
+  const lane = timed?.lane?.outcome === 'won' ? timed.lane : null;
   if (lane) {
     found.push({
       kind: 'won_lane',
