@@ -8,8 +8,7 @@ export type GoalMetric = z.infer<typeof GoalMetric>;
 export const Comparator = z.enum(['lte', 'gte']);
 export type Comparator = z.infer<typeof Comparator>;
 
-export const GoalStatus = z.enum(['active', 'met', 'archived']);
-export type GoalStatus = z.infer<typeof GoalStatus>;
+const GoalStatus = z.enum(['active', 'met', 'archived']);
 
 /** One game, held against a goal or the weekly focus. */
 export const GameCheck = z.object({
@@ -63,7 +62,7 @@ export type Goal = z.infer<typeof Goal>;
 export const GoalList = z.object({goals: z.array(Goal)});
 export type GoalList = z.infer<typeof GoalList>;
 
-export const MAX_GOAL_LABEL = 80;
+const MAX_GOAL_LABEL = 80;
 const TARGET_RANGES: Record<GoalMetric, [number, number]> = {
   deaths: [0, 50],
   gpm: [0, 3000],

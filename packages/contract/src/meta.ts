@@ -8,8 +8,7 @@ export const FREE_META_HEROES = 10;
  * `server`: read from the match-data server. `pending`: its first reply is still awaited.
  * `sample`: generated, in local mode without such a server. `none`: production without one.
  */
-export const FeedSource = z.enum(['server', 'pending', 'sample', 'none']);
-export type FeedSource = z.infer<typeof FeedSource>;
+const FeedSource = z.enum(['server', 'pending', 'sample', 'none']);
 
 /** Where figures from outside came from, and when. */
 export const FeedStatus = z.object({
