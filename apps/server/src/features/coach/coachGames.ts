@@ -63,23 +63,20 @@ export async function gamesAround(
   db: Db,
   spans: readonly Span[],
 ): Promise<CoachGame[][]> {
-  const wanted = spans.map(({userId, from, until}, place) => ({
-    place,
-    owner: userId,
-    since: from,
-    until,
-  }));
-  const own = sql`select ${COLUMNS} from ${games} where ${games.userId} = span.owner`;
+  const own = sql`select ${COLUMNS} from ${games} where ${games.userId} = span."userId"`;
+  // PostgreSQL knows that ordinality is in order, so it sorts none of these large lists.
   const {rows} = await db.execute<{list: StoredGame[]}>(sql`
     select (
       select ${AS_LIST} from (
-        (${own} and ${games.startedAt} >= span.since and ${games.startedAt} < span.until)
+        (${own} and ${games.startedAt} >= span.from and ${games.startedAt} < span.until)
         union all
-        (${own} and ${games.startedAt} < span.since ${NEWEST_FIRST} limit ${RECENT_GAMES})
+        (${own} and ${games.startedAt} < span.from ${NEWEST_FIRST} limit ${RECENT_GAMES})
       ) game
     ) as list
-    from json_to_recordset(${JSON.stringify(wanted)}::text::json)
-      as span(place int, owner uuid, since timestamptz, until timestamptz)
-    order by span.place`);
+    from rows from (
+      json_to_recordset(${JSON.stringify(spans)}::text::json)
+        as ("userId" uuid, "from" timestamptz, until timestamptz)
+    ) with ordinality as span
+    order by span.ordinality`);
   return rows.map(({list}) => toCoachGames(list));
 }

@@ -6,7 +6,6 @@ import {
   index,
   integer,
   json,
-  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -66,8 +65,8 @@ export const games = pgTable(
     imp: smallint().notNull(),
     /** Kept here so that no comparison with the lobby has to read a whole match. */
     lobby: json().$type<LobbyFigures>(),
-    /** Large: leave it out of list reads. */
-    summary: jsonb().$type<GameSummary>().notNull(),
+    /** Large: leave it out of list reads. Not jsonb, whose numbers cost the database much to write out. */
+    summary: json().$type<GameSummary>().notNull(),
   },
   table => [
     primaryKey({name: 'games_key', columns: [table.userId, table.matchId]}),

@@ -6,7 +6,8 @@ import {coachings} from '../coach/tables';
 import {importFinished} from '../import/hooks';
 import {buildReports, RECHECK_MS} from './building';
 
-const USERS_PER_JOB = 200;
+/** They stay locked until the job ends, so their own requests wait for it. */
+const USERS_PER_JOB = 50;
 
 /** Each due user is claimed for a while, so that a long Monday run is not queued again every minute. */
 export async function startDueReports(ctx: Context): Promise<void> {

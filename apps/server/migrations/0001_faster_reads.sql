@@ -6,4 +6,5 @@ CREATE TABLE "stats_views" (
 	CONSTRAINT "stats_views_key" PRIMARY KEY("user_id","window_games")
 );
 --> statement-breakpoint
+ALTER TABLE "games" ALTER COLUMN "summary" SET DATA TYPE json;--> statement-breakpoint
 ALTER TABLE "stats_views" ADD CONSTRAINT "stats_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;
