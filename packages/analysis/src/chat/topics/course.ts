@@ -1,8 +1,8 @@
 import {chance, clock, score, sentences, whole} from '../../format';
-import {totalAt} from '../../match/samples';
-import {otherSide, teamOf} from '../../match/sides';
-import {at, maxBy, sumBy} from '../../numbers';
-import {lead} from '../../review/story/account';
+import {otherSide} from '../../match/sides';
+import {maxBy} from '../../numbers';
+import {killsOf} from '../../peers/metrics';
+import {lead, teamLeadAt} from '../../review/story/account';
 import type {ReplayView} from '../../study/playerView';
 import {
   fromReplay,
@@ -22,25 +22,21 @@ export function leadName({has}: Asking): string {
 /** The asker's team's lead, in what `leadName` says. */
 export function ownLeadAt(
   {has, me}: Asking,
-  {replay: {timeline}}: ReplayView,
+  {match, replay}: ReplayView,
   timeSec: number,
 ): number {
   const total = has('xp', 'level') ? 'xp' : 'gold';
-  const earned = (player: number): number =>
-    totalAt(at(timeline.players, player)[total], timeline.sampleTimes, timeSec);
-  return (
-    sumBy(teamOf(me.side), earned) - sumBy(teamOf(otherSide(me.side)), earned)
-  );
+  return teamLeadAt({match, replay, side: me.side}, timeSec, total);
 }
 
 function resultInWords({review: {result, durationSec}, me}: Asking): string {
-  const killsOf = (side: typeof me.side): number =>
-    sumBy(teamOf(side), player => at(me.match.players, player).kills);
+  const kills = killsOf(me.match, me.side);
+  const losses = killsOf(me.match, otherSide(me.side));
   const outcome =
     result === null
       ? 'This game was not scored. It ended'
       : `Your team ${result === 'win' ? 'won' : 'lost'}`;
-  return `${outcome} at ${clock(durationSec)}, with the kills ${score({kills: killsOf(me.side), losses: killsOf(otherSide(me.side))})}.`;
+  return `${outcome} at ${clock(durationSec)}, with the kills ${score({kills, losses})}.`;
 }
 
 function story(asking: Asking): Reply {

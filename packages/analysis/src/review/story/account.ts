@@ -79,8 +79,8 @@ export function eventsInWords(
     to.timeSec,
   ).filter(({kind}) => kind !== 'ancient');
   const [goldFrom, goldTo] = [
-    goldLeadAt(team, from.timeSec),
-    goldLeadAt(team, to.timeSec),
+    teamLeadAt(team, from.timeSec),
+    teamLeadAt(team, to.timeSec),
   ];
   return (
     sentences(
@@ -103,11 +103,12 @@ export function lead(gold: number): string {
     : `${whole(rounded)} ${gold > 0 ? 'ahead' : 'behind'}`;
 }
 
-export function goldLeadAt(
+export function teamLeadAt(
   {replay: {timeline}, side}: TeamView,
   timeSec: number,
+  total: 'gold' | 'xp' = 'gold',
 ): number {
   const earned = (player: number): number =>
-    totalAt(at(timeline.players, player).gold, timeline.sampleTimes, timeSec);
+    totalAt(at(timeline.players, player)[total], timeline.sampleTimes, timeSec);
   return sumBy(teamOf(side), earned) - sumBy(teamOf(otherSide(side)), earned);
 }

@@ -9,7 +9,7 @@ import {perTeam, type TeamView} from '../../study/replay';
 import {
   accountOf,
   eventsInWords,
-  goldLeadAt,
+  teamLeadAt,
   lead,
   swingInWords,
   type Account,
@@ -97,7 +97,7 @@ function leadUp(
   if (pace !== 'turn' || from.timeSec - levelSec < LONG_BEHIND_SEC) {
     return false;
   }
-  const goldLead = goldLeadAt(team, LANING_ENDS_SEC);
+  const goldLead = teamLeadAt(team, LANING_ENDS_SEC);
   return levelSec < LANING_ENDS_SEC && goldLead <= -LOST_LANES_GOLD
     ? `Your team came out of the lanes ${lead(goldLead)} in gold earned, and never got level.`
     : `Your team had been behind since ${clock(levelSec)}.`;
