@@ -1,6 +1,6 @@
 export * from './builds';
-export * from './chat';
 export * from './coach';
+export * from './findings';
 export * from './format';
 export * from './game';
 export * from './habits';

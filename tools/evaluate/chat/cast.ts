@@ -8,12 +8,12 @@ import {
   otherSide,
   sideOf,
   teamOf,
-  type ChatGame,
   type ConfirmedDeath,
   type Match,
   type MatchPlayer,
   type Timeline,
 } from '@gma/analysis';
+import type {ChatGame} from '@gma/chat';
 import type {Position, Side} from '@gma/contract';
 import {
   bigItem,

@@ -1,10 +1,5 @@
-import {
-  answerQuestion,
-  at,
-  reviewOf,
-  studyMatch,
-  type CoachAnswer,
-} from '@gma/analysis';
+import {at, reviewOf, studyMatch} from '@gma/analysis';
+import {answerQuestion, type CoachAnswer} from '@gma/chat';
 import type {Result} from '@gma/contract';
 import type {RealMatch} from '../../data/realMatches';
 import {castOf, filled, type Cast} from './cast';

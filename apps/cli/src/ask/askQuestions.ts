@@ -1,9 +1,5 @@
-import {
-  answerQuestion,
-  reviewOf,
-  studyMatch,
-  type ChatSubject,
-} from '@gma/analysis';
+import {reviewOf, studyMatch} from '@gma/analysis';
+import {answerQuestion, type ChatSubject} from '@gma/chat';
 import {QuestionText} from '@gma/contract';
 import {MatchFileError, readMatchFile} from '@gma/match-files';
 import {

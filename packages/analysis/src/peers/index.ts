@@ -9,6 +9,6 @@ export {comparisonsOf, NOTABLE_Z, type Standing} from './comparisons';
 export {ARCHON, peerContextsOf, type PeerContext} from './context';
 export {fitNorm, type Observation} from './fitNorm';
 export {impsOf} from './imp';
-export {kdaOf, METRICS, type MetricName} from './metrics';
+export {kdaOf, killsOf, METRICS, type MetricName} from './metrics';
 export {expectationOf, type Expectation, type Norm} from './norm';
 export {standingsOf, type Standings} from './standings';

@@ -1,8 +1,9 @@
-export {LANING_ENDS_SEC} from './lanes';
-export {
-  studyMatch,
-  summaryOf,
-  type GameSummary,
-  type MatchStudy,
-  type StudyOptions,
-} from './studyMatch';
+export * from './deathScenes';
+export * from './fights';
+export * from './fightShare';
+export * from './lanes';
+export * from './objectives';
+export * from './playerView';
+export * from './price';
+export * from './replay';
+export * from './studyMatch';

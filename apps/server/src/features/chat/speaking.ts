@@ -1,4 +1,4 @@
-import type {CoachAnswer} from '@gma/analysis';
+import type {CoachAnswer} from '@gma/chat';
 import {MAX_MESSAGE_LENGTH} from '@gma/contract';
 import {coachModelOf} from '../../core/coachModel';
 import {perServer, type Context} from '../../core/context';

@@ -1,4 +1,4 @@
-import type {ChatSubject} from '@gma/analysis';
+import type {ChatSubject} from '@gma/chat';
 import type {ChatMessage} from '@gma/contract';
 import {
   bigint,

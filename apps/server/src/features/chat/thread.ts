@@ -3,7 +3,7 @@ import {
   startersOf,
   type ChatGame,
   type CoachAnswer,
-} from '@gma/analysis';
+} from '@gma/chat';
 import {
   FREE_QUESTIONS_PER_REVIEW,
   type ChatThread,

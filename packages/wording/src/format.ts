@@ -1,0 +1,103 @@
+/** The game clock: `23:41`, or `-0:29` before the horn. */
+export function clock(timeSec: number): string {
+  const seconds = Math.abs(Math.round(timeSec));
+  const rest = seconds % 60;
+  return `${timeSec < 0 ? '-' : ''}${(seconds - rest) / 60}:${rest < 10 ? '0' : ''}${rest}`;
+}
+
+/** A whole number with thousands separators; `Intl` is several times slower. */
+export function whole(value: number): string {
+  const rounded = Math.round(value);
+  const digits = `${rounded + 0}`;
+  return Math.abs(rounded) < 1000
+    ? digits
+    : `${whole(Math.trunc(rounded / 1000))},${digits.slice(-3)}`;
+}
+
+export function percent(share: number): string {
+  return `${Math.round(100 * share)}%`;
+}
+
+/** A chance as a whole percentage that never claims certainty. */
+export function chance(p: number): string {
+  return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;
+}
+
+/** `1 death`, `3 deaths`. */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${whole(count)} ${Math.round(count) === 1 ? one : many}`;
+}
+
+/** `a`, `a and b`, `a, b and c`. */
+export function listed(parts: readonly string[], joiner = 'and'): string {
+  return parts.length < 2
+    ? parts.join('')
+    : `${parts.slice(0, -1).join(', ')} ${joiner} ${parts.at(-1)}`;
+}
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+const ORDINALS = [
+  'first',
+  'second',
+  'third',
+  'fourth',
+  'fifth',
+  'sixth',
+  'seventh',
+  'eighth',
+  'ninth',
+  'tenth',
+];
+
+export function ordinal(place: number): string {
+  return ORDINALS[place - 1] ?? `number ${place}`;
+}
+
+/** Kills for and against: `1-4`. */
+export function score({
+  kills,
+  losses,
+}: {
+  kills: number;
+  losses: number;
+}): string {
+  return `${kills}-${losses}`;
+}
+
+export const OUTCOME_VERBS = {won: 'won', lost: 'lost', even: 'drew'} as const;
+
+/** Joins the sentences that are there. */
+export function sentences(...parts: (string | false | null)[]): string {
+  let text = '';
+  for (const part of parts) {
+    if (part) {
+      text = text ? `${text} ${part}` : part;
+    }
+  }
+  return text;
+}
+
+const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five'];
+
+/** A small count as a word, for the start of a sentence or a count of heroes. */
+export function spelled(count: number): string {
+  return NUMBER_WORDS[count] ?? whole(count);
+}
+
+const MAX_TIMES_LISTED = 4;
+
+/** `at 12:10, 18:44 and 25:01`, shortened when there are many. */
+export function atTimes(moments: readonly number[]): string {
+  const times = moments.map(clock);
+  return times.length > MAX_TIMES_LISTED
+    ? `from ${times[0]} to ${times.at(-1)}`
+    : `at ${listed(times)}`;
+}
+
+/** `once`, `twice`, `3 times`. */
+export function times(count: number): string {
+  return ['once', 'twice'][count - 1] ?? `${count} times`;
+}
