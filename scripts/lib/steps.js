@@ -43,7 +43,6 @@ export const BUILD_CLI = buildStep(
     'apps/companion',
     'apps/server',
     'packages',
-    'tools/sample-matches',
     'scripts',
     'package.json',
   ],

@@ -1,5 +1,6 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {gunzipSync} from 'node:zlib';
 import {FeedDigest} from '@gma/contract';
 import fc from 'fast-check';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
@@ -30,9 +31,10 @@ async function listening() {
 
 describe.skipIf(!existsSync(SAMPLES))('real posts (need the real data)', () => {
   const posts = (name: string) => {
-    const text = readFileSync(join(SAMPLES, name), 'utf8');
-    return (name.endsWith('l') ? text.trim().split('\n') : [text]).map(each =>
-      JSON.parse(each),
+    const bytes = readFileSync(join(SAMPLES, name));
+    const text = String(name.endsWith('.gz') ? gunzipSync(bytes) : bytes);
+    return (name.includes('.jsonl') ? text.trim().split('\n') : [text]).map(
+      each => JSON.parse(each),
     );
   };
   const game = (name: string) => digestOf(posts(name)[0]).game;
