@@ -334,8 +334,8 @@ test('production has no free purchases, no store without settings, and a sandbox
       TERMS_URL: ' https://coach.example.test/terms/ ',
     },
   });
-  const {token, user} = await openSession(production.ctx, 1, null);
-  const player = {...clientOf(() => production.url, token), user};
+  const {token, userId} = await openSession(production.ctx, 1, null);
+  const player = {...clientOf(() => production.url, token), user: {id: userId}};
   const product = {plan: 'pro', period: 'monthly'};
   const {proof} = await (await newPlayer()).post('/local/purchases', product);
 

@@ -5,7 +5,7 @@ import {signedOut} from '../../core/http';
 import {SESSION_ENDED} from '../../core/http/sockets';
 import {userBeingDeleted} from '../auth/hooks';
 import {signInCodes, users} from '../auth/tables';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {follows} from '../friends/tables';
 
 /** pg-boss moves a job to the second when its process has died on every try. */

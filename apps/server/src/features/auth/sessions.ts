@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
-import type {Session} from '@gma/contract';
 import {eq, sql} from 'drizzle-orm';
 import {SECOND_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
@@ -9,13 +8,8 @@ import {SESSION_ENDED} from '../../core/http/sockets';
 import {hashOf, newSecret} from '../../core/secrets';
 import {userSignedIn} from './hooks';
 import {sessions, users} from './tables';
-import {
-  describeUser,
-  lockUsers,
-  readProfile,
-  setTimeZone,
-  shownName,
-} from './users';
+import {lockUsers} from './userLocks';
+import {readProfile, setTimeZone, shownName} from './users';
 
 /** A slow source must not hold up a sign-in: the first import reads the profile again. */
 const PROFILE_WAIT_MS = 3 * SECOND_MS;
@@ -49,7 +43,7 @@ export async function openSession(
   ctx: Context,
   accountId: number,
   timeZone: string | null,
-): Promise<Session> {
+): Promise<{token: string; userId: string}> {
   const profile = await Promise.race([
     readProfile(ctx, accountId, 'waiting'),
     sleep(PROFILE_WAIT_MS, {}, {ref: false}),
@@ -90,7 +84,7 @@ export async function openSession(
     await userSignedIn.run(ctx, tx, {user, sessionId});
     return user.id;
   });
-  return {token, user: await describeUser(ctx, userId)};
+  return {token, userId};
 }
 
 export async function closeSession(

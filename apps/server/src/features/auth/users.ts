@@ -1,66 +1,11 @@
-import type {User} from '@gma/contract';
-import {asc, eq, inArray, sql} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import moment from 'moment-timezone';
-import {perServer, type Context} from '../../core/context';
+import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
-import {ApiError, signedOut} from '../../core/http';
+import {ApiError} from '../../core/http';
 import type {Urgency} from '../../core/matchSource';
-import {quotaOf} from '../reviews/quota';
 import {timeZoneChanged} from './hooks';
 import {users, type UserRow} from './tables';
-
-/**
- * Makes changes to these users' records take turns, and holds off their deletion. Deleted users are
- * left out. No two transactions deadlock while all lock in one order: first, in one call, every user
- * whose records they change; then matches, by ID; then those records; then jobs.
- */
-export function lockUsers(tx: Tx, ids: string[]): Promise<UserRow[]> {
-  return tx
-    .select()
-    .from(users)
-    .where(inArray(users.id, ids))
-    .orderBy(asc(users.id))
-    .for('no key update');
-}
-
-/** `lockUsers` for the user behind a request. */
-export async function lockCaller(tx: Tx, id: string): Promise<UserRow> {
-  const [user] = await lockUsers(tx, [id]);
-  if (!user) {
-    throw signedOut();
-  }
-  return user;
-}
-
-const userQuery = perServer(({db}) =>
-  db
-    .select()
-    .from(users)
-    .where(eq(users.id, sql.placeholder('id')))
-    .prepare('user'),
-);
-
-export async function describeUser(ctx: Context, id: string): Promise<User> {
-  const [user] = await userQuery(ctx).execute({id});
-  if (!user) {
-    throw signedOut();
-  }
-  const quota = await quotaOf(ctx.db, id, ctx.clock.now());
-  return {
-    id,
-    playerId: String(user.accountId),
-    displayName: user.displayName,
-    avatarUrl: user.avatarUrl,
-    bracket: user.bracket,
-    plan: user.plan,
-    trialUsed: user.trialUsed,
-    reviewsUsedThisMonth: quota.used,
-    quotaResetAt: quota.resetAt.toISOString(),
-    createdAt: user.createdAt.toISOString(),
-    timeZone: user.timeZone,
-    simulated: user.simulated,
-  };
-}
 
 /** The columns that follow the public profile. Empty in an outage, which must not stop a sign-in or an import. */
 export async function readProfile(

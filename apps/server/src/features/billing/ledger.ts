@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {Context} from '../../core/context';
 import type {Db, Tx} from '../../core/database';
 import type {Standing} from '../../core/stores';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {grantPlan} from './entitlement';
 import {
   subscriptions,

@@ -14,7 +14,7 @@ import {and, desc, eq, lt, not, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {ApiError, notFound, type Caller} from '../../core/http';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {isGame} from '../matches/queries';
 import {prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';

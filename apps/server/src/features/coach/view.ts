@@ -5,7 +5,7 @@ import {eq, inArray, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {UserRow} from '../auth/tables';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {goalLivesOf} from '../goals/queries';
 import {studySettings} from '../matches/study';
 import {latestGames} from './coachGames';

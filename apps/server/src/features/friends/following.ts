@@ -4,7 +4,7 @@ import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {ApiError, notFound, type Caller} from '../../core/http';
 import {users, type UserRow} from '../auth/tables';
-import {lockCaller} from '../auth/users';
+import {holdUser, lockCaller} from '../auth/userLocks';
 import {imports} from '../import/tables';
 import {friendBeingRemoved} from './hooks';
 import {follows} from './tables';
@@ -42,11 +42,7 @@ export async function follow(
   }
   return ctx.db.transaction(async tx => {
     await lockCaller(tx, caller.id);
-    const [friend] = await tx
-      .select({id: users.id, name: users.displayName})
-      .from(users)
-      .where(eq(users.accountId, accountId))
-      .for('key share');
+    const friend = await holdUser(tx, accountId);
     if (!friend) {
       throw new ApiError(
         404,
@@ -58,7 +54,7 @@ export async function follow(
       throw new ApiError(
         409,
         'already_followed',
-        `You already follow ${friend.name}.`,
+        `You already follow ${friend.displayName}.`,
       );
     }
     const isPrivate = and(

@@ -5,7 +5,7 @@ import {eq} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {ApiError, badRequest, notFound} from '../../core/http';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {latestGames} from '../coach/coachGames';
 import {outdateViews} from '../coach/view';
 import {judged, openGoalsOf} from './progress';

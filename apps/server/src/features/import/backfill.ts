@@ -3,7 +3,7 @@ import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {isDue, type Job} from '../../core/jobs';
 import {users} from '../auth/tables';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {importFinished} from './hooks';
 import {importGames} from './importGames';
 import {noteOutage} from './noteOutage';

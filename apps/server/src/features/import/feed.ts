@@ -4,7 +4,7 @@ import type {Context} from '../../core/context';
 import {isDue, type Job} from '../../core/jobs';
 import type {FeedPage} from '../../core/matchSource';
 import {users} from '../auth/tables';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {requestLook} from './looks';
 import {pollPlan} from './pollPlan';
 import {storeMatches} from './storeMatches';

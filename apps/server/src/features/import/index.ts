@@ -1,7 +1,7 @@
 import {ImportStatus} from '@gma/contract';
 import {MINUTE_MS} from '../../core/clock';
 import type {Feature} from '../../core/feature';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {backfill, resumeBackfills} from './backfill';
 import {followFeed, readFeed} from './feed';
 import {look, poll, requestLook, startDuePolls} from './looks';

@@ -2,7 +2,7 @@ import {and, eq, inArray} from 'drizzle-orm';
 import {DAY_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {HistoryEntry} from '../../core/matchSource';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import type {Importer} from './storeMatches';
 import {setAsideGames} from './tables';
 

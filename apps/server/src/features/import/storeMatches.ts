@@ -5,7 +5,7 @@ import {HOUR_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {users, type UserRow} from '../auth/tables';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {follows} from '../friends/tables';
 import {accountsIn, prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';

@@ -3,7 +3,7 @@ import {MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {isDue} from '../../core/jobs';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {requestLook} from '../import/looks';
 import {games} from '../matches/tables';
 import {awaitedMatches} from './tables';

@@ -6,7 +6,7 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {ApiError} from '../../core/http';
 import {hashOf, newSecret} from '../../core/secrets';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {countGuess} from './guesses';
 import {announceChange} from './news';
 import {findSession, NO_CHOICES, requireUltimate, unpair} from './sessions';

@@ -3,8 +3,8 @@ import {eq} from 'drizzle-orm';
 import type {Topic} from '../../core/bus';
 import type {Feature} from '../../core/feature';
 import {badRequest, PUBLIC} from '../../core/http';
+import {describeUser} from '../account/describeUser';
 import {users} from '../auth/tables';
-import {describeUser} from '../auth/users';
 import {signInRoutes} from './signInRoutes';
 
 /** The clock's offset, for other processes on the same database. */

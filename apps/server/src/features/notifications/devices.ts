@@ -3,7 +3,7 @@ import {perServer, type Context} from '../../core/context';
 import {signedOut, type Caller} from '../../core/http';
 import {choosePushGateway} from '../../core/push';
 import {sessions} from '../auth/tables';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {devices} from './tables';
 
 export const push = perServer(({config}) => ({

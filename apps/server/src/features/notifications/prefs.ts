@@ -7,7 +7,7 @@ import {
 import {and, eq, inArray} from 'drizzle-orm';
 import moment from 'moment-timezone';
 import type {Db} from '../../core/database';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {pushPrefs} from './tables';
 
 const QUIET_FROM_HOUR = 23;

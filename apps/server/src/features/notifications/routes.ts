@@ -11,7 +11,7 @@ import {and, eq, inArray} from 'drizzle-orm';
 import {HOUR_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {ApiError, type Api} from '../../core/http';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {forgetDevice, registerDevice} from './devices';
 import {readInbox} from './inbox';
 import {notify} from './notify';

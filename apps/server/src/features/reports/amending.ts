@@ -3,7 +3,7 @@ import {and, eq} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {Job} from '../../core/jobs';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {gamesAround} from '../coach/coachGames';
 import {goalLivesOf} from '../goals/queries';
 import {gamesImported, timelineArrived} from '../import/hooks';

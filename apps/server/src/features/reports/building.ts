@@ -6,7 +6,7 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {Job} from '../../core/jobs';
 import type {UserRow} from '../auth/tables';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {gamesAround} from '../coach/coachGames';
 import {coachings, type CoachingRow} from '../coach/tables';
 import {openWeekAt, reportDueAt} from '../coach/weeks';

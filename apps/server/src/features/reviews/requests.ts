@@ -5,7 +5,7 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {ApiError, notFound} from '../../core/http';
 import type {UserRow} from '../auth/tables';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {gamesImported} from '../import/hooks';
 import {checkReplay} from '../import/replays';
 import {isGame} from '../matches/queries';

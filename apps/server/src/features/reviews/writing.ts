@@ -6,7 +6,7 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {isDue, type Job} from '../../core/jobs';
 import type {UserRow} from '../auth/tables';
-import {lockUsers} from '../auth/users';
+import {lockUsers} from '../auth/userLocks';
 import {timelineArrived} from '../import/hooks';
 import {summariesBefore} from '../matches/queries';
 import {prepareStudies} from '../matches/study';

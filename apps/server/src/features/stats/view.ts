@@ -4,7 +4,7 @@ import {and, eq, inArray, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {Caller} from '../../core/http';
-import {lockCaller} from '../auth/users';
+import {lockCaller} from '../auth/userLocks';
 import {gamesImported, timelineArrived} from '../import/hooks';
 import {NEWEST_FIRST, ROW_COLUMNS} from '../matches/queries';
 import {studySettings} from '../matches/study';
