@@ -1,1 +1,3 @@
 export * from './format';
+export * from './names';
+export * from './review';

@@ -1,6 +1,7 @@
 import {at, reviewOf, studyMatch} from '@gma/analysis';
 import {answerQuestion, type CoachAnswer} from '@gma/chat';
 import type {Result} from '@gma/contract';
+import {sayReview} from '@gma/wording';
 import type {RealMatch} from '../../data/realMatches';
 import {castOf, filled, type Cast} from './cast';
 import {OF_ANY_GAME} from './expectations';
@@ -46,7 +47,7 @@ function castsIn(real: RealMatch[], results: Result[]): Cast[] {
     const result = results[casts.length % results.length];
     const cast = match.players
       .map((_, player) =>
-        castOf({study, player, review: reviewOf(study, player, [])}),
+        castOf({study, player, review: sayReview(reviewOf(study, player, []))}),
       )
       .find(
         each =>

@@ -1,4 +1,5 @@
 import {clock, reviewOf, sumBy, teamOf} from '@gma/analysis';
+import {sayReview} from '@gma/wording';
 import type {Cast} from './cast';
 
 /** Smaller counts occur somewhere in every match, so only the expected facts can check them. */
@@ -17,7 +18,7 @@ export function unsupportedIn({
   const {timeline, deaths = []} = logs ?? {};
   const sampleTimes = timeline?.sampleTimes ?? [];
   const reviews = match.players.map((_, player) => ({
-    ...reviewOf(study, player, []),
+    ...sayReview(reviewOf(study, player, [])),
     winProbability: [],
   }));
   const plain = (text: string): string[] =>

@@ -1,4 +1,5 @@
 import {reviewOf, studyMatch} from '@gma/analysis';
+import {sayReview} from '@gma/wording';
 import type {RealMatch} from '../../data/realMatches';
 import {faultsOf} from './faults';
 
@@ -20,7 +21,7 @@ export function evaluateReview(real: RealMatch[]): boolean {
       if (line.heroId === 0) {
         return [];
       }
-      const review = reviewOf(study, player, []);
+      const review = sayReview(reviewOf(study, player, []));
       for (const fault of faultsOf(review, match, player)) {
         faults.set(fault, [
           ...(faults.get(fault) ?? []),

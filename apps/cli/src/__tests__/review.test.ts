@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import {heroName, readMatch, reviewOf, SLOTS, studyMatch} from '@gma/analysis';
 import {ReviewContent} from '@gma/contract';
 import {sampleHistory, samplePayload} from '@gma/sample-matches';
+import {sayReview} from '@gma/wording';
 import {describe, expect, it} from 'vitest';
 import {ROOT, useGma} from './support';
 
@@ -60,7 +61,8 @@ describe.concurrent('gma review', () => {
     const {stdout} = await run('review', 'game.json', '--all', '--json');
     expect(stdout).toBe(
       SLOTS.map(
-        (_, player) => `${JSON.stringify(reviewOf(study, player, []))}\n`,
+        (_, player) =>
+          `${JSON.stringify(sayReview(reviewOf(study, player, [])))}\n`,
       ).join(''),
     );
   });

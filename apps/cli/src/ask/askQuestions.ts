@@ -2,6 +2,7 @@ import {reviewOf, studyMatch} from '@gma/analysis';
 import {answerQuestion, type ChatSubject} from '@gma/chat';
 import {QuestionText} from '@gma/contract';
 import {MatchFileError, readMatchFile} from '@gma/match-files';
+import {sayReview} from '@gma/wording';
 import {
   absenceFrom,
   selectedIn,
@@ -27,7 +28,7 @@ export async function askQuestions(
     throw new MatchFileError(path, absenceFrom(match, selection));
   }
   const study = studyMatch(match);
-  const game = {study, player, review: reviewOf(study, player, [])};
+  const game = {study, player, review: sayReview(reviewOf(study, player, []))};
   let subject: ChatSubject | null = null;
   for (const [index, question] of questions.entries()) {
     const {data, error} = QuestionText.safeParse(question);

@@ -2,6 +2,7 @@ import {existsSync, statSync} from 'node:fs';
 import {reviewOf, studyMatch} from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
 import {listMatchFiles, MatchFileError, readMatchFile} from '@gma/match-files';
+import {sayReview} from '@gma/wording';
 import {print, reportFailure} from '../terminal';
 import {startProgress} from './progress';
 import {reviewText} from './reviewText';
@@ -83,7 +84,7 @@ function reviewsIn(file: MatchFile, selection: Selection): ReviewContent[] {
   const players = selectedIn(match, selection);
   if (players.length > 0) {
     const study = studyMatch(match);
-    return players.map(player => reviewOf(study, player, []));
+    return players.map(player => sayReview(reviewOf(study, player, [])));
   }
   if (file.isListed && selection.searchesFolders) {
     return [];

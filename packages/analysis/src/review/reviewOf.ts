@@ -7,54 +7,70 @@ import type {GameSummary, MatchStudy} from '../study/studyMatch';
 import {buildNotesOf} from './buildNotes';
 import {caveatsOf} from './caveats';
 import {fightNotesOf} from './fightNotes';
-import {chooseHabit} from './habitPlan';
+import {criticisedKinds, habitFactsOf, type HabitFacts} from './habitFacts';
+import {viewpointOf, type Viewpoint} from '../study/viewpoint';
 import {laneNotesOf} from './laneNotes';
-import {leaksOf} from './leaks';
 import {mistakesOf} from './mistakes';
 import {storyOf} from './story';
 import {strengthsOf} from './strengths';
 import {verdictOf} from './verdict';
+
+type NoteField =
+  'buildChecks' | 'buildNotes' | 'lane' | 'laneNotes' | 'fights' | 'fightNotes';
+
+/** All that a review says, as plain JSON. */
+export interface ReviewFacts {
+  you: Viewpoint;
+  habits: HabitFacts;
+  head: Omit<
+    ReviewContent,
+    NoteField | 'leaks' | 'habitKind' | 'habitPlan' | 'habit'
+  >;
+  notes: Pick<ReviewContent, NoteField>;
+}
 
 /** `earlierGames` are the player's last few before this one, newest first. */
 export function reviewOf(
   study: MatchStudy,
   player: number,
   earlierGames: readonly GameSummary[],
-): ReviewContent {
+): ReviewFacts {
   const view = at(study.views, player);
   const {match, line} = view;
   // With no experience at all, the player never left the fountain.
   const mistakes = view.replay && line.xpm > 0 ? mistakesOf(view) : [];
-  const habits = at(study.habits, player);
-  const chosen = chooseHabit(view, habits, earlierGames);
-  const leaks = leaksOf(view, habits, chosen.habitKind);
+  const habits = habitFactsOf(view, at(study.habits, player), earlierGames);
   const strengths = strengthsOf(
     view,
     mistakes.map(mistake => mistake.timeSec),
-    [chosen.habitKind, ...leaks.map(leak => leak.kind)],
+    criticisedKinds(habits),
   );
   return {
-    matchId: match.id,
-    slot: line.slot,
-    heroId: line.heroId,
-    heroName: heroOf(view, player),
-    position: view.position,
-    imp: at(study.imps, player),
-    result: resultOf(match, player),
-    durationSec: match.durationSec,
-    depth: view.replay ? 'full' : 'scoreboard',
-    verdict: verdictOf(view),
-    caveats: caveatsOf(view),
-    winProbability: study.curveOf(view.side),
-    mistakes,
-    strengths,
-    positives: strengths.map(standalone),
-    ...storyOf(view, mistakes),
-    leaks,
-    ...chosen,
-    ...buildNotesOf(view),
-    ...laneNotesOf(view),
-    ...fightNotesOf(view),
+    you: viewpointOf(view),
+    habits,
+    head: {
+      matchId: match.id,
+      slot: line.slot,
+      heroId: line.heroId,
+      heroName: heroOf(view, player),
+      position: view.position,
+      imp: at(study.imps, player),
+      result: resultOf(match, player),
+      durationSec: match.durationSec,
+      depth: view.replay ? 'full' : 'scoreboard',
+      verdict: verdictOf(view),
+      caveats: caveatsOf(view),
+      winProbability: study.curveOf(view.side),
+      mistakes,
+      strengths,
+      positives: strengths.map(standalone),
+      ...storyOf(view, mistakes),
+    },
+    notes: {
+      ...buildNotesOf(view),
+      ...laneNotesOf(view),
+      ...fightNotesOf(view),
+    },
   };
 }
 

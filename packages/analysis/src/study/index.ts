@@ -7,3 +7,4 @@ export * from './playerView';
 export * from './price';
 export * from './replay';
 export * from './studyMatch';
+export * from './viewpoint';

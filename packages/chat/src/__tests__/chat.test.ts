@@ -1,5 +1,6 @@
 import {HEROES, heroName, reviewOf, studyMatch} from '@gma/analysis';
 import {sampleHistory, sampleMatch} from '@gma/sample-matches';
+import {sayReview} from '@gma/wording';
 import {clock, whole} from '@gma/wording';
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
@@ -11,7 +12,7 @@ const matches = sampleHistory(1001, Date.UTC(2026, 2, 11) / 1000)
   .map(({matchId}) => sampleMatch(matchId));
 const gameOf = (match, player) => {
   const study = studyMatch(match);
-  return {study, player, review: reviewOf(study, player, [])};
+  return {study, player, review: sayReview(reviewOf(study, player, []))};
 };
 const games = matches.flatMap(match =>
   [0, 4, 7].map(player => gameOf(match, player)),

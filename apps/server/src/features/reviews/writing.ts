@@ -1,5 +1,6 @@
 import {reviewOf} from '@gma/analysis';
 import {ReviewContent} from '@gma/contract';
+import {sayReview} from '@gma/wording';
 import {and, eq, inArray} from 'drizzle-orm';
 import {MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
@@ -118,7 +119,7 @@ async function write(
   const earlier = await summariesBefore(tx, game, EARLIER_GAMES);
   // What the app could not show must fail here, where it costs no quota.
   const content = ReviewContent.parse(
-    reviewOf(study(match), game.player, earlier),
+    sayReview(reviewOf(study(match), game.player, earlier)),
   );
   await tx
     .update(reviews)

@@ -3,6 +3,7 @@ import {
   sampleHistory,
   SAMPLE_PLAYERS,
 } from '@gma/sample-matches';
+import {sayReview} from '@gma/wording';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {readMatch, reviewOf, studyMatch, summaryOf} from '../..';
@@ -18,7 +19,7 @@ const allFaults = match => {
   return match.players.flatMap((line, player) =>
     line.heroId === 0
       ? []
-      : faultsOf(reviewOf(study, player, []), match, player).map(
+      : faultsOf(sayReview(reviewOf(study, player, [])), match, player).map(
           fault => `${match.id}/${line.slot}: not true that it ${fault}`,
         ),
   );

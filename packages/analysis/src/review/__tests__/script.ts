@@ -1,3 +1,4 @@
+import {sayReview} from '@gma/wording';
 import {heroById, readMatch, reviewOf, SLOTS, studyMatch} from '../..';
 
 // Juggernaut, Lina, Axe, Rubick, Lion against Sven, Puck, Tidehunter, Pudge, Lich.
@@ -106,7 +107,8 @@ export function script({minutes = 40, heroes = HEROES} = {}) {
       return game;
     },
     study: () => studyMatch(readMatch(payload)),
-    review: (player, earlier = []) => reviewOf(game.study(), player, earlier),
+    review: (player, earlier = []) =>
+      sayReview(reviewOf(game.study(), player, earlier)),
   };
   return game;
 }

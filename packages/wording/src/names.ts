@@ -1,0 +1,25 @@
+import {
+  at,
+  bracketName,
+  heroName,
+  type PeerGroup,
+  type Viewpoint,
+} from '@gma/analysis';
+
+/** The name of the hero that a player played. */
+export function heroAt({heroIds}: Viewpoint, player: number): string {
+  return heroName(at(heroIds, player));
+}
+
+export function heroesAt(you: Viewpoint, players: readonly number[]): string[] {
+  return players.map(player => heroAt(you, player));
+}
+
+/** `an Archon Lion in a game like this`. */
+export function sayPeers({heroId, bracket}: PeerGroup): string {
+  if (bracket === null) {
+    return `${heroName(heroId)} in a lobby like this`;
+  }
+  const medal = bracketName(bracket);
+  return `${/^[AI]/.test(medal) ? 'an' : 'a'} ${medal} ${heroName(heroId)} in a game like this`;
+}

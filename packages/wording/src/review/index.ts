@@ -1,0 +1,1 @@
+export {sayReview} from './sayReview';
