@@ -97,7 +97,7 @@ export default typescript.config(
   forbid(
     ['apps/mobile/src/shared/**'],
     'Shared parts never import a feature.',
-    [...BACKEND, '@features/*', '**/features/**'],
+    [...BACKEND, '@features/*', '**/features/**', '@navigation/*'],
   ),
   forbid(
     ['apps/mobile/src/core/**'],

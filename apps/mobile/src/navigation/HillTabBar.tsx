@@ -7,7 +7,7 @@ import {AppText, Glyph, Touchable, type GlyphName} from '@shared/components';
 import {colors} from '@shared/constants';
 import {useReducedMotion} from '@shared/hooks/useReducedMotion';
 import {COMMON} from '@shared/strings';
-import type {TabParams} from './routes';
+import type {TabParams} from '@shared/routes';
 
 const ICONS: Record<keyof TabParams, GlyphName> = {
   Matches: 'sword-cross',

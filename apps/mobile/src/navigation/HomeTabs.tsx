@@ -10,7 +10,7 @@ import {MatchesScreen} from '@features/matches/screens/MatchesScreen';
 import {MetaScreen} from '@features/meta/screens/MetaScreen';
 import {StatsScreen} from '@features/stats/screens/StatsScreen';
 import {HillTabBar} from './HillTabBar';
-import type {TabParams} from './routes';
+import type {TabParams} from '@shared/routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

@@ -22,7 +22,7 @@ import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
 import {Spinner} from '@shared/components';
 import {colors} from '@shared/constants';
 import {HomeTabs} from './HomeTabs';
-import {navigationRef, type StackParams} from './routes';
+import {navigationRef, type StackParams} from '@shared/routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 

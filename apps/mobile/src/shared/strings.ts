@@ -31,6 +31,7 @@ const strings = {
   settings: 'Settings',
   inbox: 'Inbox',
   inboxUnread: 'Inbox, {{unread}} unread',
+  simulated: 'Simulated matches',
   unknownHero: 'Unknown hero',
   result: {win: 'Win', loss: 'Loss'},
   queue: {

@@ -14,7 +14,7 @@ import {androidAdapter} from '@core/push/adapters/android';
 import {createPushService} from '@core/push/createPushService';
 import {beginSession, endSession} from '@core/session';
 import {NotificationHost} from '@features/notifications/components/NotificationHost';
-import {navigationRef} from '@navigation/routes';
+import {navigationRef} from '@shared/routes';
 import {meQuery} from '@shared/queries/me';
 
 jest.mock('@core/socket', () => ({openSocket: () => () => {}}));

@@ -4,7 +4,6 @@ const strings = {
   title: 'Matches',
   refresh: 'Check for new matches',
   search: 'Search by hero or match ID',
-  simulated: 'Simulated matches',
   shortPosition: 'Pos {{position}}',
   today: 'Today',
   yesterday: 'Yesterday',

@@ -35,6 +35,7 @@ export * from './RowGroup';
 export * from './SearchField';
 export * from './Section';
 export * from './Sheet';
+export * from './SimulatedLabel';
 export * from './TextField';
 export * from './Timeline';
 export * from './Touchable';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScreenProps} from '@navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {PageFrame, QueryState} from '@shared/components';
 import {Composer} from '../components/Composer';
 import {Conversation} from '../components/Conversation';

@@ -3,11 +3,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemTimeline} from '@features/matches/components/ItemTimeline';
 import {MatchSummary} from '@features/matches/components/MatchSummary';
-import {SimulatedLabel} from '@features/matches/components/SimulatedLabel';
 import {SkillOrder} from '@features/matches/components/SkillOrder';
 import {TeamScoreboard} from '@features/matches/components/TeamScoreboard';
-import type {ScreenProps} from '@navigation/routes';
-import {PageFrame, PageScroll, QueryState} from '@shared/components';
+import type {ScreenProps} from '@shared/routes';
+import {
+  PageFrame,
+  PageScroll,
+  QueryState,
+  SimulatedLabel,
+} from '@shared/components';
 import {useFriendGame} from '../queries/friends';
 import {FRIENDS} from '../strings';
 

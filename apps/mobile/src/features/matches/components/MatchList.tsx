@@ -14,6 +14,7 @@ import {
   OnlineOnly,
   Row,
   SearchField,
+  SimulatedLabel,
   Spinner,
 } from '@shared/components';
 import {space} from '@shared/constants';
@@ -24,7 +25,6 @@ import {FilterChips} from './FilterChips';
 import {ImportNotices} from './ImportNotices';
 import {ImportProgress} from './ImportProgress';
 import {MatchListRow} from './MatchListRow';
-import {SimulatedLabel} from './SimulatedLabel';
 
 /** A few new games arrive too soon to need a progress card. */
 const LONG_IMPORT_GAMES = 5;

@@ -1,12 +1,7 @@
 import {MatchDetail} from '@gma/contract';
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {request} from '@core/api';
-
-export const matchDetailKey = (matchId: number): unknown[] => [
-  'matches',
-  'detail',
-  matchId,
-];
+import {matchDetailKey} from '@shared/queries/keys';
 
 export function useMatchDetail(matchId: number): UseQueryResult<MatchDetail> {
   return useQuery({

@@ -2,11 +2,15 @@ import {Side} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ReviewOffer} from '@features/review/components/ReviewOffer';
-import type {ScreenProps} from '@navigation/routes';
-import {PageFrame, PageScroll, QueryState} from '@shared/components';
+import type {ScreenProps} from '@shared/routes';
+import {
+  PageFrame,
+  PageScroll,
+  QueryState,
+  SimulatedLabel,
+} from '@shared/components';
 import {ItemTimeline} from '../components/ItemTimeline';
 import {MatchSummary} from '../components/MatchSummary';
-import {SimulatedLabel} from '../components/SimulatedLabel';
 import {SkillOrder} from '../components/SkillOrder';
 import {TeamScoreboard} from '../components/TeamScoreboard';
 import {useMatchDetail} from '../queries/matchDetail';

@@ -3,7 +3,7 @@ import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {request} from '@core/api';
-import type {ScreenProps} from '@navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {
   ArtTile,
   ListRow,

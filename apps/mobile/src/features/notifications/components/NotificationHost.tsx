@@ -1,7 +1,7 @@
 import {useIsMutating} from '@tanstack/react-query';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {REVIEW_REQUEST} from '@features/review/queries/review';
 import {Column} from '@shared/components';
+import {REVIEW_REQUEST} from '@shared/queries/keys';
 import {useCurrentRoute} from '../hooks/useCurrentRoute';
 import {useDelivery} from '../hooks/useDelivery';
 import {useNews} from '../hooks/useNews';

@@ -1,6 +1,6 @@
 import type {Route} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {navigationRef} from '@navigation/routes';
+import {navigationRef} from '@shared/routes';
 
 /** The screen in view, for a part that lives outside the navigator. */
 export function useCurrentRoute(): Route<string> | undefined {

@@ -3,12 +3,12 @@ import {useEffect} from 'react';
 import {push} from '@core/push';
 import {currentToken} from '@core/session';
 import {usePushPermission} from '../queries/settings';
-import {useFeedConnected} from '../services/feedStatus';
+import {useSocketConnected} from '../services/socketStatus';
 
 /** Keeps delivery to the closed app in step with the permission and the session. */
 export function useDelivery(): void {
   const permission = usePushPermission();
-  const isConnected = useFeedConnected();
+  const isConnected = useSocketConnected();
 
   // Each reconnect repeats it, which makes good a failure.
   useEffect(() => {

@@ -6,7 +6,7 @@ import {queryClient, readEverythingAgain} from '@core/api';
 import {push, type PushMessage} from '@core/push';
 import {meQuery} from '@shared/queries/me';
 import {useMarkRead} from '../queries/reading';
-import {openFeed} from '../services/feed';
+import {watchUpdates} from '../services/updates';
 import {openTarget} from '../services/targets';
 import {NOTIFICATIONS} from '../strings';
 
@@ -24,7 +24,7 @@ export function useNews(): [News | null, () => void] {
 
   useEffect(
     () =>
-      openFeed(reviewId =>
+      watchUpdates(reviewId =>
         setNews({
           title: t('reviewFailed.title'),
           body: t('reviewFailed.body'),

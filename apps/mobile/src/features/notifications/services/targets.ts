@@ -2,7 +2,7 @@ import type {NotificationTarget} from '@gma/contract';
 import {StackActions, type Route} from '@react-navigation/native';
 import isMatch from 'lodash/isMatch';
 import {readAgain} from '@core/api';
-import {navigationRef, type StackParams} from '@navigation/routes';
+import {navigationRef, type StackParams} from '@shared/routes';
 
 /** A target's other fields are its screen's parameters. */
 const SCREENS = {

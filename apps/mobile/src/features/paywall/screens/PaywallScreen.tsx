@@ -4,7 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {billingFor, entitlementQuery} from '@core/billing';
-import type {ScreenProps} from '@navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {
   AppText,
   Callout,

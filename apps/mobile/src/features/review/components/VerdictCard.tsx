@@ -1,8 +1,14 @@
 import type {ReviewContent} from '@gma/contract';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SimulatedLabel} from '@features/matches/components/SimulatedLabel';
-import {AppText, Card, GameHeading, Glyph, Row} from '@shared/components';
+import {
+  AppText,
+  Card,
+  GameHeading,
+  Glyph,
+  Row,
+  SimulatedLabel,
+} from '@shared/components';
 import {COMMON} from '@shared/strings';
 import {dotted, gameClock, signed} from '@shared/utils/format';
 import {REVIEW} from '../strings';

@@ -6,20 +6,16 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {queryClient, request} from '@core/api';
-import {matchDetailKey} from '@features/matches/queries/matchDetail';
-import {useFeedConnected} from '@features/notifications/services/feedStatus';
+import {useSocketConnected} from '@features/notifications/services/socketStatus';
+import {matchDetailKey, REVIEW_REQUEST, reviewKey} from '@shared/queries/keys';
 import {meQuery} from '@shared/queries/me';
 
 const ANALYSIS_POLL_MS = 700;
 const REPLAY_POLL_MS = 15_000;
 
-export const REVIEW_REQUEST = {mutationKey: ['reviews', 'request']};
-
-export const reviewKey = (reviewId: string): unknown[] => ['reviews', reviewId];
-
 /** The socket says when a pending review is done. Only without it is there any polling. */
 export function useReview(reviewId: string): UseQueryResult<Review> {
-  const isConnected = useFeedConnected();
+  const isConnected = useSocketConnected();
   return useQuery({
     queryKey: reviewKey(reviewId),
     queryFn: async () =>

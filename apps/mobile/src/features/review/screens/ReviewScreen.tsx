@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AskCoachButton} from '@features/chat/components/AskCoachButton';
 import {PermissionPrompt} from '@features/notifications/components/PermissionPrompt';
-import type {ScreenProps} from '@navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {IconButton, PageFrame, QueryState} from '@shared/components';
 import {ReviewBody} from '../components/ReviewBody';
 import {UnfinishedBody} from '../components/UnfinishedBody';

@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import {request} from '@core/api';
 import {useStoredState} from '@core/storage';
-import {SimulatedLabel} from '@features/matches/components/SimulatedLabel';
 import {
   Chip,
   ChipBar,
@@ -14,6 +13,7 @@ import {
   PageFrame,
   PageScroll,
   QueryState,
+  SimulatedLabel,
 } from '@shared/components';
 import {BestHeroes} from '../components/BestHeroes';
 import {FormChart} from '../components/FormChart';

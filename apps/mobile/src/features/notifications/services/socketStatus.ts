@@ -3,7 +3,7 @@ import {useSyncExternalStore} from 'react';
 let isConnected = false;
 const listeners = new Set<() => void>();
 
-export function setFeedConnected(value: boolean): void {
+export function setSocketConnected(value: boolean): void {
   isConnected = value;
   listeners.forEach(listener => listener());
 }
@@ -14,6 +14,6 @@ function subscribe(listener: () => void): () => void {
 }
 
 /** While true the backend tells the app of changes, so nothing needs to poll. */
-export function useFeedConnected(): boolean {
+export function useSocketConnected(): boolean {
   return useSyncExternalStore(subscribe, () => isConnected);
 }

@@ -3,14 +3,13 @@ import noop from 'lodash/noop';
 import {readAgain, readEverythingAgain} from '@core/api';
 import {push} from '@core/push';
 import {openSocket} from '@core/socket';
-import {matchDetailKey} from '@features/matches/queries/matchDetail';
-import {reviewKey} from '@features/review/queries/review';
 import {inboxQuery} from '@shared/queries/inbox';
+import {matchDetailKey, reviewKey} from '@shared/queries/keys';
 import {meQuery} from '@shared/queries/me';
-import {setFeedConnected} from './feedStatus';
+import {setSocketConnected} from './socketStatus';
 
 /** Keeps the open app up to date with the backend. Returns how to stop. */
-export function openFeed(
+export function watchUpdates(
   onReviewFailed: (reviewId: string) => void,
 ): () => void {
   let isFirstConnection = true;
@@ -20,7 +19,7 @@ export function openFeed(
       case 'connected': {
         const isLaunch = isFirstConnection;
         isFirstConnection = false;
-        setFeedConnected(true);
+        setSocketConnected(true);
         if (isLaunch) {
           // The screens have only just read their data, and the badge tells of what came while the app was closed.
           readAgain(inboxQuery.queryKey);
@@ -53,10 +52,10 @@ export function openFeed(
     frames: NotificationFrame,
     // An alert that the system would not show is still in the inbox.
     onFrame: frame => void handle(frame).catch(noop),
-    onDown: () => setFeedConnected(false),
+    onDown: () => setSocketConnected(false),
   });
   return () => {
     close();
-    setFeedConnected(false);
+    setSocketConnected(false);
   };
 }

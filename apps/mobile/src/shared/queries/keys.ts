@@ -1,0 +1,11 @@
+// Keys that one feature reads under and another marks as outdated.
+
+export const matchDetailKey = (matchId: number): unknown[] => [
+  'matches',
+  'detail',
+  matchId,
+];
+
+export const reviewKey = (reviewId: string): unknown[] => ['reviews', reviewId];
+
+export const REVIEW_REQUEST = {mutationKey: ['reviews', 'request']};
