@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import type {ServerOptions} from '@gma/server';
 
 const PROGRAM = `
-  const {startServer} = await import(${JSON.stringify(new URL('../../apps/server/src/index.ts', import.meta.url))});
+  const {startServer} = await import('@gma/server');
   process.on('disconnect', () => process.exit());
   process.send((await startServer(JSON.parse(process.argv[1]))).url);`;
 

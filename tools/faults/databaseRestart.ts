@@ -1,6 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {GoalList} from '@gma/contract';
-import {DAY_MS} from '../../apps/server/src/core/clock';
+import {DAY_MS} from '@gma/server/clock';
 import {Refusal} from '../client';
 import {withArena, type Arena} from './arena';
 import {forAll, until} from './pacing';

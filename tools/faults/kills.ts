@@ -1,6 +1,6 @@
 import {sumBy} from '@gma/analysis';
 import {MatchPage, ReportList, type WeeklyReport} from '@gma/contract';
-import {DAY_MS} from '../../apps/server/src/core/clock';
+import {DAY_MS} from '@gma/server/clock';
 import {withArena, type Arena, type DatabaseKind} from './arena';
 import {forAll, until} from './pacing';
 import {

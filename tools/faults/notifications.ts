@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Inbox} from '@gma/contract';
-import {DAY_MS} from '../../apps/server/src/core/clock';
+import {DAY_MS} from '@gma/server/clock';
 import {
   startApnsStandIn,
   wasDelivered,

@@ -7,7 +7,7 @@ import {
   User,
   type NotificationKind,
 } from '@gma/contract';
-import {HOUR_MS} from '../../apps/server/src/core/clock';
+import {HOUR_MS} from '@gma/server/clock';
 import {Refusal} from '../client';
 import type {Arena} from './arena';
 import {forAll, groupsOf, until} from './pacing';

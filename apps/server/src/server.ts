@@ -104,23 +104,24 @@ export async function startServer(
       ledger: ledgerIn(database.db),
     };
     const bus = new Bus(log);
+    const jobs = new JobQueue(
+      database,
+      bus,
+      log,
+      features.flatMap(feature => feature.jobs ?? []),
+      features.flatMap(feature => feature.sweeps ?? []),
+    );
     const ctx: Context = {
       ...base,
       bus,
       source: standIns.source ?? chooseMatchSource(base, options.matchesDir),
       hooks: features.flatMap(feature => feature.hooks ?? []),
-      jobs: new JobQueue(
-        database,
-        bus,
-        log,
-        features.flatMap(feature => feature.jobs ?? []),
-        features.flatMap(feature => feature.sweeps ?? []),
-      ),
+      jobs,
     };
 
     const started: Feature[] = [];
     closers.push(async () => {
-      await ctx.jobs.stop();
+      await jobs.stop();
       for (const feature of started.toReversed()) {
         await feature.stop?.(ctx);
       }
@@ -130,7 +131,7 @@ export async function startServer(
         options.migrationsDir ?? join(import.meta.dirname, '../migrations'),
       );
       await claimDatabase(database.db, population);
-      await ctx.jobs.install();
+      await jobs.install();
     });
     await bus.connect(database);
     for (const feature of features) {
@@ -148,7 +149,7 @@ export async function startServer(
     );
     const url = await listen(app, config.host, options.port);
     if (options.role !== 'api') {
-      await ctx.jobs.startWorkers(ctx);
+      await jobs.startWorkers(ctx);
     }
     return {url, ctx, close};
   } catch (error) {

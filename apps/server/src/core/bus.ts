@@ -1,7 +1,7 @@
 import {EventEmitter} from 'node:events';
 import {sql} from 'drizzle-orm';
-import type {Log} from './context';
 import type {Database, Db} from './database';
+import type {Log} from './log';
 
 const CHANNEL = 'gma_bus';
 const RECONNECTED = 'bus.reconnected';

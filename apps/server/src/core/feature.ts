@@ -1,7 +1,5 @@
-import type {Context} from './context';
-import type {Subscription} from './hooks';
+import type {Context, Job, Subscription, Sweep} from './context';
 import type {Api} from './http';
-import type {Job, Sweep} from './jobs';
 
 export interface Feature {
   /** Also its tag in the OpenAPI document. */

@@ -1,4 +1,4 @@
-import type {Context} from './context';
+import type {Context, Subscription} from './context';
 import type {Tx} from './database';
 
 /**
@@ -20,11 +20,3 @@ export class Hook<Event> {
     }
   }
 }
-
-export interface Subscription {
-  hook: object;
-  run(ctx: Context, tx: Tx, event: unknown): Promise<void>;
-}
-
-/** In the order of the list of features. */
-export type Hooks = readonly Subscription[];

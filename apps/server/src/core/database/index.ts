@@ -1,5 +1,5 @@
 import type {Config} from '../config';
-import type {Log} from '../context';
+import type {Log} from '../log';
 import type {Database} from './types';
 
 export {isOutage} from './isOutage';

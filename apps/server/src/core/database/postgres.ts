@@ -2,7 +2,7 @@ import {drizzle} from 'drizzle-orm/node-postgres';
 import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import {SetupError} from '../config';
-import type {Log} from '../context';
+import type {Log} from '../log';
 import type {ChannelListener, Database} from './types';
 
 const POOL_SIZE = 20;

@@ -3,9 +3,10 @@ import {sql} from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type {Bus, Topic} from '../bus';
 import {MINUTE_MS} from '../clock';
-import type {Context, Log} from '../context';
+import type {Context, Job, Jobs, Sweep} from '../context';
 import type {Database, Db} from '../database';
-import type {Job, Sweep} from './types';
+import type {Log} from '../log';
+import {addIndexes, lockWaitingJobs, renewLeases} from './bossTables';
 import {Worker} from './Worker';
 
 const JOB_ADDED: Topic<string> = {name: 'jobs.added'};
@@ -14,14 +15,7 @@ const TICK_MS = 1500;
 const LEASE_SEC = 6;
 const RETRIES = {retryLimit: 3, retryDelay: 1};
 
-/** pg-boss sorts the whole backlog for every fetch without the first, and scans it for expiry without the second. */
-const INDEXES = `
-  create index if not exists job_waiting on pgboss.job (name, priority desc, created_on, id) where state < 'active';
-  create index if not exists job_active on pgboss.job (id) where state = 'active'`;
-
-type Backlog = {queue: string; jobs: number; ageSec: number};
-
-export class JobQueue {
+export class JobQueue implements Jobs {
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
   private readonly sweepJob: Job<unknown> = {
@@ -51,7 +45,7 @@ export class JobQueue {
   /** Creates what is missing in the database. One process at a time. */
   async install(): Promise<void> {
     await this.boss.start();
-    await this.database.executeSql(INDEXES);
+    await addIndexes(this.database.db);
     for (const {name} of this.jobs) {
       await this.boss.createQueue(name, {name, policy: 'short'});
     }
@@ -66,7 +60,6 @@ export class JobQueue {
     this.timer = setInterval(() => this.tickOnce(), TICK_MS);
   }
 
-  /** Adds one job for each entry of `data`. Given a transaction, they exist only if it commits. A higher priority goes first. */
   async enqueue<Data>(
     db: Db,
     job: Job<Data>,
@@ -92,30 +85,24 @@ export class JobQueue {
     await db.transaction(async tx => {
       while (entries.length > 0) {
         await this.boss.insert(entries, {db: asBossDb(tx)});
-        entries = job.key ? await notHeld(tx, job.name, entries) : [];
+        if (!job.key) {
+          break;
+        }
+        // An entry may have merged into a job that has started since, and so needs another.
+        const keys = entries.map(entry => entry.singletonKey);
+        const locked = await lockWaitingJobs(tx, job.name, keys);
+        entries = entries.filter(entry => !locked.has(entry.singletonKey));
       }
       await this.bus.publish(tx, JOB_ADDED, job.name);
     });
   }
 
-  /** One failing sweep does not stop the others, and runs again within a minute. */
   async sweep(ctx: Context): Promise<void> {
     for (const sweep of this.sweeps) {
       await sweep(ctx).catch(err =>
         this.log.error({err, sweep: sweep.name}, 'A sweep failed'),
       );
     }
-  }
-
-  /** The jobs of each kind that are due and have not started, and the age of the oldest. */
-  async backlog(): Promise<Backlog[]> {
-    const {rows} = await this.database.db.execute<Backlog>(sql`
-      select queue.name as queue, count(job.id)::int as jobs,
-        coalesce(extract(epoch from now() - min(greatest(job.created_on, job.start_after))), 0)::float as "ageSec"
-      from pgboss.queue
-      left join pgboss.job on job.name = queue.name and job.state < 'active' and job.start_after <= now()
-      group by queue.name`);
-    return rows;
   }
 
   /** Waits for running jobs. `ctx.closing` has already stopped new ones. */
@@ -136,10 +123,7 @@ export class JobQueue {
     const workers = [...this.workers.values()];
     const running = workers.flatMap(worker => worker.runningIds);
     if (running.length > 0) {
-      await this.database.executeSql(
-        `update pgboss.job set started_on = now() where state = 'active' and id = any($1::uuid[])`,
-        [running],
-      );
+      await renewLeases(this.database.db, running);
     }
     await this.boss.expire();
     workers.forEach(worker => worker.wake());
@@ -148,25 +132,6 @@ export class JobQueue {
       this.nextSweepAt = performance.now() + MINUTE_MS;
     }
   }
-}
-
-/**
- * A job that merged into a waiting one must not start before this transaction commits, or it
- * would miss the change. Locks the waiting jobs, and returns the entries whose job started first.
- */
-async function notHeld<Entry extends {singletonKey: string}>(
-  db: Db,
-  name: string,
-  entries: Entry[],
-): Promise<Entry[]> {
-  const keys = entries.map(entry => entry.singletonKey);
-  const {rows} = await db.execute<{key: string}>(sql`
-    select coalesce(singleton_key, '') as key from pgboss.job
-    where name = ${name} and state = 'created' and policy = 'short'
-      and coalesce(singleton_key, '') = any(${sql.param(keys)}::text[])
-    for share`);
-  const held = new Set(rows.map(row => row.key));
-  return entries.filter(entry => !held.has(entry.singletonKey));
 }
 
 function asBossDb(db: Db): PgBoss.Db {

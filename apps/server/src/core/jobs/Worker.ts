@@ -1,8 +1,7 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
-import type {Context} from '../context';
+import type {Context, Job} from '../context';
 import {durations} from '../metrics';
-import type {Job} from './types';
 
 const jobDurations = durations(
   'gma_job_duration_seconds',

@@ -1,3 +1,4 @@
 export {isDue} from './isDue';
 export {JobQueue} from './JobQueue';
-export type {Job, Sweep} from './types';
+export {backlogs, forgetJobsOf} from './bossTables';
+export type {Job, Sweep} from '../context';

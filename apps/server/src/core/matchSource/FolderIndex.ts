@@ -2,7 +2,7 @@ import {statSync} from 'node:fs';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Match} from '@gma/analysis';
 import {listMatchFiles, MatchFileError, readMatchFile} from '@gma/match-files';
-import type {Log} from '../context';
+import type {Log} from '../log';
 
 const LONGEST_BLOCK_MS = 10;
 

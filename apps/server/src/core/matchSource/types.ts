@@ -1,11 +1,10 @@
 import type {Match} from '@gma/analysis';
-import type {Context} from '../context';
-import type {Urgency} from '../upstream';
+import type {Runtime} from '../runtime';
+import type {Ledger, Urgency} from '../upstream';
 
-export type SourceContext = Pick<
-  Context,
-  'config' | 'db' | 'clock' | 'log' | 'closing' | 'pause' | 'ledger'
->;
+export interface SourceContext extends Runtime {
+  ledger: Ledger;
+}
 
 export type {Urgency};
 

@@ -1,4 +1,4 @@
-import type {Context} from '../context';
+import type {Runtime} from '../runtime';
 
 /** Who wants the answer: a waiting player goes before polls, and polls before backfill. */
 export type Urgency = 'waiting' | 'poll' | 'backfill';
@@ -19,7 +19,6 @@ export type Ledger = <Outcome extends {spending?: Spending}>(
   change: (spending: Spending) => Outcome,
 ) => Promise<Outcome>;
 
-export type UpstreamContext = Pick<
-  Context,
-  'config' | 'clock' | 'closing' | 'pause' | 'ledger'
->;
+export interface UpstreamContext extends Omit<Runtime, 'db' | 'log'> {
+  ledger: Ledger;
+}

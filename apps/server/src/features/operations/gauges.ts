@@ -1,5 +1,6 @@
 import {collectDefaultMetrics, Gauge} from 'prom-client';
 import {perServer, type Context} from '../../core/context';
+import {backlogs} from '../../core/jobs';
 import {registry} from '../../core/metrics';
 import {matchDataServer, steamApi} from '../../core/upstream';
 
@@ -13,14 +14,14 @@ export const scraped = perServer(ctx => {
     help: 'Jobs that are due and have not started',
     labelNames: ['queue'],
     read: async () =>
-      (await ctx.jobs.backlog()).map(({queue, jobs}) => [{queue}, jobs]),
+      (await backlogs(ctx.db)).map(({queue, jobs}) => [{queue}, jobs]),
   });
   addGauge(ctx, {
     name: 'gma_queue_age_seconds',
     help: 'How long the oldest of them has waited',
     labelNames: ['queue'],
     read: async () =>
-      (await ctx.jobs.backlog()).map(({queue, ageSec}) => [{queue}, ageSec]),
+      (await backlogs(ctx.db)).map(({queue, ageSec}) => [{queue}, ageSec]),
   });
   addGauge(ctx, {
     name: 'gma_upstream_budget_used_ratio',
