@@ -4,7 +4,7 @@ import {expect, it, vi} from 'vitest';
 import {DAY_MS} from '../core/clock';
 import {userBeingDeleted} from '../features/auth/hooks';
 import {issueCode} from '../features/auth/signInCodes';
-import {look} from '../features/import/looks';
+import {checkHistory} from '../features/import/historyChecks';
 import {awaitedMatches} from '../features/live/tables';
 import {matches} from '../features/matches/tables';
 import {PATIENCE} from './support/client';
@@ -150,7 +150,7 @@ it('lets no import in flight bring a record back, even with a teammate who stays
     .mockImplementation(({matchId}) =>
       held.then(() => source.matches.get(matchId)),
     );
-  const looking = vi.spyOn(look, 'run');
+  const looking = vi.spyOn(checkHistory, 'run');
   const leaver = await server.signIn(LEAVER);
   await leaver.post('/import/refresh');
   await vi.waitFor(() => expect(fetching).toHaveBeenCalled(), PATIENCE);

@@ -101,7 +101,7 @@ test('polls spread over the ten minutes, and one fetch serves every user in a ma
 
   const now = server.ctx.clock.now().getTime();
   const minutes = (await server.ctx.db.select().from(imports)).map(row =>
-    Math.floor((row.nextLookAt.getTime() - now) / MINUTE_MS),
+    Math.floor((row.nextPollAt.getTime() - now) / MINUTE_MS),
   );
   expect(Math.max(...minutes)).toBeLessThan(10);
   expect(new Set(minutes).size).toBeGreaterThan(4);

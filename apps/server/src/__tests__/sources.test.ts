@@ -236,13 +236,13 @@ test('with too many players to poll, the feed finds their games, across a restar
       })),
     )
     .returning({userId: users.id});
-  const nextLookAt = clock.after(HOUR_MS);
+  const nextPollAt = clock.after(HOUR_MS);
   await db
     .insert(imports)
     .values(
-      crowd.map(row => ({...row, looksDone: 1, nextLookAt, lookedAt: NOW})),
+      crowd.map(row => ({...row, checksDone: 1, nextPollAt, checkedAt: NOW})),
     );
-  await db.update(imports).set({nextLookAt});
+  await db.update(imports).set({nextPollAt});
   await server.advance(MINUTE_MS);
 
   const playAmongOthers = (accounts: number[]) => {
@@ -271,8 +271,8 @@ test('with too many players to poll, the feed finds their games, across a restar
   });
 
   // Far behind, it skips to the newest games, and a poll repairs the gap.
-  // A look that seems to be running holds a player's polls back, until it is taken for lost.
-  await server.ctx().db.update(imports).set({looksAsked: 99});
+  // A check that seems to be running holds a player's polls back, until it is taken for lost.
+  await server.ctx().db.update(imports).set({checksAsked: 99});
   playAmongOthers([]);
   const skipped = playAmongOthers([1]);
   playAmongOthers([]);
@@ -281,7 +281,7 @@ test('with too many players to poll, the feed finds their games, across a restar
   await server
     .ctx()
     .db.update(imports)
-    .set({nextLookAt: clock.after(-7 * HOUR_MS)})
+    .set({nextPollAt: clock.after(-7 * HOUR_MS)})
     .where(eq(imports.userId, player.user.id));
   await server.advance(MINUTE_MS);
   expect(idsOf(await player.allMatches())).toContain(skipped.id);

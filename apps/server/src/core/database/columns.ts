@@ -6,8 +6,8 @@ import {
 } from 'drizzle-orm/pg-core';
 
 /** A moment by the server's `Clock`. Never default one to the database's `now()`. */
-export function instant(): PgTimestampBuilderInitial<''> {
-  return timestamp({withTimezone: true, precision: 3});
+export function instant(columnName = ''): PgTimestampBuilderInitial<string> {
+  return timestamp(columnName, {withTimezone: true, precision: 3});
 }
 
 /** Match and account IDs pass 32 bits, but stay safe as numbers. */

@@ -13,6 +13,7 @@ import type {Feature} from '../../core/feature';
 import {notFound} from '../../core/http';
 import {matchDetail} from '../matches/detail';
 import {follow, followed, isFollow, unfollow} from './following';
+import {lockFollowers} from './lockFollowers';
 import {describeFriend, friendsOf, teammatesOf} from './queries';
 import {follows} from './tables';
 
@@ -20,6 +21,7 @@ const FriendPath = z.object({playerId: z.string()});
 
 export const friendsFeature: Feature = {
   name: 'friends',
+  hooks: [lockFollowers],
   routes(api, ctx) {
     const {db} = ctx;
 

@@ -5,7 +5,7 @@ import {isDue, type Job} from '../../core/jobs';
 import type {FeedPage} from '../../core/matchSource';
 import {users} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
-import {requestLook} from './looks';
+import {requestHistoryCheck} from './historyChecks';
 import {pollPlan} from './pollPlan';
 import {storeMatches} from './storeMatches';
 import {feedCursor, imports} from './tables';
@@ -93,7 +93,7 @@ async function storeFollowed(ctx: Context, {games}: FeedPage): Promise<void> {
   for (const {userId} of seen.filter(user => user.isPrivate)) {
     await ctx.db.transaction(async tx => {
       const [user] = await lockUsers(tx, [userId]);
-      await (user && requestLook(ctx, tx, userId));
+      await (user && requestHistoryCheck(ctx, tx, userId));
     });
   }
 }

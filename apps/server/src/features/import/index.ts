@@ -4,7 +4,12 @@ import type {Feature} from '../../core/feature';
 import {lockCaller} from '../auth/userLocks';
 import {backfill, resumeBackfills} from './backfill';
 import {followFeed, readFeed} from './feed';
-import {look, poll, requestLook, startDuePolls} from './looks';
+import {
+  checkHistory,
+  pollHistory,
+  requestHistoryCheck,
+  startDuePolls,
+} from './historyChecks';
 import {checkReplay, startDueReplayChecks} from './replays';
 import {retrySetAside, startDueRetries} from './retries';
 import {importStatus} from './status';
@@ -13,7 +18,14 @@ const REFRESHES_PER_MINUTE = 20;
 
 export const importFeature: Feature = {
   name: 'import',
-  jobs: [look, poll, readFeed, backfill, retrySetAside, checkReplay],
+  jobs: [
+    checkHistory,
+    pollHistory,
+    readFeed,
+    backfill,
+    retrySetAside,
+    checkReplay,
+  ],
   sweeps: [
     followFeed,
     startDuePolls,
@@ -43,7 +55,7 @@ export const importFeature: Feature = {
       async ({caller}) => {
         await ctx.db.transaction(async tx => {
           await lockCaller(tx, caller.id);
-          await requestLook(ctx, tx, caller.id);
+          await requestHistoryCheck(ctx, tx, caller.id);
         });
         return importStatus(ctx, caller.id);
       },

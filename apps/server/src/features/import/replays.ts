@@ -16,7 +16,7 @@ import {gameRowOf, matchRowOf} from './rows';
 const LONGEST_WAIT_MS = 12 * HOUR_MS;
 
 /**
- * Looks for a scoreboard's timeline, and every other time asks for a parse, which costs ten calls.
+ * Checks for a scoreboard's timeline, and every other time asks for a parse, which costs ten calls.
  * The waits double from a minute until the replay has expired; a waiting player starts them afresh.
  */
 export const checkReplay: Job<{matchId: number; isAwaited?: boolean}> = {

@@ -11,13 +11,13 @@ const statusQuery = perServer(({db}) =>
     .prepare('import_status'),
 );
 
-/** `imported` counts all of the user's games, and `total` adds those still to come in this look. */
+/** `imported` counts all of the user's games, and `total` adds those still to come in this check. */
 export async function importStatus(
   ctx: Context,
   userId: string,
 ): Promise<ImportStatus> {
   const [state] = await statusQuery(ctx).execute({userId});
-  const running = state ? state.looksAsked > state.looksDone : false;
+  const running = state ? state.checksAsked > state.checksDone : false;
   const imported = state?.imported ?? 0;
   return {
     running,

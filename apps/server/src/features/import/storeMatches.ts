@@ -6,10 +6,14 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {users, type UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
-import {follows} from '../friends/tables';
 import {accountsIn, prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
-import {gamesImported, type Arrival, type ImportedGame} from './hooks';
+import {
+  gamesImported,
+  lockingForNewGames,
+  type Arrival,
+  type ImportedGame,
+} from './hooks';
 import {checkReplay} from './replays';
 import {endOf, gameRowOf, matchRowOf} from './rows';
 import {imports} from './tables';
@@ -29,7 +33,7 @@ interface Recipient {
   userId: string;
   accountId: number;
   bracket: number | null;
-  lookedAt: Date | null;
+  checkedAt: Date | null;
 }
 
 /**
@@ -68,7 +72,7 @@ export async function storeMatches(
   }
 
   await ctx.db.transaction(async tx => {
-    const present = await lockRecipients(tx, recipients, found);
+    const present = await lockRecipients(ctx, tx, recipients, found);
     // What was fetched for a user who has since deleted their data must not be stored.
     const isOrphaned =
       importer && !present.some(user => user.id === importer.userId);
@@ -89,24 +93,22 @@ export async function storeMatches(
   });
 }
 
-/** A new game also reaches its player's followers, so they are locked too. */
+/** Returns the recipients who still exist. Others whom a new game reaches, such as followers, are locked too. */
 async function lockRecipients(
+  ctx: Context,
   tx: Tx,
   recipients: Recipient[],
   found: ImportedGame[],
 ): Promise<UserRow[]> {
   const ids = recipients.map(each => each.userId);
-  const withNews = found.flatMap(game =>
+  const playerIds = found.flatMap(game =>
     game.arrival === 'new' ? game.userId : [],
   );
-  const followers =
-    withNews.length === 0
-      ? []
-      : await tx
-          .selectDistinct({id: follows.userId})
-          .from(follows)
-          .where(inArray(follows.friendId, withNews));
-  const locked = await lockUsers(tx, [...ids, ...followers.map(({id}) => id)]);
+  const alsoLock = new Set<string>();
+  if (playerIds.length > 0) {
+    await lockingForNewGames.run(ctx, tx, {playerIds, alsoLock});
+  }
+  const locked = await lockUsers(tx, [...ids, ...alsoLock]);
   return locked.filter(user => ids.includes(user.id));
 }
 
@@ -154,7 +156,7 @@ function recipientsOf(
       userId: users.id,
       accountId: users.accountId,
       bracket: users.bracket,
-      lookedAt: imports.lookedAt,
+      checkedAt: imports.checkedAt,
     })
     .from(users)
     .innerJoin(imports, eq(imports.userId, users.id))
@@ -162,7 +164,7 @@ function recipientsOf(
       and(
         inArray(users.accountId, [...new Set(batch.flatMap(accountsIn))]),
         or(
-          isNotNull(imports.lookedAt),
+          isNotNull(imports.checkedAt),
           importer && eq(users.id, importer.userId),
         ),
       ),
@@ -172,16 +174,16 @@ function recipientsOf(
 function arrivalOf(
   {clock}: Context,
   match: Match,
-  {userId, lookedAt}: Recipient,
+  {userId, checkedAt}: Recipient,
   importer: Importer | undefined,
 ): Arrival {
   if (userId === importer?.userId && importer.stage !== 'poll') {
     return importer.stage;
   }
-  if (!lookedAt) {
+  if (!checkedAt) {
     return 'first';
   }
-  const since = Math.min(lookedAt.getTime(), clock.now().getTime());
+  const since = Math.min(checkedAt.getTime(), clock.now().getTime());
   return endOf(match).getTime() > since - LISTING_DELAY_MS ? 'new' : 'late';
 }
 

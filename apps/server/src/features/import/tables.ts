@@ -13,21 +13,21 @@ import type {HistoryEntry, Population} from '../../core/matchSource';
 import type {Spending} from '../../core/upstream';
 import {ownerId} from '../auth/tables';
 
-/** One row for each user whose import has started. A look is one reading of their newest games. */
+/** One row for each user whose import has started. A check is one reading of the newest page of their history. */
 export const imports = pgTable(
   'imports',
   {
     userId: ownerId().primaryKey(),
-    /** A look is running while more were asked for than are done. */
-    looksAsked: integer().notNull().default(1),
-    looksDone: integer().notNull().default(0),
-    /** Start of the last complete look. Null before the first, and while the profile is private. */
-    lookedAt: instant(),
-    nextLookAt: instant().notNull(),
+    /** A check is running while more were asked for than are done. */
+    checksAsked: integer('looks_asked').notNull().default(1),
+    checksDone: integer('looks_done').notNull().default(0),
+    /** Start of the last complete check. Null before the first, and while the profile is private. */
+    checkedAt: instant('looked_at'),
+    nextPollAt: instant('next_look_at').notNull(),
     isPrivate: boolean().notNull().default(false),
     sourceDown: boolean().notNull().default(false),
     imported: integer().notNull().default(0),
-    /** Games that the running look has yet to store. */
+    /** Games that the running check has yet to store. */
     remaining: integer().notNull().default(0),
     revision: text(),
     backfillCursor: text(),
@@ -36,7 +36,7 @@ export const imports = pgTable(
     isBackfillResting: boolean().notNull().default(false),
   },
   table => [
-    index('imports_next_look').on(table.nextLookAt),
+    index('imports_next_look').on(table.nextPollAt),
     index('imports_backfill')
       .on(table.backfillAt)
       .where(sql`${table.backfillAt} is not null`),

@@ -4,7 +4,7 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {isDue} from '../../core/jobs';
 import {lockUsers} from '../auth/userLocks';
-import {requestLook} from '../import/looks';
+import {requestHistoryCheck} from '../import/historyChecks';
 import {games} from '../matches/tables';
 import {awaitedMatches} from './tables';
 
@@ -64,7 +64,7 @@ async function look(
   if ((await tx.$count(games, imported)) > 0) {
     return;
   }
-  await requestLook(ctx, tx, userId);
+  await requestHistoryCheck(ctx, tx, userId);
   const waitMs = WAITS_MS[looks];
   if (waitMs !== undefined) {
     const next = {

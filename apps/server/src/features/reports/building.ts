@@ -19,12 +19,12 @@ import {reports, type ReportRow} from './tables';
 
 /** A user whose report could not be built yet is looked at again after this. */
 export const RECHECK_MS = 10 * MINUTE_MS;
-const FRESH_LOOK_MS = HOUR_MS;
+const FRESH_CHECK_MS = HOUR_MS;
 const OUTAGE_PATIENCE_MS = 6 * HOUR_MS;
 const ROWS_PER_INSERT = 2000;
 
 type Schedule = Omit<CoachingRow, 'view' | 'bracket'>;
-type Source = Pick<ImportRow, 'lookedAt' | 'isPrivate' | 'sourceDown'>;
+type Source = Pick<ImportRow, 'checkedAt' | 'isPrivate' | 'sourceDown'>;
 
 interface Closing {
   user: UserRow;
@@ -70,7 +70,7 @@ async function schedulesOf(
 ): Promise<Map<string, {schedule: Schedule; source: Source | null}>> {
   const {userId, weekStart, weekFrom, openedAt, reportCheckAt} = coachings;
   const {awaitsImport, focus, hasNewGames} = coachings;
-  const {lookedAt, isPrivate, sourceDown} = imports;
+  const {checkedAt, isPrivate, sourceDown} = imports;
   const rows = await tx
     .select({
       schedule: {
@@ -83,7 +83,7 @@ async function schedulesOf(
         focus,
         hasNewGames,
       },
-      source: {isPrivate, sourceDown, lookedAt},
+      source: {isPrivate, sourceDown, checkedAt},
     })
     .from(coachings)
     .leftJoin(imports, eq(imports.userId, userId))
@@ -122,7 +122,7 @@ function planFor(
 function hasAllGames(source: Source, dueAt: Date, now: Date): boolean {
   return (
     source.isPrivate ||
-    Number(now) - Number(source.lookedAt) < FRESH_LOOK_MS ||
+    Number(now) - Number(source.checkedAt) < FRESH_CHECK_MS ||
     (source.sourceDown && Number(now) - Number(dueAt) > OUTAGE_PATIENCE_MS)
   );
 }

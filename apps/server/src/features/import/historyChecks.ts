@@ -18,15 +18,15 @@ import {imports, type ImportRow} from './tables';
 const PROFILE_LIFE_MS = DAY_MS;
 /** A source learns a new player's rank a little after it is first asked. */
 const RANK_DELAY_MS = HOUR_MS;
-/** A look that holds up a poll for this long has lost its job, as when its process died on every try. */
-const LOST_LOOK_MS = 6 * HOUR_MS;
+/** A check that holds up a poll for this long has lost its job, as when its process died on every try. */
+const LOST_CHECK_MS = 6 * HOUR_MS;
 
-type LookUrgency = Exclude<Urgency, 'backfill'>;
+type CheckUrgency = Exclude<Urgency, 'backfill'>;
 
 /** Reads the newest page of a user's history. The whole page is compared, which catches late arrivals. */
-export const look: Job<{userId: string; urgency: LookUrgency}> = {
+export const checkHistory: Job<{userId: string; urgency: CheckUrgency}> = {
   name: 'import.look',
-  // A first look at a slow source spends minutes waiting for its turn.
+  // A first check at a slow source spends minutes waiting for its turn.
   concurrency: 16,
   key: ({userId}) => userId,
   async run(ctx, {userId, urgency}) {
@@ -35,7 +35,7 @@ export const look: Job<{userId: string; urgency: LookUrgency}> = {
       .from(imports)
       .innerJoin(users, eq(users.id, imports.userId))
       .where(eq(imports.userId, userId));
-    if (!found || found.imports.looksDone >= found.imports.looksAsked) {
+    if (!found || found.imports.checksDone >= found.imports.checksAsked) {
       return;
     }
     const {imports: state, users: user} = found;
@@ -49,11 +49,11 @@ export const look: Job<{userId: string; urgency: LookUrgency}> = {
         .set({
           ...outcome,
           remaining: 0,
-          looksDone: sql`greatest(${imports.looksDone}, ${state.looksAsked})`,
+          checksDone: sql`greatest(${imports.checksDone}, ${state.checksAsked})`,
         })
         .where(eq(imports.userId, userId));
-      if (locked && outcome.lookedAt) {
-        const stage = state.lookedAt ? 'poll' : 'first';
+      if (locked && outcome.checkedAt) {
+        const stage = state.checkedAt ? 'poll' : 'first';
         await importFinished.run(ctx, tx, {user: locked, stage});
       }
       if (locked && outcome.backfillCursor) {
@@ -64,58 +64,62 @@ export const look: Job<{userId: string; urgency: LookUrgency}> = {
   async giveUp(ctx, {userId}) {
     await ctx.db
       .update(imports)
-      .set({...outage(ctx), remaining: 0, looksDone: imports.looksAsked})
+      .set({...outage(ctx), remaining: 0, checksDone: imports.checksAsked})
       .where(eq(imports.userId, userId));
   },
 };
 
 /** The same work in a queue of its own, so that no backlog of polls keeps a player waiting. */
-export const poll: typeof look = {...look, name: 'import.poll', concurrency: 4};
+export const pollHistory: typeof checkHistory = {
+  ...checkHistory,
+  name: 'import.poll',
+  concurrency: 4,
+};
 
-/** Looks for a user's new games now. The first call starts their import, and with it their polls. */
-export async function requestLook(
+/** Checks for a user's new games now. The first call starts their import, and with it their polls. */
+export async function requestHistoryCheck(
   ctx: Context,
   tx: Tx,
   userId: string,
 ): Promise<void> {
   await tx
     .insert(imports)
-    .values({userId, nextLookAt: nextPoll(ctx, userId, POLL_MS)})
+    .values({userId, nextPollAt: nextPoll(ctx, userId, POLL_MS)})
     .onConflictDoUpdate({
       target: imports.userId,
-      set: {looksAsked: sql`${imports.looksAsked} + 1`},
+      set: {checksAsked: sql`${imports.checksAsked} + 1`},
     });
-  await ctx.jobs.enqueue(tx, look, [{userId, urgency: 'waiting'}], 1);
+  await ctx.jobs.enqueue(tx, checkHistory, [{userId, urgency: 'waiting'}], 1);
 }
 
 export async function startDuePolls(ctx: Context): Promise<void> {
   const {everyMs} = await pollPlan(ctx);
-  // A look at a metered source can take minutes, and a poll beside it would pay for its games twice.
+  // A check at a metered source can take minutes, and a poll beside it would pay for its games twice.
   const isFree =
     ctx.source.callsPerDay === undefined
       ? undefined
       : or(
-          gte(imports.looksDone, imports.looksAsked),
-          lt(imports.nextLookAt, ctx.clock.after(-LOST_LOOK_MS)),
+          gte(imports.checksDone, imports.checksAsked),
+          lt(imports.nextPollAt, ctx.clock.after(-LOST_CHECK_MS)),
         );
   await ctx.db.transaction(async tx => {
     const due = tx
       .select({userId: imports.userId})
       .from(imports)
-      .where(and(isDue(imports.nextLookAt, ctx.clock, everyMs), isFree))
+      .where(and(isDue(imports.nextPollAt, ctx.clock, everyMs), isFree))
       .orderBy(imports.userId)
       .for('no key update');
     const started = await tx
       .update(imports)
       .set({
-        looksAsked: sql`${imports.looksAsked} + 1`,
-        nextLookAt: nextPoll(ctx, imports.userId, everyMs),
+        checksAsked: sql`${imports.checksAsked} + 1`,
+        nextPollAt: nextPoll(ctx, imports.userId, everyMs),
       })
       .where(sql`${imports.userId} in ${due}`)
       .returning({userId: imports.userId});
     await ctx.jobs.enqueue(
       tx,
-      poll,
+      pollHistory,
       started.map(({userId}) => ({userId, urgency: 'poll' as const})),
     );
   });
@@ -151,14 +155,14 @@ async function refreshProfile(
   }
 }
 
-/** Returns what the look changes in the user's import. */
+/** Returns what the check changes in the user's import. */
 async function readNewest(
   ctx: Context,
   {id: userId, accountId}: UserRow,
   state: ImportRow,
   urgency: Urgency,
 ): Promise<Partial<ImportRow>> {
-  const lookedAt = ctx.clock.now();
+  const checkedAt = ctx.clock.now();
   const page = await ctx.source
     .history(accountId, null, urgency)
     .catch(error => {
@@ -166,16 +170,16 @@ async function readNewest(
       return error instanceof CallDeferredError ? ('deferred' as const) : null;
     });
   // A routine poll that found no room waits for its next turn.
-  if (page === 'deferred' && urgency === 'poll' && state.lookedAt) {
+  if (page === 'deferred' && urgency === 'poll' && state.checkedAt) {
     return {};
   }
   if (page === null || page === 'deferred') {
     return outage(ctx);
   }
   if (page === 'private') {
-    return {isPrivate: true, sourceDown: false, lookedAt: null};
+    return {isPrivate: true, sourceDown: false, checkedAt: null};
   }
-  const stage = state.lookedAt ? 'poll' : 'first';
+  const stage = state.checkedAt ? 'poll' : 'first';
   const run = {userId, accountId, stage, urgency} as const;
   const {isComplete, wanted} = await importGames(ctx, run, page.games);
   if (!isComplete) {
@@ -184,7 +188,7 @@ async function readNewest(
   return {
     isPrivate: false,
     sourceDown: false,
-    lookedAt,
+    checkedAt,
     revision: page.revision ?? null,
     ...(mayLackOlderGames(state, page, wanted) && {
       backfillCursor: page.nextCursor,
@@ -204,9 +208,9 @@ function mayLackOlderGames(
     return false;
   }
   const isRecent = ({startedAt}: HistoryEntry): boolean =>
-    startedAt * SECOND_MS > Number(state.lookedAt) - DAY_MS;
+    startedAt * SECOND_MS > Number(state.checkedAt) - DAY_MS;
   return (
-    !state.lookedAt ||
+    !state.checkedAt ||
     isRecent(oldest) ||
     // The source has learnt of old games, and perhaps of older ones too.
     !wanted.every(isRecent) ||
@@ -215,5 +219,5 @@ function mayLackOlderGames(
 }
 
 function outage({clock}: Context): Partial<ImportRow> {
-  return {sourceDown: true, nextLookAt: clock.after(RETRY_MS)};
+  return {sourceDown: true, nextPollAt: clock.after(RETRY_MS)};
 }
