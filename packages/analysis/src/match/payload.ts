@@ -15,6 +15,24 @@ const totals = z.array(z.number().min(-MAX_INT32).max(MAX_INT32)).nullish();
 const timed = z.array(z.object({time})).nullish();
 const keyed = z.array(z.object({time, key: z.string().nullish()})).nullish();
 
+/** A map whose values are checked as they are read: checking them here too would double the cost. */
+const keyedObject = z
+  .custom<Record<string, unknown>>(value => typeof value === 'object')
+  .nullish();
+/** Detail that a review can do without, so a bad one does not spoil the match. */
+const extra = keyedObject.catch(null);
+
+const WardEntry = z.object({
+  time,
+  x: amount,
+  y: amount,
+  key: z.unknown().optional(),
+  ehandle: z.number().nullish(),
+  attackername: z.string().nullish(),
+});
+export type WardPayload = z.infer<typeof WardEntry>;
+const wardLog = z.array(WardEntry).nullish();
+
 const inventory = {
   item_0: count,
   item_1: count,
@@ -66,8 +84,10 @@ const Player = z.object({
   kills_log: keyed,
   deaths_log: keyed,
   buyback_log: timed,
-  obs_log: timed,
-  sen_log: timed,
+  obs_log: wardLog,
+  sen_log: wardLog,
+  obs_left_log: wardLog.catch(null),
+  sen_left_log: wardLog.catch(null),
   runes_log: timed,
   connection_log: z
     .array(z.object({time, event: z.string().nullish()}))
@@ -75,6 +95,12 @@ const Player = z.object({
   observer_kills: count,
   camps_stacked: count,
   stuns: amount,
+  ability_uses: extra,
+  item_uses: extra,
+  ability_targets: extra,
+  damage_targets: extra,
+  killed_by: extra,
+  lane_pos: extra,
 });
 export type PlayerPayload = z.infer<typeof Player>;
 
@@ -92,9 +118,12 @@ const FightPart = z.object({
   damage: amount,
   healing: amount,
   gold_delta: amount,
-  // Only its keys are read, and checking every value would double the cost of a fight.
-  item_uses: z.custom<object>(value => typeof value === 'object').optional(),
+  item_uses: keyedObject,
+  ability_uses: extra,
+  killed: extra,
+  deaths_pos: extra,
 });
+export type FightPartPayload = z.infer<typeof FightPart>;
 
 export const MatchPayload = z.compile(
   z.object({
@@ -104,6 +133,21 @@ export const MatchPayload = z.compile(
     radiant_win: z.boolean().nullish(),
     game_mode: amount,
     lobby_type: amount,
+    human_players: count.catch(null),
+    patch: count.catch(null),
+    radiant_score: count.catch(null),
+    dire_score: count.catch(null),
+    picks_bans: z
+      .array(
+        z.object({
+          is_pick: z.boolean(),
+          hero_id: z.int(),
+          team: z.int(),
+          order: amount,
+        }),
+      )
+      .nullish()
+      .catch(null),
     players: z.array(Player),
     objectives: z.array(Objective).nullish(),
     teamfights: z

@@ -1,17 +1,15 @@
-import {HERO_UNIT_PREFIX, heroById, HEROES} from '../game/heroes';
+import {heroById} from '../game/heroes';
 import {levelAtXp} from '../game/levels';
 import {aegisLifeSec} from '../game/mechanics';
 import {at} from '../numbers';
 import type {PlayerPayload} from './payload';
 import {byTime, totalAt} from './samples';
-import {otherSide, sideOf, teamOf} from './sides';
+import {sideOf, teamOf} from './sides';
 import type {Death, Match, Timeline} from './types';
+import {enemyNamed, playerNamed} from './unitNames';
 
 type Earlier = Pick<Timeline, 'sampleTimes' | 'players' | 'aegises'>;
 
-const HERO_IDS = new Map(
-  HEROES.map(hero => [HERO_UNIT_PREFIX + hero.key, hero.id]),
-);
 /** The XP sample can be a minute old, so his ultimate may be there a level sooner. */
 const REINCARNATION_LEVEL = 5;
 /** Wraith King cannot come back twice within this time. */
@@ -60,39 +58,6 @@ export function readDeaths(
     previousDeathSec[death.player] = death.timeSec;
   }
   return deaths;
-}
-
-function enemyNamed(
-  unit: string | null | undefined,
-  player: number,
-  match: Match,
-): number | null {
-  return playerNamed(unit, teamOf(otherSide(sideOf(player))), match);
-}
-
-function playerNamed(
-  unit: string | null | undefined,
-  team: readonly number[],
-  match: Match,
-): number | null {
-  if (!unit?.startsWith(HERO_UNIT_PREFIX)) {
-    return null;
-  }
-  const heroId = HERO_IDS.get(unit);
-  const named = team.find(
-    player => at(match.players, player).heroId === heroId,
-  );
-  if (
-    named !== undefined ||
-    match.players.some(player => player.heroId === heroId)
-  ) {
-    return named ?? null;
-  }
-  // A name that fits nobody belongs to the team's one hero that our tables lack.
-  const unknown = team.filter(
-    player => !heroById(at(match.players, player).heroId),
-  );
-  return unknown.length === 1 ? at(unknown, 0) : null;
 }
 
 function possibleRevival(

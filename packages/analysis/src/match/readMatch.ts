@@ -1,4 +1,3 @@
-import type {Queue} from '@gma/contract';
 import {itemByKey} from '../game/items';
 import {bracketOfRankTier} from '../game/ranks';
 import {
@@ -6,9 +5,11 @@ import {
   type InventoryPayload,
   type PlayerPayload,
 } from './payload';
+import {hasBots, patchOf, queueOf, readDraft, readScore} from './readLobby';
 import {readTimeline} from './readTimeline';
 import {sideOf, SLOTS} from './sides';
 import type {Match, MatchPlayer} from './types';
+import {MATCH_FORMAT} from './versions';
 
 /** Its message says why, in words for the user. */
 export class UnusableMatchError extends Error {
@@ -17,9 +18,6 @@ export class UnusableMatchError extends Error {
 
 const HIDDEN_ACCOUNT = 4294967295;
 const FIRST_ABANDON_STATUS = 2;
-const TURBO_MODE = 23;
-const RANKED_LOBBIES = [5, 6, 7];
-const UNRANKED_MODES = [1, 2, 3, 4, 5, 12, 16, 17, 22];
 
 /** Reads one match in OpenDota's shape or Steam's, parsed or not, bare or in the source's wrapper. */
 export function readMatch(json: unknown): Match {
@@ -50,34 +48,29 @@ export function readMatch(json: unknown): Match {
   }
   const gameMode = payload.game_mode ?? 0;
   const match: Match = {
+    format: MATCH_FORMAT,
     id: payload.match_id,
     startedAt: payload.start_time,
     durationSec: payload.duration,
     queue: queueOf(gameMode, payload.lobby_type ?? -1),
     gameMode,
+    lobbyType: payload.lobby_type ?? null,
+    hasBots: hasBots(payload),
+    patch: patchOf(payload.start_time, payload.patch),
     winner:
       payload.radiant_win == null
         ? null
         : payload.radiant_win
           ? 'radiant'
           : 'dire',
+    score: readScore(payload),
+    draft: readDraft(payload),
     players: players.map(readPlayer),
     timeline: null,
+    replayFault: null,
   };
   match.timeline = readTimeline({...payload, players}, match);
   return match;
-}
-
-function queueOf(gameMode: number, lobbyType: number): Queue {
-  if (gameMode === TURBO_MODE) {
-    return 'turbo';
-  }
-  if (RANKED_LOBBIES.includes(lobbyType)) {
-    return 'ranked';
-  }
-  return lobbyType === 0 && UNRANKED_MODES.includes(gameMode)
-    ? 'unranked'
-    : 'other';
 }
 
 function unwrapped(json: unknown): object {

@@ -6,7 +6,7 @@ import type {BuildingFall, Lane, Timeline} from './types';
 
 type Objectives = Pick<
   Timeline,
-  'buildings' | 'roshanKills' | 'tormentorKills' | 'aegises'
+  'buildings' | 'roshanKills' | 'tormentorKills' | 'aegises' | 'aegisDenials'
 >;
 type Building = Omit<BuildingFall, 'timeSec' | 'killer'>;
 
@@ -27,6 +27,7 @@ export function readObjectives(log: ObjectivePayload[]): Objectives {
     roshanKills: [],
     tormentorKills: [],
     aegises: [],
+    aegisDenials: [],
   };
   for (const entry of log) {
     const timeSec = Math.round(entry.time);
@@ -44,7 +45,10 @@ export function readObjectives(log: ObjectivePayload[]): Objectives {
         entry.type === 'CHAT_MESSAGE_AEGIS_STOLEN') &&
       player !== null
     ) {
-      read.aegises.push({timeSec, player});
+      const stolen = entry.type === 'CHAT_MESSAGE_AEGIS_STOLEN';
+      read.aegises.push({timeSec, player, stolen});
+    } else if (entry.type === 'CHAT_MESSAGE_DENIED_AEGIS' && player !== null) {
+      read.aegisDenials.push({timeSec, player});
     }
   }
   for (const events of Object.values(read)) {

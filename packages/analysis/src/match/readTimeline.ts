@@ -1,16 +1,21 @@
 import {at} from '../numbers';
+import {dataKindsOf} from './dataKinds';
 import type {MatchPayload, PlayerPayload} from './payload';
 import {readDeaths} from './readDeaths';
+import {readFights} from './readFights';
 import {readObjectives} from './readObjectives';
+import {readTotals} from './readTotals';
+import {readWards} from './readWards';
 import {byTime} from './samples';
 import type {
-  Fight,
+  Connection,
   Lane,
   Match,
   PlayerTimeline,
   Purchase,
   Timeline,
 } from './types';
+import {playerFinder, type FindPlayer} from './unitNames';
 
 const LANES: Record<number, Lane> = {1: 'bottom', 2: 'middle', 3: 'top'};
 /** Some parses begin mid-game with their clock at zero; nobody earns this much, even in Turbo. */
@@ -28,17 +33,15 @@ export function readTimeline(
   if (sampleTimes === null) {
     return null;
   }
+  const findPlayer = playerFinder(match);
   const players = payload.players.map((player, index) =>
-    readPlayerTimeline(
-      player,
-      sampleTimes,
-      match.durationSec,
-      at(match.players, index).abandoned,
-    ),
+    readPlayerTimeline(player, index, sampleTimes, match, findPlayer),
   );
   const objectives = readObjectives(payload.objectives ?? []);
   return {
     sampleTimes,
+    dataKinds: dataKindsOf(payload),
+    cutOffAtSec: null,
     players,
     hasLogs: payload.players.some(
       player => player.kills_log ?? player.deaths_log,
@@ -54,7 +57,9 @@ export function readTimeline(
       )
       .sort(byTime),
     ...objectives,
-    fights: readFights(payload),
+    fights: readFights(payload, findPlayer),
+    wards: readWards(payload.players, match, findPlayer),
+    connections: readConnections(payload.players),
   };
 }
 
@@ -86,16 +91,17 @@ function readSampleTimes({players, duration}: MatchPayload): number[] | null {
 
 function readPlayerTimeline(
   player: PlayerPayload,
+  own: number,
   sampleTimes: number[],
-  durationSec: number,
-  abandoned: boolean,
+  match: Match,
+  findPlayer: FindPlayer,
 ): PlayerTimeline {
   const sampled = (totals: number[] | null | undefined): number[] =>
     sampleTimes.map((_, index) => totals?.[index] ?? totals?.at(-1) ?? 0);
   const xp = sampled(player.xp_t);
   const purchases: Purchase[] = [];
   for (const {time, key} of player.purchase_log ?? []) {
-    if (key && time <= durationSec) {
+    if (key && time <= match.durationSec) {
       purchases.push({timeSec: Math.round(time), item: key});
     }
   }
@@ -117,10 +123,23 @@ function readPlayerTimeline(
       player.stuns == null || player.stuns < 0
         ? null
         : Math.round(player.stuns),
-    leftAtSec: abandoned
+    leftAtSec: at(match.players, own).abandoned
       ? (longDisconnect(player) ?? experienceStall(xp, sampleTimes))
       : null,
+    ...readTotals(player, own, findPlayer),
   };
+}
+
+function readConnections(players: PlayerPayload[]): Connection[] {
+  const connections: Connection[] = [];
+  players.forEach(({connection_log}, player) => {
+    for (const {time, event: kind} of connection_log ?? []) {
+      if (kind === 'disconnect' || kind === 'reconnect') {
+        connections.push({timeSec: Math.round(time), player, kind});
+      }
+    }
+  });
+  return connections.sort(byTime);
 }
 
 function timesOf(log: {time: number}[] | null | undefined): number[] {
@@ -142,25 +161,4 @@ function experienceStall(xp: number[], sampleTimes: number[]): number | null {
   return (
     sampleTimes.find((_, index) => xp[index + minutes] === xp[index]) ?? null
   );
-}
-
-function readFights({teamfights, duration}: MatchPayload): Fight[] {
-  return (teamfights ?? [])
-    .filter(
-      fight =>
-        fight.players.length === 10 &&
-        fight.start < Math.min(fight.end, duration),
-    )
-    .map(fight => ({
-      startSec: Math.round(fight.start),
-      endSec: Math.min(Math.round(fight.end), duration),
-      players: fight.players.map(part => ({
-        deaths: part.deaths ?? 0,
-        damage: part.damage ?? 0,
-        healing: part.healing ?? 0,
-        goldDelta: part.gold_delta ?? 0,
-        itemsUsed: Object.keys(part.item_uses ?? {}),
-      })),
-    }))
-    .sort((a, b) => a.startSec - b.startSec);
 }

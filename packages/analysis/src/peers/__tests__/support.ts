@@ -64,6 +64,8 @@ export function withTimeline(match) {
     timeline: {
       sampleTimes,
       hasLogs: true,
+      dataKinds: ['kills', 'purchases', 'wardTimes', 'fights'],
+      cutOffAtSec: null,
       deaths: [],
       buybacks: [],
       buildings: [],

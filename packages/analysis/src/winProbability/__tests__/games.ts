@@ -32,6 +32,8 @@ export function gameOf({
   const timeline = {
     sampleTimes: TIMES,
     hasLogs: true,
+    dataKinds: ['kills', 'purchases', 'wardTimes', 'fights'],
+    cutOffAtSec: null,
     players: rates.map((rate, player) => ({
       gold: totals(450, rate),
       xp: totals(550, rate),

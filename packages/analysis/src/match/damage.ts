@@ -1,0 +1,26 @@
+import type {Timeline} from './types';
+
+/** Stands for plain attacks where damage is listed by spell. */
+export const ATTACKS = 'attacks';
+
+export interface DamageTaken {
+  /** The player who dealt it, with their summons and illusions. It can be an ally. */
+  dealer: number;
+  /** An ability key, an item key or `ATTACKS`. */
+  source: string;
+  amount: number;
+}
+
+/** All the damage that other heroes dealt to a player in the whole game, largest first. */
+export function damageTaken(timeline: Timeline, player: number): DamageTaken[] {
+  const taken: DamageTaken[] = [];
+  timeline.players.forEach(({damageDealt}, dealer) => {
+    for (const [source, amounts] of Object.entries(damageDealt)) {
+      const amount = amounts[player];
+      if (amount) {
+        taken.push({dealer, source, amount});
+      }
+    }
+  });
+  return taken.sort((a, b) => b.amount - a.amount);
+}
