@@ -1,3 +1,6 @@
+export * from './coach';
 export * from './format';
+export * from './live';
 export * from './names';
+export * from './notifications';
 export * from './review';

@@ -1,4 +1,4 @@
-import {meanBy} from '../../../packages/analysis/src/coach/games';
+import {meanBy} from '@gma/analysis';
 import type {RealMatch} from '../../data/realMatches';
 import {historiesOf} from '../../fit/habits/histories';
 import {trialsOf, type Trial} from './trials';

@@ -2,16 +2,16 @@ import {
   advanceGoal,
   at,
   firstFocus,
+  gapsOf,
   gradeFocus,
   isTurboPlayer,
+  measuredIn,
+  pickFocus,
   RECENT_GAMES,
   suggestGoal,
   sumBy,
   type CoachGame,
 } from '@gma/analysis';
-import {pickFocus} from '../../../packages/analysis/src/coach/focusPlan';
-import {measuredIn} from '../../../packages/analysis/src/coach/games';
-import {gapsOf} from '../../../packages/analysis/src/coach/weaknesses';
 import type {History} from '../../fit/habits/histories';
 import {fitSpreads} from '../../fit/habits/spreads';
 
@@ -69,7 +69,7 @@ function isGoalMet(
   before: CoachGame[],
   after: CoachGame[],
 ): boolean {
-  const rule = suggestGoal(kind, before);
+  const rule = suggestGoal(kind, before)?.rule;
   const goal = rule && {
     ...rule,
     turbo: isTurboPlayer(before),

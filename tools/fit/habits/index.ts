@@ -1,16 +1,14 @@
 import {
   fitNorm,
   HABITS,
+  observeHabits,
   roundTo,
   studyMatch,
   type Habit,
+  type HabitTables,
   type MatchStudy,
   type Norm,
 } from '@gma/analysis';
-import {
-  observeHabits,
-  type HabitTables,
-} from '../../../packages/analysis/src/habits/readings';
 import type {RealMatch} from '../../data/realMatches';
 import {fittingLobbies} from '../peers/lobbies';
 import {writeFitted} from '../writeFitted';

@@ -1,9 +1,12 @@
-import {at, clamp, HABITS, roundTo} from '@gma/analysis';
-import {meanBy} from '../../../packages/analysis/src/coach/games';
-import type {
-  Spread,
-  Spreads,
-} from '../../../packages/analysis/src/habits/readings';
+import {
+  at,
+  clamp,
+  HABITS,
+  meanBy,
+  roundTo,
+  type Spread,
+  type Spreads,
+} from '@gma/analysis';
 import type {History} from './histories';
 
 const MIN_GAMES = 10;

@@ -10,7 +10,7 @@ import {HOUR_MS, MINUTE_MS} from '../core/clock';
 import {choosePushGateway} from '../core/push';
 import {deleteUser} from '../features/account/deleteUser';
 import {isQuietHour} from '../features/notifications/prefs';
-import {friendContent} from '../features/notifications/wording';
+import {friendContent} from '../features/notifications/content';
 import {notifyingServer} from './support/notifyingServer';
 import {openApp} from './support/openApp';
 

@@ -1,27 +1,13 @@
-import type {
-  Focus,
-  FocusGrade,
-  GameCheck,
-  GameFollowUp,
-  WeekInReview,
-} from '@gma/contract';
-import {capitalised, counted, sentences} from '../format';
-import {isSupport} from '../game/roles';
-import {figureInWords, habitByKind, targetInWords, type Habit} from '../habits';
-import {
-  asShown,
-  averageInWords,
-  measureOf,
-  shortfallOf,
-} from '../habits/targets';
+import type {FocusGrade} from '@gma/contract';
+import {habitByKind, type Habit, type HabitKind} from '../habits';
+import {asShown, shortfallOf} from '../habits/targets';
 import {clamp} from '../numbers';
 import {
-  barIn,
+  targetInGame,
   isScaled,
   pickFocus,
   planFor,
   reaches,
-  targetLine,
   type FocusPlan,
 } from './focusPlan';
 import {
@@ -31,11 +17,47 @@ import {
   measuredIn,
   MIN_WEEK_GAMES,
   playedBetween,
+  type Averages,
   type CoachGame,
+  type GameLink,
   type Measured,
 } from './games';
 import {gapsOf} from './weaknesses';
-import {ofGames} from './words';
+
+/** One game against the focus's target for that game. */
+export interface FocusCheck extends GameLink {
+  passed: boolean;
+  value: number;
+  target: number;
+}
+
+interface FocusTally {
+  plan: FocusPlan;
+  /** Oldest first. */
+  checks: FocusCheck[];
+  hits: number;
+  /** The hits that meet the focus, out of these games. */
+  needed: number;
+}
+
+export interface FocusProgress extends FocusTally {
+  /** The target is adjusted to each game. */
+  isScaled: boolean;
+  /** Games still to play before the week can be graded. */
+  gamesShort: number;
+}
+
+export interface FocusVerdict extends FocusTally {
+  grade: FocusGrade;
+  averages: Averages;
+  /** The fewest games that get a grade. */
+  minGames: number;
+}
+
+export type GameAgainstFocus = {kind: HabitKind} & (
+  | {check: FocusCheck; isInFocusWeek: boolean}
+  | {check: null; reason: 'abandoned' | 'notShown' | 'turboOnly' | 'notTurbo'}
+);
 
 /** A missed week is `closer` when it closed this much of the gap to the peers. */
 const CLOSER_SHARE = 0.25;
@@ -60,25 +82,17 @@ function judgedIn(
   );
 }
 
-function checkOf(plan: FocusPlan, habit: Habit, reading: Measured): GameCheck {
-  const bar = barIn(habit, plan, reading);
+function checkOf(plan: FocusPlan, habit: Habit, reading: Measured): FocusCheck {
+  const target = targetInGame(habit, plan, reading);
   return {
     ...linkTo(reading.game),
-    passed: reaches(habit, reading.value, bar),
-    figure: `${figureInWords(habit, asShown(habit, reading.value))} (target: ${targetInWords(habit, bar)})`,
+    passed: reaches(habit, reading.value, target),
+    value: asShown(habit, reading.value),
+    target,
   };
 }
 
-interface Tally {
-  habit: Habit;
-  judged: Measured[];
-  /** Oldest first. */
-  checks: GameCheck[];
-  hits: number;
-  needed: number;
-}
-
-/** The nearest to the aim, since rounding up would make 7 in 10 mean 3 of 3; but at least half, and more than before. */
+/** The aim scaled to these games: at least half of them, and a higher share than before. Rounding up would make 7 in 10 mean 3 of 3. */
 function neededOf({aim, hitBefore}: FocusPlan, games: number): number {
   return clamp(
     Math.round((aim * games) / 10),
@@ -87,137 +101,89 @@ function neededOf({aim, hitBefore}: FocusPlan, games: number): number {
   );
 }
 
-/** Null for a plan whose habit a later release has dropped. */
 function tallyOf(
   plan: FocusPlan,
-  games: readonly CoachGame[],
-  until: number,
-): Tally | null {
-  const habit = habitByKind(plan.kind);
-  if (!habit) {
-    return null;
-  }
-  const judged = judgedIn(plan, habit, playedBetween(games, plan.from, until));
+  habit: Habit,
+  judged: Measured[],
+): FocusTally {
   const checks = judged.map(each => checkOf(plan, habit, each)).reverse();
   return {
-    habit,
-    judged,
+    plan,
     checks,
     hits: checks.filter(({passed}) => passed).length,
     needed: neededOf(plan, judged.length),
   };
 }
 
-/** The focus as the week goes. */
+/** A stored plan may be for a habit that a later release has dropped. */
+function habitOfPlan({kind}: {kind: string}): Habit | undefined {
+  return habitByKind(kind);
+}
+
+/** How the focus is going so far this week. */
 export function focusOf(
   plan: FocusPlan,
   games: readonly CoachGame[],
   until: number,
-): Focus | null {
-  const tally = tallyOf(plan, games, until);
-  if (!tally) {
+): FocusProgress | null {
+  const habit = habitOfPlan(plan);
+  if (!habit) {
     return null;
   }
-  const {habit, checks, hits, needed} = tally;
-  const target = targetInWords(habit, plan.target);
-  const {position} = plan;
-  const short = MIN_WEEK_GAMES - checks.length;
+  const judged = judgedIn(plan, habit, playedBetween(games, plan.from, until));
   return {
-    kind: habit.kind,
-    title: habit.title,
-    why: plan.why,
-    week: plan.week,
-    measure: measureOf(habit),
-    baseline: averageInWords(habit, plan.baseline),
-    target,
-    peers: averageInWords(habit, plan.peers),
-    aim: sentences(
-      `Aim to hit the target in ${plan.aim} ${plan.turbo ? 'Turbo ' : ''}games of 10; before, you did in ${plan.hitBefore}.`,
-      isScaled(habit) &&
-        'It is adjusted to the hero, position and length of each game.',
-    ),
-    drill: habit.drill(target, {position, support: isSupport(position)}),
-    steps: [...habit.steps],
-    games: checks,
-    standing:
-      checks.length === 0
-        ? 'No game has counted yet. Each one that can show this gets a tick or a cross.'
-        : sentences(
-            `On target in ${ofGames(hits, checks.length)}${hits >= needed ? ': on course' : ''}.`,
-            short > 0 && `Monday's grade needs ${counted(short, 'more game')}.`,
-          ),
+    ...tallyOf(plan, habit, judged),
+    isScaled: isScaled(habit),
+    gamesShort: Math.max(0, MIN_WEEK_GAMES - judged.length),
   };
 }
 
-/** Monday's verdict. */
+/** The grade that Monday's report gives. */
 export function gradeFocus(
   plan: FocusPlan,
   games: readonly CoachGame[],
   until: number,
-): WeekInReview['focusVerdict'] {
-  const tally = tallyOf(plan, games, until);
-  if (!tally) {
+): FocusVerdict | null {
+  const habit = habitOfPlan(plan);
+  if (!habit) {
     return null;
   }
-  const {habit, judged, checks, hits, needed} = tally;
-  const {own, peers} = averagesOf(judged);
+  const judged = judgedIn(plan, habit, playedBetween(games, plan.from, until));
+  const tally = tallyOf(plan, habit, judged);
+  const averages = averagesOf(judged);
   const gapBefore = shortfallOf(habit, plan.baseline, plan.peers);
-  const gain = gapBefore - shortfallOf(habit, own, peers);
+  const gain = gapBefore - shortfallOf(habit, averages.own, averages.peers);
   let grade: FocusGrade = 'missed';
   if (judged.length < MIN_WEEK_GAMES) {
     grade = 'untested';
-  } else if (hits >= needed) {
+  } else if (tally.hits >= tally.needed) {
     grade = 'met';
   } else if (gain > CLOSER_SHARE * Math.abs(gapBefore)) {
     grade = 'closer';
   }
-  const inWords = (value: number): string => averageInWords(habit, value);
-  return {
-    title: habit.title,
-    target: targetLine(habit, plan),
-    grade,
-    games: checks,
-    text:
-      grade === 'untested'
-        ? `${judged.length === 0 ? 'No game' : `Only ${counted(judged.length, 'game')}`} could show it, and a grade needs ${MIN_WEEK_GAMES}.`
-        : `You hit the target in ${ofGames(hits, judged.length)}, and needed ${needed}. You averaged ${inWords(own)} to your peers' ${inWords(peers)}; before, it was ${inWords(plan.baseline)} to their ${inWords(plan.peers)}.`,
-  };
+  return {...tally, grade, averages, minGames: MIN_WEEK_GAMES};
 }
 
-/** How one game did against a focus. */
 export function gameAgainstFocus(
   plan: FocusPlan,
   game: CoachGame,
-  counts: boolean,
-): GameFollowUp['focus'] {
-  const habit = habitByKind(plan.kind);
+  isInFocusWeek: boolean,
+): GameAgainstFocus | null {
+  const habit = habitOfPlan(plan);
   if (!habit) {
     return null;
   }
+  const {kind} = habit;
   const [reading] = judgedIn(plan, habit, [game]);
-  if (!reading) {
+  if (reading) {
+    return {kind, check: checkOf(plan, habit, reading), isInFocusWeek};
+  }
+  if (game.abandoned || isTurbo(game) === plan.turbo) {
     return {
-      title: habit.title,
-      passed: null,
-      text: `${capitalised(whyUnjudged(plan, game))}, so it counts neither way.`,
+      kind,
+      check: null,
+      reason: game.abandoned ? 'abandoned' : 'notShown',
     };
   }
-  const {passed, figure} = checkOf(plan, habit, reading);
-  return {
-    title: habit.title,
-    passed,
-    text: sentences(
-      `${measureOf(habit)}: ${figure}.`,
-      !counts && 'This game is from outside the week of that focus.',
-    ),
-  };
-}
-
-function whyUnjudged(plan: FocusPlan, game: CoachGame): string {
-  if (game.abandoned) {
-    return 'somebody abandoned this game';
-  }
-  return isTurbo(game) === plan.turbo
-    ? 'this game cannot show it'
-    : `the target is for ${plan.turbo ? 'Turbo' : 'games outside Turbo'}`;
+  return {kind, check: null, reason: plan.turbo ? 'turboOnly' : 'notTurbo'};
 }

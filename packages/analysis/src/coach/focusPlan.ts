@@ -1,7 +1,6 @@
 import type {Position} from '@gma/contract';
-import {counted, sentences} from '../format';
-import {targetInWords, type Habit, type HabitReading} from '../habits';
-import {asShown, averageAsShown, measureOf, stepAt} from '../habits/targets';
+import type {Habit, HabitKind, HabitReading} from '../habits';
+import {asShown, averageAsShown, stepAt} from '../habits/targets';
 import {clamp, maxBy, roundTo} from '../numbers';
 import {
   averagesOf,
@@ -10,16 +9,28 @@ import {
   isVisiblyBehind,
   meanBy,
   RECENT_GAMES,
+  type Averages,
   type CoachGame,
   type Measured,
 } from './games';
 import {isWeakness, weaknessesIn, type Gap} from './weaknesses';
-import {againstPeers, ofGames, points} from './words';
+
+/** Why a habit is the focus. */
+export type FocusReason =
+  | ({kind: 'firstReading'; games: number} & Averages)
+  | {
+      kind: 'weakness';
+      gamesAffected: number;
+      gamesMeasured: number;
+      costPerGame: number;
+    }
+  | {kind: 'noClearWeakness'};
 
 /** A focus as it is stored: all that was decided when it was set. */
 export interface FocusPlan {
-  kind: string;
-  why: string;
+  kind: HabitKind;
+  /** Plans stored by 0.1.0 and 0.2.0 hold the finished sentence. */
+  why: FocusReason | string;
   /** Games count towards it from this time. */
   from: number;
   /** 1 in its first week. Weeks with too few games to judge are not counted. */
@@ -53,13 +64,13 @@ export function latestShareOf(gap: Gap, games: readonly CoachGame[]): number {
   return shown.length / latest.length;
 }
 
-/** The surest of the dear weaknesses; failing any, the habit with the least margin. */
+/** The weakness with the highest priority. Without a weakness, the habit where the player does least well against their peers. */
 export function pickFocus(
   gaps: readonly Gap[],
   games: readonly CoachGame[],
 ): Gap | undefined {
   const open = gaps.filter(gap => latestShareOf(gap, games) >= SHARE_TO_START);
-  // A thin margin is worth a week only if most games will show it.
+  // A habit that is no clear weakness is worth a week only if most games will show it.
   const common = open.filter(
     ({measured}) => measured.length >= Math.min(games.length, RECENT_GAMES) / 2,
   );
@@ -87,7 +98,7 @@ export function isScaled({shape, metric}: Habit): boolean {
 }
 
 /** The target in one game. */
-export function barIn(
+export function targetInGame(
   habit: Habit,
   {target, peers}: Pick<FocusPlan, 'target' | 'peers'>,
   {expected}: Pick<HabitReading, 'expected'>,
@@ -102,9 +113,9 @@ export function barIn(
   );
 }
 
-export function reaches(habit: Habit, value: number, bar: number): boolean {
+export function reaches(habit: Habit, value: number, target: number): boolean {
   const shown = asShown(habit, value);
-  return habit.shape === 'count' ? shown <= bar : shown >= bar;
+  return habit.shape === 'count' ? shown <= target : shown >= target;
 }
 
 /** Halfway from a figure to the peers', in round numbers, and always better than that figure as it is shown. */
@@ -142,7 +153,7 @@ export function raisedTarget(
   {habit, measured}: Gap,
 ): number | null {
   const {peers} = averagesOf(inMainMode(measured));
-  const rescaled = barIn(habit, plan, {expected: peers});
+  const rescaled = targetInGame(habit, plan, {expected: peers});
   const tougher = reaches(habit, rescaled, plan.target)
     ? rescaled
     : plan.target;
@@ -167,7 +178,7 @@ export function planFor(
             reaches(
               habit,
               reading.value,
-              barIn(habit, {peers, target: tried}, reading),
+              targetInGame(habit, {peers, target: tried}, reading),
             ),
           ),
         ),
@@ -185,7 +196,7 @@ export function planFor(
     peers,
     target: chosen,
     kind: habit.kind,
-    why: whyOf(gap, games.length),
+    why: reasonFor(gap, games.length),
     from,
     week: 1,
     isProvisional: games.length < SETTLED_GAMES,
@@ -201,11 +212,6 @@ export function planFor(
   };
 }
 
-/** `Pick-offs: at most 1`. */
-export function targetLine(habit: Habit, {target}: FocusPlan): string {
-  return `${measureOf(habit)}: ${targetInWords(habit, target)}`;
-}
-
 function usualPosition(measured: readonly Measured[]): Position {
   const positions = measured.map(({game}) => game.position);
   return (
@@ -213,15 +219,17 @@ function usualPosition(measured: readonly Measured[]): Position {
   );
 }
 
-export function whyOf(gap: Gap, played: number): string {
-  const {habit, measured, affected, cost} = gap;
-  if (played < SETTLED_GAMES) {
-    return `A first reading from ${counted(played, 'game')}, to be checked on Monday. ${againstPeers(habit, measured)}`;
+export function reasonFor(gap: Gap, games: number): FocusReason {
+  const {measured, affected, cost} = gap;
+  if (games < SETTLED_GAMES) {
+    return {kind: 'firstReading', games, ...averagesOf(inMainMode(measured))};
   }
   return isWeakness(gap)
-    ? sentences(
-        `You were clearly behind your peers here in ${ofGames(affected, measured.length)}.`,
-        `Allowing for luck, it costs you about ${points(cost)} of win chance a game.`,
-      )
-    : 'This is not a clear weakness, so the week is for sharpening it.';
+    ? {
+        kind: 'weakness',
+        gamesAffected: affected,
+        gamesMeasured: measured.length,
+        costPerGame: cost,
+      }
+    : {kind: 'noClearWeakness'};
 }

@@ -1,4 +1,4 @@
-import type {GameCheck, Result} from '@gma/contract';
+import type {Result} from '@gma/contract';
 import type {Habit, HabitReading} from '../habits';
 import {averageAsShown, shortfallOf} from '../habits/targets';
 import {sumBy} from '../numbers';
@@ -27,6 +27,7 @@ export const MIN_WEEK_GAMES = 3;
 /** A smaller gap to the peers leaves no room for a target between the two. */
 const VISIBLE_SHARE = 0.03;
 
+/** A habit's reading, with the game that it came from. */
 export interface Measured extends HabitReading {
   game: CoachGame;
 }
@@ -88,17 +89,19 @@ export function meanBy<T>(
 }
 
 /** The player's average and their peers'. */
-export function averagesOf(measured: readonly Measured[]): {
+export interface Averages {
   own: number;
   peers: number;
-} {
+}
+
+export function averagesOf(measured: readonly Measured[]): Averages {
   return {
     own: meanBy(measured, ({value}) => value),
     peers: meanBy(measured, ({expected}) => expected),
   };
 }
 
-/** Whether the plain averages, as the player reads them, bear out a claim that they are behind. */
+/** Whether the plain averages, rounded as the player sees them, show the player behind their peers. */
 export function isVisiblyBehind(
   habit: Habit,
   measured: readonly Measured[],
@@ -114,7 +117,16 @@ export function winsIn(games: readonly CoachGame[]): number {
   return games.filter(({result}) => result === 'win').length;
 }
 
-export function linkTo(game: CoachGame): Omit<GameCheck, 'passed' | 'figure'> {
+/** Enough of a game to show it in a list and open it. */
+export interface GameLink {
+  matchId: number;
+  heroId: number;
+  result: Result;
+  /** ISO. */
+  startedAt: string;
+}
+
+export function linkTo(game: CoachGame): GameLink {
   return {
     matchId: game.matchId,
     heroId: game.hero,

@@ -1,4 +1,4 @@
-import type {GoalRule, GoalSuggestion} from '@gma/contract';
+import type {GoalRule} from '@gma/contract';
 import type {Habit} from '../habits';
 import {asShown, stepAt} from '../habits/targets';
 import {at, clamp, roundTo} from '../numbers';
@@ -9,22 +9,29 @@ import {
   RECENT_GAMES,
   type CoachGame,
 } from './games';
-import {checksOf, goalMeasureOf} from './goals';
-import {detectorByKind} from './routines';
-import {ofGames} from './words';
+import {checksOf, goalMeasureOf, type GoalMeasure} from './goals';
+import {habitOrRoutineByKind} from './routines';
+
+export interface SuggestedGoal {
+  rule: GoalRule;
+  measure: GoalMeasure;
+  /** Of the recent games that it can judge, how many passed. */
+  passes: number;
+  games: number;
+}
 
 /** Every game of the window must pass, so the target is one that most of the player's games already do. */
 const PASSING_SHARE = 0.7;
 const SHORTEST_WINDOW = 5;
-/** A run that is already under way never meets the goal alone. */
+/** The window is this much longer than the player's current streak, so that it takes new games. */
 const NEW_GAMES_NEEDED = 3;
 
 /** A goal that cuts out the player's worst games. Null where none of their games shows the habit. */
 export function suggestGoal(
   kind: string,
   games: readonly CoachGame[],
-): GoalSuggestion | null {
-  const detector = detectorByKind(kind);
+): SuggestedGoal | null {
+  const detector = habitOrRoutineByKind(kind);
   const turbo = isTurboPlayer(games);
   const bound =
     detector &&
@@ -50,15 +57,16 @@ export function suggestGoal(
   const passes = checks.filter(({passed}) => passed).length;
   const lastMiss = checks.findIndex(({passed}) => !passed);
   const streak = lastMiss < 0 ? checks.length : lastMiss;
+  const windowGames = clamp(
+    streak + NEW_GAMES_NEEDED,
+    SHORTEST_WINDOW,
+    RECENT_GAMES,
+  );
   return {
-    ...rule,
-    windowGames: clamp(
-      streak + NEW_GAMES_NEEDED,
-      SHORTEST_WINDOW,
-      RECENT_GAMES,
-    ),
-    measure: goalMeasureOf(rule) ?? '',
-    note: `Lately you managed this in ${ofGames(passes, checks.length)}. The goal is to hold it in every game of a run.`,
+    rule: {...rule, windowGames},
+    measure: goalMeasureOf(rule),
+    passes,
+    games: checks.length,
   };
 }
 

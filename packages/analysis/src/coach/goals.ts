@@ -1,9 +1,13 @@
-import type {GameCheck, GoalRule} from '@gma/contract';
-import {counted, sentences} from '../format';
-import {figureInWords} from '../habits';
-import {asShown, measureOf} from '../habits/targets';
-import {isTurbo, linkTo, RECENT_GAMES, type CoachGame} from './games';
-import {detectorByKind, sightingsOf} from './routines';
+import type {GoalMetric, GoalRule} from '@gma/contract';
+import {asShown} from '../habits/targets';
+import {
+  isTurbo,
+  linkTo,
+  RECENT_GAMES,
+  type CoachGame,
+  type GameLink,
+} from './games';
+import {habitOrRoutineByKind, sightingsOf, type PatternKind} from './routines';
 
 /** What the score needs of a goal. */
 export interface GoalLife {
@@ -30,10 +34,25 @@ export interface GoalTally {
 interface Check {
   game: CoachGame;
   passed: boolean | null;
-  figure: string | null;
+  value: number | null;
 }
 
-const MEASURES = {deaths: 'Deaths', gpm: 'GPM', imp: 'IMP'} as const;
+/** One game against a goal. `passed` is null until the player answers; a yes or no has no `value`. */
+export type GoalCheck = GameLink & Omit<Check, 'game'>;
+
+/** What a goal measures. Null for a yes or no that the player ticks. */
+export type GoalMeasure = Exclude<GoalMetric, 'custom'> | PatternKind | null;
+
+export interface GoalProgress extends Pick<
+  JudgedGoal,
+  'comparator' | 'target' | 'windowGames' | 'turbo'
+> {
+  measure: GoalMeasure;
+  isMet: boolean;
+  isArchived: boolean;
+  /** The latest games in a row that passed. */
+  streak: number;
+}
 
 /** An active goal counts only once a whole window has been played since it was set. */
 export function goalTallyAt(
@@ -54,43 +73,40 @@ export function goalTallyAt(
   return {met: met.length, counted: met.length + overdue.length};
 }
 
-/** The games that the goal can judge. It passes over the others, as if they had not been played. */
+/** The games that the goal can judge. It skips the others, as if they had not been played. */
 export function checksOf(
   goal: JudgedGoal,
   games: readonly CoachGame[],
 ): Check[] {
   const {metric, comparator, target, habitKind} = goal;
-  const check = (game: CoachGame, value: number, figure: string): Check => ({
+  const check = (game: CoachGame, value: number): Check => ({
     game,
-    figure,
+    value,
     passed: comparator === 'lte' ? value <= target : value >= target,
   });
   if (metric !== 'custom') {
     return games
       .filter(game => metric !== 'gpm' || !isTurbo(game))
-      .map(game => check(game, game[metric], String(game[metric])));
+      .map(game => check(game, game[metric]));
   }
-  const detector = habitKind === null ? undefined : detectorByKind(habitKind);
+  const detector =
+    habitKind === null ? undefined : habitOrRoutineByKind(habitKind);
   if (!detector) {
     return games.map(game => ({
       game,
       passed: goal.ticks[game.matchId] ?? null,
-      figure: null,
+      value: null,
     }));
   }
   if ('shows' in detector) {
     return sightingsOf(detector, games).map(({game, present}) =>
-      check(game, Number(present), String(Number(present))),
+      check(game, Number(present)),
     );
   }
   return games.flatMap(game => {
     const reading = game.habits[detector.kind];
     return reading && isTurbo(game) === goal.turbo
-      ? check(
-          game,
-          asShown(detector, reading.value),
-          figureInWords(detector, asShown(detector, reading.value)),
-        )
+      ? check(game, asShown(detector, reading.value))
       : [];
   });
 }
@@ -99,7 +115,7 @@ export function checksOf(
 export function advanceGoal(
   goal: JudgedGoal & GoalLife,
   games: readonly CoachGame[],
-): Pick<GoalLife, 'metAt' | 'archivedAt'> & {games: GameCheck[]} {
+): Pick<GoalLife, 'metAt' | 'archivedAt'> & {games: GoalCheck[]} {
   const checks = checksOf(goal, games);
   const completing = checks.findLast(({game}, index) => {
     const window = checks.slice(index, index + goal.windowGames);
@@ -125,44 +141,26 @@ export function advanceGoal(
   };
 }
 
-/** Null for a yes or no that the player ticks. */
-export function goalMeasureOf({metric, habitKind}: GoalRule): string | null {
-  if (metric !== 'custom') {
-    return MEASURES[metric];
-  }
-  const detector = habitKind === null ? undefined : detectorByKind(habitKind);
-  if (!detector) {
-    return null;
-  }
-  return 'shows' in detector ? detector.measure : measureOf(detector);
-}
-
-/** `Deaths: at most 5`. */
-export function goalInWords(rule: GoalRule): string {
-  const {comparator, target} = rule;
-  const bound = `${comparator === 'lte' ? 'at most' : 'at least'} ${target}`;
-  return `${goalMeasureOf(rule)}: ${comparator === 'lte' && target === 0 ? 'none' : bound}`;
+export function goalMeasureOf({metric, habitKind}: GoalRule): GoalMeasure {
+  return metric === 'custom'
+    ? (habitOrRoutineByKind(habitKind ?? '')?.kind ?? null)
+    : metric;
 }
 
 /** `games` is the goal's window, oldest first. */
-export function goalNoteOf(
+export function goalProgressOf(
   goal: JudgedGoal & GoalLife,
-  games: readonly GameCheck[],
-): string {
-  if (goal.metAt !== null) {
-    return `Held for ${goal.windowGames} games in a row.`;
-  }
-  if (goal.archivedAt !== null) {
-    return 'Archived before it was met.';
-  }
-  const streak = games.length - 1 - games.findLastIndex(({passed}) => !passed);
-  return sentences(
-    streak === 0
-      ? `Hold it for ${goal.windowGames} games in a row.`
-      : `${streak} in a row, and ${counted(goal.windowGames - streak, 'game')} to go.`,
-    goal.metric === 'gpm' && 'Turbo games do not count.',
-    goal.metric === 'custom' &&
-      goal.habitKind !== null &&
-      `Only ${goal.turbo ? 'Turbo ' : ''}games that can show it count.`,
-  );
+  games: readonly Pick<GoalCheck, 'passed'>[],
+): GoalProgress {
+  const {comparator, target, windowGames, turbo} = goal;
+  return {
+    measure: goalMeasureOf(goal),
+    comparator,
+    target,
+    windowGames,
+    turbo,
+    isMet: goal.metAt !== null,
+    isArchived: goal.archivedAt !== null,
+    streak: games.length - 1 - games.findLastIndex(({passed}) => !passed),
+  };
 }

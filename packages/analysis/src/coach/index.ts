@@ -1,22 +1,53 @@
-export {firstFocus, gameAgainstFocus, gradeFocus} from './focus';
-export type {FocusPlan} from './focusPlan';
+export {
+  firstFocus,
+  gameAgainstFocus,
+  gradeFocus,
+  type FocusCheck,
+  type FocusProgress,
+  type FocusVerdict,
+  type GameAgainstFocus,
+} from './focus';
+export {pickFocus, type FocusPlan, type FocusReason} from './focusPlan';
 export {
   isTurboPlayer,
+  meanBy,
+  measuredIn,
   playedBetween,
   RECENT_GAMES,
   type CoachGame,
 } from './games';
 export {
   advanceGoal,
-  goalInWords,
   goalMeasureOf,
-  goalNoteOf,
+  goalProgressOf,
+  type GoalCheck,
   type GoalLife,
+  type GoalMeasure,
+  type GoalProgress,
   type JudgedGoal,
 } from './goals';
-export {suggestGoal} from './goalSuggestion';
-export {nextFocus} from './nextFocus';
-export {COACHED_GAMES, overviewOf} from './overview';
-export {reviewWeek} from './report';
-export {detectorByKind} from './routines';
+export {suggestGoal, type SuggestedGoal} from './goalSuggestion';
+export {
+  nextFocus,
+  type FocusDecision,
+  type ReplacementReason,
+} from './nextFocus';
+export {COACHED_GAMES, overviewOf, type CoachOverview} from './overview';
+export type {PatternFacts, PatternTrend, WinRecord} from './patterns';
+export {rebaseFocus} from './rebaseFocus';
+export {reviewWeek, type WeekFacts} from './report';
+export {
+  habitOrRoutineByKind,
+  type PatternKind,
+  type RoutineKind,
+} from './routines';
 export type {PlayerRecord} from './score';
+export type {
+  ScoreFigures,
+  ScoreOpportunity,
+  ScorePart,
+  ScoreStoryFacts,
+  ScoreTrend,
+} from './scoreStory';
+export {gapsOf} from './weaknesses';
+export type {Movement, WeekChange} from './weekChanges';

@@ -1,5 +1,4 @@
-import type {FocusGrade, NextFocus} from '@gma/contract';
-import {targetInWords} from '../habits';
+import type {FocusGrade} from '@gma/contract';
 import {isCauseOf, overlaps} from '../habits/habits';
 import {
   latestShareOf,
@@ -7,77 +6,64 @@ import {
   planFor,
   raisedTarget,
   reaches,
-  targetLine,
-  whyOf,
+  reasonFor,
   type FocusPlan,
 } from './focusPlan';
 import {isTurboPlayer, type CoachGame} from './games';
 import {gapsOf, isWeakness, type Gap} from './weaknesses';
 
-/** After this many graded weeks a habit has had its turn. */
+/** After this many graded weeks the focus moves to another habit. */
 const MOST_WEEKS = 3;
-/** A dear weakness is never given up for one that costs less than this share of it. */
-const WORTHY_SHARE = 0.4;
+/** A costly weakness is never given up for one that costs less than this share of it. */
+const MIN_COST_SHARE = 0.4;
 
 /** A habit for a role that the player has left cannot be practised. */
 const SHARE_TO_KEEP = 0.3;
 
-const STAYING = {
-  met: 'You met the target. Hold it for another week, so that it sticks.',
-  closer: 'You are getting closer, so the target stays for another week.',
-  missed: 'The target stays for another week. Read the drill before each game.',
-};
+/** Why a focus is replaced. */
+export type ReplacementReason =
+  'rarelyShown' | 'moreGames' | 'targetMet' | 'noLongerWeak' | 'timeForAnother';
 
-interface FocusTurn {
-  plan: FocusPlan;
-  next: NextFocus;
-}
+/** `previous` is the focus of the week that ended. A focus that is kept as it was has that week's grade as its reason. */
+export type FocusDecision = {plan: FocusPlan} & (
+  | {step: 'first'}
+  | {step: 'replaced'; previous: FocusPlan; reason: ReplacementReason}
+  | {step: 'raised'; previous: FocusPlan}
+  | {step: 'kept'; reason: FocusGrade | 'newTarget'}
+);
 
 /** Monday's decision: keep the focus, raise it or replace it. `games` are those before `from`. */
 export function nextFocus(
   last: {plan: FocusPlan; grade: FocusGrade} | null,
   games: readonly CoachGame[],
   from: number,
-): FocusTurn | null {
+): FocusDecision | null {
   const gaps = gapsOf(games);
-  const turn = (
-    step: NextFocus['step'],
-    {habit}: Gap,
-    plan: FocusPlan,
-    reason: string,
-  ): FocusTurn => ({
-    plan,
-    next: {step, title: habit.title, target: targetLine(habit, plan), reason},
-  });
-  const start = (gap: Gap, lead: string): FocusTurn => {
-    const plan = planFor(gap, games, from);
-    return turn(last ? 'replaced' : 'first', gap, plan, lead + plan.why);
-  };
-
   const best = pickFocus(gaps, games);
   const current = gaps.find(({habit}) => habit.kind === last?.plan.kind);
   if (!best || !last) {
-    return best ? start(best, '') : null;
+    return best ? {step: 'first', plan: planFor(best, games, from)} : null;
   }
   const {plan, grade} = last;
+  const replaceWith = (gap: Gap, reason: ReplacementReason): FocusDecision => ({
+    step: 'replaced',
+    plan: planFor(gap, games, from),
+    previous: plan,
+    reason,
+  });
   if (
     !current ||
     latestShareOf(current, games) < SHARE_TO_KEEP ||
     (plan.turbo !== isTurboPlayer(games) &&
       plan.turbo !== planFor(current, games, from).turbo)
   ) {
-    return start(best, 'Too few of your latest games can show the old focus. ');
+    return replaceWith(best, 'rarelyShown');
   }
   if (plan.isProvisional && best.habit !== current.habit) {
-    return start(best, 'More games have changed the picture. ');
+    return replaceWith(best, 'moreGames');
   }
   if (grade === 'untested') {
-    return turn(
-      'kept',
-      current,
-      plan,
-      'It stays until there are enough games to grade it.',
-    );
+    return {step: 'kept', plan, reason: grade};
   }
 
   const {habit} = current;
@@ -86,54 +72,47 @@ export function nextFocus(
   const isMet = grade === 'met';
   const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
   const other = pickFocus(
-    // A habit that will not move can be tried from its cause.
+    // A habit that is not improving may be replaced by its cause or its symptom.
     gaps.filter(gap => (isMet ? !overlaps(gap.habit, habit) : gap !== current)),
     games,
   );
-  const isWorthIt =
+  const isWorthSwitching =
     other &&
     isWeakness(other) &&
     (isCauseOf(other.habit, habit) ||
-      other.cost >= WORTHY_SHARE * current.cost);
-  const hasHadItsTurn = week > MOST_WEEKS;
+      other.cost >= MIN_COST_SHARE * current.cost);
+  const hasRunLongEnough = week > MOST_WEEKS;
   if (
     other &&
     isMet &&
     ((!isBehind && other.cost > current.cost) ||
-      (isWorthIt && (raised === null || hasHadItsTurn)))
+      (isWorthSwitching && (raised === null || hasRunLongEnough)))
   ) {
-    return start(other, 'You met that target, so on to the next habit. ');
+    return replaceWith(other, 'targetMet');
   }
-  if (isWorthIt && !isBehind) {
-    return start(other, 'The old focus no longer stands out in your games. ');
+  if (isWorthSwitching && !isBehind) {
+    return replaceWith(other, 'noLongerWeak');
   }
-  if (other && hasHadItsTurn && (isWorthIt || !isBehind)) {
-    return start(
-      other,
-      `After ${plan.week} weeks on one habit, it is time for another. `,
-    );
+  if (other && hasRunLongEnough && (isWorthSwitching || !isBehind)) {
+    return replaceWith(other, 'timeForAnother');
   }
   if (raised !== null) {
-    return turn(
-      'raised',
-      current,
-      {...planFor(current, games, from, raised), week},
-      `You met the target of ${targetInWords(habit, plan.target)}, so it takes another step towards your peers.`,
-    );
+    return {
+      step: 'raised',
+      plan: {...planFor(current, games, from, raised), week},
+      previous: plan,
+    };
   }
-  // A stretch past the peers is no use to a player who has since fallen behind them.
+  // A target above the peers is no use to a player who has since fallen behind them.
   const isOutOfReach =
     !isMet && isBehind && !reaches(habit, plan.peers, plan.target);
   const kept =
     plan.isProvisional || isOutOfReach
       ? planFor(current, games, from)
-      : {...plan, why: whyOf(current, games.length)};
-  return turn(
-    'kept',
-    current,
-    {...kept, from, week},
-    kept.target === plan.target
-      ? STAYING[grade]
-      : 'The habit stays, with a target set afresh from your latest games.',
-  );
+      : {...plan, why: reasonFor(current, games.length)};
+  return {
+    step: 'kept',
+    plan: {...kept, from, week},
+    reason: kept.target === plan.target ? grade : 'newTarget',
+  };
 }

@@ -1,24 +1,29 @@
-import type {Coach, Pattern} from '@gma/contract';
+import type {Coach} from '@gma/contract';
 import {habitByKind} from '../habits';
-import {focusOf} from './focus';
+import {focusOf, type FocusProgress} from './focus';
 import type {FocusPlan} from './focusPlan';
-import {patternsOf} from './patterns';
+import {patternsOf, type PatternFacts} from './patterns';
 import {MIN_SCORED_GAMES, scoreOf, type PlayerRecord} from './score';
-import {scoreStoryOf} from './scoreStory';
+import {scoreStoryOf, type ScoreStoryFacts} from './scoreStory';
 
 /** The history, the routines and the goals look this far back. */
 export const COACHED_GAMES = 100;
 
-type Overview = Omit<Coach, 'computedAt' | 'weekStart' | 'patterns'> & {
-  patterns: Omit<Pattern, 'id'>[];
-};
+export interface CoachOverview extends Pick<
+  Coach,
+  'score' | 'parts' | 'gamesNeeded'
+> {
+  story: ScoreStoryFacts | null;
+  focus: FocusProgress | null;
+  patterns: PatternFacts[];
+}
 
-/** All that the Coach tab says. The focus counts games up to `weekEnd`. */
+/** All that the Coach tab shows. The focus counts games up to `weekEnd`. */
 export function overviewOf(
   record: PlayerRecord,
   plan: FocusPlan | null,
   weekEnd: number,
-): Overview {
+): CoachOverview {
   const now = scoreOf(record);
   const focus = plan && focusOf(plan, record.games, weekEnd);
   return {
@@ -26,13 +31,10 @@ export function overviewOf(
     parts: now.parts,
     gamesNeeded: Math.max(0, MIN_SCORED_GAMES - now.games.length),
     story: scoreStoryOf(record, now),
-    weeklyFocus: focus
-      ? `${focus.title}. ${focus.measure}: ${focus.target}.`
-      : 'Play a full game, and the coach will set your first focus.',
     focus,
     patterns: patternsOf(
       record.games,
-      focus ? habitByKind(focus.kind) : undefined,
+      focus ? habitByKind(focus.plan.kind) : undefined,
     ),
   };
 }

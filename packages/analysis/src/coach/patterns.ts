@@ -1,33 +1,82 @@
 import type {Pattern} from '@gma/contract';
-import {percent} from '../format';
-import {figureInWords, type Habit} from '../habits';
+import type {Habit, HabitKind} from '../habits';
 import {overlaps} from '../habits/habits';
-import {averageInWords} from '../habits/targets';
 import {roundTo} from '../numbers';
-import {linkTo, RECENT_GAMES, winsIn, type CoachGame} from './games';
-import {suggestGoal} from './goalSuggestion';
+import {
+  averagesOf,
+  inMainMode,
+  linkTo,
+  RECENT_GAMES,
+  winsIn,
+  type Averages,
+  type CoachGame,
+  type GameLink,
+} from './games';
+import {suggestGoal, type SuggestedGoal} from './goalSuggestion';
 import {
   ROUTINES,
   sightingsOf,
-  tollOf,
+  winRateGapOf,
   type Routine,
+  type RoutineKind,
   type Sighting,
 } from './routines';
 import {gapsOf, weaknessesIn, type Gap} from './weaknesses';
-import {againstPeers, ofGames} from './words';
 
-type Found = Omit<Pattern, 'id' | 'goal'>;
+/** In how many of the newer `games` the pattern showed, and in how many of the `games` before those. */
+export interface PatternTrend {
+  direction: Pattern['course'];
+  newer: number;
+  older: number;
+  games: number;
+}
+
+export interface WinRecord {
+  wins: number;
+  games: number;
+}
+
+interface HabitPattern {
+  type: 'habit';
+  kind: HabitKind;
+  averages: Averages;
+  /** The affected games, newest first. */
+  matches: (GameLink & {
+    value: number;
+    expected: number;
+    momentsSec: number[];
+  })[];
+}
+
+interface RoutinePattern {
+  type: 'routine';
+  kind: RoutineKind;
+  withIt: WinRecord;
+  withoutIt: WinRecord;
+  matches: GameLink[];
+}
+
+type Found = (HabitPattern | RoutinePattern) &
+  Pick<
+    Pattern,
+    'gamesAffected' | 'gamesMeasured' | 'peerRate' | 'costPerGame'
+  > & {
+    /** Null with too few games to tell. */
+    trend: PatternTrend | null;
+  };
+
+export type PatternFacts = Found & {goal: SuggestedGoal | null};
 
 const MAX_PATTERNS = 4;
 const MIN_ROUTINE_GAMES = 3;
 const MIN_GAMES_EACH_HALF = 4;
-const COURSE_DEVIATIONS = 1.5;
+const TREND_DEVIATIONS = 1.5;
 
 /** Costliest first. None is the symptom or the cause of the week's focus. */
 export function patternsOf(
   games: readonly CoachGame[],
   focus: Habit | undefined,
-): Omit<Pattern, 'id'>[] {
+): PatternFacts[] {
   const gaps = gapsOf(games).filter(
     ({habit}) => !focus || habit === focus || !overlaps(habit, focus),
   );
@@ -42,20 +91,20 @@ export function patternsOf(
 
 function habitPattern({habit, measured, affected, peerRate, cost}: Gap): Found {
   return {
+    type: 'habit',
     kind: habit.kind,
-    title: habit.title,
-    evidence: `${againstPeers(habit, measured)} You were clearly behind them in ${ofGames(affected, measured.length)}.`,
-    steps: [...habit.steps],
+    averages: averagesOf(inMainMode(measured)),
     gamesAffected: affected,
     gamesMeasured: measured.length,
     peerRate: roundTo(peerRate, 3),
     costPerGame: roundTo(cost, 2),
-    ...courseOf(measured),
+    trend: trendOf(measured),
     matches: measured
       .filter(({present}) => present)
       .map(({game, value, expected, moments}) => ({
         ...linkTo(game),
-        figure: `${figureInWords(habit, value)}, against a usual ${averageInWords(habit, expected)}`,
+        value,
+        expected,
         momentsSec: moments,
       })),
   };
@@ -66,51 +115,53 @@ function routinePattern(
   games: readonly CoachGame[],
 ): Found | null {
   const sightings = sightingsOf(routine, games);
-  const toll = tollOf(sightings);
+  const effect = winRateGapOf(sightings);
   const recent = sightings.slice(0, RECENT_GAMES);
   const affected = recent.filter(({present}) => present);
-  if (!toll || affected.length < MIN_ROUTINE_GAMES) {
+  if (!effect || affected.length < MIN_ROUTINE_GAMES) {
     return null;
   }
-  const record = (side: CoachGame[]): string =>
-    `${ofGames(winsIn(side), side.length)} (${percent(winsIn(side) / side.length)})`;
+  const recordOf = (side: CoachGame[]): WinRecord => ({
+    wins: winsIn(side),
+    games: side.length,
+  });
   return {
+    type: 'routine',
     kind: routine.kind,
-    title: routine.title,
-    evidence: `You won ${record(toll.shown)} ${routine.when}, against ${record(toll.others)} otherwise. It happened in ${affected.length} of your last ${recent.length}.`,
-    steps: [...routine.steps],
+    withIt: recordOf(effect.shown),
+    withoutIt: recordOf(effect.others),
     gamesAffected: affected.length,
     gamesMeasured: recent.length,
     peerRate: null,
-    costPerGame: roundTo((100 * toll.gap * affected.length) / recent.length, 2),
-    ...courseOf(recent),
-    matches: affected.map(({game}) => ({
-      ...linkTo(game),
-      figure: null,
-      momentsSec: [],
-    })),
+    costPerGame: roundTo(
+      (100 * effect.gap * affected.length) / recent.length,
+      2,
+    ),
+    trend: trendOf(recent),
+    matches: affected.map(({game}) => linkTo(game)),
   };
 }
 
 /** The newer half of the games against the older. */
-function courseOf(
-  sightings: readonly Sighting[],
-): Pick<Pattern, 'course' | 'courseText'> {
+function trendOf(sightings: readonly Sighting[]): PatternTrend | null {
   const half = sightings.length >> 1;
   if (half < MIN_GAMES_EACH_HALF) {
-    return {
-      course: 'steady',
-      courseText: 'There are too few games to say whether it is improving.',
-    };
+    return null;
   }
   const countIn = (from: number): number =>
     sightings.slice(from, from + half).filter(({present}) => present).length;
   const [newer, older] = [countIn(0), countIn(half)];
   const rate = (newer + older) / (2 * half);
   const luck = Math.sqrt(2 * half * rate * (1 - rate));
-  const hasMoved = Math.abs(newer - older) > COURSE_DEVIATIONS * luck;
+  const hasMoved = Math.abs(newer - older) > TREND_DEVIATIONS * luck;
   return {
-    course: hasMoved ? (newer < older ? 'improving' : 'worsening') : 'steady',
-    courseText: `In ${newer} of the last ${half}, and ${older} of the ${half} before.`,
+    direction: hasMoved
+      ? newer < older
+        ? 'improving'
+        : 'worsening'
+      : 'steady',
+    newer,
+    older,
+    games: half,
   };
 }

@@ -1,36 +1,40 @@
-import type {FocusGrade, WeekInReview} from '@gma/contract';
-import {counted, sentences} from '../format';
 import {maxBy} from '../numbers';
-import {gradeFocus} from './focus';
+import {gradeFocus, type FocusVerdict} from './focus';
 import type {FocusPlan} from './focusPlan';
-import {playedBetween, RECENT_GAMES, winsIn} from './games';
+import {playedBetween, RECENT_GAMES, winsIn, type CoachGame} from './games';
 import {scoreOf, type PlayerRecord} from './score';
-import {trendBetween} from './scoreStory';
+import {trendBetween, type ScoreTrend} from './scoreStory';
 import {gapsOf, weaknessesIn} from './weaknesses';
-import {changesIn} from './weekChanges';
-import {signed} from './words';
+import {changesIn, type WeekChange} from './weekChanges';
 
-const FOCUS_NEWS: Record<FocusGrade, string | null> = {
-  met: 'You met your focus.',
-  closer: 'You got closer on your focus.',
-  missed: 'Your focus needs more work.',
-  untested: null,
-};
+export interface WeekFacts {
+  games: number;
+  wins: number;
+  bestGame: Pick<
+    CoachGame,
+    'matchId' | 'hero' | 'result' | 'kills' | 'deaths' | 'assists' | 'imp'
+  > | null;
+  improved: WeekChange[];
+  needsWork: WeekChange[];
+  score: number | null;
+  scoreTrend: ScoreTrend | null;
+  focusVerdict: FocusVerdict | null;
+  /** Games of earlier, ungraded weeks that the focus's grade includes. */
+  carriedGames: number;
+}
 
 /** The record must reach at least twenty games back from `from`. */
 export function reviewWeek(
   record: PlayerRecord,
   {from, until}: {from: number; until: number},
   plan: FocusPlan | null,
-): WeekInReview {
+): WeekFacts {
   const week = playedBetween(record.games, from, until);
   const earlier = playedBetween(record.games, -Infinity, from);
   const wins = winsIn(week);
   const score = scoreOf(record, until);
   const played = week.length > 0;
-  const trend = played
-    ? trendBetween(scoreOf(record, from), score, 'this week')
-    : null;
+  const trend = played ? trendBetween(scoreOf(record, from), score) : null;
   const best = maxBy(
     week,
     game =>
@@ -38,25 +42,21 @@ export function reviewWeek(
   );
   const focusVerdict =
     played && plan ? gradeFocus(plan, record.games, until) : null;
-  const carried =
-    focusVerdict?.games.filter(game => Date.parse(game.startedAt) < from)
+  const carriedGames =
+    focusVerdict?.checks.filter(game => Date.parse(game.startedAt) < from)
       .length ?? 0;
   return {
     games: week.length,
     wins,
-    winRate: wins / Math.max(1, week.length),
-    headline: played
-      ? sentences(
-          `${wins === 0 ? 'No wins' : counted(wins, 'win')} in ${counted(week.length, 'game')}.`,
-          focusVerdict && FOCUS_NEWS[focusVerdict.grade],
-        )
-      : 'No games this week.',
-    bestMatchId: best?.matchId ?? null,
     bestGame: best
       ? {
-          heroId: best.hero,
+          matchId: best.matchId,
+          hero: best.hero,
           result: best.result,
-          text: `${best.kills}/${best.deaths}/${best.assists}, IMP ${signed(best.imp)}`,
+          kills: best.kills,
+          deaths: best.deaths,
+          assists: best.assists,
+          imp: best.imp,
         }
       : null,
     ...(played
@@ -67,15 +67,8 @@ export function reviewWeek(
         )
       : {improved: [], needsWork: []}),
     score: score.score,
-    scoreChange: trend?.change ?? null,
-    scoreNote: trend?.text ?? null,
-    focusVerdict: focusVerdict && {
-      ...focusVerdict,
-      text: sentences(
-        focusVerdict.text,
-        carried > 0 &&
-          `That includes ${counted(carried, 'game')} carried over from before this week.`,
-      ),
-    },
+    scoreTrend: trend,
+    focusVerdict,
+    carriedGames,
   };
 }

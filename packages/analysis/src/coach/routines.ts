@@ -1,17 +1,15 @@
-import {habitByKind, type Habit} from '../habits';
+import {habitByKind, type Habit, type HabitKind} from '../habits';
 import {at} from '../numbers';
 import {RESULT_SPREAD} from '../stats/statsOf';
 import {winsIn, type CoachGame} from './games';
 
+export type RoutineKind = 'wide_pool' | 'playing_on';
+/** Whatever a pattern or a goal can be about. */
+export type PatternKind = HabitKind | RoutineKind;
+
 /** A habit that shows between games rather than in one, so it needs no replay. */
 export interface Routine {
-  kind: string;
-  title: string;
-  /** What a game with it is, as a label. */
-  measure: string;
-  /** Finishes "You won 3 of 14 games …". */
-  when: string;
-  steps: readonly string[];
+  kind: RoutineKind;
   /** Whether `games[index]` shows it. Null when too little came before it. */
   shows(games: readonly CoachGame[], index: number): boolean | null;
 }
@@ -23,14 +21,6 @@ const SHORTEST_BREAK_MS = 20 * 60_000;
 export const ROUTINES: readonly Routine[] = [
   {
     kind: 'wide_pool',
-    title: 'Stay with the heroes that you know',
-    measure: 'Picks outside your pool',
-    when: 'on a hero that you had not played lately',
-    steps: [
-      'Write down three heroes for your main position, and one for your second.',
-      'Pick from that list, even when a counter-pick looks better.',
-      'Learn a new hero in unranked games first, one at a time.',
-    ],
     shows(games, index) {
       const before = games.slice(index + 1, index + 1 + POOL_GAMES);
       const {hero} = at(games, index);
@@ -41,14 +31,6 @@ export const ROUTINES: readonly Routine[] = [
   },
   {
     kind: 'playing_on',
-    title: 'Take a break after a loss',
-    measure: 'Games begun straight after a loss',
-    when: 'begun within 20 minutes of a loss',
-    steps: [
-      'After a loss, leave the desk for 20 minutes before you queue.',
-      'Read the review of the loss, and take one thing from it.',
-      'After two losses in a row, stop for the day.',
-    ],
     shows(games, index) {
       const previous = games[index + 1];
       if (!previous) {
@@ -67,8 +49,9 @@ function routineByKind(kind: string): Routine | undefined {
   return ROUTINES.find(routine => routine.kind === kind);
 }
 
-/** Whatever a pattern or a goal can be about. */
-export function detectorByKind(kind: string): Habit | Routine | undefined {
+export function habitOrRoutineByKind(
+  kind: string,
+): Habit | Routine | undefined {
   return habitByKind(kind) ?? routineByKind(kind);
 }
 
@@ -93,8 +76,8 @@ const MIN_DEVIATIONS = 1.645;
 /** An assumption: real differences in win rate have this standard deviation. */
 const LIKELY_GAP = 0.05;
 
-/** How much less often the player wins with the routine than without, less luck. Null without good evidence. */
-export function tollOf(
+/** How much less often the player wins with the routine than without, shrunk to allow for luck. Null without good evidence. */
+export function winRateGapOf(
   sightings: readonly Sighting[],
 ): {gap: number; shown: CoachGame[]; others: CoachGame[]} | null {
   const side = (wanted: boolean): CoachGame[] =>

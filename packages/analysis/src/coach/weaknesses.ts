@@ -22,15 +22,15 @@ export interface Gap {
   seenCost: number;
   /** The same, less the share that is likely luck. */
   cost: number;
-  /** The gap in standard deviations of what as many games again would show. */
+  /** The gap divided by its likely error over the same number of future games. */
   certainty: number;
-  /** What it is ranked by for the focus: a dear habit that may be luck yields to a sure one. */
+  /** Ranks it for the focus: cost times certainty, so a costly habit that may be luck ranks below a certain one. */
   priority: number;
 }
 
 const MIN_MEASURED = 5;
 const MIN_AFFECTED = 3;
-/** Below these it is too cheap or too doubtful to spend a week on. */
+/** Below these it costs too little, or is too uncertain, to spend a week on. */
 const MIN_COST = 0.25;
 const MIN_CERTAINTY = 0.15;
 /** A cause takes the place of its symptom when it accounts for this much of the cost. */
@@ -97,7 +97,7 @@ export function isWeakness(gap: Gap): boolean {
   );
 }
 
-/** The gaps with repeated evidence. Of a symptom and its causes, only one side stays. */
+/** The gaps with repeated evidence. Either a symptom or its causes are kept, never both. */
 export function weaknessesIn(gaps: readonly Gap[]): Gap[] {
   const all = gaps.filter(isWeakness);
   let kept = all;

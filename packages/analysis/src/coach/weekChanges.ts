@@ -1,8 +1,7 @@
-import {percent} from '../format';
-import {HABITS, type Habit} from '../habits';
+import {HABITS, type Habit, type HabitKind} from '../habits';
 import {overlaps} from '../habits/habits';
 import {FITTED_SPREADS} from '../habits/readings';
-import {averageInWords, measureOf, shortfallOf} from '../habits/targets';
+import {averageAsShown, shortfallOf} from '../habits/targets';
 import {IMP_SPREAD} from '../peers/imp';
 import {RESULT_SPREAD} from '../stats/statsOf';
 import {
@@ -15,15 +14,29 @@ import {
   measuredIn,
   MIN_WEEK_GAMES,
   winsIn,
+  type Averages,
   type CoachGame,
 } from './games';
 import {meanCost, type Gap} from './weaknesses';
-import {signed} from './words';
+
+/** A figure's average in the week, and in the games before it. */
+export interface Movement {
+  now: number;
+  games: number;
+  before: number;
+  earlierGames: number;
+}
+
+/** One line of a report's "improved" or "needs work". */
+export type WeekChange =
+  | ({type: 'winRate' | 'imp'} & Movement)
+  | ({type: 'habit'; kind: HabitKind; peers: number} & Movement)
+  | ({type: 'stillBehind'; kind: HabitKind; games: number} & Averages);
 
 interface Change {
   /** In standard deviations of luck; positive for the better. */
   size: number;
-  text: string;
+  line: WeekChange;
   habit?: Habit;
 }
 
@@ -36,35 +49,35 @@ const PLAIN_SHARE = 0.5;
 const MAX_LINES = 3;
 
 /**
- * What moved between the week and the games before it, the clearest first. Where nothing got
- * worse, the dearest of the standing `weaknesses` that the week still shows needs the work.
+ * What moved between the week and the games before it, the clearest first. `needsWork` ends with
+ * the costliest of the player's known `weaknesses` that the week still shows.
  */
 export function changesIn(
   week: readonly CoachGame[],
   earlier: readonly CoachGame[],
   weaknesses: readonly Gap[],
-): {improved: string[]; needsWork: string[]} {
-  const told: Change[] = [];
+): {improved: WeekChange[]; needsWork: WeekChange[]} {
+  const reported: Change[] = [];
   const isNew = (habit: Habit | undefined): boolean =>
-    !habit || !told.some(line => line.habit && overlaps(line.habit, habit));
+    !habit || !reported.some(line => line.habit && overlaps(line.habit, habit));
   const changes = [
     ...overallChanges(week, earlier),
     ...HABITS.flatMap(habit => habitChange(habit, week, earlier) ?? []),
   ].sort((a, b) => Math.abs(b.size) - Math.abs(a.size));
   for (const change of changes) {
     if (Math.abs(change.size) >= MIN_DEVIATIONS && isNew(change.habit)) {
-      told.push(change);
+      reported.push(change);
     }
   }
-  const lines = (sign: number): string[] =>
-    told.filter(({size}) => sign * size > 0).map(({text}) => text);
-  const standing = weaknesses
+  const lines = (sign: number): WeekChange[] =>
+    reported.filter(({size}) => sign * size > 0).map(({line}) => line);
+  const lasting = weaknesses
     .filter(({habit}) => isNew(habit))
     .toSorted((a, b) => b.cost - a.cost)
     .flatMap(({habit}) => stillBehind(habit, week) ?? []);
   return {
     improved: lines(1).slice(0, MAX_LINES),
-    needsWork: [...lines(-1), ...standing.slice(0, 1)].slice(0, MAX_LINES),
+    needsWork: [...lines(-1), ...lasting.slice(0, 1)].slice(0, MAX_LINES),
   };
 }
 
@@ -75,40 +88,36 @@ function luckOf(noise: number, now: number, before: number): number | null {
     : noise * Math.sqrt(1 / now + 1 / before);
 }
 
-function moved(
-  inWords: (value: number) => string,
-  [now, before]: [number, number],
-  [games, earlier]: [number, number],
-): string {
-  return `${inWords(now)} over ${games} games, ${now > before ? 'up' : 'down'} from ${inWords(before)} over the ${earlier} before`;
-}
-
 function overallChanges(
   week: readonly CoachGame[],
   earlier: readonly CoachGame[],
 ): Change[] {
   const figures = [
     {
-      lead: 'Win rate:',
+      type: 'winRate' as const,
       noise: RESULT_SPREAD,
       of: (games: readonly CoachGame[]) => winsIn(games) / games.length,
-      inWords: percent,
     },
     {
-      lead: 'IMP: you averaged',
+      type: 'imp' as const,
       noise: IMP_SPREAD,
       of: (games: readonly CoachGame[]) => meanBy(games, ({imp}) => imp),
-      inWords: signed,
     },
   ];
-  return figures.flatMap(({lead, noise, of, inWords}) => {
+  return figures.flatMap(({type, noise, of}) => {
     const luck = luckOf(noise, week.length, earlier.length);
     const [now, before] = [of(week), of(earlier)];
     return luck === null
       ? []
       : {
           size: (now - before) / luck,
-          text: `${lead} ${moved(inWords, [now, before], [week.length, earlier.length])}.`,
+          line: {
+            type,
+            now,
+            games: week.length,
+            before,
+            earlierGames: earlier.length,
+          },
         };
   });
 }
@@ -137,11 +146,10 @@ function habitChange(
   const {own: was, peers: peersWere} = averagesOf(before);
   const plainGain = shortfallOf(habit, was, own);
   const gainOnPeers = plainGain - shortfallOf(habit, peersWere, peers);
-  const inWords = (value: number): string => averageInWords(habit, value);
   if (
     Math.abs(gain) < MIN_WORTH ||
     Math.sign(gain) * plainGain <= PLAIN_SHARE * Math.abs(gainOnPeers) ||
-    inWords(own) === inWords(was) ||
+    averageAsShown(habit, own) === averageAsShown(habit, was) ||
     // Level with the peers needs no work.
     (gain < 0 && (cost < MIN_WORTH || !isVisiblyBehind(habit, now)))
   ) {
@@ -150,17 +158,31 @@ function habitChange(
   return {
     habit,
     size: gain / luck,
-    text: `${measureOf(habit)}: you averaged ${moved(inWords, [own, was], [now.length, before.length])}. Your peers average ${inWords(peers)}.`,
+    line: {
+      type: 'habit',
+      kind: habit.kind,
+      now: own,
+      games: now.length,
+      before: was,
+      earlierGames: before.length,
+      peers,
+    },
   };
 }
 
-function stillBehind(habit: Habit, week: readonly CoachGame[]): string | null {
+function stillBehind(
+  habit: Habit,
+  week: readonly CoachGame[],
+): WeekChange | null {
   const measured = inMainMode(measuredIn(week, habit));
-  const {own, peers} = averagesOf(measured);
-  const [yours, theirs] = [own, peers].map(each => averageInWords(habit, each));
   return measured.length > 1 &&
     isVisiblyBehind(habit, measured) &&
     measured.some(({present}) => present)
-    ? `${measureOf(habit)}: you averaged ${yours} over ${measured.length} games, still behind your peers' ${theirs}.`
+    ? {
+        type: 'stillBehind',
+        kind: habit.kind,
+        games: measured.length,
+        ...averagesOf(measured),
+      }
     : null;
 }

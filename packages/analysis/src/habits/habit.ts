@@ -1,5 +1,28 @@
 import type {MetricName} from '../peers';
-import type {PlayerView, Role} from '../study/playerView';
+import type {PlayerView} from '../study/playerView';
+
+export type HabitKind =
+  | 'caught_alone'
+  | 'risky_laning'
+  | 'first_in'
+  | 'overstaying'
+  | 'rushing_back'
+  | 'missing_fights'
+  | 'not_converting'
+  | 'hasty_buybacks'
+  | 'holding_bkb'
+  | 'lane_last_hits'
+  | 'farm_gaps'
+  | 'thin_vision'
+  | 'leaving_wards'
+  | 'not_stacking'
+  | 'lane_experience'
+  | 'dying_often'
+  | 'slow_farm'
+  | 'low_levels'
+  | 'low_involvement'
+  | 'low_damage'
+  | 'ignoring_towers';
 
 /** What one game shows of one habit. */
 export interface Observation {
@@ -12,31 +35,24 @@ export interface Observation {
   unitCost: number;
 }
 
-export interface HabitEvidence extends Observation {
-  /** The peers' figure in words, such as `1.2 is usual for an Archon Lion`. */
-  usual: string;
+/** A habit's figure in one game, beside the peers'. */
+export interface HabitEvidence extends Omit<Observation, 'unitCost'> {
+  kind: HabitKind;
+  expected: number;
 }
 
 export interface Habit {
-  kind: string;
-  /** The cause, put as the thing to do. */
-  title: string;
-  /** What `value` counts, in the plural. */
-  unit: string;
-  /** A count is of things that went wrong. With an amount, more is better. */
+  kind: HabitKind;
+  /** A `count` counts mistakes, so less is better. With an `amount`, more is better. */
   shape: 'count' | 'amount';
   decimals: 0 | 1;
   isPercentage?: true;
   /** `basics` weigh more below Legend and `advanced` above. `scoreboard` ones show only a symptom, so a replay's habits go first. */
   tier: 'basics' | 'advanced' | 'scoreboard';
-  /** The benchmark that has its peers. Without one, the habit has a fitted table of its own. */
+  /** The benchmark that gives the peers' figure. Without one, the habit has a fitted table of its own. */
   metric?: MetricName;
-  /** The benchmark counts games that cannot show the habit, so it has its own table all the same. */
+  /** Uses its own table despite `metric`, whose benchmark includes games that cannot show the habit. */
   hasOwnPeers?: true;
   /** Null when this game cannot show it. */
   observe(view: PlayerView): Observation | null;
-  evidence(evidence: HabitEvidence): string;
-  /** One thing to do next game. `goal` is the target in words: `at most 2`, `none`, `at least 45`. */
-  drill(goal: string, role: Role): string;
-  steps: readonly string[];
 }

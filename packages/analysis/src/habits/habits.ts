@@ -1,4 +1,4 @@
-import type {Habit} from './habit';
+import type {Habit, HabitKind} from './habit';
 import {farmGaps, laneLastHits} from './kinds/farming';
 import {holdingBkb} from './kinds/items';
 import {
@@ -48,8 +48,15 @@ export const HABITS: readonly Habit[] = [
   ignoringTowers,
 ];
 
+const BY_KIND = new Map<string, Habit>(
+  HABITS.map(habit => [habit.kind, habit]),
+);
+
+/** A stored or user-given kind may name a habit that no longer exists. */
+export function habitByKind(kind: HabitKind): Habit;
+export function habitByKind(kind: string): Habit | undefined;
 export function habitByKind(kind: string): Habit | undefined {
-  return HABITS.find(habit => habit.kind === kind);
+  return BY_KIND.get(kind);
 }
 
 /** A scoreboard habit is the symptom of these, which only a replay shows. */
@@ -68,7 +75,7 @@ export function isCauseOf(cause: Habit, symptom: Habit): boolean {
   return CAUSES.get(symptom)?.includes(cause) ?? false;
 }
 
-/** Whether the two would tell the same story twice. */
+/** Whether the two are the same habit, or a cause and its symptom. */
 export function overlaps(a: Habit, b: Habit): boolean {
   return a === b || isCauseOf(a, b) || isCauseOf(b, a);
 }

@@ -1,4 +1,12 @@
-export type {Habit} from './habit';
+export {CONVERSION_SEC} from '../findings/alive/unconvertedFight';
+export type {Habit, HabitEvidence, HabitKind} from './habit';
 export {habitByKind, HABITS} from './habits';
-export {peerRateOf, type HabitReading} from './readings';
-export {figureInWords, targetInWords} from './targets';
+export {
+  observeHabits,
+  peerRateOf,
+  type HabitReading,
+  type HabitTables,
+  type Spread,
+  type Spreads,
+} from './readings';
+export {averageAsShown, averageDecimals} from './targets';

@@ -1,26 +1,29 @@
-import type {
-  LiveChoices,
-  LiveDraft,
-  LiveTimer,
-  NextItem,
-  Position,
-} from '@gma/contract';
+import type {LiveChoices, LiveDraft, LiveTimer, Position} from '@gma/contract';
 import {usualPositionsOf} from '../builds';
 import {maxBy} from '../numbers';
 import {POSITIONS} from '../position';
-import {threatsTo} from './dangers';
+import {threatsTo, type EnemyThreat} from './threats';
 import {joinLineups, type FollowedGame} from './followGame';
-import {nextItemsOf} from './nextItems';
+import {nextItemsOf, type NextItemFacts} from './nextItems';
 import {
   LEAST_POSITION_SHARE,
   suggestHeroes,
   type LivePlayer,
+  type SuggestedHero,
 } from './suggestions';
 import {timersOf} from './timers';
 
+export interface DraftAdvice extends Omit<
+  LiveDraft,
+  'suggestions' | 'threats'
+> {
+  suggestions: SuggestedHero[];
+  threats: EnemyThreat[];
+}
+
 interface LiveAdvice {
-  draft: LiveDraft;
-  items: NextItem[];
+  draft: DraftAdvice;
+  items: NextItemFacts[];
   timers: LiveTimer[];
 }
 

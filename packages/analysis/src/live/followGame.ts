@@ -1,4 +1,5 @@
 import type {GameDigest, Lineup, LiveTip} from '@gma/contract';
+import type {GivenTip} from './tip';
 import {newTip} from './tips';
 
 const TEAM_SIZE = 5;
@@ -11,7 +12,8 @@ export interface FollowedGame extends GameDigest {
   /** An item on the courier, or one that was sold, is in no slot. */
   everHeld: string[];
   focusKind: string | null;
-  tips: LiveTip[];
+  /** Tips stored by 0.1.0 and 0.2.0 hold their finished text. */
+  tips: (GivenTip | LiveTip)[];
 }
 
 export function isAnotherGame(game: FollowedGame, next: GameDigest): boolean {
@@ -53,7 +55,7 @@ export function followGame(
     focusKind,
     tips: before?.tips ?? [],
   };
-  const tip = newTip(before ?? game, game);
+  const tip = newTip(before ?? game, game, game.tips, focusKind);
   return tip ? {...game, tips: [...game.tips, tip]} : game;
 }
 

@@ -1,3 +1,6 @@
-export {liveAdviceOf} from './advice';
+export {liveAdviceOf, type DraftAdvice} from './advice';
 export {followGame, isAnotherGame, type FollowedGame} from './followGame';
-export type {LivePlayer} from './suggestions';
+export type {NextItemFacts} from './nextItems';
+export type {LivePlayer, PickReason} from './suggestions';
+export type {EnemyThreat, LineupThreat} from './threats';
+export type {GivenTip, LastHitTipKind, ReminderKind} from './tip';

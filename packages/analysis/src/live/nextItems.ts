@@ -1,35 +1,44 @@
-import type {NextItem, Position} from '@gma/contract';
+import type {Position} from '@gma/contract';
 import {answersTo, heroBuildsOf, ownsOrUpgraded} from '../builds';
 import {isMadeFrom} from '../builds/itemKinds';
-import {THREAT_WORDS} from '../builds/threats';
-import {listed, percent, sentences} from '../format';
-import {heroName, itemByKey, roleName} from '../game';
+import {itemByKey} from '../game';
 import {sumBy} from '../numbers';
-import {dangersOf} from './dangers';
+import {lineupThreatsOf, type LineupThreat} from './threats';
 import type {FollowedGame} from './followGame';
+
+export interface NextItemFacts {
+  key: string;
+  /** Its price, less the parts that the player holds. */
+  goldLeft: number;
+  /** The share of games of this hero and position in which it is bought. */
+  share: number;
+  heroId: number;
+  position: Position;
+  answers: LineupThreat | null;
+}
 
 const SHOWN = 3;
 /** A hero has use for one upgrade of each. */
 const ONE_OF_A_KIND = ['boots', 'blink'];
-/** The share of games from which an item is part of the plan, not an option. */
-const STAPLE = 0.33;
+/** The share of games from which an item is a core item, not an option. */
+const CORE_ITEM_SHARE = 0.33;
 /** An option this long past its usual time was skipped on purpose. */
 const SKIPPED_SEC = 600;
 
-/** Staples and answers to the enemy in the order usually bought, then the options. */
+/** Core items and answers to the enemy in the order usually bought, then the options. */
 export function nextItemsOf(
   game: Pick<FollowedGame, 'clockSec' | 'items' | 'everHeld'>,
   heroId: number,
   position: Position,
   enemies: number[],
-): NextItem[] {
+): NextItemFacts[] {
   const builds = heroBuildsOf(heroId);
   const build = builds.find(each => each.position === position) ?? builds[0];
   if (!build) {
     return [];
   }
   const planned = [...game.everHeld];
-  // Buying a later item passes an option over too.
+  // An option also counts as skipped once a later item is bought.
   const passedSec = Math.max(
     game.clockSec - SKIPPED_SEC,
     ...build.items
@@ -38,37 +47,47 @@ export function nextItemsOf(
   );
   return build.items
     .map(usual => {
-      const answer = answerNote(usual.key, heroId, build.position, enemies);
-      return {...usual, answer, isStaple: usual.share >= STAPLE || !!answer};
+      const answer = threatAnsweredBy(
+        usual.key,
+        heroId,
+        build.position,
+        enemies,
+      );
+      return {
+        ...usual,
+        answer,
+        isCore: usual.share >= CORE_ITEM_SHARE || !!answer,
+      };
     })
-    .filter(each => each.isStaple || each.usualSec > passedSec)
-    .sort((a, b) => Number(b.isStaple) - Number(a.isStaple))
+    .filter(each => each.isCore || each.usualSec > passedSec)
+    .sort((a, b) => Number(b.isCore) - Number(a.isCore))
     .flatMap(({key, share, answer}) => {
       const item = itemByKey(key);
       if (
         !item ||
         ownsOrUpgraded(planned, key) ||
-        planned.some(other => areRivals(key, other))
+        planned.some(other => areAlternatives(key, other))
       ) {
         return [];
       }
       planned.push(key);
       return {
         key,
-        name: item.name,
-        imageUrl: item.imageUrl,
-        goldLeft: Math.max(0, item.cost - heldWorth(key, [...game.items])),
-        reason: sentences(
-          answer,
-          `Bought in ${percent(share)} of ${roleName(build.position)} ${heroName(heroId)} games.`,
+        goldLeft: Math.max(
+          0,
+          item.cost - valueOfHeldParts(key, [...game.items]),
         ),
+        share,
+        heroId,
+        position: build.position,
+        answers: answer,
       };
     })
     .slice(0, SHOWN);
 }
 
-/** Boots of Travel replace any other pair, so they rival none. */
-function areRivals(key: string, other: string): boolean {
+/** Boots of Travel replace any other pair, so they can follow any. */
+function areAlternatives(key: string, other: string): boolean {
   return (
     !key.startsWith('travel_boots') &&
     !isMadeFrom(key, other) &&
@@ -77,7 +96,7 @@ function areRivals(key: string, other: string): boolean {
 }
 
 /** Takes the parts that it counts out of `held`, so that none counts twice. */
-function heldWorth(key: string, held: string[]): number {
+function valueOfHeldParts(key: string, held: string[]): number {
   const item = itemByKey(key);
   const take = (name: string): number => {
     const index = held.indexOf(name);
@@ -88,22 +107,20 @@ function heldWorth(key: string, held: string[]): number {
   return (
     take(key) ||
     take(`recipe_${key}`) +
-      sumBy(item?.parts ?? [], part => heldWorth(part, held))
+      sumBy(item?.parts ?? [], part => valueOfHeldParts(part, held))
   );
 }
 
-function answerNote(
+function threatAnsweredBy(
   key: string,
   heroId: number,
   position: Position,
   enemies: number[],
-): string | null {
-  const danger = dangersOf(enemies).find(({threat, from}) =>
+): LineupThreat | null {
+  const found = lineupThreatsOf(enemies).find(({threat, from}) =>
     from
       .flatMap(enemy => answersTo(enemy, heroId, position))
       .some(each => each.threat === threat.name && each.items.includes(key)),
   );
-  return danger
-    ? `For the ${THREAT_WORDS[danger.threat.name]} of ${listed(danger.from.map(heroName))}.`
-    : null;
+  return found ? {threat: found.threat.name, enemies: found.from} : null;
 }

@@ -1,10 +1,8 @@
-import type {HeroAdvice, Position} from '@gma/contract';
+import type {Position} from '@gma/contract';
 import {heroBuildsOf, matchupsOf, usualPositionsOf} from '../builds';
-import {THREAT_WORDS} from '../builds/threats';
-import {counted, listed, sentences} from '../format';
-import {HEROES, heroName, roleName} from '../game';
+import {HEROES} from '../game';
 import {sumBy} from '../numbers';
-import {dangersOf, NOTABLE_EDGE} from './dangers';
+import {lineupThreatsOf, NOTABLE_EDGE, type LineupThreat} from './threats';
 
 export interface PlayedGame {
   heroId: number;
@@ -19,10 +17,23 @@ export interface LivePlayer {
   rates: ReadonlyMap<number, {winRate: number}>;
 }
 
-/** One ground for a pick, in win-rate points. */
-interface Ground {
+export type PickReason =
+  | {kind: 'ownRecord'; wins: number; games: number}
+  | {kind: 'bracketWinRate'; winRate: number}
+  | {kind: 'matchups'; goodAgainst: number[]; badAgainst: number[]}
+  | ({kind: 'counters'} & LineupThreat);
+
+export interface SuggestedHero {
+  heroId: number;
+  /** The strongest first. None when it is only a common pick. */
+  reasons: PickReason[];
+}
+
+/** One thing for or against a pick, in win-rate points. */
+interface Factor {
   points: number;
-  text: string | false;
+  /** Null when there is nothing to tell the player. */
+  reason: PickReason | null;
 }
 
 const SHOWN = 5;
@@ -33,7 +44,7 @@ const LEAST_OWN_GAMES = 3;
 const PRIOR_GAMES = 30;
 const PRACTICE = {mostPoints: 2, fullAtGames: 10};
 const COUNTER_POINTS = 1.5;
-/** Too small to outweigh any other ground: it orders heroes of which nothing else is known. */
+/** Too small to outweigh any other factor: it orders heroes of which nothing else is known. */
 const POPULARITY = {mostPoints: 0.5, fullAtGames: 500};
 
 export function suggestHeroes(
@@ -41,8 +52,8 @@ export function suggestHeroes(
   enemies: number[],
   taken: ReadonlySet<number>,
   {games, rates}: LivePlayer,
-): HeroAdvice[] {
-  const dangers = dangersOf(enemies);
+): SuggestedHero[] {
+  const threats = lineupThreatsOf(enemies);
   const enemyMatchups = enemies.map(id => ({id, against: matchupsOf(id)}));
 
   return HEROES.flatMap(({id: heroId}) => {
@@ -59,71 +70,64 @@ export function suggestHeroes(
       id,
       edge: -(against.find(each => each.heroId === heroId)?.advantage ?? 0),
     }));
-    const grounds: Ground[] = [
+    const factors: Factor[] = [
       ownRecord(own),
       bracketRate(rates.get(heroId)?.winRate),
       matchupEdge(edges),
-      ...dangers
+      ...threats
         .filter(({threat}) => threat.counters.has(heroId))
-        .map(({threat, from}) => ({
+        .map(({threat, from}): Factor => ({
           points: COUNTER_POINTS,
-          text: `Answers the ${THREAT_WORDS[threat.name]} of ${listed(from.map(heroName))}.`,
+          reason: {kind: 'counters', threat: threat.name, enemies: from},
         })),
       {
         points:
           POPULARITY.mostPoints *
           Math.min(1, (usualGames || 0) / POPULARITY.fullAtGames),
-        text: false,
+        reason: null,
       },
     ];
-    grounds.sort((a, b) => b.points - a.points);
+    factors.sort((a, b) => b.points - a.points);
     return {
       heroId,
-      points: sumBy(grounds, ground => ground.points),
-      reason:
-        sentences(...grounds.map(ground => ground.text)) ||
-        `A common ${roleName(position)} in strong players' games.`,
+      points: sumBy(factors, factor => factor.points),
+      reasons: factors.flatMap(({reason}) => reason ?? []),
     };
   })
     .sort((a, b) => b.points - a.points)
     .slice(0, SHOWN)
-    .map(({points, ...advice}) => advice);
+    .map(({points, ...hero}) => hero);
 }
 
-function ownRecord(own: PlayedGame[]): Ground {
+function ownRecord(own: PlayedGame[]): Factor {
   const wins = own.filter(game => game.won).length;
   return {
     points:
       (100 * (wins - own.length / 2)) / (own.length + PRIOR_GAMES) +
       PRACTICE.mostPoints * Math.min(1, own.length / PRACTICE.fullAtGames),
-    text:
-      own.length > 0 &&
-      `You won ${wins} of ${counted(own.length, 'game')} on it in this position.`,
+    reason:
+      own.length > 0 ? {kind: 'ownRecord', wins, games: own.length} : null,
   };
 }
 
-function bracketRate(winRate: number | undefined): Ground {
+function bracketRate(winRate: number | undefined): Factor {
   return winRate === undefined
-    ? {points: 0, text: false}
+    ? {points: 0, reason: null}
     : {
         points: 100 * (winRate - 0.5),
-        text: `Wins ${(100 * winRate).toFixed(1)}% in your bracket.`,
+        reason: {kind: 'bracketWinRate', winRate},
       };
 }
 
-function matchupEdge(edges: {id: number; edge: number}[]): Ground {
-  const named = (words: string, sign: number): string | false => {
-    const notable = edges.filter(({edge}) => edge * sign >= NOTABLE_EDGE);
-    return (
-      notable.length > 0 &&
-      `${words} ${listed(notable.map(({id}) => heroName(id)))}.`
-    );
-  };
+function matchupEdge(edges: {id: number; edge: number}[]): Factor {
+  const notable = (sign: number): number[] =>
+    edges.filter(({edge}) => edge * sign >= NOTABLE_EDGE).map(({id}) => id);
+  const [goodAgainst, badAgainst] = [notable(1), notable(-1)];
   return {
     points: sumBy(edges, ({edge}) => edge),
-    text: sentences(
-      named('Does well against', 1),
-      named('Has a harder time against', -1),
-    ),
+    reason:
+      goodAgainst.length + badAgainst.length > 0
+        ? {kind: 'matchups', goodAgainst, badAgainst}
+        : null,
   };
 }

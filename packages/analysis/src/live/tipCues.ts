@@ -1,18 +1,19 @@
 import type {GameDigest} from '@gma/contract';
-import {clock, counted, whole} from '../format';
+import type {HabitKind} from '../habits';
 import {LANING_ENDS_SEC} from '../study/lanes';
+import type {LastHitTipKind, ReminderKind, TipFacts} from './tip';
 
 interface Change {
   before: GameDigest;
   now: GameDigest;
 }
 
-/** Names the occasion, if this is one. No occasion gets two tips. */
+/** Gives the tip's ID if it is due now. A game never gets the same ID twice. */
 type Trigger = (change: Change) => string | false;
 
 export interface Cue {
   when: Trigger;
-  say(game: GameDigest): string;
+  tip(game: GameDigest): TipFacts;
 }
 
 /** A reminder that is later than this is dropped. */
@@ -28,7 +29,7 @@ const atMinutes =
     return due !== undefined && now.alive && `minute ${due}`;
   };
 
-/** A dead player has time to read. One death in each ten minutes gets a word. */
+/** A dead player has time to read. At most one death in each ten minutes gets a tip. */
 const onDeath =
   (fromSec: number): Trigger =>
   ({before, now}) =>
@@ -47,39 +48,28 @@ const onRoshan: Trigger = ({now}) => {
   );
 };
 
-const cue = (when: Trigger, text: string): Cue => ({when, say: () => text});
-
-const lastHits = (when: Trigger, advice: string): Cue => ({
+const cue = (when: Trigger, kind: ReminderKind): Cue => ({
   when,
-  say: game =>
-    `${counted(game.lastHits, 'last hit')} at ${clock(game.clockSec)}. ${advice}`,
+  tip: () => ({kind}),
 });
 
-const FARMING = [
-  lastHits(
-    atMinutes(12, 18, 24, 30),
-    'Choose your next wave or camp before this one dies.',
-  ),
-];
-const JOINING = [
-  cue(
-    atMinutes(12, 20, 28),
-    'Look at where your team is. Farm toward them, with a teleport ready.',
-  ),
-];
+const lastHits = (when: Trigger, kind: LastHitTipKind): Cue => ({
+  when,
+  tip: game => ({kind, lastHits: game.lastHits}),
+});
+
+const FARMING = [lastHits(atMinutes(12, 18, 24, 30), 'next_wave')];
+const JOINING = [cue(atMinutes(12, 20, 28), 'join_team')];
 const PUSHING = [
-  cue(atMinutes(14, 24), 'Choose now which tower the next won fight buys.'),
-  cue(onRoshan, 'Roshan is down. If the Aegis is yours, take a tower with it.'),
+  cue(atMinutes(14, 24), 'choose_tower'),
+  cue(onRoshan, 'use_aegis'),
 ];
 
 /** By the kind of the habit that the week's focus is on. */
-export const FOCUS_CUES: Record<string, Cue[] | undefined> = {
+export const FOCUS_CUES: Record<HabitKind, Cue[]> = {
   caught_alone: [
-    cue(
-      atMinutes(11, 20, 30),
-      'Count their heroes on the map. With three missing, stay near your team.',
-    ),
-    cue(afterLaneDeath, 'How many of them could you see before that death?'),
+    cue(atMinutes(11, 20, 30), 'count_heroes'),
+    cue(afterLaneDeath, 'heroes_seen'),
   ],
   risky_laning: [
     cue(
@@ -88,58 +78,43 @@ export const FOCUS_CUES: Record<string, Cue[] | undefined> = {
         now.healthPercent < 50 &&
         now.clockSec < LANING_ENDS_SEC &&
         `hurt ${Math.floor(now.clockSec / 240)}`,
-      'You are under half health. Heal before you go near the wave.',
+      'heal_up',
     ),
-    cue(atMinutes(6), 'Their mid has an ultimate about now. Watch the map.'),
+    cue(atMinutes(6), 'mid_ultimate'),
   ],
   first_in: [
-    cue(
-      atMinutes(12, 25),
-      'Name the enemy who starts their fights, and stay out of reach until you see them.',
-    ),
-    cue(
-      afterLaneDeath,
-      'Next fight, check that your team is in range before you show.',
-    ),
+    cue(atMinutes(12, 25), 'name_initiator'),
+    cue(afterLaneDeath, 'team_in_range'),
   ],
   overstaying: [
-    cue(atMinutes(12, 25), 'Choose your way out before the next fight starts.'),
-    cue(afterLaneDeath, 'Two teammates down and no kill back means leave.'),
+    cue(atMinutes(12, 25), 'plan_escape'),
+    cue(afterLaneDeath, 'leave_lost_fight'),
   ],
-  rushing_back: [
-    cue(
-      onDeath(0),
-      'Find their heroes while you wait, and spend your first minute back away from them.',
-    ),
-  ],
+  rushing_back: [cue(onDeath(0), 'safe_respawn')],
   dying_often: [
     {
       when: onDeath(0),
-      say: ({deaths}) =>
-        `${counted(deaths, 'death')} so far. Know your way out before you step up again.`,
+      tip: ({deaths}) => ({kind: 'death_count', deaths}),
     },
   ],
   hasty_buybacks: [
     cue(
       ({before, now}) =>
         now.gold >= now.buybackCost && onDeath(900)({before, now}),
-      'Buy back only if you can reach the fight and it saves something.',
+      'careful_buyback',
     ),
   ],
   holding_bkb: [
-    cue(
-      ({now}) => now.items.includes('black_king_bar') && 'bkb',
-      'You have Black King Bar. Press it as you go in, before the first stun.',
-    ),
+    cue(({now}) => now.items.includes('black_king_bar') && 'bkb', 'has_bkb'),
     cue(
       change =>
         change.now.items.includes('black_king_bar') && afterLaneDeath(change),
-      'Did you press Black King Bar before the damage landed?',
+      'pressed_bkb',
     ),
   ],
   lane_last_hits: [
-    lastHits(atMinutes(3, 6), 'Hit a hero only when no creep is low.'),
-    lastHits(atMinutes(10), 'That is the figure to beat next game.'),
+    lastHits(atMinutes(3, 6), 'creeps_first'),
+    lastHits(atMinutes(10), 'lane_total'),
   ],
   farm_gaps: FARMING,
   slow_farm: FARMING,
@@ -147,42 +122,12 @@ export const FOCUS_CUES: Record<string, Cue[] | undefined> = {
   low_involvement: JOINING,
   not_converting: PUSHING,
   ignoring_towers: PUSHING,
-  thin_vision: [
-    cue(
-      atMinutes(6, 12, 18, 24, 30),
-      'An observer lasts six minutes. Place the next where your team is going.',
-    ),
-  ],
-  leaving_wards: [
-    cue(
-      atMinutes(8, 16, 24),
-      'Carry a sentry, and check the high ground where they last saw you coming.',
-    ),
-  ],
-  not_stacking: [
-    cue(
-      atMinutes(3.5, 6.5, 9.5, 13.5),
-      'Near a camp? Pull it at about :53 to stack it.',
-    ),
-  ],
-  lane_experience: [
-    cue(
-      atMinutes(2.5, 6.5),
-      'Be in range when creeps die, and take the wisdom shrine at 7:00.',
-    ),
-  ],
-  low_levels: [
-    cue(
-      atMinutes(6.5, 13.5, 20.5),
-      'The wisdom shrine is about to fill. After it, take a lane that nobody is in.',
-    ),
-  ],
-  low_damage: [
-    cue(
-      atMinutes(14, 26),
-      'Next fight, hit the nearest enemy that you safely can, and keep hitting.',
-    ),
-  ],
+  thin_vision: [cue(atMinutes(6, 12, 18, 24, 30), 'next_observer')],
+  leaving_wards: [cue(atMinutes(8, 16, 24), 'carry_sentry')],
+  not_stacking: [cue(atMinutes(3.5, 6.5, 9.5, 13.5), 'stack_camp')],
+  lane_experience: [cue(atMinutes(2.5, 6.5), 'stay_in_xp_range')],
+  low_levels: [cue(atMinutes(6.5, 13.5, 20.5), 'wisdom_shrine')],
+  low_damage: [cue(atMinutes(14, 26), 'keep_hitting')],
 };
 
 /** For any focus, each at most once a game. */
@@ -196,14 +141,16 @@ export const GENERAL_CUES: Cue[] = [
           alive && !items.some(key => /^(tpscroll|travel_boots)/.test(key)),
       ) &&
       'teleport',
-    'You have no teleport scroll. Send one on the courier.',
+    'no_teleport',
   ),
   {
     when: change =>
       change.now.gold < change.now.buybackCost &&
       atMinutes(35, 37, 39)(change) &&
       'buyback',
-    say: ({gold, buybackCost}) =>
-      `You are ${whole(buybackCost - gold)} gold short of buyback, and deaths are long now.`,
+    tip: ({gold, buybackCost}) => ({
+      kind: 'short_of_buyback',
+      gold: buybackCost - gold,
+    }),
   },
 ];

@@ -1,15 +1,19 @@
-import type {GameDigest, LiveTip} from '@gma/contract';
-import {sentences} from '../format';
+import type {GameDigest} from '@gma/contract';
 import {habitByKind} from '../habits';
-import type {FollowedGame} from './followGame';
+import type {GivenTip} from './tip';
 import {FOCUS_CUES, GENERAL_CUES} from './tipCues';
 
 export const TIP_GAP_SEC = 90;
 export const MOST_TIPS = 10;
 
 /** The one tip that this moment calls for, if any. */
-export function newTip(before: GameDigest, now: FollowedGame): LiveTip | null {
-  const {tips, clockSec} = now;
+export function newTip(
+  before: GameDigest,
+  now: GameDigest,
+  tips: readonly Pick<GivenTip, 'id' | 'clockSec'>[],
+  focusKind: string | null,
+): GivenTip | null {
+  const {clockSec} = now;
   if (
     now.phase !== 'in_game' ||
     now.heroId === null ||
@@ -18,19 +22,25 @@ export function newTip(before: GameDigest, now: FollowedGame): LiveTip | null {
   ) {
     return null;
   }
-  const habit = habitByKind(now.focusKind ?? '');
+  const habit = habitByKind(focusKind ?? '');
   if (habit && tips.length === 0) {
-    const text = sentences(
-      `This week: ${habit.title}.`,
-      habit.steps[1] ?? null,
-    );
-    return {id: 'focus', clockSec, text, onFocus: true};
+    return {
+      id: 'focus',
+      clockSec,
+      facts: {kind: 'weekly_focus', habit: habit.kind},
+      onFocus: true,
+    };
   }
   const onFocus = (habit && FOCUS_CUES[habit.kind]) ?? [];
   for (const cue of [...onFocus, ...GENERAL_CUES]) {
     const id = cue.when({before, now});
     if (id && !tips.some(tip => tip.id === id)) {
-      return {id, clockSec, text: cue.say(now), onFocus: onFocus.includes(cue)};
+      return {
+        id,
+        clockSec,
+        facts: cue.tip(now),
+        onFocus: onFocus.includes(cue),
+      };
     }
   }
   return null;

@@ -1,15 +1,16 @@
-import type {ReviewContent} from '@gma/contract';
 import type {ObservedHabit} from '../habits/readings';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../study/studyMatch';
-import {chooseHabit} from './habitPlan';
-import {leaksOf} from './leaks';
+import {chooseHabit, type ChosenHabit} from './habitPlan';
+import {leaksOf, type LeakFacts} from './leaks';
+
+export type {ChosenHabit, LeakFacts};
 
 /** The habit to fix, and the other costs that have no single moment. */
-export type HabitFacts = Pick<
-  ReviewContent,
-  'leaks' | 'habitKind' | 'habitPlan' | 'habit'
->;
+export interface HabitFacts {
+  chosen: ChosenHabit;
+  leaks: LeakFacts[];
+}
 
 export function habitFactsOf(
   view: PlayerView,
@@ -17,10 +18,10 @@ export function habitFactsOf(
   earlierGames: readonly GameSummary[],
 ): HabitFacts {
   const chosen = chooseHabit(view, observed, earlierGames);
-  return {leaks: leaksOf(view, observed, chosen.habitKind), ...chosen};
+  return {chosen, leaks: leaksOf(view, observed, chosen.kind)};
 }
 
 /** The kinds of habit that the review criticises, so that it praises nothing like them. */
-export function criticisedKinds({habitKind, leaks}: HabitFacts): string[] {
-  return [habitKind, ...leaks.map(leak => leak.kind)];
+export function criticisedKinds({chosen, leaks}: HabitFacts): string[] {
+  return [chosen.kind, ...leaks.map(leak => leak.kind)];
 }

@@ -1,16 +1,23 @@
-import type {Leak} from '@gma/contract';
-import {itemDelayOf, itemName} from '../builds';
-import {clock} from '../format';
+import {itemDelayOf} from '../builds';
+import type {HabitEvidence} from '../habits';
 import {worthOfGold} from '../habits/observe';
 import type {ObservedHabit} from '../habits/readings';
 import {hasAbandon} from '../match/sides';
 import type {PlayerView} from '../study/playerView';
 import {evidenceOf} from './habitPlan';
 
+export type LeakFacts = (
+  | HabitEvidence
+  | {kind: 'late_item'; item: string; boughtSec: number; usualSec: number}
+) & {
+  /** Of win chance. */
+  estimatedPoints: number;
+};
+
 const MIN_POINTS = 2;
 const MAX_LEAKS = 2;
 const LATE_SEC = 180;
-/** Waiting for an item idles about this much gold for each minute of the wait. An assumption. */
+/** An assumption: each minute that an item is late is worth this much gold. */
 const IDLE_GOLD_PER_MINUTE = 150;
 
 /** Costs that have no single moment, other than the habit itself. An abandon skews the figures that they rest on. */
@@ -18,32 +25,30 @@ export function leaksOf(
   view: PlayerView,
   observed: ObservedHabit[],
   habitKind: string,
-): Leak[] {
+): LeakFacts[] {
   if (hasAbandon(view.match)) {
     return [];
   }
-  const slow = observed.filter(
+  const gradual = observed.filter(
     ({habit, reading}) =>
       reading.present &&
       (!view.replay ||
         (habit.shape === 'amount' && habit.tier !== 'scoreboard')),
   );
-  const leaks = slow
+  const leaks = gradual
     .filter(({habit}) => habit.kind !== habitKind)
     .map(seen => ({
-      kind: seen.habit.kind,
-      title: seen.habit.title,
-      text: evidenceOf(seen, view),
+      ...evidenceOf(seen),
       estimatedPoints: Math.round(seen.reading.cost),
     }));
-  // With slow farm on the list, a late item is the same cost told twice.
-  return [...leaks, ...(slow.length === 0 ? lateItem(view) : [])]
+  // With slow farm on the list, a late item would count the same cost twice.
+  return [...leaks, ...(gradual.length === 0 ? lateItem(view) : [])]
     .filter(leak => leak.estimatedPoints >= MIN_POINTS)
     .sort((a, b) => b.estimatedPoints - a.estimatedPoints)
     .slice(0, MAX_LEAKS);
 }
 
-function lateItem(view: PlayerView): Leak[] {
+function lateItem(view: PlayerView): LeakFacts[] {
   const delay = view.support ? null : itemDelayOf(view.facts, view.player);
   if (!delay || delay.boughtSec - delay.usualSec < LATE_SEC) {
     return [];
@@ -52,8 +57,9 @@ function lateItem(view: PlayerView): Leak[] {
   return [
     {
       kind: 'late_item',
-      title: 'Finish your first big item sooner',
-      text: `Your ${itemName(item)} came at ${clock(boughtSec)}; ${clock(usualSec)} is usual.`,
+      item,
+      boughtSec,
+      usualSec,
       estimatedPoints: Math.round(
         100 *
           worthOfGold(

@@ -1,12 +1,11 @@
 import type {Position, Queue} from '@gma/contract';
-import type {Match} from '../match/types';
 import {at, roundTo, sumBy} from '../numbers';
 import {FITTED_BENCHMARKS, type Benchmarks} from '../peers/benchmarks';
 import {comparisonsOf, EVEN_TRUST_SAMPLES} from '../peers/comparisons';
 import {ARCHON, peerContextsOf, type PeerContext} from '../peers/context';
 import {kdaOf} from '../peers/metrics';
 import {expectationOf, groupOf} from '../peers/norm';
-import {positionsOf} from '../position';
+import type {MatchFacts} from '../study/playerView';
 
 type Figure = 'gpm' | 'kills' | 'deaths' | 'assists';
 
@@ -47,16 +46,19 @@ function mapFigures<T>(value: (name: Figure) => T): Record<Figure, T> {
   };
 }
 
-/** The player's own line never moves these. */
+/** The player's own figures never affect these. */
 export function lobbyFiguresOf(
-  match: Match,
+  {
+    match,
+    positions,
+    benchmarks: {norms},
+  }: Pick<MatchFacts, 'match' | 'positions' | 'benchmarks'>,
   player: number,
   bracket: number | null,
-  {norms}: Benchmarks = FITTED_BENCHMARKS,
 ): LobbyFigures {
   const contexts = peerContextsOf(
     match,
-    positionsOf(match),
+    positions,
     match.players.map((_, index) => (index === player ? bracket : null)),
   );
   return mapFigures(name => {

@@ -1,15 +1,13 @@
-import {Coach, GameFollowUp, MatchId} from '@gma/contract';
+import {Coach} from '@gma/contract';
 import {and, eq, or, sql} from 'drizzle-orm';
-import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {sendJson} from '../../core/http';
 import {timeZoneChanged, userSignedIn} from '../auth/hooks';
-import {gamesImported, importFinished, timelineArrived} from '../import/hooks';
-import {followUpOn} from './followUp';
+import {goalsChanged} from '../goals/hooks';
+import {onGamesChanged} from '../import/gamesChanged';
+import {importFinished} from '../import/hooks';
 import {coachings} from './tables';
 import {coachingOf, outdateViews, readView, writeView} from './view';
-
-const NEW_GAMES = {hasNewGames: true};
 
 export const coachFeature: Feature = {
   name: 'coach',
@@ -20,15 +18,9 @@ export const coachFeature: Feature = {
     timeZoneChanged.subscribe((_ctx, tx, {user}) =>
       outdateViews(tx, [user.id]),
     ),
-    gamesImported.subscribe((_ctx, tx, {user}) =>
-      outdateViews(tx, [user.id], NEW_GAMES),
-    ),
-    timelineArrived.subscribe((_ctx, tx, {games}) =>
-      outdateViews(
-        tx,
-        games.map(game => game.userId),
-        NEW_GAMES,
-      ),
+    goalsChanged.subscribe((_ctx, tx, {userId}) => outdateViews(tx, [userId])),
+    ...onGamesChanged((tx, userIds) =>
+      outdateViews(tx, userIds, {hasNewGames: true}),
     ),
     // Once for a whole import, and not at all for a poll that found nothing.
     importFinished.subscribe(async (ctx, tx, {user}) => {
@@ -60,21 +52,6 @@ export const coachFeature: Feature = {
       },
       async ({caller}, reply) =>
         sendJson(reply, await readView(ctx, caller.id)),
-    );
-
-    api.get(
-      '/coach/games/:matchId',
-      {
-        schema: {
-          summary:
-            'How one game did against the weekly focus, and a goal for a habit',
-          params: z.object({matchId: z.coerce.number().pipe(MatchId)}),
-          querystring: z.object({habit: z.string().optional()}),
-          response: {200: GameFollowUp},
-        },
-      },
-      ({caller, params, query}) =>
-        followUpOn(ctx.db, caller.id, params.matchId, query.habit),
     );
   },
 };

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
 import {firstFocus, overviewOf} from '@gma/analysis';
 import type {Coach} from '@gma/contract';
+import {sayOverview} from '@gma/wording';
 import {eq, inArray, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Tx} from '../../core/database';
@@ -8,7 +9,7 @@ import type {UserRow} from '../auth/tables';
 import {lockCaller} from '../auth/userLocks';
 import {goalLivesOf} from '../goals/queries';
 import {studySettings} from '../matches/study';
-import {latestGames} from './coachGames';
+import {latestGames} from '../matches/coachGames';
 import {coachings, type CoachingRow} from './tables';
 import {endOfWeek, openWeekAt} from './weeks';
 
@@ -81,10 +82,12 @@ export async function writeView(
   const games = await latestGames(tx, userId);
   const goals = (await goalLivesOf(tx, [userId]))(userId);
   const focus = storedFocus ?? firstFocus(games, now.getTime());
-  const overview = overviewOf(
-    {games, goals, bracket, ...studySettings(ctx)},
-    focus,
-    endOfWeek(weekStart, timeZone).getTime(),
+  const overview = sayOverview(
+    overviewOf(
+      {games, goals, bracket, ...studySettings(ctx)},
+      focus,
+      endOfWeek(weekStart, timeZone).getTime(),
+    ),
   );
   const coach: Coach = {
     ...overview,

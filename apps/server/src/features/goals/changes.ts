@@ -1,13 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import {detectorByKind, goalMeasureOf, isTurboPlayer} from '@gma/analysis';
+import {
+  habitOrRoutineByKind,
+  goalMeasureOf,
+  isTurboPlayer,
+} from '@gma/analysis';
 import {GoalInput, GoalRule, type GoalChange} from '@gma/contract';
+import {GOAL_REFUSALS} from '@gma/wording';
 import {eq} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {ApiError, badRequest, notFound} from '../../core/http';
 import {lockCaller} from '../auth/userLocks';
-import {latestGames} from '../coach/coachGames';
-import {outdateViews} from '../coach/view';
+import {latestGames} from '../matches/coachGames';
+import {goalsChanged} from './hooks';
 import {judged, openGoalsOf} from './progress';
 import {ownGoal} from './queries';
 import {goals, type GoalRow} from './tables';
@@ -15,7 +20,6 @@ import {goals, type GoalRow} from './tables';
 const MAX_OPEN_GOALS = 20;
 const MAX_GOALS = 500;
 
-/** Every change to a goal changes the score. */
 function changing<Outcome>(
   ctx: Context,
   userId: string,
@@ -23,7 +27,7 @@ function changing<Outcome>(
 ): Promise<Outcome> {
   return ctx.db.transaction(async tx => {
     await lockCaller(tx, userId);
-    await outdateViews(tx, [userId]);
+    await goalsChanged.run(ctx, tx, {userId});
     return work(tx);
   });
 }
@@ -46,12 +50,12 @@ async function start(
   tx: Tx,
   goal: GoalInput & Pick<GoalRow, 'id' | 'userId' | 'ticks' | 'createdAt'>,
 ): Promise<GoalRow> {
-  if (goal.habitKind !== null && !detectorByKind(goal.habitKind)) {
-    throw badRequest('habitKind: the coach knows no such habit.');
+  if (goal.habitKind !== null && !habitOrRoutineByKind(goal.habitKind)) {
+    throw badRequest(GOAL_REFUSALS.unknownHabit);
   }
   const open = await openGoalsOf(tx, goal.userId);
   if (open.filter(({id}) => id !== goal.id).length >= MAX_OPEN_GOALS) {
-    throw tooMany(`You have ${MAX_OPEN_GOALS} open goals. Archive one first.`);
+    throw tooMany(GOAL_REFUSALS.tooManyOpen(MAX_OPEN_GOALS));
   }
   const played = await latestGames(tx, goal.userId);
   const fresh = {
@@ -72,7 +76,7 @@ export function createGoal(
 ): Promise<GoalRow> {
   return changing(ctx, userId, async tx => {
     if ((await tx.$count(goals, eq(goals.userId, userId))) >= MAX_GOALS) {
-      throw tooMany(`You have ${MAX_GOALS} goals. Delete an old one first.`);
+      throw tooMany(GOAL_REFUSALS.tooMany(MAX_GOALS));
     }
     const createdAt = ctx.clock.now();
     const goal = {...input, id: randomUUID(), userId, ticks: {}, createdAt};
@@ -89,7 +93,7 @@ export function changeGoal(
   return changing(ctx, userId, async tx => {
     const stored = await ownGoal(tx, userId, id);
     if (status === 'met' && !stored.metAt) {
-      throw badRequest('status: only your games can meet a goal.');
+      throw badRequest(GOAL_REFUSALS.metByHand);
     }
     const keepsMetric = (change.metric ?? stored.metric) === stored.metric;
     const {data: input, error} = GoalInput.safeParse({
@@ -125,16 +129,12 @@ export function tickGoal(
   return changing(ctx, userId, async tx => {
     const stored = await ownGoal(tx, userId, id);
     if (goalMeasureOf(stored) !== null || stored.archivedAt) {
-      throw new ApiError(
-        409,
-        'not_tickable',
-        'Only an open yes-or-no goal of your own is ticked by hand.',
-      );
+      throw new ApiError(409, 'not_tickable', GOAL_REFUSALS.notTickable);
     }
     if (!stored.games.some(game => game.matchId === matchId)) {
       throw notFound("game in this goal's window");
     }
-    // A tick taken back takes back what it met.
+    // Changing a yes to a no can undo the run that met the goal.
     const ticked = {
       ...stored,
       ticks: {...stored.ticks, [matchId]: passed},

@@ -1,7 +1,8 @@
-import {advanceGoal, type CoachGame} from '@gma/analysis';
+import {advanceGoal, goalMeasureOf, type CoachGame} from '@gma/analysis';
+import {sayGoalCheck} from '@gma/wording';
 import {and, eq, isNull} from 'drizzle-orm';
 import type {Tx} from '../../core/database';
-import {latestGames} from '../coach/coachGames';
+import {latestGames} from '../matches/coachGames';
 import {gamesImported, timelineArrived} from '../import/hooks';
 import {lifeOf} from './queries';
 import {goals, type GoalRow} from './tables';
@@ -13,7 +14,7 @@ export function judged(row: GoalRow, played: CoachGame[]): GoalRow {
   );
   return {
     ...row,
-    games,
+    games: games.map(check => sayGoalCheck(goalMeasureOf(row), check)),
     metAt: metAt === null ? null : new Date(metAt),
     archivedAt: archivedAt === null ? null : new Date(archivedAt),
   };

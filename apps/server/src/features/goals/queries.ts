@@ -1,10 +1,6 @@
-import {
-  goalInWords,
-  goalMeasureOf,
-  goalNoteOf,
-  type GoalLife,
-} from '@gma/analysis';
+import {goalProgressOf, type GoalLife} from '@gma/analysis';
 import type {Goal} from '@gma/contract';
+import {sayGoal} from '@gma/wording';
 import {and, eq, inArray} from 'drizzle-orm';
 import type {Db} from '../../core/database';
 import {notFound} from '../../core/http';
@@ -48,14 +44,17 @@ export async function ownGoal(
 }
 
 export function toGoal(row: GoalRow): Goal {
+  const {label, measure, note} = sayGoal(
+    goalProgressOf({...row, ...lifeOf(row)}, row.games),
+  );
   return {
     ...row,
-    label: row.label || goalInWords(row),
+    label: row.label || label,
     isNamed: row.label !== '',
-    measure: goalMeasureOf(row),
+    measure,
     status: row.archivedAt ? 'archived' : row.metAt ? 'met' : 'active',
     progress: row.games.filter(({passed}) => passed).length / row.windowGames,
-    note: goalNoteOf({...row, ...lifeOf(row)}, row.games),
+    note,
     createdAt: row.createdAt.toISOString(),
   };
 }

@@ -8,7 +8,7 @@ import {
 import {SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {isReplayExpected} from '../matches/replayLife';
-import {accountsIn, studySettings} from '../matches/study';
+import {accountsIn} from '../matches/study';
 import type {GameRow, matches} from '../matches/tables';
 
 export function endOf(match: Match): Date {
@@ -67,12 +67,7 @@ export function gameRowOf(
     gpm: line.gpm,
     xpm: line.xpm,
     imp: summary.imp,
-    lobby: lobbyFiguresOf(
-      match,
-      player,
-      bracket,
-      studySettings(ctx).benchmarks,
-    ),
+    lobby: lobbyFiguresOf(study, player, bracket),
     summary,
   };
 }

@@ -1,5 +1,6 @@
 import {liveAdviceOf, type LivePlayer} from '@gma/analysis';
 import type {LiveEvent} from '@gma/contract';
+import {sayDraft, sayNextItem, sayTip} from '@gma/wording';
 import type {Context} from '../../core/context';
 import {notFound} from '../../core/http';
 import type {Peer} from '../../core/http/sockets';
@@ -87,11 +88,11 @@ export class Mirror {
       return;
     }
     const {draft, items, timers} = liveAdviceOf(shown, choices, this.player);
-    this.update({type: 'draft', payload: draft});
-    this.update({type: 'items', payload: items});
+    this.update({type: 'draft', payload: sayDraft(draft)});
+    this.update({type: 'items', payload: items.map(sayNextItem)});
     this.update({type: 'timer', payload: timers});
     for (const tip of shown.tips) {
-      this.update({type: 'tip', payload: tip}, `tip ${tip.id}`);
+      this.update({type: 'tip', payload: sayTip(tip)}, `tip ${tip.id}`);
     }
   }
 

@@ -1,3 +1,4 @@
+import {LIVE_REFUSALS} from '@gma/wording';
 import {and, eq, inArray, ne, sql} from 'drizzle-orm';
 import {MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
@@ -36,11 +37,7 @@ export async function countGuess(
       })
       .returning();
     if (counted.length === 0) {
-      throw new ApiError(
-        429,
-        'too_many_guesses',
-        'Too many wrong codes. Wait 5 minutes, then get a new code.',
-      );
+      throw new ApiError(429, 'too_many_guesses', LIVE_REFUSALS.tooManyGuesses);
     }
   }
   return async () => {

@@ -1,5 +1,6 @@
 import {randomInt} from 'node:crypto';
 import {at} from '@gma/analysis';
+import {LIVE_REFUSALS} from '@gma/wording';
 import {and, between, eq, isNotNull, sql} from 'drizzle-orm';
 import {MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
@@ -83,11 +84,7 @@ export async function claimCode(
     )
     .returning({userId: liveSessions.userId});
   if (!claimed) {
-    throw new ApiError(
-      404,
-      'bad_code',
-      'That code is wrong, used or expired. The phone can make a new one.',
-    );
+    throw new ApiError(404, 'bad_code', LIVE_REFUSALS.wrongCode);
   }
   await forgive();
   await announceChange(ctx, db, claimed.userId);
@@ -103,7 +100,7 @@ export async function sessionOfCompanion(
   const token = authorization.replace(/^Bearer +/i, '');
   const found = await findSession(ctx).byTokenHash(hashOf(token));
   if (!found) {
-    throw new ApiError(401, 'unpaired', 'This computer is no longer paired.');
+    throw new ApiError(401, 'unpaired', LIVE_REFUSALS.unpaired);
   }
   if (found.plan !== 'ultimate') {
     await unpair(ctx, found.session.userId);

@@ -1,4 +1,5 @@
 import type {LiveChoices, LivePulse, LiveSession, Plan} from '@gma/contract';
+import {LIVE_REFUSALS} from '@gma/wording';
 import {eq, ne, sql} from 'drizzle-orm';
 import {MINUTE_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
@@ -46,7 +47,7 @@ export const findSession = perServer(({db}) => {
 
 export function requireUltimate(plan: Plan): void {
   if (plan !== 'ultimate') {
-    throw new ApiError(403, 'plan_required', 'Live help comes with Ultimate.');
+    throw new ApiError(403, 'plan_required', LIVE_REFUSALS.needsUltimate);
   }
 }
 

@@ -2,7 +2,7 @@ import {DAY_MS} from '../../core/clock';
 import {reportsBuilt} from '../reports/hooks';
 import {reviewReady} from '../reviews/hooks';
 import {notify} from './notify';
-import {reportContent, reviewContent} from './wording';
+import {reportContent, reviewContent} from './content';
 
 const REVIEW_LIFE_MS = DAY_MS;
 const REPORT_LIFE_MS = 3 * DAY_MS;

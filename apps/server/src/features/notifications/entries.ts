@@ -14,7 +14,7 @@ import {
   type Content,
   type NotificationRow,
 } from './tables';
-import {friendContent, type FriendLine} from './wording';
+import {friendContent, type FriendLine} from './content';
 
 /** A notification as things stand now, not as they stood when it was written. */
 export interface Entry extends NotificationRow {

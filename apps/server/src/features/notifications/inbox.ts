@@ -1,5 +1,6 @@
 import {at} from '@gma/analysis';
 import type {Inbox, PushAlert} from '@gma/contract';
+import {sayBurstBody} from '@gma/wording';
 import {lt} from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import {DAY_MS} from '../../core/clock';
@@ -7,7 +8,6 @@ import type {Context} from '../../core/context';
 import {freshEntries, newestEntries, type Entry} from './entries';
 import {isQuietHour} from './prefs';
 import {notifications} from './tables';
-import {burstBody} from './wording';
 
 const KEPT_MS = 90 * DAY_MS;
 
@@ -61,7 +61,7 @@ function alertsAmong(entries: Entry[], now: Date): TimedAlert[] {
       expiresAt: newest.expiresAt,
       alert: {
         ...content,
-        body: burstBody(content.body, others),
+        body: sayBurstBody(content.body, others),
         id,
         kind,
         userId,

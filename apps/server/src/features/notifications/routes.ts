@@ -18,7 +18,7 @@ import {notify} from './notify';
 import {announceInboxes} from './openApps';
 import {changePrefs, prefsOf} from './prefs';
 import {notifications} from './tables';
-import {testContent} from './wording';
+import {testContent} from './content';
 
 export function inboxRoutes(api: Api, ctx: Context): void {
   const response = {200: Inbox};

@@ -1,10 +1,11 @@
 import {at, reviewWeek} from '@gma/analysis';
+import {sayWeek} from '@gma/wording';
 import {and, eq} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {Job} from '../../core/jobs';
 import {lockUsers} from '../auth/userLocks';
-import {gamesAround} from '../coach/coachGames';
+import {gamesAround} from '../matches/coachGames';
 import {goalLivesOf} from '../goals/queries';
 import {gamesImported, timelineArrived} from '../import/hooks';
 import {studySettings} from '../matches/study';
@@ -34,7 +35,7 @@ export const amendReport: Job<{userId: string; reportId: string}> = {
         bracket: user.bracket,
         ...studySettings(ctx),
       };
-      const content = reviewWeek(record, spanOf(report), report.focus);
+      const content = sayWeek(reviewWeek(record, spanOf(report), report.focus));
       await tx.update(reports).set({content}).where(isReport);
     }),
 };

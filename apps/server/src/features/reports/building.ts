@@ -7,7 +7,7 @@ import type {Tx} from '../../core/database';
 import type {Job} from '../../core/jobs';
 import type {UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
-import {gamesAround} from '../coach/coachGames';
+import {gamesAround} from '../matches/coachGames';
 import {coachings, type CoachingRow} from '../coach/tables';
 import {openWeekAt, reportDueAt} from '../coach/weeks';
 import {goalLivesOf} from '../goals/queries';

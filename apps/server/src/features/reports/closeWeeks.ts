@@ -6,6 +6,7 @@ import {
   type FocusPlan,
   type PlayerRecord,
 } from '@gma/analysis';
+import {sayNextFocus, sayWeek} from '@gma/wording';
 import type {UserRow} from '../auth/tables';
 import type {CoachingRow} from '../coach/tables';
 import {endOfWeek, weeksAfter} from '../coach/weeks';
@@ -45,7 +46,7 @@ export function spanOf({weekFrom, weekUntil}: DueWeek): {
   return {from: weekFrom.getTime(), until: weekUntil.getTime()};
 }
 
-/** Reports on each week in turn, handing the focus from one to the next. */
+/** Reports on each week in decision, handing the focus from one to the next. */
 export function closeWeeks(
   user: UserRow,
   weeks: readonly DueWeek[],
@@ -58,22 +59,22 @@ export function closeWeeks(
     // A focus set after the week had ended belongs to a later one.
     const isLater = focus !== null && focus.from >= span.until;
     const plan = isLater ? null : focus;
-    const content = reviewWeek(record, span, plan);
-    const turn = isLater
+    const facts = reviewWeek(record, span, plan);
+    const decision = isLater
       ? null
       : nextFocus(
-          plan && {plan, grade: content.focusVerdict?.grade ?? 'untested'},
+          plan && {plan, grade: facts.focusVerdict?.grade ?? 'untested'},
           playedBetween(record.games, -Infinity, span.until),
           span.until,
         );
-    focus = turn?.plan ?? focus;
+    focus = decision?.plan ?? focus;
     return {
       ...week,
       id: randomUUID(),
       userId: user.id,
       focus: plan,
-      content,
-      nextFocus: turn?.next ?? null,
+      content: sayWeek(facts),
+      nextFocus: decision && sayNextFocus(decision),
     };
   });
   return {rows, focus};

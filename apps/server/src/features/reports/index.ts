@@ -1,10 +1,17 @@
-import {ReportList, WeeklyReport, WeekStart} from '@gma/contract';
+import {
+  GameFollowUp,
+  MatchId,
+  ReportList,
+  WeeklyReport,
+  WeekStart,
+} from '@gma/contract';
 import {and, desc, eq, lt} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {notFound} from '../../core/http';
 import {amendForLateGames, amendForLateReplay, amendReport} from './amending';
 import {buildReports} from './building';
+import {followUpOn} from './followUp';
 import {buildOnceImported, moveWithTimeZone, startDueReports} from './schedule';
 import {reports, type ReportRow} from './tables';
 
@@ -84,6 +91,21 @@ export const reportsFeature: Feature = {
         }
         return toReport(row);
       },
+    );
+
+    api.get(
+      '/coach/games/:matchId',
+      {
+        schema: {
+          summary:
+            'How one game did against the weekly focus, and a goal for a habit',
+          params: z.object({matchId: z.coerce.number().pipe(MatchId)}),
+          querystring: z.object({habit: z.string().optional()}),
+          response: {200: GameFollowUp},
+        },
+      },
+      ({caller, params, query}) =>
+        followUpOn(ctx.db, caller.id, params.matchId, query.habit),
     );
   },
 };

@@ -5,7 +5,7 @@ import {perServer, type Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {Caller} from '../../core/http';
 import {lockCaller} from '../auth/userLocks';
-import {gamesImported, timelineArrived} from '../import/hooks';
+import {onGamesChanged} from '../import/gamesChanged';
 import {NEWEST_FIRST, ROW_COLUMNS} from '../matches/queries';
 import {studySettings} from '../matches/study';
 import {games} from '../matches/tables';
@@ -55,19 +55,9 @@ export async function readStats(
   );
 }
 
-export const dropOutdatedStats = [
-  gamesImported.subscribe((_ctx, tx, {user}) => dropViews(tx, [user.id])),
-  timelineArrived.subscribe((_ctx, tx, event) =>
-    dropViews(
-      tx,
-      event.games.map(game => game.userId),
-    ),
-  ),
-];
-
-async function dropViews(tx: Tx, userIds: string[]): Promise<void> {
+export const dropOutdatedStats = onGamesChanged(async (tx, userIds) => {
   await tx.delete(statsViews).where(inArray(statsViews.userId, userIds));
-}
+});
 
 function newestGames(
   tx: Tx,

@@ -26,15 +26,15 @@ describe('patterns', () => {
       ...times(4, {}),
     ]);
     const [pattern] = patternsOf(games, undefined);
-    expect(pattern.evidence).toContain('in 9 of 16 games');
-    expect(pattern.course).toBe('improving');
+    expect(pattern).toMatchObject({gamesAffected: 9, gamesMeasured: 16});
+    expect(pattern.trend.direction).toBe('improving');
     expect(pattern.matches[0].momentsSec).toHaveLength(3);
   });
 
   it('need a gap that the plain averages show', () => {
-    const dear = {habits: {lane_last_hits: amount(30, 44, 1)}};
+    const costly = {habits: {lane_last_hits: amount(30, 44, 1)}};
     const cheap = {habits: {lane_last_hits: amount(57, 44, 0.1)}};
-    expect(kinds(played([...times(10, dear), ...times(10, cheap)]))).toEqual(
+    expect(kinds(played([...times(10, costly), ...times(10, cheap)]))).toEqual(
       [],
     );
   });
@@ -88,7 +88,7 @@ describe('the focus', () => {
     });
   });
 
-  it('goes to the dear weakness, not the cheap and steady one', () => {
+  it('goes to the costly weakness, not the cheap and steady one', () => {
     const habits = {
       not_stacking: amount(0, 2, 0.2),
       caught_alone: count(2, 0.7),
@@ -113,21 +113,21 @@ describe('the focus', () => {
       ],
       MONDAY,
     );
-    expect(focusOf(plan, [...week, ...before], Infinity).games).toMatchObject([
-      {passed: true, figure: '20 (target: at least 17)'},
-      {passed: false, figure: '40 (target: at least 51)'},
+    expect(focusOf(plan, [...week, ...before], Infinity).checks).toMatchObject([
+      {passed: true, value: 20, target: 17},
+      {passed: false, value: 40, target: 51},
     ]);
   });
 
   it('is raised when met, kept when missed, and carried over when untested', () => {
     expect(turnAfter(times(4, game(1, 36)))).toMatchObject({
       grade: 'met',
-      next: {step: 'raised'},
+      step: 'raised',
       plan: {target: 39, week: 2},
     });
     expect(turnAfter(times(4, game(1, 22)))).toMatchObject({
       grade: 'missed',
-      next: {step: 'kept'},
+      step: 'kept',
       plan: {target: 34, from: 2 * FROM},
     });
     expect(turnAfter(times(4, game(1, 31))).grade).toBe('closer');
@@ -144,15 +144,15 @@ describe('the focus', () => {
 
   it('is raised against the peers too, when the heroes have changed', () => {
     const week = times(10, {habits: {lane_last_hits: amount(62, 76)}});
-    const {next, plan: raised} = turnAfter(week);
-    expect(next.step).toBe('raised');
+    const {step, plan: raised} = turnAfter(week);
+    expect(step).toBe('raised');
     expect(raised.target / raised.peers).toBeGreaterThan(34 / 44);
   });
 
   it('drops a stretch past the peers once the player is behind them', () => {
     const stretch = {...plan, baseline: 50, target: 53, why: 'Ahead.'};
-    const {next, plan: kept} = turnAfter(times(4, game(1, 24)), stretch);
-    expect(next.step).toBe('kept');
+    const {step, plan: kept} = turnAfter(times(4, game(1, 24)), stretch);
+    expect(step).toBe('kept');
     expect(kept).toMatchObject({baseline: 24, target: 34, why: plan.why});
   });
 
@@ -168,19 +168,14 @@ describe('the focus', () => {
     const games = played(
       times(20, {habits: {lane_last_hits: amount(43.6, 44)}}),
     );
-    const {baseline, target} = focusOf(
-      firstFocus(games, FROM),
-      games,
-      Infinity,
-    );
-    expect([baseline, target]).toEqual(['44', 'at least 45']);
+    expect(firstFocus(games, FROM).target).toBe(45);
   });
 
   it('is replaced once the weakness is gone, or the role has changed', () => {
     const support = {position: 5, habits: {caught_alone: count(3, 1)}};
     for (const week of [times(20, game(3, 46)), times(10, support)]) {
       expect(turnAfter(week)).toMatchObject({
-        next: {step: 'replaced'},
+        step: 'replaced',
         plan: {kind: 'caught_alone'},
       });
     }
@@ -226,7 +221,7 @@ describe('goals', () => {
 
   it('are suggested within reach, but never already met', () => {
     const games = played([4, 3, 5, 1, 0, 1, 1, 0, 1, 1].map(n => game(n)));
-    const rule = suggestGoal('caught_alone', games);
+    const rule = suggestGoal('caught_alone', games).rule;
     expect(rule).toMatchObject({target: 1, windowGames: 10});
     expect(advanceGoal(goal({...rule, setAt: FROM}), games).metAt).toBeNull();
   });
@@ -242,14 +237,8 @@ describe('a report', () => {
 
   it('reads each figure in its good direction', () => {
     expect(reportOn(times(4, game(0, 20)))).toMatchObject({
-      improved: [
-        expect.stringMatching(
-          /^Pick-offs: you averaged 0.0 over 4 games, down/,
-        ),
-      ],
-      needsWork: [
-        expect.stringMatching(/^Last hits at 10:00: you averaged 20 .* down/),
-      ],
+      improved: [{kind: 'caught_alone', now: 0, games: 4, before: 2}],
+      needsWork: [{kind: 'lane_last_hits', now: 20, before: 44}],
     });
   });
 

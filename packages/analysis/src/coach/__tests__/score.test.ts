@@ -122,7 +122,11 @@ describe('its story', () => {
         ]),
       ).story.trend;
     expect(after(4)).toMatchObject({change: 8, direction: 'steady'});
-    expect(after(4).text).toContain('Win rate went from 0% to 20%');
+    expect(after(4)).toMatchObject({
+      mainPart: 'winRate',
+      before: {wins: 0},
+      after: {wins: 4},
+    });
     expect(after(8)).toMatchObject({change: 16, direction: 'up'});
   });
 
@@ -130,6 +134,6 @@ describe('its story', () => {
     const met = goal({setAt: 80 * HOUR_MS, metAt: 80 * HOUR_MS});
     const {trend} = overview(played(times(30, {})), [met]).story;
     expect(trend).toMatchObject({change: 10, direction: 'steady'});
-    expect(trend.text).toContain('Goals went from');
+    expect(trend.mainPart).toBe('goals');
   });
 });

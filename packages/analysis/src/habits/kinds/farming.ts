@@ -1,4 +1,3 @@
-import {clock, whole} from '../../format';
 import {totalAt} from '../../match/samples';
 import {maxBy, sumBy} from '../../numbers';
 import {LANING_ENDS_SEC} from '../../study/lanes';
@@ -11,8 +10,6 @@ const STRETCH_SEC = 300;
 
 export const laneLastHits: Habit = {
   kind: 'lane_last_hits',
-  title: 'Last-hit before you harass',
-  unit: 'last hits at 10:00',
   shape: 'amount',
   decimals: 0,
   tier: 'basics',
@@ -25,15 +22,6 @@ export const laneLastHits: Habit = {
           worthOfGold(view, LAST_HIT_GOLD, LANING_ENDS_SEC),
         )
       : null,
-  evidence: ({value, usual}) =>
-    `You had ${whole(value)} last hits at 10:00; ${usual}.`,
-  drill: goal =>
-    `Before you queue, last-hit for five minutes in demo mode, and in lane hit a hero only when no creep is low. Last hits at 10:00: ${goal}.`,
-  steps: [
-    'Time your hit by the allied creeps that are attacking your target.',
-    'Secure each ranged creep, with a spell if you must.',
-    'Pull creep aggro to bring the wave to you instead of walking into their range.',
-  ],
 };
 
 function secondsAlive(
@@ -92,19 +80,8 @@ function midGameFarm(view: ReplayView): Observation | null {
 
 export const farmGaps: Habit = {
   kind: 'farm_gaps',
-  title: 'Keep farming between fights',
-  unit: 'last hits a minute after laning',
   shape: 'amount',
   decimals: 1,
   tier: 'basics',
   observe: view => (hasLogs(view) && !view.support ? midGameFarm(view) : null),
-  evidence: ({value, moments: [slowestSec = 0], usual}) =>
-    `In the mid game you took ${value.toFixed(1)} last hits for each minute alive; ${usual}. Your slowest five minutes began at ${clock(slowestSec)}.`,
-  drill: goal =>
-    `Next game, pick your next wave or camp before you finish the current one, and clear one on every walk. Last hits a minute from 10:00 to 30:00: ${goal}.`,
-  steps: [
-    'Take the lane wave first, then the camps behind it.',
-    'Never walk across the map empty-handed: clear what lies on the way.',
-    'When a fight ends with nothing to take, be back on creeps within 15 s.',
-  ],
 };

@@ -6,7 +6,6 @@ import {HABITS} from '../../habits';
 import {followGame, isAnotherGame, liveAdviceOf} from '..';
 import {nextItemsOf} from '../nextItems';
 import {timersOf} from '../timers';
-import {FOCUS_CUES} from '../tipCues';
 import {MOST_TIPS, TIP_GAP_SEC} from '../tips';
 
 const [AXE, JUGGERNAUT, LION, PA] = [2, 8, 26, 44];
@@ -45,7 +44,7 @@ const draftFor = (choices, player = NEWCOMER, seen = {}) =>
   ).draft;
 
 describe('draft', () => {
-  test('suggests five free heroes of the position, each with a reason', () => {
+  test('suggests five free heroes of the position', () => {
     const heroes = fc.uniqueArray(heroId, {maxLength: 14});
     fc.assert(
       fc.property(position, heroes, (chosen, taken) => {
@@ -56,10 +55,9 @@ describe('draft', () => {
           bans: taken.slice(9),
         });
         expect(suggestions).toHaveLength(5);
-        for (const {heroId: id, reason} of suggestions) {
+        for (const {heroId: id} of suggestions) {
           expect(taken).not.toContain(id);
           expect(usualPositionsOf(id)[chosen]).toBeGreaterThanOrEqual(0.2);
-          expect(reason).toMatch(/^[A-Z].*\.$/);
         }
       }),
       SEED,
@@ -72,14 +70,14 @@ describe('draft', () => {
     expect(good.position).toBe(3);
     expect(good.suggestions[0]).toMatchObject({
       heroId: AXE,
-      reason: expect.stringContaining('You won 12 of 12'),
+      reasons: [{kind: 'ownRecord', wins: 12, games: 12}],
     });
     const bad = draftFor({}, {...NEWCOMER, games: games(false)});
     expect(bad.suggestions.map(each => each.heroId)).not.toContain(AXE);
     const rates = new Map([[PA, {winRate: 0.56}]]);
     expect(draftFor({position: 1}, {games: [], rates}).suggestions[0]).toEqual({
       heroId: PA,
-      reason: 'Wins 56.0% in your bracket.',
+      reasons: [{kind: 'bracketWinRate', winRate: 0.56}],
     });
   });
 
@@ -88,7 +86,7 @@ describe('draft', () => {
       allies: [LION],
     });
     expect(threats.map(each => each.heroId)).toEqual([PA]);
-    expect(threats[0].reason).toContain('Evasion');
+    expect(threats[0].brings).toContain('evasion');
   });
 });
 
@@ -202,7 +200,6 @@ describe('tips', () => {
   test.each(HABITS.map(habit => habit.kind))(
     'are few, apart and on the focus: %s',
     kind => {
-      expect(FOCUS_CUES).toHaveProperty(kind);
       const {tips} = follow(roughGame, kind);
       expect(tips.length).toBeLessThanOrEqual(MOST_TIPS);
       expect(tips.filter(tip => tip.onFocus).length).toBeGreaterThan(1);

@@ -6,6 +6,7 @@ import {
   plainMatch,
   SEEDED,
 } from '../../peers/__tests__/support';
+import {studyMatch} from '../..';
 import {lobbyFiguresOf, mediansOf, statsOf} from '..';
 
 const LEGEND = 5;
@@ -89,7 +90,7 @@ test("a lobby's figures follow the other players, and not the player", () => {
   const deathsWith = died => {
     const match = plainMatch();
     match.players.forEach((line, player) => (line.deaths += died(player)));
-    return lobbyFiguresOf(match, 0, null).deaths;
+    return lobbyFiguresOf(studyMatch(match), 0, null).deaths;
   };
   const plain = deathsWith(() => 0);
   expect(deathsWith(player => (player === 0 ? 2 : 0))).toBe(plain);
@@ -130,7 +131,7 @@ test('any games give finite figures', () => {
           hero: match.players[0].heroId,
           queue: match.queue,
           durationSec: match.durationSec,
-          lobby: lobbyFiguresOf(match, 0, bracket),
+          lobby: lobbyFiguresOf(studyMatch(match), 0, bracket),
         }));
         const {comparisons} = statsOf(games, bracket).peers;
         for (const {median, delta} of Object.values(comparisons)) {

@@ -1,13 +1,14 @@
 import {gameAgainstFocus, suggestGoal} from '@gma/analysis';
 import type {GameFollowUp} from '@gma/contract';
+import {sayGameAgainstFocus, saySuggestedGoal} from '@gma/wording';
 import {and, eq} from 'drizzle-orm';
 import type {Db} from '../../core/database';
 import {notFound} from '../../core/http';
-import {coversSome, reports} from '../reports/tables';
-import {latestGames, oneGame} from './coachGames';
-import {coachings} from './tables';
+import {coversSome, reports} from './tables';
+import {latestGames, oneGame} from '../matches/coachGames';
+import {coachings} from '../coach/tables';
 
-/** A game is held against the focus of its week. One from before any focus is held against today's. */
+/** A game is judged against the focus of its week. One from before any focus is judged against today's. */
 export async function followUpOn(
   db: Db,
   userId: string,
@@ -28,12 +29,14 @@ export async function followUpOn(
     .from(coachings)
     .where(eq(coachings.userId, userId));
   const ownWeek = (past ?? open)?.focus;
-  const counts = !!ownWeek && game.startedAt >= ownWeek.from;
-  const plan = counts ? ownWeek : open?.focus;
+  const isInFocusWeek = !!ownWeek && game.startedAt >= ownWeek.from;
+  const plan = isInFocusWeek ? ownWeek : open?.focus;
+  const focus = plan && gameAgainstFocus(plan, game, isInFocusWeek);
+  const goal = habitKind
+    ? suggestGoal(habitKind, await latestGames(db, userId))
+    : null;
   return {
-    focus: plan ? gameAgainstFocus(plan, game, counts) : null,
-    goal: habitKind
-      ? suggestGoal(habitKind, await latestGames(db, userId))
-      : null,
+    focus: focus ? sayGameAgainstFocus(focus) : null,
+    goal: goal && saySuggestedGoal(goal),
   };
 }

@@ -1,16 +1,33 @@
-import type {HeroAdvice, Position} from '@gma/contract';
-import {answersTo, itemName, matchupsOf} from '../builds';
-import {THREAT_WORDS, THREATS, type Threat} from '../builds/threats';
-import {capitalised, listed, sentences} from '../format';
-import {heroName} from '../game';
+import type {Position} from '@gma/contract';
+import {answersTo, matchupsOf} from '../builds';
+import {THREATS, type Threat, type ThreatName} from '../builds/threats';
 import {sumBy} from '../numbers';
 
 const SHOWN_THREATS = 3;
-/** In win-rate points. A smaller edge is not worth a sentence. */
+/** In win-rate points. A smaller edge is not worth mentioning. */
 export const NOTABLE_EDGE = 1;
 
+/** A kind of threat, and the enemy heroes that bring it. */
+export interface LineupThreat {
+  threat: ThreatName;
+  enemies: number[];
+}
+
+export interface EnemyThreat {
+  heroId: number;
+  /** The hero that it threatens: the player's, or else the first suggestion. */
+  againstHeroId: number;
+  /** False for a hero that the enemy could still pick. */
+  isPicked: boolean;
+  brings: ThreatName[];
+  /** Set for a notably bad matchup. `advantage` is in win-rate points, and negative. */
+  matchup: {advantage: number; games: number} | null;
+  /** Item keys. */
+  answers: string[];
+}
+
 /** What this line-up brings enough of to need an answer, and who brings it. */
-export function dangersOf(
+export function lineupThreatsOf(
   enemies: number[],
 ): {threat: Threat; from: number[]}[] {
   return THREATS.filter(
@@ -27,12 +44,10 @@ export function threatsTo(
   position: Position,
   enemies: number[],
   taken: ReadonlySet<number>,
-): HeroAdvice[] {
+): EnemyThreat[] {
   const hard = matchupsOf(heroId)
     .filter(({advantage}) => advantage <= -NOTABLE_EDGE)
     .reverse();
-  const loss = (advantage: number, games: number): string =>
-    `${heroName(heroId)} wins ${(-advantage).toFixed(1)} points less against it (${games} games).`;
 
   if (enemies.length === 0) {
     return hard
@@ -40,7 +55,11 @@ export function threatsTo(
       .slice(0, SHOWN_THREATS)
       .map(({heroId: id, advantage, games}) => ({
         heroId: id,
-        reason: `If they pick it: ${loss(advantage, games)}`,
+        againstHeroId: heroId,
+        isPicked: false,
+        brings: [],
+        matchup: {advantage, games},
+        answers: [],
       }));
   }
   return enemies
@@ -55,17 +74,17 @@ export function threatsTo(
         weight:
           sumBy(brings, threat => threat.heroes.get(id) ?? 0) -
           (matchup?.advantage ?? 0),
-        reason: sentences(
-          brings.length > 0 &&
-            `${capitalised(listed(brings.map(({name}) => THREAT_WORDS[name])))}.`,
-          matchup ? loss(matchup.advantage, matchup.games) : null,
-          answers.size > 0 &&
-            `On ${heroName(heroId)}, answer with ${listed([...answers].map(itemName))}.`,
-        ),
+        againstHeroId: heroId,
+        isPicked: true,
+        brings: brings.map(({name}) => name),
+        matchup: matchup
+          ? {advantage: matchup.advantage, games: matchup.games}
+          : null,
+        answers: [...answers],
       };
     })
     .filter(({weight}) => weight > 0)
     .sort((a, b) => b.weight - a.weight)
     .slice(0, SHOWN_THREATS)
-    .map(({weight, ...advice}) => advice);
+    .map(({weight, ...threat}) => threat);
 }

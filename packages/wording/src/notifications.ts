@@ -1,26 +1,40 @@
-import {at, counted, heroName, listed} from '@gma/analysis';
-import type {NotificationKind, Result, ReviewContent} from '@gma/contract';
-import type {ReportRow} from '../reports/tables';
-import type {Content} from './tables';
+import {at, heroName} from '@gma/analysis';
+import type {
+  NotificationKind,
+  Result,
+  ReviewContent,
+  WeeklyReport,
+} from '@gma/contract';
+import {counted, listed} from './format';
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
 
 const NAMES_IN_TITLE = 3;
 /** Keeps the result in view on a lock screen, and ten names within a push's 4 KB. */
 const NAME_LENGTH = 20;
 const VERB = {win: 'won', loss: 'lost'};
 
-export function reviewContent(
-  reviewId: string,
+export function sayReviewReady(
   review: Pick<ReviewContent, 'heroName' | 'result' | 'habitPlan'>,
-): Content {
+): NotificationText {
   return {
     title: `Review ready: your ${review.heroName} ${review.result ?? 'game'}`,
     body: `Habit to fix: ${review.habitPlan.title}.`,
-    target: {type: 'review', reviewId},
   };
 }
 
-export function reportContent({id, content, nextFocus}: ReportRow): Content {
-  const {games, wins, scoreChange} = content;
+export function sayReportReady({
+  games,
+  wins,
+  scoreChange,
+  nextFocus,
+}: Pick<
+  WeeklyReport,
+  'games' | 'wins' | 'scoreChange' | 'nextFocus'
+>): NotificationText {
   const record = `${counted(wins, 'win')}, ${counted(games - wins, 'loss', 'losses')}`;
   const news = [
     ...(games > 0 && scoreChange !== null ? [scoreNews(scoreChange)] : []),
@@ -33,7 +47,6 @@ export function reportContent({id, content, nextFocus}: ReportRow): Content {
   return {
     title: `Weekly report: ${games > 0 ? record : 'no games'}`,
     body: news.join(' ') || otherwise,
-    target: {type: 'report', reportId: id},
   };
 }
 
@@ -43,10 +56,8 @@ function scoreNews(change: number): string {
     : `Coach score ${change > 0 ? 'up' : 'down'} ${Math.abs(change)}.`;
 }
 
-export interface FriendLine {
+export interface FriendGame {
   name: string;
-  accountId: number;
-  matchId: number;
   hero: number;
   result: Result;
   kills: number;
@@ -54,19 +65,13 @@ export interface FriendLine {
   assists: number;
 }
 
-/** For all the friends in one match. A tap opens it as the first of them played it. */
-export function friendContent(lines: FriendLine[]): Content {
+/** For all the friends in one match. */
+export function sayFriendsFinished(lines: FriendGame[]): NotificationText {
   const first = at(lines, 0);
-  const target = {
-    type: 'friendGame',
-    playerId: String(first.accountId),
-    matchId: first.matchId,
-  } as const;
   if (lines.length === 1) {
     return {
       title: `${shortName(first)} ${VERB[first.result]} as ${heroName(first.hero)}`,
       body: `KDA ${kda(first)}. See the scoreboard and their build.`,
-      target,
     };
   }
   const [winners = '', losers = ''] = (['win', 'loss'] as const).map(result =>
@@ -80,22 +85,21 @@ export function friendContent(lines: FriendLine[]): Content {
     body: lines
       .map(line => `${shortName(line)}: ${heroName(line.hero)}, ${kda(line)}`)
       .join('\n'),
-    target,
   };
 }
 
-function shortName({name}: FriendLine): string {
+function shortName({name}: FriendGame): string {
   const letters = [...name];
   return letters.length > NAME_LENGTH
     ? `${letters.slice(0, NAME_LENGTH - 1).join('')}…`
     : name;
 }
 
-function kda({kills, deaths, assists}: FriendLine): string {
+function kda({kills, deaths, assists}: FriendGame): string {
   return `${kills}/${deaths}/${assists}`;
 }
 
-function namesOf(lines: FriendLine[]): string {
+function namesOf(lines: FriendGame[]): string {
   const names = lines.map(shortName);
   const shown = NAMES_IN_TITLE - 1;
   return listed(
@@ -106,7 +110,7 @@ function namesOf(lines: FriendLine[]): string {
 }
 
 /** The body of a burst's newest notification, standing for the others too. */
-export function burstBody(body: string, others: number): string {
+export function sayBurstBody(body: string, others: number): string {
   return others > 0 ? `${body}\nAnd ${others} more in your inbox.` : body;
 }
 
@@ -116,10 +120,9 @@ const KIND_NAMES: Record<NotificationKind, string> = {
   friend_finished: 'friend finished',
 };
 
-export function testContent(kind: NotificationKind): Content {
+export function sayTestNotification(kind: NotificationKind): NotificationText {
   return {
     title: `Test: ${KIND_NAMES[kind]}`,
     body: 'Notifications of this kind reach you here.',
-    target: {type: 'inbox'},
   };
 }

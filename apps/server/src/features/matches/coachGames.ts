@@ -6,7 +6,7 @@ import {
 } from '@gma/analysis';
 import {sql} from 'drizzle-orm';
 import type {Db} from '../../core/database';
-import {games} from '../matches/tables';
+import {games} from './tables';
 
 interface Span {
   userId: string;

@@ -1,0 +1,18 @@
+import type {Subscription} from '../../core/context';
+import type {Tx} from '../../core/database';
+import {gamesImported, timelineArrived} from './hooks';
+
+/** For a feature that stores a reply made from a user's games: `outdate` runs whenever those games change. The users are locked. */
+export function onGamesChanged(
+  outdate: (tx: Tx, userIds: string[]) => Promise<void>,
+): Subscription[] {
+  return [
+    gamesImported.subscribe((_ctx, tx, {user}) => outdate(tx, [user.id])),
+    timelineArrived.subscribe((_ctx, tx, {games}) =>
+      outdate(
+        tx,
+        games.map(game => game.userId),
+      ),
+    ),
+  ];
+}

@@ -1,0 +1,69 @@
+import type {PatternFacts, PatternTrend, WinRecord} from '@gma/analysis';
+import type {Pattern} from '@gma/contract';
+import {percent} from '../format';
+import {
+  sayAgainstPeers,
+  sayHabitAverage,
+  sayHabitFigure,
+} from '../habits/figures';
+import {HABIT_WORDS} from '../habits/habits';
+import {saySuggestedGoal} from './goals';
+import {ofGames} from './numbers';
+import {ROUTINE_WORDS} from './routines';
+
+export function sayPattern(pattern: PatternFacts): Omit<Pattern, 'id'> {
+  const {
+    kind,
+    gamesAffected,
+    gamesMeasured,
+    peerRate,
+    costPerGame,
+    trend,
+    goal,
+  } = pattern;
+  const {title, steps} =
+    pattern.type === 'habit'
+      ? HABIT_WORDS[pattern.kind]
+      : ROUTINE_WORDS[pattern.kind];
+  return {
+    kind,
+    title,
+    evidence: sayEvidence(pattern),
+    steps: [...steps],
+    gamesAffected,
+    gamesMeasured,
+    peerRate,
+    costPerGame,
+    course: trend?.direction ?? 'steady',
+    courseText: sayTrend(trend),
+    matches: sayMatches(pattern),
+    goal: goal && saySuggestedGoal(goal),
+  };
+}
+
+function sayEvidence(pattern: PatternFacts): string {
+  const {gamesAffected, gamesMeasured} = pattern;
+  return pattern.type === 'habit'
+    ? `${sayAgainstPeers(pattern.kind, pattern.averages)} You were clearly behind them in ${ofGames(gamesAffected, gamesMeasured)}.`
+    : `You won ${sayRecord(pattern.withIt)} ${ROUTINE_WORDS[pattern.kind].when}, against ${sayRecord(pattern.withoutIt)} otherwise. It happened in ${gamesAffected} of your last ${gamesMeasured}.`;
+}
+
+function sayRecord({wins, games}: WinRecord): string {
+  return `${ofGames(wins, games)} (${percent(wins / games)})`;
+}
+
+function sayTrend(trend: PatternTrend | null): string {
+  return trend
+    ? `In ${trend.newer} of the last ${trend.games}, and ${trend.older} of the ${trend.games} before.`
+    : 'There are too few games to say whether it is improving.';
+}
+
+function sayMatches(pattern: PatternFacts): Pattern['matches'] {
+  return pattern.type === 'habit'
+    ? pattern.matches.map(({value, expected, momentsSec, ...game}) => ({
+        ...game,
+        figure: `${sayHabitFigure(pattern.kind, value)}, against a usual ${sayHabitAverage(pattern.kind, expected)}`,
+        momentsSec,
+      }))
+    : pattern.matches.map(game => ({...game, figure: null, momentsSec: []}));
+}

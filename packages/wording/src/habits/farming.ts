@@ -1,0 +1,31 @@
+import {clock, whole} from '../format';
+import type {HabitWords} from './habitWords';
+
+export const FARMING_HABITS = {
+  lane_last_hits: {
+    title: 'Last-hit before you harass',
+    unit: 'last hits at 10:00',
+    evidence: ({value, usual}) =>
+      `You had ${whole(value)} last hits at 10:00; ${usual}.`,
+    drill: target =>
+      `Before you queue, last-hit for five minutes in demo mode, and in lane hit a hero only when no creep is low. Last hits at 10:00: ${target}.`,
+    steps: [
+      'Time your hit by the allied creeps that are attacking your target.',
+      'Secure each ranged creep, with a spell if you must.',
+      'Pull creep aggro to bring the wave to you instead of walking into their range.',
+    ],
+  },
+  farm_gaps: {
+    title: 'Keep farming between fights',
+    unit: 'last hits a minute after laning',
+    evidence: ({value, moments: [slowestSec = 0], usual}) =>
+      `In the mid game you took ${value.toFixed(1)} last hits for each minute alive; ${usual}. Your slowest five minutes began at ${clock(slowestSec)}.`,
+    drill: target =>
+      `Next game, pick your next wave or camp before you finish the current one, and clear one on every walk. Last hits a minute from 10:00 to 30:00: ${target}.`,
+    steps: [
+      'Take the lane wave first, then the camps behind it.',
+      'Never walk across the map empty-handed: clear what lies on the way.',
+      'When a fight ends with nothing to take, be back on creeps within 15 s.',
+    ],
+  },
+} satisfies Record<string, HabitWords>;
