@@ -3,6 +3,7 @@ import type {DatabaseKind} from './arena';
 import {restartDatabaseUnderLoad} from './databaseRestart';
 import {killDuringImports, killDuringMonday, killDuringReviews} from './kills';
 import {failPushes} from './notifications';
+import {floodSockets} from './socketFlood';
 
 const SHOWN_PROBLEMS = 20;
 
@@ -23,6 +24,7 @@ const RUNS: Record<string, FaultRun> = {
   ...onBoth('monday', killDuringMonday),
   'database-restart': restartDatabaseUnderLoad,
   notifications: failPushes,
+  'socket-flood': floodSockets,
 };
 
 for (const [name, run] of chosenSteps(RUNS)) {

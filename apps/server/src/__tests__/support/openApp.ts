@@ -4,10 +4,12 @@ import {WebSocket} from 'ws';
 import {PATIENCE} from './client';
 
 /** The notification socket as an app holds it, until the current test ends. */
-export async function connectApp(url: string, hello?: string) {
-  const socket = new WebSocket(
-    `${url.replace('http', 'ws')}/notifications/socket`,
-  );
+export async function connectApp(
+  url: string,
+  hello?: string,
+  path = '/notifications/socket',
+) {
+  const socket = new WebSocket(url.replace('http', 'ws') + path);
   onTestFinished(() => socket.terminate());
   const frames = [];
   socket.on('message', data =>

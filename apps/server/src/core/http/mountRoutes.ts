@@ -14,9 +14,9 @@ import {durations} from '../metrics';
 import {signedOut} from './errors';
 import {bearerToken} from './guards';
 import {limitRates} from './rateLimits';
+import {limitFrames, SOCKET_OPTIONS} from './socketLimits';
 import type {Caller} from './types';
 
-const SOCKET_FRAME_LIMIT_BYTES = 64 * 1024;
 const HIDDEN = {schema: {hide: true}};
 
 const requestDurations = durations(
@@ -37,9 +37,8 @@ export async function mountRoutes(
   ctx: Context,
   {features, findCaller, webRoot, hasDocs}: Routes,
 ): Promise<void> {
-  await app.register(websocket, {
-    options: {maxPayload: SOCKET_FRAME_LIMIT_BYTES},
-  });
+  await app.register(websocket, {options: SOCKET_OPTIONS});
+  app.websocketServer.on('connection', limitFrames);
   const countRequest = await limitRates(app, ctx.config.requestsPerMinute);
   if (!ctx.config.isLocal) {
     await app.register(compress, {globalDecompression: false});

@@ -1,16 +1,12 @@
 import {once} from 'node:events';
-import {
-  SOCKET_PING,
-  SOCKET_PONG,
-  SOCKET_REFUSAL_BASE,
-  type SocketHello,
-} from '@gma/contract';
+import {SOCKET_PING, SOCKET_PONG, type SocketHello} from '@gma/contract';
 import type {WebSocket} from 'ws';
 import type {ZodType} from 'zod';
 import type {Topic} from '../bus';
 import {SECOND_MS} from '../clock';
 import type {Context} from '../context';
 import {ApiError, badRequest, signedOut} from './errors';
+import {countSocket, refuse, sendOrDrop} from './socketLimits';
 import {PUBLIC, type Api, type Caller} from './types';
 
 const HELLO_TIMEOUT_MS = 5 * SECOND_MS;
@@ -51,20 +47,24 @@ export function socketRoute<Frame, Hello extends SocketHello = SocketHello>(
     route.path,
     {websocket: true, config: PUBLIC, schema: {summary: route.summary}},
     socket => {
-      const line = lineOn<Frame>(ctx, socket);
-      serve(ctx, socket, line, route).catch(line.fail);
+      const connection = connectionOf<Frame>(ctx, socket);
+      serve(ctx, socket, connection, route).catch(connection.fail);
     },
   );
 }
 
-type Line<Frame> = Omit<Peer<Frame>, 'caller'>;
+/** A peer whose token has yet to be checked. */
+type Connection<Frame> = Omit<Peer<Frame>, 'caller'>;
 
-function lineOn<Frame>({log}: Context, socket: WebSocket): Line<Frame> {
+function connectionOf<Frame>(
+  {log}: Context,
+  socket: WebSocket,
+): Connection<Frame> {
   return {
-    send: frame => socket.send(JSON.stringify(frame)),
+    send: frame => sendOrDrop(socket, JSON.stringify(frame)),
     fail(err) {
       if (err instanceof ApiError) {
-        socket.close(SOCKET_REFUSAL_BASE + err.statusCode, err.code);
+        refuse(socket, err);
       } else if (socket.readyState === socket.OPEN) {
         log.error({err}, 'A socket failed');
         socket.close(INTERNAL_ERROR);
@@ -83,11 +83,11 @@ function lineOn<Frame>({log}: Context, socket: WebSocket): Line<Frame> {
 async function serve<Hello extends SocketHello, Frame>(
   ctx: Context,
   socket: WebSocket,
-  line: Line<Frame>,
+  connection: Connection<Frame>,
   route: SocketRoute<Hello, Frame>,
 ): Promise<void> {
   const hello = await readHello(socket, route.hello);
-  line.onClose(keepAlive(socket));
+  connection.onClose(keepAlive(socket));
 
   let userId: string | undefined;
   async function checkToken(): Promise<Caller> {
@@ -98,17 +98,19 @@ async function serve<Hello extends SocketHello, Frame>(
     userId = found.id;
     return found;
   }
-  const checkAgain = (): void => void checkToken().catch(line.fail);
+  const checkAgain = (): void => void checkToken().catch(connection.fail);
   // Listening starts first, so that a sign-out during the first check is not missed.
-  line.onClose(
+  connection.onClose(
     ctx.bus.subscribe(SESSION_ENDED, ended => {
       if (userId === undefined || userId === ended) {
         checkAgain();
       }
     }),
   );
-  line.onClose(ctx.bus.onReconnect(checkAgain));
-  await route.open({...line, caller: await checkToken()}, hello);
+  connection.onClose(ctx.bus.onReconnect(checkAgain));
+  const caller = await checkToken();
+  connection.onClose(countSocket(ctx, caller.id));
+  await route.open({...connection, caller}, hello);
 }
 
 async function readHello<Hello>(
@@ -135,7 +137,7 @@ function keepAlive(socket: WebSocket): () => void {
   socket.on('pong', () => (hasAnswered = true));
   socket.on('message', frame => {
     if (String(frame) === SOCKET_PING) {
-      socket.send(SOCKET_PONG);
+      sendOrDrop(socket, SOCKET_PONG);
     }
   });
   const timer = setInterval(() => {
