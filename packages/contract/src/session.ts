@@ -23,6 +23,8 @@ export const User = z.object({
   timeZone: z.string(),
   /** True when this player's matches come from the simulator. */
   simulated: z.boolean(),
+  /** They deleted their data, so the app calls `POST /import/refresh` only when they ask. */
+  importOnHold: z.boolean().default(false),
 });
 export type User = z.infer<typeof User>;
 

@@ -60,9 +60,10 @@ test('the poll finds new and late games, also after the clock was set back', asy
 test('a gap of more than a page is filled', async () => {
   const {source, server} = await setUp();
   await server.setClock('2025-01-01T00:00:00Z');
-  const player = await server.player(1);
+  await server.player(1);
   source.addHistory([1], 105);
   await server.setClock(TEST_NOW);
+  const player = await server.signIn(1);
   expect((await player.get('/import')).imported).toBe(105);
 });
 

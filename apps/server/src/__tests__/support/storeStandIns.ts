@@ -19,6 +19,8 @@ interface Sale {
   trial?: boolean;
   sandbox?: boolean;
   replaces?: string;
+  /** The expired purchase after which this one was made in the Play Store itself. */
+  resubscribes?: string;
   acknowledged?: boolean;
 }
 
@@ -84,7 +86,18 @@ export async function storeStandIns() {
       acknowledgementState: `ACKNOWLEDGEMENT_STATE_${sale.acknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
       linkedPurchaseToken: sale.replaces,
       testPurchase: sale.sandbox ? {} : undefined,
-      externalAccountIdentifiers: {obfuscatedExternalAccountId: sale.buyerId},
+      externalAccountIdentifiers: sale.buyerId
+        ? {obfuscatedExternalAccountId: sale.buyerId}
+        : undefined,
+      ...(sale.resubscribes &&
+        !sale.acknowledged && {
+          outOfAppPurchaseContext: {
+            expiredPurchaseToken: sale.resubscribes,
+            expiredExternalAccountIdentifiers: {
+              obfuscatedExternalAccountId: sales.get(sale.resubscribes).buyerId,
+            },
+          },
+        }),
       lineItems: [
         {
           productId: sale.productId,
@@ -168,6 +181,8 @@ export async function storeStandIns() {
       PLAY_URL: url,
       PLAY_TOKEN_URL: `${url}/token`,
       PLAY_CERTS_URL: `${url}/certs`,
+      TERMS_URL: 'https://coach.example.test/terms',
+      PRIVACY_URL: 'https://coach.example.test/privacy',
     },
 
     appleNotice: (id: string, signer = authority) => ({

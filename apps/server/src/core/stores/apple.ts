@@ -13,15 +13,16 @@ import {
 import {storeProductOf} from '@gma/contract';
 import {z} from 'zod';
 import type {AppleSettings} from './settings';
-import {STORE_TIMEOUT_MS, type Standing, type Store} from './types';
+import {STORE_TIMEOUT_MS, type SubscriptionState, type Store} from './types';
 
 const NoticeBody = z.object({signedPayload: z.string()});
 
 type Fetch = AppStoreServerAPIClient['makeFetchRequest'];
 
 /** The App Store's production or its sandbox. The library's other environments skip signature checks. */
-class Realm extends AppStoreServerAPIClient {
+class AppStoreClient extends AppStoreServerAPIClient {
   readonly verifier: SignedDataVerifier;
+  private readonly isLimitedTest: boolean;
 
   constructor(
     settings: AppleSettings,
@@ -35,6 +36,8 @@ class Realm extends AppStoreServerAPIClient {
       settings.APP_STORE_BUNDLE_ID,
       name,
     );
+    this.isLimitedTest =
+      name === Environment.SANDBOX && !settings.STORE_SANDBOX;
     this.verifier = new SignedDataVerifier(
       settings.APP_STORE_ROOT_CERTS,
       settings.APP_STORE_ONLINE_CHECKS,
@@ -62,7 +65,7 @@ class Realm extends AppStoreServerAPIClient {
     return `${this.name}:${originalTransactionId}`;
   }
 
-  async read(key: string): Promise<Standing | null> {
+  async read(key: string): Promise<SubscriptionState | null> {
     const [name, id] = key.split(':');
     if (name !== this.name || !id) {
       return null;
@@ -78,14 +81,14 @@ class Realm extends AppStoreServerAPIClient {
     const latest = reply?.data
       ?.flatMap(group => group.lastTransactions ?? [])
       .find(item => item.originalTransactionId === id);
-    return latest ? this.standingOf(latest) : null;
+    return latest ? this.stateOf(latest) : null;
   }
 
-  private async standingOf({
+  private async stateOf({
     status,
     signedTransactionInfo = '',
     signedRenewalInfo = '',
-  }: LastTransactionsItem): Promise<Standing | null> {
+  }: LastTransactionsItem): Promise<SubscriptionState | null> {
     const [transaction, renewal] = await Promise.all([
       this.verifier.verifyAndDecodeTransaction(signedTransactionInfo),
       this.verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo),
@@ -108,25 +111,34 @@ class Realm extends AppStoreServerAPIClient {
       renews: renewal.autoRenewStatus === AutoRenewStatus.ON,
       expiresAt: new Date(end),
       buyerId: transaction.appAccountToken,
+      isLimitedTest: this.isLimitedTest,
     };
   }
 }
 
 export function appleStore(settings: AppleSettings): Store {
-  const realms = [
-    new Realm(settings, Environment.PRODUCTION, settings.APP_STORE_URL),
+  const clients = [
+    new AppStoreClient(
+      settings,
+      Environment.PRODUCTION,
+      settings.APP_STORE_URL,
+    ),
   ];
-  if (settings.STORE_SANDBOX) {
-    realms.push(
-      new Realm(settings, Environment.SANDBOX, settings.APP_STORE_SANDBOX_URL),
+  if (settings.STORE_SANDBOX !== false) {
+    clients.push(
+      new AppStoreClient(
+        settings,
+        Environment.SANDBOX,
+        settings.APP_STORE_SANDBOX_URL,
+      ),
     );
   }
 
-  async function fromAnyRealm<Value>(
-    ask: (realm: Realm) => Promise<Value | null>,
+  async function firstAnswer<Value>(
+    ask: (client: AppStoreClient) => Promise<Value | null>,
   ): Promise<Value | null> {
-    for (const realm of realms) {
-      const value = await ask(realm);
+    for (const client of clients) {
+      const value = await ask(client);
       if (value !== null) {
         return value;
       }
@@ -135,18 +147,18 @@ export function appleStore(settings: AppleSettings): Store {
   }
 
   return {
-    keyOf: proof => fromAnyRealm(realm => realm.keyOf(proof).catch(asForged)),
-    read: key => fromAnyRealm(realm => realm.read(key)),
+    keyOf: proof => firstAnswer(client => client.keyOf(proof).catch(asForged)),
+    read: key => firstAnswer(client => client.read(key)),
     async readNotice(body) {
       const {signedPayload = ''} = NoticeBody.safeParse(body).data ?? {};
-      return fromAnyRealm(realm =>
-        realm.verifier
+      return firstAnswer(client =>
+        client.verifier
           .verifyAndDecodeNotification(signedPayload)
           .then(async ({notificationUUID = '', data}) => ({
             id: notificationUUID,
             key:
               data?.signedTransactionInfo &&
-              (await realm.keyOf(data.signedTransactionInfo)),
+              (await client.keyOf(data.signedTransactionInfo)),
           }))
           .catch(asForged),
       );

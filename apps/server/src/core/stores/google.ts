@@ -12,13 +12,21 @@ const UNKNOWN_TOKEN = [400, 404, 410];
 const PAID = /_STATE_(ACTIVE|IN_GRACE_PERIOD|CANCELED)$/;
 const NEVER_PAID = /_STATE_PENDING/;
 
+const AccountIds = z.object({
+  obfuscatedExternalAccountId: z.string().optional(),
+});
 const Purchase = z.object({
   subscriptionState: z.string(),
   acknowledgementState: z.string().optional(),
   linkedPurchaseToken: z.string().optional(),
   testPurchase: z.object({}).optional(),
-  externalAccountIdentifiers: z
-    .object({obfuscatedExternalAccountId: z.string().optional()})
+  externalAccountIdentifiers: AccountIds.optional(),
+  // A resubscription made in the Play Store names its buyer only here, and only until it is acknowledged.
+  outOfAppPurchaseContext: z
+    .object({
+      expiredExternalAccountIdentifiers: AccountIds.optional(),
+      expiredPurchaseToken: z.string().optional(),
+    })
     .optional(),
   lineItems: z.array(
     z.object({
@@ -104,6 +112,7 @@ export function googleStore(settings: GoogleSettings, audience: string): Store {
       ) {
         return null;
       }
+      const expired = purchase.outOfAppPurchaseContext;
       const acknowledge = async (): Promise<void> => {
         await api.request({
           method: 'POST',
@@ -120,8 +129,10 @@ export function googleStore(settings: GoogleSettings, audience: string): Store {
         ),
         expiresAt: item.expiryTime,
         buyerId:
-          purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
-        replaces: purchase.linkedPurchaseToken,
+          purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+          expired?.expiredExternalAccountIdentifiers
+            ?.obfuscatedExternalAccountId,
+        replaces: purchase.linkedPurchaseToken ?? expired?.expiredPurchaseToken,
         ...(purchase.acknowledgementState ===
           'ACKNOWLEDGEMENT_STATE_PENDING' && {acknowledge}),
       };

@@ -5,7 +5,7 @@ import {readStoreSettings} from './settings';
 import type {Store} from './types';
 
 export {localReceipt} from './local';
-export type {Standing, Store} from './types';
+export type {SubscriptionState, Store} from './types';
 
 export function noticePath(store: StoreName): string {
   return `/billing/${store}/notifications`;

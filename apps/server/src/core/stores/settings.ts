@@ -56,7 +56,8 @@ const AppleSettings = z.object({
   APP_STORE_SANDBOX_URL: HttpUrl.default(
     'https://api.storekit-sandbox.apple.com',
   ),
-  STORE_SANDBOX: z.stringbool().default(false),
+  /** Unset, it accepts what App Review needs and no more. */
+  STORE_SANDBOX: z.stringbool().optional(),
 });
 export type AppleSettings = z.output<typeof AppleSettings>;
 

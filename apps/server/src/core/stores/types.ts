@@ -1,7 +1,7 @@
 import type {StoreProduct} from '@gma/contract';
 
 /** A subscription as its store sees it now. */
-export interface Standing extends StoreProduct {
+export interface SubscriptionState extends StoreProduct {
   /** False once it is refunded, lapsed, paused or on hold. */
   paid: boolean;
   trial: boolean;
@@ -12,11 +12,13 @@ export interface Standing extends StoreProduct {
   buyerId?: string;
   /** The key of a subscription that this one took the place of. */
   replaces?: string;
+  /** Bought for no money, on a server that accepts only a few such purchases at a time. */
+  isLimitedTest?: boolean;
   /** Present while the store waits to hear that the plan was delivered. */
   acknowledge?: () => Promise<void>;
 }
 
-/** A store's word that something changed. What changed is always read afresh. */
+/** A store's notification. It only names the subscription, whose state is then read from the store. */
 export interface Notice {
   id: string;
   /** Absent when it is about no subscription, as a test is. */
@@ -28,7 +30,7 @@ export interface Store {
   /** The lasting key of the subscription behind a phone's proof, or null for a false proof. */
   keyOf(proof: string): Promise<string | null>;
   /** Null when the store knows no completed purchase of our products that this server accepts. */
-  read(key: string): Promise<Standing | null>;
+  read(key: string): Promise<SubscriptionState | null>;
   /** Null unless the store itself sent it. */
   readNotice?(body: unknown, authorization?: string): Promise<Notice | null>;
 }

@@ -3,10 +3,12 @@ import type {Context} from '../../core/context';
 import {signedOut} from '../../core/http';
 import {SESSION_ENDED} from '../../core/http/sockets';
 import {forgetJobsOf} from '../../core/jobs';
+import {rememberDeletion} from '../auth/deletedPlayers';
 import {userBeingDeleted} from '../auth/hooks';
 import {signInCodes, users} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
 import {follows} from '../friends/tables';
+import {quotaOf} from '../reviews/quota';
 
 export async function deleteUser(ctx: Context, id: string): Promise<void> {
   await ctx.db.transaction(async tx => {
@@ -23,6 +25,8 @@ export async function deleteUser(ctx: Context, id: string): Promise<void> {
     if (!user) {
       throw signedOut();
     }
+    const quota = await quotaOf(tx, user, ctx.clock.now());
+    await rememberDeletion(ctx, tx, user.accountId, quota);
     await userBeingDeleted.run(ctx, tx, {user});
     await tx
       .delete(signInCodes)

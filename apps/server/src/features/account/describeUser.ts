@@ -18,7 +18,7 @@ export async function describeUser(ctx: Context, id: string): Promise<User> {
   if (!user) {
     throw signedOut();
   }
-  const quota = await quotaOf(ctx.db, id, ctx.clock.now());
+  const quota = await quotaOf(ctx.db, user, ctx.clock.now());
   return {
     id,
     playerId: String(user.accountId),
@@ -32,5 +32,6 @@ export async function describeUser(ctx: Context, id: string): Promise<User> {
     createdAt: user.createdAt.toISOString(),
     timeZone: user.timeZone,
     simulated: user.simulated,
+    importOnHold: user.isImportOnHold,
   };
 }

@@ -1,8 +1,9 @@
 import {parsePlayerId, Session, SessionRequest} from '@gma/contract';
 import type {Context} from '../../core/context';
 import {badRequest, PUBLIC, type Api} from '../../core/http';
-import {closeSession, openSession} from '../auth/sessions';
+import {openSession} from '../auth/sessions';
 import {redeemCode} from '../auth/signInCodes';
+import {closeAllSessions, closeSession} from '../auth/signOut';
 import {knownTimeZone} from '../auth/users';
 import {describeUser} from './describeUser';
 
@@ -33,6 +34,20 @@ export function sessionRoutes(api: Api, ctx: Context): void {
     {schema: {summary: 'Sign this device out'}},
     async ({caller}, reply) => {
       await closeSession(ctx, caller);
+      return reply.status(204).send();
+    },
+  );
+
+  api.delete(
+    '/sessions',
+    {
+      schema: {
+        summary:
+          'Sign out every device, this one too, and unpair the companion',
+      },
+    },
+    async ({caller}, reply) => {
+      await closeAllSessions(ctx, caller.id);
       return reply.status(204).send();
     },
   );

@@ -21,6 +21,11 @@ export const users = pgTable('users', {
   trialUsed: boolean().notNull().default(false),
   timeZone: text().notNull().default('UTC'),
   createdAt: instant().notNull(),
+  /** They deleted an earlier account, and have not yet asked for their matches again. */
+  isImportOnHold: boolean().notNull().default(false),
+  /** Free reviews that their deleted account used in `carriedMonth`. */
+  carriedReviews: smallint().notNull().default(0),
+  carriedMonth: instant(),
 });
 export type UserRow = typeof users.$inferSelect;
 
@@ -38,8 +43,13 @@ export const sessions = pgTable(
     userId: ownerId(),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     createdAt: instant().notNull(),
+    /** Written once a day at most. Null in a session from 0.2.0, until the first sweep. */
+    usedAt: instant(),
   },
-  table => [index('sessions_user').on(table.userId)],
+  table => [
+    index('sessions_user').on(table.userId),
+    index('sessions_used').on(table.usedAt),
+  ],
 );
 
 /** They exist before their user does, so they cannot cascade. */
@@ -48,4 +58,19 @@ export const signInCodes = pgTable('sign_in_codes', {
   challenge: text().notNull(),
   accountId: wideId().notNull(),
   expiresAt: instant().notNull(),
+});
+
+/** All that outlives a deleted account. */
+export const deletedPlayers = pgTable('deleted_players', {
+  /** A keyed hash of the account ID. */
+  playerHash: text().primaryKey(),
+  quotaMonth: instant().notNull(),
+  reviewsUsed: smallint().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** One row, written at the first start: the key of those hashes. */
+export const deletionKey = pgTable('deletion_key', {
+  isOnly: boolean().primaryKey().default(true),
+  key: text().notNull(),
 });

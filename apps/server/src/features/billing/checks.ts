@@ -2,9 +2,9 @@ import {and, eq, gt, min} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import {isDue, type Job, type Sweep} from '../../core/jobs';
 import {storesOf} from '../../core/stores';
-import {recordReading, recordSilence} from './ledger';
+import {recordStoreAnswer, recordStoreOutage} from './subscriptions';
 import {subscriptions, type SubscriptionId} from './tables';
-import {ROUTINE_CHECK_MS} from './terms';
+import {ROUTINE_CHECK_MS} from './expiry';
 
 const alarmOf = perServer((): {timer?: NodeJS.Timeout} => ({}));
 
@@ -14,15 +14,15 @@ export const checkSubscription: Job<SubscriptionId> = {
   key: ({store, key}) => `${store}:${key}`,
   async run(ctx, id) {
     const readAt = ctx.clock.now();
-    const standing = await (
+    const state = await (
       await storesOf(ctx)
     )
       .get(id.store)
       ?.read(id.key)
       .catch(err => ctx.log.warn({err}, 'Could not check a subscription'));
-    await (standing
-      ? recordReading(ctx, {...id, standing, readAt})
-      : recordSilence(ctx, id));
+    await (state
+      ? recordStoreAnswer(ctx, {...id, state, readAt})
+      : recordStoreOutage(ctx, id));
     await setAlarm(ctx);
   },
 };

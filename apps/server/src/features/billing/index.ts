@@ -1,12 +1,13 @@
 import {Entitlement, StoreProduct, StorePurchase} from '@gma/contract';
 import type {Feature} from '../../core/feature';
 import {PUBLIC} from '../../core/http';
-import {noticePath, storesOf} from '../../core/stores';
+import {noticePath} from '../../core/stores';
 import {checkSubscription, clearAlarm, startDueChecks} from './checks';
 import {describeEntitlement} from './entitlement';
-import {legalLinksOf} from './legalLinks';
+import {requireLegalLinks} from './legalLinks';
 import {dropOldNotices, receiveNotice} from './notices';
 import {buyLocally, claimPurchase} from './purchases';
+import {dropSurplusTestPurchases} from './testPurchases';
 
 /** Each one spends some of the operator's quota at the store. */
 const CLAIMS_PER_MINUTE = 30;
@@ -14,14 +15,8 @@ const CLAIMS_PER_MINUTE = 30;
 export const billingFeature: Feature = {
   name: 'billing',
   jobs: [checkSubscription],
-  sweeps: [startDueChecks, dropOldNotices],
-  async start(ctx) {
-    const stores = await storesOf(ctx);
-    const {termsUrl, privacyUrl} = legalLinksOf(ctx);
-    if (!ctx.config.isLocal && stores.size > 0 && !(termsUrl && privacyUrl)) {
-      ctx.log.warn('Set TERMS_URL and PRIVACY_URL: the stores ask for both');
-    }
-  },
+  sweeps: [startDueChecks, dropOldNotices, dropSurplusTestPurchases],
+  start: requireLegalLinks,
   stop: clearAlarm,
   routes(api, ctx) {
     api.get(

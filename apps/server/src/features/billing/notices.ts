@@ -5,7 +5,7 @@ import type {Context} from '../../core/context';
 import {ApiError} from '../../core/http';
 import type {Sweep} from '../../core/jobs';
 import {setAlarm} from './checks';
-import {recordReading} from './ledger';
+import {recordStoreAnswer} from './subscriptions';
 import {askStore, requireStore} from './purchases';
 import {storeNotices} from './tables';
 
@@ -40,9 +40,9 @@ export async function receiveNotice(
     return;
   }
   const readAt = ctx.clock.now();
-  const standing = await askStore(ctx, store.read(key));
-  if (standing) {
-    await recordReading(ctx, {store: name, key, standing, readAt});
+  const state = await askStore(ctx, store.read(key));
+  if (state) {
+    await recordStoreAnswer(ctx, {store: name, key, state, readAt});
     await setAlarm(ctx);
   }
   await ctx.db

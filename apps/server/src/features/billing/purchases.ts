@@ -5,8 +5,9 @@ import {ApiError} from '../../core/http';
 import {localReceipt, storesOf, type Store} from '../../core/stores';
 import {setAlarm} from './checks';
 import {describeEntitlement} from './entitlement';
-import {recordReading} from './ledger';
+import {recordStoreAnswer} from './subscriptions';
 import {subscriptions} from './tables';
+import {dropSurplusTestPurchases} from './testPurchases';
 
 export async function requireStore(
   ctx: Context,
@@ -48,19 +49,22 @@ export async function claimPurchase(
   const store = await requireStore(ctx, name);
   const key = await askStore(ctx, store.keyOf(proof));
   const readAt = ctx.clock.now();
-  const standing = key && (await askStore(ctx, store.read(key)));
-  if (!key || !standing) {
+  const state = key && (await askStore(ctx, store.read(key)));
+  if (!key || !state) {
     throw new ApiError(
       400,
       'purchase_unverified',
       'The store did not confirm this purchase.',
     );
   }
-  const ownerId = await recordReading(
+  const ownerId = await recordStoreAnswer(
     ctx,
-    {store: name, key, readAt, standing: {replaces, ...standing}},
+    {store: name, key, readAt, state: {replaces, ...state}},
     userId,
   );
+  if (state.isLimitedTest) {
+    await dropSurplusTestPurchases(ctx);
+  }
   await setAlarm(ctx);
   if (ownerId !== userId) {
     throw new ApiError(

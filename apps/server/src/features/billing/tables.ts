@@ -22,6 +22,8 @@ export const subscriptions = pgTable(
     readAt: instant().notNull(),
     /** When to ask again. */
     checkAt: instant(),
+    /** Only for a limited test purchase: when an app last presented it. */
+    testClaimedAt: instant(),
   },
   table => [
     primaryKey({columns: [table.store, table.key]}),

@@ -1,6 +1,7 @@
 import {ImportStatus} from '@gma/contract';
 import {MINUTE_MS} from '../../core/clock';
 import type {Feature} from '../../core/feature';
+import {releaseImportHold} from '../auth/deletedPlayers';
 import {lockCaller} from '../auth/userLocks';
 import {backfill, resumeBackfills} from './backfill';
 import {followFeed, readFeed} from './feed';
@@ -54,7 +55,7 @@ export const importFeature: Feature = {
       },
       async ({caller}) => {
         await ctx.db.transaction(async tx => {
-          await lockCaller(tx, caller.id);
+          await releaseImportHold(ctx, tx, await lockCaller(tx, caller.id));
           await requestHistoryCheck(ctx, tx, caller.id);
         });
         return importStatus(ctx, caller.id);

@@ -4,8 +4,10 @@ import {and, eq, inArray, isNotNull, or, sql} from 'drizzle-orm';
 import {HOUR_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
+import {deletedAmong} from '../auth/deletedPlayers';
 import {users, type UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
+import {hideDeletedPlayers} from '../matches/hidePlayers';
 import {accountsIn, prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
 import {
@@ -42,12 +44,14 @@ interface Recipient {
  */
 export async function storeMatches(
   ctx: Context,
-  batch: Match[],
+  fetched: Match[],
   importer?: Importer,
 ): Promise<void> {
-  if (batch.length === 0) {
+  if (fetched.length === 0) {
     return;
   }
+  const batch = await hideDeletedPlayers(ctx, fetched);
+  const named = [...new Set(batch.flatMap(accountsIn))];
   const recipients = await recipientsOf(ctx, batch, importer);
   const study = await prepareStudies(ctx, ctx.db, batch);
   const matchRows: MatchInsert[] = [];
@@ -71,8 +75,11 @@ export async function storeMatches(
     }
   }
 
-  await ctx.db.transaction(async tx => {
-    const present = await lockRecipients(ctx, tx, recipients, found);
+  const namesDeletedPlayer = await ctx.db.transaction(async tx => {
+    const present = await lockRecipients(ctx, tx, recipients, found, named);
+    if ((await deletedAmong(ctx, tx, named)).size > 0) {
+      return true;
+    }
     // What was fetched for a user who has since deleted their data must not be stored.
     const isOrphaned =
       importer && !present.some(user => user.id === importer.userId);
@@ -80,7 +87,7 @@ export async function storeMatches(
       present.some(user => row.accountIds.includes(user.accountId)),
     );
     if (isOrphaned || wanted.length === 0) {
-      return;
+      return false;
     }
     const parsedSince = await addMatches(ctx, tx, wanted);
     for (const user of present) {
@@ -90,21 +97,34 @@ export async function storeMatches(
       );
       await addGames(ctx, tx, user, own);
     }
+    return false;
   });
+  // Someone deleted their data during the study.
+  if (namesDeletedPlayer) {
+    await storeMatches(ctx, batch, importer);
+  }
 }
 
-/** Returns the recipients who still exist. Others whom a new game reaches, such as followers, are locked too. */
+/**
+ * Returns the recipients who still exist. Also locks others whom a new game reaches, such as
+ * followers, and every user whom the matches name, whose deletion would otherwise miss them.
+ */
 async function lockRecipients(
   ctx: Context,
   tx: Tx,
   recipients: Recipient[],
   found: ImportedGame[],
+  named: number[],
 ): Promise<UserRow[]> {
   const ids = recipients.map(each => each.userId);
   const playerIds = found.flatMap(game =>
     game.arrival === 'new' ? game.userId : [],
   );
-  const alsoLock = new Set<string>();
+  const namedUsers = await tx
+    .select({id: users.id})
+    .from(users)
+    .where(inArray(users.accountId, named));
+  const alsoLock = new Set(namedUsers.map(user => user.id));
   if (playerIds.length > 0) {
     await lockingForNewGames.run(ctx, tx, {playerIds, alsoLock});
   }

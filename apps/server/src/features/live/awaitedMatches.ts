@@ -19,7 +19,8 @@ export async function awaitMatch(
   matchId: number,
 ): Promise<void> {
   await ctx.db.transaction(async tx => {
-    if ((await lockUsers(tx, [userId])).length === 0) {
+    const [user] = await lockUsers(tx, [userId]);
+    if (!user || user.isImportOnHold) {
       return;
     }
     const [waiting] = await tx

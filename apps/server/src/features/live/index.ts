@@ -3,11 +3,12 @@ import {lookForAwaitedMatches} from './awaitedMatches';
 import {companionRoutes} from './companionRoutes';
 import {forgetOldGuesses} from './guesses';
 import {phoneRoutes, phoneSocket} from './phoneRoutes';
-import {unpairLapsedPlans} from './sessions';
+import {unpairLapsedPlans, unpairOnSignOut} from './sessions';
 
 export const liveFeature: Feature = {
   name: 'live',
   sweeps: [lookForAwaitedMatches, unpairLapsedPlans, forgetOldGuesses],
+  hooks: [unpairOnSignOut],
   routes(api, ctx) {
     phoneRoutes(api, ctx);
     phoneSocket(api, ctx);

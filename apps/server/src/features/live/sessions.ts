@@ -3,7 +3,9 @@ import {LIVE_REFUSALS} from '@gma/wording';
 import {eq, ne, sql} from 'drizzle-orm';
 import {MINUTE_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
+import type {Db} from '../../core/database';
 import {ApiError, notFound} from '../../core/http';
+import {signedOutEverywhere} from '../auth/hooks';
 import {users} from '../auth/tables';
 import {batched} from './batched';
 import {announceChange} from './news';
@@ -85,10 +87,19 @@ export async function setChoices(
   await announceChange(ctx, ctx.db, userId);
 }
 
-export async function unpair(ctx: Context, userId: string): Promise<void> {
-  await ctx.db.delete(liveSessions).where(eq(liveSessions.userId, userId));
-  await announceChange(ctx, ctx.db, userId);
+export async function unpair(
+  ctx: Context,
+  userId: string,
+  db: Db = ctx.db,
+): Promise<void> {
+  await db.delete(liveSessions).where(eq(liveSessions.userId, userId));
+  await announceChange(ctx, db, userId);
 }
+
+/** Whoever found a lost phone could have paired their own computer. */
+export const unpairOnSignOut = signedOutEverywhere.subscribe(
+  (ctx, tx, {userId}) => unpair(ctx, userId, tx),
+);
 
 /** So that a token does not come back to life with a later subscription. */
 export async function unpairLapsedPlans(ctx: Context): Promise<void> {

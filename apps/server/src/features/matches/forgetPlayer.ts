@@ -14,6 +14,7 @@ import type {Tx} from '../../core/database';
 import {userBeingDeleted} from '../auth/hooks';
 import {users, type UserRow} from '../auth/tables';
 import {reviews} from '../reviews/tables';
+import {hidePlayers} from './hidePlayers';
 import {accountsIn} from './study';
 import {games, matches} from './tables';
 
@@ -80,12 +81,7 @@ async function forgetIn(tx: Tx, user: UserRow, ids: number[]): Promise<void> {
     .from(matches)
     .where(isAmong);
   for (const {data} of kept) {
-    const players = data.players.map(player =>
-      player.accountId === user.accountId
-        ? {...player, accountId: null, name: null}
-        : player,
-    );
-    const match = {...data, players};
+    const match = hidePlayers(data, [user.accountId]);
     await tx
       .update(matches)
       .set({data: match, accountIds: accountsIn(match)})

@@ -1,6 +1,7 @@
 import {and, eq} from 'drizzle-orm';
 import moment from 'moment';
 import type {Db} from '../../core/database';
+import type {UserRow} from '../auth/tables';
 import {reviews} from './tables';
 
 export interface Quota {
@@ -9,20 +10,23 @@ export interface Quota {
   resetAt: Date;
 }
 
-/** Counted from the reviews themselves, so there is no counter to reset or to drift. */
+/** Counted from the reviews themselves, so there is no counter to reset or to drift. Those of a deleted account count too. */
 export async function quotaOf(
   db: Db,
-  userId: string,
+  {id, carriedMonth, carriedReviews}: UserRow,
   now: Date,
 ): Promise<Quota> {
   const start = moment.utc(now).startOf('month');
   const month = start.toDate();
+  const carried = start.isSame(carriedMonth) ? carriedReviews : 0;
   return {
     month,
-    used: await db.$count(
-      reviews,
-      and(eq(reviews.userId, userId), eq(reviews.quotaMonth, month)),
-    ),
+    used:
+      carried +
+      (await db.$count(
+        reviews,
+        and(eq(reviews.userId, id), eq(reviews.quotaMonth, month)),
+      )),
     resetAt: start.add(1, 'month').toDate(),
   };
 }

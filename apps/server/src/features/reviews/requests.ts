@@ -91,7 +91,7 @@ async function placeInQuota(
   tx: Tx,
   user: UserRow,
 ): Promise<Date> {
-  const {month, used, resetAt} = await quotaOf(tx, user.id, ctx.clock.now());
+  const {month, used, resetAt} = await quotaOf(tx, user, ctx.clock.now());
   if (used >= FREE_REVIEWS_PER_MONTH) {
     throw new ApiError(
       403,

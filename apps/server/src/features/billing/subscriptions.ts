@@ -2,7 +2,7 @@ import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../core/context';
 import type {Db, Tx} from '../../core/database';
-import type {Standing} from '../../core/stores';
+import type {SubscriptionState} from '../../core/stores';
 import {lockUsers} from '../auth/userLocks';
 import {grantPlan} from './entitlement';
 import {
@@ -10,10 +10,10 @@ import {
   type SubscriptionId,
   type SubscriptionRow,
 } from './tables';
-import {termsOf} from './terms';
+import {planStatusOf} from './expiry';
 
-export interface Reading extends SubscriptionId {
-  standing: Standing;
+export interface StoreAnswer extends SubscriptionId {
+  state: SubscriptionState;
   /** Taken before the store was asked. */
   readAt: Date;
 }
@@ -22,63 +22,91 @@ export interface Reading extends SubscriptionId {
  * Stores what a store said, and returns the subscription's owner: the buyer if their account still
  * exists, else whoever holds it or the one that it replaces, else the claimant. With none, it stores nothing.
  */
-export async function recordReading(
+export async function recordStoreAnswer(
   ctx: Context,
-  reading: Reading,
+  answer: StoreAnswer,
   claimantId?: string,
 ): Promise<string | undefined> {
-  const {store, standing} = reading;
+  const {store, state} = answer;
   const ownerId = await ctx.db.transaction(async tx => {
-    const earlierId = standing.replaces
-      ? {store, key: standing.replaces}
-      : undefined;
-    await lockSubscriptions(tx, earlierId ? [reading, earlierId] : [reading]);
-    const held = await findSubscription(tx, reading);
+    const earlierId = state.replaces ? {store, key: state.replaces} : undefined;
+    await lockSubscriptions(tx, earlierId ? [answer, earlierId] : [answer]);
+    const stored = await findSubscription(tx, answer);
+    // Only the app can take a test purchase's place back, or each renewal's notice would.
+    if (state.isLimitedTest && !stored && !claimantId) {
+      return undefined;
+    }
     const earlier = earlierId && (await findSubscription(tx, earlierId));
     const candidates = [
-      z.guid().safeParse(standing.buyerId?.toLowerCase()).data,
-      held?.userId,
+      z.guid().safeParse(state.buyerId?.toLowerCase()).data,
+      stored?.userId,
       earlier?.userId,
       claimantId,
     ].filter(id => id !== undefined);
     const existing = await lockUsers(tx, candidates);
     const userId = candidates.find(id => existing.some(user => user.id === id));
     const now = ctx.clock.now();
-    if (!userId || (held && isNewer(held, reading, now))) {
+    if (!userId || (stored && isNewer(stored, answer, now))) {
       return userId;
     }
 
-    const row = rowOf(reading, userId, now);
+    const row = rowOf(answer, userId, now);
+    if (state.isLimitedTest) {
+      row.testClaimedAt =
+        userId === claimantId ? now : (stored?.testClaimedAt ?? now);
+    }
     if (earlierId) {
       await save(tx, earlier, retired({...row, ...earlierId}));
     }
-    await save(tx, held, held?.replaced ? retired(row) : row);
+    await save(tx, stored, stored?.replaced ? retired(row) : row);
     return userId;
   });
-  if (ownerId && standing.paid) {
+  if (ownerId && state.paid) {
     // The next check tries again.
-    await standing
+    await state
       .acknowledge?.()
       .catch(err => ctx.log.warn({err}, 'Could not acknowledge a purchase'));
   }
   return ownerId;
 }
 
-/** The store gave no answer, so the last known plan stands for as long as its terms allow. */
-export async function recordSilence(
+/** The store gave no answer, so the last known plan stands until its date. */
+export async function recordStoreOutage(
   ctx: Context,
   id: SubscriptionId,
 ): Promise<void> {
   await ctx.db.transaction(async tx => {
     await lockSubscriptions(tx, [id]);
-    const held = await findSubscription(tx, id);
-    if (held && !held.replaced && (await lockUsers(tx, [held.userId])).length) {
-      const terms = termsOf(
-        {...held, paid: held.active},
+    const stored = await findSubscription(tx, id);
+    if (
+      stored &&
+      !stored.replaced &&
+      (await lockUsers(tx, [stored.userId])).length
+    ) {
+      const status = planStatusOf(
+        {...stored, paid: stored.active},
         ctx.clock.now(),
         true,
       );
-      await save(tx, held, {...held, ...terms});
+      await save(tx, stored, {...stored, ...status});
+    }
+  });
+}
+
+/** Ends its plan, and forgets it. The app can present it again. */
+export async function dropSubscription(
+  ctx: Context,
+  id: SubscriptionId,
+): Promise<void> {
+  await ctx.db.transaction(async tx => {
+    await lockSubscriptions(tx, [id]);
+    const stored = await findSubscription(tx, id);
+    if (stored) {
+      await lockUsers(tx, [stored.userId]);
+      await tx.delete(subscriptions).where(matching(id));
+      if (stored.active) {
+        await grantPlan(tx, stored.userId);
+      }
     }
   });
 }
@@ -105,20 +133,25 @@ async function lockSubscriptions(tx: Tx, ids: SubscriptionId[]): Promise<void> {
 }
 
 /** A slow answer must not undo a later one. A row from the future only means that the clock was set back. */
-function isNewer(held: SubscriptionRow, reading: Reading, now: Date): boolean {
-  return held.readAt > reading.readAt && held.readAt <= now;
+function isNewer(
+  stored: SubscriptionRow,
+  answer: StoreAnswer,
+  now: Date,
+): boolean {
+  return stored.readAt > answer.readAt && stored.readAt <= now;
 }
 
 function rowOf(
-  {store, key, readAt, standing}: Reading,
+  {store, key, readAt, state}: StoreAnswer,
   userId: string,
   now: Date,
 ): SubscriptionRow {
-  const {plan, period, trial, renews, expiresAt, paid, acknowledge} = standing;
+  const {plan, period, trial, renews, expiresAt, paid, acknowledge} = state;
   return {
     ...{store, key, readAt, userId, plan, period, trial, renews, expiresAt},
-    ...termsOf(standing, now, paid && acknowledge !== undefined),
+    ...planStatusOf(state, now, paid && acknowledge !== undefined),
     replaced: false,
+    testClaimedAt: null,
   };
 }
 

@@ -1,5 +1,5 @@
 import {DAY_MS, MINUTE_MS} from '../../core/clock';
-import type {Standing} from '../../core/stores';
+import type {SubscriptionState} from '../../core/stores';
 
 /** How long past its date a renewing plan waits for a store that is down, or late to renew. */
 const RENEWAL_WAIT_MS = DAY_MS;
@@ -9,11 +9,15 @@ export const ROUTINE_CHECK_MS = DAY_MS;
 /** Both stores retry a failed payment for up to this long. */
 const RECOVERY_MS = 60 * DAY_MS;
 
-/** Whether a subscription gives its plan now, and when to ask its store again. `unsettled` asks again soon. */
-export function termsOf(
-  {paid, renews, expiresAt}: Pick<Standing, 'paid' | 'renews' | 'expiresAt'>,
+/** Whether a subscription gives its plan now, and when to ask its store again. `shouldRetry` asks again soon. */
+export function planStatusOf(
+  {
+    paid,
+    renews,
+    expiresAt,
+  }: Pick<SubscriptionState, 'paid' | 'renews' | 'expiresAt'>,
   now: Date,
-  unsettled: boolean,
+  shouldRetry: boolean,
 ): {active: boolean; checkAt: Date | null} {
   const leftMs = expiresAt.getTime() - now.getTime();
   const lastMs = leftMs + (renews ? RENEWAL_WAIT_MS : 0);
@@ -22,7 +26,7 @@ export function termsOf(
     return {active, checkAt: null};
   }
   const waitMs = Math.min(
-    unsettled ? RETRY_MS : ROUTINE_CHECK_MS,
+    shouldRetry ? RETRY_MS : ROUTINE_CHECK_MS,
     ...(active ? [leftMs > 0 ? leftMs : RETRY_MS, lastMs] : []),
   );
   return {active, checkAt: new Date(now.getTime() + waitMs)};
