@@ -6,24 +6,20 @@ import {companionCommand} from './commands/companion';
 import {reviewCommand} from './commands/review';
 import {serveCommand} from './commands/serve';
 import {workerCommand} from './commands/worker';
-import {reportFailure} from './terminal';
+import {endOnOutputError, reportFailure, write} from './terminal';
 
-// The reader has left, as `head` does once it has enough.
-process.stdout.on('error', (error: NodeJS.ErrnoException) => {
-  if (error.code !== 'EPIPE') {
-    reportFailure(error);
-  }
-  process.exit();
-});
+process.stdout.on('error', endOnOutputError);
 
 // A command's file only declares it, and imports the code that does the work when it runs.
-await new Command('gma')
+const gma = new Command('gma')
   .description(description)
   .version(version)
   .addCommand(serveCommand(import.meta.dirname))
   .addCommand(workerCommand(import.meta.dirname))
   .addCommand(reviewCommand())
   .addCommand(askCommand())
-  .addCommand(companionCommand())
-  .parseAsync()
-  .catch(reportFailure);
+  .addCommand(companionCommand());
+for (const command of [gma, ...gma.commands]) {
+  command.configureOutput({writeOut: write});
+}
+await gma.parseAsync().catch(reportFailure);

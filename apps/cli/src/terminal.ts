@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import {fstatSync, writeFileSync} from 'node:fs';
 
 /** Controls could move the cursor or recolour the terminal, and direction marks reorder what it shows. */
 const UNPRINTABLE = /[\p{Cc}\p{Bidi_Control}]/gu;
@@ -7,11 +8,35 @@ export function printable(text: string): string {
   return text.replace(UNPRINTABLE, ' ');
 }
 
+/** All standard output goes through here. False if the reader is behind. */
+export function write(text: string): boolean {
+  const {stdout} = process;
+  const target = fstatSync(stdout.fd);
+  if (stdout.isTTY || target.isFIFO() || target.isSocket()) {
+    return stdout.write(text);
+  }
+  try {
+    // `stdout.write` takes no notice when a full disk accepts only part of the text.
+    writeFileSync(stdout.fd, text);
+  } catch (error) {
+    endOnOutputError(error as NodeJS.ErrnoException);
+  }
+  return true;
+}
+
 /** Waits while the reader is behind, so that output never piles up in memory. */
 export async function print(text: string): Promise<void> {
-  if (!process.stdout.write(text)) {
+  if (!write(text)) {
     await once(process.stdout, 'drain');
   }
+}
+
+export function endOnOutputError(error: NodeJS.ErrnoException): never {
+  // A broken pipe only means that the reader has left, as `head` does once it has enough.
+  if (error.code !== 'EPIPE') {
+    reportFailure(`the output is cut short (${error.message})`);
+  }
+  process.exit();
 }
 
 /** Says why on standard error, and makes the exit non-zero. */

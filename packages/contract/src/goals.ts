@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {Rate, Timestamp} from './common';
 import {MatchId, Result} from './game';
+import {visibleText} from './visibleText';
 
 export const GoalMetric = z.enum(['deaths', 'gpm', 'imp', 'custom']);
 export type GoalMetric = z.infer<typeof GoalMetric>;
@@ -101,7 +102,11 @@ const GoalFields = z.object({
   ),
   label: z
     .string()
-    .transform(text => text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim())
+    .refine(
+      text => text.trim() === '' || visibleText(text) !== '',
+      'Use letters or signs that can be seen.',
+    )
+    .transform(visibleText)
     .pipe(
       z
         .string()

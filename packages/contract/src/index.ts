@@ -17,3 +17,4 @@ export * from './reviewContent';
 export * from './reviews';
 export * from './session';
 export * from './stats';
+export * from './visibleText';

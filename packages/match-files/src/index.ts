@@ -1,2 +1,4 @@
 export {listMatchFiles} from './listMatchFiles';
+export {parseJson, TooManyValuesError} from './parseJson';
 export {MatchFileError, readMatchFile} from './readMatchFile';
+export {readPayload} from './readPayload';

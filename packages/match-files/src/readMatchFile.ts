@@ -1,7 +1,9 @@
 import {readFileSync, statSync} from 'node:fs';
 import {gunzipSync} from 'node:zlib';
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
-import {readMatch, UnusableMatchError, type Match} from '@gma/analysis';
+import {UnusableMatchError, type Match} from '@gma/analysis';
+import {parseJson} from './parseJson';
+import {readPayload} from './readPayload';
 
 const MAX_BYTES = 20 * 1024 * 1024;
 const TOO_LARGE = 'it is larger than the limit of 20 MB (unpacked)';
@@ -31,7 +33,7 @@ export class MatchFileError extends Error {
 /** Reads a `.json` or `.json.gz` file that holds one match. */
 export function readMatchFile(path: string): Match {
   try {
-    return readMatch(JSON.parse(readText(path)));
+    return readPayload(parseJson(readText(path)));
   } catch (cause) {
     throw new MatchFileError(path, cause);
   }

@@ -1,6 +1,6 @@
 import type {CompanionOptions} from '@gma/companion';
 import {Command, Option} from 'commander';
-import {printable} from '../terminal';
+import {printable, write} from '../terminal';
 import {parsePort} from './options';
 
 export function companionCommand(): Command {
@@ -24,6 +24,6 @@ export function companionCommand(): Command {
     .option('--demo', 'play a simulated draft and game, without Dota')
     .action(async (options: CompanionOptions) => {
       const {runCompanion} = await import('@gma/companion');
-      await runCompanion(options, line => console.log(printable(line)));
+      await runCompanion(options, line => write(`${printable(line)}\n`));
     });
 }

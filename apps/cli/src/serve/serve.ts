@@ -1,7 +1,7 @@
 import {statSync} from 'node:fs';
 import {join, resolve} from 'node:path';
 import {startServer, type ServerOptions} from '@gma/server';
-import {reportFailure} from '../terminal';
+import {reportFailure, write} from '../terminal';
 
 export interface ServeOptions {
   port: number;
@@ -29,8 +29,8 @@ export async function serve(
       migrationsDir: join(distDir, 'migrations'),
       env: process.env,
     });
-    console.log(
-      `The ${role === 'worker' ? 'worker' : 'coach'} is ready at ${server.url}`,
+    write(
+      `The ${role === 'worker' ? 'worker' : 'coach'} is ready at ${server.url}\n`,
     );
     await stopRequested;
     await server.close();

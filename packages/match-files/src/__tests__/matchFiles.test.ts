@@ -25,6 +25,7 @@ describe('readMatchFile', () => {
     ['windows.json', pretty.replaceAll('\n', '\r\n')],
     ['bom.json', `\uFEFF${json}`],
     ['powershell.json', Buffer.from(`\uFEFF${json}`, 'utf16le')],
+    ['padded.json', json + ' '.repeat(1_000_000)],
     ['steam.json', `{"result":${json}}`],
     ['packed.json.gz', gzipSync(json)],
     ['unpacked.json.gz', json],
@@ -41,6 +42,8 @@ describe('readMatchFile', () => {
     ['page.json', 'not valid JSON', '<html>Rate limited</html>'],
     ['other.json', 'not a Dota 2 match', '{"name":"package"}'],
     ['damaged.json.gz', 'damaged', gzipSync(json).fill(0, 900, 910)],
+    ['objects.json', '300,000 values', `[${'{},'.repeat(400_000)}{}]`],
+    ['nested.json', '300,000 values', '['.repeat(700_000)],
     ['large.json', '20 MB', tooLarge],
     ['large.json.gz', '20 MB', gzipSync(tooLarge)],
   ])('names %s and says: %s', (name, cause, content) => {

@@ -1,9 +1,10 @@
 import {z} from 'zod';
+import {UpstreamName} from '../upstream';
 
 // What is read of Steam's and the match-data server's replies. Matches go whole to `readMatch`.
 
 const Id = z.int().positive();
-const Name = z.string().catch('');
+const Name = UpstreamName.catch('');
 const Avatar = z.url({protocol: /^https$/}).catch('');
 const Seats = z
   .array(z.looseObject({account_id: z.int().nullish(), player_slot: z.int()}))

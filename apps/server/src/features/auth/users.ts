@@ -1,3 +1,4 @@
+import {cleanName} from '@gma/contract';
 import {eq} from 'drizzle-orm';
 import moment from 'moment-timezone';
 import type {Context} from '../../core/context';
@@ -28,7 +29,7 @@ export async function readProfile(
 }
 
 export function shownName(name: string, accountId: number): string {
-  return name.replace(/\p{Cc}/gu, '').trim() || `Player ${accountId}`;
+  return cleanName(name) || `Player ${accountId}`;
 }
 
 /** The IANA name in its usual spelling, or null. */

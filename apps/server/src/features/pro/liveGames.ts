@@ -2,6 +2,7 @@ import type {ProEntity, ProList} from '@gma/contract';
 import {z} from 'zod';
 import {MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
+import {UpstreamName} from '../../core/upstream';
 import {Feed, goodRows} from '../meta/feeds';
 import {sampleLiveGames} from './samples';
 
@@ -12,14 +13,13 @@ const UNWATCHED_MS = 10 * MINUTE_MS;
 /** The server keeps a game for hours after its last sign of life. */
 const SILENT_MS = 15 * MINUTE_MS;
 
-const TeamName = z.string().trim().min(1);
 const RunningLeagueGame = z.object({
   match_id: z.union([z.string(), z.int()]),
   league_id: z.int().positive(),
   deactivate_time: z.literal(0),
   last_update_time: z.number(),
-  team_name_radiant: TeamName.catch('Radiant'),
-  team_name_dire: TeamName.catch('Dire'),
+  team_name_radiant: UpstreamName.catch('Radiant'),
+  team_name_dire: UpstreamName.catch('Dire'),
   radiant_score: z.int(),
   dire_score: z.int(),
   game_time: z.int(),

@@ -2,7 +2,7 @@ import type {ProEntity} from '@gma/contract';
 import uniqBy from 'lodash/uniqBy.js';
 import {z} from 'zod';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../core/clock';
-import type {Upstream} from '../../core/upstream';
+import {UpstreamName, type Upstream} from '../../core/upstream';
 import {Feed, someRows} from '../meta/feeds';
 import {sampleLeagues, samplePlayers, sampleTeams} from './samples';
 
@@ -11,7 +11,6 @@ const MOST_TEAMS = 50;
 /** The ratings keep teams that broke up years ago. */
 const ACTIVE_SEC = (90 * DAY_MS) / SECOND_MS;
 
-const Name = z.string().trim().min(1);
 const UnixSec = z
   .int()
   .min(0)
@@ -19,12 +18,12 @@ const UnixSec = z
 const LeagueRow = z.object({leagueid: z.int(), tier: z.string()});
 const ProMatchRow = z.object({
   leagueid: z.int(),
-  league_name: Name,
+  league_name: UpstreamName,
   start_time: UnixSec,
 });
 const TeamRow = z.object({
   team_id: z.int(),
-  name: Name,
+  name: UpstreamName,
   rating: z.number(),
   wins: z.int(),
   losses: z.int(),
@@ -35,7 +34,7 @@ const TeamRow = z.object({
     .catch(null),
 });
 const PlayerRow = z.object({
-  name: Name,
+  name: UpstreamName,
   team_id: z.int(),
   is_pro: z.boolean().nullish(),
   country_code: z.string().length(2).toUpperCase().nullable().catch(null),
