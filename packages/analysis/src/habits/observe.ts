@@ -1,5 +1,6 @@
 import type {Detector} from '../findings/detector';
 import {incomeScale} from '../game/mechanics';
+import {holds} from '../match';
 import type {MetricName} from '../peers';
 import type {PlayerView, ReplayView} from '../study/playerView';
 import {chanceOfDeath, chanceOfGold} from '../winProbability';
@@ -7,7 +8,7 @@ import type {Observation} from './habit';
 
 /** A cost spread over a whole game is priced this far through it. */
 const TYPICAL_SHARE_OF_GAME = 0.7;
-/** Assumed worths. A cause and its symptom are compared by cost, so they must share them. */
+/** Assumed values. A cause and its symptom are compared by cost, so both must use the same ones. */
 export const LAST_HIT_GOLD = 40;
 const GOLD_PER_XP = 0.4;
 
@@ -41,12 +42,12 @@ export function worthOfXp(
   return chanceOfGold(GOLD_PER_XP * xp, timeSec, view.match.queue);
 }
 
-export function hasLogs(view: PlayerView): view is ReplayView {
-  return view.replay?.timeline.hasLogs ?? false;
+export function hasKillLog(view: PlayerView): view is ReplayView {
+  return holds(view.replay?.timeline ?? null, 'kills');
 }
 
-/** Counts a mistake detector's findings, each worth `deaths` typical deaths. Null with no occasion for it. */
-export function tally(
+/** Counts a mistake detector's findings, each worth `deaths` typical deaths. Null when the game gave no occasion for the mistake. */
+export function countFindings(
   view: ReplayView,
   detect: Detector,
   deaths: number,
@@ -63,8 +64,8 @@ export function tally(
       };
 }
 
-/** Reads a benchmarked figure, as a total or as a rate over `perSec` seconds. `worth` is that of one more in the total. */
-export function figure(
+/** Reads a benchmarked figure, as a total or as a rate over `perSec` seconds. `worth` is the win chance of one more in the total. */
+export function readMetric(
   view: PlayerView,
   metric: MetricName,
   worth: number,
@@ -82,8 +83,8 @@ export function figure(
   );
 }
 
-/** Whether the game was ten against ten up to this time, by default its end. */
-export function wasFair(
+/** Whether the game was five against five up to this time, by default its end. */
+export function hadNoAbandon(
   {match, replay}: PlayerView,
   untilSec = match.durationSec,
 ): boolean {

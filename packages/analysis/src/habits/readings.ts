@@ -46,7 +46,7 @@ export interface HabitTables {
 
 const FITTED = fitted as HabitTables;
 export const FITTED_SPREADS = FITTED.spreads;
-/** A rare event shows the habit from this many more than the peers', and any other figure from this many standard deviations. */
+/** A game shows a habit with this many more rare events than the peers have, or another figure this many standard deviations worse. */
 const CLEARLY_MORE = 0.6;
 const CLEARLY_WORSE_Z = 0.5;
 
@@ -111,7 +111,7 @@ function readingOf(
 ): HabitReading {
   const expected = standing.expected * scale;
   const shortfall = shortfallOf(habit, value, expected);
-  // A scoreboard count runs to a dozen, so it is judged on its spread like an amount.
+  // Scoreboard counts, such as deaths, are large enough to be judged in standard deviations.
   const isRareEvent = habit.shape === 'count' && !habit.metric;
   return {
     value: roundTo(value, 2),

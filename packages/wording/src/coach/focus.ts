@@ -36,7 +36,7 @@ export function sayFocusReason({kind, why}: FocusPlan): string {
         `Allowing for luck, it costs you about ${points(why.costPerGame)} of win chance a game.`,
       );
     case 'noClearWeakness':
-      return 'This is not a clear weakness, so the week is for sharpening it.';
+      return 'You have no clear weakness here, but it is where you have the most room to improve.';
   }
 }
 
@@ -71,16 +71,16 @@ export function sayFocus({
     target,
     peers: sayHabitAverage(kind, plan.peers),
     aim: sentences(
-      `Aim to hit the target in ${plan.aim} ${plan.turbo ? 'Turbo ' : ''}games of 10; before, you did in ${plan.hitBefore}.`,
+      `Aim to hit the target in ${plan.aim} of every 10 ${plan.turbo ? 'Turbo ' : ''}games. When it was set, you were hitting it in ${plan.hitBefore} of 10.`,
       isScaled &&
-        'It is adjusted to the hero, position and length of each game.',
+        'The target is adjusted to the hero, position and length of each game.',
     ),
     drill: words.drill(target, plan.position),
     steps: [...words.steps],
     games: checks.map(check => sayCheck(kind, check)),
     standing:
       checks.length === 0
-        ? 'No game has counted yet. Each one that can show this gets a tick or a cross.'
+        ? 'No game has counted yet. Each game where this can be measured gets a tick or a cross.'
         : sentences(
             `On target in ${ofGames(hits, checks.length)}${hits >= needed ? ': on course' : ''}.`,
             gamesShort > 0 &&
@@ -102,7 +102,7 @@ export function sayFocusVerdict(
     text: sentences(
       grade === 'untested'
         ? `${checks.length === 0 ? 'No game' : `Only ${counted(checks.length, 'game')}`} could show it, and a grade needs ${minGames}.`
-        : `You hit the target in ${ofGames(hits, checks.length)}, and needed ${needed}. You averaged ${average(averages.own)} to your peers' ${average(averages.peers)}; before, it was ${average(plan.baseline)} to their ${average(plan.peers)}.`,
+        : `You hit the target in ${ofGames(hits, checks.length)}, and needed ${needed}. You averaged ${average(averages.own)}, and your peers ${average(averages.peers)}. Before the focus, you averaged ${average(plan.baseline)} and they ${average(plan.peers)}.`,
       carriedGames > 0 &&
         `That includes ${counted(carriedGames, 'game')} carried over from before this week.`,
     ),
@@ -111,7 +111,7 @@ export function sayFocusVerdict(
 
 const NOT_JUDGED = {
   abandoned: 'Somebody abandoned this game',
-  notShown: 'This game cannot show it',
+  notShown: 'It cannot be measured in this game',
   turboOnly: 'The target is for Turbo',
   notTurbo: 'The target is for games outside Turbo',
 };

@@ -66,7 +66,7 @@ function sayNote({
       : `${streak} in a row, and ${counted(windowGames - streak, 'game')} to go.`,
     measure === 'gpm' && 'Turbo games do not count.',
     (isHabit(measure) || isRoutine(measure)) &&
-      `Only ${turbo ? 'Turbo ' : ''}games that can show it count.`,
+      `Only ${turbo ? 'Turbo ' : ''}games where it can be measured count.`,
   );
 }
 
@@ -92,7 +92,7 @@ export function saySuggestedGoal({
   return {
     ...rule,
     measure: sayMeasure(measure) ?? '',
-    note: `Lately you managed this in ${ofGames(passes, games)}. The goal is to hold it in every game of a run.`,
+    note: `Lately you managed this in ${ofGames(passes, games)}. The goal is to manage it in several games in a row.`,
   };
 }
 

@@ -5,8 +5,9 @@ import {HABIT_WORDS} from '../habits/habits';
 import {sayFocusReason, sayFocusTarget} from './focus';
 
 const REPLACED: Record<ReplacementReason, (previous: FocusPlan) => string> = {
-  rarelyShown: () => 'Too few of your latest games can show the old focus.',
-  moreGames: () => 'More games have changed the picture.',
+  rarelyShown: () =>
+    'The old focus could be measured in too few of your latest games.',
+  moreGames: () => 'With more games to go on, another habit matters more.',
   targetMet: () => 'You met that target, so on to the next habit.',
   noLongerWeak: () => 'The old focus no longer stands out in your games.',
   timeForAnother: ({week}) =>
@@ -18,8 +19,7 @@ const KEPT = {
   closer: 'You are getting closer, so the target stays for another week.',
   missed: 'The target stays for another week. Read the drill before each game.',
   untested: 'It stays until there are enough games to grade it.',
-  newTarget:
-    'The habit stays, with a target set afresh from your latest games.',
+  newTarget: 'The habit stays, with a new target from your latest games.',
 };
 
 export function sayNextFocus(decision: FocusDecision): NextFocus {

@@ -100,8 +100,8 @@ function sayOpportunity(open: ScoreOpportunity): string {
     return `Only win rate has points left: ${left}.`;
   }
   return open.winRatePoints === null
-    ? `You have most to gain in ${NAMES[open.part]}, with ${left} open: ${sayHowToGain(open)}.`
-    : `Win rate offers the most, ${counted(open.winRatePoints, 'point')}, but it follows from your play. Start with ${NAMES[open.part]} (${left} open): ${sayHowToGain(open)}.`;
+    ? `You have most to gain in ${NAMES[open.part]}, with ${left} still to earn: ${sayHowToGain(open)}.`
+    : `Win rate offers the most, ${counted(open.winRatePoints, 'point')}, but it follows from your play. Start with ${NAMES[open.part]} (${left} to earn): ${sayHowToGain(open)}.`;
 }
 
 function sayHowToGain(

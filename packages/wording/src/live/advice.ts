@@ -60,7 +60,7 @@ function sayEnemyThreat({
     brings.length > 0 &&
       `${capitalised(listed(brings.map(threat => THREAT_WORDS[threat])))}.`,
     matchup &&
-      `${hero} wins ${(-matchup.advantage).toFixed(1)} points less against it (${matchup.games} games).`,
+      `${hero}'s win rate is ${(-matchup.advantage).toFixed(1)} points lower against it (${matchup.games} games).`,
     answers.length > 0 &&
       `On ${hero}, answer with ${listed(answers.map(itemName))}.`,
   );

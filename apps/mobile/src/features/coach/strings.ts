@@ -30,7 +30,7 @@ const strings = {
   focus: {
     title: 'Weekly focus',
     week: 'Week {{week}}',
-    baseline: 'You were at',
+    baseline: 'Your average',
     target: 'Target',
     peers: 'Your peers',
     thisWeek: 'This week',
@@ -39,7 +39,7 @@ const strings = {
   patterns: {
     title: 'Patterns',
     hint: 'Ranked by the win chance that each costs you in an average game.',
-    none: 'Nothing keeps putting you behind your peers. A pattern needs five games that can show it, and three that do.',
+    none: 'Nothing keeps putting you behind your peers. A habit becomes a pattern once it has been measured in five games and found in three.',
     isFocus: 'Your focus',
     own: 'of your games',
     peers: "of peers' games",

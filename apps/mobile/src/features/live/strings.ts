@@ -47,7 +47,7 @@ const strings = {
     add: {enemies: 'Add enemy', allies: 'Add ally', bans: 'Add ban'},
     remove: 'Remove {{name}}',
     search: 'Search heroes',
-    noHero: 'No free hero has that name.',
+    noHero: 'No available hero has that name.',
   },
   setup: 'Your position',
   turbo: 'Turbo game',
@@ -73,7 +73,7 @@ const strings = {
   },
   tips: {
     title: 'Tips',
-    none: 'Nothing to say yet. Tips are few, so that each is worth a look.',
+    none: 'No tips yet. You get only a few in each game.',
     focus: 'Weekly focus',
   },
   end: {

@@ -29,7 +29,7 @@ export async function takeDigest(
     Math.abs(Number(now) - Number(session.lastEventAt)) >= STORE_EVERY_MS ||
     Math.abs((next.game?.clockSec ?? 0) - (session.game?.clockSec ?? 0)) >=
       CLOCK_JUMP_SEC ||
-    gistOf(next) !== gistOf(session);
+    lastingStateOf(next) !== lastingStateOf(session);
 
   // Leaving for the menu counts too: many players do, as the Ancient falls.
   const isOver =
@@ -74,14 +74,14 @@ async function changeInGame(
   };
 }
 
-/** All of a session that the phone or a later post depends on, but for the figures that never rest. */
-function gistOf({state, gameNumber, game}: LiveSessionRow): string {
-  const restless: Partial<FollowedGame> = {
+/** All of a session that the phone or a later post depends on, without the figures that change every second. */
+function lastingStateOf({state, gameNumber, game}: LiveSessionRow): string {
+  const everChanging: Partial<FollowedGame> = {
     clockSec: 0,
     gold: 0,
     lastHits: 0,
     healthPercent: 0,
     buybackCost: 0,
   };
-  return JSON.stringify([state, gameNumber, {...game, ...restless}]);
+  return JSON.stringify([state, gameNumber, {...game, ...everChanging}]);
 }

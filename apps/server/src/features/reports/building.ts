@@ -20,13 +20,13 @@ import {reports, type ReportRow} from './tables';
 /** A user whose report could not be built yet is looked at again after this. */
 export const RECHECK_MS = 10 * MINUTE_MS;
 const FRESH_CHECK_MS = HOUR_MS;
-const OUTAGE_PATIENCE_MS = 6 * HOUR_MS;
+const OUTAGE_WAIT_MS = 6 * HOUR_MS;
 const ROWS_PER_INSERT = 2000;
 
 type Schedule = Omit<CoachingRow, 'view' | 'bracket'>;
 type Source = Pick<ImportRow, 'checkedAt' | 'isPrivate' | 'sourceDown'>;
 
-interface Closing {
+interface DueReports {
   user: UserRow;
   schedule: Schedule;
   weeks: DueWeek[];
@@ -96,8 +96,8 @@ function planFor(
   user: UserRow,
   {schedule, source}: {schedule: Schedule; source: Source | null},
   now: Date,
-): Closing {
-  const unreported = (change: Partial<Schedule>): Closing => ({
+): DueReports {
+  const unreported = (change: Partial<Schedule>): DueReports => ({
     user,
     weeks: [],
     schedule: {...schedule, awaitsImport: false, ...change},
@@ -118,12 +118,12 @@ function planFor(
   return {...unreported(open), weeks};
 }
 
-/** After downtime the week's games are fetched first, so that no report says "no games" for want of them. */
+/** After downtime the week's games are fetched first, so that no report says "no games" only because they are not imported yet. */
 function hasAllGames(source: Source, dueAt: Date, now: Date): boolean {
   return (
     source.isPrivate ||
     Number(now) - Number(source.checkedAt) < FRESH_CHECK_MS ||
-    (source.sourceDown && Number(now) - Number(dueAt) > OUTAGE_PATIENCE_MS)
+    (source.sourceDown && Number(now) - Number(dueAt) > OUTAGE_WAIT_MS)
   );
 }
 
@@ -131,7 +131,7 @@ function hasAllGames(source: Source, dueAt: Date, now: Date): boolean {
 async function storeReports(
   ctx: Context,
   tx: Tx,
-  due: Closing[],
+  due: DueReports[],
 ): Promise<void> {
   if (due.length === 0) {
     return;

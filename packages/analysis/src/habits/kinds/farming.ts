@@ -3,7 +3,13 @@ import {maxBy, sumBy} from '../../numbers';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {ReplayView} from '../../study/playerView';
 import type {Habit, Observation} from '../habit';
-import {figure, hasLogs, LAST_HIT_GOLD, wasFair, worthOfGold} from '../observe';
+import {
+  readMetric,
+  hasKillLog,
+  LAST_HIT_GOLD,
+  hadNoAbandon,
+  worthOfGold,
+} from '../observe';
 
 const FARMING_ENDS_SEC = 1800;
 const STRETCH_SEC = 300;
@@ -15,8 +21,8 @@ export const laneLastHits: Habit = {
   tier: 'basics',
   metric: 'lastHitsAt10',
   observe: view =>
-    !view.support && wasFair(view, LANING_ENDS_SEC)
-      ? figure(
+    !view.support && hadNoAbandon(view, LANING_ENDS_SEC)
+      ? readMetric(
           view,
           'lastHitsAt10',
           worthOfGold(view, LAST_HIT_GOLD, LANING_ENDS_SEC),
@@ -83,5 +89,6 @@ export const farmGaps: Habit = {
   shape: 'amount',
   decimals: 1,
   tier: 'basics',
-  observe: view => (hasLogs(view) && !view.support ? midGameFarm(view) : null),
+  observe: view =>
+    hasKillLog(view) && !view.support ? midGameFarm(view) : null,
 };

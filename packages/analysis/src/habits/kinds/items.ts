@@ -1,7 +1,7 @@
 import {BKB, deathWithoutBkb} from '../../findings/deaths/withoutBkb';
 import {heldSince} from '../../findings/ownedItems';
 import type {Habit} from '../habit';
-import {hasLogs, tally} from '../observe';
+import {hasKillLog, countFindings} from '../observe';
 
 export const holdingBkb: Habit = {
   kind: 'holding_bkb',
@@ -9,7 +9,7 @@ export const holdingBkb: Habit = {
   decimals: 0,
   tier: 'advanced',
   observe: view =>
-    hasLogs(view) && heldSince(view, BKB, view.match.durationSec) !== null
-      ? tally(view, deathWithoutBkb, 1)
+    hasKillLog(view) && heldSince(view, BKB, view.match.durationSec) !== null
+      ? countFindings(view, deathWithoutBkb, 1)
       : null,
 };

@@ -6,7 +6,12 @@ import {deathPickedOff} from '../../findings/deaths/pickedOff';
 import {deathInLane} from '../../findings/deaths/inLane';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {Habit} from '../habit';
-import {hasLogs, tally, wasFair, worthOfDeath} from '../observe';
+import {
+  hasKillLog,
+  countFindings,
+  hadNoAbandon,
+  worthOfDeath,
+} from '../observe';
 
 /** Shorter than this, there was too little game after laning to judge. */
 const MIN_MID_GAME_SEC = 900;
@@ -17,8 +22,8 @@ export const caughtAlone: Habit = {
   decimals: 0,
   tier: 'basics',
   observe: view =>
-    hasLogs(view) && view.match.durationSec >= MIN_MID_GAME_SEC
-      ? tally(view, deathPickedOff, 1)
+    hasKillLog(view) && view.match.durationSec >= MIN_MID_GAME_SEC
+      ? countFindings(view, deathPickedOff, 1)
       : null,
 };
 
@@ -29,10 +34,10 @@ export const riskyLaning: Habit = {
   tier: 'basics',
   observe(view) {
     const seen =
-      hasLogs(view) &&
+      hasKillLog(view) &&
       view.match.durationSec >= LANING_ENDS_SEC &&
-      wasFair(view, LANING_ENDS_SEC)
-        ? tally(view, deathInLane, 1)
+      hadNoAbandon(view, LANING_ENDS_SEC)
+        ? countFindings(view, deathInLane, 1)
         : null;
     return (
       seen && {...seen, unitCost: worthOfDeath(view, 0.6 * LANING_ENDS_SEC)}
@@ -47,8 +52,8 @@ export const firstIn: Habit = {
   tier: 'advanced',
   // Being first to fall loses the fight for everybody, not only one life.
   observe: view =>
-    hasLogs(view) && view.replay.fights.length > 0
-      ? tally(view, deathFirstInFight, 1.25)
+    hasKillLog(view) && view.replay.fights.length > 0
+      ? countFindings(view, deathFirstInFight, 1.25)
       : null,
 };
 
@@ -58,8 +63,8 @@ export const overstaying: Habit = {
   decimals: 0,
   tier: 'advanced',
   observe: view =>
-    hasLogs(view) && teamFights(view).length > 0
-      ? tally(view, deathInLostFight, 1)
+    hasKillLog(view) && teamFights(view).length > 0
+      ? countFindings(view, deathInLostFight, 1)
       : null,
 };
 
@@ -69,7 +74,7 @@ export const rushingBack: Habit = {
   decimals: 0,
   tier: 'basics',
   observe: view =>
-    hasLogs(view) && view.match.durationSec >= MIN_MID_GAME_SEC
-      ? tally(view, deathAfterRespawn, 0.8)
+    hasKillLog(view) && view.match.durationSec >= MIN_MID_GAME_SEC
+      ? countFindings(view, deathAfterRespawn, 0.8)
       : null,
 };

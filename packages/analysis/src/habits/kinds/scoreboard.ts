@@ -1,14 +1,14 @@
 import {killsOf} from '../../peers/metrics';
 import type {Habit} from '../habit';
 import {
-  figure,
+  readMetric,
   LAST_HIT_GOLD,
   worthOfDeath,
   worthOfGold,
   worthOfXp,
 } from '../observe';
 
-// The scoreboard has no moments, so these are assumed worths, in gold or in deaths.
+// The scoreboard has no moments, so these are assumed values, in gold or in deaths.
 const GOLD_PER_TOWER_DAMAGE = 0.3;
 const DAMAGE_PER_DEATH = 8000;
 /** Taking part in a kill is one hero's share of it. */
@@ -21,7 +21,7 @@ export const dyingOften: Habit = {
   tier: 'scoreboard',
   metric: 'deaths',
   // Many deaths are traded for something, so one is worth less than a pick-off.
-  observe: view => figure(view, 'deaths', 0.5 * worthOfDeath(view)),
+  observe: view => readMetric(view, 'deaths', 0.5 * worthOfDeath(view)),
 };
 
 export const slowFarm: Habit = {
@@ -33,7 +33,7 @@ export const slowFarm: Habit = {
   observe: view =>
     view.support
       ? null
-      : figure(view, 'lastHits', worthOfGold(view, LAST_HIT_GOLD), 60),
+      : readMetric(view, 'lastHits', worthOfGold(view, LAST_HIT_GOLD), 60),
 };
 
 export const lowLevels: Habit = {
@@ -44,7 +44,7 @@ export const lowLevels: Habit = {
   metric: 'xpm',
   observe: view =>
     view.support
-      ? figure(view, 'xpm', worthOfXp(view, view.match.durationSec / 60))
+      ? readMetric(view, 'xpm', worthOfXp(view, view.match.durationSec / 60))
       : null,
 };
 
@@ -79,7 +79,12 @@ export const lowDamage: Habit = {
   observe: view =>
     view.support
       ? null
-      : figure(view, 'heroDamage', worthOfDeath(view) / DAMAGE_PER_DEATH, 60),
+      : readMetric(
+          view,
+          'heroDamage',
+          worthOfDeath(view) / DAMAGE_PER_DEATH,
+          60,
+        ),
 };
 
 export const ignoringTowers: Habit = {
@@ -93,5 +98,9 @@ export const ignoringTowers: Habit = {
   observe: view =>
     view.support || view.match.winner !== view.side
       ? null
-      : figure(view, 'towerDamage', worthOfGold(view, GOLD_PER_TOWER_DAMAGE)),
+      : readMetric(
+          view,
+          'towerDamage',
+          worthOfGold(view, GOLD_PER_TOWER_DAMAGE),
+        ),
 };

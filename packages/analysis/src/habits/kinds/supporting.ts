@@ -1,7 +1,7 @@
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
-import {figure, wasFair, worthOfGold, worthOfXp} from '../observe';
+import {readMetric, hadNoAbandon, worthOfGold, worthOfXp} from '../observe';
 
 // The data cannot price vision, so these are its assumed worth in gold.
 const OBSERVER_GOLD = 250;
@@ -11,7 +11,9 @@ const TEN_MINUTES = 600;
 
 function supportedThroughout(view: PlayerView): boolean {
   return (
-    view.support && wasFair(view) && view.match.durationSec >= 2 * TEN_MINUTES
+    view.support &&
+    hadNoAbandon(view) &&
+    view.match.durationSec >= 2 * TEN_MINUTES
   );
 }
 
@@ -23,7 +25,12 @@ export const thinVision: Habit = {
   metric: 'observers',
   observe: view =>
     supportedThroughout(view)
-      ? figure(view, 'observers', worthOfGold(view, OBSERVER_GOLD), TEN_MINUTES)
+      ? readMetric(
+          view,
+          'observers',
+          worthOfGold(view, OBSERVER_GOLD),
+          TEN_MINUTES,
+        )
       : null,
 };
 
@@ -35,7 +42,7 @@ export const leavingWards: Habit = {
   metric: 'observersKilled',
   observe: view =>
     supportedThroughout(view)
-      ? figure(view, 'observersKilled', worthOfGold(view, DEWARD_GOLD))
+      ? readMetric(view, 'observersKilled', worthOfGold(view, DEWARD_GOLD))
       : null,
 };
 
@@ -47,7 +54,7 @@ export const notStacking: Habit = {
   metric: 'campsStacked',
   observe: view =>
     supportedThroughout(view)
-      ? figure(view, 'campsStacked', worthOfGold(view, STACK_GOLD))
+      ? readMetric(view, 'campsStacked', worthOfGold(view, STACK_GOLD))
       : null,
 };
 
@@ -58,7 +65,7 @@ export const laneExperience: Habit = {
   tier: 'basics',
   metric: 'xpAt10',
   observe: view =>
-    view.support && wasFair(view, LANING_ENDS_SEC)
-      ? figure(view, 'xpAt10', worthOfXp(view, 1, LANING_ENDS_SEC))
+    view.support && hadNoAbandon(view, LANING_ENDS_SEC)
+      ? readMetric(view, 'xpAt10', worthOfXp(view, 1, LANING_ENDS_SEC))
       : null,
 };

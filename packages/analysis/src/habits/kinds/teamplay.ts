@@ -7,7 +7,7 @@ import {
 import {deathAfterBuyback} from '../../findings/deaths/afterBuyback';
 import type {Detector} from '../../findings/detector';
 import type {Habit} from '../habit';
-import {hasLogs, tally} from '../observe';
+import {hasKillLog, countFindings} from '../observe';
 
 export const missingFights: Habit = {
   kind: 'missing_fights',
@@ -15,7 +15,9 @@ export const missingFights: Habit = {
   decimals: 0,
   tier: 'basics',
   observe: view =>
-    hasLogs(view) ? tally(view, missedFight, 1, teamFights(view).length) : null,
+    hasKillLog(view)
+      ? countFindings(view, missedFight, 1, teamFights(view).length)
+      : null,
 };
 
 export const notConverting: Habit = {
@@ -24,8 +26,8 @@ export const notConverting: Habit = {
   decimals: 0,
   tier: 'advanced',
   observe: view =>
-    hasLogs(view)
-      ? tally(view, unconvertedFight, 1, openings(view).length)
+    hasKillLog(view)
+      ? countFindings(view, unconvertedFight, 1, openings(view).length)
       : null,
 };
 
@@ -40,8 +42,8 @@ export const hastyBuybacks: Habit = {
   decimals: 0,
   tier: 'advanced',
   observe: view =>
-    hasLogs(view) &&
+    hasKillLog(view) &&
     view.replay.timeline.buybacks.some(({player}) => player === view.player)
-      ? tally(view, wastedBuyback, 1)
+      ? countFindings(view, wastedBuyback, 1)
       : null,
 };
