@@ -4,6 +4,7 @@ export * from './findings';
 export * from './format';
 export * from './game';
 export * from './habits';
+export * from './heroes';
 export * from './live';
 export * from './match';
 export * from './numbers';

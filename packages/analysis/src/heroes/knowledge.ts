@@ -1,0 +1,58 @@
+import type {Position} from '@gma/contract';
+import {heroById} from '../game/heroes';
+import {HERO_ENTRIES} from './entries';
+import type {
+  FightJob,
+  HeroKnowledge,
+  KnownSpell,
+  SpellEffect,
+  SpellUse,
+} from './types';
+
+let spellsByKey: Map<string, KnownSpell> | undefined;
+
+/** Undefined for a hero newer than the entries. */
+export function heroKnowledgeOf(heroId: number): HeroKnowledge | undefined {
+  return HERO_ENTRIES[heroById(heroId)?.key ?? ''];
+}
+
+export function coreOrSupport(position: Position): 'core' | 'support' {
+  return position <= 3 ? 'core' : 'support';
+}
+
+/** The main job first. */
+export function fightJobsOf(
+  heroId: number,
+  position: Position,
+): readonly FightJob[] | undefined {
+  const hero = heroKnowledgeOf(heroId);
+  return coreOrSupport(position) === 'support'
+    ? (hero?.supportJobs ?? hero?.jobs)
+    : hero?.jobs;
+}
+
+/** Ability keys, the most decisive first. */
+export function decidingSpellsOf(
+  heroId: number,
+  use: SpellUse,
+): string[] | undefined {
+  const spells = heroKnowledgeOf(heroId)?.spells;
+  return (
+    spells && Object.keys(spells).filter(key => spells[key]?.uses.includes(use))
+  );
+}
+
+/** Empty for a spell that no entry describes. */
+export function spellEffectsOf(spell: string): readonly SpellEffect[] {
+  spellsByKey ??= new Map(
+    Object.values(HERO_ENTRIES).flatMap(hero => Object.entries(hero.spells)),
+  );
+  return spellsByKey.get(spell)?.effects ?? [];
+}
+
+export function spellDoesAny(
+  spell: string,
+  effects: readonly SpellEffect[],
+): boolean {
+  return spellEffectsOf(spell).some(effect => effects.includes(effect));
+}

@@ -1,0 +1,2 @@
+export type {ItemMention} from './line';
+export * from './sayHeroLines';

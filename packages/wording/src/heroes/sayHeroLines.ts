@@ -1,0 +1,61 @@
+import {heroById, itemByKey, spellNameOf} from '@gma/analysis';
+import {HERO_LINE_ENTRIES} from './entries';
+import type {HeroLine, HeroLines, ItemMention} from './line';
+
+export type HeroTopic =
+  | readonly ['playing', keyof HeroLines['playing']]
+  | readonly ['against', keyof HeroLines['against']];
+
+/** What one hero had in one game, so that no line names something that was not there. */
+export interface HeroInGame {
+  heroId: number;
+  /** Ability keys. */
+  spells: readonly string[];
+  /** Item keys, with the parts of upgraded items. */
+  items: readonly string[];
+}
+
+export interface SaidHeroLine {
+  text: string;
+  /** Ability keys, the line's subject first. */
+  spells: string[];
+  items: ItemMention[];
+}
+
+/** Every line on a topic, for the present patch. Undefined for an unknown hero. */
+export function sayHeroLines(
+  heroId: number,
+  [side, topic]: HeroTopic,
+): SaidHeroLine[] | undefined {
+  const entry = HERO_LINE_ENTRIES[heroById(heroId)?.key ?? ''];
+  const lines =
+    side === 'playing' ? entry?.playing[topic] : entry?.against[topic];
+  return lines && [lines].flat().map(sayLine);
+}
+
+/** Only the lines whose spells and held items the hero had in that game. */
+export function sayHeroLinesInGame(
+  hero: HeroInGame,
+  topic: HeroTopic,
+): SaidHeroLine[] {
+  return (sayHeroLines(hero.heroId, topic) ?? []).filter(
+    ({spells, items}) =>
+      spells.every(spell => hero.spells.includes(spell)) &&
+      items.every(
+        ({item, claim}) => claim !== 'held' || hero.items.includes(item),
+      ),
+  );
+}
+
+function sayLine({words, mentions}: HeroLine): SaidHeroLine {
+  const names = mentions.map(mention =>
+    typeof mention === 'string'
+      ? spellNameOf(mention)
+      : itemByKey(mention.item)?.name,
+  );
+  return {
+    text: words.map((part, index) => part + (names[index] ?? '')).join(''),
+    spells: mentions.filter(mention => typeof mention === 'string'),
+    items: mentions.filter(mention => typeof mention !== 'string'),
+  };
+}
