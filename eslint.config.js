@@ -70,6 +70,22 @@ export default typescript.config(
     files: ['apps/mobile/*.js', ...TESTS],
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },
+  {
+    files: ['apps/mobile/src/**'],
+    ignores: [...TESTS, '**/shared/components/Overlay.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...[
+          {name: 'react-native', importNames: ['Modal']},
+          {name: 'react-native-modal'},
+        ].map(path => ({
+          ...path,
+          message: 'Use Sheet or ConfirmDialog, which cannot be nested.',
+        })),
+      ],
+    },
+  },
   forbid(['packages/contract/src/**'], 'The contract depends on zod alone.', [
     '@gma/*',
     'node:*',

@@ -1,77 +1,15 @@
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {colors, radius, shadows, space} from '../constants';
-import {COMMON} from '../strings';
-import {AppText} from './AppText';
-import {Button} from './Button';
-import {ErrorNote} from './ErrorNote';
-import {Row} from './Layout';
 import {Overlay} from './Overlay';
+import {Question, type QuestionProps} from './Question';
 
-interface Props {
-  visible: boolean;
-  title: string;
-  text: string;
-  confirmLabel: string;
-  onConfirm: () => void;
-  onCancel: () => void;
-  danger?: boolean;
-  busy?: boolean;
-  error?: Error | null;
-}
-
+/** A question over a screen. Over a sheet, use the sheet's `question`. */
 export function ConfirmDialog({
   visible,
-  title,
-  text,
-  confirmLabel,
-  onConfirm,
-  onCancel,
-  danger,
-  busy,
-  error = null,
-}: Props): ReactElement {
-  const {t} = useTranslation(COMMON);
+  ...question
+}: QuestionProps & {visible: boolean}): ReactElement {
   return (
-    <Overlay visible={visible} onClose={onCancel} placement="center">
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="title" centered>
-          {title}
-        </AppText>
-        <AppText variant="lead" color="textSecondary" centered>
-          {text}
-        </AppText>
-        <ErrorNote error={error} />
-        <Row wrap gap="md">
-          <View style={styles.half}>
-            <Button kind="quiet" label={t('cancel')} onPress={onCancel} />
-          </View>
-          <View style={styles.half}>
-            <Button
-              kind={danger ? 'danger' : 'primary'}
-              label={confirmLabel}
-              busy={busy}
-              onPress={onConfirm}
-            />
-          </View>
-        </Row>
-      </ScrollView>
+    <Overlay visible={visible} onClose={question.onCancel} placement="center">
+      <Question {...question} />
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: {
-    flexGrow: 0,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 320,
-    maxHeight: '90%',
-    borderRadius: radius.dialog,
-    backgroundColor: colors.card,
-    boxShadow: shadows.sheet,
-  },
-  content: {padding: space.xxl, gap: space.lg},
-  half: {flexGrow: 1, minWidth: '45%'},
-});

@@ -1,4 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -12,13 +17,19 @@ interface Props {
   children: ReactNode;
 }
 
-/** The scrim and motion behind dialogs and sheets. */
+const IsInsideOverlay = createContext(false);
+
+/** The scrim and motion behind dialogs and sheets, and the app's only modal. */
 export function Overlay({
   visible,
   onClose,
   placement,
   children,
 }: Props): ReactElement {
+  // On iOS, nested modals that unmount together can leave an empty one that cannot be closed.
+  if (useContext(IsInsideOverlay)) {
+    throw new Error("Modals cannot be nested. Use the sheet's `question`.");
+  }
   const slides = !useReducedMotion() && placement === 'bottom';
   const paddingTop = useSafeAreaInsets().top;
   return (
@@ -38,7 +49,7 @@ export function Overlay({
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, styles[placement], {paddingTop}]}>
-        {children}
+        <IsInsideOverlay value>{children}</IsInsideOverlay>
       </KeyboardAvoidingView>
     </Modal>
   );

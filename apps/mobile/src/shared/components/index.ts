@@ -31,6 +31,7 @@ export * from './PageScroll';
 export * from './ProgressBar';
 export * from './ProgressCard';
 export * from './QueryState';
+export type {QuestionProps} from './Question';
 export * from './RowGroup';
 export * from './SearchField';
 export * from './Section';

@@ -10,11 +10,11 @@ import {
   Button,
   Callout,
   Column,
-  ConfirmDialog,
   ErrorNote,
   Row,
   Sheet,
   TextField,
+  type QuestionProps,
 } from '@shared/components';
 import {useGoalForm} from '../hooks/useGoalForm';
 import {goalCalls, useGoalChange} from '../queries/goals';
@@ -51,9 +51,31 @@ export function GoalEditor({start, onClose}: Props): ReactElement {
     }
   };
 
+  const onCancel = (): void => setQuestion(null);
+  const questions: Record<'delete' | 'discard', QuestionProps | undefined> = {
+    delete: goal && {
+      danger: true,
+      title: t('confirmDelete.title'),
+      text: t('confirmDelete.text', {label: goal.label}),
+      confirmLabel: t('delete'),
+      busy: isPending,
+      error,
+      onConfirm: () => run(() => goalCalls.remove(goal.id)),
+      onCancel,
+    },
+    discard: {
+      title: t('confirmDiscard.title'),
+      text: t('confirmDiscard.text'),
+      confirmLabel: t('confirmDiscard.confirm'),
+      onConfirm: onClose,
+      onCancel,
+    },
+  };
+
   return (
     <Sheet
       visible
+      question={question ? questions[question] : undefined}
       title={t(goal ? 'edit' : 'create')}
       onClose={form.isDirty ? () => setQuestion('discard') : onClose}>
       {start && !goal && !form.isDirty && <Callout text={start.note} />}
@@ -131,27 +153,6 @@ export function GoalEditor({start, onClose}: Props): ReactElement {
           </Column>
         </Row>
       )}
-      {goal && (
-        <ConfirmDialog
-          danger
-          visible={question === 'delete'}
-          title={t('confirmDelete.title')}
-          text={t('confirmDelete.text', {label: goal.label})}
-          confirmLabel={t('delete')}
-          busy={isPending}
-          error={error}
-          onConfirm={() => run(() => goalCalls.remove(goal.id))}
-          onCancel={() => setQuestion(null)}
-        />
-      )}
-      <ConfirmDialog
-        visible={question === 'discard'}
-        title={t('confirmDiscard.title')}
-        text={t('confirmDiscard.text')}
-        confirmLabel={t('confirmDiscard.confirm')}
-        onConfirm={onClose}
-        onCancel={() => setQuestion(null)}
-      />
     </Sheet>
   );
 }
