@@ -1,3 +1,5 @@
+import {createHash} from 'node:crypto';
+import {readFileSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 import {
   button,
@@ -67,7 +69,7 @@ test('Match Detail shows the scoreboard, the items and the skill order', async (
   await expect(page.getByText('3 free reviews left this month')).toBeVisible();
 });
 
-test('a search reaches the oldest of 10,000 games, with few rows drawn and no page read twice', async ({
+test('a search reaches the oldest of 10,000 games, with few rows drawn and no older page read twice', async ({
   page,
   backend,
 }) => {
@@ -99,12 +101,47 @@ test('a search reaches the oldest of 10,000 games, with few rows drawn and no pa
   await button(page, 'Clear filters').click();
   await expect(page.getByTestId('match-7020000')).toBeVisible();
   expect(await matchRows(page).count()).toBeLessThan(100);
-  expect(pagesRead).toHaveLength(50);
+  expect(pagesRead.filter(from => from > 0)).toHaveLength(49);
 
   history.unshift({...game, id: 7_020_001});
   await button(page, 'Check for new matches').click();
   await expect(page.getByTestId('match-7020001')).toBeVisible();
-  expect(pagesRead.slice(50).filter(from => from > 0)).toEqual([]);
+  expect(pagesRead.filter(from => from > 0)).toHaveLength(49);
+});
+
+test("the first release's cache shows its matches offline, and the list reads on once back", async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.regular);
+  const games = await player.matches();
+  const cache = JSON.parse(
+    readFileSync('apps/mobile/src/__tests__/fixtures/cache-v1.txt', 'utf8'),
+  );
+  const {data: saved} = cache.entries.find(({key}) => key[1] === 'list');
+  saved.complete = false;
+  cache.owner = createHash('sha256').update(player.token).digest('hex');
+  await page.goto('/health');
+  await page.evaluate(
+    text => localStorage.setItem('gma.account.cache', text),
+    JSON.stringify(cache),
+  );
+  await page.route('**/*', route =>
+    route.request().resourceType() === 'fetch'
+      ? route.abort()
+      : route.fallback(),
+  );
+  await page.setViewportSize({width: 390, height: 3000});
+  await openAs(page, player);
+
+  await expect(page.getByText('Offline', {exact: true})).toBeVisible();
+  await expect
+    .poll(() => shownIds(page))
+    .toEqual(saved.matches.map(game => game.id));
+  await page.unrouteAll();
+  await expect
+    .poll(() => shownIds(page), {timeout: 15_000})
+    .toEqual(games.map(game => game.id));
 });
 
 test('a list that cannot load says so, and Retry loads it', async ({

@@ -51,6 +51,9 @@ it("opens every entry of the first release's cache", async () => {
     status: 'ready',
     habit: entryOf('reviews').data.habit,
   });
+  expect(queryClient.getQueryData(['matches', 'list']).pages).toMatchObject([
+    {matches: entryOf('matches', 'list').data.matches},
+  ]);
   expect(queryClient.getQueryState(['me']).isInvalidated).toBe(true);
 });
 
@@ -105,21 +108,22 @@ it('leaves out only the entry that breaks the contract, and all of a damaged fil
 it('stays within its size by dropping the oldest details and rows', () => {
   const list = entryOf('matches', 'list');
   const review = entryOf('reviews');
-  const matches = Array(10_000).fill(list.data.matches[0]);
+  const matches = Array(200).fill(list.data.matches[0]);
+  const pages = Array(50).fill({matches, nextCursor: 'on', private: false});
+  const pageParams = Array(50).fill('on');
   const text = writeCache(owner, [
     ...Array.from({length: 500}, (_, index) => ({
       key: ['reviews', index],
       readAt: index + 1,
       data: {...review.data, error: '勝'.repeat(3000)},
     })),
-    {...list, readAt: 0, data: {matches, cursor: 'on', complete: true}},
+    {...list, readAt: 0, data: {pages, pageParams}},
   ]);
   expect(Buffer.byteLength(text)).toBeLessThanOrEqual(MOST_CACHE_BYTES);
   const [kept, ...reviews] = readCache(owner, text);
   expect(kept.data).toEqual({
-    matches: matches.slice(0, 1000),
-    cursor: null,
-    complete: false,
+    pages: pages.slice(0, 5),
+    pageParams: pageParams.slice(0, 5),
   });
   expect(reviews.length).toBeGreaterThan(20);
   expect(reviews.map(({key}) => key[1])).toEqual(

@@ -23,7 +23,28 @@ const StoredCache = z.object({
  * The first takes version 1 to 2, and so on. Add one when a kept query's key changes, or its
  * schema no longer accepts what an earlier release stored.
  */
-const MIGRATIONS: ((entries: Entry[]) => Entry[])[] = [];
+const MIGRATIONS: ((entries: Entry[]) => Entry[])[] = [
+  entries => entries.map(pageMatchList),
+];
+
+const UnpagedMatches = z.object({
+  matches: z.array(z.unknown()),
+  complete: z.boolean(),
+});
+
+/** Version 1 kept the match list as rows, with no cursor. The refetch at launch brings a real one. */
+function pageMatchList(entry: Entry): Entry {
+  const {data: list} = UnpagedMatches.safeParse(entry.data);
+  if (!list) {
+    return entry;
+  }
+  const page = {
+    matches: list.matches,
+    nextCursor: list.complete ? null : '',
+    private: false,
+  };
+  return {...entry, data: {pages: [page], pageParams: ['']}};
+}
 
 /** The kept entries that fit: what the tabs show, then the details read most recently. */
 export function writeCache(owner: string, entries: Entry[]): string {

@@ -6,7 +6,7 @@ import {
   HeroCatalog,
   HeroInfo,
   MatchDetail,
-  MatchRow,
+  MatchPage,
   Meta,
   Review,
   Stats,
@@ -15,16 +15,12 @@ import {
 import {partialMatchKey, type QueryKey} from '@tanstack/react-query';
 import {z, type ZodType} from 'zod';
 
-const MOST_MATCH_ROWS = 1_000;
+const MOST_MATCH_PAGES = 5;
 
-const MatchCacheSchema = z.object({
-  matches: z.array(MatchRow),
-  /** Where to read on. After the last page it still points at that page, which a backfill can lengthen. */
-  cursor: z.string().nullable(),
-  complete: z.boolean(),
+const MatchPages = z.object({
+  pages: z.array(MatchPage),
+  pageParams: z.array(z.string()),
 });
-/** The newest games, without gaps, as far back as has been read. */
-export type MatchCache = z.infer<typeof MatchCacheSchema>;
 
 interface Kind {
   /** How its query keys begin. */
@@ -46,12 +42,10 @@ const KINDS: Kind[] = [
   },
   {
     prefix: ['matches', 'list'],
-    schema: MatchCacheSchema,
-    // With no cursor, the next launch's first page replaces these rows rather than joining them.
-    trim: ({matches, complete}: MatchCache): MatchCache => ({
-      matches: matches.slice(0, MOST_MATCH_ROWS),
-      cursor: null,
-      complete: complete && matches.length <= MOST_MATCH_ROWS,
+    schema: MatchPages,
+    trim: ({pages, pageParams}: z.infer<typeof MatchPages>) => ({
+      pages: pages.slice(0, MOST_MATCH_PAGES),
+      pageParams: pageParams.slice(0, MOST_MATCH_PAGES),
     }),
   },
   {prefix: ['matches', 'detail'], schema: MatchDetail, isDetail: true},

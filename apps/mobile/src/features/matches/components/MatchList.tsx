@@ -3,7 +3,6 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
-import type {MatchCache} from '@core/storage/keptQueries';
 import {
   AppText,
   Button,
@@ -29,14 +28,9 @@ import {MatchListRow} from './MatchListRow';
 /** A few new games arrive too soon to need a progress card. */
 const LONG_IMPORT_GAMES = 5;
 
-interface Props {
-  cache: MatchCache;
-  refresh: Refresh;
-}
-
-export function MatchList({cache, refresh}: Props): ReactElement {
+export function MatchList({refresh}: {refresh: Refresh}): ReactElement {
   const {t} = useTranslation(MATCHES);
-  const list = useMatchList(cache);
+  const list = useMatchList();
   const scroller = useRef<FlatList<MatchRow>>(null);
   useScrollToTop(scroller);
   useEffect(
@@ -44,18 +38,18 @@ export function MatchList({cache, refresh}: Props): ReactElement {
     [list.search, list.filters],
   );
 
-  const hasGames = cache.matches.length > 0;
+  const hasGames = list.known.length > 0;
   const {status} = refresh;
   const showsProgress =
     status?.running &&
     (!hasGames || status.total - status.imported >= LONG_IMPORT_GAMES);
 
-  const renderFoot = (): ReactElement | null => {
-    if (!cache.complete) {
+  const renderFooter = (): ReactElement | null => {
+    if (!list.older.complete) {
       return (
         <OnlineOnly reason={t('olderOffline')}>
-          {list.olderError ? (
-            <LoadFailure error={list.olderError} onRetry={list.loadOlder} />
+          {list.older.error ? (
+            <LoadFailure error={list.older.error} onRetry={list.older.retry} />
           ) : (
             <Spinner />
           )}
@@ -91,7 +85,7 @@ export function MatchList({cache, refresh}: Props): ReactElement {
             onChange={list.setSearch}
           />
           <FilterChips
-            matches={cache.matches}
+            matches={list.known}
             filters={list.filters}
             onChange={list.setFilters}
             onHeroesNeeded={list.loadAll}
@@ -128,7 +122,7 @@ export function MatchList({cache, refresh}: Props): ReactElement {
             {showsProgress && <ImportProgress status={status} />}
           </Column>
         }
-        ListFooterComponent={renderFoot()}
+        ListFooterComponent={renderFooter()}
         onEndReached={list.loadOlder}
         refreshing={refresh.requested}
         onRefresh={refresh.start}

@@ -1,17 +1,20 @@
 import type {MatchRow} from '@gma/contract';
-import {useMutation} from '@tanstack/react-query';
-import {useEffect, useMemo, useState} from 'react';
-import {useOffline} from '@core/connectivity';
+import unionBy from 'lodash/unionBy';
+import {useMemo, useState} from 'react';
 import {useStoredState} from '@core/storage';
-import type {MatchCache} from '@core/storage/keptQueries';
 import {useHeroLookup} from '@shared/queries/heroes';
-import {loadOlderMatches} from '../queries/matchList';
+import {matchHistoryQuery, matchListQuery} from '../queries/matchList';
 import {filterMatches, MatchFilters} from '../services/filterMatches';
+import {useMatchPages, type MatchPages} from './useMatchPages';
 
 const NO_FILTERS: MatchFilters = {};
 
 interface MatchList {
+  /** Every game that has been read. */
+  known: MatchRow[];
   shown: MatchRow[];
+  /** Where the games after those shown come from. */
+  older: MatchPages;
   search: string;
   setSearch: (search: string) => void;
   filters: MatchFilters;
@@ -20,51 +23,53 @@ interface MatchList {
   clear: () => void;
   /** Asks for the next older page, if there is one. */
   loadOlder: () => void;
-  /** Asks for the whole history. */
+  /** Asks for the whole history, until a filter is chosen or cleared. */
   loadAll: () => void;
-  olderError: Error | null;
 }
 
-export function useMatchList({
-  matches,
-  cursor,
-  complete,
-}: MatchCache): MatchList {
+export function useMatchList(): MatchList {
   const heroOf = useHeroLookup();
   const [search, setSearch] = useState('');
-  const [filters = NO_FILTERS, setFilters] = useStoredState(
+  const [filters = NO_FILTERS, storeFilters] = useStoredState(
     'matchFilters',
     MatchFilters,
     NO_FILTERS,
   );
+  const [wantedPages, setWantedPages] = useState(1);
   const [wantsAll, setWantsAll] = useState(false);
-  const {mutate, isPending, error, reset} = useMutation({
-    mutationFn: loadOlderMatches,
-  });
-
-  // An outage's failure must not outlast it.
-  const isOffline = useOffline();
-  useEffect(() => reset(), [isOffline, reset]);
-
   const narrowed =
     search.trim() !== '' ||
     Object.values(filters).some(value => value !== undefined);
-  const next = complete || isPending || isOffline ? null : cursor;
 
+  const list = useMatchPages(matchListQuery, wantedPages);
   // A search must cover the whole history, not only what has been scrolled to.
-  useEffect(() => {
-    if ((narrowed || wantsAll) && next && !error) {
-      mutate(next);
-    }
-  }, [narrowed, wantsAll, next, error, mutate]);
+  const needsHistory = (narrowed || wantsAll) && !list.complete;
+  const history = useMatchPages(matchHistoryQuery, needsHistory ? Infinity : 0);
 
+  const known = useMemo(
+    () =>
+      needsHistory
+        ? unionBy(list.matches, history.matches, 'id')
+        : list.matches,
+    [needsHistory, list.matches, history.matches],
+  );
   const shown = useMemo(
-    () => filterMatches(matches, filters, search, id => heroOf(id).name),
-    [matches, filters, search, heroOf],
+    () =>
+      narrowed
+        ? filterMatches(known, filters, search, id => heroOf(id).name)
+        : list.matches,
+    [narrowed, known, list.matches, filters, search, heroOf],
   );
 
+  function setFilters(chosen: MatchFilters): void {
+    setWantsAll(false);
+    storeFilters(chosen);
+  }
+
   return {
+    known,
     shown,
+    older: narrowed && needsHistory ? history : list,
     search,
     setSearch,
     filters,
@@ -74,8 +79,7 @@ export function useMatchList({
       setSearch('');
       setFilters(NO_FILTERS);
     },
-    loadOlder: () => next && mutate(next),
+    loadOlder: () => narrowed || setWantedPages(list.pageCount + 1),
     loadAll: () => setWantsAll(true),
-    olderError: error,
   };
 }

@@ -1,38 +1,26 @@
 import {MatchPage, MAX_MATCH_PAGE} from '@gma/contract';
-import {queryOptions} from '@tanstack/react-query';
-import {queryClient, request} from '@core/api';
-import type {MatchCache} from '@core/storage/keptQueries';
-import {withNewest, withOlder} from '../services/matchCache';
+import {infiniteQueryOptions} from '@tanstack/react-query';
+import {request} from '@core/api';
 
-function fetchPage(cursor?: string): Promise<MatchPage> {
-  const from = cursor ? `&cursor=${encodeURIComponent(cursor)}` : '';
-  return request(MatchPage, 'GET', `/matches?limit=${MAX_MATCH_PAGE}${from}`);
-}
-
-/** A refetch reads only the first page, however many are held. */
-export const matchListQuery = queryOptions({
+/** The newest games, as far back as the player has scrolled. */
+export const matchListQuery = infiniteQueryOptions({
   queryKey: ['matches', 'list'],
-  queryFn: async ({client, queryKey}) => {
-    const page = await fetchPage();
-    return withNewest(client.getQueryData<MatchCache>(queryKey), page);
-  },
-  structuralSharing: false,
+  queryFn: ({pageParam: cursor}) =>
+    request(
+      MatchPage,
+      'GET',
+      `/matches?limit=${MAX_MATCH_PAGE}${cursor && `&cursor=${encodeURIComponent(cursor)}`}`,
+    ),
+  initialPageParam: '',
+  getNextPageParam: page => page.nextCursor,
 });
 
-/** A scroll and a search can ask for one page at once, so it is read as a query, which they share. */
-export async function loadOlderMatches(cursor: string): Promise<void> {
-  const isNext = (cache?: MatchCache): cache is MatchCache =>
-    cache?.cursor === cursor && !cache.complete;
-  if (!isNext(queryClient.getQueryData(matchListQuery.queryKey))) {
-    return;
-  }
-  const page = await queryClient.fetchQuery({
-    queryKey: ['matches', 'page', cursor],
-    queryFn: () => fetchPage(cursor),
-    staleTime: 0,
-    gcTime: 0,
-  });
-  queryClient.setQueryData(matchListQuery.queryKey, cache =>
-    isNext(cache) ? withOlder(cache, page) : undefined,
-  );
-}
+/**
+ * Every game, for a search or a filter. A refetch reads each page that a query holds, so these are
+ * kept apart from the list, where a new game must not wait for them.
+ */
+export const matchHistoryQuery = infiniteQueryOptions({
+  ...matchListQuery,
+  queryKey: ['matches', 'history'],
+  staleTime: Infinity,
+});

@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {useInfiniteQuery, useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, PageFrame, QueryState} from '@shared/components';
@@ -11,7 +11,7 @@ import {MATCHES} from '../strings';
 export function MatchesScreen(): ReactElement {
   const {t} = useTranslation(MATCHES);
   const heroes = useQuery(heroesQuery);
-  const matches = useQuery(matchListQuery);
+  const matches = useInfiniteQuery(matchListQuery);
   const refresh = useRefresh();
   return (
     <PageFrame
@@ -27,7 +27,7 @@ export function MatchesScreen(): ReactElement {
       <QueryState query={heroes}>
         {() => (
           <QueryState query={matches}>
-            {cache => <MatchList cache={cache} refresh={refresh} />}
+            {() => <MatchList refresh={refresh} />}
           </QueryState>
         )}
       </QueryState>
