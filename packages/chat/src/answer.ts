@@ -1,4 +1,4 @@
-import {at, otherSide, type MatchStudy} from '@gma/analysis';
+import {at, heroName, otherSide, type MatchStudy} from '@gma/analysis';
 import type {ReviewContent, Side} from '@gma/contract';
 import {listed, sentences} from '@gma/wording';
 import {clausesIn} from './reading/clauses';
@@ -132,7 +132,7 @@ function refusalOf({
     return `I can only talk about this game, in English, and I did not find it in that question. ${INVITATION}`;
   }
   if (absentHero !== null) {
-    return `${absentHero} was ${absentHero.startsWith('No hero') ? '' : 'not '}in this game. Ask me about one of the ten who were.`;
+    return `${'typed' in absentHero ? `No hero called "${absentHero.typed}" was` : `${heroName(absentHero.heroId)} was not`} in this game. Ask me about one of the ten who were.`;
   }
   return unclearHeroes.length > 0
     ? `Do you mean ${listed(unclearHeroes, 'or')}?`

@@ -1,6 +1,5 @@
 import {
   at,
-  heroOf,
   otherSide,
   sideOf,
   type MatchStudy,
@@ -11,6 +10,7 @@ import type {ReviewContent, Side} from '@gma/contract';
 import {capitalised, counted} from '@gma/wording';
 import type {Cue} from './reading/cues';
 import type {Subject} from './reading/question';
+import {heroOf} from './heroOf';
 
 /** A question, with all that its answer may draw on. */
 export interface Asking extends Subject {

@@ -23,20 +23,36 @@ export function chance(p: number): string {
   return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;
 }
 
+const PLURAL_RULES = new Intl.PluralRules('en-GB');
+const LISTS = {
+  and: new Intl.ListFormat('en-GB'),
+  or: new Intl.ListFormat('en-GB', {type: 'disjunction'}),
+};
+
+/** The form of a noun that goes with a count. */
+export function plural(count: number, one: string, many = `${one}s`): string {
+  return PLURAL_RULES.select(count) === 'one' ? one : many;
+}
+
 /** `1 death`, `3 deaths`. */
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${whole(count)} ${Math.round(count) === 1 ? one : many}`;
+export function counted(count: number, one: string, many?: string): string {
+  return `${whole(count)} ${plural(Math.round(count), one, many)}`;
 }
 
 /** `a`, `a and b`, `a, b and c`. */
-export function listed(parts: readonly string[], joiner = 'and'): string {
-  return parts.length < 2
-    ? parts.join('')
-    : `${parts.slice(0, -1).join(', ')} ${joiner} ${parts.at(-1)}`;
+export function listed(
+  parts: readonly string[],
+  joiner: keyof typeof LISTS = 'and',
+): string {
+  return LISTS[joiner].format(parts);
 }
 
 export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function uncapitalised(text: string): string {
+  return text.charAt(0).toLowerCase() + text.slice(1);
 }
 
 const ORDINALS = [
@@ -54,6 +70,14 @@ const ORDINALS = [
 
 export function ordinal(place: number): string {
   return ORDINALS[place - 1] ?? `number ${place}`;
+}
+
+/** A lead in gold or XP, to the nearest hundred: `1,200 behind`, or `level`. */
+export function lead(amount: number): string {
+  const rounded = Math.round(Math.abs(amount) / 100) * 100;
+  return rounded === 0
+    ? 'level'
+    : `${whole(rounded)} ${amount > 0 ? 'ahead' : 'behind'}`;
 }
 
 /** Kills for and against: `1-4`. */

@@ -5,14 +5,16 @@ import {
   type PeerGroup,
   type Viewpoint,
 } from '@gma/analysis';
+import {listed} from './format';
 
 /** The name of the hero that a player played. */
 export function heroAt({heroIds}: Viewpoint, player: number): string {
   return heroName(at(heroIds, player));
 }
 
-export function heroesAt(you: Viewpoint, players: readonly number[]): string[] {
-  return players.map(player => heroAt(you, player));
+/** `Axe, Lina and Lion`. */
+export function heroList(you: Viewpoint, players: readonly number[]): string {
+  return listed(players.map(player => heroAt(you, player)));
 }
 
 /** `an Archon Lion in a game like this`. */

@@ -1,6 +1,5 @@
 import {
   at,
-  clock,
   confirmedDeaths,
   HEROES,
   heroName,
@@ -15,6 +14,7 @@ import {
 } from '@gma/analysis';
 import type {ChatGame} from '@gma/chat';
 import type {Position, Side} from '@gma/contract';
+import {clock} from '@gma/wording';
 import {
   bigItem,
   finalItemsOf,

@@ -1,15 +1,13 @@
 import {
   at,
-  clock,
   itemName,
   maxBy,
   otherSide,
-  percent,
   sumBy,
   teamOf,
-  whole,
   type MatchPlayer,
 } from '@gma/analysis';
+import {clock, percent, whole} from '@gma/wording';
 import {
   bigItem,
   finalItemsOf,

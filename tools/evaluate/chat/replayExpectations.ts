@@ -1,15 +1,5 @@
-import {
-  at,
-  chance,
-  clock,
-  levelAtXp,
-  maxBy,
-  otherSide,
-  sumBy,
-  teamOf,
-  times,
-  whole,
-} from '@gma/analysis';
+import {at, levelAtXp, maxBy, otherSide, sumBy, teamOf} from '@gma/analysis';
+import {chance, clock, times, whole} from '@gma/wording';
 import {heroIn, type Cast, type Facts, type Logs} from './cast';
 
 type Replayed = Cast & Logs;

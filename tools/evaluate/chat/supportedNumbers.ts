@@ -1,5 +1,5 @@
-import {clock, reviewOf, sumBy, teamOf} from '@gma/analysis';
-import {sayReview} from '@gma/wording';
+import {reviewOf, sumBy, teamOf} from '@gma/analysis';
+import {clock, sayReview} from '@gma/wording';
 import type {Cast} from './cast';
 
 /** Smaller counts occur somewhere in every match, so only the expected facts can check them. */

@@ -1,5 +1,6 @@
-import {clamp, clock} from '@gma/analysis';
+import {clamp} from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
+import {clock} from '@gma/wording';
 import {colours} from './style';
 
 const EIGHTHS = ' ▁▂▃▄▅▆▇█';

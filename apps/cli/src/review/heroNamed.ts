@@ -1,4 +1,5 @@
-import {at, HERO_UNIT_PREFIX, HEROES, listed, type Hero} from '@gma/analysis';
+import {at, HERO_UNIT_PREFIX, HEROES, type Hero} from '@gma/analysis';
+import {listed} from '@gma/wording';
 
 const SHORTEST_PREFIX = 3;
 

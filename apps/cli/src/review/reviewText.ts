@@ -1,5 +1,5 @@
-import {chance, clock} from '@gma/analysis';
 import type {Mistake, ReviewContent} from '@gma/contract';
+import {chance, clock} from '@gma/wording';
 import {chanceChart} from './chanceChart';
 import {colours, paragraph, WIDTH} from './style';
 

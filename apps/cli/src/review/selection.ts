@@ -1,11 +1,6 @@
 import {parsePlayerId} from '@gma/contract';
-import {
-  heroName,
-  listed,
-  SLOTS,
-  type Match,
-  type MatchPlayer,
-} from '@gma/analysis';
+import {heroName, SLOTS, type Match, type MatchPlayer} from '@gma/analysis';
+import {listed} from '@gma/wording';
 import {heroNamed} from './heroNamed';
 
 export interface PlayerOptions {

@@ -40,14 +40,14 @@ export interface ItemsBought {
   purchases: {item: string; timesSec: number[]}[];
 }
 
-export interface EnemyThreat {
+export interface LineUpThreat {
   threat: ThreatName;
   enemyHeroIds: number[];
   /** Set where an item made those heroes the threat. */
   enemyItem: string | null;
 }
 
-export interface MissingAnswer extends HeroRole, EnemyThreat {
+export interface MissingAnswer extends HeroRole, LineUpThreat {
   kind: 'missingAnswer';
   /** Best first. None was owned. */
   items: string[];
@@ -56,7 +56,7 @@ export interface MissingAnswer extends HeroRole, EnemyThreat {
   deaths: number;
 }
 
-export interface Answered extends EnemyThreat {
+export interface Answered extends LineUpThreat {
   kind: 'answered';
   item: string;
 }

@@ -1,6 +1,6 @@
 export {answersTo} from './answerChecks';
 export {buildChecksOf} from './buildChecks';
-export type {BuildFinding, BuildStudy} from './findings';
+export type * from './findings';
 export {heroTablesSource, shownBuildsOf} from './heroInfo';
 export {
   heroBuildsOf,
@@ -11,7 +11,7 @@ export {
 } from './heroTables';
 export {itemName, ownsOrUpgraded} from './itemKinds';
 export {shownPurchases} from './purchases';
-export {sayBuild} from './sayBuild';
+
 export {maxedFirstCountsOf} from './skillOrder';
 export type {ThreatName} from './threats';
 export {itemDelayOf} from './timingChecks';
@@ -19,5 +19,5 @@ export {finalItemsOf, isMadeFrom} from './itemKinds';
 export {usualItemOf} from './itemTimings';
 export {bigPurchasesOf, keptPurchasesOf, purchaseLogOf} from './purchases';
 export {maxedFirst, skillNameOf} from './skillOrder';
-export {THREAT_WORDS} from './threats';
+
 export {timingChecks, usualBuildOf} from './timingChecks';

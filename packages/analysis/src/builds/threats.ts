@@ -10,16 +10,6 @@ export type ThreatName =
   | 'illusions'
   | 'passives';
 
-export const THREAT_WORDS: Record<ThreatName, string> = {
-  disables: 'disables',
-  magic: 'magic damage',
-  evasion: 'evasion',
-  healing: 'healing',
-  invisibility: 'invisibility',
-  illusions: 'illusions',
-  passives: 'strong passives',
-};
-
 export interface Threat {
   name: ThreatName;
   /** How much each hero, by ID, brings of it. A line-up needs answering from a total of 1. */

@@ -1,48 +1,35 @@
 import type {StudiedFight} from '../study/fights';
-import type {ReplayView, Role} from '../study/playerView';
+import type {ReplayView} from '../study/playerView';
 import type {TeamView} from '../study/replay';
 
 export interface Timed {
   timeSec: number;
 }
 
-/** One kind of mistake. Its sentences see only the evidence, so they can claim nothing else. */
-export interface DetectorSpec<Evidence extends Timed> {
-  kind: string;
-  title: string;
+/** One mistake. Its wording sees only the evidence, so it can claim nothing else. */
+export interface FindingOf<Kind extends string, Evidence> extends Timed {
+  kind: Kind;
+  /** Plain JSON: heroes are player indexes, and items are keys. */
+  evidence: Evidence;
+}
+
+export type Detector<Kind extends string = string, Evidence = unknown> = (
+  view: ReplayView,
+) => FindingOf<Kind, Evidence>[];
+
+export interface DetectorSpec<Kind extends string, Evidence> {
+  kind: Kind;
   find(view: ReplayView): Evidence[];
-  happened(evidence: Evidence): string;
-  /** What to do instead, best first: a review never gives the same line twice. */
-  advice(evidence: Evidence, role: Role): (string | false)[];
 }
 
-export interface Finding extends Timed {
-  kind: string;
-  title: string;
-  happened(): string;
-  advice(): (string | false)[];
-}
-
-export type Detector = (view: ReplayView) => Finding[];
-
-export function detector<Evidence extends Timed>(
-  spec: DetectorSpec<Evidence>,
-): Detector {
-  return view => {
-    const findings: Finding[] = [];
-    for (const evidence of spec.find(view)) {
-      if (evidence.timeSec < view.replay.judgedUntilSec) {
-        findings.push({
-          kind: spec.kind,
-          title: spec.title,
-          timeSec: evidence.timeSec,
-          happened: () => spec.happened(evidence),
-          advice: () => spec.advice(evidence, view),
-        });
-      }
-    }
-    return findings;
-  };
+export function detector<Kind extends string, Evidence extends Timed>({
+  kind,
+  find,
+}: DetectorSpec<Kind, Evidence>): Detector<Kind, Evidence> {
+  return view =>
+    find(view)
+      .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
+      .map(evidence => ({kind, timeSec: evidence.timeSec, evidence}));
 }
 
 export function fightAt(

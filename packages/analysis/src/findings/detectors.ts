@@ -20,10 +20,10 @@ import {deathOutnumbered} from './deaths/outnumbered';
 import {deathPickedOff} from './deaths/pickedOff';
 import {deathWithAegis} from './deaths/withAegis';
 import {deathWithoutBkb} from './deaths/withoutBkb';
-import type {Detector} from './detector';
+import type {ReplayView} from '../study/playerView';
 
-/** Most telling first: of two that describe one moment, the earlier one names it. */
-export const DETECTORS: readonly Detector[] = [
+/** The most specific first: when two find the same moment, the earlier one is kept. */
+export const DETECTORS = [
   deathAfterBuyback,
   deathWithAegis,
   deathWithoutBkb,
@@ -47,4 +47,24 @@ export const DETECTORS: readonly Detector[] = [
   idleAegis,
   freeRoshan,
   freeBuilding,
-];
+] as const;
+
+/** A union with one member for each detector, told apart by `kind`. */
+export type Finding = ReturnType<(typeof DETECTORS)[number]>[number];
+export type FindingKind = Finding['kind'];
+export type EvidenceByKind = {
+  [Each in Finding as Each['kind']]: Each['evidence'];
+};
+
+/** One finding for each second at which anything was found. */
+export function findingsOf(view: ReplayView): Finding[] {
+  const bySecond = new Map<number, Finding>();
+  for (const detect of DETECTORS) {
+    for (const finding of detect(view)) {
+      if (!bySecond.has(finding.timeSec)) {
+        bySecond.set(finding.timeSec, finding);
+      }
+    }
+  }
+  return [...bySecond.values()];
+}

@@ -1,1 +1,7 @@
-export {DETECTORS} from './detectors';
+export {
+  DETECTORS,
+  findingsOf,
+  type EvidenceByKind,
+  type Finding,
+  type FindingKind,
+} from './detectors';

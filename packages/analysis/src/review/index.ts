@@ -1,8 +1,14 @@
-export {abandonsInWords} from './caveats';
-export {fightNotesOf} from './fightNotes';
-export {laneInWords} from './laneNotes';
-export {mistakesOf} from './mistakes';
-export {peersInWords} from './peerWords';
-export {reviewOf, type ReviewFacts} from './reviewOf';
+export {leaversOf, type Caveat, type Leaver} from './caveats';
+export {fightFactsOf, fightsOf, type FightFacts} from './fights';
 export type * from './habitFacts';
-export {lead, teamLeadAt} from './story/account';
+export type * from './laning';
+export {mistakesOf, type MistakeFacts} from './mistakes';
+export {reviewOf, type ReviewFacts} from './reviewOf';
+export type * from './story';
+export type * from './strengths';
+export {
+  verdictOf,
+  type GameShape,
+  type Performance,
+  type Verdict,
+} from './verdict';

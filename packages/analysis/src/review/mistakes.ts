@@ -1,15 +1,16 @@
-import type {Mistake, Severity} from '@gma/contract';
-import {fightAt, type Finding} from '../findings/detector';
-import {DETECTORS} from '../findings/detectors';
-import {clock} from '../format';
+import type {Severity} from '@gma/contract';
+import {fightAt} from '../findings/detector';
+import {findingsOf, type Finding} from '../findings/detectors';
+
 import type {ReplayView} from '../study/playerView';
 import {pointsLost, priceOf, type Price} from '../study/price';
 import {PRICE_WINDOW_SEC} from '../winProbability';
 
-interface PricedFinding {
+export interface MistakeFacts extends Price {
   finding: Finding;
-  price: Price;
-  points: number;
+  /** Percentage points of win chance lost. */
+  wpDelta: number;
+  severity: Severity;
 }
 
 const MAX_MISTAKES = 5;
@@ -21,37 +22,30 @@ const SEVERITIES: [points: number, Severity][] = [
 ];
 
 /** The costliest moments by the drop in the team's chance; a fight or a half-minute appears once. */
-function costliestFindings(view: ReplayView): PricedFinding[] {
-  const candidates = new Map<number, PricedFinding>();
-  for (const detect of DETECTORS) {
-    for (const finding of detect(view)) {
-      if (!candidates.has(finding.timeSec)) {
-        const price = priceOf(view.replay, view.side, finding.timeSec);
-        candidates.set(finding.timeSec, {
-          finding,
-          price,
-          points: pointsLost(price),
-        });
-      }
-    }
-  }
-  const chosen: PricedFinding[] = [];
-  for (const candidate of [...candidates.values()].sort(
-    (a, b) => b.points - a.points,
-  )) {
-    const isNew = chosen.every(
-      ({finding}) =>
-        !isSameMoment(view, finding.timeSec, candidate.finding.timeSec),
-    );
+export function mistakesOf(view: ReplayView): MistakeFacts[] {
+  const costliestFirst = findingsOf(view)
+    .map(finding => priced(finding, view))
+    .filter(({wpDelta}) => wpDelta >= MIN_POINTS)
+    .sort((a, b) => b.wpDelta - a.wpDelta);
+  const chosen: MistakeFacts[] = [];
+  for (const mistake of costliestFirst) {
     if (
-      isNew &&
-      candidate.points >= MIN_POINTS &&
-      chosen.length < MAX_MISTAKES
+      chosen.length < MAX_MISTAKES &&
+      !chosen.some(({finding}) =>
+        isSameMoment(view, finding.timeSec, mistake.finding.timeSec),
+      )
     ) {
-      chosen.push(candidate);
+      chosen.push(mistake);
     }
   }
   return chosen;
+}
+
+function priced(finding: Finding, {replay, side}: ReplayView): MistakeFacts {
+  const price = priceOf(replay, side, finding.timeSec);
+  const wpDelta = pointsLost(price);
+  const severity = SEVERITIES.find(([from]) => wpDelta >= from)?.[1] ?? 'minor';
+  return {finding, wpDelta, severity, ...price};
 }
 
 export function isSameMoment(
@@ -64,32 +58,4 @@ export function isSameMoment(
     Math.abs(aSec - bSec) <= PRICE_WINDOW_SEC ||
     (fight !== undefined && fight === fightAt(view, bSec))
   );
-}
-
-export function mistakesOf(view: ReplayView): Mistake[] {
-  const given = new Set<string | false>([false]);
-  const findings = costliestFindings(view);
-  return findings.map(({finding, price, points}, index) => {
-    const happened = finding.happened();
-    const twin = findings
-      .slice(0, index)
-      .findLast(other => other.finding.kind === finding.kind)?.finding;
-    const advice =
-      finding.advice().find(line => !given.has(line)) ||
-      `The fix is the same as at ${clock(twin?.timeSec ?? 0)}.`;
-    given.add(advice);
-    return {
-      rank: index + 1,
-      timeSec: finding.timeSec,
-      kind: finding.kind,
-      title: finding.title,
-      severity: SEVERITIES.find(([from]) => points >= from)?.[1] ?? 'minor',
-      happened,
-      advice,
-      text: `${happened} ${advice}`,
-      wpDelta: points,
-      wpBefore: price.wpBefore,
-      wpAfter: price.wpAfter,
-    };
-  });
 }

@@ -1,32 +1,42 @@
-import type {ReviewContent, Strength} from '@gma/contract';
-import {clock} from '../format';
+import type {Depth, Result} from '@gma/contract';
+import {buildChecksOf, type BuildFinding} from '../builds';
 import {resultOf} from '../match/sides';
 import {at} from '../numbers';
-import {heroOf} from '../study/playerView';
+import type {Curve} from '../study/curve';
 import type {GameSummary, MatchStudy} from '../study/studyMatch';
-import {buildNotesOf} from './buildNotes';
-import {caveatsOf} from './caveats';
-import {fightNotesOf} from './fightNotes';
-import {criticisedKinds, habitFactsOf, type HabitFacts} from './habitFacts';
 import {viewpointOf, type Viewpoint} from '../study/viewpoint';
-import {laneNotesOf} from './laneNotes';
-import {mistakesOf} from './mistakes';
-import {storyOf} from './story';
-import {strengthsOf} from './strengths';
-import {verdictOf} from './verdict';
+import {caveatsOf, leaversOf, type Caveat, type Leaver} from './caveats';
+import {fightsOf, type FightFacts} from './fights';
+import {criticisedKinds, habitFactsOf, type HabitFacts} from './habitFacts';
+import {laningOf, type LaningFacts} from './laning';
+import {mistakesOf, type MistakeFacts} from './mistakes';
+import {storyOf, type Story} from './story';
+import {strengthsOf, type StrengthFacts} from './strengths';
+import {verdictOf, type Verdict} from './verdict';
 
-type NoteField =
-  'buildChecks' | 'buildNotes' | 'lane' | 'laneNotes' | 'fights' | 'fightNotes';
-
-/** All that a review says, as plain JSON. */
+/** All that a review says of one player's game, as plain JSON with no words in it. */
 export interface ReviewFacts {
+  matchId: number;
+  slot: number;
   you: Viewpoint;
+  imp: number;
+  /** Null for a game that was not scored. */
+  result: Result | null;
+  durationSec: number;
+  depth: Depth;
+  verdict: Verdict;
+  caveats: Caveat[];
+  leavers: Leaver[];
+  winProbability: Curve;
+  /** Costliest first. */
+  mistakes: MistakeFacts[];
+  strengths: StrengthFacts[];
+  story: Story;
   habits: HabitFacts;
-  head: Omit<
-    ReviewContent,
-    NoteField | 'leaks' | 'habitKind' | 'habitPlan' | 'habit'
-  >;
-  notes: Pick<ReviewContent, NoteField>;
+  build: BuildFinding[];
+  /** Null without a replay, as `fights` is. */
+  laning: LaningFacts | null;
+  fights: FightFacts[] | null;
 }
 
 /** `earlierGames` are the player's last few before this one, newest first. */
@@ -39,44 +49,26 @@ export function reviewOf(
   const {match, line} = view;
   // With no experience at all, the player never left the fountain.
   const mistakes = view.replay && line.xpm > 0 ? mistakesOf(view) : [];
+  const mistakeTimes = mistakes.map(({finding}) => finding.timeSec);
   const habits = habitFactsOf(view, at(study.habits, player), earlierGames);
-  const strengths = strengthsOf(
-    view,
-    mistakes.map(mistake => mistake.timeSec),
-    criticisedKinds(habits),
-  );
   return {
+    matchId: match.id,
+    slot: line.slot,
     you: viewpointOf(view),
+    imp: at(study.imps, player),
+    result: resultOf(match, player),
+    durationSec: match.durationSec,
+    depth: view.replay ? 'full' : 'scoreboard',
+    verdict: verdictOf(view),
+    caveats: caveatsOf(view),
+    leavers: leaversOf(view),
+    winProbability: study.curveOf(view.side),
+    mistakes,
+    strengths: strengthsOf(view, mistakeTimes, criticisedKinds(habits)),
+    story: storyOf(view, mistakeTimes),
     habits,
-    head: {
-      matchId: match.id,
-      slot: line.slot,
-      heroId: line.heroId,
-      heroName: heroOf(view, player),
-      position: view.position,
-      imp: at(study.imps, player),
-      result: resultOf(match, player),
-      durationSec: match.durationSec,
-      depth: view.replay ? 'full' : 'scoreboard',
-      verdict: verdictOf(view),
-      caveats: caveatsOf(view),
-      winProbability: study.curveOf(view.side),
-      mistakes,
-      strengths,
-      positives: strengths.map(standalone),
-      ...storyOf(view, mistakes),
-    },
-    notes: {
-      ...buildNotesOf(view),
-      ...laneNotesOf(view),
-      ...fightNotesOf(view),
-    },
+    build: buildChecksOf(study, player),
+    laning: view.replay && laningOf(view),
+    fights: view.replay && fightsOf(view),
   };
-}
-
-/** Outside its card, a strength has to carry its own heading and time. */
-function standalone({title, text, moment}: Strength): string {
-  return moment
-    ? `${title} at ${clock(moment.timeSec)} (+${Math.round(moment.wpGain)} points). ${text}`
-    : `${title}. ${text}`;
 }

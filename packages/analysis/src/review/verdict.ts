@@ -1,4 +1,4 @@
-import {chance, clock} from '../format';
+import type {Result} from '@gma/contract';
 import {hasAbandon, resultOf} from '../match/sides';
 import {at} from '../numbers';
 import {curveOf, type Curve} from '../study/curve';
@@ -11,65 +11,96 @@ const DECIDED = 0.9;
 const BEHIND = 0.38;
 const EARLY_SEC = 1320;
 
-const PERFORMANCES: [fromImp: number, words: string][] = [
-  [30, 'far above'],
+/** The player's IMP, in five bands around their peers'. */
+export type Performance =
+  'far_above' | 'above' | 'level' | 'below' | 'far_below';
+
+const PERFORMANCES: [fromImp: number, Performance][] = [
+  [30, 'far_above'],
   [10, 'above'],
-  [-9, 'level with'],
+  [-9, 'level'],
   [-29, 'below'],
-  [-Infinity, 'well below'],
 ];
 
-/** The shape of the game and how the player did, in one line. */
-export function verdictOf(view: PlayerView): string {
+/** How the win chance ran over the whole game. */
+export type GameShape =
+  | {kind: 'comeback'; lowest: number}
+  | {kind: 'thrown'; highest: number}
+  | {kind: 'one_sided'; settledSec: number}
+  | {kind: 'close'}
+  | {kind: 'steady_win'}
+  | {kind: 'always_behind'}
+  | {kind: 'fell_behind'; lastEvenSec: number};
+
+export type Verdict = {result: Result | null} & (
+  | {kind: 'abandoned'}
+  | {kind: 'too_little_play'}
+  | {
+      kind: 'judged';
+      /** Null without a replay or a result. */
+      shape: GameShape | null;
+      performance: Performance;
+    }
+);
+
+export function verdictOf(view: PlayerView): Verdict {
   const {match, facts, player} = view;
   const result = resultOf(match, player);
-  const name = result ?? 'game with no result';
   if (hasAbandon(match)) {
-    return `A ${name}, marked by an abandon.`;
+    return {kind: 'abandoned', result};
   }
   if (!hasPlayed(view)) {
-    return `A ${name}, with too little play to judge.`;
+    return {kind: 'too_little_play', result};
   }
   const imp = at(facts.imps, player);
-  const performance = PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1];
-  return `${result !== null && view.replay ? shapeOf(view) : `A ${name}`}. Your numbers were ${performance} your peers'.`;
+  return {
+    kind: 'judged',
+    result,
+    shape: result !== null && view.replay ? shapeOf(view) : null,
+    performance:
+      PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1] ?? 'far_below',
+  };
 }
 
-const shapeOf = perTeam(team => {
+const shapeOf = perTeam((team): GameShape => {
   const curve = curveOf(team);
   const won = team.match.winner === team.side;
-  const winners = ({p}: Curve[number]): number => (won ? p : 1 - p);
+  const winnersChance = ({p}: Curve[number]): number => (won ? p : 1 - p);
   const lowest = curve.reduce(
     (low, point) =>
-      point.timeSec < LANING_ENDS_SEC ? low : Math.min(low, winners(point)),
+      point.timeSec < LANING_ENDS_SEC
+        ? low
+        : Math.min(low, winnersChance(point)),
     1,
   );
   if (lowest <= 1 - FAR_AHEAD) {
     return won
-      ? `A comeback from ${chance(lowest)}`
-      : `A loss after being ${chance(1 - lowest)} to win`;
+      ? {kind: 'comeback', lowest}
+      : {kind: 'thrown', highest: 1 - lowest};
   }
   const lastOpenSec =
-    curve.findLast(point => winners(point) < DECIDED)?.timeSec ?? 0;
+    curve.findLast(point => winnersChance(point) < DECIDED)?.timeSec ?? 0;
   const settledSec = (Math.floor(lastOpenSec / 60) + 1) * 60;
   if (
     lowest >= BEHIND &&
     lastOpenSec <= EARLY_SEC &&
     settledSec < (curve.at(-1)?.timeSec ?? 0)
   ) {
-    return `A one-sided ${won ? 'win' : 'loss'}, settled by ${clock(settledSec)}`;
+    return {kind: 'one_sided', settledSec};
   }
   if (
-    curve.some(point => point.timeSec >= EARLY_SEC && winners(point) < 0.5) ||
+    curve.some(
+      point => point.timeSec >= EARLY_SEC && winnersChance(point) < 0.5,
+    ) ||
     lowest < BEHIND
   ) {
-    return won ? 'A hard-fought win' : 'A loss that could have gone either way';
+    return {kind: 'close'};
   }
   if (won) {
-    return 'A steady win';
+    return {kind: 'steady_win'};
   }
   const lastEvenSec = curve.findLast(({p}) => p >= 0.5)?.timeSec ?? 0;
   return lastEvenSec < LANING_ENDS_SEC
-    ? 'A loss played from behind'
-    : `A loss that was still even at ${clock(lastEvenSec)}`;
+    ? {kind: 'always_behind'}
+    : {kind: 'fell_behind', lastEvenSec};
 });

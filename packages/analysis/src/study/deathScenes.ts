@@ -1,5 +1,4 @@
 import type {Side} from '@gma/contract';
-import {heroName} from '../game/heroes';
 import type {ConfirmedDeath} from '../match/confirmedDeaths';
 import {totalAt} from '../match/samples';
 import {otherSide, sideOf, teamOf} from '../match/sides';
@@ -10,40 +9,46 @@ import {isInBase, takenBetween, type Objective} from './objectives';
 import {chanceFor} from './price';
 import type {Replay} from './replay';
 
-/** One of the player's deaths, with all that happened around it. */
-export interface DeathScene {
+/** What can be told of one of the player's deaths. Plain JSON; heroes are player indexes. */
+export interface DeathFacts {
   timeSec: number;
-  /** A hero's name; null when no enemy hero had the last hit. */
-  killer: string | null;
+  /** Null when no enemy hero had the last hit. */
+  killer: number | null;
   /** From the respawn table unless `boughtBack`, so approximate. */
   deadSec: number;
   boughtBack: boolean;
-  /** The player's previous death. */
-  previous: ConfirmedDeath | null;
   fight: FightScene | null;
-  /** A fight that this death was not part of, but came within 30 s of. */
-  nearFight: StudiedFight | null;
-  /** The enemy took a building in the base within 30 s either side. */
-  underSiege: boolean;
   /** Heroes who died within 30 s either side. */
-  alliesLost: string[];
-  enemiesLost: string[];
+  alliesLost: number[];
+  enemiesLost: number[];
   /** One of those teammates died before the player did. */
   followedAlly: boolean;
   /** What the team took within 30 s either side. */
   gained: Objective[];
   /** What the enemy took before the player was back. */
   conceded: Objective[];
-  /** The fight or trade that it was part of went the team's way, so it is no mistake. */
-  paidOff: boolean;
   /** Before the death, or before the fight that it was part of. */
   chanceBefore: number;
   /** Had earned the most gold on the team. */
   wasTopEarner: boolean;
 }
 
+/** A death, with all that a detector needs to judge it. */
+export interface DeathScene extends DeathFacts {
+  /** The player's previous death. */
+  previous: ConfirmedDeath | null;
+  /** The fight that `fight` sums up. */
+  wholeFight: StudiedFight | null;
+  /** A fight that this death was not part of, but came within 30 s of. */
+  nearFight: StudiedFight | null;
+  /** The enemy took a building in the base within 30 s either side. */
+  underSiege: boolean;
+  /** The fight or trade that it was part of went the team's way, so it is no mistake. */
+  paidOff: boolean;
+}
+
+/** The fight that a death was part of, from the victim's side. */
 export interface FightScene {
-  source: StudiedFight;
   kills: number;
   losses: number;
   /** Deaths in this fight before the player's. */
@@ -65,12 +70,6 @@ export function deathScenesOf(
   player: number,
 ): DeathScene[] {
   const side = sideOf(player);
-  const nameOf = (other: number): string =>
-    heroName(at(match.players, other).heroId);
-  const namesOf = (deaths: ConfirmedDeath[]): string[] =>
-    deaths
-      .map(death => nameOf(death.player))
-      .filter((name, index, names) => names.indexOf(name) === index);
   const own = at(replay.deathsOf, player);
   const {players, sampleTimes} = replay.timeline;
   return own
@@ -101,15 +100,16 @@ export function deathScenesOf(
       const gained = takenNearBy(side);
       return {
         timeSec,
-        killer: death.killer === null ? null : nameOf(death.killer),
+        killer: death.killer,
         deadSec: death.backAtSec - timeSec,
         boughtBack: death.boughtBack,
         previous: own[index - 1] ?? null,
         fight: fight ? fightScene(fight, death) : null,
+        wholeFight: fight ?? null,
         nearFight: fight ? null : fightNear(replay, timeSec),
         underSiege: takenNearBy(otherSide(side)).some(isInBase),
-        alliesLost: namesOf(allies),
-        enemiesLost: namesOf(enemies),
+        alliesLost: victimsOf(allies),
+        enemiesLost: victimsOf(enemies),
         followedAlly: allies.some(ally => ally.timeSec < timeSec),
         gained,
         conceded: takenBetween(
@@ -134,6 +134,33 @@ export function deathScenesOf(
     });
 }
 
+export function deathFactsOf(scene: DeathScene): DeathFacts {
+  const {timeSec, killer, deadSec, boughtBack, fight, alliesLost, enemiesLost} =
+    scene;
+  const {followedAlly, gained, conceded, chanceBefore, wasTopEarner} = scene;
+  return {
+    timeSec,
+    killer,
+    deadSec,
+    boughtBack,
+    fight,
+    alliesLost,
+    enemiesLost,
+    followedAlly,
+    gained,
+    conceded,
+    chanceBefore,
+    wasTopEarner,
+  };
+}
+
+/** Each player once, in the order that they first died. */
+export function victimsOf(deaths: readonly ConfirmedDeath[]): number[] {
+  return deaths
+    .map(death => death.player)
+    .filter((player, index, all) => all.indexOf(player) === index);
+}
+
 /** No enemy died and the team took nothing within 30 s either side. */
 export function isUntraded(scene: DeathScene): boolean {
   return scene.enemiesLost.length === 0 && scene.gained.length === 0;
@@ -144,7 +171,7 @@ export function wasForTheBase({underSiege, conceded}: DeathScene): boolean {
   return underSiege || conceded.some(isInBase);
 }
 
-/** They are gone for good, so they are worth one life whatever the next 30 s show. */
+/** Barracks never come back, so they are worth one life whatever the next 30 s show. */
 function isBarracks({kind}: Objective): boolean {
   return kind === 'barracks';
 }
@@ -185,7 +212,6 @@ function fightScene(fight: StudiedFight, death: ConfirmedDeath): FightScene {
   const allies = earlier.filter(other => sideOf(other.player) === side);
   const lastAlly = allies.at(-1);
   return {
-    source: fight,
     ...scoreFor(fight, side),
     alliesDeadBefore: allies.length,
     enemiesDeadBefore: earlier.length - allies.length,

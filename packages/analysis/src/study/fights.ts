@@ -33,9 +33,9 @@ export interface StudiedFight {
 /** The parser's rule: three deaths close together, padded by 15 s. */
 const MIN_DEATHS = 3;
 const PADDING_SEC = 15;
-/** Its 15 s between deaths misses slow fights, whose deaths would then pass for pick-offs. */
+/** The parser allows 15 s between deaths. That misses slow fights, whose deaths would then look like pick-offs. */
 const GAP_SEC = 25;
-/** Deaths, gold and objectives are added up in deaths, and neither of the last two outweighs a wipe. */
+/** A fight's margin is counted in kills. Gold and objectives add to it, capped so that neither outweighs a wipe. */
 const GOLD_PER_DEATH = 1200;
 const MAX_GOLD_WEIGHT = 1.5;
 const MAX_OBJECTIVE_WEIGHT = 2;
@@ -52,25 +52,27 @@ interface Sources {
   chance: WinProbability;
 }
 
-type Stretch = Pick<StudiedFight, 'startSec' | 'endSec' | 'deaths' | 'parts'>;
+type FightSpan = Pick<StudiedFight, 'startSec' | 'endSec' | 'deaths' | 'parts'>;
 
 export function studyFights(sources: Sources): StudiedFight[] {
   const {match, timeline} = sources;
   let unclaimed = sources.deaths;
-  const parsed = timeline.fights.map(({startSec, endSec, players}): Stretch => {
-    const inside = (death: ConfirmedDeath): boolean =>
-      death.timeSec >= startSec && death.timeSec <= endSec;
-    const deaths = unclaimed.filter(inside);
-    unclaimed = unclaimed.filter(death => !inside(death));
-    return {startSec, endSec, deaths, parts: players};
-  });
+  const parsed = timeline.fights.map(
+    ({startSec, endSec, players}): FightSpan => {
+      const inside = (death: ConfirmedDeath): boolean =>
+        death.timeSec >= startSec && death.timeSec <= endSec;
+      const deaths = unclaimed.filter(inside);
+      unclaimed = unclaimed.filter(death => !inside(death));
+      return {startSec, endSec, deaths, parts: players};
+    },
+  );
   // Revivals can make a "fight" of a single real death.
   const real = parsed.filter(
     fight => !timeline.hasLogs || fight.deaths.length >= MIN_DEATHS - 1,
   );
   return [...real, ...omittedFights(unclaimed, match.durationSec)]
     .sort((a, b) => a.startSec - b.startSec)
-    .map(stretch => judged(stretch, sources));
+    .map(span => studyFight(span, sources));
 }
 
 export function tookPart({deaths, damage, healing}: FightPart): boolean {
@@ -97,18 +99,20 @@ export function swingFor(fight: StudiedFight, side: Side): number {
   return side === 'radiant' ? after - before : before - after;
 }
 
+export interface KillScore {
+  kills: number;
+  losses: number;
+}
+
 /** Kills for and against, from one side's point of view. */
-export function scoreFor(
-  fight: StudiedFight,
-  side: Side,
-): {kills: number; losses: number} {
+export function scoreFor(fight: StudiedFight, side: Side): KillScore {
   return {kills: fight.losses[otherSide(side)], losses: fight.losses[side]};
 }
 
 function omittedFights(
   deaths: ConfirmedDeath[],
   durationSec: number,
-): Stretch[] {
+): FightSpan[] {
   const chains: ConfirmedDeath[][] = [];
   deaths.forEach((death, index) => {
     if (death.timeSec - (deaths[index - 1]?.timeSec ?? -Infinity) >= GAP_SEC) {
@@ -129,8 +133,8 @@ function omittedFights(
     }));
 }
 
-function judged(
-  {startSec, endSec, deaths, parts}: Stretch,
+function studyFight(
+  {startSec, endSec, deaths, parts}: FightSpan,
   {match, timeline, objectives, chance}: Sources,
 ): StudiedFight {
   const total = (side: Side, field: 'deaths' | 'goldDelta'): number =>

@@ -1,16 +1,17 @@
 import type {Side} from '@gma/contract';
-import {counted, listed} from '../format';
+
 import {byTime} from '../match/samples';
 import {otherSide} from '../match/sides';
-import type {BuildingFall, Timeline} from '../match/types';
+import type {BuildingFall, Lane, Timeline} from '../match/types';
 
 /** Anything on the map that a team took. */
 export interface Objective {
   timeSec: number;
   takenBy: Side;
   kind: 'tower' | 'barracks' | 'ancient' | 'roshan' | 'tormentor';
-  /** Such as `top tier 2 tower`. */
-  name: string;
+  lane: Lane | null;
+  /** Which of a lane's two barracks. */
+  barracks: 'melee' | 'ranged' | null;
   tier: number | null;
   lastHitBy: number | null;
 }
@@ -18,21 +19,21 @@ export interface Objective {
 export function objectivesOf(timeline: Timeline): Objective[] {
   const neutral = (
     kind: Objective['kind'],
-    name: string,
     kills: Timeline['roshanKills'],
   ): Objective[] =>
     kills.map(({timeSec, side}) => ({
       timeSec,
       takenBy: side,
       kind,
-      name,
+      lane: null,
+      barracks: null,
       tier: null,
       lastHitBy: null,
     }));
   return [
     ...timeline.buildings.map(takenBuilding),
-    ...neutral('roshan', 'Roshan', timeline.roshanKills),
-    ...neutral('tormentor', 'the Tormentor', timeline.tormentorKills),
+    ...neutral('roshan', timeline.roshanKills),
+    ...neutral('tormentor', timeline.tormentorKills),
   ].sort(byTime);
 }
 
@@ -44,24 +45,20 @@ function takenBuilding({
   lane,
   killer,
 }: BuildingFall): Objective {
-  const where = lane === null ? '' : `${lane === 'middle' ? 'mid' : lane} `;
-  const common = {timeSec, takenBy: otherSide(owner), tier, lastHitBy: killer};
-  switch (kind) {
-    case 'tower':
-      return {
-        ...common,
-        kind,
-        name: `${where ? 'the' : 'a'} ${where}${tier ? `tier ${tier} ` : ''}tower`,
-      };
-    case 'ancient':
-      return {...common, kind, name: 'the Ancient'};
-    default:
-      return {
-        ...common,
-        kind: 'barracks',
-        name: `the ${where}${kind === 'meleeBarracks' ? 'melee' : 'ranged'} barracks`,
-      };
-  }
+  const isBarracks = kind === 'meleeBarracks' || kind === 'rangedBarracks';
+  return {
+    timeSec,
+    takenBy: otherSide(owner),
+    kind: isBarracks ? 'barracks' : kind,
+    lane,
+    barracks: isBarracks
+      ? kind === 'meleeBarracks'
+        ? 'melee'
+        : 'ranged'
+      : null,
+    tier,
+    lastHitBy: killer,
+  };
 }
 
 /** Both ends of the stretch are included. */
@@ -79,24 +76,4 @@ export function takenBetween(
 
 export function isInBase({kind, tier}: Objective): boolean {
   return kind === 'barracks' || kind === 'ancient' || (tier ?? 0) >= 3;
-}
-
-const PLURALS: [Objective['kind'], (count: number) => string][] = [
-  ['roshan', count => `Roshan ${count === 2 ? 'twice' : `${count} times`}`],
-  ['tormentor', count => counted(count, 'Tormentor')],
-  ['tower', count => counted(count, 'tower')],
-  ['barracks', count => `${count} barracks`],
-  ['ancient', () => 'the Ancient'],
-];
-
-/** `Roshan and the top tier 2 tower`, or `3 towers and 2 barracks`. */
-export function named(objectives: readonly Objective[]): string {
-  return listed(
-    PLURALS.flatMap(([kind, plural]) => {
-      const taken = objectives.filter(objective => objective.kind === kind);
-      return taken.length > 1
-        ? plural(taken.length)
-        : taken.map(objective => objective.name);
-    }),
-  );
 }

@@ -1,5 +1,4 @@
 import type {Position, Side} from '@gma/contract';
-import {heroName} from '../game/heroes';
 import {isSupport} from '../game/roles';
 import {isWalkover, sideOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
@@ -45,7 +44,7 @@ export interface ReplayView extends CommonView {
   scenes: DeathScene[];
 }
 
-/** The match as one player lived it: all that a detector may read. */
+/** The match from one player's side: all that a detector may read. */
 export type PlayerView = ScoreboardView | ReplayView;
 
 const MIN_JUDGED_GAME_SEC = 600;
@@ -86,8 +85,4 @@ export function hasPlayed({match, line}: PlayerView): boolean {
 /** Deaths on the scoreboard that the logs give no time for. */
 export function untimedDeaths({line, replay, player}: ReplayView): number {
   return line.deaths - at(replay.deathsOf, player).length;
-}
-
-export function heroOf({match}: {match: Match}, player: number): string {
-  return heroName(at(match.players, player).heroId);
 }

@@ -1,11 +1,12 @@
 import type {Side} from '@gma/contract';
 import {confirmedDeaths, type ConfirmedDeath} from '../match/confirmedDeaths';
-import {teamOf} from '../match/sides';
+import {otherSide, teamOf} from '../match/sides';
 import type {Match, Timeline} from '../match/types';
 import {at, sumBy} from '../numbers';
 import {winProbabilityOf, type WinProbability} from '../winProbability';
 import {studyFights, type StudiedFight} from './fights';
 import {objectivesOf, type Objective} from './objectives';
+import {totalAt} from '../match/samples';
 
 /** What a parsed replay shows, worked out once for all ten players. */
 export interface Replay {
@@ -19,10 +20,10 @@ export interface Replay {
   /** Nothing from here on is judged: somebody has abandoned, or the samples have run out. */
   judgedUntilSec: number;
   /** What `perTeam` has worked out so far. */
-  known: Record<Side, Map<unknown, unknown>>;
+  cache: Record<Side, Map<unknown, unknown>>;
 }
 
-/** The match as one team lived it. */
+/** The match from one team's side. */
 export interface TeamView {
   match: Match;
   replay: Replay;
@@ -54,20 +55,20 @@ export function studyReplay(match: Match, timeline: Timeline): Replay {
       ...abandons,
       (timeline.sampleTimes.at(-1) ?? 0) + STALE_SAMPLE_SEC,
     ),
-    known: {radiant: new Map(), dire: new Map()},
+    cache: {radiant: new Map(), dire: new Map()},
   };
 }
 
 /** For work that is the same for a team's five players: it is done once, on first use. */
-export function perTeam<T extends object | string>(
+export function perTeam<T extends object>(
   work: (team: TeamView) => T,
 ): (team: TeamView) => T {
   return ({match, replay, side}) => {
-    const known = replay.known[side];
-    let result = known.get(work) as T | undefined;
+    const cache = replay.cache[side];
+    let result = cache.get(work) as T | undefined;
     if (result === undefined) {
       result = work({match, replay, side});
-      known.set(work, result);
+      cache.set(work, result);
     }
     return result;
   };
@@ -87,4 +88,15 @@ export function aliveAt(replay: Replay, side: Side, timeSec: number): number {
   return sumBy(teamOf(side), player =>
     isDeadAt(replay, player, timeSec) ? 0 : 1,
   );
+}
+
+/** How far the team was ahead in gold earned, or in XP. */
+export function teamLeadAt(
+  {replay: {timeline}, side}: TeamView,
+  timeSec: number,
+  total: 'gold' | 'xp' = 'gold',
+): number {
+  const earned = (player: number): number =>
+    totalAt(at(timeline.players, player)[total], timeline.sampleTimes, timeSec);
+  return sumBy(teamOf(side), earned) - sumBy(teamOf(otherSide(side)), earned);
 }

@@ -23,8 +23,8 @@ export interface Subject {
 
 export interface Question {
   subject: Subject;
-  /** A hero named who was not in the game. */
-  absentHero: string | null;
+  /** A hero named who was not in the game: as typed, where the name fits several. */
+  absentHero: {heroId: number} | {typed: string} | null;
   /** The heroes that one name could mean. */
   unclearHeroes: string[];
   /** It has words that we do not know, and nothing ties it to the game. */
@@ -64,7 +64,7 @@ export function readQuestion(typed: string, view: PlayerView): Question {
   const players = new Set(roles.players);
   const items = new Set<string>();
   const wording: string[] = [];
-  let absentHero: string | null = null;
+  let absentHero: Question['absentHero'] = null;
   let unclearHeroes: string[] = [];
   let namesThing = players.size > 0;
 
@@ -105,8 +105,7 @@ export function readQuestion(typed: string, view: PlayerView): Question {
         !PLAIN_WORDS.test(text) &&
         (meaning.heroIds[0] || text.length > 2)
       ) {
-        absentHero =
-          others.length > 0 ? `No hero called "${text}"` : heroName(heroId);
+        absentHero = others.length > 0 ? {typed: text} : {heroId};
       }
     }
   }

@@ -8,13 +8,12 @@ import {
   maxedFirst,
   ownsOrUpgraded,
   purchaseLogOf,
-  sayBuild,
   shownPurchases,
   skillNameOf,
   teamOf,
   usualBuildOf,
 } from '@gma/analysis';
-import {clock, listed, percent, sentences} from '@gma/wording';
+import {clock, listed, percent, sayBuild, sentences} from '@gma/wording';
 import {
   decline,
   entryAt,

@@ -1,16 +1,15 @@
 import {
   answersTo,
   at,
-  heroOf,
   itemName,
   ownsOrUpgraded,
   roleName,
   sideOf,
-  THREAT_WORDS,
 } from '@gma/analysis';
-import {atTimes, listed, sentences, times} from '@gma/wording';
+import {atTimes, listed, sentences, THREAT_WORDS, times} from '@gma/wording';
 import type {Asking, Topic} from '../topic';
 import {everOwned, timesBought} from './purchases';
+import {heroOf} from '../heroOf';
 
 export function answersAgainst(
   {me, study: {match}}: Asking,

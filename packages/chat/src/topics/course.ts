@@ -1,12 +1,20 @@
 import {
   killsOf,
-  lead,
   maxBy,
   otherSide,
   teamLeadAt,
+  verdictOf,
   type ReplayView,
 } from '@gma/analysis';
-import {chance, clock, score, sentences, whole} from '@gma/wording';
+import {
+  chance,
+  clock,
+  lead,
+  sayHowItWent,
+  score,
+  sentences,
+  whole,
+} from '@gma/wording';
 import {
   fromReplay,
   teamAsked,
@@ -17,6 +25,8 @@ import {
 import {adviceAt} from './deaths';
 
 const SAFE_CHANCE = 0.9;
+/** Less rounds to level. */
+const LEAST_LEAD = 50;
 
 export function leadName({has}: Asking): string {
   return has('xp', 'level') ? 'XP' : 'gold earned';
@@ -105,7 +115,7 @@ export const chances: Topic = {
             each => sign * ownLeadAt(asking, view, each),
           ) ?? 0;
         const margin = ownLeadAt(asking, view, timeSec);
-        return sign * margin > 0 && lead(margin) !== 'level'
+        return sign * margin > 0 && Math.abs(margin) >= LEAST_LEAD
           ? `at ${sign > 0 ? 'best' : 'worst'} ${lead(margin)} (${clock(timeSec)})`
           : `never ${sign > 0 ? 'ahead' : 'behind'}`;
       };
@@ -117,11 +127,7 @@ export const chances: Topic = {
         timeSec: extreme?.timeSec,
         text: has('lead')
           ? sentences(leads, odds)
-          : sentences(
-              review.verdict.replace(/ Your numbers.*/, ''),
-              odds,
-              leads,
-            ),
+          : sentences(sayHowItWent(verdictOf(asking.me)), odds, leads),
       };
     }),
 };

@@ -1,9 +1,9 @@
 import {
   at,
-  DETECTORS,
+  findingsOf,
+  viewpointOf,
   isUntraded,
   maxBy,
-  named,
   pointsLost,
   priceOf,
   scoreFor,
@@ -22,8 +22,11 @@ import {
   clock,
   counted,
   listed,
+  sayFinding,
+  sayObjectives,
   score,
   sentences,
+  uncapitalised,
 } from '@gma/wording';
 import {
   entryAt,
@@ -64,12 +67,13 @@ export function untimed(view: ReplayView): string | false {
 
 /** The review's name for a moment of the asker's, and its advice. */
 export function adviceAt({me}: Asking, timeSec: number): string | false {
-  const findings = me.replay ? DETECTORS.flatMap(detect => detect(me)) : [];
-  const finding = findings.find(entry => entry.timeSec === timeSec);
-  const advice = finding?.advice().find(Boolean);
-  return finding && advice
-    ? `My read: ${finding.title.charAt(0).toLowerCase()}${finding.title.slice(1)}. ${advice}`
-    : false;
+  const finding =
+    me.replay && findingsOf(me).find(entry => entry.timeSec === timeSec);
+  if (!finding) {
+    return false;
+  }
+  const {title, advice} = sayFinding(finding, viewpointOf(me));
+  return sentences(`My read: ${uncapitalised(title)}.`, advice[0] ?? false);
 }
 
 export function deathInWords(
@@ -100,7 +104,7 @@ function aftermath(
 ): string {
   return sentences(
     conceded.length > 0 &&
-      `Before you were back, they took ${named(conceded)}.`,
+      `Before you were back, they took ${sayObjectives(conceded)}.`,
     paidOff
       ? 'The exchange was worth it, so it is no mistake.'
       : adviceAt(asking, timeSec),
@@ -215,8 +219,12 @@ export const buybacks: Topic = {
           : player === view.player,
       );
       const buyers = [...new Set(spent.map(({player}) => player))];
-      const mistake = review.mistakes.find(({text}) =>
-        /buyback|bought back/.test(text),
+      const mistake = review.mistakes.find(
+        ({kind, timeSec}) =>
+          kind.endsWith('buyback') ||
+          view.scenes.some(
+            scene => scene.timeSec === timeSec && scene.boughtBack,
+          ),
       );
       const nobody = isOfAll
         ? `Nobody${team ? ` ${onTeam(asking, team)}` : ''} bought back.`

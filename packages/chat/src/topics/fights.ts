@@ -1,7 +1,7 @@
 import {
   at,
-  fightNotesOf,
-  heroOf,
+  fightFactsOf,
+  fightsOf,
   maxBy,
   otherSide,
   outcomeFor,
@@ -20,9 +20,13 @@ import {
   counted,
   listed,
   OUTCOME_VERBS,
+  sayFightOverview,
+  sayPartInFight,
   score,
   sentences,
+  thirdPerson,
   whole,
+  type Person,
 } from '@gma/wording';
 import {isWithin} from '../reading/times';
 import {
@@ -38,20 +42,13 @@ import {
   type Topic,
 } from '../topic';
 import {adviceAt} from './deaths';
+import {heroOf} from '../heroOf';
 
-/** The review's words about a player, turned to the third person for anyone but the asker. */
-function retold(asking: Asking, view: ReplayView, text: string): string {
-  const hero = heroOf(view, view.player);
-  return isMe(asking)
-    ? text
-    : text
-        .replaceAll('You were', `${hero} was`)
-        .replaceAll('You ', `${hero} `)
-        .replace('of yours', `of ${hero}'s`)
-        .replace(
-          'your team',
-          view.side === asking.me.side ? 'your team' : 'the enemy',
-        );
+/** Undefined for the asker, who is "you". */
+function personOf({me}: Asking, view: ReplayView): Person | undefined {
+  return view.player === me.player
+    ? undefined
+    : thirdPerson(heroOf(view, view.player), view.side === me.side);
 }
 
 /** What was asked of one fight, beyond its story. */
@@ -87,8 +84,7 @@ export function fightInWords(
   fight: StudiedFight,
 ): string {
   const {me} = asking;
-  const index = view.replay.fights.indexOf(fight);
-  const report = at(fightNotesOf(me).fights, index);
+  const report = fightFactsOf(fight, me.replay ? me : view);
   const fallen = (isOurs: boolean): string =>
     listed([
       ...new Set(
@@ -104,7 +100,7 @@ export function fightInWords(
     fight.deaths.length > 0 &&
       `It lost ${fallen(true)}; they lost ${fallen(false)}.`,
     detail(asking, fight),
-    retold(asking, view, at(fightNotesOf(view).fights, index).part),
+    sayPartInFight(fightFactsOf(fight, view), personOf(asking, view)),
     isMe(asking) &&
       ownDeath !== undefined &&
       adviceAt(asking, ownDeath.timeSec),
@@ -206,7 +202,7 @@ export const fights: Topic = {
       if (view.replay.fights.length === 0 || (place === null && !weight)) {
         return isMe(asking)
           ? review.fightNotes
-          : retold(asking, view, fightNotesOf(view).fightNotes);
+          : sayFightOverview(fightsOf(view), personOf(asking, view));
       }
       return entryAt(
         weight ? all.toSorted((a, b) => weight(b) - weight(a)) : all,

@@ -2,13 +2,13 @@ import {
   at,
   METRICS,
   NOTABLE_Z,
-  peersInWords,
+  peerGroupOf,
   roundTo,
   type MatchPlayer,
   type MetricName,
   type Standing,
 } from '@gma/analysis';
-import {percent, whole} from '@gma/wording';
+import {percent, plural, sayPeers, whole} from '@gma/wording';
 import type {Cue} from '../reading/cues';
 import {decline, Who, type Asking, type Reply} from '../topic';
 
@@ -16,7 +16,7 @@ export interface Figure {
   cue: Cue;
   metric: MetricName;
   /** Completes "You ...". */
-  did(amount: string): string;
+  did(amount: string, value: number): string;
   /** Said beside it. */
   beside?: MetricName[];
   /** For a player who fell short. */
@@ -34,28 +34,28 @@ export const FIGURES: Figure[] = [
   {
     cue: 'sentries',
     metric: 'sentries',
-    did: n => `placed ${n} sentry wards`,
+    did: (n, value) => `placed ${n} ${plural(value, 'sentry ward')}`,
     beside: ['observersKilled'],
     tip: 'Carry a sentry to every objective.',
   },
   {
     cue: 'wards',
     metric: 'observers',
-    did: n => `placed ${n} observer wards`,
+    did: (n, value) => `placed ${n} ${plural(value, 'observer ward')}`,
     beside: ['sentries', 'observersKilled'],
     tip: 'Observers are free: take one whenever you leave base, and place it where your team goes next.',
   },
   {
     cue: 'denies',
     metric: 'denies',
-    did: n => `had ${n} denies`,
+    did: (n, value) => `had ${n} ${plural(value, 'deny', 'denies')}`,
     beside: ['deniesAt10'],
     tip: 'Deny the ranged creep first: it is worth the most XP.',
   },
   {
     cue: 'lastHits',
     metric: 'lastHits',
-    did: n => `had ${n} last hits`,
+    did: (n, value) => `had ${n} ${plural(value, 'last hit')}`,
     beside: ['lastHitsAt10'],
     tip: 'Clear a wave or a camp on the way to every move.',
   },
@@ -75,16 +75,20 @@ export const FIGURES: Figure[] = [
   {
     cue: 'stacks',
     metric: 'campsStacked',
-    did: n => `stacked ${n} camps`,
+    did: (n, value) => `stacked ${n} ${plural(value, 'camp')}`,
     tip: 'Stack the nearest camp whenever you pass it late in a minute.',
   },
   {
     cue: 'runes',
     metric: 'runes',
-    did: n => `took ${n} runes`,
+    did: (n, value) => `took ${n} ${plural(value, 'rune')}`,
     tip: 'Push the wave just before a rune spawns, so that you get there first.',
   },
-  {cue: 'stuns', metric: 'stunSec', did: n => `landed ${n} seconds of stuns`},
+  {
+    cue: 'stuns',
+    metric: 'stunSec',
+    did: (n, value) => `landed ${n} ${plural(value, 'second')} of stuns`,
+  },
   {
     cue: 'killShare',
     metric: 'killShare',
@@ -105,10 +109,22 @@ export const FIGURES: Figure[] = [
     tip: 'Between fights, always be walking to the next wave or camp.',
   },
   {cue: 'gold', metric: 'gpm', did: n => `earned ${n} GPM`},
-  {cue: 'assists', metric: 'assists', did: n => `had ${n} assists`},
+  {
+    cue: 'assists',
+    metric: 'assists',
+    did: (n, value) => `had ${n} ${plural(value, 'assist')}`,
+  },
   {cue: 'kda', metric: 'kda', did: n => `had a KDA of ${n}`},
-  {cue: 'die', metric: 'deaths', did: n => `had ${n} deaths`},
-  {cue: 'kill', metric: 'kills', did: n => `had ${n} kills`},
+  {
+    cue: 'die',
+    metric: 'deaths',
+    did: (n, value) => `had ${n} ${plural(value, 'death')}`,
+  },
+  {
+    cue: 'kill',
+    metric: 'kills',
+    did: (n, value) => `had ${n} ${plural(value, 'kill')}`,
+  },
 ];
 
 export function missing({me}: Asking): Reply {
@@ -133,12 +149,7 @@ export function amountOf(metric: MetricName, value: number): string {
 }
 
 export function deed({metric, did}: Figure, value: number): string {
-  return did(amountOf(metric, value))
-    .replace(/\b1 denies/, '1 deny')
-    .replace(
-      /(?<= 1 (?:\w+ )?(?:ward|hit|camp|rune|assist|death|kill|second))s/,
-      '',
-    );
+  return did(amountOf(metric, value), roundTo(value, 1));
 }
 
 /** 1 when notably better than the peers, -1 when worse. */
@@ -169,7 +180,7 @@ export function standingInWords(
     const usual = (['kills', 'deaths', 'assists'] as const).map(metric =>
       whole(view.standings[metric]?.expected ?? 0),
     );
-    return `${Who(asking, player)} went ${scoreline(view.line)}, a KDA of ${amountOf('kda', standing.value)}; ${usual.join('/')} is usual for ${peersInWords(view)}.`;
+    return `${Who(asking, player)} went ${scoreline(view.line)}, a KDA of ${amountOf('kda', standing.value)}; ${usual.join('/')} is usual for ${sayPeers(peerGroupOf(view))}.`;
   }
-  return `${Who(asking, player)} ${deed(figure, standing.value)}, which is ${verdict}: ${amountOf(figure.metric, standing.expected)} is usual for ${peersInWords(view)}.`;
+  return `${Who(asking, player)} ${deed(figure, standing.value)}, which is ${verdict}: ${amountOf(figure.metric, standing.expected)} is usual for ${sayPeers(peerGroupOf(view))}.`;
 }

@@ -1,7 +1,7 @@
 import {
   at,
+  buildChecksOf,
   finalItemsOf,
-  heroOf,
   isMadeFrom,
   itemByKey,
   itemName,
@@ -9,11 +9,11 @@ import {
   ownsOrUpgraded,
   purchaseLogOf,
   roleName,
-  sayBuild,
   sideOf,
   timingChecks,
   usualBuildOf,
   usualItemOf,
+  type BuildFinding,
 } from '@gma/analysis';
 import {
   atTimes,
@@ -23,6 +23,7 @@ import {
   listed,
   ordinal,
   percent,
+  sayBuild,
   sentences,
   times,
 } from '@gma/wording';
@@ -39,6 +40,7 @@ import {
 } from '../topic';
 import {answersAgainst} from './counters';
 import {everOwned, timesBought} from './purchases';
+import {heroOf} from '../heroOf';
 
 const JUDGED_ITEMS = 3;
 
@@ -65,11 +67,11 @@ export function itemStory(
   const share =
     usual !== undefined &&
     `It is in ${percent(usual.share)} of ${roleName(at(study.positions, player))} ${heroOf(study, player)} games.`;
-  const verdict =
-    player === asking.me.player &&
-    asking.review.buildChecks.find(
-      ({kind, text}) => /answer/i.test(kind) && text.includes(name),
-    )?.text;
+  const answer =
+    player === asking.me.player
+      ? buildChecksOf(study, player).find(finding => concerns(finding, item))
+      : undefined;
+  const verdict = answer && sayBuild(answer);
   if (check) {
     return sentences(
       player === asking.me.player
@@ -193,3 +195,15 @@ export const item: Topic = {
     );
   },
 };
+
+/** Whether the item is an answer to an enemy threat, or the threat itself. */
+function concerns(finding: BuildFinding, item: string): boolean {
+  switch (finding.kind) {
+    case 'answered':
+      return finding.item === item || finding.enemyItem === item;
+    case 'missingAnswer':
+      return finding.items.includes(item) || finding.enemyItem === item;
+    default:
+      return false;
+  }
+}

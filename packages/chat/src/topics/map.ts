@@ -1,8 +1,6 @@
 import {
   at,
-  heroOf,
-  laneInWords,
-  named,
+  viewpointOf,
   otherSide,
   teamOf,
   type Lane,
@@ -14,6 +12,9 @@ import {
   capitalised,
   clock,
   listed,
+  sayLaneResult,
+  sayObjective,
+  sayObjectives,
   sentences,
   times,
 } from '@gma/wording';
@@ -31,6 +32,7 @@ import {
 } from '../topic';
 import {fightInWords} from './fights';
 import {standingInWords} from './figureWords';
+import {heroOf} from '../heroOf';
 
 const LANES: Lane[] = ['top', 'middle', 'bottom'];
 /** An Aegis is picked up soon after the kill. */
@@ -60,10 +62,11 @@ function laneStory({me, study}: Asking, lane: Lane | null): string | false {
   if (!ally?.replay || !ally.lane) {
     return false;
   }
-  const story = laneInWords(ally.lane, ally);
-  return ally.player === me.player
-    ? story
-    : story.replace(/^You/, `Your ${heroOf(me, ally.player)}`);
+  return sayLaneResult(
+    ally.lane,
+    viewpointOf(me),
+    ally.player === me.player ? 'You' : `Your ${heroOf(me, ally.player)}`,
+  );
 }
 
 export const lanes: Topic = {
@@ -134,8 +137,9 @@ function bySide(
 function single(
   asking: Asking,
   {replay}: ReplayView,
-  {takenBy, name, timeSec, kind}: Objective,
+  objective: Objective,
 ): Reply {
+  const {takenBy, timeSec, kind} = objective;
   const aegis = replay.timeline.aegises.find(
     pickUp =>
       kind === 'roshan' && Math.abs(pickUp.timeSec - timeSec) <= PICK_UP_SEC,
@@ -143,7 +147,7 @@ function single(
   return {
     timeSec,
     text: sentences(
-      `${capitalised(teamName(asking, takenBy))} took ${name} at ${clock(timeSec)}.`,
+      `${capitalised(teamName(asking, takenBy))} took ${sayObjective(objective)} at ${clock(timeSec)}.`,
       aegis !== undefined &&
         `The Aegis went to ${withTeam(asking, aegis.player)}.`,
     ),
@@ -234,14 +238,12 @@ export const buildings: Topic = {
           : /tower|\bt\d/.test(wording)
             ? ['tower']
             : ['tower', 'barracks'];
-      const lane =
-        laneNamed(asking)?.replace('middle', 'mid') ??
-        /\btop\b/.exec(wording)?.[0];
+      const lane = laneNamed(asking) ?? /\btop\b/.exec(wording)?.[0];
       const tier = /\b(?:t|tier )([1-4])\b/.exec(wording)?.[1];
       const taken = view.replay.objectives.filter(
         objective =>
           kinds.includes(objective.kind) &&
-          objective.name.includes(lane ?? '') &&
+          (lane === undefined || objective.lane === lane) &&
           (tier === undefined || objective.tier === Number(tier)),
       );
       if (place !== null) {
@@ -260,8 +262,8 @@ export const buildings: Topic = {
       return sentences(
         bySide(asking, taken, own =>
           own.length > MOST_TIMED
-            ? `took ${named(own)}, the first at ${clock(at(own, 0).timeSec)}`
-            : `took ${listed(own.map(({name, timeSec}) => `${name} at ${clock(timeSec)}`)) || (has('barracks') ? 'no barracks' : 'none')}`,
+            ? `took ${sayObjectives(own)}, the first at ${clock(at(own, 0).timeSec)}`
+            : `took ${listed(own.map(each => `${sayObjective(each)} at ${clock(each.timeSec)}`)) || (has('barracks') ? 'no barracks' : 'none')}`,
         ),
         has('lastHits') &&
           `${Who(asking, view.player)} had the last hit on ${taken.filter(({lastHitBy}) => lastHitBy === view.player).length}.`,

@@ -3,10 +3,8 @@ import {
   chanceFor,
   itemById,
   LANING_ENDS_SEC,
-  lead,
   levelAtXp,
   maxBy,
-  named,
   otherSide,
   sampleIndexAt,
   shownPurchases,
@@ -19,7 +17,9 @@ import {
   chance,
   clock,
   counted,
+  lead,
   listed,
+  sayObjectives,
   sentences,
   whole,
 } from '@gma/wording';
@@ -119,7 +119,7 @@ function stretch(
       const taken = takenBetween(objectives, side, fromSec, toSec);
       return (
         taken.length > 0 &&
-        `${capitalised(teamName(asking, side))} took ${named(taken)}.`
+        `${capitalised(teamName(asking, side))} took ${sayObjectives(taken)}.`
       );
     }),
     `Your chance went from ${chanceAt(asking, view, fromSec)} to ${chanceAt(asking, view, toSec)}, and your team ended it ${lead(ownLeadAt(asking, view, toSec))} in ${leadName(asking)}.`,

@@ -1,21 +1,24 @@
 import {
-  abandonsInWords,
   at,
-  heroOf,
+  leaversOf,
   maxBy,
   mistakesOf,
   otherSide,
-  peersInWords,
+  peerGroupOf,
   roleName,
   sideOf,
   teamOf,
+  viewpointOf,
 } from '@gma/analysis';
 import {
   capitalised,
   clock,
   listed,
   ordinal,
+  sayLeavers,
+  sayPeers,
   sentences,
+  uncapitalised,
   whole,
 } from '@gma/wording';
 import type {Cue} from '../reading/cues';
@@ -30,6 +33,7 @@ import {
   type Topic,
 } from '../topic';
 import {deed, FIGURES, scoreline, verdictOn} from './figureWords';
+import {heroOf} from '../heroOf';
 
 /** As the review's verdict: within this, a game is level with its peers'. */
 const TYPICAL_IMP = 10;
@@ -153,13 +157,14 @@ export const rank: Topic = {
     has('rank') &&
     /\b(what|which) (rank|bracket|medal)|average (rank|medal)/.test(wording),
   answer: ({me}) =>
-    `I compare your figures with what is usual for ${peersInWords(me)}.`,
+    `I compare your figures with what is usual for ${sayPeers(peerGroupOf(me))}.`,
 };
 
 export const leavers: Topic = {
   name: 'leavers',
   fits: ({has}) => has('leaver'),
-  answer: ({me}) => abandonsInWords(me) ?? 'Nobody abandoned this game.',
+  answer: ({me}) =>
+    sayLeavers(leaversOf(me), viewpointOf(me)) ?? 'Nobody abandoned this game.',
 };
 
 export const teamGame: Topic = {
@@ -213,7 +218,7 @@ export const otherPlayer: Topic = {
           ? 'No single moment of theirs cost enough to list.'
           : 'The scoreboard cannot point to a moment.'),
       worst !== undefined &&
-        `${capitalised(whose(asking, view.player))} costliest moment was at ${clock(worst.timeSec)}, when ${sideOf(view.player) === me.side ? 'your' : 'their'} team's chance fell ${whole(worst.wpDelta)} points.`,
+        `${capitalised(whose(asking, view.player))} costliest moment was at ${clock(worst.finding.timeSec)}, when ${sideOf(view.player) === me.side ? 'your' : 'their'} team's chance fell ${whole(worst.wpDelta)} points.`,
     );
   },
 };
@@ -245,7 +250,7 @@ export const ownGame: Topic = {
       asking.has('imp') &&
         'IMP is our own figure, from -100 to 100, where 0 is typical for the hero and position.',
       asking.review.strengths[0] !== undefined &&
-        `Your best point: ${asking.review.strengths[0].title.toLowerCase()}.`,
+        `Your best point: ${uncapitalised(asking.review.strengths[0].title)}.`,
       `To fix: ${asking.review.habitPlan.title}.`,
     ),
 };

@@ -3,7 +3,6 @@ import {
   itemByKey,
   itemName,
   roleName,
-  THREAT_WORDS,
   type DraftAdvice,
   type EnemyThreat,
   type LineupThreat,
@@ -12,6 +11,7 @@ import {
 } from '@gma/analysis';
 import type {LiveDraft, NextItem} from '@gma/contract';
 import {capitalised, counted, listed, percent, sentences} from '../format';
+import {THREAT_WORDS} from '../builds';
 
 export function sayDraft(draft: DraftAdvice): LiveDraft {
   return {

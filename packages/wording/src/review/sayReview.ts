@@ -1,7 +1,37 @@
-import type {ReviewFacts} from '@gma/analysis';
+import {at, heroName, type ReviewFacts} from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
+import {sayBuildChecks} from '../builds';
+import {sayCaveat} from './caveats';
+import {sayFights} from './fights';
 import {sayHabitAndLeaks} from './habit';
+import {sayLaning} from './laning';
+import {sayMistakes} from './mistakes';
+import {sayStory} from './story';
+import {sayStrengths} from './strengths';
+import {sayVerdict} from './verdict';
 
 export function sayReview(facts: ReviewFacts): ReviewContent {
-  return {...facts.head, ...sayHabitAndLeaks(facts), ...facts.notes};
+  const {you} = facts;
+  const heroId = at(you.heroIds, you.player);
+  return {
+    matchId: facts.matchId,
+    slot: facts.slot,
+    heroId,
+    heroName: heroName(heroId),
+    position: you.position,
+    imp: facts.imp,
+    result: facts.result,
+    durationSec: facts.durationSec,
+    depth: facts.depth,
+    verdict: sayVerdict(facts.verdict),
+    caveats: facts.caveats.map(sayCaveat),
+    winProbability: facts.winProbability,
+    mistakes: sayMistakes(facts.mistakes, you),
+    ...sayStrengths(facts.strengths, you),
+    ...sayStory(facts),
+    ...sayHabitAndLeaks(facts),
+    ...sayBuildChecks(facts.build),
+    ...sayLaning(facts.laning, you),
+    ...sayFights(facts.fights),
+  };
 }

@@ -1,6 +1,7 @@
 import {ability_ids} from 'dotaconstants';
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
+import {clock, sayBuild} from '@gma/wording';
 import {
   answersTo,
   buildChecksOf,
@@ -8,11 +9,10 @@ import {
   itemDelayOf,
   matchupsOf,
   ownsOrUpgraded,
-  sayBuild,
   shownPurchases,
   usualPositionsOf,
 } from '..';
-import {clock, HEROES, itemById, itemByKey} from '../..';
+import {HEROES, itemById, itemByKey} from '../..';
 import {FITTED_BENCHMARKS, refreshBenchmarks} from '../../peers';
 import {
   anyMatch,

@@ -1,11 +1,9 @@
-import {clock} from '../../format';
 import {aegisLifeSec} from '../../game/mechanics';
 import {takenBetween} from '../../study/objectives';
 import {detector} from '../detector';
 
 export const idleAegis = detector({
   kind: 'idle_aegis',
-  title: 'An Aegis that bought nothing',
   find: ({replay, player, side, match}) =>
     replay.timeline.aegises.flatMap(({player: holder, timeSec: takenSec}) => {
       const timeSec = takenSec + aegisLifeSec(match.queue);
@@ -27,10 +25,4 @@ export const idleAegis = detector({
         );
       return idle ? {timeSec, takenSec} : [];
     }),
-  happened: ({takenSec}) =>
-    `You took the Aegis at ${clock(takenSec)}. In the time that it lasts, your team took no building and won no fight.`,
-  advice: () => [
-    'An Aegis is a timer. Push out the lanes in its first minute, then walk at a tower with your team and make them fight you.',
-    'If your team is not ready to use it, take their jungle and outer towers with it instead of farming your own.',
-  ],
 });

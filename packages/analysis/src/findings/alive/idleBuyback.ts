@@ -1,5 +1,5 @@
 import {otherSide, sideOf} from '../../match/sides';
-import {named, takenBetween} from '../../study/objectives';
+import {takenBetween} from '../../study/objectives';
 import {SAME_PUSH_SEC} from '../deaths/afterBuyback';
 import {detector} from '../detector';
 
@@ -7,7 +7,6 @@ const EFFECT_SEC = 60;
 
 export const idleBuyback = detector({
   kind: 'idle_buyback',
-  title: 'Bought back for nothing',
   find: ({replay, player, side, match}) =>
     replay.timeline.buybacks.flatMap(({player: buyer, timeSec}) => {
       const untilSec = timeSec + EFFECT_SEC;
@@ -39,13 +38,7 @@ export const idleBuyback = detector({
         !diedAgain &&
         conceded.length > 0 &&
         takenBetween(replay.objectives, side, timeSec, untilSec).length === 0
-        ? {timeSec, conceded}
+        ? {timeSec, conceded, withinSec: EFFECT_SEC}
         : [];
     }),
-  happened: ({conceded}) =>
-    `You bought back, but no enemy died in the next ${EFFECT_SEC} s and they still took ${named(conceded)}.`,
-  advice: () => [
-    'Buy back when it gives your team the numbers to fight. If it does not, let the building go and keep the gold for the next push.',
-    'Ask who else has buyback before you spend yours.',
-  ],
 });

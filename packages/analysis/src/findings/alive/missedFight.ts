@@ -1,4 +1,3 @@
-import {capitalised, score, spelled} from '../../format';
 import {scoreFor, wentAgainst, type StudiedFight} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
@@ -20,7 +19,6 @@ export function teamFights(view: ReplayView): StudiedFight[] {
 
 export const missedFight = detector({
   kind: 'missed_fight',
-  title: 'Missed a fight',
   find: view =>
     teamFights(view)
       .filter(
@@ -34,15 +32,4 @@ export const missedFight = detector({
         ...scoreFor(fight, view.side),
         allies: fight.present[view.side],
       })),
-  happened: fight =>
-    `${capitalised(spelled(fight.allies))} of your team took a fight that went ${score(fight)}. You were alive, and dealt no real damage in it.`,
-  advice: (_, {position, support}) => [
-    position === 1 &&
-      'Skipping a fight can be right for a carry, if your team knows. Call it early, and take a tower elsewhere while they are busy.',
-    support &&
-      'Your spells decide fights however poor you are. Stay a short walk from your strongest core.',
-    !support &&
-      'When three teammates group, farm towards them, so that you are seconds away when it starts.',
-    'If you cannot get there in time, ping them back before it begins.',
-  ],
 });

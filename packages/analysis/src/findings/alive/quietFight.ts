@@ -1,4 +1,3 @@
-import {score, whole} from '../../format';
 import {scoreFor, wentAgainst} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {detector} from '../detector';
@@ -11,7 +10,6 @@ const MIN_TEAM_DAMAGE = 2000;
 
 export const quietFight = detector({
   kind: 'quiet_fight',
-  title: 'Little damage in a lost fight',
   find: view =>
     (view.position <= 2 ? teamFights(view) : []).flatMap(fight => {
       const {presence, died, kills, damage, teamDamage} = shareIn(fight, view);
@@ -30,10 +28,4 @@ export const quietFight = detector({
           }
         : [];
     }),
-  happened: fight =>
-    `You survived a fight that went ${score(fight)}, but dealt ${fight.damage > 0 ? `only ${whole(fight.damage)}` : 'none'} of your team's ${whole(fight.teamDamage)} damage.`,
-  advice: () => [
-    'Your team fights around your damage. Be in range when it starts, or tell them beforehand that you are not ready.',
-    'Hit whoever is closest and safe instead of waiting for the perfect target.',
-  ],
 });

@@ -1,4 +1,3 @@
-import {clock, score} from '../../format';
 import {otherSide} from '../../match/sides';
 import {scoreFor, type StudiedFight} from '../../study/fights';
 import {takenBetween} from '../../study/objectives';
@@ -33,7 +32,6 @@ export function openings(view: ReplayView): StudiedFight[] {
 
 export const unconvertedFight = detector({
   kind: 'unconverted_fight',
-  title: 'Nothing taken after a won fight',
   find(view) {
     const {replay, side} = view;
     return openings(view)
@@ -50,18 +48,10 @@ export const unconvertedFight = detector({
         // The chance drains as their timers run, from the moment that the fight is over.
         timeSec: fight.endSec,
         fightSec: fight.firstDeathSec,
+        withinSec: CONVERSION_SEC,
         ...scoreFor(fight, side),
         allies: aliveAt(replay, side, fight.lastDeathSec),
         enemies: aliveAt(replay, otherSide(side), fight.lastDeathSec),
       }));
   },
-  happened: fight =>
-    `The fight at ${clock(fight.fightSec)} went ${score(fight)} and left ${fight.allies} of your heroes alive, you among them, against ${fight.enemies || 'none'}. Your team took no building or Roshan within ${CONVERSION_SEC} s of its last kill.`,
-  advice: (_, {support}) => [
-    support
-      ? 'Ping the nearest tower or Roshan as the last kill lands, and walk there: someone has to call it.'
-      : 'With two or more enemies dead, walk to the nearest tower or Roshan before any camp.',
-    'Push the lanes out before you fight, so that a win leaves creeps at a tower.',
-    'Heal on the way instead of going home: their timers are the only window you get.',
-  ],
 });

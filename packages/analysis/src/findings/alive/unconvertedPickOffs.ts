@@ -1,7 +1,5 @@
-import {clock, listed} from '../../format';
 import {otherSide, sideOf} from '../../match/sides';
 import {takenBetween} from '../../study/objectives';
-import {heroOf} from '../../study/playerView';
 import {aliveAt, isDeadAt, perTeam} from '../../study/replay';
 import {detector, fightAt} from '../detector';
 import {CONVERSION_SEC} from './unconvertedFight';
@@ -10,7 +8,7 @@ import {CONVERSION_SEC} from './unconvertedFight';
 const FROM_SEC = 1200;
 /** Both must stay dead this long after the second kill. */
 const USABLE_SEC = 30;
-/** As after a fight, the chance starts to drain once the dust has settled. */
+/** As after a fight, the cost is measured from this long after the last kill. */
 const SETTLE_SEC = 15;
 
 const unusedPickOffs = perTeam(team => {
@@ -46,7 +44,8 @@ const unusedPickOffs = perTeam(team => {
       ? {
           timeSec: killSec + SETTLE_SEC,
           killSec,
-          dead: dead.map(death => heroOf(team, death.player)),
+          dead: dead.map(death => death.player),
+          withinSec: CONVERSION_SEC,
         }
       : [];
   });
@@ -54,15 +53,8 @@ const unusedPickOffs = perTeam(team => {
 
 export const unconvertedPickOffs = detector({
   kind: 'unconverted_pick_offs',
-  title: 'Nothing taken with two of them dead',
   find: view =>
     unusedPickOffs(view).filter(
       ({timeSec}) => !isDeadAt(view.replay, view.player, timeSec),
     ),
-  happened: ({dead, killSec}) =>
-    `${listed(dead)} were dead together at ${clock(killSec)}, and you were alive. Your team took no building or Roshan in the next ${CONVERSION_SEC} s.`,
-  advice: () => [
-    'Two kills without a fight are as good as a won one. Group at once, on Roshan or on the tower with creeps nearest to it.',
-    'Hunt on the side of the map where a kill opens something: near Roshan, or behind a pushed lane.',
-  ],
 });

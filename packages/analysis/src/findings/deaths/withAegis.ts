@@ -1,10 +1,8 @@
-import {clock, sentences} from '../../format';
 import {aegisLifeSec} from '../../game/mechanics';
-import {company, deathDetector, killedYou} from './deathDetector';
+import {deathDetector} from './deathDetector';
 
 export const deathWithAegis = deathDetector({
   kind: 'death_with_aegis',
-  title: 'Lost both lives',
   judge({timeSec, previous}, {replay, player, match}) {
     const heldSince = Math.max(
       timeSec - aegisLifeSec(match.queue),
@@ -18,13 +16,4 @@ export const deathWithAegis = deathDetector({
     );
     return aegis ? {aegisSec: aegis.timeSec} : null;
   },
-  happened: (scene, {aegisSec}) =>
-    sentences(
-      `${killedYou(scene)} although you had taken the Aegis at ${clock(aegisSec)}, so both lives were gone.`,
-      company(scene),
-    ),
-  advice: () => [
-    'The Aegis revives you where you fell. Spend the first life only where your team can stand over you, and keep your escape for the second.',
-    'Once the Aegis is spent the push is over: back off with whatever you took.',
-  ],
 });

@@ -1,6 +1,8 @@
 import {describe, expect, test} from 'vitest';
+import {sayFinding} from '@gma/wording';
 import {DETECTORS} from '../../findings/detectors';
 import {CARRY, HARD, MID, OFFLANE, script, SOFT} from './script';
+import {viewpointOf} from '../../study';
 
 const found = (game, player) =>
   DETECTORS.flatMap(detect => detect(game.study().views[player]));
@@ -167,9 +169,10 @@ describe('each kind of mistake is found, and told with its facts', () => {
     ],
   ])('%s', (kind, player, game, words) => {
     expect(
-      found(game, player)
-        .find(finding => finding.kind === kind)
-        ?.happened(),
+      sayFinding(
+        found(game, player).find(finding => finding.kind === kind),
+        viewpointOf(game.study().views[player]),
+      ).happened,
     ).toContain(words);
   });
 

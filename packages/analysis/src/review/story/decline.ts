@@ -2,14 +2,14 @@ import {at, maxBy} from '../../numbers';
 import type {Curve} from '../../study/curve';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 
-type Point = Curve[number];
+export type ChancePoint = Curve[number];
 
 /** A stretch over which a team's chance fell. */
 export interface Decline {
   /** `turn`: a few minutes decided it. `slide`: no few minutes did. `finish`: it ended while still open. */
   pace: 'turn' | 'slide' | 'finish';
-  from: Point;
-  to: Point;
+  from: ChancePoint;
+  to: ChancePoint;
 }
 
 const MIN_TURN_SEC = 20;
@@ -59,7 +59,7 @@ export function fatalDecline(curve: Curve): Decline {
 }
 
 /** The lowest chance after laning: no game is nearly lost before that. */
-export function lowPoint(curve: Curve): Point | undefined {
+export function lowPoint(curve: Curve): ChancePoint | undefined {
   return maxBy(curve, point =>
     point.timeSec < LANING_ENDS_SEC ? -Infinity : -point.p,
   );
@@ -84,7 +84,7 @@ export function worstScare(curve: Curve): Decline | null {
 
 function steepest(
   curve: Curve,
-  allowed: (from: Point, toIndex: number) => boolean,
+  allowed: (from: ChancePoint, toIndex: number) => boolean,
 ): Decline | null {
   let best: Decline | null = null;
   let bestScore = 0;

@@ -1,75 +1,82 @@
-import type {Mistake} from '@gma/contract';
+import type {Outcome} from '@gma/contract';
 import {teamFights} from '../../findings/alive/missedFight';
-import {
-  atTimes,
-  clock,
-  counted,
-  listed,
-  OUTCOME_VERBS,
-  times,
-} from '../../format';
 import {sideOf} from '../../match/sides';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import {untimedDeaths, type ReplayView} from '../../study/playerView';
-import type {Account} from './account';
+import type {Decline} from './decline';
+import {deathsIn, fightsLostIn, isDuring} from './events';
 
 /** What the player did while the team's chance fell. */
-export function ownPartInWords(
-  {decline: {pace, from, to}, deaths, lostFights}: Account,
+export type OwnPart =
+  // The replay has no log of deaths.
+  | {kind: 'lane_only'; lane: Outcome}
+  | {
+      kind: 'involved';
+      lane: Outcome | null;
+      missedFightSec: number | null;
+      deathTimes: number[];
+      diedFirst: boolean;
+    }
+  // The log has a death that may have been a revival.
+  | {kind: 'unclear'}
+  | {
+      kind: 'survived';
+      lane: Outcome | null;
+      hasUntimedDeaths: boolean;
+      kills: number;
+      mistakeSec: number | null;
+    };
+
+export function ownPartOf(
+  decline: Decline,
   view: ReplayView,
-  mistakes: readonly Mistake[],
-): string | false {
+  mistakeTimes: readonly number[],
+): OwnPart | null {
   const {replay, player, side} = view;
-  const lane =
+  const {pace, from, to} = decline;
+  const beganInLane =
     pace === 'slide' &&
     from.timeSec < LANING_ENDS_SEC &&
-    to.timeSec >= LANING_ENDS_SEC
-      ? view.lane?.outcome
-      : undefined;
-  const deeds = lane ? [`${OUTCOME_VERBS[lane]} your lane`] : [];
+    to.timeSec >= LANING_ENDS_SEC;
+  const lane = beganInLane && view.lane ? view.lane.outcome : null;
   if (!replay.timeline.hasLogs) {
-    return lane !== undefined && `You ${listed(deeds)}.`;
+    return lane && {kind: 'lane_only', lane};
   }
-  const missed = lostFights.find(
+
+  const missed = fightsLostIn(decline, view).find(
     fight =>
       shareIn(fight, view).presence === 'absent' &&
       teamFights(view).includes(fight),
   );
-  if (missed) {
-    deeds.push(
-      `were alive but not in the fight at ${clock(missed.firstDeathSec)}`,
-    );
-  }
+  const deaths = deathsIn(decline, view);
   const losses = deaths.filter(death => sideOf(death.player) === side);
   const own = losses.filter(death => death.player === player);
-  if (own.length > 0) {
-    const first = losses.length > 1 && losses[0] === own[0] ? 'first, ' : '';
-    deeds.push(
-      `died ${own.length > 1 ? `${times(own.length)}, ` : first}${atTimes(own.map(death => death.timeSec))}`,
-    );
-  }
   if (missed || own.length > 0 || lane === 'lost') {
-    return `Your part: you ${listed(deeds)}.`;
+    return {
+      kind: 'involved',
+      lane,
+      missedFightSec: missed?.firstDeathSec ?? null,
+      deathTimes: own.map(death => death.timeSec),
+      diedFirst: losses.length > 1 && losses[0] === own[0],
+    };
   }
-  const isInside = ({timeSec}: {timeSec: number}): boolean =>
-    timeSec > from.timeSec && timeSec <= to.timeSec;
-  const mayHaveDied = untimedDeaths(view) > 0;
+
+  const hasUntimedDeaths = untimedDeaths(view) > 0;
   if (
-    mayHaveDied &&
+    hasUntimedDeaths &&
     replay.timeline.deaths.some(
-      death => death.player === player && isInside(death),
+      death => death.player === player && isDuring(decline, death.timeSec),
     )
   ) {
-    return 'The replay cannot tell whether you died in it or were revived.';
+    return {kind: 'unclear'};
   }
-  deeds.push(mayHaveDied ? 'had no recorded death' : 'did not die');
-  const kills = deaths.filter(death => death.killer === player).length;
-  if (kills > 0) {
-    deeds.push(`took ${counted(kills, 'kill')}`);
-  }
-  const mistake = mistakes.find(isInside);
-  return mistake
-    ? `You ${listed(deeds)}, but see the mistake at ${clock(mistake.timeSec)}.`
-    : `The replay shows no fault of yours in it: you ${listed(deeds)}.`;
+  return {
+    kind: 'survived',
+    lane,
+    hasUntimedDeaths,
+    kills: deaths.filter(death => death.killer === player).length,
+    mistakeSec:
+      mistakeTimes.find(timeSec => isDuring(decline, timeSec)) ?? null,
+  };
 }

@@ -1,35 +1,63 @@
-import type {Result} from '@gma/contract';
-import {chance, clock, score, sentences} from '../../format';
 import {resultFor} from '../../match/sides';
 import {maxBy} from '../../numbers';
 import {curveOf, type Curve} from '../../study/curve';
-import {scoreFor, swingFor} from '../../study/fights';
+import {swingFor} from '../../study/fights';
 import {LANING_ENDS_SEC} from '../../study/lanes';
-import {perTeam, type TeamView} from '../../study/replay';
-import {
-  accountOf,
-  eventsInWords,
-  teamLeadAt,
-  lead,
-  swingInWords,
-  type Account,
-} from './account';
+import {perTeam, teamLeadAt, type TeamView} from '../../study/replay';
+
 import {
   fatalDecline,
   LEVEL,
   lowPoint,
   STILL_IN_IT,
   worstScare,
+  type ChancePoint,
   type Decline,
 } from './decline';
+import {
+  eventsOf,
+  timedScore,
+  type DeclineEvents,
+  type TimedScore,
+} from './events';
 
-/** What lost a team the game, or nearly did. A player's own part goes between the two texts. */
-interface TeamStory {
-  opening: string;
-  /** Null where the chance had no real fall. */
-  account: Account | null;
-  closing: string | false;
+/** What lost a team the game, or nearly did. */
+export type TeamStory = NoDecline | Defeat | Scare;
+
+/** The chance had no real fall. */
+export interface NoDecline {
+  kind: 'no_decline';
+  end: ChancePoint | null;
+  /** After laning. */
+  low: ChancePoint | null;
 }
+
+export interface Defeat {
+  kind: 'defeat';
+  leadUp: LeadUp | null;
+  decline: Decline;
+  wasUnderdog: boolean;
+  events: DeclineEvents;
+}
+
+/** The worst stretch of a game that was not lost. */
+export interface Scare {
+  kind: 'scare';
+  danger: 'nearly_lost' | 'real' | 'slight' | 'none';
+  decline: Decline;
+  events: DeclineEvents;
+  /** Where the chance fell further after the decline, in a game that was won from behind. */
+  low: ChancePoint | null;
+  /** The fight that did the most to win it from there. */
+  comebackFight: TimedScore | null;
+}
+
+/** Where the team stood before the decline that lost the game. */
+export type LeadUp =
+  | {kind: 'was_ahead'; peak: ChancePoint}
+  | {kind: 'outdrafted'}
+  | {kind: 'lost_lanes'; goldLead: number}
+  | {kind: 'long_behind'; sinceSec: number};
 
 const FAVOURED = 0.7;
 const RECOVERED = 0.6;
@@ -56,24 +84,33 @@ export const teamStoryOf = perTeam((team): TeamStory => {
     result === 'loss' && judged.length > 0
       ? fatalDecline(judged)
       : worstScare(judged);
-  if (!decline || !isTelling(decline, team)) {
-    return {opening: noDecline(curve, result), account: null, closing: false};
+  if (!decline || !explainsResult(decline, team)) {
+    return {
+      kind: 'no_decline',
+      end: curve.at(-1) ?? null,
+      low: lowPoint(curve) ?? null,
+    };
   }
-  const account = accountOf(decline, team);
-  return {
-    opening: sentences(
-      result === 'loss'
-        ? sentences(leadUp(decline, curve, team), lossInWords(decline))
-        : scareInWords(decline, curve, result),
-      eventsInWords(account, team),
-    ),
-    account,
-    closing: result === 'win' && recovery(decline, curve, team),
-  };
+  const events = eventsOf(decline, team);
+  return result === 'loss'
+    ? {
+        kind: 'defeat',
+        leadUp: leadUp(decline, curve, team),
+        decline,
+        wasUnderdog: decline.from.p <= UNDERDOG,
+        events,
+      }
+    : {
+        kind: 'scare',
+        danger: dangerOf(decline, curve),
+        decline,
+        events,
+        ...recovery(decline, curve, team),
+      };
 });
 
 /** A finish is the story even with no fall in it, provided that the replay reaches the end. */
-function isTelling({pace, from, to}: Decline, {match}: TeamView): boolean {
+function explainsResult({pace, from, to}: Decline, {match}: TeamView): boolean {
   return pace === 'finish'
     ? to.timeSec === match.durationSec
     : from.p - to.p >= MIN_DIP;
@@ -84,63 +121,46 @@ function leadUp(
   {from, pace}: Decline,
   curve: Curve,
   team: TeamView,
-): string | false {
+): LeadUp | null {
   const before = curve.filter(point => point.timeSec <= from.timeSec);
   const peak = maxBy(before, point => point.p) ?? from;
   if (peak.p >= FAVOURED && peak.p - from.p >= 0.1) {
-    return `Your team had been ${chance(peak.p)} to win at ${clock(peak.timeSec)}.`;
+    return {kind: 'was_ahead', peak};
   }
   if (peak.p <= UNDERDOG) {
-    return 'The line-ups put your team behind from the horn.';
+    return {kind: 'outdrafted'};
   }
   const levelSec = before.findLast(point => point.p >= LEVEL)?.timeSec ?? 0;
   if (pace !== 'turn' || from.timeSec - levelSec < LONG_BEHIND_SEC) {
-    return false;
+    return null;
   }
   const goldLead = teamLeadAt(team, LANING_ENDS_SEC);
   return levelSec < LANING_ENDS_SEC && goldLead <= -LOST_LANES_GOLD
-    ? `Your team came out of the lanes ${lead(goldLead)} in gold earned, and never got level.`
-    : `Your team had been behind since ${clock(levelSec)}.`;
+    ? {kind: 'lost_lanes', goldLead}
+    : {kind: 'long_behind', sinceSec: levelSec};
 }
 
-function lossInWords(decline: Decline): string {
-  if (decline.pace === 'finish') {
-    return `The game was still open when it ended: in the last minutes your chance went ${swingInWords(decline)}.`;
-  }
-  if (decline.pace === 'slide') {
-    return `No single moment lost it: your chance slid ${swingInWords(decline)}.`;
-  }
-  return `${decline.from.p > UNDERDOG ? 'The game turned' : 'The way back closed'} when your chance fell ${swingInWords(decline)}.`;
-}
-
-function scareInWords(
-  decline: Decline,
-  curve: Curve,
-  result: Result | null,
-): string {
-  const swing = `your chance ${decline.pace === 'turn' ? 'fell' : 'slid'} ${swingInWords(decline)}`;
+function dangerOf({from, to}: Decline, curve: Curve): Scare['danger'] {
   const lowest = lowPoint(curve)?.p ?? 1;
-  if (result === null) {
-    return `This game has no result. In its worst stretch, ${swing}.`;
-  }
   if (lowest < NEARLY_LOST) {
-    return `It was nearly lost when ${swing}.`;
+    return 'nearly_lost';
   }
-  if (lowest < STILL_IN_IT || decline.from.p - decline.to.p >= REAL_SCARE) {
-    return `The biggest scare came when ${swing}.`;
+  if (lowest < STILL_IN_IT || from.p - to.p >= REAL_SCARE) {
+    return 'real';
   }
-  return `${lowest >= LEVEL ? 'Nothing came close to losing it' : 'It was never in real danger'}. In its worst stretch, ${swing}.`;
+  return lowest >= LEVEL ? 'none' : 'slight';
 }
 
 /** How a game that was nearly lost came back. */
 function recovery(
   {to}: Decline,
   curve: Curve,
-  {replay, side}: TeamView,
-): string | false {
+  team: TeamView,
+): Pick<Scare, 'low' | 'comebackFight'> {
+  const {match, replay, side} = team;
   const low = lowPoint(curve) ?? to;
-  if (low.p >= STILL_IN_IT) {
-    return false;
+  if (match.winner !== side || low.p >= STILL_IN_IT) {
+    return {low: null, comebackFight: null};
   }
   const backSec =
     curve.find(({timeSec, p}) => timeSec > low.timeSec && p >= RECOVERED)
@@ -154,22 +174,8 @@ function recovery(
     ),
     fight => swingFor(fight, side),
   );
-  return sentences(
-    to.p - low.p >= MIN_DIP &&
-      `The low point was ${chance(low.p)} at ${clock(low.timeSec)}.`,
-    best !== undefined &&
-      `A fight won ${score(scoreFor(best, side))} at ${clock(best.firstDeathSec)} did the most to turn it round.`,
-  );
-}
-
-function noDecline(curve: Curve, result: Result | null): string {
-  const [last, low] = [curve.at(-1), lowPoint(curve)];
-  if (result === 'win') {
-    return `Nothing came close to losing it: ${low ? `after laning your chance never fell below ${chance(low.p)}, and had no real dip` : 'it was over within laning'}.`;
-  }
-  return sentences(
-    result === null && 'This game has no result.',
-    last !== undefined &&
-      `It ended at ${clock(last.timeSec)} with your chance at ${chance(last.p)}, and the timeline shows no fall that explains it.`,
-  );
+  return {
+    low: to.p - low.p >= MIN_DIP ? low : null,
+    comebackFight: best ? timedScore(best, team) : null,
+  };
 }

@@ -1,9 +1,15 @@
-import type {Strength} from '@gma/contract';
 import {habitByKind} from '../../habits';
 import {hasPlayed, type PlayerView} from '../../study/playerView';
-import {laneInWords} from '../laneNotes';
-import {bestFigures} from './figures';
-import {bestMoments} from './moments';
+import type {LaneResult} from '../../study/lanes';
+import {bestFigures, type FigureStrength} from './figures';
+import {bestMoments, type MomentStrength} from './moments';
+
+export type {GoodPlay} from './moments';
+export type {PraisedMetric} from './praisedFigures';
+export type {FigureStrength, MomentStrength};
+
+export type StrengthFacts =
+  MomentStrength | {kind: 'won_lane'; lane: LaneResult} | FigureStrength;
 
 const MIN_STRENGTHS = 2;
 const MAX_STRENGTHS = 4;
@@ -13,17 +19,12 @@ export function strengthsOf(
   view: PlayerView,
   mistakeTimes: readonly number[],
   faults: readonly string[],
-): Strength[] {
+): StrengthFacts[] {
   const timed = view.replay && hasPlayed(view) ? view : null;
-  const found = timed ? bestMoments(timed, mistakeTimes) : [];
+  const found: StrengthFacts[] = timed ? bestMoments(timed, mistakeTimes) : [];
   const lane = timed?.lane?.outcome === 'won' ? timed.lane : null;
   if (lane) {
-    found.push({
-      kind: 'won_lane',
-      title: 'Won the lane',
-      text: laneInWords(lane, view),
-      moment: null,
-    });
+    found.push({kind: 'won_lane', lane});
   }
   return [
     ...found,

@@ -1,21 +1,41 @@
-import type {Strength} from '@gma/contract';
-import {counted, listed, score, sentences, whole} from '../../format';
 import {otherSide, sideOf} from '../../match/sides';
-import {outcomeFor, scoreFor} from '../../study/fights';
+import {outcomeFor, scoreFor, type KillScore} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
-import {named, takenBetween} from '../../study/objectives';
-import {heroOf, type ReplayView} from '../../study/playerView';
+import {takenBetween, type Objective} from '../../study/objectives';
+import {type ReplayView} from '../../study/playerView';
 import {pointsGained, priceFor, priceOf, type Price} from '../../study/price';
 import {PRICE_WINDOW_SEC} from '../../winProbability';
 import {isSameMoment} from '../mistakes';
 
-interface GoodMoment {
-  kind: string;
-  title: string;
-  timeSec: number;
-  /** Without one, it is priced over 30 s like a mistake. */
-  price?: Price;
-  text(): string;
+/** A good play. Heroes are player indexes; `taken` is what the team took after it. */
+export type GoodPlay = {timeSec: number} & (
+  | {
+      kind: 'won_fight';
+      score: KillScore;
+      kills: number;
+      damage: number;
+      dealtMost: boolean;
+      /** 0 unless it was enough to matter. */
+      healing: number;
+      died: boolean;
+      taken: Objective[];
+    }
+  | {
+      kind: 'clean_kill';
+      victims: number[];
+      /** Killed by teammates in the same 30 s, whose gain it shares. */
+      otherVictims: number[];
+      taken: Objective[];
+    }
+  | {kind: 'turning_buyback'; kills: number; withinSec: number}
+  | {kind: 'aegis_steal'}
+);
+
+export interface MomentStrength extends Price {
+  kind: 'moment';
+  play: GoodPlay;
+  /** Percentage points of win chance. */
+  wpGain: number;
 }
 
 const MIN_POINTS = 3;
@@ -30,56 +50,51 @@ const BIG_HEAL = 800;
 export function bestMoments(
   view: ReplayView,
   mistakeTimes: readonly number[],
-): Strength[] {
-  const priced = [
+): MomentStrength[] {
+  const bestFirst = [
     ...turningBuybacks(view),
     ...wonFights(view),
-    ...pickOffs(view),
+    ...cleanKills(view),
     ...stolenAegises(view),
   ]
-    .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
-    .map(moment => {
-      const price =
-        moment.price ?? priceOf(view.replay, view.side, moment.timeSec);
-      return {moment, price, wpGain: pointsGained(price)};
-    })
-    .filter(({wpGain}) => wpGain >= MIN_POINTS)
+    .filter(
+      ({play, wpGain}) =>
+        play.timeSec < view.replay.judgedUntilSec && wpGain >= MIN_POINTS,
+    )
     .sort((a, b) => b.wpGain - a.wpGain);
-  const taken = [...mistakeTimes];
-  const best: Strength[] = [];
-  for (const {moment, price, wpGain} of priced) {
-    const {kind, title, timeSec} = moment;
+  const listedTimes = [...mistakeTimes];
+  const best: MomentStrength[] = [];
+  for (const moment of bestFirst) {
+    const {timeSec} = moment.play;
     if (
       best.length < MAX_MOMENTS &&
-      !taken.some(otherSec => isSameMoment(view, otherSec, timeSec))
+      !listedTimes.some(otherSec => isSameMoment(view, otherSec, timeSec))
     ) {
-      taken.push(timeSec);
-      best.push({
-        kind,
-        title,
-        text: moment.text(),
-        moment: {timeSec, ...price, wpGain},
-      });
+      listedTimes.push(timeSec);
+      best.push(moment);
     }
   }
   return best;
+}
+
+/** Unless a price is given, a play is priced over 30 s, as a mistake is. */
+function priced(
+  {replay, side}: ReplayView,
+  play: GoodPlay,
+  price = priceOf(replay, side, play.timeSec),
+): MomentStrength {
+  return {kind: 'moment', play, wpGain: pointsGained(price), ...price};
 }
 
 function followUp(
   {replay, side}: ReplayView,
   fromSec: number,
   toSec: number,
-): string | false {
-  const taken = takenBetween(
-    replay.objectives,
-    side,
-    fromSec,
-    toSec + FOLLOW_UP_SEC,
-  );
-  return taken.length > 0 && `Your team went on to take ${named(taken)}.`;
+): Objective[] {
+  return takenBetween(replay.objectives, side, fromSec, toSec + FOLLOW_UP_SEC);
 }
 
-function wonFights(view: ReplayView): GoodMoment[] {
+function wonFights(view: ReplayView): MomentStrength[] {
   return view.replay.fights.flatMap(fight => {
     if (outcomeFor(fight, view.side) !== 'won') {
       return [];
@@ -94,53 +109,25 @@ function wonFights(view: ReplayView): GoodMoment[] {
     if (!bigDamage && healing < BIG_HEAL && kills < 2) {
       return [];
     }
-    const deeds = (): string[] =>
-      [
-        kills > 0 && `took ${counted(kills, 'kill')}`,
-        damage > 0 &&
-          `dealt ${whole(damage)} damage${dealtMost ? ' (the most on your team)' : ''}`,
-        healing >= BIG_HEAL && `healed ${whole(healing)}`,
-        !died && 'survived',
-      ].filter(deed => deed !== false);
-    return {
-      kind: 'won_fight',
-      title: dealtMost
-        ? 'Led a won fight'
-        : healing >= BIG_HEAL
-          ? 'Sustained a won fight'
-          : 'A big part in a won fight',
-      timeSec: fight.firstDeathSec,
-      price: priceFor(view.side, fight.chance),
-      text: () =>
-        sentences(
-          `In a fight that went ${score(scoreFor(fight, view.side))}, you ${listed(deeds())}.`,
-          followUp(view, fight.firstDeathSec, fight.lastDeathSec),
-        ),
-    };
+    return priced(
+      view,
+      {
+        kind: 'won_fight',
+        timeSec: fight.firstDeathSec,
+        score: scoreFor(fight, view.side),
+        kills,
+        damage,
+        dealtMost,
+        healing: healing >= BIG_HEAL ? healing : 0,
+        died,
+        taken: followUp(view, fight.firstDeathSec, fight.lastDeathSec),
+      },
+      priceFor(view.side, fight.chance),
+    );
   });
 }
 
-/** The gain is the team's, so the account names all who fell in its 30 s. */
-function killsInWords(view: ReplayView, timeSec: number): string {
-  const fallen = (byPlayer: boolean): string =>
-    listed(
-      view.replay.deaths
-        .filter(
-          death =>
-            (death.killer === view.player) === byPlayer &&
-            death.timeSec >= timeSec &&
-            death.timeSec <= timeSec + PRICE_WINDOW_SEC,
-        )
-        .map(death => heroOf(view, death.player)),
-    );
-  const others = fallen(false);
-  return sentences(
-    `You killed ${fallen(true)}, and your team lost nobody for it.`,
-    others !== '' && `${others} fell too.`,
-  );
-}
-
-function pickOffs(view: ReplayView): GoodMoment[] {
+function cleanKills(view: ReplayView): MomentStrength[] {
   const {replay, player, side} = view;
   return replay.deaths
     .filter(
@@ -153,19 +140,27 @@ function pickOffs(view: ReplayView): GoodMoment[] {
             Math.abs(death.timeSec - kill.timeSec) <= PRICE_WINDOW_SEC,
         ),
     )
-    .map(({timeSec}) => ({
-      kind: 'clean_kill',
-      title: 'A clean kill',
-      timeSec,
-      text: () =>
-        sentences(
-          killsInWords(view, timeSec),
-          followUp(view, timeSec, timeSec),
-        ),
-    }));
+    .map(({timeSec}) => {
+      const victims = (byPlayer: boolean): number[] =>
+        replay.deaths
+          .filter(
+            death =>
+              (death.killer === player) === byPlayer &&
+              death.timeSec >= timeSec &&
+              death.timeSec <= timeSec + PRICE_WINDOW_SEC,
+          )
+          .map(death => death.player);
+      return priced(view, {
+        kind: 'clean_kill',
+        timeSec,
+        victims: victims(true),
+        otherVictims: victims(false),
+        taken: followUp(view, timeSec, timeSec),
+      });
+    });
 }
 
-function turningBuybacks(view: ReplayView): GoodMoment[] {
+function turningBuybacks(view: ReplayView): MomentStrength[] {
   const {replay, player, side} = view;
   return replay.timeline.buybacks.flatMap(({player: buyer, timeSec}) => {
     const after =
@@ -182,17 +177,17 @@ function turningBuybacks(view: ReplayView): GoodMoment[] {
     if (kills < 2 || after.some(death => death.player === player)) {
       return [];
     }
-    return {
+    return priced(view, {
       kind: 'turning_buyback',
-      title: 'A buyback that paid',
       timeSec,
-      text: () =>
-        `You bought back, stayed alive, and they lost ${kills} heroes in the next ${BUYBACK_EFFECT_SEC} s.`,
-    };
+      kills,
+      withinSec: BUYBACK_EFFECT_SEC,
+    });
   });
 }
 
-function stolenAegises({replay, player, side}: ReplayView): GoodMoment[] {
+function stolenAegises(view: ReplayView): MomentStrength[] {
+  const {replay, player, side} = view;
   return replay.timeline.aegises
     .filter(
       aegis =>
@@ -201,10 +196,5 @@ function stolenAegises({replay, player, side}: ReplayView): GoodMoment[] {
           kill => kill.timeSec <= aegis.timeSec,
         )?.side === otherSide(side),
     )
-    .map(({timeSec}) => ({
-      kind: 'aegis_steal',
-      title: 'Stole the Aegis',
-      timeSec,
-      text: () => 'They killed Roshan, and you took the Aegis from them.',
-    }));
+    .map(({timeSec}) => priced(view, {kind: 'aegis_steal', timeSec}));
 }

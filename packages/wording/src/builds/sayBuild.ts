@@ -1,17 +1,17 @@
-import type {Position, Tone} from '@gma/contract';
+import {
+  bracketName,
+  heroName,
+  itemName,
+  type BuildFinding,
+  type LineUpThreat,
+  type FinalItems,
+  type ItemsBought,
+  type ItemTiming,
+  type MissingAnswer,
+  type SkillOrder,
+} from '@gma/analysis';
+import type {Position, ReviewContent, Tone} from '@gma/contract';
 import {clock, counted, listed, percent} from '../format';
-import {heroName} from '../game/heroes';
-import {bracketName} from '../game/ranks';
-import type {
-  BuildFinding,
-  EnemyThreat,
-  FinalItems,
-  ItemsBought,
-  ItemTiming,
-  MissingAnswer,
-  SkillOrder,
-} from './findings';
-import {itemName} from './itemKinds';
 import {THREAT_WORDS} from './threats';
 
 const ROLES: Record<Position, string> = {
@@ -24,7 +24,22 @@ const ROLES: Record<Position, string> = {
 
 const SAME_TIME_SEC = 90;
 
-/** One finding in the coach's words, from its own evidence alone. */
+export function sayBuildChecks(
+  findings: readonly BuildFinding[],
+): Pick<ReviewContent, 'buildChecks' | 'buildNotes'> {
+  const buildChecks = findings.map(finding => ({
+    kind: finding.kind,
+    tone: finding.tone,
+    text: sayBuild(finding),
+  }));
+  return {
+    buildChecks,
+    buildNotes:
+      buildChecks.map(check => check.text).join(' ') ||
+      'This match shows too little of your items and skills to judge the build.',
+  };
+}
+
 export function sayBuild(finding: BuildFinding): string {
   switch (finding.kind) {
     case 'itemEarly':
@@ -48,12 +63,12 @@ function roleOf(who: {heroId: number; position: Position}): string {
   return `${ROLES[who.position]} ${heroName(who.heroId)}`;
 }
 
-function threatOf({threat, enemyHeroIds, enemyItem}: EnemyThreat): string {
+function threatOf({threat, enemyHeroIds, enemyItem}: LineUpThreat): string {
   const holder = enemyItem === null ? '' : `${itemName(enemyItem)} on `;
   return `the ${THREAT_WORDS[threat]} of ${holder}${listed(enemyHeroIds.map(heroName))}`;
 }
 
-function names(items: string[], joiner?: string): string {
+function names(items: string[], joiner?: 'and' | 'or'): string {
   return listed(items.map(itemName), joiner);
 }
 

@@ -1,0 +1,2 @@
+export {sayBuild, sayBuildChecks} from './sayBuild';
+export {THREAT_WORDS} from './threats';

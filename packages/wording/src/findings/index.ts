@@ -1,0 +1,89 @@
+import type {
+  EvidenceByKind,
+  Finding,
+  FindingKind,
+  Viewpoint,
+} from '@gma/analysis';
+import {sentences} from '../format';
+import {freeBuilding} from './alive/freeBuilding';
+import {freeRoshan} from './alive/freeRoshan';
+import {idleAegis} from './alive/idleAegis';
+import {idleBuyback} from './alive/idleBuyback';
+import {missedFight} from './alive/missedFight';
+import {quietFight} from './alive/quietFight';
+import {unconvertedFight} from './alive/unconvertedFight';
+import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
+import {unusedSave} from './alive/unusedSave';
+import {deathAfterBuyback} from './deaths/afterBuyback';
+import {deathAfterRespawn} from './deaths/afterRespawn';
+import {deathBadTrade} from './deaths/badTrade';
+import {deathFirstInFight} from './deaths/firstInFight';
+import {deathInFight} from './deaths/inFight';
+import {deathInLane} from './deaths/inLane';
+import {deathInLostFight} from './deaths/inLostFight';
+import {deathInSiege} from './deaths/inSiege';
+import {deathBeforeFight, deathAfterFight} from './deaths/nearFight';
+import {deathOutnumbered} from './deaths/outnumbered';
+import {deathPickedOff} from './deaths/pickedOff';
+import {deathWithAegis} from './deaths/withAegis';
+import {deathWithoutBkb} from './deaths/withoutBkb';
+import {sayAftermath} from './deaths/phrases';
+import type {FindingWords} from './findingWords';
+
+/** A kind that is missing here is a type error. */
+const WORDS: {[Kind in FindingKind]: FindingWords<Kind>} = {
+  death_after_buyback: deathAfterBuyback,
+  death_after_fight: deathAfterFight,
+  death_after_respawn: deathAfterRespawn,
+  death_bad_trade: deathBadTrade,
+  death_before_fight: deathBeforeFight,
+  death_first_in_fight: deathFirstInFight,
+  death_in_fight: deathInFight,
+  death_in_lane: deathInLane,
+  death_in_lost_fight: deathInLostFight,
+  death_in_siege: deathInSiege,
+  death_outnumbered: deathOutnumbered,
+  death_picked_off: deathPickedOff,
+  death_with_aegis: deathWithAegis,
+  death_without_bkb: deathWithoutBkb,
+  free_building: freeBuilding,
+  free_roshan: freeRoshan,
+  idle_aegis: idleAegis,
+  idle_buyback: idleBuyback,
+  missed_fight: missedFight,
+  quiet_fight: quietFight,
+  unconverted_fight: unconvertedFight,
+  unconverted_pick_offs: unconvertedPickOffs,
+  unused_save: unusedSave,
+};
+
+export interface WordedFinding {
+  title: string;
+  happened: string;
+  /** Best first. */
+  advice: string[];
+}
+
+export function sayFinding(finding: Finding, you: Viewpoint): WordedFinding {
+  const {title, happened, advice} = wordsOf(
+    finding.kind,
+    finding.evidence,
+    you,
+  );
+  const aftermath =
+    'deadSec' in finding.evidence && sayAftermath(finding.evidence);
+  return {title, happened: sentences(happened, aftermath), advice};
+}
+
+function wordsOf<Kind extends FindingKind>(
+  kind: Kind,
+  evidence: EvidenceByKind[Kind],
+  you: Viewpoint,
+): WordedFinding {
+  const words: FindingWords<Kind> = WORDS[kind];
+  return {
+    title: words.title,
+    happened: words.happened(evidence, you),
+    advice: words.advice(evidence, you).filter(line => line !== false),
+  };
+}

@@ -1,0 +1,54 @@
+import {sideOf, type Caveat, type Leaver, type Viewpoint} from '@gma/analysis';
+import {capitalised, clock, listed} from '../format';
+import {heroAt} from '../names';
+
+const MAX_LEAVERS_NAMED = 3;
+
+/** Who abandoned, and when. Null when nobody did. */
+export function sayLeavers(
+  leavers: readonly Leaver[],
+  you: Viewpoint,
+): string | null {
+  if (leavers.length === 0) {
+    return null;
+  }
+  if (leavers.length > MAX_LEAVERS_NAMED) {
+    return `${leavers.length} players abandoned this game.`;
+  }
+  const parts = leavers.map(
+    ({player, leftAtSec}) =>
+      `${nameOfLeaver(player, you)} abandoned${leftAtSec === null ? '' : ` at ${clock(leftAtSec)}`}`,
+  );
+  return `${capitalised(listed([...new Set(parts)]))}.`;
+}
+
+function nameOfLeaver(player: number, you: Viewpoint): string {
+  if (player === you.player) {
+    return 'you';
+  }
+  const team = sideOf(player) === sideOf(you.player) ? 'your' : 'their';
+  return you.heroIds[player] === 0
+    ? `one of ${team} players`
+    : `${team} ${heroAt(you, player)}`;
+}
+
+export function sayCaveat(caveat: Caveat): string {
+  switch (caveat.kind) {
+    case 'no_replay':
+      return 'Scoreboard review: this match has no usable replay, so there are no timed mistakes and no win chance.';
+    case 'not_scored':
+      return 'This game was not scored, so it is neither a win nor a loss.';
+    case 'abandon':
+      return `${caveat.hasReplay ? 'No mistakes are listed after the abandon, and the' : 'An abandoned'} game does not count towards your patterns.`;
+    case 'untimed_deaths': {
+      const {untimed, deaths} = caveat;
+      return untimed === deaths
+        ? `The replay has no recorded time for your ${untimed === 1 ? 'death' : `${untimed} deaths`}.`
+        : `${untimed} of your ${deaths} deaths ${untimed === 1 ? 'has' : 'have'} no recorded time.`;
+    }
+    case 'replay_stops_early':
+      return `The replay stops early, so nothing after ${clock(caveat.timeSec)} is judged.`;
+    case 'turbo':
+      return `Turbo: your figures are compared only with Turbo${caveat.hasReplay ? ', and the win chance is rescaled from normal games' : ''}.`;
+  }
+}
