@@ -8,14 +8,14 @@ export const FREE_META_HEROES = 10;
  * `server`: read from the match-data server. `pending`: its first reply is still awaited.
  * `sample`: generated, in local mode without such a server. `none`: production without one.
  */
-const FeedSource = z.enum(['server', 'pending', 'sample', 'none']);
+const DataSource = z.enum(['server', 'pending', 'sample', 'none']);
 
 /** Where figures from outside came from, and when. */
-export const FeedStatus = z.object({
-  source: FeedSource,
+export const DataStatus = z.object({
+  source: DataSource,
   updatedAt: Timestamp.nullable(),
 });
-export type FeedStatus = z.infer<typeof FeedStatus>;
+export type DataStatus = z.infer<typeof DataStatus>;
 
 /** Without a bracket: the caller's own, or Archon for an unranked player. */
 export const MetaQuery = z.object({
@@ -37,7 +37,7 @@ export const HeroStat = z.object({
 export type HeroStat = z.infer<typeof HeroStat>;
 
 /** Reply of `GET /meta`. */
-export const Meta = FeedStatus.extend({
+export const Meta = DataStatus.extend({
   patch: z.string(),
   /** The patch that the deltas are against, if there are any. */
   previousPatch: z.string().nullable(),

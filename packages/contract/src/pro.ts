@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {Timestamp} from './common';
-import {FeedStatus} from './meta';
+import {DataStatus} from './meta';
 
 export const ProKind = z.enum(['league', 'team', 'player', 'liveGame']);
 export type ProKind = z.infer<typeof ProKind>;
@@ -44,5 +44,5 @@ export const ProEntity = z.discriminatedUnion('kind', [
 export type ProEntity = z.infer<typeof ProEntity>;
 
 /** Reply of `GET /pro/:kind`. */
-export const ProList = FeedStatus.extend({entities: z.array(ProEntity)});
+export const ProList = DataStatus.extend({entities: z.array(ProEntity)});
 export type ProList = z.infer<typeof ProList>;

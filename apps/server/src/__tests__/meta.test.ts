@@ -7,7 +7,7 @@ import {HAS_REAL_DATA, REAL_DATA_DIR} from '../../../../tools/data/realMatches';
 import {DAY_MS, MINUTE_MS} from '../core/clock';
 import {users} from '../features/auth/tables';
 import {heroRates} from '../features/meta';
-import {feedServer} from './support/feedServer';
+import {cannedServer} from './support/cannedServer';
 import {ScriptedSource} from './support/ScriptedSource';
 import {sharedServer, TEST_NOW, testServer} from './support/testServer';
 
@@ -97,7 +97,7 @@ describe('with a match-data server', () => {
   let upstream, server, player, answer;
 
   beforeAll(async () => {
-    upstream = await feedServer({
+    upstream = await cannedServer({
       '/heroStats': new Promise(resolve => (answer = resolve)),
       '/constants/patch': [
         {name: '9.00', date: '2026-01-01T00:00:00Z'},

@@ -26,7 +26,7 @@ const strings = {
   noGames: {title: 'No games counted', hint: 'Try another bracket.'},
   more_one: '{{count}} more hero comes with Pro and Ultimate.',
   more_other: '{{count}} more heroes come with Pro and Ultimate.',
-  feed: {
+  dataNote: {
     sample: 'Sample data, not real figures',
     updated: 'Updated {{ago}}',
     none: {

@@ -11,15 +11,15 @@ import {FREE_META_HEROES, HeroInfo, Meta, MetaQuery} from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {notFound} from '../../core/http';
-import {heroFeed} from './heroFeed';
+import {heroCountsCache} from './heroCounts';
 import {tierListOf} from './rates';
 
 export {heroRates} from './rates';
 
 export const metaFeature: Feature = {
   name: 'meta',
-  jobs: [heroFeed.job],
-  sweeps: [ctx => heroFeed.keepFresh(ctx)],
+  jobs: [heroCountsCache.job],
+  sweeps: [ctx => heroCountsCache.keepFresh(ctx)],
   routes(api, ctx) {
     api.get(
       '/meta',
@@ -33,7 +33,7 @@ export const metaFeature: Feature = {
       },
       async ({caller, query}) => {
         const bracket = query.bracket ?? caller.bracket ?? ARCHON;
-        const {data, ...status} = await heroFeed.read(ctx);
+        const {data, ...status} = await heroCountsCache.read(ctx);
         const all = data ? tierListOf(data, bracket) : [];
         const heroes =
           caller.plan === 'free' ? all.slice(0, FREE_META_HEROES) : all;

@@ -1,7 +1,7 @@
 import {ARCHON, sumBy} from '@gma/analysis';
 import type {HeroStat, Meta} from '@gma/contract';
 import type {Context} from '../../core/context';
-import {heroFeed, type HeroCounts} from './heroFeed';
+import {heroCountsCache, type HeroCounts} from './heroCounts';
 import type {HeroCount} from './tables';
 
 type Rates = Pick<HeroStat, 'winRate' | 'pickRate'>;
@@ -13,7 +13,7 @@ export async function heroRates(
   ctx: Context,
   bracket: number | null,
 ): Promise<Map<number, Rates>> {
-  const {source, data} = await heroFeed.read(ctx);
+  const {source, data} = await heroCountsCache.read(ctx);
   return source === 'server' && data
     ? ratesOf(data.counts, filledBracket(data.counts, bracket ?? ARCHON))
     : new Map();

@@ -2,7 +2,7 @@ import {json, pgTable, text} from 'drizzle-orm/pg-core';
 import {instant} from '../../core/database/columns';
 
 /** The last good reply of each thing that is read from the match-data server on a schedule. */
-export const feeds = pgTable('feeds', {
+export const cachedReplies = pgTable('feeds', {
   name: text().primaryKey(),
   triedAt: instant().notNull(),
   fetchedAt: instant(),

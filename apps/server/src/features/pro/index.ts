@@ -2,14 +2,14 @@ import {ProKind, ProList} from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {ApiError} from '../../core/http';
-import {liveFeed, watchLiveGames} from './liveGames';
-import {leagueFeed, playerFeed, teamFeed} from './scene';
+import {liveGamesCache, watchLiveGames} from './liveGames';
+import {leaguesCache, playersCache, teamsCache} from './scene';
 
-const FEEDS = {
-  league: leagueFeed,
-  team: teamFeed,
-  player: playerFeed,
-  liveGame: liveFeed,
+const CACHES = {
+  league: leaguesCache,
+  team: teamsCache,
+  player: playersCache,
+  liveGame: liveGamesCache,
 };
 
 /** The tabs' names serve as well as the kinds. */
@@ -23,8 +23,8 @@ const Kind = z.preprocess(name => BY_TAB.get(name) ?? name, ProKind);
 
 export const proFeature: Feature = {
   name: 'pro',
-  jobs: Object.values(FEEDS).map(feed => feed.job),
-  sweeps: Object.values(FEEDS).map(feed => ctx => feed.keepFresh(ctx)),
+  jobs: Object.values(CACHES).map(cache => cache.job),
+  sweeps: Object.values(CACHES).map(cache => ctx => cache.keepFresh(ctx)),
   routes(api, ctx) {
     api.get(
       '/pro/:kind',
@@ -46,7 +46,7 @@ export const proFeature: Feature = {
         if (kind === 'liveGame') {
           return watchLiveGames(ctx);
         }
-        const {data, ...status} = await FEEDS[kind].read(ctx);
+        const {data, ...status} = await CACHES[kind].read(ctx);
         return {...status, entities: data ?? []};
       },
     );

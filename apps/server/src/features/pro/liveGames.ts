@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {UpstreamName} from '../../core/upstream';
-import {Feed, goodRows} from '../meta/feeds';
+import {UpstreamCache, goodRows} from '../meta/UpstreamCache';
 import {sampleLiveGames} from './samples';
 
 /** The server renews its list every minute; this is just under two of the app's polls. */
@@ -26,7 +26,7 @@ const RunningLeagueGame = z.object({
   spectators: z.int().catch(0),
 });
 
-export const liveFeed = new Feed<ProEntity[]>({
+export const liveGamesCache = new UpstreamCache<ProEntity[]>({
   name: 'liveGames',
   everyMs: UNWATCHED_MS,
   sample: sampleLiveGames,
@@ -56,8 +56,8 @@ export const liveFeed = new Feed<ProEntity[]>({
 
 /** Answers from the store, and hurries the next fetch along. A list from before an outage is not live. */
 export async function watchLiveGames(ctx: Context): Promise<ProList> {
-  const {data, source, updatedAt} = await liveFeed.read(ctx);
-  await liveFeed.keepFresh(ctx, WATCHED_MS);
+  const {data, source, updatedAt} = await liveGamesCache.read(ctx);
+  await liveGamesCache.keepFresh(ctx, WATCHED_MS);
   return updatedAt && new Date(updatedAt) < ctx.clock.after(-SILENT_MS)
     ? {source: 'pending', updatedAt: null, entities: []}
     : {source, updatedAt, entities: data ?? []};

@@ -3,7 +3,7 @@ import uniqBy from 'lodash/uniqBy.js';
 import {z} from 'zod';
 import {DAY_MS, HOUR_MS, SECOND_MS} from '../../core/clock';
 import {UpstreamName, type Upstream} from '../../core/upstream';
-import {Feed, someRows} from '../meta/feeds';
+import {UpstreamCache, someRows} from '../meta/UpstreamCache';
 import {sampleLeagues, samplePlayers, sampleTeams} from './samples';
 
 const EVERY_MS = 6 * HOUR_MS;
@@ -41,7 +41,7 @@ const PlayerRow = z.object({
 });
 
 /** `/leagues` is every league ever, undated, so the newest games say which are running. */
-export const leagueFeed = new Feed<ProEntity[]>({
+export const leaguesCache = new UpstreamCache<ProEntity[]>({
   name: 'leagues',
   everyMs: EVERY_MS,
   sample: sampleLeagues,
@@ -65,7 +65,7 @@ export const leagueFeed = new Feed<ProEntity[]>({
   },
 });
 
-export const teamFeed = new Feed<ProEntity[]>({
+export const teamsCache = new UpstreamCache<ProEntity[]>({
   name: 'teams',
   everyMs: EVERY_MS,
   sample: sampleTeams,
@@ -84,7 +84,7 @@ export const teamFeed = new Feed<ProEntity[]>({
 });
 
 /** The rosters of the listed teams. No account ID is kept: a pro can be a user who deletes their data. */
-export const playerFeed = new Feed<ProEntity[]>({
+export const playersCache = new UpstreamCache<ProEntity[]>({
   name: 'players',
   everyMs: EVERY_MS,
   sample: samplePlayers,

@@ -17,7 +17,7 @@ import {percent, signed} from '@shared/utils/format';
 import {useBracketName} from '../hooks/useBracketName';
 import {asksForHero} from '../services/heroSearch';
 import {META} from '../strings';
-import {FeedNote} from './FeedNote';
+import {DataNote} from './DataNote';
 import {HeroRow} from './HeroRow';
 import {LockedNote} from './LockedNote';
 
@@ -62,7 +62,7 @@ export function TierList({meta}: {meta: Meta}): ReactElement {
             <AppText role="heading" variant="title">
               {t('patch', {patch: meta.patch})}
             </AppText>
-            <FeedNote feed={meta} />
+            <DataNote status={meta} />
           </Row>
           {meta.previousPatch !== null && (
             <AppText variant="chip" color="textSecondary">

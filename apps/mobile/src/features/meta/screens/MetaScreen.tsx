@@ -9,7 +9,7 @@ import {useStoredState} from '@core/storage';
 import {Button, PageFrame, QueryState, Row} from '@shared/components';
 import {space} from '@shared/constants';
 import {BracketPicker} from '../components/BracketPicker';
-import {hasFigures, PENDING_POLL_MS} from '../components/FeedNote';
+import {hasFigures, PENDING_POLL_MS} from '../components/DataNote';
 import {HeroIndex} from '../components/HeroIndex';
 import {TierList} from '../components/TierList';
 import {META} from '../strings';
@@ -52,7 +52,7 @@ export function MetaScreen(): ReactElement {
           hasFigures(meta) ? (
             <TierList meta={meta} />
           ) : (
-            <HeroIndex feed={meta} />
+            <HeroIndex status={meta} />
           )
         }
       </QueryState>

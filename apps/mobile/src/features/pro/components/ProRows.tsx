@@ -5,10 +5,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {request} from '@core/api';
 import {
-  FeedNote,
+  DataNote,
   hasFigures,
   PENDING_POLL_MS,
-} from '@features/meta/components/FeedNote';
+} from '@features/meta/components/DataNote';
 import {EmptyState, ErrorNote, PageList, QueryState} from '@shared/components';
 import {PRO} from '../strings';
 import {ProRow} from './ProRow';
@@ -39,7 +39,7 @@ export function ProRows({kind}: {kind: ProKind}): ReactElement {
             ListHeaderComponent={
               <>
                 <ErrorNote error={query.error} />
-                <FeedNote feed={list} />
+                <DataNote status={list} />
               </>
             }
             ListEmptyComponent={
@@ -51,7 +51,7 @@ export function ProRows({kind}: {kind: ProKind}): ReactElement {
             }
           />
         ) : (
-          <FeedNote feed={list} />
+          <DataNote status={list} />
         )
       }
     </QueryState>

@@ -1,4 +1,4 @@
-import type {FeedStatus} from '@gma/contract';
+import type {DataStatus} from '@gma/contract';
 import {
   eq,
   isNull,
@@ -17,16 +17,16 @@ import {
   UpstreamError,
   type Upstream,
 } from '../../core/upstream';
-import {feeds} from './tables';
+import {cachedReplies} from './tables';
 
 const RETRY_MS = 10 * MINUTE_MS;
 
-type FeedRow = typeof feeds.$inferSelect;
+type CachedReply = typeof cachedReplies.$inferSelect;
 
-interface FeedPlan<Data> {
+interface CachePlan<Data> {
   name: string;
   everyMs: number;
-  /** Throws rather than return what should not replace the last good reply. */
+  /** Throws on a bad reply, so that the last good one stays. */
   fetch(upstream: Upstream, ctx: Context): Promise<Data>;
   /** For local mode without a match-data server. */
   sample(now: Date): Data;
@@ -34,19 +34,19 @@ interface FeedPlan<Data> {
 
 /** Each process keeps the replies that it has decoded, and only asks whether a newer one is stored. */
 const storedReplies = perServer(({db}) => {
-  const isNamed = eq(feeds.name, sql.placeholder('name'));
+  const isNamed = eq(cachedReplies.name, sql.placeholder('name'));
   const timeQuery = db
-    .select({fetchedAt: feeds.fetchedAt})
-    .from(feeds)
+    .select({fetchedAt: cachedReplies.fetchedAt})
+    .from(cachedReplies)
     .where(isNamed)
-    .prepare('feed_time');
-  const kept = new Map<string, FeedRow | undefined>();
-  return async (name: string): Promise<FeedRow | undefined> => {
+    .prepare('cached_reply_time');
+  const kept = new Map<string, CachedReply | undefined>();
+  return async (name: string): Promise<CachedReply | undefined> => {
     const [latest] = await timeQuery.execute({name});
     if (latest?.fetchedAt?.getTime() !== kept.get(name)?.fetchedAt?.getTime()) {
       const [row] = await db
         .select()
-        .from(feeds)
+        .from(cachedReplies)
         .where(isNamed)
         .execute({name});
       kept.set(name, row);
@@ -56,19 +56,19 @@ const storedReplies = perServer(({db}) => {
 });
 
 /** Something from the match-data server that a job fetches and stores, so that no request waits for it. */
-export class Feed<Data> {
+export class UpstreamCache<Data> {
   readonly job: Job<unknown>;
 
-  constructor(private readonly plan: FeedPlan<Data>) {
+  constructor(private readonly plan: CachePlan<Data>) {
     this.job = {
-      name: `feed.${plan.name}`,
+      name: `refresh.${plan.name}`,
       concurrency: 1,
       key: () => '',
       run: ctx => this.fetch(ctx),
     };
   }
 
-  async read(ctx: Context): Promise<FeedStatus & {data: Data | null}> {
+  async read(ctx: Context): Promise<DataStatus & {data: Data | null}> {
     if (!matchDataServer(ctx)) {
       return ctx.config.isLocal
         ? {
@@ -99,14 +99,14 @@ export class Feed<Data> {
       or(isNull(column), notBetween(column, clock.after(-ms), clock.after(ms)));
     await ctx.db.transaction(async tx => {
       const claimed = await tx
-        .insert(feeds)
+        .insert(cachedReplies)
         .values({name: this.plan.name, triedAt: clock.now()})
         .onConflictDoUpdate({
-          target: feeds.name,
+          target: cachedReplies.name,
           set: {triedAt: clock.now()},
-          setWhere: sql`${isOlder(feeds.fetchedAt, withinMs)} and ${isOlder(feeds.triedAt, Math.min(withinMs, RETRY_MS))}`,
+          setWhere: sql`${isOlder(cachedReplies.fetchedAt, withinMs)} and ${isOlder(cachedReplies.triedAt, Math.min(withinMs, RETRY_MS))}`,
         })
-        .returning({name: feeds.name});
+        .returning({name: cachedReplies.name});
       await ctx.jobs.enqueue(tx, this.job, claimed);
     });
   }
@@ -119,20 +119,23 @@ export class Feed<Data> {
     try {
       const data = await this.plan.fetch(upstream, ctx);
       await ctx.db
-        .update(feeds)
+        .update(cachedReplies)
         .set({data, fetchedAt: ctx.clock.now()})
-        .where(eq(feeds.name, this.plan.name));
+        .where(eq(cachedReplies.name, this.plan.name));
     } catch (err) {
       // The upstream has been retried already; `keepFresh` comes back to it later.
       if (!(err instanceof UpstreamError)) {
         throw err;
       }
-      ctx.log.warn({err, feed: this.plan.name}, 'A feed keeps its last reply');
+      ctx.log.warn(
+        {err, cache: this.plan.name},
+        'A refresh failed, so the last reply stays',
+      );
     }
   }
 }
 
-/** A list in which a null or malformed row costs only itself. */
+/** A list in which a null or malformed row is dropped, and the rest kept. */
 export function goodRows<Row extends z.ZodType>(
   row: Row,
 ): z.ZodType<z.output<Row>[]> {
@@ -141,7 +144,7 @@ export function goodRows<Row extends z.ZodType>(
     .transform(rows => rows.flatMap(each => row.safeParse(each).data ?? []));
 }
 
-/** For a list that is never rightly empty. */
+/** For a list that should never be empty. */
 export function someRows<Row extends z.ZodType>(
   row: Row,
 ): z.ZodType<z.output<Row>[]> {

@@ -4,7 +4,7 @@ import memoize from 'lodash/memoize.js';
 import {z} from 'zod';
 import {DAY_MS, HOUR_MS} from '../../core/clock';
 import {UpstreamError} from '../../core/upstream';
-import {Feed, someRows} from './feeds';
+import {UpstreamCache, someRows} from './UpstreamCache';
 import {heroSnapshots, type HeroCount} from './tables';
 
 export interface HeroCounts {
@@ -26,7 +26,7 @@ const HeroRow = z.looseObject({id: z.int()}).transform((row): HeroCount => ({
 }));
 const PatchRow = z.object({name: z.string(), date: z.iso.datetime()});
 
-export const heroFeed = new Feed<HeroCounts>({
+export const heroCountsCache = new UpstreamCache<HeroCounts>({
   name: 'heroes',
   everyMs: 6 * HOUR_MS,
   async fetch(upstream, {db, clock}) {
@@ -69,7 +69,7 @@ export const heroFeed = new Feed<HeroCounts>({
   },
 });
 
-/** Waves over the hero IDs: steady, plausible in size, and meaning nothing. */
+/** Made-up counts from sine waves over the hero IDs: always the same, and plausible in size. */
 const sampleCounts = memoize((patchesAgo: number): HeroCount[] =>
   HEROES.map(({id}) => {
     const drift = (bracket: number): number =>

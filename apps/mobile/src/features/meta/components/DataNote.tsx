@@ -1,4 +1,4 @@
-import type {FeedStatus} from '@gma/contract';
+import type {DataStatus} from '@gma/contract';
 import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,35 +8,39 @@ import {META} from '../strings';
 /** How soon to ask again for figures that the backend is still waiting for. */
 export const PENDING_POLL_MS = 5_000;
 
-export function hasFigures({source}: FeedStatus): boolean {
+export function hasFigures({source}: DataStatus): boolean {
   return source === 'server' || source === 'sample';
 }
 
 /** Says how fresh outside figures are, that they are samples, or why there are none. */
-export function FeedNote({
-  feed: {source, updatedAt},
+export function DataNote({
+  status: {source, updatedAt},
 }: {
-  feed: FeedStatus;
+  status: DataStatus;
 }): ReactElement {
   const {t} = useTranslation(META);
   if (source === 'sample') {
     return (
       <Row>
-        <Badge accent="warning" icon="flask-outline" label={t('feed.sample')} />
+        <Badge
+          accent="warning"
+          icon="flask-outline"
+          label={t('dataNote.sample')}
+        />
       </Row>
     );
   }
   return source === 'server' ? (
     <AppText variant="caption" color="textSecondary">
-      {t('feed.updated', {
+      {t('dataNote.updated', {
         ago: moment.min(moment(updatedAt), moment()).fromNow(),
       })}
     </AppText>
   ) : (
     <EmptyState
       icon={source === 'none' ? 'database-off-outline' : 'timer-sand'}
-      title={t(`feed.${source}.title`)}
-      hint={t(`feed.${source}.hint`)}
+      title={t(`dataNote.${source}.title`)}
+      hint={t(`dataNote.${source}.hint`)}
     />
   );
 }
