@@ -6,6 +6,7 @@ import {timeZoneChanged, userSignedIn} from '../auth/hooks';
 import {goalsChanged} from '../goals/hooks';
 import {onGamesChanged} from '../import/gamesChanged';
 import {importFinished} from '../import/hooks';
+import {rebaseOpenFocus} from './rebase';
 import {coachings} from './tables';
 import {coachingOf, outdateViews, readView, writeView} from './view';
 
@@ -22,6 +23,7 @@ export const coachFeature: Feature = {
     ...onGamesChanged((tx, userIds) =>
       outdateViews(tx, userIds, {hasNewGames: true}),
     ),
+    rebaseOpenFocus,
     // Once for a whole import, and not at all for a poll that found nothing.
     importFinished.subscribe(async (ctx, tx, {user}) => {
       const [changed] = await tx
