@@ -10,13 +10,13 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-keychain', () => {
-  let stored = false;
+  const stored = new Map();
   return {
     ACCESSIBLE: {AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly'},
-    getGenericPassword: async () => stored,
-    setGenericPassword: async (username, password) =>
-      (stored = {username, password}),
-    resetGenericPassword: async () => (stored = false),
+    getGenericPassword: async ({service}) => stored.get(service) ?? false,
+    setGenericPassword: async (username, password, {service}) =>
+      stored.set(service, {username, password}),
+    resetGenericPassword: async ({service}) => stored.delete(service),
   };
 });
 jest.mock('react-native-permissions', () =>

@@ -7,6 +7,7 @@ import {queryClient} from '@core/api';
 import {PlanWatcher} from '@core/billing';
 import {watchConnection} from '@core/connectivity';
 import {restoreSession, useToken} from '@core/session';
+import {sendUnsentSignOuts} from '@features/auth/services/signOut';
 import {RootNavigator} from '@navigation/RootNavigator';
 
 export function App(): ReactElement {
@@ -15,6 +16,7 @@ export function App(): ReactElement {
     void restoreSession();
   }, []);
   useEffect(watchConnection, []);
+  useEffect(sendUnsentSignOuts, []);
 
   return (
     <GestureHandlerRootView>

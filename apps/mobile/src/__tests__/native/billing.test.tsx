@@ -151,6 +151,31 @@ it('does not call a change complete that the store keeps for the next renewal', 
   await see(/starts at your next renewal/);
 });
 
+it.each([
+  [
+    'pro',
+    'Ultimate',
+    'Your free trial ends now, and the paid period of Ultimate starts. It costs 8,99 € a month.',
+  ],
+  [
+    'ultimate',
+    'Pro',
+    'The paid period of Pro starts when your free trial ends. It costs 4,99 € a month.',
+  ],
+])('warns before a switch from a trial of %s', async (plan, next, warning) => {
+  Object.assign(entitlement, {
+    plan,
+    subscription: {...PRO.subscription, plan, trial: true},
+  });
+  native.purchase = jest.fn(async () => 'cancelled');
+  show();
+  await tap(`Switch to ${next}, monthly`);
+  await see(warning);
+  expect(native.purchase).not.toHaveBeenCalled();
+  await tap('Switch');
+  await waitFor(() => expect(native.purchase).toHaveBeenCalled(), PATIENCE);
+});
+
 it('delivers at start what an earlier run paid for', async () => {
   await native.purchase();
   show();

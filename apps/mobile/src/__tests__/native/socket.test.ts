@@ -64,7 +64,7 @@ it('replaces a connection that has stopped answering', async () => {
   lines[0].emit('message', {data: 'pong'});
   await jest.advanceTimersByTimeAsync(15_000);
   expect(lines).toHaveLength(1);
-  await jest.advanceTimersByTimeAsync(17_000);
+  await jest.advanceTimersByTimeAsync(4_000);
   expect(lines).toHaveLength(2);
   expect(onDown).toHaveBeenCalledWith();
 });

@@ -1,10 +1,10 @@
 import {ErrorReply} from '@gma/contract';
 import type {ZodType} from 'zod';
 import {API_URL} from '../config';
-import {checkConnection} from '../connectivity';
+import {checkConnection, expectReply, noteReply} from '../connectivity';
 import {withTimeout} from '../connectivity/withTimeout';
 import {currentToken, endSession} from '../session';
-import {ApiError} from './ApiError';
+import {ApiError} from '../query/ApiError';
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
@@ -22,8 +22,11 @@ export function send(
   method: Method,
   path: string,
   body?: unknown,
+  token = currentToken(),
 ): Promise<Response> {
-  return withTimeout(TIMEOUT_MS, signal => call(method, path, body, signal));
+  return withTimeout(TIMEOUT_MS, signal =>
+    call(method, path, body, token, signal),
+  );
 }
 
 /** Calls the backend and checks its reply against the contract. */
@@ -35,7 +38,7 @@ export async function request<Reply>(
 ): Promise<Reply> {
   const token = currentToken();
   const reply: unknown = await withTimeout(TIMEOUT_MS, async signal =>
-    (await call(method, path, body, signal)).json().catch(unreachable),
+    (await call(method, path, body, token, signal)).json().catch(unreachable),
   );
   // One account's data must never reach the next one's cache.
   if (token && token !== currentToken()) {
@@ -48,9 +51,10 @@ async function call(
   method: Method,
   path: string,
   body: unknown,
+  token: string | null | undefined,
   signal: AbortSignal,
 ): Promise<Response> {
-  const token = currentToken();
+  expectReply();
   const response = await fetch(API_URL + path, {
     method,
     signal,
@@ -61,11 +65,14 @@ async function call(
     body: JSON.stringify(body),
   }).catch(unreachable);
   if (response.ok) {
+    noteReply();
     return response;
   }
 
   const error = await readError(response);
-  if (!error.refused) {
+  if (error.refused) {
+    noteReply();
+  } else {
     // It may be a gateway's answer, with no backend behind it.
     void checkConnection();
   }

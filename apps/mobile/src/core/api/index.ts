@@ -1,4 +1,4 @@
-export {ApiError} from './ApiError';
+export {ApiError} from '../query/ApiError';
 export {onPlanRefusal, request, send} from './client';
-export {queryClient} from './queryClient';
+export {queryClient} from '../query/queryClient';
 export {readAgain, readEverythingAgain} from './readAgain';

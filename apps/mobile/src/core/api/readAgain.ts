@@ -1,5 +1,5 @@
 import type {QueryFilters, QueryKey} from '@tanstack/react-query';
-import {queryClient} from './queryClient';
+import {queryClient} from '../query/queryClient';
 
 /** The backend says that these have changed. */
 export function readAgain(queryKey: QueryKey): void {

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import {useSyncExternalStore} from 'react';
-import {queryClient} from '../api/queryClient';
+import {queryClient} from '../query/queryClient';
 import {clearAccountStorage} from '../storage';
 import {closeOfflineCache, openOfflineCache} from '../storage/offlineCache';
 import {eraseToken, readToken, writeToken} from './tokenStore';

@@ -1,24 +1,8 @@
-import {
-  ACCESSIBLE,
-  getGenericPassword,
-  resetGenericPassword,
-  setGenericPassword,
-} from 'react-native-keychain';
+import {eraseSecret, readSecret, writeSecret} from './keystore';
 
-const service = 'gma.session';
+const NAME = 'gma.session';
 
-export async function readToken(): Promise<string | null> {
-  const entry = await getGenericPassword({service});
-  return entry ? entry.password : null;
-}
-
-export async function writeToken(token: string): Promise<void> {
-  await setGenericPassword('token', token, {
-    service,
-    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-  });
-}
-
-export async function eraseToken(): Promise<void> {
-  await resetGenericPassword({service});
-}
+export const readToken = (): Promise<string | null> => readSecret(NAME);
+export const writeToken = (token: string): Promise<void> =>
+  writeSecret(NAME, token);
+export const eraseToken = (): Promise<void> => eraseSecret(NAME);

@@ -6,10 +6,17 @@ import ReconnectingWebSocket from 'partysocket/ws';
 import {AppState} from 'react-native';
 import type {ZodType} from 'zod';
 import {API_URL} from '../config';
-import {checkConnection} from '../connectivity';
+import {
+  checkConnection,
+  expectReply,
+  noteReply,
+  SILENCE_LIMIT_MS,
+} from '../connectivity';
 import {currentToken, endSession} from '../session';
 
-const PING_EVERY_MS = 15_000;
+/** On a screen that loads nothing, only the pings can show that the network hangs. */
+const PING_EVERY_MS = 1_500;
+const MOST_UNANSWERED_PINGS = 10;
 const LONGEST_DELAY_MS = 15_000;
 const SIGNED_OUT = 401;
 /** Statuses that another try would only repeat. */
@@ -49,12 +56,16 @@ export function openSocket<Frame>({
   );
 
   // A phone that changes network is left with a connection that looks open and carries nothing.
-  let awaitsAnswer = false;
+  let unanswered = 0;
   const pinger = setInterval(() => {
-    if (awaitsAnswer) {
+    if (unanswered >= MOST_UNANSWERED_PINGS) {
       socket.reconnect();
-    } else {
-      awaitsAnswer = socket.send(SOCKET_PING);
+    } else if (
+      AppState.currentState !== 'background' &&
+      socket.send(SOCKET_PING)
+    ) {
+      unanswered++;
+      expectReply(SILENCE_LIMIT_MS - PING_EVERY_MS);
     }
   }, PING_EVERY_MS);
   const appState = AppState.addEventListener('change', state => {
@@ -72,7 +83,8 @@ export function openSocket<Frame>({
 
   socket.onopen = () => socket.send(JSON.stringify({...hello, token}));
   socket.onmessage = ({data}) => {
-    awaitsAnswer = false;
+    unanswered = 0;
+    noteReply();
     if (data !== SOCKET_PONG) {
       const frame = frames.safeParse(attempt(JSON.parse, data));
       if (frame.success) {
@@ -81,7 +93,7 @@ export function openSocket<Frame>({
     }
   };
   socket.onclose = ({code, reason}) => {
-    awaitsAnswer = false;
+    unanswered = 0;
     const status = code - SOCKET_REFUSAL_BASE;
     if (!FINAL_REFUSALS.includes(status)) {
       void checkConnection();

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {dehydrate} from '@tanstack/react-query';
 import {CryptoDigestAlgorithm, digestStringAsync} from 'expo-crypto';
-import {queryClient} from '../api/queryClient';
+import {queryClient} from '../query/queryClient';
 import {readCache, writeCache} from './cacheFormat';
 import {ACCOUNT_PREFIX} from './index';
 import {keptKindOf} from './keptQueries';

@@ -28,7 +28,7 @@ const strings = {
   onHold: {
     headline: 'No matches imported',
     subline:
-      'This account is empty. Your public games are imported only when you ask.',
+      'You deleted your data, so your public games are imported again only when you ask.',
     begin: 'Import my matches',
   },
   blocked: {

@@ -15,6 +15,13 @@ const strings = {
     monthly: 'Switch to {{plan}}, monthly',
     yearly: 'Switch to {{plan}}, yearly',
   },
+  trialSwitch: {
+    title: 'Switch during your trial?',
+    now: 'Your free trial ends now, and the paid period of {{plan}} starts.',
+    later: 'The paid period of {{plan}} starts when your free trial ends.',
+    cost: 'It costs {{price}}.',
+    confirm: 'Switch',
+  },
   restore: 'Restore purchases',
   legal: {termsUrl: 'Terms of use', privacyUrl: 'Privacy policy'},
   continue: 'Continue',
@@ -48,7 +55,7 @@ const strings = {
     unconfirmed:
       'The store has your purchase, but we could not confirm it yet. Nothing is lost: tap Restore purchases in a moment.',
   },
-  standing: {
+  renewalDate: {
     renews: 'Renews on {{date}}',
     ends: 'Ends on {{date}}',
     trialRenews: 'Free trial until {{date}}, then it renews',

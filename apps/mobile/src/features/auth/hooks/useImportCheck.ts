@@ -1,8 +1,7 @@
-import {MatchPage, type ImportStatus} from '@gma/contract';
+import {MatchPage, User, type ImportStatus} from '@gma/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {request} from '@core/api';
-import {isImportOnHold} from '@core/session/deletion';
 import {
   importStatusQuery,
   startImport,
@@ -36,7 +35,10 @@ export function useImportCheck(): ImportCheck {
     mutationFn: async ({isAsked}: {isAsked: boolean}) => {
       const {matches} = await request(MatchPage, 'GET', '/matches?limit=1');
       const returning = matches.length > 0;
-      const isOnHold = !isAsked && !returning && (await isImportOnHold());
+      const isOnHold =
+        !isAsked &&
+        !returning &&
+        (await request(User, 'GET', '/me')).importOnHold;
       if (!isOnHold) {
         await startImport();
       }

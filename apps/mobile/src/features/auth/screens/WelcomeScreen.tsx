@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import {Image} from 'expo-image';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +17,7 @@ import {
 import {radius, shadows, space} from '@shared/constants';
 import {COMMON} from '@shared/strings';
 import logo from '../../../../assets/logo.png';
-import {signIn} from '../services/signIn';
+import {useSignIn} from '../hooks/useSignIn';
 import {AUTH} from '../strings';
 
 const PROMISES = [
@@ -29,7 +28,7 @@ const PROMISES = [
 
 export function WelcomeScreen(): ReactElement {
   const {t} = useTranslation([AUTH, COMMON]);
-  const {mutate, isPending, error} = useMutation({mutationFn: signIn});
+  const {start, isPending, error} = useSignIn();
   return (
     <Landing
       art={<Image source={logo} accessibilityLabel="" style={styles.logo} />}
@@ -58,7 +57,7 @@ export function WelcomeScreen(): ReactElement {
           icon="steam"
           label={t('welcome.signIn')}
           busy={isPending}
-          onPress={() => mutate()}
+          onPress={start}
         />
         <AppText variant="chip" color="textQuiet" centered>
           {t('welcome.privacy')}

@@ -1,7 +1,6 @@
 import {ImportStatus} from '@gma/contract';
 import {queryOptions} from '@tanstack/react-query';
 import {queryClient, readEverythingAgain, request} from '@core/api';
-import {releaseImport} from '@core/session/deletion';
 import {matchListQuery} from './matchList';
 
 const IMPORT_KEY = ['import'];
@@ -40,7 +39,6 @@ export const importStatusQuery = queryOptions({
 
 export async function startImport(): Promise<void> {
   const status = await request(ImportStatus, 'POST', '/import/refresh');
-  await releaseImport();
   await queryClient.cancelQueries(importStatusQuery);
   queryClient.setQueryData(IMPORT_KEY, status);
   if (!status.running) {

@@ -7,7 +7,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Badge, Card, Row} from '@shared/components';
 import {COMMON} from '@shared/strings';
-import {useStandingText} from '../hooks/useStandingText';
+import {useRenewalText} from '../hooks/useRenewalText';
 import {PAYWALL} from '../strings';
 
 interface Props {
@@ -19,7 +19,7 @@ interface Props {
 export function PlanCard({plan, entitlement, children}: Props): ReactElement {
   const {t} = useTranslation([PAYWALL, COMMON]);
   const isCurrent = plan === entitlement.plan;
-  const standing = useStandingText(isCurrent ? entitlement.subscription : null);
+  const renewal = useRenewalText(isCurrent ? entitlement.subscription : null);
   return (
     <Card chosen={isCurrent} testID={`plan-${plan}`}>
       <Row spread>
@@ -31,7 +31,7 @@ export function PlanCard({plan, entitlement, children}: Props): ReactElement {
       <AppText color="textQuiet">
         {t(`includes.${plan}`, {reviews: FREE_REVIEWS_PER_MONTH})}
       </AppText>
-      {standing ? <AppText bold>{standing}</AppText> : null}
+      {renewal ? <AppText bold>{renewal}</AppText> : null}
       {children}
     </Card>
   );

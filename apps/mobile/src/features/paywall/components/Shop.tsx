@@ -1,4 +1,9 @@
-import {BillingPeriod, PaidPlan, type Entitlement} from '@gma/contract';
+import {
+  BillingPeriod,
+  PaidPlan,
+  type Entitlement,
+  type PlanSubscription,
+} from '@gma/contract';
 import {useMutation, useQuery} from '@tanstack/react-query';
 import union from 'lodash/union';
 import {useState, type ReactElement, type ReactNode} from 'react';
@@ -25,6 +30,7 @@ import {BillingNote} from './BillingNote';
 import {LegalLinks} from './LegalLinks';
 import {OfferButton} from './OfferButton';
 import {PlanCard} from './PlanCard';
+import {TrialSwitchDialog} from './TrialSwitchDialog';
 
 type Order = Offer | 'restore';
 
@@ -58,14 +64,28 @@ export function Shop({
         ? billing.restore()
         : billing.purchase(wanted.plan, wanted.period),
   });
-  const hasNews = order.isError || (order.data ?? 'cancelled') !== 'cancelled';
+  const [trialSwitch, setTrialSwitch] = useState<{
+    offer: Offer;
+    trial: PlanSubscription;
+  }>();
+  const [isAsking, setAsking] = useState(false);
+  function choose(offer: Offer): void {
+    if (running?.trial) {
+      setTrialSwitch({offer, trial: running});
+      setAsking(true);
+    } else {
+      order.mutate(offer);
+    }
+  }
+  const hasResult =
+    order.isError || (order.data ?? 'cancelled') !== 'cancelled';
   const isLocal = billing.store === 'local';
 
   return (
     <PageFrame
       title={t('title')}
       footer={
-        hasNews && <BillingNote outcome={order.data} error={order.error} />
+        hasResult && <BillingNote outcome={order.data} error={order.error} />
       }>
       <PageScroll>
         {intro}
@@ -104,7 +124,7 @@ export function Shop({
                   isSwitch={running !== null}
                   busy={order.isPending && order.variables === offer}
                   disabled={order.isPending}
-                  onPress={() => order.mutate(offer)}
+                  onPress={() => choose(offer)}
                 />
               )}
             </PlanCard>
@@ -123,6 +143,17 @@ export function Shop({
         </AppText>
         <LegalLinks />
       </PageScroll>
+      {trialSwitch && (
+        <TrialSwitchDialog
+          {...trialSwitch}
+          visible={isAsking}
+          onConfirm={() => {
+            setAsking(false);
+            order.mutate(trialSwitch.offer);
+          }}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </PageFrame>
   );
 }

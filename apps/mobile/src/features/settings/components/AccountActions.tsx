@@ -1,16 +1,29 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {deleteAccount} from '@core/session/deletion';
-import {signOut} from '@features/auth/services/signOut';
+import {signOut, signOutEverywhere} from '@features/auth/services/signOut';
 import {ConfirmDialog, GroupRow, RowGroup} from '@shared/components';
 import {COMMON} from '@shared/strings';
+import {deleteAccount} from '../services/deleteAccount';
 import {SETTINGS} from '../strings';
+
+/** What the player confirms first. */
+const ACTIONS = {signOutEverywhere, deletion: deleteAccount};
+type Action = keyof typeof ACTIONS;
 
 export function AccountActions(): ReactElement {
   const {t} = useTranslation([SETTINGS, COMMON]);
+  // Apart from `isAsking`, so that the dialog keeps its words while it fades.
+  const [action, setAction] = useState<Action>('deletion');
   const [isAsking, setAsking] = useState(false);
-  const deletion = useMutation({mutationFn: deleteAccount});
+  const {mutate, reset, isPending, error} = useMutation({
+    mutationFn: ACTIONS[action],
+  });
+  function ask(next: Action): void {
+    reset();
+    setAction(next);
+    setAsking(true);
+  }
   return (
     <>
       <RowGroup>
@@ -21,24 +34,26 @@ export function AccountActions(): ReactElement {
         />
         <GroupRow
           danger
+          label={t('signOutEverywhere.open')}
+          onPress={() => ask('signOutEverywhere')}
+        />
+        <GroupRow
+          danger
           label={t('deletion.open')}
-          onPress={() => {
-            deletion.reset();
-            setAsking(true);
-          }}
+          onPress={() => ask('deletion')}
         />
       </RowGroup>
       <ConfirmDialog
         danger
         visible={isAsking}
-        title={t('deletion.title')}
-        text={t('deletion.text')}
-        confirmLabel={t('deletion.confirm')}
-        busy={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate()}
-        // A deletion under way cannot be called back.
-        onCancel={() => setAsking(deletion.isPending)}
+        title={t(`${action}.title`)}
+        text={t(`${action}.text`)}
+        confirmLabel={t(`${action}.confirm`)}
+        busy={isPending}
+        error={error}
+        onConfirm={() => mutate()}
+        // Once under way, neither can be called back.
+        onCancel={() => setAsking(isPending)}
       />
     </>
   );

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {entitlementQuery} from '@core/billing';
-import {useStandingText} from '@features/paywall/hooks/useStandingText';
+import {useRenewalText} from '@features/paywall/hooks/useRenewalText';
 import {GroupRow, RowGroup} from '@shared/components';
 import {COMMON} from '@shared/strings';
 import {SETTINGS} from '../strings';
@@ -18,13 +18,13 @@ export function PlanSettings(): ReactElement {
   const {t} = useTranslation([SETTINGS, COMMON]);
   const navigation = useNavigation();
   const {data} = useQuery(entitlementQuery);
-  const standing = useStandingText(data?.subscription);
+  const renewal = useRenewalText(data?.subscription);
   const store = data?.subscription?.store;
   return (
     <RowGroup>
       <GroupRow
         label={t('plan')}
-        caption={standing}
+        caption={renewal}
         value={data && t(`common:plan.${data.plan}`)}
         onPress={() => navigation.navigate('Paywall')}
       />

@@ -6,7 +6,7 @@ import {dotted} from '@shared/utils/format';
 import {PAYWALL} from '../strings';
 
 /** When a subscription renews or ends, in one line. */
-export function useStandingText(
+export function useRenewalText(
   subscription: PlanSubscription | null | undefined,
 ): string | undefined {
   const {t} = useTranslation([PAYWALL, COMMON]);
@@ -15,13 +15,13 @@ export function useStandingText(
   }
   const {active, trial, renews, plan, period, expiresAt} = subscription;
   if (!active) {
-    return t('standing.ended', {plan: t(`common:plan.${plan}`)});
+    return t('renewalDate.ended', {plan: t(`common:plan.${plan}`)});
   }
   const inTrial = renews ? 'trialRenews' : 'trialEnds';
   const paid = renews ? 'renews' : 'ends';
   return dotted(
     t(`period.${period}`),
-    t(`standing.${trial ? inTrial : paid}`, {
+    t(`renewalDate.${trial ? inTrial : paid}`, {
       date: moment(expiresAt).format('D MMM YYYY'),
     }),
   );
