@@ -6,8 +6,8 @@ import {clock} from '@gma/wording';
 export function startersOf(review: ReviewContent): string[] {
   const {result, mistakes, lane, position, buildChecks} = review;
   // Only a replay with its logs has a timed death.
-  const hasLogs = mistakes.some(({kind}) => kind.startsWith('death'));
-  const supportQuestion = hasLogs
+  const hasTimedDeath = mistakes.some(({kind}) => kind.startsWith('death'));
+  const supportQuestion = hasTimedDeath
     ? 'Did I ward enough?'
     : 'How was my kill participation?';
   return [
@@ -19,7 +19,7 @@ export function startersOf(review: ReviewContent): string[] {
     buildChecks.some(({kind}) => /^item(Early|OnTime|Late)$/.test(kind))
       ? 'Were my items on time?'
       : 'How was my build?',
-    hasLogs && 'Who killed me most?',
+    hasTimedDeath && 'Who killed me most?',
     lane?.outcome === 'lost' && 'How did my lane go?',
     isSupport(position) ? supportQuestion : 'How was my farm?',
     'What should I work on?',

@@ -1,5 +1,6 @@
 import {
   at,
+  holds,
   otherSide,
   sideOf,
   type MatchStudy,
@@ -68,7 +69,7 @@ export function fromLogs(
   answer: (view: ReplayView) => Reply | string,
 ): Reply | string {
   return fromReplay(asking, what, view =>
-    view.replay.timeline.hasLogs
+    holds(view.replay.timeline, 'kills')
       ? answer(view)
       : decline(
           `The logs of this replay are missing, so it does not show ${what}.`,

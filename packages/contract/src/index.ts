@@ -2,6 +2,7 @@ export * from './billing';
 export * from './chat';
 export * from './coach';
 export * from './common';
+export * from './format';
 export * from './friends';
 export * from './game';
 export * from './goals';

@@ -1,9 +1,6 @@
-/** The game clock: `23:41`, or `-0:29` before the horn. */
-export function clock(timeSec: number): string {
-  const seconds = Math.abs(Math.round(timeSec));
-  const rest = seconds % 60;
-  return `${timeSec < 0 ? '-' : ''}${(seconds - rest) / 60}:${rest < 10 ? '0' : ''}${rest}`;
-}
+import {chance, clock} from '@gma/contract';
+
+export {chance, clock};
 
 /** A whole number with thousands separators; `Intl` is several times slower. */
 export function whole(value: number): string {
@@ -16,11 +13,6 @@ export function whole(value: number): string {
 
 export function percent(share: number): string {
   return `${Math.round(100 * share)}%`;
-}
-
-/** A chance as a whole percentage that never claims certainty. */
-export function chance(p: number): string {
-  return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;
 }
 
 const PLURAL_RULES = new Intl.PluralRules('en-GB');

@@ -1,7 +1,7 @@
 import {reviewOf, studyMatch} from '@gma/analysis';
-import {sayReview} from '@gma/wording';
+
 import type {RealMatch} from '../../data/realMatches';
-import {faultsOf} from './faults';
+import {checksOf} from './faults';
 
 const MAX_HABIT_SHARE = 0.25;
 const MIN_NON_DEATH_SHARE = 0.15;
@@ -12,21 +12,28 @@ interface Reviewed {
   mistakeKinds: string[];
 }
 
+interface RuleTally {
+  claims: number;
+  brokenIn: string[];
+}
+
 /** Reviews every player of every match, checks each review, and shows how varied they are. */
 export function evaluateReview(real: RealMatch[]): boolean {
-  const faults = new Map<string, string[]>();
+  const rules = new Map<string, RuleTally>();
   const reviews = real.flatMap(({match, kind}) => {
     const study = studyMatch(match);
     return match.players.flatMap((line, player): Reviewed | [] => {
       if (line.heroId === 0) {
         return [];
       }
-      const review = sayReview(reviewOf(study, player, []));
-      for (const fault of faultsOf(review, match, player)) {
-        faults.set(fault, [
-          ...(faults.get(fault) ?? []),
-          `${match.id}/${line.slot}`,
-        ]);
+      const review = reviewOf(study, player, []);
+      for (const {rule, results} of checksOf(review, match)) {
+        const tally = rules.get(rule) ?? {claims: 0, brokenIn: []};
+        rules.set(rule, tally);
+        tally.claims += results.length;
+        if (results.includes(false)) {
+          tally.brokenIn.push(`${match.id}/${line.slot}`);
+        }
       }
       return {
         group: !match.timeline
@@ -34,17 +41,26 @@ export function evaluateReview(real: RealMatch[]): boolean {
           : kind === 'amateur'
             ? 'amateur'
             : 'other parsed',
-        habitKind: review.habitKind,
-        mistakeKinds: review.mistakes.map(mistake => mistake.kind),
+        habitKind: review.habits.chosen.kind,
+        mistakeKinds: review.mistakes.map(({finding}) => finding.kind),
       };
     });
   });
-  console.log(`${reviews.length} reviews, ${faults.size} rules broken`);
-  for (const [rule, places] of faults) {
-    console.log(
-      `  not true of ${places.length}: it ${rule} (${places.slice(0, 3).join(', ')})`,
+  console.log(`${reviews.length} reviews`);
+  console.table(
+    [...rules].map(([rule, {claims, brokenIn}]) => ({
+      rule,
+      claims,
+      broken: brokenIn.length,
+      examples: brokenIn.slice(0, 3).join(', '),
+    })),
+  );
+  // A rule that met no claim has proved nothing.
+  const isSound =
+    rules.size > 0 &&
+    [...rules.values()].every(
+      ({claims, brokenIn}) => claims > 0 && brokenIn.length === 0,
     );
-  }
   const parsed = reviews.filter(review => review.group !== 'scoreboard');
   const groups = {
     parsed,
@@ -77,7 +93,7 @@ export function evaluateReview(real: RealMatch[]): boolean {
     );
     return topHabit <= MAX_HABIT_SHARE && nonDeaths >= MIN_NON_DEATH_SHARE;
   });
-  return faults.size === 0 && met.every(Boolean);
+  return isSound && met.every(Boolean);
 }
 
 function printShares(

@@ -1,3 +1,4 @@
+import {holds, type DataKind} from '../match';
 import type {StudiedFight} from '../study/fights';
 import type {ReplayView} from '../study/playerView';
 import type {TeamView} from '../study/replay';
@@ -19,17 +20,22 @@ export type Detector<Kind extends string = string, Evidence = unknown> = (
 
 export interface DetectorSpec<Kind extends string, Evidence> {
   kind: Kind;
+  /** In a replay that lacks any of these, it finds nothing. */
+  needs: readonly DataKind[];
   find(view: ReplayView): Evidence[];
 }
 
 export function detector<Kind extends string, Evidence extends Timed>({
   kind,
+  needs,
   find,
 }: DetectorSpec<Kind, Evidence>): Detector<Kind, Evidence> {
   return view =>
-    find(view)
-      .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
-      .map(evidence => ({kind, timeSec: evidence.timeSec, evidence}));
+    holds(view.replay.timeline, ...needs)
+      ? find(view)
+          .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
+          .map(evidence => ({kind, timeSec: evidence.timeSec, evidence}))
+      : [];
 }
 
 export function fightAt(

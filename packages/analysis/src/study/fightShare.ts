@@ -3,6 +3,7 @@ import {at, sumBy} from '../numbers';
 import {tookPart, type StudiedFight} from './fights';
 import type {ReplayView} from './playerView';
 import {isDeadAt} from './replay';
+import {holds} from '../match';
 
 /** What one player did in one fight. */
 export interface FightShare {
@@ -23,7 +24,7 @@ export function shareIn(
 ): FightShare {
   const {parts} = fight;
   const {damage = 0, healing = 0, deaths = 0} = parts?.[player] ?? {};
-  const died = replay.timeline.hasLogs
+  const died = holds(replay.timeline, 'kills')
     ? fight.deaths.some(death => death.player === player)
     : deaths > 0;
   const kills = fight.deaths.filter(death => death.killer === player).length;

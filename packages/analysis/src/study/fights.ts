@@ -10,6 +10,7 @@ import {
   type WinProbability,
 } from '../winProbability';
 import {takenBetween, type Objective} from './objectives';
+import {holds} from '../match';
 
 export interface StudiedFight {
   startSec: number;
@@ -68,7 +69,7 @@ export function studyFights(sources: Sources): StudiedFight[] {
   );
   // Revivals can make a "fight" of a single real death.
   const real = parsed.filter(
-    fight => !timeline.hasLogs || fight.deaths.length >= MIN_DEATHS - 1,
+    fight => !holds(timeline, 'kills') || fight.deaths.length >= MIN_DEATHS - 1,
   );
   return [...real, ...omittedFights(unclaimed, match.durationSec)]
     .sort((a, b) => a.startSec - b.startSec)
@@ -140,7 +141,7 @@ function studyFight(
   const total = (side: Side, field: 'deaths' | 'goldDelta'): number =>
     parts ? sumBy(teamOf(side), player => at(parts, player)[field]) : 0;
   const lost = (side: Side): number =>
-    timeline.hasLogs
+    holds(timeline, 'kills')
       ? deaths.filter(death => sideOf(death.player) === side).length
       : total(side, 'deaths');
   const taken = (side: Side): number =>

@@ -1,7 +1,7 @@
 import {
   at,
   findingsOf,
-  viewpointOf,
+  holds,
   isUntraded,
   maxBy,
   pointsLost,
@@ -10,6 +10,7 @@ import {
   sideOf,
   sumBy,
   untimedDeaths,
+  viewpointOf,
   type ConfirmedDeath,
   type DeathScene,
   type ReplayView,
@@ -174,7 +175,11 @@ export const deaths: Topic = {
   answer(asking) {
     const {view, has} = asking;
     const count = standingInWords(asking, 'die', view.player);
-    if (!has('when', 'why') && !view.replay?.timeline.hasLogs && count) {
+    if (
+      !has('when', 'why') &&
+      !holds(view.replay?.timeline, 'kills') &&
+      count
+    ) {
       return count;
     }
     return fromLogs(asking, 'when or why heroes died', timed => {

@@ -2,6 +2,7 @@ import {
   at,
   fightFactsOf,
   fightsOf,
+  holds,
   maxBy,
   otherSide,
   outcomeFor,
@@ -133,7 +134,7 @@ function deathsIn(
   return sentences(
     `${Who(asking, view.player)} died in ${fatal.length} of ${counted(all.length, 'teamfight')}${asking.span ? ' in that stretch' : ''}.`,
     fatal.length > 0 &&
-      view.replay.timeline.hasLogs &&
+      holds(view.replay.timeline, 'kills') &&
       (first.length > 0
         ? `That was the fight's first death ${atTimes(first.map(fight => fight.firstDeathSec))}.`
         : "It was never the fight's first death."),

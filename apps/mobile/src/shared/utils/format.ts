@@ -1,21 +1,12 @@
 import moment from 'moment';
 
-const MINUS = '−';
+export {chance as winChance, clock as gameClock} from '@gma/contract';
 
-/** The game clock: `63:05`, or `-0:29` before the horn. */
-export function gameClock(timeSec: number): string {
-  const span = moment.duration(Math.abs(Math.round(timeSec)), 'seconds');
-  return `${timeSec < 0 ? '-' : ''}${Math.floor(span.asMinutes())}:${String(span.seconds()).padStart(2, '0')}`;
-}
+const MINUS = '−';
 
 /** `Wed 20 Jan, 13:00`, in the phone's time zone. */
 export function dayAndTime(instant: string): string {
   return moment(instant).format('ddd D MMM, HH:mm');
-}
-
-/** A win chance, which never claims certainty. */
-export function winChance(p: number): string {
-  return `${Math.min(99, Math.max(1, Math.round(p * 100)))}%`;
 }
 
 /** A rate of 0..1, as `52%` or `52.4%`. */

@@ -7,6 +7,7 @@ const CAN_DEFEND = 0.4;
 
 export const freeBuilding = detector({
   kind: 'free_building',
+  needs: ['kills'],
   find: view =>
     uncontested(view).filter(
       ({kind, timeSec}) =>

@@ -4,6 +4,7 @@ import {detector} from '../detector';
 
 export const idleAegis = detector({
   kind: 'idle_aegis',
+  needs: ['kills'],
   find: ({replay, player, side, match}) =>
     replay.timeline.aegises.flatMap(({player: holder, timeSec: takenSec}) => {
       const timeSec = takenSec + aegisLifeSec(match.queue);
@@ -11,7 +12,6 @@ export const idleAegis = detector({
         event.timeSec > takenSec && event.timeSec <= timeSec;
       const idle =
         holder === player &&
-        replay.timeline.hasLogs &&
         timeSec < match.durationSec &&
         !takenBetween(replay.objectives, side, takenSec + 1, timeSec).some(
           ({kind}) => kind !== 'tormentor',

@@ -7,6 +7,7 @@ const EFFECT_SEC = 60;
 
 export const idleBuyback = detector({
   kind: 'idle_buyback',
+  needs: ['kills'],
   find: ({replay, player, side, match}) =>
     replay.timeline.buybacks.flatMap(({player: buyer, timeSec}) => {
       const untilSec = timeSec + EFFECT_SEC;

@@ -19,11 +19,11 @@ export function teamFights(view: ReplayView): StudiedFight[] {
 
 export const missedFight = detector({
   kind: 'missed_fight',
+  needs: ['kills', 'fights'],
   find: view =>
     teamFights(view)
       .filter(
         fight =>
-          view.replay.timeline.hasLogs &&
           wentAgainst(fight, view.side) &&
           shareIn(fight, view).presence === 'absent',
       )

@@ -10,6 +10,7 @@ const MIN_TEAM_DAMAGE = 2000;
 
 export const quietFight = detector({
   kind: 'quiet_fight',
+  needs: ['fights'],
   find: view =>
     (view.position <= 2 ? teamFights(view) : []).flatMap(fight => {
       const {presence, died, kills, damage, teamDamage} = shareIn(fight, view);

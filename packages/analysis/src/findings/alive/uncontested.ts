@@ -5,12 +5,11 @@ import {aliveAt, perTeam} from '../../study/replay';
 const QUIET_SEC = 30;
 const TRADE_SEC = 90;
 
-/** Objectives that the enemy took for free: the player's whole team was alive, nobody died, and nothing was traded. */
+/** Objectives that the enemy took for free: the player's whole team was alive, nobody died, and nothing was traded. Needs the log of kills. */
 export const uncontested = perTeam(({replay, side}) =>
   replay.objectives.filter(
     ({timeSec, takenBy}) =>
       takenBy === otherSide(side) &&
-      replay.timeline.hasLogs &&
       !replay.deaths.some(
         death => Math.abs(death.timeSec - timeSec) <= QUIET_SEC,
       ) &&

@@ -32,6 +32,7 @@ export function openings(view: ReplayView): StudiedFight[] {
 
 export const unconvertedFight = detector({
   kind: 'unconverted_fight',
+  needs: ['kills'],
   find(view) {
     const {replay, side} = view;
     return openings(view)

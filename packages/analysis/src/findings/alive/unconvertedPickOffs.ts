@@ -53,6 +53,7 @@ const unusedPickOffs = perTeam(team => {
 
 export const unconvertedPickOffs = detector({
   kind: 'unconverted_pick_offs',
+  needs: ['kills'],
   find: view =>
     unusedPickOffs(view).filter(
       ({timeSec}) => !isDeadAt(view.replay, view.player, timeSec),

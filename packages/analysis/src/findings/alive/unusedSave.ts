@@ -21,6 +21,7 @@ const SAVES = [
 
 export const unusedSave = detector({
   kind: 'unused_save',
+  needs: ['kills', 'fights', 'purchases'],
   find: view =>
     teamFights(view).flatMap(fight => {
       if (!wentAgainst(fight, view.side)) {

@@ -1,3 +1,4 @@
+import type {DataKind} from '../../match';
 import {
   deathFactsOf,
   type DeathFacts,
@@ -8,6 +9,8 @@ import {detector, type Detector} from '../detector';
 
 interface DeathSpec<Kind, Extra> {
   kind: Kind;
+  /** Beyond the log of kills, which every death needs. */
+  needs?: readonly DataKind[];
   /** What this kind adds to the death's facts, or null when the death is not of this kind. */
   judge(scene: DeathScene, view: ReplayView): Extra | null;
 }
@@ -17,11 +20,13 @@ export function deathDetector<
   Kind extends `death${string}`,
   Extra extends object,
 >({
+  kind,
+  needs = [],
   judge,
-  ...spec
 }: DeathSpec<Kind, Extra>): Detector<Kind, DeathFacts & Extra> {
   return detector({
-    ...spec,
+    kind,
+    needs: ['kills', ...needs],
     find(view) {
       const found: (DeathFacts & Extra)[] = [];
       for (const scene of view.scenes) {

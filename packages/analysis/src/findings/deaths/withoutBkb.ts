@@ -7,6 +7,7 @@ const COOLDOWN_SEC = 100;
 
 export const deathWithoutBkb = deathDetector({
   kind: 'death_without_bkb',
+  needs: ['fights', 'purchases'],
   judge({fight, wholeFight, timeSec}, view) {
     const boughtSec = wholeFight?.parts
       ? heldSince(view, BKB, wholeFight.startSec)

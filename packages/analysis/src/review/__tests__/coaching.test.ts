@@ -3,7 +3,6 @@ import {
   sampleHistory,
   SAMPLE_PLAYERS,
 } from '@gma/sample-matches';
-import {sayReview} from '@gma/wording';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {readMatch, reviewOf, studyMatch, summaryOf} from '../..';
@@ -19,7 +18,7 @@ const allFaults = match => {
   return match.players.flatMap((line, player) =>
     line.heroId === 0
       ? []
-      : faultsOf(sayReview(reviewOf(study, player, [])), match, player).map(
+      : faultsOf(reviewOf(study, player, []), match).map(
           fault => `${match.id}/${line.slot}: not true that it ${fault}`,
         ),
   );

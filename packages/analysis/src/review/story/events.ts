@@ -10,6 +10,7 @@ import {
 import {takenBetween, type Objective} from '../../study/objectives';
 import {teamLeadAt, type TeamView} from '../../study/replay';
 import type {Decline} from './decline';
+import {holds} from '../../match';
 
 export interface TimedScore extends KillScore {
   timeSec: number;
@@ -57,7 +58,7 @@ export function eventsOf(decline: Decline, team: TeamView): DeclineEvents {
       (pace === 'slide' || fights.length === 0)
         ? gold
         : null,
-    knowsDeaths: replay.timeline.hasLogs,
+    knowsDeaths: holds(replay.timeline, 'kills'),
   };
 }
 

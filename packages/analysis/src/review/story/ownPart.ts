@@ -6,6 +6,7 @@ import {LANING_ENDS_SEC} from '../../study/lanes';
 import {untimedDeaths, type ReplayView} from '../../study/playerView';
 import type {Decline} from './decline';
 import {deathsIn, fightsLostIn, isDuring} from './events';
+import {holds} from '../../match';
 
 /** What the player did while the team's chance fell. */
 export type OwnPart =
@@ -40,7 +41,7 @@ export function ownPartOf(
     from.timeSec < LANING_ENDS_SEC &&
     to.timeSec >= LANING_ENDS_SEC;
   const lane = beganInLane && view.lane ? view.lane.outcome : null;
-  if (!replay.timeline.hasLogs) {
+  if (!holds(replay.timeline, 'kills')) {
     return lane && {kind: 'lane_only', lane};
   }
 
