@@ -138,9 +138,14 @@ test('acceptance 12: Delete my data signs out every device, and the next sign-in
       refreshes.push(request);
     }
   });
-  await signInThroughPage(page, PLAYERS.support);
-  await expect(page.getByText('No matches imported')).toBeVisible();
+  for (const phone of [second, page]) {
+    await signInThroughPage(phone, PLAYERS.support);
+    await expect(phone.getByText('No matches imported')).toBeVisible();
+  }
   expect(refreshes).toEqual([]);
+  await button(second, 'Sign out').click();
+  await signInThroughPage(second, PLAYERS.offlaner);
+  await expect(matchRows(second).first()).toBeVisible({timeout: 30_000});
   await button(page, 'Import my matches').click();
   await expect(matchRows(page).first()).toBeVisible({timeout: 30_000});
 
