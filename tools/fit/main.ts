@@ -3,6 +3,7 @@ import {loadRealMatches, type RealMatch} from '../data/realMatches';
 import {chosenSteps} from '../steps';
 import {fitBuilds} from './builds';
 import {fitHabits} from './habits';
+import {fitHeroes} from './heroes';
 import {fitPeers} from './peers';
 import {fitPosition} from './position';
 import {fitWinProbability} from './winProbability';
@@ -13,6 +14,7 @@ const STEPS: Record<string, (real: RealMatch[]) => void> = {
   position: fitPosition,
   peers: fitPeers,
   builds: fitBuilds,
+  heroes: fitHeroes,
   habits: fitHabits,
 };
 

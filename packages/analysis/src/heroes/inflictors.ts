@@ -1,5 +1,6 @@
 import {hero_abilities, items} from 'dotaconstants';
 import {HERO_UNIT_PREFIX, HEROES} from '../game/heroes';
+import {ATTACKS} from '../match/damage';
 import {
   damageTypeNamed,
   spellMechanicsOf,
@@ -14,9 +15,6 @@ export interface DamageSource {
   /** For a summon, the spell that made it. */
   spell: string | null;
 }
-
-/** How replays name the inflictor of a plain attack. */
-const ATTACK = 'null';
 
 const KITS: Record<string, {abilities: (string | string[])[]} | undefined> =
   hero_abilities;
@@ -69,9 +67,9 @@ export function spellOwnerOf(spell: string): number | undefined {
   );
 }
 
-/** From a replay's name for an inflictor or a summoned unit. Undefined for creeps, buildings and unknown keys. */
+/** From an ability key, an item key, `ATTACKS` or a summoned unit's name. Undefined for creeps, buildings and unknown keys. */
 export function damageSourceOf(key: string): DamageSource | undefined {
-  if (key === ATTACK) {
+  if (key === ATTACKS) {
     return {kind: 'attack', heroId: null, damageType: 'physical', spell: null};
   }
   if (key.startsWith('npc_dota_')) {

@@ -63,7 +63,6 @@ const PARTLY_PIERCING = new Set([
   'terrorblade_sunder',
   'undying_tombstone',
   'void_spirit_astral_step',
-  'windrunner_windrun',
 ]);
 
 /** Cast on a unit, but blocking the cast does not reliably save the victim. */

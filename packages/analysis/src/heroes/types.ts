@@ -74,6 +74,8 @@ export type Protection =
   | 'cheats_death';
 
 export type Trait =
+  /** Disables that debuff immunity stops. */
+  | 'disables'
   | 'magic'
   | 'physical'
   | 'illusions'
@@ -101,7 +103,7 @@ export type AnswerReason =
   | 'detection'
   | 'area_damage'
   | 'interrupt'
-  /** Keeps the enemy from casting the spell. */
+  /** Keeps the enemy from casting the spell, or from moving with it. */
   | 'lockdown'
   | 'mana_burn'
   | 'physical_immunity'
@@ -110,6 +112,8 @@ export type AnswerReason =
   | 'disarm'
   | 'evasion'
   | 'magic_barrier'
+  /** Turns its target invisible. */
+  | 'hide'
   | 'reposition'
   | 'dodge'
   | 'survive_burst'

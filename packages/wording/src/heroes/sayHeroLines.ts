@@ -1,19 +1,10 @@
-import {heroById, itemByKey, spellNameOf} from '@gma/analysis';
+import {heroById, itemByKey, spellNameOf, type HeroInGame} from '@gma/analysis';
 import {HERO_LINE_ENTRIES} from './entries';
 import type {HeroLine, HeroLines, ItemMention} from './line';
 
 export type HeroTopic =
   | readonly ['playing', keyof HeroLines['playing']]
   | readonly ['against', keyof HeroLines['against']];
-
-/** What one hero had in one game, so that no line names something that was not there. */
-export interface HeroInGame {
-  heroId: number;
-  /** Ability keys. */
-  spells: readonly string[];
-  /** Item keys, with the parts of upgraded items. */
-  items: readonly string[];
-}
 
 export interface SaidHeroLine {
   text: string;

@@ -12,13 +12,12 @@ export const abaddon: HeroKnowledge = {
     abaddon_frostmourne: {uses: ['lane', 'kill'], effects: ['slow', 'attacks']},
   },
   defences: {
-    abaddon_aphotic_shield: ['basic_dispel'],
+    abaddon_aphotic_shield: ['strong_dispel'],
     abaddon_borrowed_time: ['strong_dispel', 'cheats_death'],
   },
   keyItems: ['radiance', 'manta', 'blink'],
   answers: {
     core: [
-      {item: 'silver_edge', reason: 'break', spell: 'abaddon_borrowed_time'},
       {item: 'nullifier', reason: 'purge', spell: 'abaddon_aphotic_shield'},
       {item: 'orchid', reason: 'lockdown', spell: 'abaddon_aphotic_shield'},
       {item: 'spirit_vessel', reason: 'anti_heal', spell: 'abaddon_death_coil'},

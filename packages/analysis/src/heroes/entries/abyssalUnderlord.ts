@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const abyssalUnderlord: HeroKnowledge = {
   jobs: ['frontliner', 'controller', 'global'],
   peak: 'mid',
-  traits: {magic: 'minor', clears_illusions: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', clears_illusions: 'minor'},
   spells: {
     abyssal_underlord_pit_of_malice: {
       uses: ['fight', 'kill'],

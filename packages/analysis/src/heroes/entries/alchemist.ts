@@ -32,11 +32,6 @@ export const alchemist: HeroKnowledge = {
         spell: 'alchemist_chemical_rage',
       },
       {
-        item: 'sphere',
-        reason: 'spell_block',
-        spell: 'alchemist_unstable_concoction',
-      },
-      {
         item: 'black_king_bar',
         reason: 'debuff_immunity',
         spell: 'alchemist_unstable_concoction',
@@ -49,8 +44,8 @@ export const alchemist: HeroKnowledge = {
         spell: 'alchemist_chemical_rage',
       },
       {
-        item: 'lotus_orb',
-        reason: 'spell_reflect',
+        item: 'force_staff',
+        reason: 'reposition',
         spell: 'alchemist_unstable_concoction',
       },
     ],

@@ -5,7 +5,7 @@ export const axe: HeroKnowledge = {
   peak: 'mid',
   traits: {
     returned_damage: 'major',
-    clears_illusions: 'minor',
+    clears_illusions: 'major',
     passives: 'minor',
   },
   spells: {
@@ -27,11 +27,7 @@ export const axe: HeroKnowledge = {
     ],
     support: [
       {item: 'force_staff', reason: 'reposition', spell: 'axe_berserkers_call'},
-      {
-        item: 'glimmer_cape',
-        reason: 'magic_barrier',
-        spell: 'axe_berserkers_call',
-      },
+      {item: 'glimmer_cape', reason: 'hide', spell: 'axe_berserkers_call'},
       {
         item: 'aeon_disk',
         reason: 'survive_burst',

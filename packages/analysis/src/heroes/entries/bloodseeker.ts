@@ -13,7 +13,7 @@ export const bloodseeker: HeroKnowledge = {
       uses: ['fight', 'lane'],
       effects: ['silence', 'burst'],
     },
-    bloodseeker_thirst: {uses: ['kill'], effects: ['detection', 'mobility']},
+    bloodseeker_thirst: {uses: ['kill'], effects: ['mobility']},
     bloodseeker_bloodrage: {uses: ['fight'], effects: ['attacks', 'buff']},
   },
   defences: {},

@@ -28,16 +28,6 @@ export const bristleback: HeroKnowledge = {
         reason: 'break',
         spell: 'bristleback_bristleback',
       },
-      {
-        item: 'sheepstick',
-        reason: 'lockdown',
-        spell: 'bristleback_bristleback',
-      },
-      {
-        item: 'spirit_vessel',
-        reason: 'anti_heal',
-        spell: 'bristleback_quill_spray',
-      },
       {item: 'assault', reason: 'armor', spell: 'bristleback_quill_spray'},
       {
         item: 'diffusal_blade',
@@ -46,11 +36,6 @@ export const bristleback: HeroKnowledge = {
       },
     ],
     support: [
-      {
-        item: 'spirit_vessel',
-        reason: 'anti_heal',
-        spell: 'bristleback_quill_spray',
-      },
       {
         item: 'ghost',
         reason: 'physical_immunity',

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const centaur: HeroKnowledge = {
   jobs: ['initiator', 'frontliner'],
   peak: 'mid',
-  traits: {magic: 'minor', returned_damage: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', returned_damage: 'minor'},
   spells: {
     centaur_hoof_stomp: {uses: ['fight', 'kill', 'lane'], effects: ['stun']},
     centaur_stampede: {uses: ['fight'], effects: ['save', 'mobility']},

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const chaosKnight: HeroKnowledge = {
   jobs: ['carry', 'initiator'],
   peak: 'mid',
-  traits: {illusions: 'major', physical: 'major'},
+  traits: {disables: 'minor', illusions: 'major', physical: 'major'},
   spells: {
     chaos_knight_phantasm: {uses: ['fight', 'kill'], effects: ['illusions']},
     chaos_knight_reality_rift: {
@@ -40,11 +40,7 @@ export const chaosKnight: HeroKnowledge = {
         reason: 'physical_immunity',
         spell: 'chaos_knight_phantasm',
       },
-      {
-        item: 'glimmer_cape',
-        reason: 'magic_barrier',
-        spell: 'chaos_knight_phantasm',
-      },
+      {item: 'glimmer_cape', reason: 'hide', spell: 'chaos_knight_phantasm'},
       {
         item: 'force_staff',
         reason: 'reposition',

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const crystalMaiden: HeroKnowledge = {
   jobs: ['controller', 'nuker'],
   peak: 'early',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     crystal_maiden_freezing_field: {
       uses: ['fight'],

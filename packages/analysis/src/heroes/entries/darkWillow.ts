@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const darkWillow: HeroKnowledge = {
   jobs: ['controller', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     dark_willow_terrorize: {uses: ['fight'], effects: ['fear']},
     dark_willow_bramble_maze: {

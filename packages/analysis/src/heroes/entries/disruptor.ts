@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const disruptor: HeroKnowledge = {
   jobs: ['controller'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     disruptor_static_storm: {
       uses: ['fight', 'kill'],

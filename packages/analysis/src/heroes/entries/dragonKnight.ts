@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const dragonKnight: HeroKnowledge = {
   jobs: ['frontliner', 'initiator', 'pusher'],
   peak: 'mid',
-  traits: {physical: 'minor', passives: 'minor'},
+  traits: {disables: 'minor', physical: 'minor'},
   spells: {
     dragon_knight_dragon_tail: {
       uses: ['kill', 'fight', 'lane'],

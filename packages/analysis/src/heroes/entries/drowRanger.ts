@@ -8,7 +8,7 @@ export const drowRanger: HeroKnowledge = {
     drow_ranger_marksmanship: {uses: ['fight'], effects: ['attacks']},
     drow_ranger_wave_of_silence: {
       uses: ['fight', 'kill'],
-      effects: ['silence', 'displace', 'detection'],
+      effects: ['silence', 'displace'],
     },
     drow_ranger_multishot: {
       uses: ['fight', 'lane'],

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const earthSpirit: HeroKnowledge = {
   jobs: ['initiator', 'controller'],
   peak: 'early',
-  traits: {magic: 'minor', mobility: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', mobility: 'minor'},
   spells: {
     earth_spirit_rolling_boulder: {
       uses: ['kill', 'fight', 'lane'],

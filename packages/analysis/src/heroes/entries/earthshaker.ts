@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const earthshaker: HeroKnowledge = {
   jobs: ['initiator', 'controller'],
   peak: 'mid',
-  traits: {magic: 'minor', clears_illusions: 'major'},
+  traits: {disables: 'minor', magic: 'minor', clears_illusions: 'major'},
   spells: {
     earthshaker_echo_slam: {uses: ['fight'], effects: ['burst']},
     earthshaker_fissure: {

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const elderTitan: HeroKnowledge = {
   jobs: ['controller', 'initiator'],
   peak: 'mid',
-  traits: {magic: 'minor', physical: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', physical: 'minor'},
   spells: {
     elder_titan_echo_stomp: {
       uses: ['fight', 'kill', 'lane'],

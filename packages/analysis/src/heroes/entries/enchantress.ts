@@ -38,11 +38,7 @@ export const enchantress: HeroKnowledge = {
         reason: 'anti_heal',
         spell: 'enchantress_natures_attendants',
       },
-      {
-        item: 'glimmer_cape',
-        reason: 'magic_barrier',
-        spell: 'enchantress_impetus',
-      },
+      {item: 'glimmer_cape', reason: 'hide', spell: 'enchantress_impetus'},
     ],
   },
 };

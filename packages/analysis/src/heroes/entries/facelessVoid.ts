@@ -26,11 +26,6 @@ export const facelessVoid: HeroKnowledge = {
         reason: 'evasion',
         spell: 'faceless_void_chronosphere',
       },
-      {
-        item: 'hurricane_pike',
-        reason: 'reposition',
-        spell: 'faceless_void_chronosphere',
-      },
       {item: 'orchid', reason: 'lockdown', spell: 'faceless_void_time_walk'},
       {
         item: 'sheepstick',
@@ -45,8 +40,8 @@ export const facelessVoid: HeroKnowledge = {
         spell: 'faceless_void_chronosphere',
       },
       {
-        item: 'force_staff',
-        reason: 'reposition',
+        item: 'ghost',
+        reason: 'physical_immunity',
         spell: 'faceless_void_chronosphere',
       },
     ],

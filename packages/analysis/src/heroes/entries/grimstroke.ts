@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const grimstroke: HeroKnowledge = {
   jobs: ['controller', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     grimstroke_soul_chain: {uses: ['fight'], effects: ['leash', 'slow']},
     grimstroke_ink_creature: {

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const hoodwink: HeroKnowledge = {
   jobs: ['nuker', 'controller'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     hoodwink_bushwhack: {uses: ['fight', 'kill', 'lane'], effects: ['stun']},
     hoodwink_sharpshooter: {
@@ -19,7 +19,7 @@ export const hoodwink: HeroKnowledge = {
       {
         item: 'black_king_bar',
         reason: 'debuff_immunity',
-        spell: 'hoodwink_bushwhack',
+        spell: 'hoodwink_sharpshooter',
       },
       {item: 'pipe', reason: 'magic_barrier', spell: 'hoodwink_sharpshooter'},
       {item: 'orchid', reason: 'lockdown', spell: 'hoodwink_scurry'},

@@ -4,6 +4,7 @@ export const invoker: HeroKnowledge = {
   jobs: ['nuker', 'controller', 'global'],
   peak: 'late',
   traits: {
+    disables: 'minor',
     magic: 'major',
     mana_burn: 'minor',
     invisibility: 'minor',

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const jakiro: HeroKnowledge = {
   jobs: ['controller', 'nuker', 'pusher'],
   peak: 'mid',
-  traits: {magic: 'minor', clears_illusions: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', clears_illusions: 'minor'},
   spells: {
     jakiro_ice_path: {uses: ['fight', 'kill'], effects: ['stun']},
     jakiro_macropyre: {uses: ['fight'], effects: ['damage']},

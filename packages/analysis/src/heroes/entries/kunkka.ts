@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const kunkka: HeroKnowledge = {
   jobs: ['initiator', 'frontliner'],
   peak: 'mid',
-  traits: {magic: 'minor', clears_illusions: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', clears_illusions: 'minor'},
   spells: {
     kunkka_ghostship: {uses: ['fight'], effects: ['stun', 'buff']},
     kunkka_x_marks_the_spot: {uses: ['kill', 'fight'], effects: ['displace']},
@@ -26,7 +26,7 @@ export const kunkka: HeroKnowledge = {
       {item: 'pipe', reason: 'magic_barrier', spell: 'kunkka_ghostship'},
     ],
     support: [
-      {item: 'cyclone', reason: 'dodge', spell: 'kunkka_x_marks_the_spot'},
+      {item: 'cyclone', reason: 'dodge', spell: 'kunkka_ghostship'},
       {
         item: 'glimmer_cape',
         reason: 'magic_barrier',

@@ -16,7 +16,7 @@ export const legionCommander: HeroKnowledge = {
       effects: ['attacks', 'heal'],
     },
   },
-  defences: {legion_commander_press_the_attack: ['basic_dispel']},
+  defences: {legion_commander_press_the_attack: ['strong_dispel']},
   keyItems: ['blink', 'blade_mail', 'black_king_bar'],
   answers: {
     core: [
@@ -41,11 +41,6 @@ export const legionCommander: HeroKnowledge = {
       {
         item: 'aeon_disk',
         reason: 'survive_burst',
-        spell: 'legion_commander_duel',
-      },
-      {
-        item: 'lotus_orb',
-        reason: 'spell_reflect',
         spell: 'legion_commander_duel',
       },
     ],

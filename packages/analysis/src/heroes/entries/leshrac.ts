@@ -4,7 +4,12 @@ export const leshrac: HeroKnowledge = {
   jobs: ['nuker', 'pusher'],
   supportJobs: ['nuker', 'controller'],
   peak: 'mid',
-  traits: {magic: 'major', needs_mana: 'major', clears_illusions: 'major'},
+  traits: {
+    disables: 'minor',
+    magic: 'major',
+    needs_mana: 'major',
+    clears_illusions: 'major',
+  },
   spells: {
     leshrac_pulse_nova: {uses: ['fight'], effects: ['damage']},
     leshrac_split_earth: {uses: ['fight', 'kill', 'lane'], effects: ['stun']},

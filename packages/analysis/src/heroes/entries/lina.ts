@@ -4,7 +4,7 @@ export const lina: HeroKnowledge = {
   jobs: ['nuker', 'carry'],
   supportJobs: ['nuker', 'controller'],
   peak: 'mid',
-  traits: {magic: 'major', physical: 'minor'},
+  traits: {disables: 'minor', magic: 'major', physical: 'minor'},
   spells: {
     lina_laguna_blade: {uses: ['kill', 'fight'], effects: ['burst']},
     lina_light_strike_array: {

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const lion: HeroKnowledge = {
   jobs: ['controller', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor', mana_burn: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', mana_burn: 'minor'},
   spells: {
     lion_voodoo: {uses: ['fight', 'kill'], effects: ['hex']},
     lion_impale: {uses: ['fight', 'kill', 'lane'], effects: ['stun']},

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const luna: HeroKnowledge = {
   jobs: ['carry', 'pusher'],
   peak: 'mid',
-  traits: {physical: 'major', magic: 'minor', clears_illusions: 'minor'},
+  traits: {physical: 'major', magic: 'minor', clears_illusions: 'major'},
   spells: {
     luna_eclipse: {uses: ['fight', 'kill'], effects: ['burst']},
     luna_moon_glaive: {uses: ['fight'], effects: ['attacks']},

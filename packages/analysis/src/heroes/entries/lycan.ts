@@ -36,11 +36,7 @@ export const lycan: HeroKnowledge = {
         spell: 'lycan_summon_wolves',
       },
       {item: 'cyclone', reason: 'dodge', spell: 'lycan_shapeshift'},
-      {
-        item: 'glimmer_cape',
-        reason: 'magic_barrier',
-        spell: 'lycan_shapeshift',
-      },
+      {item: 'glimmer_cape', reason: 'hide', spell: 'lycan_shapeshift'},
     ],
   },
 };

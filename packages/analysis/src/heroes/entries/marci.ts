@@ -4,7 +4,7 @@ export const marci: HeroKnowledge = {
   jobs: ['carry', 'assassin'],
   supportJobs: ['initiator', 'save'],
   peak: 'mid',
-  traits: {physical: 'major'},
+  traits: {disables: 'minor', physical: 'major'},
   spells: {
     marci_unleash: {uses: ['fight', 'kill'], effects: ['attacks']},
     marci_companion_run: {

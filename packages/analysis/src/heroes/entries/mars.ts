@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const mars: HeroKnowledge = {
   jobs: ['initiator', 'controller', 'frontliner'],
   peak: 'mid',
-  traits: {magic: 'minor', physical: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', physical: 'minor'},
   spells: {
     mars_arena_of_blood: {
       uses: ['fight', 'kill'],
@@ -21,7 +21,6 @@ export const mars: HeroKnowledge = {
         reason: 'debuff_immunity',
         spell: 'mars_arena_of_blood',
       },
-      {item: 'silver_edge', reason: 'break', spell: 'mars_bulwark'},
     ],
     support: [
       {item: 'cyclone', reason: 'dodge', spell: 'mars_arena_of_blood'},

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const medusa: HeroKnowledge = {
   jobs: ['carry', 'frontliner'],
   peak: 'late',
-  traits: {physical: 'major', needs_mana: 'major', clears_illusions: 'minor'},
+  traits: {physical: 'major', needs_mana: 'major', clears_illusions: 'major'},
   spells: {
     medusa_stone_gaze: {uses: ['fight'], effects: ['stun', 'slow']},
     medusa_split_shot: {uses: ['fight'], effects: ['attacks']},

@@ -3,7 +3,12 @@ import type {HeroKnowledge} from '../types';
 export const meepo: HeroKnowledge = {
   jobs: ['carry', 'assassin', 'split_pusher'],
   peak: 'mid',
-  traits: {physical: 'minor', healing: 'minor', mobility: 'minor'},
+  traits: {
+    disables: 'minor',
+    physical: 'minor',
+    healing: 'minor',
+    mobility: 'minor',
+  },
   spells: {
     meepo_earthbind: {uses: ['kill', 'fight'], effects: ['root']},
     meepo_poof: {
@@ -22,7 +27,6 @@ export const meepo: HeroKnowledge = {
         spell: 'meepo_earthbind',
       },
       {item: 'manta', reason: 'dispel', spell: 'meepo_earthbind'},
-      {item: 'shivas_guard', reason: 'area_damage', spell: 'meepo_ransack'},
       {item: 'skadi', reason: 'anti_heal', spell: 'meepo_ransack'},
       {item: 'heavens_halberd', reason: 'disarm', spell: 'meepo_ransack'},
       {item: 'pipe', reason: 'magic_barrier', spell: 'meepo_poof'},

@@ -3,7 +3,12 @@ import type {HeroKnowledge} from '../types';
 export const mirana: HeroKnowledge = {
   jobs: ['controller', 'global'],
   peak: 'mid',
-  traits: {invisibility: 'minor', mobility: 'minor', magic: 'minor'},
+  traits: {
+    disables: 'minor',
+    invisibility: 'minor',
+    mobility: 'minor',
+    magic: 'minor',
+  },
   spells: {
     mirana_arrow: {uses: ['kill', 'fight'], effects: ['stun']},
     mirana_invis: {uses: ['fight'], effects: ['invisibility', 'save']},

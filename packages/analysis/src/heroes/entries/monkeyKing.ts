@@ -4,7 +4,7 @@ export const monkeyKing: HeroKnowledge = {
   jobs: ['carry', 'assassin'],
   supportJobs: ['controller', 'initiator'],
   peak: 'mid',
-  traits: {physical: 'major', mobility: 'minor'},
+  traits: {disables: 'minor', physical: 'major', mobility: 'minor'},
   spells: {
     monkey_king_wukongs_command: {uses: ['fight'], effects: ['attacks']},
     monkey_king_boundless_strike: {

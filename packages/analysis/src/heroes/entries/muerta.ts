@@ -18,7 +18,7 @@ export const muerta: HeroKnowledge = {
       {
         item: 'black_king_bar',
         reason: 'debuff_immunity',
-        spell: 'muerta_pierce_the_veil',
+        spell: 'muerta_the_calling',
       },
       {item: 'pipe', reason: 'magic_barrier', spell: 'muerta_pierce_the_veil'},
       {
@@ -26,7 +26,7 @@ export const muerta: HeroKnowledge = {
         reason: 'disarm',
         spell: 'muerta_pierce_the_veil',
       },
-      {item: 'blink', reason: 'close_gap', spell: 'muerta_the_calling'},
+      {item: 'blink', reason: 'close_gap', spell: 'muerta_pierce_the_veil'},
     ],
     support: [
       {

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const nightStalker: HeroKnowledge = {
   jobs: ['initiator', 'assassin'],
   peak: 'mid',
-  traits: {physical: 'minor'},
+  traits: {disables: 'minor', physical: 'minor'},
   spells: {
     night_stalker_crippling_fear: {
       uses: ['fight', 'kill'],

@@ -4,6 +4,7 @@ export const nyxAssassin: HeroKnowledge = {
   jobs: ['assassin', 'controller'],
   peak: 'mid',
   traits: {
+    disables: 'minor',
     invisibility: 'major',
     magic: 'minor',
     returned_damage: 'minor',

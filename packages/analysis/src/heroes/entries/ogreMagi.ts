@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const ogreMagi: HeroKnowledge = {
   jobs: ['controller', 'frontliner'],
   peak: 'early',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     ogre_magi_fireblast: {uses: ['fight', 'kill', 'lane'], effects: ['stun']},
     ogre_magi_ignite: {uses: ['lane'], effects: ['damage_over_time', 'slow']},

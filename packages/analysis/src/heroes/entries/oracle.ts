@@ -13,7 +13,7 @@ export const oracle: HeroKnowledge = {
       effects: ['burst', 'heal'],
     },
   },
-  defences: {oracle_false_promise: ['basic_dispel', 'cheats_death']},
+  defences: {oracle_false_promise: ['strong_dispel', 'cheats_death']},
   keyItems: ['aether_lens', 'blink', 'aeon_disk'],
   answers: {
     core: [

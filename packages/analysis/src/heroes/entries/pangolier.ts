@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const pangolier: HeroKnowledge = {
   jobs: ['initiator', 'controller'],
   peak: 'mid',
-  traits: {mobility: 'major', physical: 'minor'},
+  traits: {disables: 'minor', mobility: 'major', physical: 'minor'},
   spells: {
     pangolier_gyroshell: {uses: ['fight', 'kill'], effects: ['stun', 'damage']},
     pangolier_swashbuckle: {

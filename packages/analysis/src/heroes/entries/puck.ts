@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const puck: HeroKnowledge = {
   jobs: ['initiator', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor', mobility: 'major'},
+  traits: {disables: 'minor', magic: 'minor', mobility: 'major'},
   spells: {
     puck_dream_coil: {uses: ['fight', 'kill'], effects: ['leash']},
     puck_waning_rift: {
@@ -27,7 +27,7 @@ export const puck: HeroKnowledge = {
       {item: 'manta', reason: 'dispel', spell: 'puck_waning_rift'},
     ],
     support: [
-      {item: 'rod_of_atos', reason: 'lockdown', spell: 'puck_phase_shift'},
+      {item: 'rod_of_atos', reason: 'lockdown', spell: 'puck_illusory_orb'},
       {item: 'cyclone', reason: 'dispel', spell: 'puck_waning_rift'},
       {
         item: 'glimmer_cape',

@@ -4,7 +4,12 @@ export const riki: HeroKnowledge = {
   jobs: ['assassin', 'carry'],
   supportJobs: ['assassin', 'controller'],
   peak: 'mid',
-  traits: {invisibility: 'major', physical: 'minor', mobility: 'minor'},
+  traits: {
+    disables: 'minor',
+    invisibility: 'major',
+    physical: 'minor',
+    mobility: 'minor',
+  },
   spells: {
     riki_smoke_screen: {uses: ['kill', 'fight'], effects: ['silence', 'blind']},
     riki_tricks_of_the_trade: {uses: ['fight', 'kill'], effects: ['attacks']},

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const ringmaster: HeroKnowledge = {
   jobs: ['save', 'controller', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     ringmaster_the_box: {uses: ['fight'], effects: ['save']},
     ringmaster_tame_the_beasts: {

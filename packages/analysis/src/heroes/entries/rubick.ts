@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const rubick: HeroKnowledge = {
   jobs: ['controller', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     rubick_spell_steal: {uses: ['fight'], effects: ['buff']},
     rubick_telekinesis: {

@@ -3,7 +3,12 @@ import type {HeroKnowledge} from '../types';
 export const sandKing: HeroKnowledge = {
   jobs: ['initiator', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor', invisibility: 'minor', clears_illusions: 'minor'},
+  traits: {
+    disables: 'minor',
+    magic: 'minor',
+    invisibility: 'minor',
+    clears_illusions: 'major',
+  },
   spells: {
     sandking_burrowstrike: {
       uses: ['fight', 'kill', 'lane'],

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const shadowShaman: HeroKnowledge = {
   jobs: ['controller', 'pusher'],
   peak: 'mid',
-  traits: {magic: 'minor', summons: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', summons: 'minor'},
   spells: {
     shadow_shaman_shackles: {
       uses: ['kill', 'fight', 'lane'],

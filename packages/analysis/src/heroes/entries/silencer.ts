@@ -23,7 +23,7 @@ export const silencer: HeroKnowledge = {
       {item: 'manta', reason: 'dispel', spell: 'silencer_global_silence'},
       {
         item: 'black_king_bar',
-        reason: 'debuff_immunity',
+        reason: 'dispel',
         spell: 'silencer_global_silence',
       },
       {item: 'lotus_orb', reason: 'dispel', spell: 'silencer_global_silence'},

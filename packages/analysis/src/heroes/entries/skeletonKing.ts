@@ -4,6 +4,7 @@ export const skeletonKing: HeroKnowledge = {
   jobs: ['carry', 'frontliner'],
   peak: 'mid',
   traits: {
+    disables: 'minor',
     physical: 'major',
     summons: 'minor',
     needs_mana: 'minor',

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const skywrathMage: HeroKnowledge = {
   jobs: ['nuker', 'controller'],
   peak: 'early',
-  traits: {magic: 'major', needs_mana: 'minor'},
+  traits: {disables: 'minor', magic: 'major', needs_mana: 'minor'},
   spells: {
     skywrath_mage_mystic_flare: {uses: ['kill', 'fight'], effects: ['burst']},
     skywrath_mage_ancient_seal: {
@@ -42,13 +42,13 @@ export const skywrathMage: HeroKnowledge = {
     support: [
       {item: 'cyclone', reason: 'dispel', spell: 'skywrath_mage_ancient_seal'},
       {
-        item: 'glimmer_cape',
-        reason: 'magic_barrier',
-        spell: 'skywrath_mage_ancient_seal',
-      },
-      {
         item: 'force_staff',
         reason: 'reposition',
+        spell: 'skywrath_mage_mystic_flare',
+      },
+      {
+        item: 'glimmer_cape',
+        reason: 'magic_barrier',
         spell: 'skywrath_mage_mystic_flare',
       },
     ],

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const slardar: HeroKnowledge = {
   jobs: ['initiator', 'frontliner'],
   peak: 'mid',
-  traits: {physical: 'minor'},
+  traits: {disables: 'minor', physical: 'minor'},
   spells: {
     slardar_slithereen_crush: {
       uses: ['fight', 'kill', 'lane'],

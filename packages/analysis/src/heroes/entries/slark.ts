@@ -18,19 +18,27 @@ export const slark: HeroKnowledge = {
   keyItems: ['diffusal_blade', 'ultimate_scepter', 'black_king_bar'],
   answers: {
     core: [
+      {item: 'sheepstick', reason: 'lockdown', spell: 'slark_shadow_dance'},
+      {item: 'orchid', reason: 'lockdown', spell: 'slark_shadow_dance'},
+      {item: 'skadi', reason: 'anti_heal', spell: 'slark_shadow_dance'},
       {
         item: 'black_king_bar',
         reason: 'debuff_immunity',
         spell: 'slark_pounce',
       },
-      {item: 'heavens_halberd', reason: 'disarm', spell: 'slark_pounce'},
-      {item: 'sheepstick', reason: 'lockdown', spell: 'slark_shadow_dance'},
-      {item: 'orchid', reason: 'lockdown', spell: 'slark_shadow_dance'},
-      {item: 'skadi', reason: 'anti_heal', spell: 'slark_shadow_dance'},
+      {
+        item: 'heavens_halberd',
+        reason: 'disarm',
+        spell: 'slark_saltwater_shiv',
+      },
     ],
     support: [
-      {item: 'ghost', reason: 'physical_immunity', spell: 'slark_pounce'},
       {item: 'cyclone', reason: 'dodge', spell: 'slark_pounce'},
+      {
+        item: 'ghost',
+        reason: 'physical_immunity',
+        spell: 'slark_saltwater_shiv',
+      },
     ],
   },
 };

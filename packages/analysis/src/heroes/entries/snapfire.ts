@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const snapfire: HeroKnowledge = {
   jobs: ['nuker', 'controller'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     snapfire_mortimer_kisses: {
       uses: ['fight', 'kill'],

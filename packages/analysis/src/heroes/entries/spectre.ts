@@ -31,7 +31,7 @@ export const spectre: HeroKnowledge = {
     ],
     support: [
       {item: 'ghost', reason: 'physical_immunity', spell: 'spectre_haunt'},
-      {item: 'glimmer_cape', reason: 'magic_barrier', spell: 'spectre_haunt'},
+      {item: 'glimmer_cape', reason: 'hide', spell: 'spectre_haunt'},
       {item: 'force_staff', reason: 'reposition', spell: 'spectre_haunt'},
     ],
   },

@@ -3,7 +3,12 @@ import type {HeroKnowledge} from '../types';
 export const stormSpirit: HeroKnowledge = {
   jobs: ['assassin', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor', mobility: 'major', needs_mana: 'major'},
+  traits: {
+    disables: 'minor',
+    magic: 'minor',
+    mobility: 'major',
+    needs_mana: 'major',
+  },
   spells: {
     storm_spirit_ball_lightning: {
       uses: ['kill', 'fight'],
@@ -55,12 +60,12 @@ export const stormSpirit: HeroKnowledge = {
         reason: 'lockdown',
         spell: 'storm_spirit_ball_lightning',
       },
+      {item: 'cyclone', reason: 'dodge', spell: 'storm_spirit_electric_vortex'},
       {
         item: 'glimmer_cape',
         reason: 'magic_barrier',
-        spell: 'storm_spirit_electric_vortex',
+        spell: 'storm_spirit_overload',
       },
-      {item: 'cyclone', reason: 'dodge', spell: 'storm_spirit_electric_vortex'},
     ],
   },
 };

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const sven: HeroKnowledge = {
   jobs: ['carry'],
   peak: 'mid',
-  traits: {physical: 'major', clears_illusions: 'major'},
+  traits: {disables: 'minor', physical: 'major', clears_illusions: 'major'},
   spells: {
     sven_gods_strength: {uses: ['fight', 'kill'], effects: ['attacks']},
     sven_storm_bolt: {uses: ['kill', 'fight', 'lane'], effects: ['stun']},

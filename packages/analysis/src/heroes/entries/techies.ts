@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const techies: HeroKnowledge = {
   jobs: ['nuker', 'controller'],
   peak: 'mid',
-  traits: {magic: 'major'},
+  traits: {disables: 'minor', magic: 'major'},
   spells: {
     techies_suicide: {uses: ['fight', 'kill'], effects: ['stun', 'burst']},
     techies_land_mines: {uses: ['fight', 'kill'], effects: ['burst', 'weaken']},

@@ -54,7 +54,7 @@ export const terrorblade: HeroKnowledge = {
       },
       {
         item: 'glimmer_cape',
-        reason: 'magic_barrier',
+        reason: 'hide',
         spell: 'terrorblade_metamorphosis',
       },
     ],

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const tidehunter: HeroKnowledge = {
   jobs: ['initiator', 'frontliner'],
   peak: 'mid',
-  traits: {passives: 'minor'},
+  traits: {disables: 'minor', passives: 'minor'},
   spells: {
     tidehunter_ravage: {uses: ['fight'], effects: ['stun']},
     tidehunter_anchor_smash: {

@@ -37,7 +37,11 @@ export const tinker: HeroKnowledge = {
     ],
     support: [
       {item: 'cyclone', reason: 'interrupt', spell: 'tinker_rearm'},
-      {item: 'glimmer_cape', reason: 'magic_barrier', spell: 'tinker_laser'},
+      {
+        item: 'glimmer_cape',
+        reason: 'magic_barrier',
+        spell: 'tinker_march_of_the_machines',
+      },
       {
         item: 'pipe',
         reason: 'magic_barrier',

@@ -4,7 +4,7 @@ export const tiny: HeroKnowledge = {
   jobs: ['nuker', 'initiator', 'carry'],
   supportJobs: ['initiator', 'nuker'],
   peak: 'mid',
-  traits: {magic: 'minor', physical: 'minor'},
+  traits: {disables: 'minor', magic: 'minor', physical: 'minor'},
   spells: {
     tiny_avalanche: {
       uses: ['fight', 'kill', 'lane'],

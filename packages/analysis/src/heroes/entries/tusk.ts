@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const tusk: HeroKnowledge = {
   jobs: ['initiator', 'save'],
   peak: 'early',
-  traits: {physical: 'minor'},
+  traits: {disables: 'minor', physical: 'minor'},
   spells: {
     tusk_snowball: {uses: ['fight', 'kill'], effects: ['stun', 'save']},
     tusk_walrus_punch: {uses: ['kill', 'fight'], effects: ['stun', 'burst']},
@@ -25,11 +25,7 @@ export const tusk: HeroKnowledge = {
     support: [
       {item: 'force_staff', reason: 'reposition', spell: 'tusk_ice_shards'},
       {item: 'ghost', reason: 'physical_immunity', spell: 'tusk_walrus_punch'},
-      {
-        item: 'glimmer_cape',
-        reason: 'magic_barrier',
-        spell: 'tusk_walrus_punch',
-      },
+      {item: 'glimmer_cape', reason: 'hide', spell: 'tusk_walrus_punch'},
     ],
   },
 };

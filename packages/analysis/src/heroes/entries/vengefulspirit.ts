@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const vengefulspirit: HeroKnowledge = {
   jobs: ['save', 'controller'],
   peak: 'mid',
-  traits: {physical: 'minor'},
+  traits: {disables: 'minor', physical: 'minor'},
   spells: {
     vengefulspirit_nether_swap: {
       uses: ['fight', 'kill'],
@@ -26,11 +26,6 @@ export const vengefulspirit: HeroKnowledge = {
       {
         item: 'sphere',
         reason: 'spell_block',
-        spell: 'vengefulspirit_nether_swap',
-      },
-      {
-        item: 'lotus_orb',
-        reason: 'spell_reflect',
         spell: 'vengefulspirit_nether_swap',
       },
       {

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const voidSpirit: HeroKnowledge = {
   jobs: ['assassin', 'initiator'],
   peak: 'mid',
-  traits: {mobility: 'major', magic: 'minor'},
+  traits: {disables: 'minor', mobility: 'major', magic: 'minor'},
   spells: {
     void_spirit_astral_step: {
       uses: ['kill', 'fight'],

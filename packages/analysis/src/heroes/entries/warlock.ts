@@ -23,12 +23,12 @@ export const warlock: HeroKnowledge = {
   answers: {
     core: [
       {item: 'manta', reason: 'dispel', spell: 'warlock_fatal_bonds'},
-      {item: 'pipe', reason: 'magic_barrier', spell: 'warlock_fatal_bonds'},
       {
         item: 'black_king_bar',
         reason: 'debuff_immunity',
         spell: 'warlock_upheaval',
       },
+      {item: 'pipe', reason: 'magic_barrier', spell: 'warlock_upheaval'},
     ],
     support: [
       {

@@ -26,11 +26,6 @@ export const winterWyvern: HeroKnowledge = {
         spell: 'winter_wyvern_winters_curse',
       },
       {
-        item: 'lotus_orb',
-        reason: 'spell_reflect',
-        spell: 'winter_wyvern_winters_curse',
-      },
-      {
         item: 'pipe',
         reason: 'magic_barrier',
         spell: 'winter_wyvern_arctic_burn',

@@ -3,7 +3,7 @@ import type {HeroKnowledge} from '../types';
 export const witchDoctor: HeroKnowledge = {
   jobs: ['nuker', 'controller'],
   peak: 'mid',
-  traits: {magic: 'minor'},
+  traits: {disables: 'minor', magic: 'minor'},
   spells: {
     witch_doctor_death_ward: {uses: ['fight', 'kill'], effects: ['damage']},
     witch_doctor_paralyzing_cask: {

@@ -7,7 +7,7 @@ export const axe: HeroLines = {
       line`Go first: ${'axe_berserkers_call'} on their hardest hitter with ${held('blade_mail')} on makes him kill himself.`,
       line`Hold ${'axe_culling_blade'} until it kills: a kill resets it, and a miss ends your fight.`,
     ],
-    safety: line`Wait out of sight with ${held('blink')} ready; any hit from a hero disables it and leaves you walking in.`,
+    safety: line`Wait out of sight: one hit from a hero disables your ${held('blink')}, and you will never walk into ${'axe_berserkers_call'} range.`,
     lead: line`Keep hunting with ${'axe_berserkers_call'} each time it is up; your lead fades once their carries outgrow your armor.`,
   },
   against: {

@@ -5,9 +5,9 @@ export const brewmaster: HeroLines = {
     lane: line`Soak them with ${'brewmaster_cinder_brew'}, then ignite it with ${'brewmaster_thunder_clap'}.`,
     fight: [
       line`Cast ${'brewmaster_primal_split'} before they can stun or silence you; dying with it ready loses the fight.`,
-      line`During ${'brewmaster_primal_split'}, lift their most dangerous hero with the storm spirit and stun another with earth.`,
+      line`During ${'brewmaster_primal_split'}, lift their most dangerous hero with the storm brewling, and stun another with the earth one.`,
     ],
-    safety: line`Keep the earth spirit safe as ${'brewmaster_primal_split'} ends, and do not push far while it is down.`,
+    safety: line`Keep the earth brewling safe as ${'brewmaster_primal_split'} ends, and do not push far while it is down.`,
     lead: line`Dive towers with ${'brewmaster_primal_split'}, and farm while it is on cooldown.`,
   },
   against: {

@@ -15,7 +15,7 @@ export const dawnbreaker: HeroLines = {
     safety: line`Count her in every gank you try or face: ${'dawnbreaker_solar_guardian'} brings her from anywhere.`,
     fight: [
       line`Leave the circle of ${'dawnbreaker_solar_guardian'} before she lands, then turn on her.`,
-      line`Stun her during ${'dawnbreaker_fire_wreath'}, which cancels the rest of it.`,
+      line`If she is in reach, interrupt ${'dawnbreaker_solar_guardian'} as she channels it; it is how she saves her team.`,
     ],
   },
 };

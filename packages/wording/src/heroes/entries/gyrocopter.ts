@@ -12,7 +12,7 @@ export const gyrocopter: HeroLines = {
   },
   against: {
     lane: line`Stay among your creeps, which share the damage of ${'gyrocopter_rocket_barrage'}.`,
-    safety: line`Destroy ${'gyrocopter_homing_missile'} or move toward your team; it hurts more the further you run.`,
+    safety: line`You will not outrun ${'gyrocopter_homing_missile'}: destroy it, or be beside your team when it lands.`,
     fight: [
       line`Disarm or stun him when ${'gyrocopter_flak_cannon'} starts: it hits your whole team, even at the back.`,
       line`Step sideways out of ${'gyrocopter_call_down'}; its strikes follow one another in a line.`,

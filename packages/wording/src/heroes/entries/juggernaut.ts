@@ -5,7 +5,7 @@ export const juggernaut: HeroLines = {
     lane: line`Use ${'juggernaut_blade_fury'} for a kill only after your support has slowed the target; otherwise keep it as your escape.`,
     fight: [
       line`Cast ${'juggernaut_omni_slash'} on a hero away from creeps, and only after his escape or save is gone.`,
-      line`Put ${'juggernaut_healing_ward'} behind the fight and move it yourself; one enemy attack kills it.`,
+      line`Put ${'juggernaut_healing_ward'} behind the fight and move it yourself; it dies at once to their attacks.`,
     ],
     safety: line`${'juggernaut_blade_fury'} and a teleport get you out of most ganks, so do not spend it on creeps while enemies are missing.`,
     lead: line`After a won fight, drop ${'juggernaut_healing_ward'} and push on instead of going home to heal.`,
@@ -15,7 +15,7 @@ export const juggernaut: HeroLines = {
     safety: line`Stay near creeps or teammates when he has ${'juggernaut_omni_slash'}: alone, you take every slash.`,
     fight: [
       line`Do not throw stuns into ${'juggernaut_blade_fury'}; wait for it to end, when he has no protection.`,
-      line`Kill ${'juggernaut_healing_ward'} the moment it appears: one attack undoes his whole team's healing.`,
+      line`Kill ${'juggernaut_healing_ward'} the moment it appears: it is frail, and it heals his whole team.`,
     ],
   },
 };

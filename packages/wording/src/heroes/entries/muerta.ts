@@ -11,7 +11,7 @@ export const muerta: HeroLines = {
     lead: line`Take fights while ${'muerta_pierce_the_veil'} is ready, and guard the tower's approach with ${'muerta_the_calling'}.`,
   },
   against: {
-    lane: line`Watch the trees and creeps beside you: ${'muerta_dead_shot'} ricochets off them and fears you toward her.`,
+    lane: line`Watch the trees and creeps beside you: ${'muerta_dead_shot'} ricochets off them, and its fear can walk you toward her.`,
     safety: line`Leave ${'muerta_the_calling'} between its spirits; touching one silences you.`,
     fight: [
       line`Do not attack her during ${'muerta_pierce_the_veil'}: use spells, or get out of range until it ends.`,

@@ -5,7 +5,7 @@ export const riki: HeroLines = {
     lane: line`Use ${'riki_blink_strike'} to get behind a laner for a short trade, and ${'riki_tricks_of_the_trade'} to dodge his reply.`,
     fight: [
       line`Drop ${'riki_smoke_screen'} on the hero with the save or stun before you start hitting.`,
-      line`Keep ${'riki_tricks_of_the_trade'} to dodge their answer, and a ${'riki_blink_strike'} charge to leave.`,
+      line`Keep ${'riki_tricks_of_the_trade'} to dodge their answer, and walk in unseen so that ${'riki_blink_strike'} is left for leaving.`,
     ],
     safety: line`Check their items for detection before you trust ${'riki_backstab'}, and stay off the usual sentry spots.`,
     lead: line`Walk their jungle in ${'riki_backstab'} to find the lone support, and tell your team where the rest are.`,

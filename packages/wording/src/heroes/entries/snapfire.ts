@@ -7,7 +7,7 @@ export const snapfire: HeroLines = {
       line`Start ${'snapfire_mortimer_kisses'} from far back, once a teammate has held them in place.`,
       line`Keep ${'snapfire_firesnap_cookie'} to hop a core out of trouble, and ${'snapfire_lil_shredder'} for anything that dies to a count of hits.`,
     ],
-    safety: line`You are rooted to the spot during ${'snapfire_mortimer_kisses'}, so check their divers before you start it.`,
+    safety: line`You cannot move during ${'snapfire_mortimer_kisses'}, so check their divers before you start it.`,
     lead: line`Clear waves with ${'snapfire_scatterblast'}, and use ${'snapfire_lil_shredder'} to strip Roshan's armor.`,
   },
   against: {

@@ -15,7 +15,7 @@ export const voidSpirit: HeroLines = {
     safety: line`Do not farm on half health when he is missing; ${'void_spirit_astral_step'} reaches you from fog.`,
     fight: [
       line`Keep an instant silence or stun for when he comes out of ${'void_spirit_dissimilate'}.`,
-      line`Count his charges of ${'void_spirit_astral_step'}: after the second, he cannot get away.`,
+      line`Count his charges of ${'void_spirit_astral_step'}: once they are spent, only ${'void_spirit_dissimilate'} can save him.`,
     ],
   },
 };

@@ -12,7 +12,7 @@ export const witchDoctor: HeroLines = {
   },
   against: {
     lane: line`Stand apart from your partner so that ${'witch_doctor_paralyzing_cask'} cannot bounce between you.`,
-    safety: line`With ${'witch_doctor_maledict'} on you, stop trading and heal at once: every hit that you take is repeated.`,
+    safety: line`With ${'witch_doctor_maledict'} on you, stop trading and heal at once: every hit that you take makes its bursts worse.`,
     fight: [
       line`${'witch_doctor_death_ward'} goes through ${fails('black_king_bar')}: interrupt the channel or leave its range.`,
       line`Spread out when ${'witch_doctor_paralyzing_cask'} is in the air; two heroes side by side are stunned again and again.`,

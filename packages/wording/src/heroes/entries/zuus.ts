@@ -8,7 +8,7 @@ export const zuus: HeroLines = {
       line`Use ${'zuus_thundergods_wrath'} as the fight starts, for the damage and vision, instead of saving it to steal a kill.`,
     ],
     safety: line`${'zuus_heavenly_jump'} is your only escape: face away first, and do not walk ahead of your team.`,
-    lead: line`Clear their wards with ${'zuus_lightning_bolt'}, and watch every lane for a hero whom ${'zuus_thundergods_wrath'} would finish.`,
+    lead: line`Find their wards with ${'zuus_lightning_bolt'}, and watch every lane for a hero whom ${'zuus_thundergods_wrath'} would finish.`,
   },
   against: {
     lane: line`Stand away from the creeps that ${'zuus_arc_lightning'} bounces through, and bring extra regeneration.`,
