@@ -1,12 +1,12 @@
 import {at, bracketName, resultOf, roundTo} from '@gma/analysis';
 import {
+  fitMetricNorms,
   isRepresentative,
+  POSITIONS,
   standingsOf,
-} from '../../../packages/analysis/src/peers';
-import {fitMetricNorms} from '../../../packages/analysis/src/peers/benchmarks';
-import {unroundedImps} from '../../../packages/analysis/src/peers/imp';
-import type {MetricName} from '../../../packages/analysis/src/peers/metrics';
-import {POSITIONS} from '../../../packages/analysis/src/position';
+  unroundedImps,
+  type MetricName,
+} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 import {fitImp, momentsOf} from '../../fit/peers/fitImp';
 import {isRecent, lobbyOf, type RealLobby} from '../../fit/peers/lobbies';

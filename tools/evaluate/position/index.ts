@@ -1,6 +1,5 @@
 import {at, roundTo} from '@gma/analysis';
-import {bestLineup} from '../../../packages/analysis/src/position/lineups';
-import {scoreboardFit} from '../../../packages/analysis/src/position/scoreboardFit';
+import {bestLineup, scoreboardFit} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 import {
   labelledTeams,

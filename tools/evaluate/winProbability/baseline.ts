@@ -1,7 +1,6 @@
 import {Matrix} from 'ml-matrix';
 import {at, sumBy} from '@gma/analysis';
-import {signOf} from '../../../packages/analysis/src/winProbability/course';
-import {chanceOfLogit} from '../../../packages/analysis/src/winProbability/model';
+import {chanceOfLogit, signOf} from '@gma/analysis/fitting';
 import {RowBuilder} from '../../fit/winProbability/curves';
 import type {Game} from '../../fit/winProbability/games';
 import {

@@ -1,5 +1,5 @@
-import {at, sumBy} from '@gma/analysis';
-import {winModelOf} from '../../../packages/analysis/src/winProbability/model';
+import {at, sumBy, holds} from '@gma/analysis';
+import {winModelOf} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 import {gamesOf, type Game} from '../../fit/winProbability/games';
 import {train} from '../../fit/winProbability/train';
@@ -49,7 +49,7 @@ export function evaluateWinProbability(real: RealMatch[]): boolean {
   console.log('Fitted on patches before 7.40, judged on the later ones');
   printScores({all: later, 'amateur league': ofKind(later, 'amateur')});
   printCalibration(unseen);
-  printMoments(unseen.filter(({game}) => game.timeline.hasLogs));
+  printMoments(unseen.filter(({game}) => holds(game.timeline, 'kills')));
 
   const {gain, calibrationError} = scoreOn(unseen);
   console.log(

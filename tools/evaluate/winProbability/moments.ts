@@ -1,8 +1,8 @@
 import {at, PRICE_WINDOW_SEC, sumBy} from '@gma/analysis';
-import {signOf} from '../../../packages/analysis/src/winProbability/course';
+import {signOf} from '@gma/analysis/fitting';
 import type {Unseen} from './scores';
 
-/** The jumps where a new sample replaces the estimate, towards the leading team. News averages zero; a saw-tooth does not. */
+/** The jumps where a new sample replaces the estimate, towards the leading team. They average zero unless the estimate between samples is biased. */
 export function stepsAtSamples(unseen: Unseen[]): number[] {
   return unseen.flatMap(({game, chance}) =>
     game.timeline.sampleTimes.map(timeSec => {

@@ -1,5 +1,5 @@
 import {at, sumBy} from '@gma/analysis';
-import type {WinProbability} from '../../../packages/analysis/src/winProbability';
+import {type WinProbability} from '@gma/analysis/fitting';
 import type {Game} from '../../fit/winProbability/games';
 
 /** A match as read by a model and a baseline that never saw it. */

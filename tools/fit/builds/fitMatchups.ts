@@ -1,5 +1,5 @@
 import {at, resultOf, roundTo, teamOf, type Match} from '@gma/analysis';
-import type {MatchupTable} from '../../../packages/analysis/src/builds/heroTables';
+import {type MatchupTable} from '@gma/analysis/fitting';
 
 /** True matchup effects have a spread of about 3 points, which this many even games express. */
 const PAIR_PULL = 250;

@@ -1,14 +1,12 @@
 import {at} from '@gma/analysis';
-import {fitItemTimings} from '../../../packages/analysis/src/builds/fitItemTimings';
 import {
   buildKey,
+  fitItemTimings,
   LEAST_GAMES,
-} from '../../../packages/analysis/src/builds/itemTimings';
-import {
   maxedFirst,
   skillNameOf,
   type SkillTable,
-} from '../../../packages/analysis/src/builds/skillOrder';
+} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 import {fittingLobbies, type RealLobby} from '../peers/lobbies';
 import {writeFitted} from '../writeFitted';

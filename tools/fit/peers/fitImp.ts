@@ -1,17 +1,15 @@
 import {at, resultOf, roundTo, sumBy} from '@gma/analysis';
 import {Matrix, solve} from 'ml-matrix';
 import {
-  standingsOf,
-  type Benchmarks,
-} from '../../../packages/analysis/src/peers';
-import {
   IMP_METRICS,
   IMP_SPREAD,
   meritOf,
+  POSITIONS,
+  standingsOf,
   unroundedImps,
+  type Benchmarks,
   type ImpModel,
-} from '../../../packages/analysis/src/peers/imp';
-import {POSITIONS} from '../../../packages/analysis/src/position';
+} from '@gma/analysis/fitting';
 import type {RealLobby} from './lobbies';
 
 /** Strong, because the metrics overlap and plain regression would reward little but tower damage. */

@@ -1,4 +1,4 @@
-import {fitMetricNorms} from '../../../packages/analysis/src/peers/benchmarks';
+import {fitMetricNorms} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 import {fitImp} from './fitImp';
 import {fittingLobbies} from './lobbies';

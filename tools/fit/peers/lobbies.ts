@@ -1,10 +1,10 @@
-import {isRepresentative} from '../../../packages/analysis/src/peers';
 import {
+  isRepresentative,
   middleBracket,
   peerContextsOf,
+  positionsOf,
   type PeerContext,
-} from '../../../packages/analysis/src/peers/context';
-import {positionsOf} from '../../../packages/analysis/src/position';
+} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 
 export interface RealLobby extends RealMatch {
@@ -32,7 +32,7 @@ export function lobbyOf(entry: RealMatch): RealLobby {
   if (kind !== 'pro') {
     return {...entry, contexts};
   }
-  // In the stronger leagues a low medal is mostly a second account, so the lobby's stands for all ten.
+  // In the stronger leagues a low medal is mostly a smurf account, so all ten get the lobby's.
   const lobby =
     middleBracket(match.players.map(line => line.bracket)) ?? IMMORTAL;
   return {

@@ -1,19 +1,17 @@
 import {at, roundTo, sumBy} from '@gma/analysis';
 import type {Position, Side} from '@gma/contract';
-import {laneFit} from '../../../packages/analysis/src/position/laneFit';
 import {
   bestLineup,
   emptyFit,
   fitIndex,
+  laneFit,
   LINEUPS,
   lineupScore,
-  type TeamFit,
-} from '../../../packages/analysis/src/position/lineups';
-import {
   scoreboardFit,
   visitEvidence,
   type PositionModel,
-} from '../../../packages/analysis/src/position/scoreboardFit';
+  type TeamFit,
+} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 
 export interface LabelledTeam extends RealMatch {

@@ -1,15 +1,13 @@
 import {at} from '@gma/analysis';
 import {
+  deadTimesOf,
+  CAUSES,
   knotPosition,
   normalMinute,
-} from '../../../packages/analysis/src/winProbability/clock';
-import {
-  absencesOf,
-  CAUSES,
   paidBetween,
   payoutsOf,
-} from '../../../packages/analysis/src/winProbability/events';
-import type {Bounties} from '../../../packages/analysis/src/winProbability/situation';
+  type Bounties,
+} from '@gma/analysis/fitting';
 import {KNOTS, namedCurves, RowBuilder, smoothPenalty} from './curves';
 import type {Game} from './games';
 import {fitLinear, type Row} from './regression';
@@ -45,7 +43,7 @@ function gainRows(
   {match: {queue}, timeline}: Game,
   total: keyof Bounties,
 ): Row[] {
-  const payouts = payoutsOf(timeline, absencesOf(timeline, queue));
+  const payouts = payoutsOf(timeline, deadTimesOf(timeline, queue));
   return timeline.sampleTimes.slice(1).flatMap((toSec, sample) => {
     const fromSec = at(timeline.sampleTimes, sample);
     const due = payouts.filter(

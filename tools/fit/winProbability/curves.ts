@@ -1,6 +1,6 @@
 import {Matrix} from 'ml-matrix';
 import {roundTo} from '@gma/analysis';
-import {KNOT_MINUTES} from '../../../packages/analysis/src/winProbability/clock';
+import {KNOT_MINUTES} from '@gma/analysis/fitting';
 import type {Row} from './regression';
 
 export const KNOTS = KNOT_MINUTES.length;

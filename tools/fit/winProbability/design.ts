@@ -1,23 +1,19 @@
 import {at, HEROES, roundTo} from '@gma/analysis';
-import {patchAt} from '../../../packages/analysis/src/game/patches';
 import {
-  earliness,
+  earlyGameWeight,
   knotPosition,
-  lateness,
-  peakness,
-} from '../../../packages/analysis/src/winProbability/clock';
-import {signOf} from '../../../packages/analysis/src/winProbability/course';
-import {LEAD_NAMES} from '../../../packages/analysis/src/winProbability/leads';
-import {
-  riches,
+  lateGameWeight,
+  LEAD_NAMES,
+  patchAt,
+  midGameWeight,
+  surplusGold,
+  signOf,
+  GameState,
+  SHOP_ITEMS,
+  type Bounties,
   type Coefficients,
   type HeroTerms,
-} from '../../../packages/analysis/src/winProbability/model';
-import {WARES} from '../../../packages/analysis/src/winProbability/purchases';
-import {
-  Situation,
-  type Bounties,
-} from '../../../packages/analysis/src/winProbability/situation';
+} from '@gma/analysis/fitting';
 import {KNOTS, namedCurves, RowBuilder, smoothPenalty} from './curves';
 import type {Game} from './games';
 import type {Problem, Row} from './regression';
@@ -69,14 +65,14 @@ const PATCH_COLUMNS = new Map(
   ]),
 );
 
-const ITEM_COLUMNS = WARES.filter(
-  ({key, cost, isSupply}) =>
-    (cost > 0 || isSupply) && !key.startsWith('recipe_'),
-).map(ware => ({
-  ware,
-  early: newColumn(ware.isSupply ? SUPPLY_RIDGE : EARLY_ITEM_RIDGE),
+const ITEM_COLUMNS = SHOP_ITEMS.filter(
+  ({key, cost, isConsumable}) =>
+    (cost > 0 || isConsumable) && !key.startsWith('recipe_'),
+).map(shopItem => ({
+  shopItem,
+  early: newColumn(shopItem.isConsumable ? SUPPLY_RIDGE : EARLY_ITEM_RIDGE),
   lasting:
-    ware.cost >= LASTING_ITEM_COST ? newColumn(LASTING_ITEM_RIDGE) : null,
+    shopItem.cost >= LASTING_ITEM_COST ? newColumn(LASTING_ITEM_RIDGE) : null,
 }));
 
 export function problemOf(rows: Row[]): Problem {
@@ -97,18 +93,18 @@ export function rowsOf(
   times: number[],
   bounties: Bounties,
 ): Row[] {
-  const situation = new Situation(timeline, match.queue, bounties);
-  const bought = new Float64Array(WARES.length);
+  const state = new GameState(timeline, match.queue, bounties);
+  const bought = new Float64Array(SHOP_ITEMS.length);
   const patchColumns = PATCH_COLUMNS.get(
     patchAt(new Date(match.startedAt * 1000)).name,
   );
   let counted = -1;
   return times.map(timeSec => {
-    situation.moveTo(timeSec, timeSec);
-    const {minute, sample, leads, gold, xp, baskets} = situation;
+    state.moveTo(timeSec, timeSec);
+    const {minute, sample, leads, gold, xp, purchases} = state;
     while (counted < sample) {
-      const {wares, signs} = at(baskets, ++counted);
-      wares.forEach(({index}, entry) => {
+      const {items, signs} = at(purchases, ++counted);
+      items.forEach(({index}, entry) => {
         bought[index] = at(bought, index) + at(signs, entry);
       });
     }
@@ -121,20 +117,20 @@ export function rowsOf(
       const sign = signOf(player);
       const patchColumn = patchColumns?.get(heroId);
       if (patchColumn !== undefined) {
-        row.add(patchColumn, sign * peakness(minute));
+        row.add(patchColumn, sign * midGameWeight(minute));
       }
       if (columns) {
         row.add(columns.strength, sign);
-        row.add(columns.scaling, sign * lateness(minute));
-        row.add(columns.peak, sign * peakness(minute));
+        row.add(columns.scaling, sign * lateGameWeight(minute));
+        row.add(columns.peak, sign * midGameWeight(minute));
         row.add(columns.gold, sign * (at(gold, player) - 1));
-        row.add(columns.rich, sign * riches(at(gold, player)));
+        row.add(columns.rich, sign * surplusGold(at(gold, player)));
         row.add(columns.xp, sign * (at(xp, player) - 1));
       }
     });
-    for (const {ware, early, lasting} of ITEM_COLUMNS) {
-      const count = bought[ware.index] ?? 0;
-      row.add(early, count * earliness(minute));
+    for (const {shopItem, early, lasting} of ITEM_COLUMNS) {
+      const count = bought[shopItem.index] ?? 0;
+      row.add(early, count * earlyGameWeight(minute));
       if (lasting !== null) {
         row.add(lasting, count);
       }
@@ -184,8 +180,8 @@ export function coefficientsOf(
     ),
     items: Object.fromEntries(
       ITEM_COLUMNS.filter(({early}) => read(early) !== 0).map(
-        ({ware, early, lasting}) => [
-          ware.key,
+        ({shopItem, early, lasting}) => [
+          shopItem.key,
           {lasting: read(lasting), early: read(early)},
         ],
       ),

@@ -1,5 +1,5 @@
 import {CholeskyDecomposition, Matrix} from 'ml-matrix';
-import {chanceOfLogit} from '../../../packages/analysis/src/winProbability/model';
+import {chanceOfLogit} from '@gma/analysis/fitting';
 
 /** One observation. Columns may repeat and come in any order. */
 export interface Row {

@@ -1,7 +1,5 @@
-import {
-  chanceOfLogit,
-  type Coefficients,
-} from '../../../packages/analysis/src/winProbability/model';
+import {holds} from '@gma/analysis';
+import {chanceOfLogit, type Coefficients} from '@gma/analysis/fitting';
 import {fitBounties} from './bounties';
 import {coefficientsOf, problemOf, rowsOf} from './design';
 import type {Game} from './games';
@@ -17,7 +15,7 @@ const CALMING_PASSES = 2;
 export function train(all: Game[]): Coefficients {
   const games = all.filter(
     ({match, timeline}) =>
-      timeline.hasLogs &&
+      holds(timeline, 'kills') &&
       match.queue !== 'turbo' &&
       match.players.every(line => line.xpm > 0),
   );
@@ -46,7 +44,7 @@ function rowTimes({match}: Game): number[] {
   return times;
 }
 
-/** A result is a noisy verdict on minute 5. Blending in the last fit's later readings keeps its mean and sheds noise. */
+/** The result says little about minute 5. Blending in the previous fit's chances for later minutes lowers the noise and keeps the mean. */
 function withCalmerTargets(rows: Row[], weights: number[]): Row[] {
   let ahead: number | undefined;
   return rows.toReversed().map(row => {

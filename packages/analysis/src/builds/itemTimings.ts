@@ -1,22 +1,10 @@
 import type {Position} from '@gma/contract';
 import {at} from '../numbers';
+import type {ItemTimings, StoredBuild} from '../peers/benchmarks';
 import type {PeerContext} from '../peers/context';
 import {expectationOf, USUAL_LENGTH_SEC, type Norm} from '../peers/norm';
 
-/** Plain JSON. An item's usual time is its hero's time for it, times the pace of the player's rank or mode. */
-export interface ItemTimings {
-  /** Unix seconds. Older games were played on patches that the table does not know. */
-  since: number;
-  pace: Norm;
-  /** By `buildKey`. */
-  builds: Record<string, StoredBuild | undefined>;
-}
-
-export interface StoredBuild {
-  games: number;
-  /** By item key: games that had it, its median second, and the median gold in big items before it. */
-  items: Record<string, number[] | undefined>;
-}
+export type {ItemTimings, StoredBuild};
 
 export interface UsualItem {
   share: number;

@@ -1,5 +1,7 @@
 import type {Queue} from '@gma/contract';
 
+/** Lanes are judged at this time. */
+export const LANING_ENDS_SEC = 600;
 export const OBSERVER_LIFE_SEC = 360;
 /** A death after a buyback lasts this much longer. */
 export const BUYBACK_PENALTY_SEC = 25;

@@ -1,3 +1,4 @@
+import {OBSERVER_LIFE_SEC} from '../game/mechanics';
 import {roundTo} from '../numbers';
 import type {PlayerPayload, WardPayload} from './payload';
 import {isOnGrid} from './readCounts';
@@ -5,7 +6,10 @@ import {byTime} from './samples';
 import type {Match, Place, Ward, WardEnd} from './types';
 import type {FindPlayer} from './unitNames';
 
-export const WARD_LIFE_SEC = {observer: 360, sentry: 420} as const;
+export const WARD_LIFE_SEC = {
+  observer: OBSERVER_LIFE_SEC,
+  sentry: 420,
+} as const;
 /** The logs' clock can run this far ahead of a ward's own. */
 const CLOCK_SLACK_SEC = 2;
 

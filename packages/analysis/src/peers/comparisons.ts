@@ -19,7 +19,7 @@ export interface Standing {
 
 /** With this many players behind it, the table is trusted as much as the lobby. */
 export const EVEN_TRUST_SAMPLES = 50;
-/** Even a full table is from other days and other lobbies: a bloody game is bloody for all ten. */
+/** The lobby always counts for this much, since a game with many kills raises the figures of all ten. */
 const LEAST_LOBBY_SHARE = 0.35;
 /** How far a lobby's true scale strays from the table's, as a variance of its log. */
 const LOBBY_VARIANCE = 0.15;

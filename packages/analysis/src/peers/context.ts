@@ -17,7 +17,7 @@ export interface PeerContext {
 }
 
 export const ARCHON = 4;
-/** A wider gap is mostly a second account. */
+/** A wider gap is mostly a smurf account. */
 const MOST_RANK_LEAD = 3;
 
 /** `knownBrackets` is by player index, and fills in where the match has no rank. */

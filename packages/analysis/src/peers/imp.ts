@@ -6,7 +6,7 @@ import type {PeerContext} from './context';
 import {METRICS, type MetricName} from './metrics';
 import type {Standings} from './standings';
 
-/** Scoreboard metrics only, so that a replay adds nothing but the surer position. */
+/** Scoreboard metrics only, so that a replay changes the IMP only through the position. */
 export const IMP_METRICS: readonly MetricName[] = [
   'gpm',
   'xpm',
@@ -25,9 +25,9 @@ export type ImpModel = {weights: number[]; centre: number; scale: number}[];
 
 /** The standard deviation that IMP is scaled to. */
 export const IMP_SPREAD = 22;
-/** A win lifts all five scoreboards. Taking off part of the allies' lets a good game show in a loss. */
+/** A win raises all five players' figures. Subtracting this share of the allies' mean lets a good game show in a loss. */
 const ALLY_SHARE = 0.35;
-/** No single figure can carry a game. */
+/** Caps each metric, so that no single one decides the IMP. */
 const MOST_Z = 3;
 
 /** Ten whole numbers in -100..100: our own figure, 0 for a typical game on that hero and position. */

@@ -2,7 +2,6 @@ export {
   FITTED_BENCHMARKS,
   FITTED_UNTIL,
   isRepresentative,
-  refreshBenchmarks,
   type Benchmarks,
 } from './benchmarks';
 export {comparisonsOf, NOTABLE_Z, type Standing} from './comparisons';

@@ -1,10 +1,11 @@
 import type {Side} from '@gma/contract';
+import {LANING_ENDS_SEC} from '../game/mechanics';
 import {confirmedDeaths} from '../match/confirmedDeaths';
+import {holds} from '../match/dataKinds';
 import {totalAt} from '../match/samples';
 import {sideOf, teamOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
 import {at, sumBy} from '../numbers';
-import {LANING_ENDS_SEC} from '../study/lanes';
 import type {Shape} from './fitNorm';
 
 export interface Metric {
@@ -56,7 +57,7 @@ function logged(
     shape,
     higherIsBetter: true,
     measure: ({timeline, durationSec}, player) =>
-      timeline?.hasLogs && durationSec >= LANING_ENDS_SEC
+      timeline && holds(timeline, 'kills') && durationSec >= LANING_ENDS_SEC
         ? read(at(timeline.players, player))
         : null,
   };
@@ -76,7 +77,11 @@ function killShare(match: Match, player: number): number | null {
 const earlyVictims = new WeakMap<Match, number[]>();
 
 function deathsAt10(match: Match, player: number): number | null {
-  if (!match.timeline?.hasLogs || match.durationSec < LANING_ENDS_SEC) {
+  if (
+    !match.timeline ||
+    !holds(match.timeline, 'kills') ||
+    match.durationSec < LANING_ENDS_SEC
+  ) {
     return null;
   }
   const victims =

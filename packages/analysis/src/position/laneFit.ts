@@ -1,9 +1,9 @@
 import type {Position, Side} from '@gma/contract';
+import {LANING_ENDS_SEC} from '../game/mechanics';
 import {totalAt} from '../match/samples';
 import {teamOf} from '../match/sides';
 import type {Lane, Match} from '../match/types';
 import {at} from '../numbers';
-import {LANING_ENDS_SEC} from '../study/lanes';
 import {emptyFit, fitIndex, POSITIONS, type TeamFit} from './lineups';
 
 /** Earlier than this, lanes and farm have not yet told the players apart. */

@@ -1,11 +1,12 @@
 import type {Outcome} from '@gma/contract';
 import {incomeScale} from '../game/mechanics';
+import {LANING_ENDS_SEC} from '../game/mechanics';
 import {totalAt} from '../match/samples';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {Lane, Match, Timeline} from '../match/types';
 import {at, maxBy, sumBy} from '../numbers';
 
-export const LANING_ENDS_SEC = 600;
+export {LANING_ENDS_SEC};
 
 export interface LaneResult {
   lane: Lane;

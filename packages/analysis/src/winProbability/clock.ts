@@ -6,9 +6,9 @@ export const KNOT_MINUTES: readonly number[] = [0, 5, 10, 17, 25, 35, 45, 60];
 /** A Turbo minute does the work of this many normal ones. */
 const TURBO_PACE = 1.6;
 /** At the same stage of the game, Turbo heroes have this much more gold and XP. */
-const TURBO_WEALTH = 1.35;
-/** The purse that heroes start with. It also keeps the first minute's ratios tame. */
-export const HEAD_START = 600;
+const TURBO_GOLD_SCALE = 1.35;
+/** Added to XP too, so that the first minute's ratios stay small. */
+export const STARTING_GOLD = 600;
 
 /** The minute of a normal game that is at the same stage; 0 before the horn. */
 export function normalMinute(timeSec: number, queue: Queue): number {
@@ -17,17 +17,17 @@ export function normalMinute(timeSec: number, queue: Queue): number {
     : 0;
 }
 
-export function wealthOf(queue: Queue): number {
-  return queue === 'turbo' ? TURBO_WEALTH : 1;
+export function goldScaleOf(queue: Queue): number {
+  return queue === 'turbo' ? TURBO_GOLD_SCALE : 1;
 }
 
-/** What an average hero has by a minute. Only a yardstick: the weights absorb its error. */
+/** What an average hero has by a minute. Only a unit to measure by: the fitted weights absorb its error. */
 export function usualGold(minute: number): number {
-  return HEAD_START + minute * (270 + 5 * minute);
+  return STARTING_GOLD + minute * (270 + 5 * minute);
 }
 
 export function usualXp(minute: number): number {
-  return HEAD_START + minute * (260 + 8.5 * minute);
+  return STARTING_GOLD + minute * (260 + 8.5 * minute);
 }
 
 /** Where a minute lies among the knots: 2.5 is halfway from the third to the fourth. */
@@ -53,16 +53,16 @@ export function curveAt(curve: readonly number[], position: number): number {
 }
 
 /** From -1 at the horn, through 0 at minute 20, to 1 from minute 45. */
-export function lateness(minute: number): number {
+export function lateGameWeight(minute: number): number {
   return minute < 20 ? minute / 20 - 1 : Math.min(1, (minute - 20) / 25);
 }
 
 /** 1 at minute 20, down to 0 at the horn and from minute 45: the mid-game power spike. */
-export function peakness(minute: number): number {
-  return 1 - Math.abs(lateness(minute));
+export function midGameWeight(minute: number): number {
+  return 1 - Math.abs(lateGameWeight(minute));
 }
 
 /** What is left of an early advantage: 1 at the horn, half at minute 6. */
-export function earliness(minute: number): number {
+export function earlyGameWeight(minute: number): number {
   return 1 / (1 + minute / 6);
 }

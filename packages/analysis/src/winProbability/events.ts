@@ -5,7 +5,7 @@ import {byTime, totalAt} from '../match/samples';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {Death} from '../match/types';
 import {at} from '../numbers';
-import type {Course} from './course';
+import type {ModelInput} from './modelInput';
 
 /** How often a logged death that could have been a revival was a real one. */
 const REAL_SHARE = {aegis: 0.8, reincarnation: 0.3};
@@ -16,14 +16,15 @@ export const LONGEST_RESPAWN_SEC =
   respawnSec(Infinity, 'ranked') + BUYBACK_PENALTY_SEC;
 export const LONGEST_PAYOUT_SEC = LONGEST_RESPAWN_SEC + WALK_BACK_SEC;
 
-export interface Absence {
+/** The time that one death keeps a hero out of the game. */
+export interface DeadTime {
   timeSec: number;
   player: number;
   respawnAtSec: number;
   /** Infinity where there was none. Nothing before this second may depend on it. */
   buybackAtSec: number;
   /** The hero's buyback was on cooldown. */
-  stranded: boolean;
+  buybackOnCooldown: boolean;
   /** The chance that it was a real death. */
   certainty: number;
 }
@@ -56,10 +57,10 @@ function certaintyOf({possibleRevival}: Death): number {
 }
 
 /** One for each logged death. None depends on another, so that one more death never shortens any. */
-export function absencesOf(timeline: Course, queue: Queue): Absence[] {
+export function deadTimesOf(timeline: ModelInput, queue: Queue): DeadTime[] {
   return timeline.deaths.map(death => {
     const {timeSec, player} = death;
-    let stranded = false;
+    let buybackOnCooldown = false;
     let buybackAtSec = Infinity;
     for (const buyback of timeline.buybacks) {
       if (buyback.player !== player) {
@@ -69,7 +70,7 @@ export function absencesOf(timeline: Course, queue: Queue): Absence[] {
         buybackAtSec = buyback.timeSec;
         break;
       }
-      stranded = timeSec - buyback.timeSec < BUYBACK_COOLDOWN_SEC;
+      buybackOnCooldown = timeSec - buyback.timeSec < BUYBACK_COOLDOWN_SEC;
     }
     const xp = totalAt(
       at(timeline.players, player).xp,
@@ -82,9 +83,9 @@ export function absencesOf(timeline: Course, queue: Queue): Absence[] {
       respawnAtSec:
         timeSec +
         respawnSec(levelAtXp(xp), queue) +
-        (stranded ? BUYBACK_PENALTY_SEC : 0),
+        (buybackOnCooldown ? BUYBACK_PENALTY_SEC : 0),
       buybackAtSec,
-      stranded,
+      buybackOnCooldown,
       certainty: certaintyOf(death),
     };
   });
@@ -92,8 +93,8 @@ export function absencesOf(timeline: Course, queue: Queue): Absence[] {
 
 /** In time order. */
 export function payoutsOf(
-  timeline: Course,
-  absences: readonly Absence[],
+  timeline: ModelInput,
+  deadTimes: readonly DeadTime[],
 ): Payout[] {
   const payouts: Payout[] = [];
   const pay = (
@@ -106,7 +107,7 @@ export function payoutsOf(
     payouts.push({timeSec, endSec, cause, players, size});
   };
   timeline.deaths.forEach(({timeSec, player, killer}, index) => {
-    const {certainty, respawnAtSec, buybackAtSec} = at(absences, index);
+    const {certainty, respawnAtSec, buybackAtSec} = at(deadTimes, index);
     const backAtSec = Math.min(respawnAtSec, buybackAtSec) + WALK_BACK_SEC;
     pay(timeSec, 'secondsOut', at(ALONE, player), -certainty, backAtSec);
     if (killer !== null) {

@@ -15,7 +15,7 @@ export const LEAD = {
   dead: 7,
   respawnTime: 8,
   /** Respawn time of the heroes who cannot buy back. */
-  strandedTime: 9,
+  respawnTimeWithoutBuyback: 9,
   buybackCooldown: 10,
   buybacksSpent: 11,
   outerTowers: 12,

@@ -1,11 +1,17 @@
 import type {Queue} from '@gma/contract';
 import {patchAt} from '../game/patches';
 import {at, clamp} from '../numbers';
-import {curveAt, earliness, knotPosition, lateness, peakness} from './clock';
-import {signOf, type Course} from './course';
+import {
+  curveAt,
+  earlyGameWeight,
+  knotPosition,
+  lateGameWeight,
+  midGameWeight,
+} from './clock';
+import {signOf, type ModelInput} from './modelInput';
 import {LEAD_NAMES, type LeadName} from './leads';
-import {WARES} from './purchases';
-import {Situation, type Bounties} from './situation';
+import {SHOP_ITEMS} from './purchases';
+import {GameState, type Bounties} from './gameState';
 
 export interface ChanceChange {
   before: number;
@@ -22,13 +28,13 @@ export interface WinProbability {
 /** Log-odds for the hero's team. */
 export interface HeroTerms {
   strength: number;
-  /** Times `lateness`. */
+  /** Times `lateGameWeight`. */
   scaling: number;
-  /** Times `peakness`. */
+  /** Times `midGameWeight`. */
   peak: number;
   /** Times the hero's gold above the usual. Never so negative that it outweighs the gold lead's own weight. */
   gold: number;
-  /** Times `riches`: some heroes do more than others with a fortune. Bounded together with `gold`. */
+  /** Times `surplusGold`: some heroes do more than others when far ahead in gold. Bounded together with `gold`. */
   rich: number;
   xp: number;
 }
@@ -36,7 +42,7 @@ export interface HeroTerms {
 /** Log-odds for the buyer's team. */
 export interface ItemTerms {
   lasting: number;
-  /** Times `earliness`. */
+  /** Times `earlyGameWeight`. */
   early: number;
 }
 
@@ -53,14 +59,14 @@ export interface Coefficients {
 }
 
 /** What is known of a match before it starts. */
-export interface Draft {
+export interface MatchSetup {
   players: readonly {heroId: number}[];
   queue: Queue;
   /** Unix seconds. */
   startedAt: number;
 }
 
-export type WinModel = (draft: Draft, course: Course) => WinProbability;
+export type WinModel = (draft: MatchSetup, input: ModelInput) => WinProbability;
 
 const NEUTRAL_HERO: HeroTerms = {
   strength: 0,
@@ -71,7 +77,7 @@ const NEUTRAL_HERO: HeroTerms = {
   xp: 0,
 };
 const NEUTRAL_ITEM: ItemTerms = {lasting: 0, early: 0};
-/** No game is surer than about 999 in 1,000. */
+/** Caps the chance at about 999 in 1,000. */
 const MAX_LOGIT = 7;
 const RICH_FROM = 1.1;
 
@@ -79,8 +85,8 @@ export function chanceOfLogit(logit: number): number {
   return 1 / (1 + Math.exp(-clamp(logit, -MAX_LOGIT, MAX_LOGIT)));
 }
 
-/** How far a hero's gold, where 1 is usual, is beyond a little above the usual. */
-export function riches(gold: number): number {
+/** A hero's gold beyond `RICH_FROM`, where 1 is the usual total. */
+export function surplusGold(gold: number): number {
   return Math.max(0, gold - RICH_FROM);
 }
 
@@ -92,9 +98,9 @@ export function winModelOf({
   items,
 }: Coefficients): WinModel {
   const curves = LEAD_NAMES.map(name => weights[name]);
-  const wareTerms = WARES.map(({key}) => items[key] ?? NEUTRAL_ITEM);
-  return ({players, queue, startedAt}, course) => {
-    const situation = new Situation(course, queue, bounties);
+  const itemTerms = SHOP_ITEMS.map(({key}) => items[key] ?? NEUTRAL_ITEM);
+  return ({players, queue, startedAt}, input) => {
+    const state = new GameState(input, queue, bounties);
     const peaks = patchPeaks[patchAt(new Date(startedAt * 1000)).name];
     const lineUp = players.map(({heroId}): HeroTerms => {
       const {strength, scaling, peak, gold, rich, xp} =
@@ -108,14 +114,14 @@ export function winModelOf({
         xp,
       };
     });
-    const bought = itemTermsBySample(situation, wareTerms);
+    const bought = itemTermsBySample(state, itemTerms);
     const chance = (timeSec: number, sampledBySec: number): number => {
-      situation.moveTo(timeSec, sampledBySec);
-      const {minute, sample, leads} = situation;
+      state.moveTo(timeSec, sampledBySec);
+      const {minute, sample, leads} = state;
       const {lasting, early} = sample < 0 ? NEUTRAL_ITEM : at(bought, sample);
       const position = knotPosition(minute);
       let logit =
-        lasting + early * earliness(minute) + heroLogit(situation, lineUp);
+        lasting + early * earlyGameWeight(minute) + heroLogit(state, lineUp);
       let lead = 0;
       for (const curve of curves) {
         logit += curveAt(curve, position) * (leads[lead++] ?? 0);
@@ -143,11 +149,11 @@ export function winModelOf({
 }
 
 function heroLogit(
-  {minute, gold, xp}: Situation,
+  {minute, gold, xp}: GameState,
   lineUp: readonly HeroTerms[],
 ): number {
-  const late = lateness(minute);
-  const peak = peakness(minute);
+  const late = lateGameWeight(minute);
+  const peak = midGameWeight(minute);
   let logit = 0;
   let player = 0;
   for (const hero of lineUp) {
@@ -157,7 +163,7 @@ function heroLogit(
         hero.scaling * late +
         hero.peak * peak +
         hero.gold * ((gold[player] ?? 1) - 1) +
-        hero.rich * riches(gold[player] ?? 1) +
+        hero.rich * surplusGold(gold[player] ?? 1) +
         hero.xp * ((xp[player] ?? 1) - 1));
     player++;
   }
@@ -165,20 +171,20 @@ function heroLogit(
 }
 
 function itemTermsBySample(
-  {baskets}: Situation,
-  wareTerms: readonly ItemTerms[],
+  {purchases}: GameState,
+  itemTerms: readonly ItemTerms[],
 ): ItemTerms[] {
-  let sofar = NEUTRAL_ITEM;
-  return baskets.map(({wares, signs}) => {
-    let {lasting, early} = sofar;
+  let total = NEUTRAL_ITEM;
+  return purchases.map(({items, signs}) => {
+    let {lasting, early} = total;
     let entry = 0;
-    for (const {index} of wares) {
-      const terms = wareTerms[index] ?? NEUTRAL_ITEM;
+    for (const {index} of items) {
+      const terms = itemTerms[index] ?? NEUTRAL_ITEM;
       const sign = signs[entry++] ?? 0;
       lasting += sign * terms.lasting;
       early += sign * terms.early;
     }
-    sofar = {lasting, early};
-    return sofar;
+    total = {lasting, early};
+    return total;
   });
 }

@@ -2,9 +2,15 @@ import type {Queue} from '@gma/contract';
 import {OBSERVER_LIFE_SEC} from '../game/mechanics';
 import {sampleIndexAt} from '../match/samples';
 import {at} from '../numbers';
-import {HEAD_START, normalMinute, usualGold, usualXp, wealthOf} from './clock';
-import {signOf, type Course} from './course';
-import type {Basket} from './purchases';
+import {
+  STARTING_GOLD,
+  normalMinute,
+  usualGold,
+  usualXp,
+  goldScaleOf,
+} from './clock';
+import {signOf, type ModelInput} from './modelInput';
+import type {MinutePurchases} from './purchases';
 
 const RECENT_GOLD_MINUTES = 8;
 const RECENT_LAST_HITS_MINUTES = 5;
@@ -38,9 +44,9 @@ export const NO_SAMPLE: Sample = {
 };
 
 export function samplesOf(
-  {sampleTimes, players}: Course,
+  {sampleTimes, players}: ModelInput,
   queue: Queue,
-  baskets: Basket[],
+  purchases: MinutePurchases[],
 ): Sample[] {
   const minutes = sampleTimes.map(timeSec => normalMinute(timeSec, queue));
   const goldLeads = minutes.map(() => 0);
@@ -62,22 +68,22 @@ export function samplesOf(
         (lastHitLeads[sample] ?? 0) + sign * (lastHits[sample] ?? 0);
     }
   });
-  const headStart = HEAD_START * wealthOf(queue);
+  const startingGold = STARTING_GOLD * goldScaleOf(queue);
   let worth = 0;
   return minutes.map((minute, sample) => {
     const ago = (leads: number[], span: number): number => {
       const earlier = sampleIndexAt(minutes, minute - span);
       return earlier < 0 ? 0 : (leads[earlier] ?? 0);
     };
-    const goldUnit = 1 / (usualGold(minute) * wealthOf(queue));
-    const xpUnit = 1 / (usualXp(minute) * wealthOf(queue));
-    worth += at(baskets, sample).worth;
+    const goldUnit = 1 / (usualGold(minute) * goldScaleOf(queue));
+    const xpUnit = 1 / (usualXp(minute) * goldScaleOf(queue));
+    worth += at(purchases, sample).worth;
     return {
       timeSec: at(sampleTimes, sample),
       gold: players.map(
-        ({gold}) => ((gold[sample] ?? 0) + headStart) * goldUnit,
+        ({gold}) => ((gold[sample] ?? 0) + startingGold) * goldUnit,
       ),
-      xp: players.map(({xp}) => ((xp[sample] ?? 0) + headStart) * xpUnit),
+      xp: players.map(({xp}) => ((xp[sample] ?? 0) + startingGold) * xpUnit),
       earlierGold: ago(goldLeads, RECENT_GOLD_MINUTES) * goldUnit,
       recentLastHits:
         (at(lastHitLeads, sample) -

@@ -3,14 +3,14 @@ import fitted from '../fitted/winProbability.json';
 import {clamp} from '../numbers';
 import {
   curveAt,
-  HEAD_START,
+  STARTING_GOLD,
   knotPosition,
   normalMinute,
   usualGold,
   usualXp,
-  wealthOf,
+  goldScaleOf,
 } from './clock';
-import type {Course} from './course';
+import type {ModelInput} from './modelInput';
 import {chanceOfLogit, winModelOf} from './model';
 
 export const winProbabilityOf = winModelOf(fitted);
@@ -42,7 +42,8 @@ export function chanceOfGold(
     curveAt(weights.itemWorth, position) +
     curveAt(weights.coreGold, position) * CORE_SHARE;
   return (
-    chanceOfLogit((weight * gold) / (usualGold(minute) * wealthOf(queue))) - 0.5
+    chanceOfLogit((weight * gold) / (usualGold(minute) * goldScaleOf(queue))) -
+    0.5
   );
 }
 
@@ -57,9 +58,9 @@ function priceLoneDeath(timeSec: number, queue: Queue): number {
   const beforeSec = timeSec - 1;
   const minute = normalMinute(beforeSec, queue);
   const earned = (usual: number, share: number): number[] => [
-    (usual - HEAD_START) * share * wealthOf(queue),
+    (usual - STARTING_GOLD) * share * goldScaleOf(queue),
   ];
-  const evenGame: Course = {
+  const evenGame: ModelInput = {
     sampleTimes: [beforeSec],
     players: USUAL_SHARES.map(share => ({
       gold: earned(usualGold(minute), share),

@@ -13,7 +13,8 @@ import {
   usualPositionsOf,
 } from '..';
 import {HEROES, itemById, itemByKey} from '../..';
-import {FITTED_BENCHMARKS, refreshBenchmarks} from '../../peers';
+import {refreshBenchmarks} from '../../fitting';
+import {FITTED_BENCHMARKS} from '../../peers';
 import {
   anyMatch,
   heroId,

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
+import {refreshBenchmarks} from '../../fitting';
 import {describe, expect, it} from 'vitest';
-import {
-  FITTED_BENCHMARKS,
-  kdaOf,
-  METRICS,
-  peerContextsOf,
-  refreshBenchmarks,
-} from '..';
+import {FITTED_BENCHMARKS, kdaOf, METRICS, peerContextsOf} from '..';
 import {studyMatch, summaryOf} from '../../study';
 import {
   anyMatch,
@@ -34,7 +29,7 @@ describe('standings', () => {
     expect(kdaOf({kills: 3, deaths: 0, assists: 4})).toBe(7);
     expect(studied(plainMatch()).standings[0].lastHitsAt10).toBeNull();
     const stripped = withTimeline(plainMatch());
-    stripped.timeline.hasLogs = false;
+    stripped.timeline.dataKinds = ['fights'];
     expect(studied(stripped).standings[0]).toMatchObject({
       lastHitsAt10: {value: 83},
       observers: null,

@@ -2,20 +2,20 @@ import type {Queue} from '@gma/contract';
 import {sampleIndexAt} from '../match/samples';
 import {at} from '../numbers';
 import {curveAt, knotPosition, normalMinute, usualGold, usualXp} from './clock';
-import {signOf, type Course} from './course';
+import {signOf, type ModelInput} from './modelInput';
 import {
-  absencesOf,
+  deadTimesOf,
   LONGEST_PAYOUT_SEC,
   LONGEST_RESPAWN_SEC,
   paidBetween,
   payoutsOf,
-  type Absence,
+  type DeadTime,
   type Cause,
   type Payout,
 } from './events';
 import {LEAD, LEAD_NAMES} from './leads';
-import {milestonesOf, type Milestone} from './milestones';
-import {basketsOf, type Basket} from './purchases';
+import {leadChangesOf, type LeadChange} from './leadChanges';
+import {purchasesByMinute, type MinutePurchases} from './purchases';
 import {NO_SAMPLE, samplesOf, type Sample} from './samples';
 
 /** What each cause pays, as a curve over the knots. */
@@ -23,11 +23,11 @@ export type Bounties = Record<'gold' | 'xp', Record<Cause, number[]>>;
 
 /** A hero counts as less and less dead over this last part of the longest respawn. */
 const RETURN_SHARE = 1 / 8;
-/** An earlier bounty is weighed as at this minute: against the starting purse, first blood would cost twice what results show. */
+/** An earlier bounty is weighed as at this minute: measured against the starting gold, first blood would cost twice what results show. */
 const FIRST_BOUNTY_MINUTE = 2;
 
 /** The state of a match at one second, for fitting and for use alike. Each `moveTo` overwrites it. */
-export class Situation {
+export class GameState {
   minute = 0;
   /** The sample that it rests on; -1 before the first. */
   sample = -1;
@@ -35,28 +35,28 @@ export class Situation {
   /** Each hero's estimated total, where 1 is usual for the minute. */
   readonly gold = new Float64Array(10);
   readonly xp = new Float64Array(10);
-  readonly baskets: Basket[];
+  readonly purchases: MinutePurchases[];
 
   /** Each hero's respawn time left, where 1 is the longest. */
   private readonly respawn = new Float64Array(10);
   private readonly samples: Sample[];
-  private readonly absences: Absence[];
-  private readonly absenceTimes: number[];
+  private readonly deadTimes: DeadTime[];
+  private readonly deathTimes: number[];
   private readonly payouts: {payout: Payout; gold: number; xp: number}[];
   private readonly payoutTimes: number[];
-  private readonly milestones: Milestone[];
+  private readonly leadChanges: LeadChange[];
 
   constructor(
-    private readonly course: Course,
+    private readonly input: ModelInput,
     private readonly queue: Queue,
     bounties: Bounties,
   ) {
-    this.baskets = basketsOf(course);
-    this.samples = samplesOf(course, queue, this.baskets);
-    this.milestones = milestonesOf(course, queue);
-    this.absences = absencesOf(course, queue);
-    this.absenceTimes = this.absences.map(({timeSec}) => timeSec);
-    this.payouts = payoutsOf(course, this.absences).map(payout => {
+    this.purchases = purchasesByMinute(input);
+    this.samples = samplesOf(input, queue, this.purchases);
+    this.leadChanges = leadChangesOf(input, queue);
+    this.deadTimes = deadTimesOf(input, queue);
+    this.deathTimes = this.deadTimes.map(({timeSec}) => timeSec);
+    this.payouts = payoutsOf(input, this.deadTimes).map(payout => {
       const position = knotPosition(normalMinute(payout.timeSec, queue));
       return {
         payout,
@@ -70,11 +70,11 @@ export class Situation {
   /** Uses the last sample taken by `sampledBySec`, and every event up to `timeSec`. */
   moveTo(timeSec: number, sampledBySec: number): void {
     this.minute = normalMinute(timeSec, this.queue);
-    this.sample = sampleIndexAt(this.course.sampleTimes, sampledBySec);
+    this.sample = sampleIndexAt(this.input.sampleTimes, sampledBySec);
     const sample = this.sample < 0 ? NO_SAMPLE : at(this.samples, this.sample);
     this.leads.fill(0);
     this.estimateTotals(timeSec, sample);
-    this.countAbsences(timeSec);
+    this.countDeadHeroes(timeSec);
     this.countTotals(0);
     this.countTotals(5);
     this.add(LEAD.recentGold, -sample.earlierGold);
@@ -82,15 +82,14 @@ export class Situation {
     this.add(LEAD.itemWorth, sample.itemWorth);
     this.add(LEAD.denies, sample.denies);
     this.add(LEAD.observers, sample.observers);
-    for (const milestone of this.milestones) {
-      if (milestone.timeSec > timeSec) {
+    for (const change of this.leadChanges) {
+      if (change.timeSec > timeSec) {
         break;
       }
-      if (timeSec < milestone.endSec) {
+      if (timeSec < change.endSec) {
         this.add(
-          milestone.lead,
-          milestone.sign *
-            (1 - (timeSec - milestone.timeSec) / milestone.fadeSec),
+          change.lead,
+          change.sign * (1 - (timeSec - change.timeSec) / change.fadeSec),
         );
       }
     }
@@ -131,27 +130,30 @@ export class Situation {
     }
   }
 
-  private countAbsences(timeSec: number): void {
-    const {absences, respawn} = this;
+  private countDeadHeroes(timeSec: number): void {
+    const {deadTimes, respawn} = this;
     respawn.fill(0);
     for (
       let next =
-        sampleIndexAt(this.absenceTimes, timeSec - LONGEST_RESPAWN_SEC) + 1;
-      next < absences.length;
+        sampleIndexAt(this.deathTimes, timeSec - LONGEST_RESPAWN_SEC) + 1;
+      next < deadTimes.length;
       next++
     ) {
-      const absence = absences[next];
-      if (!absence || absence.timeSec > timeSec) {
+      const deadTime = deadTimes[next];
+      if (!deadTime || deadTime.timeSec > timeSec) {
         break;
       }
-      const {player, certainty, respawnAtSec, buybackAtSec} = absence;
+      const {player, certainty, respawnAtSec, buybackAtSec} = deadTime;
       if (timeSec < respawnAtSec && timeSec < buybackAtSec) {
         const left = (respawnAtSec - timeSec) / LONGEST_RESPAWN_SEC;
         const loss = -signOf(player) * certainty;
         respawn[player] = Math.max(respawn[player] ?? 0, left * certainty);
         this.add(LEAD.dead, loss * Math.min(1, left / RETURN_SHARE));
         this.add(LEAD.respawnTime, loss * left);
-        this.add(LEAD.strandedTime, absence.stranded ? loss * left : 0);
+        this.add(
+          LEAD.respawnTimeWithoutBuyback,
+          deadTime.buybackOnCooldown ? loss * left : 0,
+        );
       }
     }
   }

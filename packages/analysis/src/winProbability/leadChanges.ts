@@ -1,14 +1,14 @@
 import type {Queue} from '@gma/contract';
 import {aegisLifeSec} from '../game/mechanics';
 import {byTime} from '../match/samples';
-import {signOf, type Course} from './course';
+import {signOf, type ModelInput} from './modelInput';
 import {BUYBACK_COOLDOWN_SEC} from './events';
 import {LEAD} from './leads';
 
 const BARRACKS_PER_SIDE = 6;
 
 /** A change in one lead that starts at an exact second, and may fade or be ended. */
-export interface Milestone {
+export interface LeadChange {
   timeSec: number;
   endSec: number;
   /** It falls evenly to nothing over this time; Infinity where it stays. */
@@ -18,8 +18,8 @@ export interface Milestone {
 }
 
 /** In time order. */
-export function milestonesOf(course: Course, queue: Queue): Milestone[] {
-  const milestones: Milestone[] = [];
+export function leadChangesOf(input: ModelInput, queue: Queue): LeadChange[] {
+  const leadChanges: LeadChange[] = [];
   const add = (
     timeSec: number,
     lead: number,
@@ -27,7 +27,7 @@ export function milestonesOf(course: Course, queue: Queue): Milestone[] {
     fadeSec = Infinity,
     endSec = Infinity,
   ): void => {
-    milestones.push({
+    leadChanges.push({
       timeSec,
       endSec: Math.min(endSec, timeSec + fadeSec),
       fadeSec,
@@ -36,7 +36,7 @@ export function milestonesOf(course: Course, queue: Queue): Milestone[] {
     });
   };
   const barracksLost = {radiant: 0, dire: 0};
-  for (const {timeSec, owner, kind, tier} of course.buildings) {
+  for (const {timeSec, owner, kind, tier} of input.buildings) {
     const sign = owner === 'radiant' ? -1 : 1;
     if (kind === 'tower') {
       add(timeSec, (tier ?? 1) > 2 ? LEAD.baseTowers : LEAD.outerTowers, sign);
@@ -47,12 +47,12 @@ export function milestonesOf(course: Course, queue: Queue): Milestone[] {
       }
     }
   }
-  for (const {timeSec, player} of course.buybacks) {
+  for (const {timeSec, player} of input.buybacks) {
     add(timeSec, LEAD.buybacksSpent, -signOf(player));
     add(timeSec, LEAD.buybackCooldown, -signOf(player), BUYBACK_COOLDOWN_SEC);
   }
-  for (const {timeSec, player} of course.aegises) {
-    const death = course.deaths.find(
+  for (const {timeSec, player} of input.aegises) {
+    const death = input.deaths.find(
       next => next.player === player && next.timeSec >= timeSec,
     );
     add(
@@ -63,5 +63,5 @@ export function milestonesOf(course: Course, queue: Queue): Milestone[] {
       death?.timeSec,
     );
   }
-  return milestones.sort(byTime);
+  return leadChanges.sort(byTime);
 }

@@ -1,7 +1,7 @@
 import type {PlayerTimeline, Timeline} from '../match/types';
 
 /** All that the model may see of a timeline. Everything in it carries a time, so none of it tells the future. */
-export interface Course extends Pick<
+export interface ModelInput extends Pick<
   Timeline,
   | 'sampleTimes'
   | 'deaths'
