@@ -11,6 +11,24 @@ export type Result = z.infer<typeof Result>;
 export const Queue = z.enum(['ranked', 'unranked', 'turbo', 'other']);
 export type Queue = z.infer<typeof Queue>;
 
+export const GameKind = z.enum([
+  'normal',
+  'turbo',
+  'ability_draft',
+  'bots',
+  'event',
+  'walkover',
+  'unscored',
+]);
+export type GameKind = z.infer<typeof GameKind>;
+
+/** Ability Draft counts for its result only. The kinds not listed count in no stat, score, focus or goal, and their review is free. */
+export const COUNTED_KINDS: readonly GameKind[] = [
+  'normal',
+  'turbo',
+  'ability_draft',
+];
+
 export const Position = z.literal([1, 2, 3, 4, 5]);
 export type Position = z.infer<typeof Position>;
 

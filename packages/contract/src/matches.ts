@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {Timestamp} from './common';
-import {Depth, MatchId, Position, Queue, Result, Side} from './game';
+import {Depth, GameKind, MatchId, Position, Queue, Result, Side} from './game';
 import {ReviewStatus} from './reviews';
 
 /** Reply of `POST /import/refresh` and `GET /import`. */
@@ -29,8 +29,11 @@ const PlayerLine = z.object({
 
 export const MatchRow = PlayerLine.extend({
   id: MatchId,
-  result: Result,
+  /** Null for a game that was not scored. */
+  result: Result.nullable(),
   queue: Queue,
+  /** The default is for what an app has cached from 0.2.0. */
+  kind: GameKind.default('normal'),
   durationSec: z.int(),
   startedAt: Timestamp,
 });
@@ -67,7 +70,7 @@ export type ScoreboardLine = z.infer<typeof ScoreboardLine>;
 /** Reply of `GET /matches/:id`. */
 export const MatchDetail = MatchRow.extend({
   slot: z.int(),
-  winner: Side,
+  winner: Side.nullable(),
   depth: Depth,
   /** No timeline yet, but the replay may still bring one. */
   replayExpected: z.boolean(),

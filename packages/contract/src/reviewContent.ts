@@ -94,6 +94,8 @@ export type FightReport = z.infer<typeof FightReport>;
 
 /** All that the coach says about one player's game; also a line of `gma review --json`. */
 export const ReviewContent = z.object({
+  /** Figures from two versions of the analysis are not comparable. The default is for what an app has cached from 0.2.0. */
+  analysisVersion: z.int().default(1),
   matchId: MatchId,
   slot: z.int(),
   heroId: z.int(),

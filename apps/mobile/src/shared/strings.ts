@@ -33,7 +33,17 @@ const strings = {
   inboxUnread: 'Inbox, {{unread}} unread',
   simulated: 'Simulated matches',
   unknownHero: 'Unknown hero',
-  result: {win: 'Win', loss: 'Loss'},
+  result: {win: 'Win', loss: 'Loss', none: 'No result'},
+  gameKind: {
+    ability_draft: 'Ability Draft',
+    bots: 'With bots',
+    event: 'Event mode',
+    walkover: 'Walkover',
+    unscored: 'Not scored',
+    notCounted:
+      'This game does not count in your stats, score, focus or goals.',
+    resultOnly: 'Only the result of this game counts in your stats and score.',
+  },
   queue: {
     ranked: 'Ranked',
     unranked: 'Unranked',

@@ -23,8 +23,10 @@ async function setUp() {
 
 test('a first import takes the newest 100, then fills in the rest, once', async () => {
   const {source, server, arrivals} = await setUp();
-  const history = source.addHistory([1], 130);
-  source.add([1], '2020-01-01', {winner: null});
+  const history = [
+    ...source.addHistory([1], 129),
+    source.add([1], '2020-01-01', {winner: null}),
+  ];
   const player = await server.signIn(1);
   await server.advance(20 * MINUTE_MS);
   expect(await player.get('/import')).toMatchObject({running: false, total: 0});

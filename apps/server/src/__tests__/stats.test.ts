@@ -7,8 +7,9 @@ import {afterAll, beforeAll, expect, test, vi} from 'vitest';
 import {HAS_REAL_DATA, REAL_DATA_DIR} from '../../../../tools/data/realMatches';
 import {DAY_MS, HOUR_MS} from '../core/clock';
 import {users} from '../features/auth/tables';
-import {studySettings} from '../features/matches/study';
-import {benchmarks, statsViews} from '../features/stats/tables';
+import {currentBenchmarks} from '../features/matches/benchmarks';
+import {benchmarks} from '../features/matches/tables';
+import {statsViews} from '../features/stats/tables';
 import {PATIENCE} from './support/client';
 import {ScriptedSource} from './support/ScriptedSource';
 import {sharedServer} from './support/testServer';
@@ -28,7 +29,7 @@ const playersIn = ({norms}) =>
     sumBy(groups, group => group.samples),
   );
 const matchesLearnt = () =>
-  (playersIn(studySettings(server.ctx).benchmarks ?? FITTED_BENCHMARKS) -
+  (playersIn(currentBenchmarks(server.ctx).tables) -
     playersIn(FITTED_BENCHMARKS)) /
   10;
 const expectLearnt = count =>

@@ -6,6 +6,7 @@ import {chatFeature} from './chat';
 import {coachFeature} from './coach';
 import {friendsFeature} from './friends';
 import {goalsFeature} from './goals';
+import {historyFeature} from './history';
 import {importFeature} from './import';
 import {liveFeature} from './live';
 import {localFeature} from './local';
@@ -18,6 +19,7 @@ import {reportsFeature} from './reports';
 import {reviewsFeature} from './reviews';
 import {statsFeature} from './stats';
 import {steamFeature} from './steam';
+import {upgradeFeature} from './upgrade';
 
 /** Hooks and sweeps run in this order. */
 export const FEATURES: readonly Feature[] = [
@@ -25,6 +27,7 @@ export const FEATURES: readonly Feature[] = [
   steamFeature,
   importFeature,
   matchesFeature,
+  historyFeature,
   statsFeature,
   reviewsFeature,
   goalsFeature,
@@ -37,6 +40,7 @@ export const FEATURES: readonly Feature[] = [
   proFeature,
   billingFeature,
   liveFeature,
+  upgradeFeature,
   accountFeature,
   operationsFeature,
   localFeature,

@@ -1,10 +1,12 @@
 export {confirmedDeaths, type ConfirmedDeath} from './confirmedDeaths';
 export {ATTACKS, damageTaken, type DamageTaken} from './damage';
 export {holds} from './dataKinds';
+export {gameKindOf} from './gameKind';
 export {readMatch, UnusableMatchError} from './readMatch';
 export {LANE_SQUARE} from './readTotals';
 export {WARD_LIFE_SEC} from './readWards';
 export {sampleIndexAt} from './samples';
 export {otherSide, resultOf, sideOf, SLOTS, teamOf} from './sides';
 export type * from './types';
+export {upgradeMatch, type FirstFormatMatch} from './upgradeMatch';
 export {ANALYSIS_VERSION, MATCH_FORMAT} from './versions';

@@ -1,5 +1,6 @@
 import {itemByKey} from '../game/items';
 import {bracketOfRankTier} from '../game/ranks';
+import {withCheckedReplay} from './checkReplay';
 import {
   MatchPayload,
   type InventoryPayload,
@@ -69,8 +70,13 @@ export function readMatch(json: unknown): Match {
     timeline: null,
     replayFault: null,
   };
-  match.timeline = readTimeline({...payload, players}, match);
-  return match;
+  if (!players.some(player => player.gold_t?.length)) {
+    return match;
+  }
+  const timeline = readTimeline({...payload, players}, match);
+  return typeof timeline === 'string'
+    ? {...match, replayFault: timeline}
+    : withCheckedReplay(match, timeline);
 }
 
 function unwrapped(json: unknown): object {

@@ -13,6 +13,7 @@ import type {
   Match,
   PlayerTimeline,
   Purchase,
+  ReplayFault,
   Timeline,
 } from './types';
 import {playerFinder, type FindPlayer} from './unitNames';
@@ -28,10 +29,10 @@ const ABANDON_AFTER_SEC = 300;
 export function readTimeline(
   payload: MatchPayload,
   match: Match,
-): Timeline | null {
+): Timeline | ReplayFault {
   const sampleTimes = readSampleTimes(payload);
-  if (sampleTimes === null) {
-    return null;
+  if (typeof sampleTimes === 'string') {
+    return sampleTimes;
   }
   const findPlayer = playerFinder(match);
   const players = payload.players.map((player, index) =>
@@ -63,7 +64,10 @@ export function readTimeline(
   };
 }
 
-function readSampleTimes({players, duration}: MatchPayload): number[] | null {
+function readSampleTimes({
+  players,
+  duration,
+}: MatchPayload): number[] | ReplayFault {
   const first = at(players, 0);
   const stated =
     first.times ?? first.gold_t?.map((_, minute) => minute * 60) ?? [];
@@ -74,19 +78,22 @@ function readSampleTimes({players, duration}: MatchPayload): number[] | null {
       player.lh_t?.length ?? 0,
     ]),
   );
+  if (complete === 0) {
+    return 'playerMissing';
+  }
   const times = stated.slice(0, complete).filter(time => time <= duration);
   const [start] = times;
   if (
     start === undefined ||
     times.some((time, index) => index > 0 && time <= at(times, index - 1))
   ) {
-    return null;
+    return 'badClock';
   }
   const plausibleGold =
     MAX_STARTING_GOLD + MAX_GOLD_PER_SEC * Math.max(0, start);
   return players.every(player => (player.gold_t?.[0] ?? 0) <= plausibleGold)
     ? times
-    : null;
+    : 'badClock';
 }
 
 function readPlayerTimeline(

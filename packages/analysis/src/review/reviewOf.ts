@@ -1,6 +1,7 @@
 import type {Depth, Result} from '@gma/contract';
 import {buildChecksOf, type BuildFinding} from '../builds';
 import {resultOf} from '../match/sides';
+import {ANALYSIS_VERSION} from '../match/versions';
 import {at} from '../numbers';
 import type {Curve} from '../study/curve';
 import type {GameSummary, MatchStudy} from '../study/studyMatch';
@@ -16,6 +17,7 @@ import {verdictOf, type Verdict} from './verdict';
 
 /** All that a review says of one player's game, as plain JSON with no words in it. */
 export interface ReviewFacts {
+  analysisVersion: number;
   matchId: number;
   slot: number;
   you: Viewpoint;
@@ -52,6 +54,7 @@ export function reviewOf(
   const mistakeTimes = mistakes.map(({finding}) => finding.timeSec);
   const habits = habitFactsOf(view, at(study.habits, player), earlierGames);
   return {
+    analysisVersion: ANALYSIS_VERSION,
     matchId: match.id,
     slot: line.slot,
     you: viewpointOf(view),

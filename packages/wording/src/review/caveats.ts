@@ -1,8 +1,20 @@
-import {sideOf, type Caveat, type Leaver, type Viewpoint} from '@gma/analysis';
+import {
+  sideOf,
+  type Caveat,
+  type Leaver,
+  type ReplayFault,
+  type Viewpoint,
+} from '@gma/analysis';
 import {capitalised, clock, listed} from '../format';
 import {heroAt} from '../names';
 
 const MAX_LEAVERS_NAMED = 3;
+const REPLAY_FAULTS: Record<ReplayFault, string> = {
+  playersMixedUp:
+    'the replay data does not match the scoreboard, and seems to be filed under the wrong players',
+  playerMissing: 'the replay data is missing for some of the players',
+  badClock: "the replay data does not follow the game's clock",
+};
 
 /** Who abandoned, and when. Null when nobody did. */
 export function sayLeavers(
@@ -36,6 +48,14 @@ export function sayCaveat(caveat: Caveat): string {
   switch (caveat.kind) {
     case 'no_replay':
       return 'Scoreboard review: this match has no usable replay, so there are no timed mistakes and no win chance.';
+    case 'bad_replay':
+      return `Scoreboard review: ${REPLAY_FAULTS[caveat.fault]}. It was set aside, so there are no timed mistakes and no win chance.`;
+    case 'bots':
+      return 'This game had bots in it, so it counts in none of your stats, score, focus or goals.';
+    case 'event':
+      return 'This was an event mode with rules of its own, so it counts in none of your stats, score, focus or goals.';
+    case 'ability_draft':
+      return 'Ability Draft: heroes do not have their usual spells, so only the result counts in your stats and score.';
     case 'not_scored':
       return 'This game was not scored, so it is neither a win nor a loss.';
     case 'abandon':

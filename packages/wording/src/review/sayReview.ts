@@ -14,6 +14,7 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
   const {you} = facts;
   const heroId = at(you.heroIds, you.player);
   return {
+    analysisVersion: facts.analysisVersion,
     matchId: facts.matchId,
     slot: facts.slot,
     heroId,

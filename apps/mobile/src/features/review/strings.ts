@@ -11,6 +11,7 @@ const strings = {
       'This game has no replay, so its review uses the scoreboard only: no timed mistakes and no chart.',
     awaitsReplay:
       'The replay is not in yet. The review waits up to 30 minutes for it, then uses the scoreboard until it comes.',
+    free: 'This review is free, since the game does not count',
     left_zero: 'No free reviews left until {{date}}',
     left_one: '{{count}} free review left this month',
     left_other: '{{count}} free reviews left this month',

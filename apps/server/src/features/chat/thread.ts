@@ -10,16 +10,17 @@ import {
   type Plan,
   type ReviewContent,
 } from '@gma/contract';
-import {and, desc, eq, lt, not, sql} from 'drizzle-orm';
+import {and, count, desc, eq, lt, not, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
-import type {Db} from '../../core/database';
+import type {Tx} from '../../core/database';
 import {ApiError, notFound, type Caller} from '../../core/http';
 import {lockCaller} from '../auth/userLocks';
 import {isGame} from '../matches/queries';
+import {STORED_MATCH} from '../matches/storedMatch';
 import {prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
-import {ownReview} from '../reviews/queries';
-import {reviews, type ReviewRow} from '../reviews/tables';
+import {ownReview, readReview} from '../reviews/queries';
+import type {ReviewRow} from '../reviews/tables';
 import {chatMessages} from './tables';
 
 /** Declined questions are free, so a thread needs a bound of its own. */
@@ -31,19 +32,11 @@ const threadQueries = perServer(({db}) => {
   const {id, reviewId, role, text, createdAt, sequence} = chatMessages;
   const inThread = eq(reviewId, sql.placeholder('reviewId'));
   return {
-    review: db
-      .select({
-        content: reviews.content,
-        spent: db.$count(chatMessages, and(inThread, IS_COUNTED)),
-      })
-      .from(reviews)
-      .where(
-        and(
-          eq(reviews.id, sql.placeholder('reviewId')),
-          eq(reviews.userId, sql.placeholder('userId')),
-        ),
-      )
-      .prepare('chat_review'),
+    spent: db
+      .select({questions: count()})
+      .from(chatMessages)
+      .where(and(inThread, IS_COUNTED))
+      .prepare('chat_spent'),
     newestFirst: db
       .select({id, reviewId, role, text, createdAt})
       .from(chatMessages)
@@ -60,17 +53,15 @@ export async function threadOf(
   reviewId: string,
 ): Promise<ChatThread> {
   const queries = threadQueries(ctx);
-  const [review] = await queries.review.execute({reviewId, userId});
-  if (!review) {
-    throw notFound('review');
-  }
+  const review = await readReview(ctx, userId, reviewId);
   const starters = startersOf(readyContent(review));
+  const [spent] = await queries.spent.execute({reviewId});
   const rows = await queries.newestFirst.execute({reviewId});
   return {
     messages: rows
       .reverse()
       .map(row => ({...row, createdAt: row.createdAt.toISOString()})),
-    questionsLeft: questionsLeft(plan, review.spent),
+    questionsLeft: questionsLeft(plan, spent?.questions ?? 0),
     starters: starters.filter(text => rows.every(row => row.text !== text)),
   };
 }
@@ -168,20 +159,20 @@ function readyContent({content}: Pick<ReviewRow, 'content'>): ReviewContent {
 
 async function gameOf(
   ctx: Context,
-  db: Db,
+  tx: Tx,
   userId: string,
   reviewId: string,
 ): Promise<ChatGame> {
-  const row = await ownReview(db, userId, reviewId);
+  const row = await ownReview(ctx, tx, userId, reviewId);
   const review = readyContent(row);
-  const [found] = await db
-    .select({match: matches.data, player: games.player})
+  const [found] = await tx
+    .select({match: STORED_MATCH, player: games.player})
     .from(games)
     .innerJoin(matches, eq(matches.id, games.matchId))
     .where(isGame(userId, row.matchId));
   if (!found) {
     throw notFound('match');
   }
-  const study = await prepareStudies(ctx, db, [found.match]);
+  const study = await prepareStudies(ctx, tx, [found.match]);
   return {study: study(found.match), player: found.player, review};
 }

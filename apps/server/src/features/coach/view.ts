@@ -8,7 +8,7 @@ import type {Tx} from '../../core/database';
 import type {UserRow} from '../auth/tables';
 import {lockCaller} from '../auth/userLocks';
 import {goalLivesOf} from '../goals/queries';
-import {studySettings} from '../matches/study';
+import {currentBenchmarks} from '../matches/benchmarks';
 import {latestGames} from '../matches/coachGames';
 import {coachings, type CoachingRow} from './tables';
 import {endOfWeek, openWeekAt} from './weeks';
@@ -84,7 +84,7 @@ export async function writeView(
   const focus = storedFocus ?? firstFocus(games, now.getTime());
   const overview = sayOverview(
     overviewOf(
-      {games, goals, bracket, ...studySettings(ctx)},
+      {games, goals, bracket, benchmarks: currentBenchmarks(ctx).tables},
       focus,
       endOfWeek(weekStart, timeZone).getTime(),
     ),

@@ -11,7 +11,7 @@ import {
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {notFound} from '../../core/http';
-import {matchDetail} from '../matches/detail';
+import {matchDetail} from '../history/detail';
 import {follow, followed, isFollow, unfollow} from './following';
 import {lockFollowers} from './lockFollowers';
 import {describeFriend, friendsOf, teammatesOf} from './queries';

@@ -6,6 +6,7 @@ import {SECOND_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
 import type {HistoryEntry, Urgency} from '../../core/matchSource';
 import {CallDeferredError} from '../../core/upstream';
+import {STORED_MATCH} from '../matches/storedMatch';
 import {accountsIn} from '../matches/study';
 import {matches} from '../matches/tables';
 import {noteOutage} from './noteOutage';
@@ -84,7 +85,7 @@ async function storedMatches(
   entries: HistoryEntry[],
 ): Promise<Match[]> {
   const rows = await db
-    .select({data: matches.data})
+    .select({data: STORED_MATCH})
     .from(matches)
     .where(
       inArray(

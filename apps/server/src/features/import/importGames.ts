@@ -53,7 +53,7 @@ export async function importGames(
     const match = await ctx.source
       .match(entry, run.urgency)
       .catch(error => noteOutage(ctx, error));
-    if (match?.timeline) {
+    if (match?.timeline || match?.replayFault) {
       await takeTimeline(ctx, match);
     }
   }
@@ -148,7 +148,7 @@ export async function lackedGames(
   return {
     missing: unique.filter(({matchId}) => {
       const row = stored.get(matchId);
-      return !row || (row.isScored && !row.owner);
+      return !row?.owner;
     }),
     nowParsed: unique.filter(({matchId, hasTimeline}) => {
       const row = stored.get(matchId);

@@ -1,17 +1,13 @@
 import type {Match} from '@gma/analysis';
-import {and, eq, inArray} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {isDue, type Job} from '../../core/jobs';
-import {users} from '../auth/tables';
-import {lockUsers} from '../auth/userLocks';
-import {isGame} from '../matches/queries';
+import {replaceMatch} from '../matches/replaceMatch';
 import {isReplayExpected} from '../matches/replayLife';
-import {accountsIn, prepareStudies} from '../matches/study';
-import {games, matches} from '../matches/tables';
+import {matches} from '../matches/tables';
 import {timelineArrived} from './hooks';
 import {noteOutage} from './noteOutage';
-import {gameRowOf, matchRowOf} from './rows';
 
 const LONGEST_WAIT_MS = 12 * HOUR_MS;
 
@@ -58,7 +54,7 @@ export const checkReplay: Job<{matchId: number; isAwaited?: boolean}> = {
             .match({matchId}, urgency)
             .catch(error => noteOutage(ctx, error))
         : null;
-    if (match?.timeline) {
+    if (match?.timeline || match?.replayFault) {
       await takeTimeline(ctx, match);
     } else if (isExpected && checks % 2 === 0) {
       await ctx.source.requestParse?.(matchId, urgency).catch(async error => {
@@ -81,61 +77,16 @@ export async function startDueReplayChecks(ctx: Context): Promise<void> {
   await ctx.jobs.enqueue(ctx.db, checkReplay, due);
 }
 
-/** Replaces a stored scoreboard with the parsed match, and studies it again for all of its users. */
+/** Replaces a stored scoreboard with the parsed match. One whose replay was set aside still ends the wait for it. */
 export async function takeTimeline(ctx: Context, parsed: Match): Promise<void> {
-  const study = (await prepareStudies(ctx, ctx.db, [parsed]))(parsed);
   await ctx.db.transaction(async tx => {
-    const isThis = eq(games.matchId, parsed.id);
-    // Also those who do not hold it yet: their import may be storing it just now.
-    const players = await tx
-      .select({id: users.id})
-      .from(users)
-      .where(inArray(users.accountId, accountsIn(parsed)))
-      .union(tx.select({id: games.userId}).from(games).where(isThis));
-    const present = await lockUsers(
-      tx,
-      players.map(player => player.id),
+    const replaced = await replaceMatch(ctx, tx, parsed, stored =>
+      stored.timeline || (stored.replayFault && !parsed.timeline)
+        ? null
+        : parsed,
     );
-    const [stored] = await tx
-      .select({data: matches.data})
-      .from(matches)
-      .where(and(eq(matches.id, parsed.id), eq(matches.hasTimeline, false)))
-      .for('no key update');
-    if (!stored || parsed.winner === null) {
-      return;
+    if (replaced) {
+      await timelineArrived.run(ctx, tx, replaced);
     }
-    const match = keepingHidden(stored.data, parsed);
-    await tx
-      .update(matches)
-      .set(matchRowOf(ctx, match, study))
-      .where(eq(matches.id, match.id));
-    const seats = await tx
-      .select({
-        userId: games.userId,
-        player: games.player,
-        bracket: users.bracket,
-      })
-      .from(games)
-      .innerJoin(users, eq(users.id, games.userId))
-      .where(isThis);
-    const updated = seats
-      .filter(seat => present.some(user => user.id === seat.userId))
-      .flatMap(seat => gameRowOf(ctx, seat, match, study, seat.player) ?? []);
-    for (const game of updated) {
-      await tx.update(games).set(game).where(isGame(game.userId, match.id));
-    }
-    await timelineArrived.run(ctx, tx, {match, games: updated});
   });
-}
-
-/** A player who is hidden in the stored copy may have had their data deleted, and must not come back. */
-function keepingHidden(stored: Match, parsed: Match): Match {
-  return {
-    ...parsed,
-    players: parsed.players.map((player, index) =>
-      stored.players[index]?.accountId === null
-        ? {...player, accountId: null, name: null}
-        : player,
-    ),
-  };
 }

@@ -8,6 +8,8 @@ import {deletedAmong} from '../auth/deletedPlayers';
 import {users, type UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
 import {hideDeletedPlayers} from '../matches/hidePlayers';
+import {endOf} from '../matches/replayLife';
+import {gameRowOf, matchRowOf} from '../matches/rows';
 import {accountsIn, prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
 import {
@@ -17,7 +19,6 @@ import {
   type ImportedGame,
 } from './hooks';
 import {checkReplay} from './replays';
-import {endOf, gameRowOf, matchRowOf} from './rows';
 import {imports} from './tables';
 
 /** A source can take this long to list a finished game, and it is still news. */
@@ -64,11 +65,12 @@ export async function storeMatches(
         const player = match.players.findIndex(
           each => each.accountId === recipient.accountId,
         );
-        const row = gameRowOf(ctx, recipient, match, studied, player);
         const arrival = arrivalOf(ctx, match, recipient, importer);
-        return row ? [{...row, match, arrival}] : [];
+        return player < 0
+          ? []
+          : {...gameRowOf(recipient, studied, player), match, arrival};
       });
-      matchRows.push(matchRowOf(ctx, match, studied));
+      matchRows.push(matchRowOf(ctx, studied));
       found.push(...parts);
     } catch (err) {
       ctx.log.error({err, matchId: match.id}, 'Could not study a match');

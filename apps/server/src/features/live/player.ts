@@ -1,5 +1,5 @@
 import type {LivePlayer} from '@gma/analysis';
-import {desc, eq} from 'drizzle-orm';
+import {and, desc, eq, inArray} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Caller} from '../../core/http';
 import {games} from '../matches/tables';
@@ -19,7 +19,7 @@ export async function readPlayer(
       result: games.result,
     })
     .from(games)
-    .where(eq(games.userId, id))
+    .where(and(eq(games.userId, id), inArray(games.kind, ['normal', 'turbo'])))
     .orderBy(desc(games.startedAt))
     .limit(RECORD_GAMES);
   return {

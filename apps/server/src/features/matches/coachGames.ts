@@ -6,6 +6,7 @@ import {
 } from '@gma/analysis';
 import {sql} from 'drizzle-orm';
 import type {Db} from '../../core/database';
+import {COUNTS} from './queries';
 import {games} from './tables';
 
 interface Span {
@@ -21,7 +22,7 @@ type StoredGame = Omit<CoachGame, 'habits' | 'abandoned'> & {
 const COLUMNS = sql`
   ${games.matchId} as "matchId", ${games.durationSec} as "durationSec",
   (extract(epoch from ${games.startedAt}) * 1000)::bigint as "startedAt",
-  ${games.queue}, ${games.result}, ${games.hero}, ${games.position}, ${games.kills}, ${games.deaths},
+  ${games.queue}, ${games.kind}, ${games.result}, ${games.hero}, ${games.position}, ${games.kills}, ${games.deaths},
   ${games.assists}, ${games.gpm}, ${games.imp}, ${games.lobby}, ${games.summary}`;
 const NEWEST_FIRST = sql`order by ${games.startedAt} desc, ${games.matchId} desc`;
 /** A user's games as one value, which decodes far faster than as many rows. */
@@ -40,7 +41,7 @@ export async function latestGames(
 ): Promise<CoachGame[]> {
   const {rows} = await db.execute<{list: StoredGame[]}>(sql`
     select ${AS_LIST} from (
-      select ${COLUMNS} from ${games} where ${games.userId} = ${userId}
+      select ${COLUMNS} from ${games} where ${games.userId} = ${userId} and ${COUNTS}
       ${NEWEST_FIRST} limit ${COACHED_GAMES}
     ) game`);
   return toCoachGames(rows[0]?.list);
@@ -63,7 +64,7 @@ export async function gamesAround(
   db: Db,
   spans: readonly Span[],
 ): Promise<CoachGame[][]> {
-  const own = sql`select ${COLUMNS} from ${games} where ${games.userId} = span."userId"`;
+  const own = sql`select ${COLUMNS} from ${games} where ${games.userId} = span."userId" and ${COUNTS}`;
   // PostgreSQL knows that ordinality is in order, so it sorts none of these large lists.
   const {rows} = await db.execute<{list: StoredGame[]}>(sql`
     select (

@@ -13,21 +13,21 @@ import chunk from 'lodash/chunk.js';
 import type {Tx} from '../../core/database';
 import {userBeingDeleted} from '../auth/hooks';
 import {users, type UserRow} from '../auth/tables';
-import {reviews} from '../reviews/tables';
 import {hidePlayers} from './hidePlayers';
-import {accountsIn} from './study';
+import {gamesBeingDeleted} from './hooks';
+import {columnsOf, STORED_MATCH} from './storedMatch';
 import {games, matches} from './tables';
 
 const MATCHES_AT_ONCE = 100;
 
 /** Removes the matches that nobody else holds, and makes the user an anonymous player in the rest. */
 export const forgetPlayer = userBeingDeleted.subscribe(
-  async (_ctx, tx, {user}) => {
+  async (ctx, tx, {user}) => {
     const named = await tx
       .select({id: matches.id})
       .from(matches)
       .where(arrayContains(matches.accountIds, [user.accountId]));
-    await tx.delete(reviews).where(eq(reviews.userId, user.id));
+    await gamesBeingDeleted.run(ctx, tx, {user});
     // A copy stored while they were hidden does not name them.
     const played = await tx
       .delete(games)
@@ -65,7 +65,7 @@ async function forgetIn(tx: Tx, user: UserRow, ids: number[]): Promise<void> {
         sql`${users.accountId} = any(${matches.accountIds})`,
       ),
     );
-  // An unscored match is nobody's game, but without it another player's import would fetch the name again.
+  // An unscored match from 0.2.0 or before has no holders until the upgrade gives it to its players.
   await tx
     .delete(matches)
     .where(
@@ -77,14 +77,14 @@ async function forgetIn(tx: Tx, user: UserRow, ids: number[]): Promise<void> {
     );
 
   const kept = await tx
-    .select({data: matches.data})
+    .select({data: STORED_MATCH})
     .from(matches)
     .where(isAmong);
   for (const {data} of kept) {
     const match = hidePlayers(data, [user.accountId]);
     await tx
       .update(matches)
-      .set({data: match, accountIds: accountsIn(match)})
+      .set(columnsOf(match))
       .where(eq(matches.id, match.id));
   }
 }

@@ -1,8 +1,12 @@
 import {Hook} from '../../core/hooks';
 import type {UserRow} from '../auth/tables';
+import type {GameRow} from './tables';
 
-/**
- * After an upgrade, a batch of the user's games was studied again under today's definitions. The
- * newest 100 come first, and it can run more than once. The user is locked.
- */
+/** After an upgrade, the user's newest 100 games have been studied under today's definitions. The user is locked. */
 export const gamesRestudied = new Hook<{user: UserRow}>();
+
+/** A match in an older format was replaced by a fuller copy. It is no news. `games` are the rows of its users, who are locked. */
+export const matchRefetched = new Hook<{matchId: number; games: GameRow[]}>();
+
+/** The user's games and matches are about to be deleted: what refers to them must go first. The user is locked. */
+export const gamesBeingDeleted = new Hook<{user: UserRow}>();

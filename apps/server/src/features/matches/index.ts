@@ -1,48 +1,15 @@
 import {HEROES} from '@gma/analysis';
-import {
-  HeroCatalog,
-  MatchDetail,
-  MatchId,
-  MatchPage,
-  MatchPageQuery,
-} from '@gma/contract';
-import {z} from 'zod';
+import {HeroCatalog} from '@gma/contract';
 import type {Feature} from '../../core/feature';
-import {sendJson} from '../../core/http';
-import {matchDetail} from './detail';
+import {followBenchmarks} from './benchmarks';
 import {forgetPlayer} from './forgetPlayer';
 
-import {pageOfGames} from './page';
-
+/** Stores and studies matches for the other features. */
 export const matchesFeature: Feature = {
   name: 'matches',
+  start: followBenchmarks,
   hooks: [forgetPlayer],
-  routes(api, ctx) {
-    api.get(
-      '/matches',
-      {
-        schema: {
-          summary: "The user's games, newest first",
-          querystring: MatchPageQuery,
-          response: {200: MatchPage},
-        },
-      },
-      async ({caller, query: {limit, cursor}}, reply) =>
-        sendJson(reply, await pageOfGames(ctx, caller.id, limit, cursor)),
-    );
-
-    api.get(
-      '/matches/:id',
-      {
-        schema: {
-          summary: 'Scoreboard, items and skills of one game',
-          params: z.object({id: z.coerce.number().pipe(MatchId)}),
-          response: {200: MatchDetail},
-        },
-      },
-      ({caller, params}) => matchDetail(ctx, caller.id, params.id),
-    );
-
+  routes(api) {
     api.get(
       '/heroes',
       {

@@ -1,7 +1,13 @@
-import type {GameSummary} from '@gma/analysis';
-import type {MatchRow} from '@gma/contract';
-import {and, desc, eq, sql, type Placeholder, type SQL} from 'drizzle-orm';
-import type {Db} from '../../core/database';
+import {COUNTED_KINDS, type MatchRow} from '@gma/contract';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import {games} from './tables';
 
 export const NEWEST_FIRST = [desc(games.startedAt), desc(games.matchId)];
@@ -18,9 +24,13 @@ export const ROW_COLUMNS = {
   imp: games.imp,
   result: games.result,
   queue: games.queue,
+  kind: games.kind,
   durationSec: games.durationSec,
   startedAt: games.startedAt,
 };
+
+/** Every stat, score, focus and goal reads only these games. All of them have a result. */
+export const COUNTS = inArray(games.kind, COUNTED_KINDS);
 
 export function isGame(
   userId: string | Placeholder,
@@ -33,26 +43,6 @@ export function toMatchRow(
   row: Omit<MatchRow, 'startedAt'> & {startedAt: Date},
 ): MatchRow {
   return {...row, startedAt: row.startedAt.toISOString()};
-}
-
-/** The games played just before one, newest first. */
-export async function summariesBefore(
-  db: Db,
-  game: {userId: string; startedAt: Date; matchId: number},
-  limit: number,
-): Promise<GameSummary[]> {
-  const rows = await db
-    .select({summary: games.summary})
-    .from(games)
-    .where(
-      and(
-        eq(games.userId, game.userId),
-        isBefore(game.startedAt.toISOString(), game.matchId),
-      ),
-    )
-    .orderBy(...NEWEST_FIRST)
-    .limit(limit);
-  return rows.map(row => row.summary);
 }
 
 /** `startedAt` is ISO. */

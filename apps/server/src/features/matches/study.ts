@@ -1,18 +1,9 @@
-import {
-  studyMatch,
-  type Match,
-  type MatchStudy,
-  type StudyOptions,
-} from '@gma/analysis';
+import {studyMatch, type Match, type MatchStudy} from '@gma/analysis';
 import {inArray} from 'drizzle-orm';
-import {perServer, type Context} from '../../core/context';
+import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {users} from '../auth/tables';
-
-/** What every study on this server uses. A feature that has fresher benchmarks sets them here. */
-export const studySettings = perServer<Pick<StudyOptions, 'benchmarks'>>(
-  () => ({}),
-);
+import {currentBenchmarks} from './benchmarks';
 
 export function accountsIn(match: Match): number[] {
   return match.players.flatMap(player => player.accountId ?? []);
@@ -33,5 +24,6 @@ export async function prepareStudies(
       bracket === null ? [] : [[accountId, bracket] as const],
     ),
   );
-  return match => studyMatch(match, {...studySettings(ctx), knownBrackets});
+  const benchmarks = currentBenchmarks(ctx).tables;
+  return match => studyMatch(match, {benchmarks, knownBrackets});
 }

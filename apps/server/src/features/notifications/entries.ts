@@ -1,5 +1,5 @@
-import {INBOX_SIZE, PREF_OF_KIND} from '@gma/contract';
-import {and, desc, eq, gt, inArray, type SQL} from 'drizzle-orm';
+import {INBOX_SIZE, PREF_OF_KIND, type Result} from '@gma/contract';
+import {and, desc, eq, gt, inArray, sql, type SQL} from 'drizzle-orm';
 import groupBy from 'lodash/groupBy.js';
 import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
@@ -97,7 +97,8 @@ async function friendLinesOf(
       accountId: users.accountId,
       matchId: games.matchId,
       hero: games.hero,
-      result: games.result,
+      // A game without a result is never announced.
+      result: sql<Result>`${games.result}`,
       kills: games.kills,
       deaths: games.deaths,
       assists: games.assists,

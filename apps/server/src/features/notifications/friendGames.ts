@@ -8,7 +8,7 @@ import {users} from '../auth/tables';
 import {friendBeingRemoved} from '../friends/hooks';
 import {follows} from '../friends/tables';
 import {gamesImported} from '../import/hooks';
-import {endOf} from '../import/rows';
+import {endOf} from '../matches/replayLife';
 import {accountsIn} from '../matches/study';
 import {notify, ROWS_AT_ONCE} from './notify';
 import {announceInboxes} from './openApps';
@@ -22,7 +22,9 @@ const FRESH_MS = 2 * HOUR_MS;
  */
 export const notifyFollowers = gamesImported.subscribe(
   async (ctx, tx, {user: friend, games}) => {
-    const match = games.find(game => game.arrival === 'new')?.match;
+    const match = games.find(
+      game => game.arrival === 'new' && game.result,
+    )?.match;
     if (!match) {
       return;
     }

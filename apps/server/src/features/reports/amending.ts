@@ -8,7 +8,7 @@ import {lockUsers} from '../auth/userLocks';
 import {gamesAround} from '../matches/coachGames';
 import {goalLivesOf} from '../goals/queries';
 import {gamesImported, timelineArrived} from '../import/hooks';
-import {studySettings} from '../matches/study';
+import {currentBenchmarks} from '../matches/benchmarks';
 import type {GameRow} from '../matches/tables';
 import {spanOf} from './closeWeeks';
 import {coversSome, reports} from './tables';
@@ -33,7 +33,7 @@ export const amendReport: Job<{userId: string; reportId: string}> = {
         games: at(games, 0),
         goals: (await goalLivesOf(tx, [userId]))(userId),
         bracket: user.bracket,
-        ...studySettings(ctx),
+        benchmarks: currentBenchmarks(ctx).tables,
       };
       const content = sayWeek(reviewWeek(record, spanOf(report), report.focus));
       await tx.update(reports).set({content}).where(isReport);

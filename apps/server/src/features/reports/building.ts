@@ -12,7 +12,7 @@ import {coachings, type CoachingRow} from '../coach/tables';
 import {openWeekAt, reportDueAt} from '../coach/weeks';
 import {goalLivesOf} from '../goals/queries';
 import {imports, type ImportRow} from '../import/tables';
-import {studySettings} from '../matches/study';
+import {currentBenchmarks} from '../matches/benchmarks';
 import {closeWeeks, weeksDue, type DueWeek} from './closeWeeks';
 import {reportsBuilt} from './hooks';
 import {reports, type ReportRow} from './tables';
@@ -153,7 +153,7 @@ async function storeReports(
       games: at(games, index),
       goals: goalsOf(user.id),
       bracket: user.bracket,
-      ...studySettings(ctx),
+      benchmarks: currentBenchmarks(ctx).tables,
     };
     const {rows, focus} = closeWeeks(user, weeks, record, schedule.focus);
     schedule.focus = focus;

@@ -2,6 +2,8 @@ import {Review, ReviewRequest} from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {sendJson} from '../../core/http';
+import {outdateOnRefetch} from './content';
+import {deleteReviews} from './deleteReviews';
 import {readReview, toReview} from './queries';
 import {requestReview, reviewSubscribersNewGames} from './requests';
 import {rewriteWithTimeline, startDueReviews, writeReview} from './writing';
@@ -10,7 +12,12 @@ export const reviewsFeature: Feature = {
   name: 'reviews',
   jobs: [writeReview],
   sweeps: [startDueReviews],
-  hooks: [reviewSubscribersNewGames, rewriteWithTimeline],
+  hooks: [
+    reviewSubscribersNewGames,
+    rewriteWithTimeline,
+    outdateOnRefetch,
+    deleteReviews,
+  ],
   routes(api, ctx) {
     api.post(
       '/reviews',
@@ -35,7 +42,10 @@ export const reviewsFeature: Feature = {
         },
       },
       async ({caller, params}, reply) =>
-        sendJson(reply, await readReview(ctx, caller.id, params.id)),
+        sendJson(
+          reply,
+          JSON.stringify(toReview(await readReview(ctx, caller.id, params.id))),
+        ),
     );
   },
 };

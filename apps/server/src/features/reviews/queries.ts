@@ -1,8 +1,10 @@
 import type {Review} from '@gma/contract';
-import {and, eq, getTableColumns, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
-import type {Db} from '../../core/database';
+import type {Tx} from '../../core/database';
 import {notFound} from '../../core/http';
+import {lockCaller} from '../auth/userLocks';
+import {isOutdated, upToDate} from './content';
 import {reviews, type ReviewRow} from './tables';
 
 const IS_OWN = and(
@@ -11,46 +13,37 @@ const IS_OWN = and(
 );
 
 const ownQuery = perServer(({db}) =>
-  db
-    .select({
-      ...getTableColumns(reviews),
-      content: sql<string | null>`${reviews.content}::text`,
-    })
-    .from(reviews)
-    .where(IS_OWN)
-    .prepare('own_review'),
+  db.select().from(reviews).where(IS_OWN).prepare('own_review'),
 );
 
-/** The Review as JSON. Throws a 404 unless it is this user's. */
+/** Throws a 404 unless it is this user's. */
 export async function readReview(
   ctx: Context,
   userId: string,
   id: string,
-): Promise<string> {
-  const {content, ...row} = found(await ownQuery(ctx).execute({id, userId}));
-  if (content === null) {
-    return JSON.stringify(toReview({...row, content}));
-  }
-  const {error, createdAt} = row;
-  const record = JSON.stringify({
-    id: row.id,
-    error,
-    createdAt,
-    status: 'ready',
-  });
-  // Joins two objects' fields without decoding the large one.
-  return `${record.slice(0, -1)},${content.slice(1)}`;
+): Promise<ReviewRow> {
+  const row = found(await ownQuery(ctx).execute({id, userId}));
+  return isOutdated(row)
+    ? ctx.db.transaction(async tx => {
+        await lockCaller(tx, userId);
+        return ownReview(ctx, tx, userId, id);
+      })
+    : row;
 }
 
-/** As `readReview`, but the stored row, and also within a transaction. */
+/** As `readReview`, within a transaction that has locked the user. */
 export async function ownReview(
-  db: Db,
+  ctx: Context,
+  tx: Tx,
   userId: string,
   id: string,
 ): Promise<ReviewRow> {
-  return found(
-    await db.select().from(reviews).where(IS_OWN).execute({id, userId}),
-  );
+  const rows = await tx
+    .select()
+    .from(reviews)
+    .where(IS_OWN)
+    .execute({id, userId});
+  return upToDate(ctx, tx, found(rows));
 }
 
 function found<Row>([review]: Row[]): Row {

@@ -1,4 +1,5 @@
-import {FREE_REVIEWS_PER_MONTH} from '@gma/contract';
+import {gameKindOf} from '@gma/analysis';
+import {COUNTED_KINDS, FREE_REVIEWS_PER_MONTH} from '@gma/contract';
 import {and, eq} from 'drizzle-orm';
 import moment from 'moment';
 import type {Context} from '../../core/context';
@@ -9,8 +10,10 @@ import {lockCaller} from '../auth/userLocks';
 import {gamesImported} from '../import/hooks';
 import {checkReplay} from '../import/replays';
 import {isGame} from '../matches/queries';
-import {isReplayExpected} from '../matches/replayLife';
+import {isReplayAwaited} from '../matches/replayLife';
+import {STORED_MATCH} from '../matches/storedMatch';
 import {games, matches} from '../matches/tables';
+import {upToDate} from './content';
 import {quotaOf} from './quota';
 import {reviews, type ReviewRow} from './tables';
 import {REPLAY_WAIT_MS, writeReview} from './writing';
@@ -28,7 +31,7 @@ export function requestReview(
       .from(reviews)
       .where(and(eq(reviews.userId, userId), eq(reviews.matchId, matchId)));
     return existing && existing.status !== 'failed'
-      ? existing
+      ? upToDate(ctx, tx, existing)
       : openReview(ctx, tx, user, matchId, true);
   });
 }
@@ -50,18 +53,20 @@ async function openReview(
   matchId: number,
   isAsked: boolean,
 ): Promise<ReviewRow> {
-  const [match] = await tx
-    .select({endedAt: matches.endedAt, hasTimeline: matches.hasTimeline})
+  const [found] = await tx
+    .select({match: STORED_MATCH})
     .from(games)
     .innerJoin(matches, eq(matches.id, games.matchId))
     .where(isGame(user.id, matchId));
-  if (!match) {
+  if (!found) {
     throw notFound('match');
   }
-  const waitingForReplay = isReplayExpected(ctx, match);
+  const waitingForReplay = isReplayAwaited(ctx, found.match);
+  const isMetered =
+    user.plan === 'free' && COUNTED_KINDS.includes(gameKindOf(found.match));
   const pending = {
     status: 'pending' as const,
-    quotaMonth: user.plan === 'free' ? await placeInQuota(ctx, tx, user) : null,
+    quotaMonth: isMetered ? await placeInQuota(ctx, tx, user) : null,
     waitingForReplay,
     dueAt: ctx.clock.after(waitingForReplay ? REPLAY_WAIT_MS : 0),
     error: null,

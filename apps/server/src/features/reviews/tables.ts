@@ -5,6 +5,7 @@ import {
   index,
   json,
   pgTable,
+  smallint,
   text,
   unique,
   uuid,
@@ -22,13 +23,16 @@ export const reviews = pgTable(
       .notNull()
       .references(() => matches.id),
     status: text().$type<ReviewStatus>().notNull(),
-    /** Start of the UTC month in whose free quota it holds a place. Null for a subscriber's, and a failed one. */
+    /** Start of the UTC month in whose free quota it holds a place. Null for a subscriber's, a failed one, and a game that does not count. */
     quotaMonth: instant(),
     /** While pending: when it is written at the latest, replay or not. */
     dueAt: instant(),
     waitingForReplay: boolean().notNull(),
     error: text(),
+    /** An outdated one can have an older shape: read it through `readReview` or `ownReview`. */
     content: json().$type<ReviewContent>(),
+    /** The `ANALYSIS_VERSION` that wrote `content`. Null up to 0.2.0, and once its match has been replaced. */
+    analysisVersion: smallint(),
     createdAt: instant().notNull(),
   },
   table => [

@@ -1,6 +1,3 @@
-import {reviewOf} from '@gma/analysis';
-import {ReviewContent} from '@gma/contract';
-import {sayReview} from '@gma/wording';
 import {and, eq, inArray} from 'drizzle-orm';
 import {MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
@@ -9,14 +6,12 @@ import {isDue, type Job} from '../../core/jobs';
 import type {UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
 import {timelineArrived} from '../import/hooks';
-import {summariesBefore} from '../matches/queries';
-import {prepareStudies} from '../matches/study';
-import {games, matches} from '../matches/tables';
+import {matches} from '../matches/tables';
+import {storeContent} from './content';
 import {reviewFailed, reviewReady} from './hooks';
 import {reviews} from './tables';
 
 export const REPLAY_WAIT_MS = 30 * MINUTE_MS;
-const EARLIER_GAMES = 4;
 const SETTLED = {dueAt: null, waitingForReplay: false};
 const FAILURE =
   'The coach could not finish this review. It does not count against your free reviews.';
@@ -89,46 +84,26 @@ async function write(
   reviewId: string,
 ): Promise<void> {
   const [found] = await tx
-    .select({
-      status: reviews.status,
-      written: reviews.content,
-      match: matches.data,
-      game: {
-        userId: games.userId,
-        matchId: games.matchId,
-        startedAt: games.startedAt,
-        player: games.player,
-      },
-    })
+    .select({review: reviews, hasTimeline: matches.hasTimeline})
     .from(reviews)
     .innerJoin(matches, eq(matches.id, reviews.matchId))
-    .innerJoin(
-      games,
-      and(eq(games.userId, reviews.userId), eq(games.matchId, reviews.matchId)),
-    )
     .where(eq(reviews.id, reviewId));
   if (!found) {
     return;
   }
-  const {status, written, match, game} = found;
-  const isUpgrade = written?.depth === 'scoreboard' && match.timeline !== null;
-  if (status !== 'pending' && !isUpgrade) {
+  const {review, hasTimeline} = found;
+  const isUpgrade = review.content?.depth === 'scoreboard' && hasTimeline;
+  if (review.status !== 'pending' && !isUpgrade) {
     return;
   }
-  const study = await prepareStudies(ctx, tx, [match]);
-  const earlier = await summariesBefore(tx, game, EARLIER_GAMES);
-  // What the app could not show must fail here, where it costs no quota.
-  const content = ReviewContent.parse(
-    sayReview(reviewOf(study(match), game.player, earlier)),
-  );
-  await tx
-    .update(reviews)
-    .set({...SETTLED, status: 'ready', content})
-    .where(eq(reviews.id, reviewId));
+  const {content} = await storeContent(ctx, tx, review, {
+    ...SETTLED,
+    status: 'ready',
+  });
   await reviewReady.run(ctx, tx, {
     user,
     reviewId,
-    matchId: match.id,
+    matchId: review.matchId,
     content,
     isUpgrade,
   });

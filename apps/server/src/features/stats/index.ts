@@ -2,7 +2,7 @@ import {Stats, StatsQuery} from '@gma/contract';
 import type {Feature} from '../../core/feature';
 import {sendJson} from '../../core/http';
 import {
-  followBenchmarks,
+  planFirstRefresh,
   learnFromMatches,
   startNightlyRefresh,
 } from './benchmarks';
@@ -10,7 +10,7 @@ import {dropOutdatedStats, readStats} from './view';
 
 export const statsFeature: Feature = {
   name: 'stats',
-  start: followBenchmarks,
+  start: planFirstRefresh,
   jobs: [learnFromMatches],
   sweeps: [startNightlyRefresh],
   hooks: dropOutdatedStats,

@@ -1,16 +1,6 @@
-import type {Benchmarks} from '@gma/analysis';
-import {json, pgTable, primaryKey, smallint, text} from 'drizzle-orm/pg-core';
-import {instant, wideId} from '../../core/database/columns';
+import {pgTable, primaryKey, smallint, text} from 'drizzle-orm/pg-core';
+import {wideId} from '../../core/database/columns';
 import {ownerId} from '../auth/tables';
-
-/** A row for each set of fitted tables, so that a release with new ones starts from them. */
-export const benchmarks = pgTable('benchmarks', {
-  /** The hash of the fitted tables that `data` grew from. */
-  fit: text().primaryKey(),
-  dueAt: instant().notNull(),
-  /** Null until a match has been learnt from. */
-  data: json().$type<Benchmarks>(),
-});
 
 /** The matches that a row of `benchmarks` has seen. They outlast the match, which can be imported again. */
 export const learntMatches = pgTable(

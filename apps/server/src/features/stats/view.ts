@@ -1,15 +1,14 @@
 import {statsOf, type ScoredGame} from '@gma/analysis';
-import {Stats, type StatsWindow} from '@gma/contract';
+import {Stats, type Result, type StatsWindow} from '@gma/contract';
 import {and, eq, inArray, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {Caller} from '../../core/http';
 import {lockCaller} from '../auth/userLocks';
 import {onGamesChanged} from '../import/gamesChanged';
-import {NEWEST_FIRST, ROW_COLUMNS} from '../matches/queries';
-import {studySettings} from '../matches/study';
+import {currentBenchmarks} from '../matches/benchmarks';
+import {COUNTS, NEWEST_FIRST, ROW_COLUMNS} from '../matches/queries';
 import {games} from '../matches/tables';
-import {benchmarkEdition} from './benchmarks';
 import {statsViews} from './tables';
 
 const storedView = perServer(({db}) =>
@@ -32,8 +31,8 @@ export async function readStats(
   {id: userId, bracket}: Caller,
   windowGames: StatsWindow,
 ): Promise<string> {
-  const {benchmarks} = studySettings(ctx);
-  const peers = `${bracket}/${benchmarkEdition(ctx).hash}`;
+  const {tables, hash} = currentBenchmarks(ctx);
+  const peers = `${bracket}/${hash}`;
   const [stored] = await storedView(ctx).execute({userId, windowGames, peers});
   return (
     stored?.view ??
@@ -41,7 +40,7 @@ export async function readStats(
       // Without the lock, an import could drop the views just before this one is stored.
       await lockCaller(tx, userId);
       const played = await newestGames(tx, userId, windowGames);
-      const stats = statsOf(played, bracket, benchmarks);
+      const stats = statsOf(played, bracket, tables);
       const view = JSON.stringify(Stats.parse({window: windowGames, ...stats}));
       await tx
         .insert(statsViews)
@@ -65,9 +64,13 @@ function newestGames(
   count: number,
 ): Promise<ScoredGame[]> {
   return tx
-    .select({...ROW_COLUMNS, lobby: games.lobby})
+    .select({
+      ...ROW_COLUMNS,
+      result: sql<Result>`${games.result}`,
+      lobby: games.lobby,
+    })
     .from(games)
-    .where(eq(games.userId, userId))
+    .where(and(eq(games.userId, userId), COUNTS))
     .orderBy(...NEWEST_FIRST)
     .limit(count);
 }

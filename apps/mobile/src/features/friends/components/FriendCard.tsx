@@ -50,7 +50,7 @@ export function FriendCard({friend, onRemove}: Props): ReactElement {
         {game ? (
           <GroupRow
             label={t('lastGame', {
-              result: t(`common:result.${game.result}`),
+              result: t(`common:result.${game.result ?? 'none'}`),
               hero: heroOf(game.hero).name,
             })}
             caption={dotted(

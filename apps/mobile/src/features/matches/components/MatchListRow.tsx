@@ -9,6 +9,7 @@ import {space} from '@shared/constants';
 import {useHeroLookup} from '@shared/queries/heroes';
 import {COMMON} from '@shared/strings';
 import {dotted, gameClock} from '@shared/utils/format';
+import {countsOf, modeLabelOf} from '../services/gameKind';
 import {MATCHES} from '../strings';
 
 interface Props {
@@ -34,10 +35,11 @@ export const MatchListRow = memo(function MatchListRowView({
     nextWeek: 'ddd D MMM YYYY',
     sameElse: 'ddd D MMM YYYY',
   });
-  const result = t(`common:result.${match.result}`);
+  const result = t(`common:result.${match.result ?? 'none'}`);
+  const resultColor = match.result === 'win' ? 'good' : 'bad';
   const facts = dotted(
     t('shortPosition', {position: match.position}),
-    t(`common:queue.${match.queue}`),
+    t(modeLabelOf(match)),
     gameClock(match.durationSec),
   );
 
@@ -69,7 +71,9 @@ export const MatchListRow = memo(function MatchListRowView({
           <Column gap="xs" style={styles.outcome}>
             <AppText
               variant="row"
-              color={match.result === 'win' ? 'good' : 'bad'}>
+              color={
+                countsOf(match) === 'notCounted' ? 'textSecondary' : resultColor
+              }>
               {result}
             </AppText>
             <AppText

@@ -12,16 +12,18 @@ import {
 } from '@shared/components';
 import {COMMON} from '@shared/strings';
 import {dotted, gameClock, grouped, signed} from '@shared/utils/format';
+import {countsOf, modeLabelOf} from '../services/gameKind';
 import {MATCHES} from '../strings';
 
 export function MatchSummary({match}: {match: MatchDetail}): ReactElement {
   const {t} = useTranslation([MATCHES, COMMON]);
   const caption = dotted(
     t(`common:position.${match.position}`),
-    t(`common:queue.${match.queue}`),
+    t(modeLabelOf(match)),
     gameClock(match.durationSec),
     moment(match.startedAt).format('D\u00a0MMM\u00a0YYYY'),
   );
+  const counts = countsOf(match);
   return (
     <Card>
       <GameHeading
@@ -29,6 +31,11 @@ export function MatchSummary({match}: {match: MatchDetail}): ReactElement {
         result={match.result}
         caption={caption}
       />
+      {counts !== 'whole' && (
+        <AppText variant="chip" color="warning">
+          {t(`common:gameKind.${counts}`)}
+        </AppText>
+      )}
       <Divider />
       <Row wrap gap="md">
         <Figure

@@ -1,4 +1,8 @@
-import {FREE_REVIEWS_PER_MONTH, type MatchDetail} from '@gma/contract';
+import {
+  COUNTED_KINDS,
+  FREE_REVIEWS_PER_MONTH,
+  type MatchDetail,
+} from '@gma/contract';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import moment from 'moment';
@@ -20,7 +24,8 @@ export function ReviewOffer({match}: {match: MatchDetail}): ReactElement {
   const open = ({id}: {id: string}): void =>
     navigation.navigate('Review', {reviewId: id});
 
-  const {review} = match;
+  const {review, kind} = match;
+  const isFree = !COUNTED_KINDS.includes(kind);
   if (review && review.status !== 'failed') {
     return (
       <Button
@@ -56,13 +61,15 @@ export function ReviewOffer({match}: {match: MatchDetail}): ReactElement {
       <OfflineReason text={t('offer.offline')} />
       {me?.plan === 'free' && !isOffline && (
         <AppText variant="caption" color="textSecondary" centered>
-          {t('offer.left', {
-            count: Math.max(
-              0,
-              FREE_REVIEWS_PER_MONTH - me.reviewsUsedThisMonth,
-            ),
-            date: moment.utc(me.quotaResetAt).format('D MMMM'),
-          })}
+          {isFree
+            ? t('offer.free')
+            : t('offer.left', {
+                count: Math.max(
+                  0,
+                  FREE_REVIEWS_PER_MONTH - me.reviewsUsedThisMonth,
+                ),
+                date: moment.utc(me.quotaResetAt).format('D MMMM'),
+              })}
         </AppText>
       )}
     </>

@@ -3,8 +3,8 @@ import {and, eq, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import {badRequest} from '../../core/http';
 import {imports} from '../import/tables';
-import {isBefore, NEWEST_FIRST, ROW_COLUMNS} from './queries';
-import {games} from './tables';
+import {isBefore, NEWEST_FIRST, ROW_COLUMNS} from '../matches/queries';
+import {games} from '../matches/tables';
 
 const CURSOR = /^(\d{1,13})-(\d{1,16})$/;
 const BEFORE_ALL = {startedAt: 'infinity', matchId: 0};

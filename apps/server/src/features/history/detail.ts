@@ -1,19 +1,27 @@
-import {abilityById, itemById, shownPurchases, type Match} from '@gma/analysis';
+import {
+  abilityById,
+  at,
+  itemById,
+  shownPurchases,
+  type Match,
+} from '@gma/analysis';
 import type {MatchDetail} from '@gma/contract';
 import {and, eq, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import {notFound} from '../../core/http';
 import {reviews} from '../reviews/tables';
-import {isGame, ROW_COLUMNS, toMatchRow} from './queries';
-import {isReplayExpected} from './replayLife';
-import {games, matches} from './tables';
+import {isGame, ROW_COLUMNS, toMatchRow} from '../matches/queries';
+import {isReplayAwaited} from '../matches/replayLife';
+import {STORED_MATCH} from '../matches/storedMatch';
+import {games, matches} from '../matches/tables';
 
 const detailQuery = perServer(({db}) =>
   db
     .select({
       row: ROW_COLUMNS,
       player: games.player,
-      stored: matches,
+      match: STORED_MATCH,
+      ratings: matches.ratings,
       review: {id: reviews.id, status: reviews.status},
     })
     .from(games)
@@ -32,25 +40,23 @@ export async function matchDetail(
   matchId: number,
 ): Promise<MatchDetail> {
   const [found] = await detailQuery(ctx).execute({userId, matchId});
-  const own = found?.stored.data.players[found.player];
-  const winner = found?.stored.data.winner;
-  if (!found || !own || !winner) {
+  if (!found) {
     throw notFound('match');
   }
-  const {row, player, stored, review} = found;
+  const {row, player, match, ratings, review} = found;
+  const own = at(match.players, player);
   return {
     ...toMatchRow(row),
     slot: own.slot,
-    winner,
-    depth: stored.hasTimeline ? 'full' : 'scoreboard',
-    replayExpected: isReplayExpected(ctx, stored),
-    scoreboard: stored.data.players.map((line, index) => {
+    winner: match.winner,
+    depth: match.timeline ? 'full' : 'scoreboard',
+    replayExpected: isReplayAwaited(ctx, match),
+    scoreboard: match.players.map((line, index) => {
       // The user's own line must agree with their list, even if it was studied on another day.
-      const {position, imp} =
-        (index !== player && stored.ratings[index]) || row;
+      const {position, imp} = (index !== player && ratings[index]) || row;
       return {...line, hero: line.heroId, position, imp};
     }),
-    items: itemsOf(stored.data, player),
+    items: itemsOf(match, player),
     skills: own.skills,
     abilities: [...new Set(own.skills)].map(abilityById),
     review,
