@@ -18,7 +18,7 @@ const strings = {
   deletion: {
     open: 'Delete my data',
     title: 'Delete your data?',
-    text: 'Your matches, reviews, chats, goals, reports and friends are erased for good, and all your devices are signed out.\n\nFor 29 days we keep a scrambled form of your ID. It hides you in teammates’ matches, holds back a new import until you ask, and counts this month’s used reviews.\n\nThis does not cancel a subscription. Cancel it in the App Store or Google Play.',
+    text: 'Your matches, reviews, chats, goals, reports and friends are erased, and every device is signed out.\n\nFor 29 days, a scrambled ID hides you in teammates’ matches, holds back your own import and keeps your review count. After that, their imports can name you, unless your Dota 2 match data is private.\n\nThis does not cancel a subscription. Do that in your store.',
     confirm: 'Delete',
   },
 } as const;
