@@ -1,4 +1,4 @@
-import {at, bracketName, resultOf, roundTo} from '@gma/analysis';
+import {at, resultOf, roundTo} from '@gma/analysis';
 import {
   fitMetricNorms,
   isRepresentative,
@@ -7,6 +7,7 @@ import {
   unroundedImps,
   type MetricName,
 } from '@gma/analysis/fitting';
+import {bracketName} from '@gma/wording';
 import type {RealMatch} from '../../data/realMatches';
 import {fitImp, momentsOf} from '../../fit/peers/fitImp';
 import {isRecent, lobbyOf, type RealLobby} from '../../fit/peers/lobbies';

@@ -1,7 +1,12 @@
 export {answersTo} from './answerChecks';
 export {buildChecksOf} from './buildChecks';
 export type * from './findings';
-export {heroTablesSource, shownBuildsOf} from './heroInfo';
+export {
+  buildsWithSkillOf,
+  heroTablesPatches,
+  type BuildWithSkill,
+  type PatchRange,
+} from './heroInfo';
 export {
   heroBuildsOf,
   matchupsOf,

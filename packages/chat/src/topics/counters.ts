@@ -1,12 +1,12 @@
+import {answersTo, at, itemName, ownsOrUpgraded, sideOf} from '@gma/analysis';
 import {
-  answersTo,
-  at,
-  itemName,
-  ownsOrUpgraded,
+  atTimes,
+  listed,
   roleName,
-  sideOf,
-} from '@gma/analysis';
-import {atTimes, listed, sentences, THREAT_WORDS, times} from '@gma/wording';
+  sentences,
+  THREAT_WORDS,
+  times,
+} from '@gma/wording';
 import type {Asking, Topic} from '../topic';
 import {everOwned, timesBought} from './purchases';
 import {heroOf} from '../heroOf';

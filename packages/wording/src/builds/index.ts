@@ -1,2 +1,3 @@
+export {sayHeroBuild, sayHeroTablesSource} from './heroInfo';
 export {sayBuild, sayBuildChecks} from './sayBuild';
 export {THREAT_WORDS} from './threats';

@@ -1,5 +1,4 @@
 import {
-  bracketName,
   heroName,
   itemName,
   type BuildFinding,
@@ -13,6 +12,7 @@ import {
 import type {Position, ReviewContent, Tone} from '@gma/contract';
 import {clock, counted, listed, percent} from '../format';
 import {THREAT_WORDS} from './threats';
+import {bracketName} from '../names';
 
 const ROLES: Record<Position, string> = {
   1: 'carry',

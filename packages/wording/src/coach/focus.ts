@@ -36,7 +36,7 @@ export function sayFocusReason({kind, why}: FocusPlan): string {
         `Allowing for luck, it costs you about ${points(why.costPerGame)} of win chance a game.`,
       );
     case 'noClearWeakness':
-      return 'You have no clear weakness here, but it is where you have the most room to improve.';
+      return 'This is not a clear weakness of yours, so the aim is to get a little better at it.';
   }
 }
 

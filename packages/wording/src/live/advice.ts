@@ -2,7 +2,6 @@ import {
   heroName,
   itemByKey,
   itemName,
-  roleName,
   type DraftAdvice,
   type EnemyThreat,
   type LineupThreat,
@@ -12,6 +11,7 @@ import {
 import type {LiveDraft, NextItem} from '@gma/contract';
 import {capitalised, counted, listed, percent, sentences} from '../format';
 import {THREAT_WORDS} from '../builds';
+import {roleName} from '../names';
 
 export function sayDraft(draft: DraftAdvice): LiveDraft {
   return {

@@ -54,8 +54,7 @@ function sayHabitPlan(chosen: ChosenHabit, you: Viewpoint): HabitPlan {
   return {
     title: words.title,
     evidence: sentences(
-      !isClear &&
-        'No habit stood out in this game; this is where you had the least margin.',
+      !isClear && 'No habit stood out in this game; this one came closest.',
       sayEvidence(chosen, you),
     ),
     recurrence:

@@ -30,7 +30,7 @@ const strings = {
   focus: {
     title: 'Weekly focus',
     week: 'Week {{week}}',
-    baseline: 'Your average',
+    baseline: 'At the start',
     target: 'Target',
     peers: 'Your peers',
     thisWeek: 'This week',

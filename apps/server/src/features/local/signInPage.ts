@@ -1,5 +1,5 @@
-import {bracketName} from '@gma/analysis';
 import type {SignInStart} from '@gma/contract';
+import {bracketName} from '@gma/wording';
 import escape from 'escape-html';
 import type {KnownPlayer} from '../../core/matchSource';
 import {returnLink} from '../auth/signInCodes';

@@ -1,13 +1,14 @@
 import {
   ARCHON,
+  buildsWithSkillOf,
   heroById,
-  heroTablesSource,
+  heroTablesPatches,
   kitOf,
   matchupsOf,
   patchAt,
-  shownBuildsOf,
 } from '@gma/analysis';
 import {FREE_META_HEROES, HeroInfo, Meta, MetaQuery} from '@gma/contract';
+import {sayHeroBuild, sayHeroTablesSource} from '@gma/wording';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {notFound} from '../../core/http';
@@ -71,9 +72,9 @@ export const metaFeature: Feature = {
           roles: [...hero.roles],
           ...kitOf(hero),
           locked,
-          builds: locked ? [] : shownBuildsOf(hero.id),
+          builds: locked ? [] : buildsWithSkillOf(hero.id).map(sayHeroBuild),
           matchups: locked ? [] : matchupsOf(hero.id),
-          source: heroTablesSource(),
+          source: sayHeroTablesSource(heroTablesPatches()),
         };
       },
     );

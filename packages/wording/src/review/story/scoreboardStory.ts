@@ -1,7 +1,7 @@
-import {roleName, type ScoreboardStory, type Viewpoint} from '@gma/analysis';
+import {type ScoreboardStory, type Viewpoint} from '@gma/analysis';
 import type {Result} from '@gma/contract';
 import {counted, sentences, whole} from '../../format';
-import {heroAt} from '../../names';
+import {heroAt, roleName} from '../../names';
 
 export function sayScoreboardStory(
   story: ScoreboardStory,
