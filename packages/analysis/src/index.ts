@@ -13,4 +13,5 @@ export * from './position';
 export * from './review';
 export * from './stats';
 export * from './study';
+export * from './studyMatch';
 export * from './winProbability';

@@ -19,7 +19,7 @@ export function buildChecksOf(
     return [];
   }
   const answers = answerChecks(study, player);
-  // Threats are listed from the general to the particular, and the particular says more.
+  // Threats are listed from general to specific, and the most specific is the most useful.
   const answer =
     answers.findLast(({tone}) => tone === 'bad') ?? answers.at(-1) ?? null;
   const rest = [answer, skillCheck(study, player)].filter(

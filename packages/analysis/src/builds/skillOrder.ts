@@ -7,7 +7,7 @@ import {at, maxBy, sumBy} from '../numbers';
 import type {BuildFinding, BuildStudy} from './findings';
 import {buildKey, LEAST_GAMES} from './itemTimings';
 
-/** By `buildKey`, then by `skillNameOf`: the games in which that skill was maxed first. A known skill that never was has 0. */
+/** By `buildKey`, then by `skillNameOf`: the games in which that skill was maxed first. A skill that was seen but never maxed first has 0. */
 export type SkillTable = Record<
   string,
   Record<string, number | undefined> | undefined

@@ -10,7 +10,7 @@ import {
 } from './itemTimings';
 import {keptPurchasesOf, type BigPurchase} from './purchases';
 
-/** Past the third, an item's time is mostly the story of the game. */
+/** After the third big item, the time mostly reflects how the game went. */
 const KEY_ITEMS = 3;
 const LEAST_BUYERS = 8;
 const LEAST_SHARE = {first: 0.1, later: 0.25};
@@ -51,7 +51,7 @@ export function timingChecks(
     const slackSec = Math.max(LEAST_GAP_SEC, pace.slack * usualSec);
     const lateSec = own.boughtSec - usualSec;
     const isLate = lateSec > slackSec;
-    // Times are skewed: as many players are this early as are a whole slack late.
+    // Times are skewed to the late side, so three quarters of the slack early is as rare as all of it late.
     const isEarly = -lateSec > Math.max(LEAST_GAP_SEC, 0.75 * slackSec);
     // Bought sooner in the build than usual, any item would look fast.
     if (!isLate && own.spentBefore <= usual.spentBefore - REORDER_GOLD) {

@@ -3,7 +3,7 @@ import type {Habit, HabitReading} from '../habits';
 import {averageAsShown, shortfallOf} from '../habits/targets';
 import {sumBy} from '../numbers';
 import type {PlayedGame} from '../stats';
-import type {GameSummary} from '../study/studyMatch';
+import type {GameSummary} from '../studyMatch';
 
 /** One of a player's games. Lists of them are newest first. */
 export interface CoachGame

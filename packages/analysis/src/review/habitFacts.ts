@@ -1,6 +1,6 @@
 import type {ObservedHabit} from '../habits/readings';
 import type {PlayerView} from '../study/playerView';
-import type {GameSummary} from '../study/studyMatch';
+import type {GameSummary} from '../studyMatch';
 import {chooseHabit, type ChosenHabit} from './habitPlan';
 import {leaksOf, type LeakFacts} from './leaks';
 

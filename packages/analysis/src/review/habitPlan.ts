@@ -3,7 +3,7 @@ import type {ObservedHabit} from '../habits/readings';
 import {nextTarget} from '../habits/targets';
 import {at, maxBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
-import type {GameSummary} from '../study/studyMatch';
+import type {GameSummary} from '../studyMatch';
 
 const LEGEND = 5;
 /** A habit that suits the player's rank weighs more, and each recent game with the same habit adds weight. */

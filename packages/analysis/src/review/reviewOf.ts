@@ -4,7 +4,7 @@ import {resultOf} from '../match/sides';
 import {ANALYSIS_VERSION} from '../match/versions';
 import {at} from '../numbers';
 import type {Curve} from '../study/curve';
-import type {GameSummary, MatchStudy} from '../study/studyMatch';
+import type {GameSummary, MatchStudy} from '../studyMatch';
 import {viewpointOf, type Viewpoint} from '../study/viewpoint';
 import {caveatsOf, leaversOf, type Caveat, type Leaver} from './caveats';
 import {fightsOf, type FightFacts} from './fights';

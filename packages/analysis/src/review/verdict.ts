@@ -5,10 +5,11 @@ import {curveOf, type Curve} from '../study/curve';
 import {LANING_ENDS_SEC} from '../study/lanes';
 import {hasPlayed, type PlayerView} from '../study/playerView';
 import {perTeam} from '../study/replay';
+import {outlookAt} from '../study/outlook';
 
-const FAR_AHEAD = 0.78;
 const DECIDED = 0.9;
-const BEHIND = 0.38;
+/** A game in which the winners fell below this was close. */
+const CLOSE = 0.38;
 const EARLY_SEC = 1320;
 
 /** The player's IMP, in five bands around their peers'. */
@@ -73,7 +74,7 @@ const shapeOf = perTeam((team): GameShape => {
         : Math.min(low, winnersChance(point)),
     1,
   );
-  if (lowest <= 1 - FAR_AHEAD) {
+  if (outlookAt(lowest) === 'behind') {
     return won
       ? {kind: 'comeback', lowest}
       : {kind: 'thrown', highest: 1 - lowest};
@@ -82,7 +83,7 @@ const shapeOf = perTeam((team): GameShape => {
     curve.findLast(point => winnersChance(point) < DECIDED)?.timeSec ?? 0;
   const settledSec = (Math.floor(lastOpenSec / 60) + 1) * 60;
   if (
-    lowest >= BEHIND &&
+    lowest >= CLOSE &&
     lastOpenSec <= EARLY_SEC &&
     settledSec < (curve.at(-1)?.timeSec ?? 0)
   ) {
@@ -92,7 +93,7 @@ const shapeOf = perTeam((team): GameShape => {
     curve.some(
       point => point.timeSec >= EARLY_SEC && winnersChance(point) < 0.5,
     ) ||
-    lowest < BEHIND
+    lowest < CLOSE
   ) {
     return {kind: 'close'};
   }

@@ -8,6 +8,7 @@ import {scoreFor, swingFor, type StudiedFight} from './fights';
 import {isInBase, takenBetween, type Objective} from './objectives';
 import {chanceFor} from './price';
 import type {Replay} from './replay';
+import {outlookAt, type Outlook} from './outlook';
 
 /** What can be told of one of the player's deaths. Plain JSON; heroes are player indexes. */
 export interface DeathFacts {
@@ -29,6 +30,7 @@ export interface DeathFacts {
   conceded: Objective[];
   /** Before the death, or before the fight that it was part of. */
   chanceBefore: number;
+  outlook: Outlook;
   /** Had earned the most gold on the team. */
   wasTopEarner: boolean;
 }
@@ -98,6 +100,10 @@ export function deathScenesOf(
         candidate.deaths.includes(death),
       );
       const gained = takenNearBy(side);
+      const chanceBefore = chanceFor(
+        side,
+        replay.chance.at((fight?.firstDeathSec ?? timeSec) - 1),
+      );
       return {
         timeSec,
         killer: death.killer,
@@ -122,10 +128,8 @@ export function deathScenesOf(
           ? fight.winner === side || swingFor(fight, side) >= 0
           : (allies.length === 0 && gained.some(isBarracks)) ||
             tradePaidOff(replay, death, [...gained, ...enemies]),
-        chanceBefore: chanceFor(
-          side,
-          replay.chance.at((fight?.firstDeathSec ?? timeSec) - 1),
-        ),
+        chanceBefore,
+        outlook: outlookAt(chanceBefore),
         wasTopEarner:
           maxBy(teamOf(side), ally =>
             totalAt(at(players, ally).gold, sampleTimes, timeSec - 1),
@@ -137,7 +141,8 @@ export function deathScenesOf(
 export function deathFactsOf(scene: DeathScene): DeathFacts {
   const {timeSec, killer, deadSec, boughtBack, fight, alliesLost, enemiesLost} =
     scene;
-  const {followedAlly, gained, conceded, chanceBefore, wasTopEarner} = scene;
+  const {followedAlly, gained, conceded, chanceBefore, outlook, wasTopEarner} =
+    scene;
   return {
     timeSec,
     killer,
@@ -150,6 +155,7 @@ export function deathFactsOf(scene: DeathScene): DeathFacts {
     gained,
     conceded,
     chanceBefore,
+    outlook,
     wasTopEarner,
   };
 }

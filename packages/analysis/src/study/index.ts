@@ -3,8 +3,9 @@ export * from './fights';
 export * from './fightShare';
 export * from './lanes';
 export * from './objectives';
+export * from './outlook';
 export * from './playerView';
 export * from './price';
 export * from './replay';
-export * from './studyMatch';
+
 export * from './viewpoint';

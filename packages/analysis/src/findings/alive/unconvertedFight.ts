@@ -46,7 +46,7 @@ export const unconvertedFight = detector({
           ).length === 0,
       )
       .map(fight => ({
-        // The chance drains as their timers run, from the moment that the fight is over.
+        // The chance falls as the enemy's respawn timers run down, so it is priced from the fight's end.
         timeSec: fight.endSec,
         fightSec: fight.firstDeathSec,
         withinSec: CONVERSION_SEC,

@@ -4,7 +4,7 @@ import {aliveAt, isDeadAt, perTeam} from '../../study/replay';
 import {detector, fightAt} from '../detector';
 import {CONVERSION_SEC} from './unconvertedFight';
 
-/** Earlier, a single pair of kills does not open a building. */
+/** Before this, two kills are not enough to take a building. */
 const FROM_SEC = 1200;
 /** Both must stay dead this long after the second kill. */
 const USABLE_SEC = 30;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {refreshBenchmarks} from '../../fitting';
 import {describe, expect, it} from 'vitest';
 import {FITTED_BENCHMARKS, kdaOf, METRICS, peerContextsOf} from '..';
-import {studyMatch, summaryOf} from '../../study';
+import {studyMatch, summaryOf} from '../../studyMatch';
 import {
   anyMatch,
   IN_ORDER,

@@ -6,7 +6,7 @@ export type ChancePoint = Curve[number];
 
 /** A stretch over which a team's chance fell. */
 export interface Decline {
-  /** `turn`: a few minutes decided it. `slide`: no few minutes did. `finish`: it ended while still open. */
+  /** `turn`: a sharp drop within four minutes. `slide`: a slow fall. `finish`: the last minutes of a game that ended while still open. */
   pace: 'turn' | 'slide' | 'finish';
   from: ChancePoint;
   to: ChancePoint;
@@ -22,7 +22,7 @@ export const STILL_IN_IT = 0.33;
 export const LEVEL = 0.45;
 const GONE = 0.12;
 
-/** How a lost game was lost: the steepest drop that was never made good, or else its last minutes or the slow slide. */
+/** How a lost game was lost: the steepest drop that was never recovered from, or else its last minutes or the slow slide. */
 export function fatalDecline(curve: Curve): Decline {
   let ceiling = 0;
   const highestLater = curve.map(() => 0);

@@ -20,6 +20,7 @@ import {
   type DeclineEvents,
   type TimedScore,
 } from './events';
+import {outlookAt} from '../../study/outlook';
 
 /** What lost a team the game, or nearly did. */
 export type TeamStory = NoDecline | Defeat | Scare;
@@ -59,7 +60,6 @@ export type LeadUp =
   | {kind: 'lost_lanes'; goldLead: number}
   | {kind: 'long_behind'; sinceSec: number};
 
-const FAVOURED = 0.7;
 const RECOVERED = 0.6;
 const UNDERDOG = 0.42;
 const NEARLY_LOST = 0.25;
@@ -72,7 +72,7 @@ export const teamStoryOf = perTeam((team): TeamStory => {
   const {judgedUntilSec, fights} = team.replay;
   const curve = curveOf(team);
   const result = resultFor(team.match, team.side);
-  // A stretch that began or ended inside a fight would tell half of it.
+  // A decline never begins or ends inside a fight, or it would count only part of that fight.
   const judged = curve.filter(
     ({timeSec}) =>
       timeSec <= judgedUntilSec &&
@@ -109,7 +109,7 @@ export const teamStoryOf = perTeam((team): TeamStory => {
       };
 });
 
-/** A finish is the story even with no fall in it, provided that the replay reaches the end. */
+/** A `finish` explains a loss even with no fall in it, provided that the replay reaches the end. */
 function explainsResult({pace, from, to}: Decline, {match}: TeamView): boolean {
   return pace === 'finish'
     ? to.timeSec === match.durationSec
@@ -124,7 +124,7 @@ function leadUp(
 ): LeadUp | null {
   const before = curve.filter(point => point.timeSec <= from.timeSec);
   const peak = maxBy(before, point => point.p) ?? from;
-  if (peak.p >= FAVOURED && peak.p - from.p >= 0.1) {
+  if (outlookAt(peak.p) === 'ahead' && peak.p - from.p >= 0.1) {
     return {kind: 'was_ahead', peak};
   }
   if (peak.p <= UNDERDOG) {

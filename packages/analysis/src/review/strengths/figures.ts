@@ -40,7 +40,7 @@ export function bestFigures(
       return null;
     }
     const z = METRICS[figure.metric].higherIsBetter ? standing.z : -standing.z;
-    // Nine other players are a looser yardstick than a table, so praise needs a wider margin there.
+    // Nine other players are a less certain benchmark than a table, so praise needs a wider margin there.
     const sure = standing.basis === 'lobby' && z > 0 ? z * LOBBY_TRUST : z;
     const counts = played && standing.value >= figure.least;
     return {

@@ -12,7 +12,7 @@ export const deathInFight: FindingWords<'death_in_fight'> = {
         `You dealt ${death.damage > 0 ? whole(death.damage) : 'none'} of the team's ${whole(death.teamDamage)} damage.`,
     ),
   advice: (
-    {fight, killer, chanceBefore, dealtLittle, forTheBase, isRanged},
+    {fight, killer, outlook, dealtLittle, forTheBase, isRanged},
     you,
   ) => [
     fight.enemiesDeadBefore >= fight.alliesDeadBefore + 2 &&
@@ -21,10 +21,10 @@ export const deathInFight: FindingWords<'death_in_fight'> = {
       'You died before your damage counted. Wait for their opening spells to go elsewhere, then hit the nearest safe target.',
     forTheBase &&
       'With the base at stake, let them come to your towers, and start only when all five of you are in place.',
-    chanceBefore < 0.35 &&
+    outlook === 'behind' &&
       !forTheBase &&
       'From behind, a straight fight favours them. Fight under your own tower, or only after catching one of them.',
-    chanceBefore > 0.65 &&
+    outlook === 'ahead' &&
       'Your team was ahead before this fight, so a brawl was their best hope. Fight only for a tower or Roshan, with the lanes pushed first.',
     you.support &&
       `${isRanged ? 'Cast your spells from their longest range' : 'Go in to cast your spells'}, then step back out until they are ready again.`,

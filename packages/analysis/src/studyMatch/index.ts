@@ -15,14 +15,14 @@ import {
   type Benchmarks,
 } from '../peers';
 import {positionsOf} from '../position';
-import {curveOf, type Curve} from './curve';
+import {curveOf, type Curve} from '../study/curve';
 import {
   viewOf,
   wasContested,
   type MatchFacts,
   type PlayerView,
-} from './playerView';
-import {studyReplay} from './replay';
+} from '../study/playerView';
+import {studyReplay} from '../study/replay';
 
 /** A match analysed once, for all ten players. */
 export interface MatchStudy extends MatchFacts {
