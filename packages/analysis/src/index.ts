@@ -1,7 +1,6 @@
 export * from './builds';
 export * from './coach';
 export * from './findings';
-export * from './format';
 export * from './game';
 export * from './habits';
 export * from './heroes';
