@@ -14,7 +14,7 @@ import {planStatusOf} from './expiry';
 
 export interface StoreAnswer extends SubscriptionId {
   state: SubscriptionState;
-  /** Taken before the store was asked. */
+  /** The time just before the store was asked. */
   readAt: Date;
 }
 
@@ -76,13 +76,8 @@ export async function recordStoreOutage(
   id: SubscriptionId,
 ): Promise<void> {
   await ctx.db.transaction(async tx => {
-    await lockSubscriptions(tx, [id]);
-    const stored = await findSubscription(tx, id);
-    if (
-      stored &&
-      !stored.replaced &&
-      (await lockUsers(tx, [stored.userId])).length
-    ) {
+    const stored = await lockWithOwner(tx, id);
+    if (stored && !stored.replaced) {
       const status = planStatusOf(
         {...stored, paid: stored.active},
         ctx.clock.now(),
@@ -99,16 +94,25 @@ export async function dropSubscription(
   id: SubscriptionId,
 ): Promise<void> {
   await ctx.db.transaction(async tx => {
-    await lockSubscriptions(tx, [id]);
-    const stored = await findSubscription(tx, id);
+    const stored = await lockWithOwner(tx, id);
     if (stored) {
-      await lockUsers(tx, [stored.userId]);
       await tx.delete(subscriptions).where(matching(id));
       if (stored.active) {
         await grantPlan(tx, stored.userId);
       }
     }
   });
+}
+
+/** Undefined when it is not stored, or its owner has just been deleted. */
+async function lockWithOwner(
+  tx: Tx,
+  id: SubscriptionId,
+): Promise<SubscriptionRow | undefined> {
+  await lockSubscriptions(tx, [id]);
+  const stored = await findSubscription(tx, id);
+  const [owner] = stored ? await lockUsers(tx, [stored.userId]) : [];
+  return owner && stored;
 }
 
 async function findSubscription(
@@ -132,7 +136,7 @@ async function lockSubscriptions(tx: Tx, ids: SubscriptionId[]): Promise<void> {
   }
 }
 
-/** A slow answer must not undo a later one. A row from the future only means that the clock was set back. */
+/** A slow answer must not undo a later one. A `readAt` in the future means that the clock was set back, and is ignored. */
 function isNewer(
   stored: SubscriptionRow,
   answer: StoreAnswer,
