@@ -40,7 +40,7 @@ export function script({minutes = 40, heroes = HEROES} = {}) {
     lane: LANES[player],
     kills_log: [],
     buyback_log: [],
-    purchase_log: [],
+    purchase_log: [{time: -80, key: 'tango'}],
     obs_log: [],
     sen_log: [],
   }));
