@@ -33,6 +33,15 @@ export const Strength = z.object({
   text: z.string(),
   /** Null for a strength of the whole game. `wpGain` is in percentage points. */
   moment: PricedMoment.extend({wpGain: z.number()}).nullable(),
+  /** The praised figure, which is always better than `usual`. Null for a moment or a lane. */
+  figure: z
+    .object({
+      value: z.number(),
+      usual: z.number(),
+      better: z.enum(['higher', 'lower']),
+    })
+    .nullable()
+    .default(null),
 });
 export type Strength = z.infer<typeof Strength>;
 
@@ -41,7 +50,8 @@ export const Leak = z.object({
   kind: z.string(),
   title: z.string(),
   text: z.string(),
-  estimatedPoints: z.number(),
+  /** Null in a scoreboard review, which has no win chance. */
+  estimatedPoints: z.number().nullable(),
 });
 export type Leak = z.infer<typeof Leak>;
 
@@ -50,7 +60,10 @@ export const HabitPlan = z.object({
   evidence: z.string(),
   /** Such as "Third time in your last 5 games." */
   recurrence: z.string().nullable(),
+  /** What to do next game. It holds no target. */
   drill: z.string(),
+  /** Such as "Pick-offs: at most 2." Where the habit is the open weekly focus, show the focus's target instead. */
+  target: z.string().nullable().default(null),
 });
 export type HabitPlan = z.infer<typeof HabitPlan>;
 
@@ -114,7 +127,7 @@ export const ReviewContent = z.object({
   winProbability: z.array(z.object({timeSec: z.int(), p: Rate})),
   mistakes: z.array(Mistake).max(5),
   strengths: z.array(Strength),
-  /** Each strength as one paragraph. */
+  /** Each strength as one paragraph; with no strengths, one line that says so. */
   positives: z.array(z.string()),
   /** In a win: what nearly lost it. */
   whatLostTheGame: z.string(),
@@ -125,6 +138,8 @@ export const ReviewContent = z.object({
   habitPlan: HabitPlan,
   /** `habitPlan` as one paragraph. */
   habit: z.string(),
+  /** The player's earlier results on this hero and against theirs. Null with too few games. */
+  recordNote: z.string().nullable().default(null),
   buildChecks: z.array(BuildCheck),
   /** `buildChecks` as one paragraph, or why there are none. */
   buildNotes: z.string(),

@@ -15,6 +15,7 @@ export function reviewText(review: ReviewContent): string {
       paragraph(habitPlan.title, '  ', colours.bold),
       paragraph(`${habitPlan.evidence} ${habitPlan.recurrence ?? ''}`),
       paragraph(habitPlan.drill, '  → ', colours.cyan),
+      ...(habitPlan.target ? [paragraph(habitPlan.target, '    ')] : []),
     ]),
     section(
       review.result === 'win' ? 'What nearly lost it' : 'What lost the game',
@@ -32,6 +33,10 @@ export function reviewText(review: ReviewContent): string {
     section(
       'What went well',
       positives.map(text => paragraph(text, BULLET)),
+    ),
+    section(
+      'Your record',
+      review.recordNote ? [paragraph(review.recordNote)] : [],
     ),
     section('Lane', [paragraph(review.laneNotes)]),
     section('Fights', [paragraph(review.fightNotes)]),

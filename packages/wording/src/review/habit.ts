@@ -17,7 +17,7 @@ export function sayHabitAndLeaks({
   habits: {chosen, leaks},
 }: ReviewFacts): Pick<
   ReviewContent,
-  'leaks' | 'habitKind' | 'habitPlan' | 'habit'
+  'leaks' | 'habitKind' | 'habitPlan' | 'habit' | 'recordNote'
 > {
   const habitPlan = sayHabitPlan(chosen, you);
   const {title, evidence, recurrence, drill} = habitPlan;
@@ -25,6 +25,7 @@ export function sayHabitAndLeaks({
     leaks: leaks.map(leak => sayLeak(leak, you)),
     habitKind: chosen.kind,
     habitPlan,
+    recordNote: null,
     habit: sentences(`${title}.`, evidence, recurrence, drill),
   };
 }
@@ -36,6 +37,7 @@ function sayHabitPlan(chosen: ChosenHabit, you: Viewpoint): HabitPlan {
       evidence:
         'The game recorded you as having abandoned, which outweighs anything that you did in it.',
       recurrence: null,
+      target: null,
       drill:
         'Next game, queue only with 60 minutes free and a connection that you trust.',
     };
@@ -45,6 +47,7 @@ function sayHabitPlan(chosen: ChosenHabit, you: Viewpoint): HabitPlan {
       title: 'Give the coach a full game',
       evidence: `This game ended at ${clock(chosen.durationSec)}, with too little play to show a habit.`,
       recurrence: null,
+      target: null,
       drill:
         'Next game, note your last hits and deaths at 10:00, and review it if it is played out.',
     };
@@ -61,6 +64,7 @@ function sayHabitPlan(chosen: ChosenHabit, you: Viewpoint): HabitPlan {
       recurrence &&
       `${capitalised(ordinal(recurrence.times))} time in your last ${recurrence.games} games.`,
     drill: words.drill(sayHabitTarget(kind, target), you.position),
+    target: null,
   };
 }
 

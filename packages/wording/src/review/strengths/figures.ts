@@ -114,11 +114,22 @@ export function sayFigureStrength(
   const {label, title, did, show = whole} = WORDS[metric];
   const text = `${did(value)}; ${show(usual)} is usual${peers ? ` for ${sayPeers(peers)}` : ''}.`;
   return grade === 'notable'
-    ? {kind: metric, title, text, moment: null}
+    ? {
+        kind: metric,
+        title,
+        text,
+        moment: null,
+        figure: {
+          value,
+          usual,
+          better: metric === 'deaths' ? 'lower' : 'higher',
+        },
+      }
     : {
         kind: 'steady',
         title: `${label}: ${LESSER_GRADES[grade]}`,
         text,
         moment: null,
+        figure: null,
       };
 }

@@ -20,6 +20,7 @@ export function sayStrengths(
           title,
           text,
           moment: {timeSec: play.timeSec, wpBefore, wpAfter, wpGain},
+          figure: null,
         };
       }
       case 'won_lane':
@@ -28,6 +29,7 @@ export function sayStrengths(
           title: 'Won the lane',
           text: sayLaneResult(strength.lane, you),
           moment: null,
+          figure: null,
         };
       case 'figure':
         return sayFigureStrength(

@@ -27,7 +27,10 @@ export function HabitCard({review}: {review: ReadyReview}): ReactElement {
           <Badge accent="warning" icon="repeat" label={plan.recurrence} />
         </Row>
       )}
-      <Drill label={t('habit.drill')} text={plan.drill} />
+      <Drill
+        label={t('habit.drill')}
+        text={[plan.drill, plan.target].join(' ').trim()}
+      />
       <HabitGoal review={review} />
     </Card>
   );

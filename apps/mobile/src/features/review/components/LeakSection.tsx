@@ -14,9 +14,11 @@ export function LeakSection({leaks}: {leaks: Leak[]}): ReactElement | null {
           <Column gap="sm">
             <Row spread wrap>
               <AppText variant="row">{leak.title}</AppText>
-              <AppText variant="label" color="textSecondary">
-                {t('leaks.estimate', {points: signed(-leak.estimatedPoints)})}
-              </AppText>
+              {leak.estimatedPoints !== null && (
+                <AppText variant="label" color="textSecondary">
+                  {t('leaks.estimate', {points: signed(-leak.estimatedPoints)})}
+                </AppText>
+              )}
             </Row>
             <AppText color="textQuiet">{leak.text}</AppText>
           </Column>
