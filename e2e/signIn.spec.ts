@@ -81,6 +81,29 @@ test('an outage at the match source is not blamed on the profile', async ({
   await expect(page.getByText('Expose Public Match Data')).toHaveCount(0);
 });
 
+test('a match source that hangs is not called a moment for long', async ({
+  page,
+}) => {
+  await page.route('**/import{,/refresh}', route =>
+    route.fulfill({
+      json: {
+        running: true,
+        total: 0,
+        imported: 0,
+        private: false,
+        sourceDown: false,
+        backfilling: false,
+      },
+    }),
+  );
+  await page.clock.install();
+  await signInThroughPage(page, PLAYERS.offlaner);
+  await expect(page.getByText('This takes a moment')).toBeVisible();
+  await page.clock.fastForward(10_000);
+  await expect(page.getByText('taking longer than usual')).toBeVisible();
+  await expect(page.getByText('This takes a moment')).toHaveCount(0);
+});
+
 test('cancelling sign-in stays on Welcome, without an error', async ({
   page,
 }) => {

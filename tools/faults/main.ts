@@ -1,6 +1,7 @@
 import {chosenSteps} from '../steps';
 import type {DatabaseKind} from './arena';
 import {restartDatabaseUnderLoad} from './databaseRestart';
+import {sendHugeReplies} from './hugeReplies';
 import {killDuringImports, killDuringMonday, killDuringReviews} from './kills';
 import {failPushes} from './notifications';
 import {floodSockets} from './socketFlood';
@@ -23,6 +24,7 @@ const RUNS: Record<string, FaultRun> = {
   ...onBoth('review', killDuringReviews),
   ...onBoth('monday', killDuringMonday),
   'database-restart': restartDatabaseUnderLoad,
+  'huge-replies': sendHugeReplies,
   notifications: failPushes,
   'socket-flood': floodSockets,
 };

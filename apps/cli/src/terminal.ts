@@ -39,9 +39,13 @@ export function endOnOutputError(error: NodeJS.ErrnoException): never {
   process.exit();
 }
 
+/** On standard error, so that it never mixes with JSON. */
+export function notice(message: string): void {
+  process.stderr.write(`gma: ${printable(message)}\n`);
+}
+
 /** Says why on standard error, and makes the exit non-zero. */
 export function reportFailure(error: unknown): void {
-  const message = error instanceof Error ? error.message : String(error);
-  process.stderr.write(`gma: ${printable(message)}\n`);
+  notice(error instanceof Error ? error.message : String(error));
   process.exitCode = 1;
 }

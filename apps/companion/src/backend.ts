@@ -1,6 +1,9 @@
 import {ErrorReply, PairingGrant, type FeedDigest} from '@gma/contract';
+import getStream from 'get-stream';
 
 const TIMEOUT_MS = 5000;
+/** The coach answers with a token or an error message. */
+const MAX_REPLY_LENGTH = 64 * 1024;
 const LOOPBACK = /^(localhost|127\.0\.0\.1|\[::1\])$/;
 
 /** A refusal has the backend's status and message; one that could not be reached has 0. */
@@ -75,10 +78,13 @@ export class Backend {
         },
         body: JSON.stringify(body),
       });
+      const answer: unknown =
+        reply.body &&
+        JSON.parse(await getStream(reply.body, {maxBuffer: MAX_REPLY_LENGTH}));
       if (reply.ok) {
-        return reply.status === 204 ? null : await reply.json();
+        return answer;
       }
-      ({message} = ErrorReply.parse(await reply.json()).error);
+      ({message} = ErrorReply.parse(answer).error);
       status = reply.status;
     } catch {
       // A proxy's error page, or a Wi-Fi login page, is no word from the coach either.

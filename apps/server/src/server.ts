@@ -19,7 +19,7 @@ import {
 import {FEATURES} from './features';
 import {findCaller} from './features/auth/sessions';
 import {claimDatabase} from './features/import/claimDatabase';
-import {ledgerIn} from './features/import/ledger';
+import {spendingIn} from './features/import/spending';
 import {operationsFeature} from './features/operations';
 
 const CLOSE_GRACE_MS = 3000;
@@ -101,7 +101,7 @@ export async function startServer(
       log,
       closing: closing.signal,
       pause: (ms: number) => pause(ms, closing.signal),
-      ledger: ledgerIn(database.db),
+      updateSpending: spendingIn(database.db),
     };
     const bus = new Bus(log);
     const jobs = new JobQueue(

@@ -8,7 +8,7 @@ import {afterAll, beforeAll} from 'vitest';
 export const ROOT = join(import.meta.dirname, '../../../..');
 
 /** Builds `gma` if it is stale, and runs it as a process in an empty folder. */
-export function useGma() {
+export function useGma(env = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'gma-cli-'));
   const children = [];
   beforeAll(() => {
@@ -26,7 +26,7 @@ export function useGma() {
       [join(ROOT, 'dist/gma.js'), ...args],
       {
         cwd: folder,
-        env: {CI: 'true'},
+        env: {CI: 'true', ...env},
       },
     );
     const output = {stdout: '', stderr: ''};

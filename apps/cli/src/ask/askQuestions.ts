@@ -1,8 +1,9 @@
 import {reviewOf, studyMatch} from '@gma/analysis';
 import {answerQuestion, type ChatSubject} from '@gma/chat';
 import {QuestionText} from '@gma/contract';
-import {MatchFileError, readMatchFile} from '@gma/match-files';
+import {MatchFileError} from '@gma/match-files';
 import {sayReview} from '@gma/wording';
+import {loadMatch} from '../review/loadMatch';
 import {
   absenceFrom,
   selectedIn,
@@ -22,7 +23,7 @@ export async function askQuestions(
   {json, ...options}: AskOptions,
 ): Promise<void> {
   const selection = selectionOf(options, '--slot, --player or --hero');
-  const match = readMatchFile(path);
+  const match = await loadMatch(path);
   const [player] = selectedIn(match, selection);
   if (player === undefined) {
     throw new MatchFileError(path, absenceFrom(match, selection));

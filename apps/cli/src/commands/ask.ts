@@ -5,7 +5,10 @@ import {playerOptions} from './options';
 export function askCommand(): Command {
   return playerOptions(new Command('ask'))
     .description('ask the coach about one match')
-    .argument('<FILE>', 'a .json or .json.gz match file')
+    .argument(
+      '<FILE|ID|LINK>',
+      'a .json or .json.gz match file, or a match ID or link to fetch from MATCH_DATA_URL',
+    )
     .argument('<QUESTION...>', 'each in quotes; one may follow up on the last')
     .option('--json', 'print one line of JSON for each question')
     .action(async (path: string, questions: string[], options: AskOptions) => {

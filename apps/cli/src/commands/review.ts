@@ -4,8 +4,11 @@ import {playerOptions} from './options';
 
 export function reviewCommand(): Command {
   return playerOptions(new Command('review'))
-    .description('review matches saved from OpenDota or Steam')
-    .argument('<FILE|DIR...>', '.json or .json.gz files, or folders of them')
+    .description('review matches, from files or by their IDs or links')
+    .argument(
+      '<FILE|DIR|ID|LINK...>',
+      '.json or .json.gz files, or folders of them; match IDs, or Dotabuff, OpenDota or STRATZ links, to fetch from MATCH_DATA_URL',
+    )
     .option('--all', 'every player')
     .option('--json', 'print one line of JSON for each review')
     .action(async (paths: string[], options: ReviewOptions) => {

@@ -1,9 +1,10 @@
 import {existsSync, statSync} from 'node:fs';
 import {reviewOf, studyMatch} from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
-import {listMatchFiles, MatchFileError, readMatchFile} from '@gma/match-files';
+import {listMatchFiles, MatchFileError} from '@gma/match-files';
 import {sayReview} from '@gma/wording';
 import {print, reportFailure} from '../terminal';
+import {loadMatch} from './loadMatch';
 import {startProgress} from './progress';
 import {reviewText} from './reviewText';
 import {
@@ -19,6 +20,7 @@ export interface ReviewOptions extends SelectionOptions {
 }
 
 interface MatchFile {
+  /** Or a match ID or link. */
   path: string;
   /** Found in a folder, not named by the user. */
   isListed: boolean;
@@ -37,7 +39,7 @@ export async function reviewFiles(
   let passedOver = 0;
   for (const file of files) {
     try {
-      const reviews = reviewsIn(file, selection);
+      const reviews = await reviewsIn(file, selection);
       reviewed += reviews.length;
       if (reviews.length === 0) {
         passedOver++;
@@ -79,8 +81,11 @@ function filesAt(path: string): MatchFile[] {
   }
 }
 
-function reviewsIn(file: MatchFile, selection: Selection): ReviewContent[] {
-  const match = readMatchFile(file.path);
+async function reviewsIn(
+  file: MatchFile,
+  selection: Selection,
+): Promise<ReviewContent[]> {
+  const match = await loadMatch(file.path);
   const players = selectedIn(match, selection);
   if (players.length > 0) {
     const study = studyMatch(match);

@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {matchDataServer} from '../core/upstream';
 import {spend} from '../core/upstream/spend';
-import {ledgerIn} from '../features/import/ledger';
+import {spendingIn} from '../features/import/spending';
 import {sourcedServer} from './support/sourcedServer';
 
 const URGENCIES = ['waiting', 'poll', 'backfill'] as const;
@@ -69,7 +69,7 @@ test("processes share one day's budget, and an upstream's own refusal ends it", 
     matchDataServer({
       ...ctx,
       config: {...ctx.config, env},
-      ledger: ledgerIn(ctx.db),
+      updateSpending: spendingIn(ctx.db),
     }),
   );
   const ask = (upstream, urgency = 'waiting') =>
@@ -121,4 +121,37 @@ test("one player's refreshes cannot spend everybody's budget", async () => {
   }
   expect((await eager.send('POST', '/import/refresh')).status).toBe(429);
   await calm.post('/import/refresh');
+});
+
+test("one player's day of refreshes takes a tenth of the calls, and everyone's games still arrive", async () => {
+  const server = await sourcedServer('server', {
+    MATCH_DATA_CALLS_PER_DAY: '2000',
+    MATCH_DATA_CALLS_PER_MINUTE: '9000',
+  });
+  const {world, data, clock} = server;
+  const lastMonth = clock.after(-30 * DAY_MS);
+  world.playHistory([1], 2, lastMonth);
+  world.playHistory([2], 100, clock.after(-40 * DAY_MS));
+  const eager = await server.player(1);
+  for (let pull = 0; pull < 110; pull++) {
+    await server
+      .ctx()
+      .source.history(1, null, 'waiting')
+      .catch(() => {});
+  }
+  expect([
+    ...data.callsTo('/players/'),
+    ...data.callsTo('/api/matches/'),
+  ]).toHaveLength(200);
+  expect(await eager.refresh()).toMatchObject({sourceDown: false});
+  expect(data.callsTo('/refresh').length).toBeLessThan(105);
+
+  const newcomer = await server.player(2);
+  expect(await newcomer.get('/import')).toMatchObject({
+    imported: 100,
+    sourceDown: false,
+  });
+  world.play([1], clock.now());
+  await server.advance(10 * MINUTE_MS);
+  expect(await eager.get('/import')).toMatchObject({imported: 3});
 });

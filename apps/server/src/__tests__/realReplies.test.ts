@@ -11,7 +11,7 @@ const served = (path: string) => () => ({body: String(file(path))});
 describe.skipIf(!HAS_REAL_DATA)(
   'real replies (skipped without the real data)',
   () => {
-    test("Steam's history, scoreboard, feed and profile", async () => {
+    test("Steam's history, scoreboard, match stream and profile", async () => {
       const {steam, ctx} = await sourcedServer('steam');
       const {source} = ctx();
       steam.fault = served('samples/steam/GetMatchHistory.json');
@@ -24,7 +24,7 @@ describe.skipIf(!HAS_REAL_DATA)(
       });
 
       steam.fault = served('samples/steam/GetMatchHistoryBySequenceNum.json');
-      const [game] = (await source.feed.page(1)).games;
+      const [game] = (await source.stream.page(1)).games;
       expect(game.accountIds).toContain(4000000037);
       const match = await source.match(
         {matchId: game.read().id, locator: '1'},

@@ -1,9 +1,6 @@
 import {readdirSync} from 'node:fs';
-import {eq} from 'drizzle-orm';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
-import {users} from '../features/auth/tables';
-import {imports} from '../features/import/tables';
 import {startServer} from '../server';
 import {PATIENCE} from './support/client';
 import {NOW, sourcedServer} from './support/sourcedServer';
@@ -110,7 +107,7 @@ test('a game that does not come is set aside, costs polls nothing, and can still
   const {world, data} = server;
   const [broken, unlisted, fine] = world.playHistory([1], 3, LAST_MONTH);
   const duel = world.play([1], new Date(0.9 * +NOW), {
-    players: [{account_id: 1, player_slot: 0}],
+    players: [{account_id: 1, player_slot: 0, kills: 2}],
   });
   // The server's copy dates from when the player was private.
   const payload = fine.payload();
@@ -217,74 +214,6 @@ test("past Steam's 500 games, a history goes on at the match-data server", async
     cursor = page.nextCursor;
   } while (cursor);
   expect([...listed]).toEqual(idsOf(history));
-});
-
-test('with too many players to poll, the feed finds their games, across a restart', async () => {
-  const server = await sourcedServer('steam');
-  const {world, steam, clock} = server;
-  world.play([], NOW);
-  world.privateAccounts.add(2);
-  const [player, hidden] = [await server.player(1), await server.player(2)];
-  const {db} = server.ctx();
-  const crowd = await db
-    .insert(users)
-    .values(
-      Array.from({length: 700}, (_, index) => ({
-        accountId: 1000 + index,
-        displayName: '',
-        createdAt: NOW,
-      })),
-    )
-    .returning({userId: users.id});
-  const nextPollAt = clock.after(HOUR_MS);
-  await db
-    .insert(imports)
-    .values(
-      crowd.map(row => ({...row, checksDone: 1, nextPollAt, checkedAt: NOW})),
-    );
-  await db.update(imports).set({nextPollAt});
-  await server.advance(MINUTE_MS);
-
-  const playAmongOthers = (accounts: number[]) => {
-    Array.from({length: 150}, () =>
-      world.play([], new Date(+clock.now() - world.games.length * 1000)),
-    );
-    return world.play(accounts, clock.now());
-  };
-  steam.calls.length = 0;
-  const first = playAmongOthers([1]);
-  await server.advance(MINUTE_MS);
-  await server.restart();
-  const second = playAmongOthers([1]);
-  await server.advance(MINUTE_MS);
-  expect(new Set(idsOf(await player.allMatches()))).toEqual(
-    new Set([first.id, second.id]),
-  );
-  expect(steam.callsTo('GetMatchHistory/')).toEqual([]);
-
-  world.privateAccounts.clear();
-  playAmongOthers([2]);
-  await server.advance(MINUTE_MS);
-  expect(await hidden.get('/import')).toMatchObject({
-    private: false,
-    imported: 1,
-  });
-
-  // Far behind, it skips to the newest games, and a poll repairs the gap.
-  // A check that seems to be running holds a player's polls back, until it is taken for lost.
-  await server.ctx().db.update(imports).set({checksAsked: 99});
-  playAmongOthers([]);
-  const skipped = playAmongOthers([1]);
-  playAmongOthers([]);
-  await server.advance(3 * HOUR_MS);
-  expect(idsOf(await player.allMatches())).not.toContain(skipped.id);
-  await server
-    .ctx()
-    .db.update(imports)
-    .set({nextPollAt: clock.after(-7 * HOUR_MS)})
-    .where(eq(imports.userId, player.user.id));
-  await server.advance(MINUTE_MS);
-  expect(idsOf(await player.allMatches())).toContain(skipped.id);
 });
 
 test('real players get an embedded database of their own', async () => {

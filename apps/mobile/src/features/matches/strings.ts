@@ -34,6 +34,7 @@ const strings = {
     importing_other: 'Importing {{count}} matches',
     progress: '{{imported}} of {{total}}',
     waiting: 'This takes a moment.',
+    slow: 'This is taking longer than usual. Your games will come in by themselves, so there is no need to wait here.',
     private: 'Public match data is off, so new games cannot be imported.',
     sourceDown:
       'The source of match data is not answering. New games will come in when it is back.',

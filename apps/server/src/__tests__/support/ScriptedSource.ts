@@ -2,6 +2,7 @@ import type {Match} from '@gma/analysis';
 import {SAMPLE_PLAYERS, sampleHistory, sampleMatch} from '@gma/sample-matches';
 import type {MatchRef, MatchSource} from '../../core/matchSource';
 import {pageOf} from '../../core/matchSource/pageOf';
+import {UpstreamError} from '../../core/upstream';
 import {TEST_NOW} from './testServer';
 
 const PATTERNS = sampleHistory(
@@ -96,7 +97,7 @@ export class ScriptedSource implements MatchSource {
 
   private failIf(broken: boolean) {
     if (broken) {
-      throw new Error('The scripted source is down');
+      throw new UpstreamError('The scripted source is down');
     }
   }
 }

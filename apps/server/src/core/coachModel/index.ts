@@ -29,6 +29,8 @@ const Delta = z.object({
 });
 
 const MAX_TOKENS = 400;
+/** One event holds a few words. The caller limits the length of the whole reply. */
+const MAX_EVENT_LENGTH = 64 * 1024;
 /** Well inside the app's own patience, so that the engine can still answer. */
 const SILENCE_MS = 10_000;
 
@@ -71,7 +73,9 @@ export function coachModelOf(env: Env): CoachModel | null {
       }
       const events = response.body
         .pipeThrough(new TextDecoderStream())
-        .pipeThrough(new EventSourceParserStream());
+        .pipeThrough(
+          new EventSourceParserStream({maxBufferSize: MAX_EVENT_LENGTH}),
+        );
       for await (const {data} of events) {
         if (data === '[DONE]') {
           return;

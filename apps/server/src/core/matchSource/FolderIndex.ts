@@ -3,6 +3,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import type {Match} from '@gma/analysis';
 import {listMatchFiles, MatchFileError, readMatchFile} from '@gma/match-files';
 import type {Log} from '../log';
+import {UpstreamError} from '../upstream';
 
 const LONGEST_BLOCK_MS = 10;
 
@@ -63,7 +64,7 @@ export class FolderIndex {
     const files: typeof this.files = new Map();
     let changed = false;
     let pauseAt = performance.now() + LONGEST_BLOCK_MS;
-    for (const path of listMatchFiles(this.folder)) {
+    for (const path of this.listFiles()) {
       const version = versionOf(path);
       let file = this.files.get(path);
       if (file?.version !== version) {
@@ -81,6 +82,16 @@ export class FolderIndex {
     this.files = files;
     if (changed) {
       this.regroup();
+    }
+  }
+
+  private listFiles(): string[] {
+    try {
+      return listMatchFiles(this.folder);
+    } catch (error) {
+      throw new UpstreamError(
+        `The match folder cannot be read (${String(error)})`,
+      );
     }
   }
 

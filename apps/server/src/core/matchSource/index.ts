@@ -7,6 +7,7 @@ import {sampleSource} from './sampleSource';
 import {steamSource} from './steamSource';
 import type {MatchSource, SourceContext} from './types';
 
+export {chargedPlayer} from './chargedPlayer';
 export type * from './types';
 
 /** Whose accounts a server holds. No database may serve two of these. */

@@ -1,3 +1,4 @@
+import {UpstreamError} from '../upstream';
 import type {MatchSource} from './types';
 
 /** Marks a cursor as the match-data server's. */
@@ -42,7 +43,7 @@ export function pairedSource(
     },
     async match(ref, urgency) {
       const match = await server.match(ref, urgency).catch(error => {
-        if (!ref.locator) {
+        if (!ref.locator || !(error instanceof UpstreamError)) {
           throw error;
         }
         return null;

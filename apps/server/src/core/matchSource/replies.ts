@@ -10,6 +10,8 @@ const Seats = z
   .array(z.looseObject({account_id: z.int().nullish(), player_slot: z.int()}))
   .catch([]);
 
+export const STEAM_HISTORY = '/IDOTA2Match_570/GetMatchHistory/V001';
+
 const STEAM_OK = 1;
 export const STEAM_NOT_EXPOSED = 15;
 
@@ -31,19 +33,31 @@ export const SteamHistory = z.object({
   ]),
 });
 
+/** "Error retrieving match data", which Steam gives for some numbers every time. */
+export const STEAM_BAD_MATCH = 2;
+
+/** A bad field costs only its own row. */
 export const SteamSequence = z.object({
-  result: z.object({
-    status: z.literal(STEAM_OK),
-    matches: z.array(
-      z.looseObject({
-        match_id: z.int(),
-        match_seq_num: Id,
-        start_time: z.int().catch(0),
-        duration: z.int().catch(0),
-        players: Seats,
-      }),
-    ),
-  }),
+  result: z.discriminatedUnion('status', [
+    z.object({status: z.literal(STEAM_BAD_MATCH)}),
+    z.object({
+      status: z.literal(STEAM_OK),
+      matches: z
+        .array(
+          z
+            .looseObject({
+              match_id: z.int().catch(0),
+              match_seq_num: Id.catch(0),
+              start_time: z.int().catch(0),
+              duration: z.int().catch(0),
+              players: Seats,
+            })
+            .nullable()
+            .catch(null),
+        )
+        .transform(rows => rows.filter(row => row !== null)),
+    }),
+  ]),
 });
 
 export const SteamSummaries = z.object({
@@ -65,9 +79,6 @@ export const ServerHistory = z.array(
   z.object({match_id: Id, player_slot: z.int(), start_time: z.int().catch(0)}),
 );
 
-export const ServerMatch = z.looseObject({
-  match_id: Id,
-  players: z.array(z.unknown()),
-});
+export const ServerMatch = z.looseObject({match_id: Id});
 
 export const Accepted = z.object({});

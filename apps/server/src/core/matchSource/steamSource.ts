@@ -1,87 +1,32 @@
 import {steamIdOf} from '@gma/contract';
-import type {z} from 'zod';
-import {MINUTE_MS, SECOND_MS} from '../clock';
+import type {Upstream} from '../upstream';
+import {chargedPlayer} from './chargedPlayer';
+import {deliveredMatch} from './deliveredMatch';
 import {
-  UpstreamError,
-  upstreamSettings,
-  type Limit,
-  type Upstream,
-  type Urgency,
-} from '../upstream';
-import {
+  STEAM_HISTORY,
   STEAM_NOT_EXPOSED,
   SteamHistory,
-  SteamSequence,
   SteamSummaries,
 } from './replies';
-import {
-  HISTORY_PAGE_SIZE,
-  type MatchFeed,
-  type MatchSource,
-  type SourceContext,
-} from './types';
-import {usableMatch} from './usableMatch';
+import {steamSequence} from './steamSequence';
+import {steamStream} from './steamStream';
+import {HISTORY_PAGE_SIZE, type MatchSource, type SourceContext} from './types';
 
-const HISTORY = '/IDOTA2Match_570/GetMatchHistory/V001';
-/** GetMatchDetails has answered only with errors since patch 7.36, so scoreboards come from here too. */
-const SEQUENCE = '/IDOTA2Match_570/GetMatchHistoryBySequenceNum/V001';
 const SUMMARIES = '/ISteamUser/GetPlayerSummaries/v0002';
-const FEED_PAGE_SIZE = 100;
-const SEQUENCE_WINDOW_MS = 5 * SECOND_MS;
 
 /** Steam's Web API: a player's newest 500 games as scoreboards, with no ranks. */
 export function steamSource(ctx: SourceContext, api: Upstream): MatchSource {
-  const limit = sequenceLimit(ctx);
-
-  async function sequence(
-    from: number,
-    count: number,
-    urgency: Urgency,
-  ): Promise<z.infer<typeof SteamSequence>['result']['matches']> {
-    const {result} = await api.get(SEQUENCE, {
-      query: {start_at_match_seq_num: from, matches_requested: count},
-      schema: SteamSequence,
-      urgency,
-      limit,
-    });
-    return result.matches;
-  }
-
-  // Every player waits on the feed.
-  const feed: MatchFeed = {
-    async end() {
-      const {result} = await api.get(HISTORY, {
-        schema: SteamHistory,
-        urgency: 'waiting',
-      });
-      if (result.status === STEAM_NOT_EXPOSED || result.matches.length === 0) {
-        throw new UpstreamError('Steam lists no recent matches');
-      }
-      return Math.max(...result.matches.map(match => match.match_seq_num));
-    },
-    async page(from) {
-      const matches = await sequence(from, FEED_PAGE_SIZE, 'waiting');
-      return {
-        games: matches.map(match => ({
-          endedAt: match.start_time + match.duration,
-          accountIds: match.players.flatMap(seat => seat.account_id ?? []),
-          read: () => usableMatch(match),
-        })),
-        next: Math.max(from, ...matches.map(match => match.match_seq_num + 1)),
-        hasMore: matches.length === FEED_PAGE_SIZE,
-      };
-    },
-  };
-
+  const readSequence = steamSequence(ctx, api);
   return {
     bringsReplays: false,
     callsPerDay: api.callsPerDay,
-    feed,
+    stream: steamStream(ctx.clock, api, readSequence),
     async profile(accountId, urgency) {
       const {response} = await api.get(SUMMARIES, {
         query: {steamids: steamIdOf(accountId)},
         schema: SteamSummaries,
         urgency,
+        accountId: chargedPlayer(accountId, urgency),
       });
       const [player] = response.players;
       return player
@@ -93,7 +38,7 @@ export function steamSource(ctx: SourceContext, api: Upstream): MatchSource {
         : null;
     },
     async history(accountId, cursor, urgency) {
-      const {result} = await api.get(HISTORY, {
+      const {result} = await api.get(STEAM_HISTORY, {
         query: {
           account_id: accountId,
           matches_requested: HISTORY_PAGE_SIZE,
@@ -101,12 +46,15 @@ export function steamSource(ctx: SourceContext, api: Upstream): MatchSource {
         },
         schema: SteamHistory,
         urgency,
+        accountId: chargedPlayer(accountId, urgency),
       });
       if (result.status === STEAM_NOT_EXPOSED) {
         return 'private';
       }
       // Hidden matches count as remaining, so an empty page ends it too.
       const last = result.matches.at(-1);
+      // A page that ignores the cursor would repeat for ever.
+      const isOlder = last && last.match_id <= Number(cursor ?? Infinity);
       return {
         games: result.matches.map(match => ({
           matchId: match.match_id,
@@ -116,23 +64,20 @@ export function steamSource(ctx: SourceContext, api: Upstream): MatchSource {
             ?.player_slot,
         })),
         nextCursor:
-          last && result.results_remaining > 0
+          isOlder && result.results_remaining > 0
             ? String(last.match_id - 1)
             : null,
       };
     },
-    async match({matchId, locator}, urgency) {
-      const [match] = locator
-        ? await sequence(Number(locator), 1, urgency)
-        : [];
-      return match?.match_id === matchId ? usableMatch(match) : null;
+    async match({matchId, locator, forAccount}, urgency) {
+      const rows = locator
+        ? await readSequence(Number(locator), 1, {
+            urgency,
+            accountId: forAccount,
+          })
+        : null;
+      const row = rows?.find(each => each.match_id === matchId);
+      return row ? deliveredMatch(row, ctx.clock) : null;
     },
   };
-}
-
-function sequenceLimit({config}: SourceContext): Limit {
-  const perMinute = upstreamSettings(config.env).STEAM_MATCH_CALLS_PER_MINUTE;
-  const calls = Math.ceil((perMinute * SEQUENCE_WINDOW_MS) / MINUTE_MS);
-  const windowMs = Math.ceil((calls * MINUTE_MS) / perMinute);
-  return {name: 'sequence', windowMs, calls};
 }

@@ -1,9 +1,9 @@
 import type {Match} from '@gma/analysis';
 import type {Runtime} from '../runtime';
-import type {Ledger, Urgency} from '../upstream';
+import type {UpdateSpending, Urgency} from '../upstream';
 
 export interface SourceContext extends Runtime {
-  ledger: Ledger;
+  updateSpending: UpdateSpending;
 }
 
 export type {Urgency};
@@ -20,6 +20,11 @@ export interface MatchRef {
   matchId: number;
   /** Whatever else the source needs to fetch it, such as Steam's sequence number. */
   locator?: string;
+}
+
+export interface MatchRequest extends MatchRef {
+  /** The player whose share of the day's calls it draws on. */
+  forAccount?: number;
 }
 
 export interface HistoryEntry extends MatchRef {
@@ -48,33 +53,35 @@ export interface KnownPlayer {
   note?: string;
 }
 
-export interface FeedPage {
+export interface StreamPage {
   games: {
     /** Unix seconds. */
     endedAt: number;
     accountIds: number[];
     read(): Match | null;
   }[];
+  /** The position of the next page. */
   next: number;
-  hasMore: boolean;
+  /** More games are waiting behind it. */
+  isFull: boolean;
 }
 
-/** Everybody's games, in the order in which they were recorded. */
-export interface MatchFeed {
+/** Steam's stream of all finished matches, in the order in which they were recorded. A position is a sequence number. */
+export interface MatchStream {
   /** The position of about the newest game. */
   end(): Promise<number>;
-  page(from: number): Promise<FeedPage>;
+  page(from: number): Promise<StreamPage>;
 }
 
 export const HISTORY_PAGE_SIZE = 100;
 
-/** Where games come from. An outage is always a thrown error: never `private`, null or an empty page. */
+/** Where games come from. An outage is always a thrown `UpstreamError`: never `private`, null or an empty page. */
 export interface MatchSource {
   /** Whether a recent match without a timeline may get one later. */
   bringsReplays: boolean;
   /** The budget that polls draw on. Absent for a source that is free to read. */
   callsPerDay?: number;
-  feed?: MatchFeed;
+  stream?: MatchStream;
   /** Null for an account that the source does not know. */
   profile(accountId: number, urgency: Urgency): Promise<Profile | null>;
   /** Up to `HISTORY_PAGE_SIZE` games; a null cursor asks for the newest. */
@@ -83,10 +90,14 @@ export interface MatchSource {
     cursor: string | null,
     urgency: Urgency,
   ): Promise<HistoryPage | 'private'>;
-  /** Null for a match that is missing or unusable. */
-  match(ref: MatchRef, urgency: Urgency): Promise<Match | null>;
+  /** Null while the source has no sound copy. Throws an `UnusableMatchError` for a game that cannot be coached, such as a 1v1. */
+  match(request: MatchRequest, urgency: Urgency): Promise<Match | null>;
   /** Asks for the replay to be parsed. `match` shows the outcome later. */
-  requestParse?(matchId: number, urgency: Urgency): Promise<void>;
+  requestParse?(
+    matchId: number,
+    urgency: Urgency,
+    forAccount?: number,
+  ): Promise<void>;
   /** For the local sign-in page, in the order to show. */
   players?(): Promise<KnownPlayer[]>;
 }

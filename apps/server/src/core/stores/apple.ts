@@ -12,6 +12,7 @@ import {
 } from '@apple/app-store-server-library';
 import {storeProductOf} from '@gma/contract';
 import {z} from 'zod';
+import {fetchFromStore} from './fetchFromStore';
 import type {AppleSettings} from './settings';
 import {STORE_TIMEOUT_MS, type SubscriptionState, type Store} from './types';
 
@@ -51,7 +52,7 @@ class AppStoreClient extends AppStoreServerAPIClient {
   protected override makeFetchRequest(
     ...[path, query, method, body, headers]: Parameters<Fetch>
   ): ReturnType<Fetch> {
-    return fetch(`${this.url}${path}?${query}`, {
+    return fetchFromStore(`${this.url}${path}?${query}`, {
       method,
       body: body?.toString(),
       headers,

@@ -1,6 +1,7 @@
 import {storeProductOf} from '@gma/contract';
 import {JWT, OAuth2Client} from 'google-auth-library';
 import {z} from 'zod';
+import {fetchFromStore} from './fetchFromStore';
 import {GOOGLE_TOKEN_URL, type GoogleSettings} from './settings';
 import {STORE_TIMEOUT_MS, type Store} from './types';
 
@@ -55,7 +56,7 @@ export function googleStore(settings: GoogleSettings, audience: string): Store {
     timeout: STORE_TIMEOUT_MS,
     // The library has no option for its token address.
     fetchImplementation: ((url, init) =>
-      fetch(
+      fetchFromStore(
         String(url) === GOOGLE_TOKEN_URL ? settings.PLAY_TOKEN_URL : url,
         init,
       )) satisfies typeof fetch,

@@ -1,13 +1,23 @@
+import {parseJson, TooManyValuesError} from '@gma/match-files';
 import type {z} from 'zod';
-import {DAY_MS, MINUTE_MS} from '../clock';
+import {DAY_MS, MINUTE_MS, SECOND_MS} from '../clock';
 import {Budget} from './Budget';
-import {CallDeferredError, nullIfMissing, UpstreamError} from './errors';
-import {mayPass, send, withRetries} from './send';
+import {
+  CallDeferredError,
+  nullIfMissing,
+  ReplyTooLargeError,
+  UpstreamError,
+} from './errors';
+import {isTransient, send, withRetries} from './send';
+import {LONGEST_BACK_OFF_MS} from './spend';
 import type {Limit, UpstreamContext, Urgency} from './types';
 
 /** After so many failures in a row, background calls rest, so that an outage does not use up the day. */
 const FAILURES_OF_AN_OUTAGE = 25;
 const REST_MS = MINUTE_MS;
+/** After a 429. It doubles with each one in a row. */
+const FIRST_BACK_OFF_MS = 5 * SECOND_MS;
+const MAX_LONG_LIST_BYTES = 16 * 1024 * 1024;
 
 type Query = Record<string, string | number | undefined>;
 
@@ -28,6 +38,10 @@ interface Call<Schema> {
   cost?: number;
   /** A limit of this path alone. */
   limit?: Limit;
+  /** The player whose share of the day it draws on. */
+  accountId?: number;
+  /** Allows a reply of megabytes, such as every pro player. */
+  isLongList?: boolean;
 }
 
 /** A JSON service with a budget. Never call it inside a transaction. */
@@ -35,6 +49,8 @@ export class Upstream {
   private readonly budget: Budget;
   private failuresInARow = 0;
   private failedAt = 0;
+  /** Replies of 429 in a row, by the name of the limit. */
+  private readonly refusals = new Map<string, number>();
 
   constructor(
     private readonly ctx: UpstreamContext,
@@ -55,12 +71,14 @@ export class Upstream {
     return this.budget.used(this.settings.limits);
   }
 
-  /** The validated reply. Whatever may pass is retried; then it throws an `UpstreamError`. */
+  /** The validated reply. A transient failure is retried; then it throws an `UpstreamError`. */
   get<Schema extends z.ZodType>(
     path: string,
     call: Call<Schema>,
   ): Promise<z.output<Schema>> {
-    return withRetries(this.ctx, () => this.attempt('GET', path, call));
+    return withRetries(this.ctx, call.urgency, () =>
+      this.attempt('GET', path, call),
+    );
   }
 
   /** Like `get`, but null for a 404. */
@@ -76,7 +94,9 @@ export class Upstream {
     path: string,
     call: Call<Schema>,
   ): Promise<z.output<Schema>> {
-    return withRetries(this.ctx, () => this.attempt('POST', path, call));
+    return withRetries(this.ctx, call.urgency, () =>
+      this.attempt('POST', path, call),
+    );
   }
 
   private async attempt<Schema extends z.ZodType>(
@@ -85,7 +105,7 @@ export class Upstream {
     call: Call<Schema>,
   ): Promise<z.output<Schema>> {
     const {name, limits} = this.settings;
-    const {urgency, cost = 1, limit} = call;
+    const {urgency, cost = 1, limit, accountId} = call;
     const sinceFailureMs = this.ctx.clock.now().getTime() - this.failedAt;
     if (
       urgency !== 'waiting' &&
@@ -95,13 +115,13 @@ export class Upstream {
       throw new CallDeferredError(`${name} is down`);
     }
     const charged = limit ? [limit, ...limits] : limits;
-    await this.budget.take({limits: charged, cost, urgency});
+    await this.budget.take({limits: charged, cost, urgency, accountId});
     try {
       const reply = await this.exchange(method, path, call, charged);
       this.failuresInARow = 0;
       return reply;
     } catch (error) {
-      this.failuresInARow = mayPass(error) ? this.failuresInARow + 1 : 0;
+      this.failuresInARow = isTransient(error) ? this.failuresInARow + 1 : 0;
       this.failedAt = this.ctx.clock.now().getTime();
       throw error;
     }
@@ -110,7 +130,7 @@ export class Upstream {
   private async exchange<Schema extends z.ZodType>(
     method: 'GET' | 'POST',
     path: string,
-    {query, schema}: Call<Schema>,
+    {query, schema, isLongList}: Call<Schema>,
     limits: readonly Limit[],
   ): Promise<z.output<Schema>> {
     const {name, url, headers, query: always} = this.settings;
@@ -118,6 +138,7 @@ export class Upstream {
     const {status, text} = await send(this.ctx, label, url + path, {
       method,
       headers,
+      maxBytes: isLongList ? MAX_LONG_LIST_BYTES : undefined,
       searchParams: Object.fromEntries(
         Object.entries({...query, ...always}).filter(
           ([, value]) => value !== undefined,
@@ -127,7 +148,9 @@ export class Upstream {
     if (status === 429) {
       const daily = limits.find(each => each.windowMs === DAY_MS);
       const reached = (text.includes('daily') && daily) || limits[0];
-      await (reached && this.budget.exhaust(reached));
+      await (reached && this.backOff(reached));
+    } else {
+      limits.forEach(each => this.refusals.delete(each.name));
     }
     if (status >= 300) {
       throw new UpstreamError(`${label}: HTTP ${status}`, status);
@@ -139,12 +162,23 @@ export class Upstream {
     }
     return parsed.data;
   }
+
+  private backOff(limit: Limit): Promise<void> {
+    const before = this.refusals.get(limit.name) ?? 0;
+    this.refusals.set(limit.name, before + 1);
+    return this.budget.exhaust(
+      limit,
+      Math.min(FIRST_BACK_OFF_MS * 2 ** before, LONGEST_BACK_OFF_MS),
+    );
+  }
 }
 
 function jsonIn(text: string, label: string): unknown {
   try {
-    return JSON.parse(text);
-  } catch {
-    throw new UpstreamError(`${label}: the reply is not JSON`);
+    return parseJson(text);
+  } catch (error) {
+    throw error instanceof TooManyValuesError
+      ? new ReplyTooLargeError(label)
+      : new UpstreamError(`${label}: the reply is not JSON`);
   }
 }

@@ -15,6 +15,24 @@ export class CallDeferredError extends UpstreamError {
   override name = 'CallDeferredError';
 }
 
+/** The upstream is well and has calls left, but not for this player. */
+export class ShareSpentError extends CallDeferredError {
+  override name = 'ShareSpentError';
+}
+
+/** Asking again would only repeat the cost. */
+export class ReplyTooLargeError extends UpstreamError {
+  override name = 'ReplyTooLargeError';
+
+  constructor(label: string) {
+    super(`${label}: the reply is too large`);
+  }
+}
+
+export class UpstreamTimeoutError extends UpstreamError {
+  override name = 'UpstreamTimeoutError';
+}
+
 /** For `catch`: turns a 404 into null. */
 export function nullIfMissing(error: unknown): null {
   if (error instanceof UpstreamError && error.status === 404) {

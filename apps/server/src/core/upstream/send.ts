@@ -1,52 +1,76 @@
 import got, {type OptionsInit} from 'got';
 import pRetry from 'p-retry';
 import {SECOND_MS} from '../clock';
-import {CallDeferredError, UpstreamError} from './errors';
-import type {UpstreamContext} from './types';
+import {
+  CallDeferredError,
+  ReplyTooLargeError,
+  UpstreamError,
+  UpstreamTimeoutError,
+} from './errors';
+import type {UpstreamContext, Urgency} from './types';
 
-const TIMEOUT_MS = 20 * SECOND_MS;
+/** Until the reply starts, and until it ends. */
+const TIMEOUTS = {response: 15 * SECOND_MS, request: 20 * SECOND_MS};
+/** Unpacked. Ten times the largest real match. */
+const MAX_REPLY_BYTES = 4 * 1024 * 1024;
 const RETRIES = 3;
 const FIRST_RETRY_MS = 250;
 /** Steam answers a burst with 403. */
-const PASSING_REFUSALS = [403, 408, 429];
+const TRANSIENT_REFUSALS = [403, 408, 429];
 
-type Request = Pick<
+interface Request extends Pick<
   OptionsInit,
   'method' | 'headers' | 'searchParams' | 'form'
->;
+> {
+  maxBytes?: number;
+}
 
 /** One HTTP exchange. Its errors start with `label` and say nothing of the request, which can hold a key. */
 export async function send(
   {closing}: UpstreamContext,
   label: string,
   url: string,
-  request: Request,
+  {maxBytes = MAX_REPLY_BYTES, ...request}: Request,
 ): Promise<{status: number; text: string}> {
-  const reply = await got(url, {
+  const exchange = got(url, {
     ...request,
     signal: closing,
-    timeout: {request: TIMEOUT_MS},
+    timeout: TIMEOUTS,
     retry: {limit: 0},
     throwHttpErrors: false,
     // A redirect would carry the key to another host.
     followRedirect: false,
-  }).catch((error: NodeJS.ErrnoException) => {
+  });
+  // It counts the bytes after unpacking.
+  void exchange.on('downloadProgress', ({transferred}) => {
+    if (transferred > maxBytes) {
+      exchange.cancel();
+    }
+  });
+  const reply = await exchange.catch(({code}: NodeJS.ErrnoException) => {
     closing.throwIfAborted();
-    throw new UpstreamError(`${label}: no answer (${error.code})`);
+    if (exchange.isCanceled) {
+      throw new ReplyTooLargeError(label);
+    }
+    const Failure = code === 'ETIMEDOUT' ? UpstreamTimeoutError : UpstreamError;
+    throw new Failure(`${label}: no answer (${code})`);
   });
   return {status: reply.statusCode, text: reply.body};
 }
 
-/** Repeats an attempt that failed in a way that may pass, after growing waits. */
+/** Repeats an attempt after a transient failure, with growing waits. A waiting player sits through only one timeout. */
 export function withRetries<Result>(
   {pause}: UpstreamContext,
+  urgency: Urgency,
   attempt: () => Promise<Result>,
 ): Promise<Result> {
   return pRetry(attempt, {
     retries: RETRIES,
     minTimeout: 0,
     async onFailedAttempt(error) {
-      if (!mayPass(error) || error.retriesLeft === 0) {
+      const hasWaitedEnough =
+        urgency === 'waiting' && error instanceof UpstreamTimeoutError;
+      if (!isTransient(error) || hasWaitedEnough || error.retriesLeft === 0) {
         throw error;
       }
       await pause(FIRST_RETRY_MS * 3 ** (error.attemptNumber - 1));
@@ -54,10 +78,15 @@ export function withRetries<Result>(
   });
 }
 
-export function mayPass(error: unknown): boolean {
-  if (!(error instanceof UpstreamError) || error instanceof CallDeferredError) {
+/** Whether the same call may work in a moment. */
+export function isTransient(error: unknown): boolean {
+  if (
+    !(error instanceof UpstreamError) ||
+    error instanceof CallDeferredError ||
+    error instanceof ReplyTooLargeError
+  ) {
     return false;
   }
   const {status = 500} = error;
-  return status >= 500 || PASSING_REFUSALS.includes(status);
+  return status >= 500 || TRANSIENT_REFUSALS.includes(status);
 }

@@ -13,7 +13,7 @@ const Settings = z.object({
   MATCH_DATA_CALLS_PER_DAY: Count.optional(),
   STEAM_API_KEY: Key.optional(),
   STEAM_API_URL: HttpUrl.default('https://api.steampowered.com'),
-  STEAM_MATCH_CALLS_PER_MINUTE: Count.default(12),
+  STEAM_MATCH_CALLS_PER_MINUTE: Count.default(20),
 });
 
 export function upstreamSettings(env: Env): z.output<typeof Settings> {
@@ -64,14 +64,14 @@ export const steamApi = oncePerServer(ctx => {
     : null;
 });
 
-/** By the ledger, since the match source is built before the whole context exists. */
+/** Told apart by `updateSpending`, since the match source is built before the whole context exists. */
 function oncePerServer(
   create: (ctx: UpstreamContext) => Upstream | null,
 ): (ctx: UpstreamContext) => Upstream | null {
   const made = new WeakMap<object, Upstream | null>();
   return ctx => {
-    const upstream = made.get(ctx.ledger) ?? create(ctx);
-    made.set(ctx.ledger, upstream);
+    const upstream = made.get(ctx.updateSpending) ?? create(ctx);
+    made.set(ctx.updateSpending, upstream);
     return upstream;
   };
 }

@@ -1,27 +1,31 @@
-import {DAY_MS} from '../clock';
+import {DAY_MS, MINUTE_MS} from '../clock';
 import type {Limit, Spending, Urgency} from './types';
 
 /** The share of a limit that an urgency may fill. It grows from `first` to `last`, reached at `by` of the window. */
 type Shares = Record<Urgency, {first: number; last: number; by: number}>;
 
-/** What nobody more urgent has taken is handed down as the window runs out. */
+/** As the window runs out, less urgent calls may use what more urgent ones have left. */
 const SHORT_SHARES: Shares = {
   waiting: {first: 1, last: 1, by: 1},
   poll: {first: 0.2, last: 1, by: 0.5},
   backfill: {first: 0.1, last: 1, by: 0.9},
 };
 
-/** Nobody can wait for tomorrow, so part of a day is never handed down. */
+/** A player cannot wait for tomorrow, so part of each day stays reserved for them. */
 const DAY_SHARES: Shares = {
   waiting: {first: 1, last: 1, by: 1},
   poll: {first: 0.5, last: 0.9, by: 1},
   backfill: {first: 0.15, last: 0.6, by: 1},
 };
 
+export const LONGEST_BACK_OFF_MS = MINUTE_MS;
+
 export interface Charge {
   limits: readonly Limit[];
   cost: number;
   urgency: Urgency;
+  /** The player whose share of the day it also draws on. */
+  accountId?: number;
 }
 
 /** Books a call against every limit, or says how long it must wait. */
@@ -37,7 +41,13 @@ export function spend(
     const calls =
       callsSpent(spending, limit, now) + Math.min(charge.cost, limit.calls);
     const opensAt = window + opening(limit, calls, charge.urgency);
-    waitMs = Math.max(waitMs, opensAt - now);
+    const backOffMs = (spending[limit.name]?.backOffUntil ?? 0) - now;
+    // A longer one is from before the clock was set back.
+    waitMs = Math.max(
+      waitMs,
+      opensAt - now,
+      backOffMs <= LONGEST_BACK_OFF_MS ? backOffMs : 0,
+    );
     after[limit.name] = {window, calls};
   }
   return waitMs > 0 ? {waitMs} : {spending: after, waitMs};
@@ -57,9 +67,14 @@ export function exhaust(
   spending: Spending,
   limit: Limit,
   now: number,
+  backOffMs: number,
 ): Spending {
   const window = windowOf(limit, now);
-  return {...spending, [limit.name]: {window, calls: limit.calls}};
+  const backOffUntil = now + backOffMs;
+  return {
+    ...spending,
+    [limit.name]: {window, calls: limit.calls, backOffUntil},
+  };
 }
 
 function windowOf({windowMs}: Limit, now: number): number {

@@ -10,15 +10,22 @@ export interface Limit {
   calls: number;
 }
 
-/** What one upstream has spent in the current window of each limit, by the limit's name. */
-export type Spending = Record<string, {window: number; calls: number}>;
+/** The calls made in the current window of each limit, by the limit's name. After a 429, none may follow before `backOffUntil`. */
+export type Spending = Record<
+  string,
+  {window: number; calls: number; backOffUntil?: number}
+>;
 
-/** Keeps the spending where every server process sees it. Changes for one upstream take turns. */
-export type Ledger = <Outcome extends {spending?: Spending}>(
-  upstream: string,
+/** Reads and changes one budget's spending, where every server process sees it. Changes to one budget take turns. */
+export type UpdateSpending = <Outcome extends {spending?: Spending}>(
+  budget: string,
   change: (spending: Spending) => Outcome,
 ) => Promise<Outcome>;
 
-export interface UpstreamContext extends Omit<Runtime, 'db' | 'log'> {
-  ledger: Ledger;
+export interface UpstreamContext extends Pick<
+  Runtime,
+  'clock' | 'closing' | 'pause'
+> {
+  config: Pick<Runtime['config'], 'env'>;
+  updateSpending: UpdateSpending;
 }

@@ -1,10 +1,15 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import type {Match} from '@gma/analysis';
+import {UnusableMatchError, type Match} from '@gma/analysis';
 import {inArray} from 'drizzle-orm';
 import {LRUCache} from 'lru-cache';
 import {SECOND_MS} from '../../core/clock';
 import {perServer, type Context} from '../../core/context';
-import type {HistoryEntry, Urgency} from '../../core/matchSource';
+import {
+  chargedPlayer,
+  type HistoryEntry,
+  type MatchRequest,
+  type Urgency,
+} from '../../core/matchSource';
 import {CallDeferredError} from '../../core/upstream';
 import {STORED_MATCH} from '../matches/storedMatch';
 import {accountsIn} from '../matches/study';
@@ -13,19 +18,19 @@ import {noteOutage} from './noteOutage';
 
 export interface Attempt {
   entry: HistoryEntry;
-  outcome: 'answered' | 'failed' | 'deferred';
+  outcome: 'answered' | 'unusable' | 'failed' | 'deferred';
   match?: Match;
 }
 
 /** Covers the moment between fetching a match and storing it, when a teammate's import wants it too. */
 const recentFetches = perServer(
   ctx =>
-    new LRUCache<number, Match, {entry: HistoryEntry; urgency: Urgency}>({
+    new LRUCache<number, Match, {request: MatchRequest; urgency: Urgency}>({
       max: 200,
       ttl: 5 * SECOND_MS,
       ignoreFetchAbort: true,
       fetchMethod: async (_id, _stale, {context}) =>
-        (await ctx.source.match(context.entry, context.urgency)) ?? undefined,
+        (await ctx.source.match(context.request, context.urgency)) ?? undefined,
     }),
 );
 
@@ -36,12 +41,13 @@ export async function fetchGroup(
   entries: HistoryEntry[],
 ): Promise<Attempt[]> {
   const stored = await storedMatches(ctx, accountId, entries);
+  const forAccount = chargedPlayer(accountId, urgency);
   async function attempt(entry: HistoryEntry): Promise<Attempt> {
     try {
       const match =
         stored.find(each => each.id === entry.matchId) ??
         (await recentFetches(ctx).fetch(entry.matchId, {
-          context: {entry, urgency},
+          context: {request: {...entry, forAccount}, urgency},
         }));
       return {
         entry,
@@ -52,17 +58,22 @@ export async function fetchGroup(
       if (error instanceof CallDeferredError || ctx.closing.aborted) {
         return {entry, outcome: 'deferred'};
       }
+      if (error instanceof UnusableMatchError) {
+        return {entry, outcome: 'unusable'};
+      }
       noteOutage(ctx, error);
       return {entry, outcome: 'failed'};
     }
   }
-  const attempts: Promise<Attempt>[] = [];
-  for (const entry of entries) {
-    // A local source reads without waiting, so each gets its own turn of the event loop.
-    await nextTurn();
-    attempts.push(attempt(entry));
-  }
-  return Promise.all(attempts);
+  // A local source reads without waiting, so each attempt starts in its own turn of the event loop.
+  let turn: Promise<void> = Promise.resolve();
+  return Promise.all(
+    entries.map(async entry => {
+      turn = turn.then(() => nextTurn());
+      await turn;
+      return attempt(entry);
+    }),
+  );
 }
 
 /** The source's copy can date from when the player was private. Their history says where they sat. */

@@ -4,7 +4,7 @@ import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {isDue, type Job} from '../../core/jobs';
 import type {HistoryEntry, HistoryPage, Urgency} from '../../core/matchSource';
-import {CallDeferredError} from '../../core/upstream';
+import {CallDeferredError, ShareSpentError} from '../../core/upstream';
 import {users, type UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
 import {readProfile} from '../auth/users';
@@ -39,7 +39,6 @@ export const checkHistory: Job<{userId: string; urgency: CheckUrgency}> = {
       return;
     }
     const {imports: state, users: user} = found;
-    await refreshProfile(ctx, user, urgency);
     const outcome = await readNewest(ctx, user, state, urgency);
 
     await ctx.db.transaction(async tx => {
@@ -64,7 +63,12 @@ export const checkHistory: Job<{userId: string; urgency: CheckUrgency}> = {
   async giveUp(ctx, {userId}) {
     await ctx.db
       .update(imports)
-      .set({...outage(ctx), remaining: 0, checksDone: imports.checksAsked})
+      // The source's failures are never thrown, so this is no outage of it.
+      .set({
+        nextPollAt: ctx.clock.after(RETRY_MS),
+        remaining: 0,
+        checksDone: imports.checksAsked,
+      })
       .where(eq(imports.userId, userId));
   },
 };
@@ -158,32 +162,45 @@ async function refreshProfile(
 /** Returns what the check changes in the user's import. */
 async function readNewest(
   ctx: Context,
-  {id: userId, accountId}: UserRow,
+  user: UserRow,
   state: ImportRow,
   urgency: Urgency,
 ): Promise<Partial<ImportRow>> {
+  const {id: userId, accountId} = user;
   const checkedAt = ctx.clock.now();
-  const page = await ctx.source
-    .history(accountId, null, urgency)
-    .catch(error => {
+  // Side by side, so that a silent source costs the player one wait.
+  const [page] = await Promise.all([
+    ctx.source.history(accountId, null, urgency).catch((error: Error) => {
       noteOutage(ctx, error);
-      return error instanceof CallDeferredError ? ('deferred' as const) : null;
-    });
-  // A routine poll that found no room waits for its next turn.
-  if (page === 'deferred' && urgency === 'poll' && state.checkedAt) {
-    return {};
-  }
-  if (page === null || page === 'deferred') {
-    return outage(ctx);
+      return error;
+    }),
+    refreshProfile(ctx, user, urgency),
+  ]);
+  if (page instanceof Error) {
+    // A routine poll that found no room waits for its next turn. A player past their share is left to the polls.
+    const canWait =
+      page instanceof ShareSpentError ||
+      (page instanceof CallDeferredError &&
+        urgency === 'poll' &&
+        state.checkedAt);
+    return canWait ? {} : outage(ctx);
   }
   if (page === 'private') {
     return {isPrivate: true, sourceDown: false, checkedAt: null};
   }
   const stage = state.checkedAt ? 'poll' : 'first';
   const run = {userId, accountId, stage, urgency} as const;
-  const {isComplete, wanted} = await importGames(ctx, run, page.games);
+  const {isComplete, isAllMissing, wanted} = await importGames(
+    ctx,
+    run,
+    page.games,
+  );
   if (!isComplete) {
     return {...outage(ctx), isPrivate: false};
+  }
+  // It must not read as an empty history. The games have their own retries, so the next poll is not hurried.
+  if (isAllMissing) {
+    return {sourceDown: true, isPrivate: false};
   }
   return {
     isPrivate: false,

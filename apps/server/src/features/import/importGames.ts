@@ -23,6 +23,8 @@ export interface ImportRun extends Importer {
 interface Taken {
   /** False if the source failed for any of it. */
   isComplete: boolean;
+  /** The history lists games, but the source has delivered none of them. */
+  isAllMissing: boolean;
   /** The games that the user lacked. */
   wanted: HistoryEntry[];
 }
@@ -35,11 +37,12 @@ export async function importGames(
 ): Promise<Taken> {
   const {missing, nowParsed} = await lackedGames(ctx, run.userId, page);
   if (missing.length + nowParsed.length === 0) {
-    return {isComplete: true, wanted: []};
+    return {isComplete: true, isAllMissing: false, wanted: []};
   }
+  // Set-aside games have their own retries. A refresh hurries all that may still come.
   const left = (await setAsideAmong(ctx, run.userId, missing))
     .filter(row => !holdsUpImport(row))
-    .filter(row => !(row.hasFailed && run.urgency === 'waiting'));
+    .filter(row => row.isUnusable || run.urgency !== 'waiting');
   const wanted = missing.filter(
     entry => !left.some(row => row.matchId === entry.matchId),
   );
@@ -59,13 +62,11 @@ export async function importGames(
   }
   const triedAll = await takeGames(ctx, run, wanted);
   const aside = await setAsideAmong(ctx, run.userId, missing);
-  // A history of nothing but failures must not read as an empty one.
-  const isAllLost =
-    run.stage !== 'backfill' &&
-    aside.length === page.length &&
-    aside.some(row => row.hasFailed);
   return {
-    isComplete: triedAll && !isAllLost && !aside.some(holdsUpImport),
+    isComplete: triedAll && !aside.some(holdsUpImport),
+    isAllMissing:
+      page.every(entry => aside.some(row => row.matchId === entry.matchId)) &&
+      aside.some(row => !row.isUnusable),
     wanted,
   };
 }
@@ -120,7 +121,11 @@ async function storeBatch(
   const {missing} = await lackedGames(ctx, run.userId, tried);
   const misses = batch
     .filter(each => missing.includes(each.entry))
-    .map(({entry, outcome}) => ({entry, hasFailed: outcome === 'failed'}));
+    .map(({entry, outcome}) => ({
+      entry,
+      hasFailed: outcome === 'failed',
+      isUnusable: outcome === 'unusable',
+    }));
   await noteMisses(ctx, run, tried, misses);
 }
 

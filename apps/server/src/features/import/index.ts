@@ -4,7 +4,7 @@ import type {Feature} from '../../core/feature';
 import {releaseImportHold} from '../auth/deletedPlayers';
 import {lockCaller} from '../auth/userLocks';
 import {backfill, resumeBackfills} from './backfill';
-import {followFeed, readFeed} from './feed';
+import {followMatchStream, readMatchStream} from './matchStream';
 import {
   checkHistory,
   pollHistory,
@@ -22,13 +22,13 @@ export const importFeature: Feature = {
   jobs: [
     checkHistory,
     pollHistory,
-    readFeed,
+    readMatchStream,
     backfill,
     retrySetAside,
     checkReplay,
   ],
   sweeps: [
-    followFeed,
+    followMatchStream,
     startDuePolls,
     resumeBackfills,
     startDueRetries,

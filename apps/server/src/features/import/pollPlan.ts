@@ -1,23 +1,23 @@
 import {DAY_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
-import type {MatchFeed} from '../../core/matchSource';
+import type {MatchStream} from '../../core/matchSource';
 import {imports} from './tables';
 
 export const POLL_MS = 10 * MINUTE_MS;
 /** Of a day's calls. The rest is for the games that polls find, and for profiles. */
 const POLL_SHARE = 0.6;
-/** Beside the feed, polls only repair what it missed. */
+/** Beside the match stream, polls only repair what it missed. */
 const REPAIR_SHARE = 0.15;
 
 interface PollPlan {
   everyMs: number;
   /** Set once there are too many players to poll. */
-  feed?: MatchFeed;
+  stream?: MatchStream;
 }
 
 /** How this many players' new games are found within the source's budget. */
 export async function pollPlan({db, source}: Context): Promise<PollPlan> {
-  const {callsPerDay, feed} = source;
+  const {callsPerDay, stream} = source;
   if (callsPerDay === undefined) {
     return {everyMs: POLL_MS};
   }
@@ -25,7 +25,10 @@ export async function pollPlan({db, source}: Context): Promise<PollPlan> {
   if (needed <= callsPerDay * POLL_SHARE) {
     return {everyMs: POLL_MS};
   }
-  const allowed = callsPerDay * (feed ? REPAIR_SHARE : POLL_SHARE);
+  const allowed = callsPerDay * (stream ? REPAIR_SHARE : POLL_SHARE);
   // In doublings, so that one more player does not move everyone's moment.
-  return {everyMs: POLL_MS * 2 ** Math.ceil(Math.log2(needed / allowed)), feed};
+  return {
+    everyMs: POLL_MS * 2 ** Math.ceil(Math.log2(needed / allowed)),
+    stream,
+  };
 }

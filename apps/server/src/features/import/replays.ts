@@ -3,9 +3,10 @@ import {and, eq} from 'drizzle-orm';
 import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import {isDue, type Job} from '../../core/jobs';
+import {users} from '../auth/tables';
 import {replaceMatch} from '../matches/replaceMatch';
 import {isReplayExpected} from '../matches/replayLife';
-import {matches} from '../matches/tables';
+import {games, matches} from '../matches/tables';
 import {timelineArrived} from './hooks';
 import {noteOutage} from './noteOutage';
 
@@ -47,27 +48,45 @@ export const checkReplay: Job<{matchId: number; isAwaited?: boolean}> = {
       .where(isUnparsed);
 
     const urgency = isAwaited ? 'waiting' : 'poll';
+    const forAccount = await payingPlayer(ctx, matchId);
     // The first check follows the import, which has just fetched the match.
     const match =
       stored.checks > 0
         ? await ctx.source
-            .match({matchId}, urgency)
+            .match({matchId, forAccount}, urgency)
             .catch(error => noteOutage(ctx, error))
         : null;
     if (match?.timeline || match?.replayFault) {
       await takeTimeline(ctx, match);
     } else if (isExpected && checks % 2 === 0) {
-      await ctx.source.requestParse?.(matchId, urgency).catch(async error => {
-        noteOutage(ctx, error);
-        // The replay is expiring, so a request that never arrived does not count.
-        await ctx.db
-          .update(matches)
-          .set({replayChecks: checks})
-          .where(isUnparsed);
-      });
+      await ctx.source
+        .requestParse?.(matchId, urgency, forAccount)
+        .catch(async error => {
+          noteOutage(ctx, error);
+          // The replay is expiring, so a request that never arrived does not count.
+          await ctx.db
+            .update(matches)
+            .set({replayChecks: checks})
+            .where(isUnparsed);
+        });
     }
   },
 };
+
+/** Whose share of the day's calls pays for a match's replay: the first of the users who played it. */
+async function payingPlayer(
+  {db}: Context,
+  matchId: number,
+): Promise<number | undefined> {
+  const [first] = await db
+    .select({accountId: users.accountId})
+    .from(games)
+    .innerJoin(users, eq(users.id, games.userId))
+    .where(eq(games.matchId, matchId))
+    .orderBy(games.player)
+    .limit(1);
+  return first?.accountId;
+}
 
 export async function startDueReplayChecks(ctx: Context): Promise<void> {
   const due = await ctx.db

@@ -1,4 +1,4 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, isNull, or} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import {isDue, type Job} from '../../core/jobs';
 import {users} from '../auth/tables';
@@ -45,7 +45,14 @@ async function dueGames(
     .innerJoin(imports, eq(imports.userId, users.id))
     .where(
       and(
-        isDue(setAsideGames.retryAt, clock, LONGEST_ASIDE_MS),
+        or(
+          isDue(setAsideGames.retryAt, clock, LONGEST_ASIDE_MS),
+          // 0.2.0 also gave up games that were only missing.
+          and(
+            isNull(setAsideGames.retryAt),
+            eq(setAsideGames.isUnusable, false),
+          ),
+        ),
         eq(imports.isPrivate, false),
         userId ? eq(users.id, userId) : undefined,
       ),

@@ -6,9 +6,11 @@ import {lockUsers} from '../auth/userLocks';
 import type {Importer} from './storeMatches';
 import {setAsideGames} from './tables';
 
-export const LONGEST_ASIDE_MS = DAY_MS;
-/** A game that is still missing or unusable after two days stays so. */
-const MOST_TRIES = 7;
+export const LONGEST_ASIDE_MS = 7 * DAY_MS;
+/** The waits grow from a minute to a day. After this many tries, about ten days, they are a week. */
+const DAILY_TRIES = 15;
+/** A game that is still unusable after two days stays so. */
+const UNUSABLE_TRIES = 7;
 /** A failure that outlasts these is the game's own, and no longer holds up the import. */
 const OUTAGE_TRIES = 3;
 
@@ -17,8 +19,8 @@ type AsideRow = typeof setAsideGames.$inferSelect;
 /** A listed game that an attempt did not bring. */
 export interface Miss {
   entry: HistoryEntry;
-  /** Otherwise the source answered, but with nothing usable. */
   hasFailed: boolean;
+  isUnusable: boolean;
 }
 
 export function holdsUpImport(row: AsideRow): boolean {
@@ -61,18 +63,22 @@ export async function noteMisses(
         ),
       )
       .returning();
-    const rows = misses.map(({entry, hasFailed}) => {
+    const rows = misses.map(({entry, hasFailed, isUnusable}) => {
       const {matchId} = entry;
       const tries = before.find(row => row.matchId === matchId)?.tries ?? 0;
-      const waitMs = Math.min(MINUTE_MS * 4 ** tries, LONGEST_ASIDE_MS);
-      const retryAt =
-        hasFailed || tries < MOST_TRIES ? ctx.clock.after(waitMs) : null;
+      const waitMs = Math.min(
+        MINUTE_MS * 4 ** tries,
+        tries < DAILY_TRIES ? DAY_MS : LONGEST_ASIDE_MS,
+      );
+      const isGivenUp = isUnusable && tries >= UNUSABLE_TRIES;
+      const retryAt = isGivenUp ? null : ctx.clock.after(waitMs);
       return {
         userId,
         matchId,
         entry,
         stage,
         hasFailed,
+        isUnusable,
         tries: tries + 1,
         retryAt,
       };

@@ -1,7 +1,7 @@
 import type {ImportStatus} from '@gma/contract';
 import {eq, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
-import {imports} from './tables';
+import {imports, type ImportRow} from './tables';
 
 const statusQuery = perServer(({db}) =>
   db
@@ -17,7 +17,7 @@ export async function importStatus(
   userId: string,
 ): Promise<ImportStatus> {
   const [state] = await statusQuery(ctx).execute({userId});
-  const running = state ? state.checksAsked > state.checksDone : false;
+  const running = state ? isRunning(state) : false;
   const imported = state?.imported ?? 0;
   return {
     running,
@@ -27,4 +27,10 @@ export async function importStatus(
     sourceDown: state?.sourceDown ?? false,
     backfilling: Boolean(state?.backfillCursor && !state.isBackfillResting),
   };
+}
+
+/** A first check that ended with no outcome met a fault of our own, such as a database outage, and is about to be repeated. */
+function isRunning(state: ImportRow): boolean {
+  const hasOutcome = state.checkedAt || state.isPrivate || state.sourceDown;
+  return state.checksAsked > state.checksDone || !hasOutcome;
 }

@@ -52,7 +52,10 @@ export const setAsideGames = pgTable(
     matchId: wideId().notNull(),
     entry: jsonb().$type<HistoryEntry>().notNull(),
     stage: text().$type<'first' | 'backfill' | 'poll'>().notNull(),
+    /** The call failed. Otherwise the source answered, without a game to store. */
     hasFailed: boolean().notNull(),
+    /** The source has the game, but it cannot be coached. Only such a game is ever given up. */
+    isUnusable: boolean().notNull().default(false),
     tries: integer().notNull(),
     /** Null once it is given up. */
     retryAt: instant(),
@@ -66,8 +69,8 @@ export const setAsideGames = pgTable(
   ],
 );
 
-/** One row, once the feed is followed. */
-export const feedCursor = pgTable('feed_cursor', {
+/** One row, once Steam's stream of all matches is followed. */
+export const matchStreamCursor = pgTable('feed_cursor', {
   isOnly: boolean().primaryKey().default(true),
   position: wideId(),
   pages: wideId().notNull().default(0),
@@ -79,6 +82,7 @@ export const databaseClaim = pgTable('database_claim', {
   population: text().$type<Population>().primaryKey(),
 });
 
+/** One row for each upstream's budget, and one for each counter of players' shares in it. */
 export const upstreamSpending = pgTable('upstream_spending', {
   upstream: text().primaryKey(),
   spending: jsonb().$type<Spending>().notNull(),

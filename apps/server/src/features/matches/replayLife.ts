@@ -6,7 +6,7 @@ const REPLAY_LIFE_MS = 10 * DAY_MS;
 
 /** Whether a timeline may still come: Valve keeps a replay for about ten days. */
 export function isReplayExpected(
-  {source, clock}: Context,
+  {source, clock}: Pick<Context, 'source' | 'clock'>,
   match: {hasTimeline: boolean; endedAt: Date},
 ): boolean {
   return (

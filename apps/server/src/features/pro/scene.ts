@@ -112,7 +112,11 @@ function list<Row extends z.ZodType>(
   path: string,
   row: Row,
 ): Promise<z.output<Row>[]> {
-  return upstream.get(path, {schema: someRows(row), urgency: 'poll'});
+  return upstream.get(path, {
+    schema: someRows(row),
+    urgency: 'poll',
+    isLongList: true,
+  });
 }
 
 async function activeTeams(

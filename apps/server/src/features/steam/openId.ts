@@ -10,6 +10,7 @@ const ANY_IDENTITY = `${NAMESPACE}/identifier_select`;
 const CLAIMED_ID = /^https:\/\/steamcommunity\.com\/openid\/id\/(\d{17})$/;
 const NONCE_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\dZ/;
 const NONCE_LIFE_MS = 5 * MINUTE_MS;
+const MAX_VERDICT_BYTES = 64 * 1024;
 const MUST_BE_SIGNED = [
   'signed',
   'op_endpoint',
@@ -87,9 +88,10 @@ export function isConfirmed(ctx: Context, {fields}: Claim): Promise<boolean> {
   const {url} = provider(ctx);
   const {origin} = new URL(url);
   const label = 'Steam sign-in';
-  return withRetries(ctx, async () => {
+  return withRetries(ctx, 'waiting', async () => {
     const {status, text} = await send(ctx, label, url, {
       method: 'POST',
+      maxBytes: MAX_VERDICT_BYTES,
       headers: {origin, referer: `${origin}/`},
       form: {...fields, 'openid.mode': 'check_authentication'},
     });

@@ -23,6 +23,8 @@ export interface Game {
   startedAt: number;
   seats: {account_id?: number; player_slot: number}[];
   isTurbo: boolean;
+  /** Valve leaves high-rank games out of the match stream, but they keep their numbers. */
+  isHidden: boolean;
   isParsed: boolean;
   /** A parse request succeeds only while there is one. */
   hasReplay: boolean;
@@ -74,6 +76,7 @@ export class World {
       startedAt: Number(payload.start_time),
       seats: payload.players as Game['seats'],
       isTurbo: payload.game_mode === 23,
+      isHidden: false,
       isParsed: false,
       hasReplay: true,
       payload: () => payload,

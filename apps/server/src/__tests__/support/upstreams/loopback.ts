@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createServer, type IncomingMessage} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {pipeline, Readable} from 'node:stream';
 import {text} from 'node:stream/consumers';
 
 export interface Call {
@@ -12,7 +13,8 @@ export interface Call {
 
 export type Answer =
   | {status?: number; headers?: Record<string, string>; body?: unknown}
-  | 'hang up';
+  | 'hang up'
+  | 'stay silent';
 
 const HTML = {'content-type': 'text/html'};
 
@@ -41,14 +43,24 @@ export async function loopback(
     };
     standIn.calls.push(call);
     const reply = standIn.fault(call) ?? (await answer(call));
+    if (reply === 'stay silent') {
+      return;
+    }
     if (reply === 'hang up') {
       request.socket.destroy();
       return;
     }
     const {status = 200, headers, body = ''} = reply;
-    response
-      .writeHead(status, {'content-type': 'application/json', ...headers})
-      .end(typeof body === 'string' ? body : JSON.stringify(body));
+    response.writeHead(status, {
+      'content-type': 'application/json',
+      ...headers,
+    });
+    if (body instanceof Readable) {
+      // The caller may hang up part way.
+      pipeline(body, response, () => {});
+    } else {
+      response.end(typeof body === 'string' ? body : JSON.stringify(body));
+    }
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const standIn = {

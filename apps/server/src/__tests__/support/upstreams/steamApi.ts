@@ -40,6 +40,7 @@ export function steamAnswer(world: World, {url}: Call): Answer {
       const from = number('start_at_match_seq_num') - 1;
       const matches = world.games
         .slice(from, from + count)
+        .filter(game => !game.isHidden)
         .map(game => inSteamShape(world, game));
       return {body: {result: {status: 1, matches}}};
     }

@@ -1,9 +1,10 @@
 import {eq} from 'drizzle-orm';
 import type {Db} from '../../core/database';
-import type {Ledger} from '../../core/upstream';
+import type {UpdateSpending} from '../../core/upstream';
 import {upstreamSpending} from './tables';
 
-export function ledgerIn(db: Db): Ledger {
+/** Keeps the count of upstream calls in the database. */
+export function spendingIn(db: Db): UpdateSpending {
   return (upstream, change) =>
     db.transaction(async tx => {
       const [locked] = await tx

@@ -1,0 +1,1 @@
+ALTER TABLE "set_aside_games" ADD COLUMN "is_unusable" boolean DEFAULT false NOT NULL;
