@@ -9,7 +9,7 @@ import type {BuildFinding, BuildStudy} from './findings';
 import {finalItemsOf, ownsOrUpgraded} from './itemKinds';
 import {storedBuildOf, usualItemOf, type StoredBuild} from './itemTimings';
 import {purchaseLogOf} from './purchases';
-import {THREATS, type Threat, type ThreatName} from './threats';
+import {THREATS, type Threat, type ThreatName} from '../heroes/threats';
 import {usualBuildOf} from './timingChecks';
 
 const SHORT_GAME_SEC = {normal: 25 * 60, turbo: 18 * 60};

@@ -2,7 +2,7 @@ import type {Position, Tone} from '@gma/contract';
 import type {Match} from '../match/types';
 import type {Benchmarks} from '../peers/benchmarks';
 import type {PeerContext} from '../peers/context';
-import type {ThreatName} from './threats';
+import type {ThreatName} from '../heroes/threats';
 
 export interface BuildStudy {
   match: Match;

@@ -18,7 +18,6 @@ export {itemName, ownsOrUpgraded} from './itemKinds';
 export {shownPurchases} from './purchases';
 
 export {maxedFirstCountsOf} from './skillOrder';
-export type {ThreatName} from './threats';
 export {itemDelayOf} from './timingChecks';
 export {finalItemsOf, isMadeFrom} from './itemKinds';
 export {usualItemOf} from './itemTimings';

@@ -6,4 +6,5 @@ export * from './knowledge';
 export * from './matchupLean';
 export * from './protection';
 export * from './spellMechanics';
+export * from './threats';
 export type * from './types';

@@ -1,6 +1,7 @@
 import type {Position} from '@gma/contract';
 import {heroById} from '../game/heroes';
 import {HERO_ENTRIES} from './entries';
+import {spellMechanicsOf} from './spellMechanics';
 import type {
   FightJob,
   HeroKnowledge,
@@ -55,4 +56,13 @@ export function spellDoesAny(
   effects: readonly SpellEffect[],
 ): boolean {
   return spellEffectsOf(spell).some(effect => effects.includes(effect));
+}
+
+/** The spell that makes the hero debuff immune. An ultimate is up too seldom to count. */
+export function immunitySpellOf({defences}: HeroKnowledge): string | undefined {
+  return Object.keys(defences).find(
+    key =>
+      defences[key]?.includes('debuff_immunity') &&
+      !spellMechanicsOf(key)?.isUltimate,
+  );
 }

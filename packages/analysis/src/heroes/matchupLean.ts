@@ -1,6 +1,5 @@
-import {heroKnowledgeOf, spellDoesAny} from './knowledge';
+import {heroKnowledgeOf, immunitySpellOf, spellDoesAny} from './knowledge';
 import {DISABLES, protectionAgainst} from './protection';
-import {spellMechanicsOf} from './spellMechanics';
 import type {HeroKnowledge, SpellEffect, Trait} from './types';
 
 /** One way in which a hero's kit beats another's. */
@@ -69,13 +68,4 @@ function edgesOver(hero: HeroKnowledge, enemy: HeroKnowledge): MatchupEdge[] {
     edges.push({kind: 'immune_to_magic', spell: immunity});
   }
   return edges;
-}
-
-/** An ultimate is up too seldom to count. */
-function immunitySpellOf({defences}: HeroKnowledge): string | undefined {
-  return Object.keys(defences).find(
-    key =>
-      defences[key]?.includes('debuff_immunity') &&
-      !spellMechanicsOf(key)?.isUltimate,
-  );
 }

@@ -116,6 +116,8 @@ export type AnswerReason =
   | 'hide'
   | 'reposition'
   | 'dodge'
+  /** Shortens a disable that nothing stops. */
+  | 'status_resistance'
   | 'survive_burst'
   | 'close_gap';
 

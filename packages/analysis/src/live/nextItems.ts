@@ -3,7 +3,8 @@ import {answersTo, heroBuildsOf, ownsOrUpgraded} from '../builds';
 import {isMadeFrom} from '../builds/itemKinds';
 import {itemByKey} from '../game';
 import {sumBy} from '../numbers';
-import {lineupThreatsOf, type LineupThreat} from './threats';
+import {lineupThreatsOf} from '../heroes/threats';
+import {type LineupThreat} from './threats';
 import type {FollowedGame} from './followGame';
 
 export interface NextItemFacts {

@@ -2,7 +2,8 @@ import type {Position} from '@gma/contract';
 import {heroBuildsOf, matchupsOf, usualPositionsOf} from '../builds';
 import {HEROES} from '../game';
 import {sumBy} from '../numbers';
-import {lineupThreatsOf, NOTABLE_EDGE, type LineupThreat} from './threats';
+import {lineupThreatsOf} from '../heroes/threats';
+import {NOTABLE_EDGE, type LineupThreat} from './threats';
 
 export interface PlayedGame {
   heroId: number;

@@ -1,6 +1,6 @@
 import type {Position} from '@gma/contract';
 import {answersTo, matchupsOf} from '../builds';
-import {THREATS, type Threat, type ThreatName} from '../builds/threats';
+import {THREATS, type ThreatName} from '../heroes/threats';
 import {sumBy} from '../numbers';
 
 const SHOWN_THREATS = 3;
@@ -24,18 +24,6 @@ export interface EnemyThreat {
   matchup: {advantage: number; games: number} | null;
   /** Item keys. */
   answers: string[];
-}
-
-/** What this line-up brings enough of to need an answer, and who brings it. */
-export function lineupThreatsOf(
-  enemies: number[],
-): {threat: Threat; from: number[]}[] {
-  return THREATS.filter(
-    ({heroes}) => sumBy(enemies, id => heroes.get(id) ?? 0) >= 1,
-  ).map(threat => ({
-    threat,
-    from: enemies.filter(id => threat.heroes.has(id)),
-  }));
 }
 
 /** The known enemies that matter most to this hero. With none known, its worst matchups that are still free. */

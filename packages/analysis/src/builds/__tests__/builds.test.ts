@@ -24,7 +24,7 @@ import {
   studied,
   withTimeline,
 } from '../../peers/__tests__/support';
-import {THREATS} from '../threats';
+import {THREATS} from '../../heroes/threats';
 
 /** Juggernaut, who lost, with these purchases as `[item, second]`. */
 function gameWith(...purchases) {

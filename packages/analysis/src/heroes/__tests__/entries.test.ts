@@ -74,6 +74,12 @@ const RULES = {
       !spellDoesAny(spell, ['leash']) && spell !== 'bloodseeker_rupture',
   ],
   hide: ['glimmer_cape', ({spell}) => !spellDoesAny(spell, ['detection'])],
+  status_resistance: [
+    'sange_and_yasha',
+    ({spell}) =>
+      spellDoesAny(spell, DISABLES) &&
+      items.sange_and_yasha.attrib.some(({key}) => key === 'status_resistance'),
+  ],
   dodge: ['cyclone', ({mechanics}) => !mechanics.isPassive],
   survive_burst: [
     'aeon_disk',

@@ -20,6 +20,11 @@ export const axe: HeroKnowledge = {
     core: [
       {item: 'silver_edge', reason: 'break', spell: 'axe_counter_helix'},
       {
+        item: 'sange_and_yasha',
+        reason: 'status_resistance',
+        spell: 'axe_berserkers_call',
+      },
+      {
         item: 'aeon_disk',
         reason: 'survive_burst',
         spell: 'axe_berserkers_call',

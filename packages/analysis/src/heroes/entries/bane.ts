@@ -19,6 +19,11 @@ export const bane: HeroKnowledge = {
     core: [
       {item: 'sphere', reason: 'spell_block', spell: 'bane_fiends_grip'},
       {item: 'lotus_orb', reason: 'spell_reflect', spell: 'bane_fiends_grip'},
+      {
+        item: 'sange_and_yasha',
+        reason: 'status_resistance',
+        spell: 'bane_fiends_grip',
+      },
       {item: 'manta', reason: 'dispel', spell: 'bane_enfeeble'},
     ],
     support: [

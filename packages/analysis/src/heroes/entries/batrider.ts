@@ -27,6 +27,11 @@ export const batrider: HeroKnowledge = {
         spell: 'batrider_flaming_lasso',
       },
       {
+        item: 'sange_and_yasha',
+        reason: 'status_resistance',
+        spell: 'batrider_flaming_lasso',
+      },
+      {
         item: 'black_king_bar',
         reason: 'debuff_immunity',
         spell: 'batrider_sticky_napalm',

@@ -27,6 +27,11 @@ export const beastmaster: HeroKnowledge = {
         spell: 'beastmaster_primal_roar',
       },
       {
+        item: 'sange_and_yasha',
+        reason: 'status_resistance',
+        spell: 'beastmaster_primal_roar',
+      },
+      {
         item: 'crimson_guard',
         reason: 'damage_block',
         spell: 'beastmaster_summon_razorback',

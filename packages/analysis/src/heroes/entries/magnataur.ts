@@ -18,6 +18,11 @@ export const magnataur: HeroKnowledge = {
   answers: {
     core: [
       {
+        item: 'sange_and_yasha',
+        reason: 'status_resistance',
+        spell: 'magnataur_reverse_polarity',
+      },
+      {
         item: 'aeon_disk',
         reason: 'survive_burst',
         spell: 'magnataur_reverse_polarity',

@@ -21,6 +21,11 @@ export const pudge: HeroKnowledge = {
     core: [
       {item: 'sphere', reason: 'spell_block', spell: 'pudge_dismember'},
       {item: 'lotus_orb', reason: 'spell_reflect', spell: 'pudge_dismember'},
+      {
+        item: 'sange_and_yasha',
+        reason: 'status_resistance',
+        spell: 'pudge_dismember',
+      },
       {item: 'pipe', reason: 'magic_barrier', spell: 'pudge_rot'},
     ],
     support: [

@@ -23,6 +23,11 @@ export const spiritBreaker: HeroKnowledge = {
         spell: 'spirit_breaker_nether_strike',
       },
       {
+        item: 'sange_and_yasha',
+        reason: 'status_resistance',
+        spell: 'spirit_breaker_nether_strike',
+      },
+      {
         item: 'orchid',
         reason: 'lockdown',
         spell: 'spirit_breaker_charge_of_darkness',

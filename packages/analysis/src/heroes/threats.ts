@@ -1,5 +1,8 @@
 import type {Position} from '@gma/contract';
 import {HEROES} from '../game/heroes';
+import {sumBy} from '../numbers';
+import {heroKnowledgeOf, immunitySpellOf} from './knowledge';
+import type {HeroKnowledge, SpellEffect} from './types';
 
 export type ThreatName =
   | 'disables'
@@ -30,53 +33,58 @@ export interface Threat {
   counters: ReadonlyMap<number, number>;
 }
 
-const ID_BY_KEY = new Map(HEROES.map(hero => [hero.key, hero.id]));
+/** How much a major and a minor trait count. Two nukers make a line-up magical, as do five who only lean that way. */
+const WEIGHTS: Record<ThreatName, {major: number; minor: number}> = {
+  disables: {major: 0.34, minor: 0.34},
+  magic: {major: 0.5, minor: 0.2},
+  evasion: {major: 1, minor: 0},
+  healing: {major: 1, minor: 0.34},
+  invisibility: {major: 1, minor: 0},
+  illusions: {major: 1, minor: 0},
+  passives: {major: 1, minor: 0},
+};
 
-/** From weights and Valve's hero names, separated by spaces. */
-function heroes(...groups: [number, string][]): Map<number, number> {
+function heroesWhere(
+  weightOf: (hero: HeroKnowledge) => number | boolean,
+): Map<number, number> {
   return new Map(
-    groups.flatMap(([weight, keys]) =>
-      keys.split(/\s+/).map(key => [ID_BY_KEY.get(key) ?? -1, weight] as const),
-    ),
+    HEROES.flatMap(({id}) => {
+      const hero = heroKnowledgeOf(id);
+      const weight = hero ? Number(weightOf(hero)) : 0;
+      return weight > 0 ? [[id, weight] as const] : [];
+    }),
   );
 }
 
-/** Only what a Black King Bar stops: Axe, Bane, Beastmaster, Enigma, Magnus and their like go through it. */
-const DISABLERS = heroes([
-  0.34,
-  `lion shadow_shaman earthshaker sand_king nyx_assassin tiny lina leshrac puck
-   storm_spirit tidehunter mars centaur slardar sven dragon_knight kunkka
-   ogre_magi vengefulspirit witch_doctor jakiro crystal_maiden disruptor rubick
-   dark_willow earth_spirit tusk hoodwink invoker skywrath_mage silencer
-   grimstroke pangolier void_spirit ringmaster chaos_knight skeleton_king
-   monkey_king snapfire mirana marci dawnbreaker techies`,
-]);
+function heroesWithTrait(name: ThreatName): Map<number, number> {
+  return heroesWhere(({traits}) => {
+    const strength = traits[name];
+    return strength ? WEIGHTS[name][strength] : 0;
+  });
+}
 
-const NUKERS = heroes(
-  [0.5, 'zuus lina leshrac skywrath_mage queenofpain tinker pugna necrolyte'],
-  [
-    0.34,
-    `lion invoker puck storm_spirit lich witch_doctor jakiro venomancer techies
-     dark_willow sand_king earthshaker snapfire hoodwink void_spirit
-     keeper_of_the_light ancient_apparition crystal_maiden phoenix nyx_assassin
-     ember_spirit disruptor grimstroke shadow_shaman ogre_magi rubick ringmaster`,
-  ],
-);
+function heroesWithEffect(effect: SpellEffect): Map<number, number> {
+  return heroesWhere(({spells}) =>
+    Object.values(spells).some(({effects}) => effects.includes(effect)),
+  );
+}
+
+const IMMUNE_HEROES = heroesWhere(hero => immunitySpellOf(hero) !== undefined);
 
 export const THREATS: readonly Threat[] = [
   {
     name: 'disables',
-    heroes: DISABLERS,
+    heroes: heroesWithTrait('disables'),
     needsFarm: false,
     answers: ['black_king_bar'],
     alsoAnswers: [],
     positions: [1, 2, 3],
     forTeam: false,
-    counters: heroes([1, 'life_stealer juggernaut']),
+    counters: IMMUNE_HEROES,
   },
   {
     name: 'magic',
-    heroes: NUKERS,
+    heroes: heroesWithTrait('magic'),
     needsFarm: false,
     answers: ['black_king_bar', 'pipe', 'glimmer_cape'],
     alsoAnswers: [
@@ -87,67 +95,69 @@ export const THREATS: readonly Threat[] = [
     ],
     positions: [1, 2, 3, 4, 5],
     forTeam: false,
-    counters: heroes([1, 'life_stealer juggernaut antimage']),
+    counters: IMMUNE_HEROES,
   },
   {
     name: 'evasion',
-    heroes: heroes([1, 'phantom_assassin windrunner']),
+    heroes: heroesWithTrait('evasion'),
     fromItem: 'butterfly',
     needsFarm: true,
     answers: ['monkey_king_bar', 'bloodthorn'],
     alsoAnswers: ['witch_blade', 'silver_edge', 'nullifier'],
     positions: [1, 2],
     forTeam: false,
-    counters: heroes(),
+    counters: new Map(),
   },
   {
     name: 'healing',
-    heroes: heroes(
-      [1, 'alchemist necrolyte huskar morphling'],
-      [
-        0.5,
-        `life_stealer shredder bristleback slark wisp dazzle omniknight oracle
-         chen enchantress`,
-      ],
-    ),
+    heroes: heroesWithTrait('healing'),
     needsFarm: false,
     answers: ['spirit_vessel'],
     alsoAnswers: ['skadi', 'shivas_guard', 'crellas_crozier'],
     positions: [2, 3, 4, 5],
     forTeam: true,
-    counters: heroes([1, 'ancient_apparition doom_bringer']),
+    counters: heroesWithEffect('anti_heal'),
   },
   {
     name: 'invisibility',
-    heroes: heroes([1, 'riki clinkz bounty_hunter nyx_assassin weaver']),
+    heroes: heroesWithTrait('invisibility'),
     needsFarm: false,
     answers: ['dust', 'gem'],
     alsoAnswers: [],
     positions: [1, 2, 3, 4, 5],
     forTeam: true,
-    counters: heroes([1, 'slardar bounty_hunter zuus']),
+    counters: heroesWithEffect('detection'),
   },
   {
     name: 'illusions',
-    heroes: heroes([1, 'phantom_lancer naga_siren terrorblade chaos_knight']),
+    heroes: heroesWithTrait('illusions'),
     needsFarm: true,
     answers: ['mjollnir', 'shivas_guard', 'crimson_guard'],
     alsoAnswers: ['maelstrom', 'bfury', 'radiance'],
     positions: [1, 2, 3],
     forTeam: true,
-    counters: heroes([
-      1,
-      'earthshaker sven axe leshrac sand_king shredder medusa gyrocopter luna',
-    ]),
+    counters: heroesWhere(({traits}) => traits.clears_illusions === 'major'),
   },
   {
     name: 'passives',
-    heroes: heroes([1, 'bristleback spectre phantom_assassin shredder huskar']),
+    heroes: heroesWithTrait('passives'),
     needsFarm: true,
     answers: ['silver_edge'],
     alsoAnswers: ['angels_demise'],
     positions: [1, 2],
     forTeam: true,
-    counters: heroes([1, 'viper hoodwink shadow_demon doom_bringer']),
+    counters: heroesWithEffect('break'),
   },
 ];
+
+/** What this line-up brings enough of to need an answer, and who brings it. */
+export function lineupThreatsOf(
+  enemies: number[],
+): {threat: Threat; from: number[]}[] {
+  return THREATS.filter(
+    ({heroes}) => sumBy(enemies, id => heroes.get(id) ?? 0) >= 1,
+  ).map(threat => ({
+    threat,
+    from: enemies.filter(id => threat.heroes.has(id)),
+  }));
+}
