@@ -1,4 +1,5 @@
 import {
+  ALL_PATCHES,
   at,
   hadLearnt,
   heroKnowledgeOf,
@@ -7,11 +8,8 @@ import {
   sumBy,
   tookPartInFight,
   type Match,
-} from '@gma/analysis';
-import {
-  ALL_PATCHES,
   type HeroTable,
-} from '../../../packages/analysis/src/heroes/heroTable';
+} from '@gma/analysis';
 import type {RealLobby} from '../peers/lobbies';
 
 interface Tally {

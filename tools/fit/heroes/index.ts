@@ -5,8 +5,8 @@ import {
   heroKnowledgeOf,
   kitKeysOf,
   spellsShownBy,
+  type HeroTable,
 } from '@gma/analysis';
-import type {HeroTable} from '../../../packages/analysis/src/heroes/heroTable';
 import type {RealMatch} from '../../data/realMatches';
 import {buildLobbies} from '../builds';
 import type {RealLobby} from '../peers/lobbies';

@@ -1,4 +1,5 @@
 export * from './castNorms';
+export {ALL_PATCHES, type HeroTable} from './heroTable';
 export * from './inflictors';
 export * from './inGame';
 export * from './itemAnswers';

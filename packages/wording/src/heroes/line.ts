@@ -38,8 +38,8 @@ export interface HeroLines {
   };
 }
 
-/** By Valve's hero name. */
-export type HeroLineEntries = Record<string, HeroLines>;
+/** By Valve's hero name. Functions, so that starting up builds only the lines that are asked for. */
+export type HeroLineEntries = Record<string, () => HeroLines>;
 
 export function line(
   words: TemplateStringsArray,

@@ -18,7 +18,7 @@ export function sayHeroLines(
   heroId: number,
   [side, topic]: HeroTopic,
 ): SaidHeroLine[] | undefined {
-  const entry = HERO_LINE_ENTRIES[heroById(heroId)?.key ?? ''];
+  const entry = HERO_LINE_ENTRIES[heroById(heroId)?.key ?? '']?.();
   const lines =
     side === 'playing' ? entry?.playing[topic] : entry?.against[topic];
   return lines && [lines].flat().map(sayLine);

@@ -18,7 +18,6 @@ export const axe: HeroKnowledge = {
   keyItems: ['blink', 'blade_mail', 'black_king_bar'],
   answers: {
     core: [
-      {item: 'silver_edge', reason: 'break', spell: 'axe_counter_helix'},
       {
         item: 'sange_and_yasha',
         reason: 'status_resistance',
@@ -29,6 +28,7 @@ export const axe: HeroKnowledge = {
         reason: 'survive_burst',
         spell: 'axe_berserkers_call',
       },
+      {item: 'silver_edge', reason: 'break', spell: 'axe_counter_helix'},
     ],
     support: [
       {item: 'force_staff', reason: 'reposition', spell: 'axe_berserkers_call'},

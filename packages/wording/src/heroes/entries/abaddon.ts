@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const abaddon: HeroLines = {
+export const abaddon = (): HeroLines => ({
   playing: {
     lane: line`Put ${'abaddon_aphotic_shield'} on whoever is trading, and stand close so that its burst hits them.`,
     fight: [
@@ -18,4 +18,4 @@ export const abaddon: HeroLines = {
       line`Do not rely on one long stun while he is free: ${'abaddon_aphotic_shield'} removes it.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const abyssalUnderlord: HeroLines = {
+export const abyssalUnderlord = (): HeroLines => ({
   playing: {
     lane: line`Drop ${'abyssal_underlord_firestorm'} on the wave and their carry together, and stay close so that ${'abyssal_underlord_atrophy_aura'} spoils his last hits.`,
     fight: [
@@ -18,4 +18,4 @@ export const abyssalUnderlord: HeroLines = {
       line`Do not fight in a choke under ${'abyssal_underlord_firestorm'}, and do not open on him.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const alchemist: HeroLines = {
+export const alchemist = (): HeroLines => ({
   playing: {
     lane: line`Cover the wave with ${'alchemist_acid_spray'}, and have camps stacked for it; your lead comes from creeps.`,
     fight: [
@@ -18,4 +18,4 @@ export const alchemist: HeroLines = {
       line`Go on him when ${'alchemist_chemical_rage'} has just ended, and stun him before he can cast it again.`,
     ],
   },
-};
+});

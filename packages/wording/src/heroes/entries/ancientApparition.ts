@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const ancientApparition: HeroLines = {
+export const ancientApparition = (): HeroLines => ({
   playing: {
     lane: line`Harass from long range with ${'ancient_apparition_chilling_touch'}, and cast ${'ancient_apparition_cold_feet'} when your partner can keep the target in place.`,
     fight: [
@@ -18,4 +18,4 @@ export const ancientApparition: HeroLines = {
       line`Sidestep the marker of ${'ancient_apparition_ice_blast'}, and dive him early: he has no escape.`,
     ],
   },
-};
+});

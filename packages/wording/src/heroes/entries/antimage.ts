@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const antimage: HeroLines = {
+export const antimage = (): HeroLines => ({
   playing: {
     lane: line`Hit the offlaner with ${'antimage_mana_break'} whenever he steps up for a creep; without mana he cannot threaten you.`,
     fight: [
@@ -18,4 +18,4 @@ export const antimage: HeroLines = {
       line`Hold a silence or stun until he has used ${'antimage_blink'} to come in; then he has no way out.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const arcWarden: HeroLines = {
+export const arcWarden = (): HeroLines => ({
   playing: {
     lane: line`Cast ${'arc_warden_flux'} when the enemy is away from his creeps, and put ${'arc_warden_spark_wraith'} on his way back.`,
     fight: [
@@ -18,4 +18,4 @@ export const arcWarden: HeroLines = {
       line`Do not spend big spells on ${'arc_warden_tempest_double'}: find the real one, who has no escape.`,
     ],
   },
-};
+});

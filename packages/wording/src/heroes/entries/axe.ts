@@ -1,6 +1,6 @@
 import {fails, held, line, type HeroLines} from '../line';
 
-export const axe: HeroLines = {
+export const axe = (): HeroLines => ({
   playing: {
     lane: line`Stand among their creeps so that ${'axe_counter_helix'} spins, and put ${'axe_battle_hunger'} on whoever cannot get a last hit.`,
     fight: [
@@ -18,4 +18,4 @@ export const axe: HeroLines = {
       line`Stop attacking while his ${held('blade_mail')} is on, and leave before you are low enough for ${'axe_culling_blade'}.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const bane: HeroLines = {
+export const bane = (): HeroLines => ({
   playing: {
     lane: line`Trade hits freely and top up with ${'bane_brain_sap'}; put one laner in ${'bane_nightmare'} while you both hit the other.`,
     fight: [
@@ -18,4 +18,4 @@ export const bane: HeroLines = {
       line`Attacking a teammate in ${'bane_nightmare'} passes the sleep to you: do it only if he matters more right now.`,
     ],
   },
-};
+});

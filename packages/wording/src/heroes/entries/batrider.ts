@@ -1,6 +1,6 @@
 import {fails, held, line, type HeroLines} from '../line';
 
-export const batrider: HeroLines = {
+export const batrider = (): HeroLines => ({
   playing: {
     lane: line`Build ${'batrider_sticky_napalm'} stacks first, and commit with ${'batrider_firefly'} only when the target can no longer turn away.`,
     fight: [
@@ -18,4 +18,4 @@ export const batrider: HeroLines = {
       line`Watch the flanks and hit him first; with his ${held('blink')} disabled he cannot reach you for ${'batrider_flaming_lasso'}.`,
     ],
   },
-};
+});

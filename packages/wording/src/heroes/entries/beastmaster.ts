@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const beastmaster: HeroLines = {
+export const beastmaster = (): HeroLines => ({
   playing: {
     lane: line`Keep the boar from ${'beastmaster_summon_razorback'} hitting their carry, and land both ${'beastmaster_wild_axes'} before you trade.`,
     fight: [
@@ -18,4 +18,4 @@ export const beastmaster: HeroLines = {
       line`Clear his summons with area spells; without them, ${'beastmaster_primal_roar'} has little damage behind it.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const bloodseeker: HeroLines = {
+export const bloodseeker = (): HeroLines => ({
   playing: {
     lane: line`Place ${'bloodseeker_blood_bath'} on the ranged creep and the hero behind it, so that he must give up one of them.`,
     fight: [
@@ -18,4 +18,4 @@ export const bloodseeker: HeroLines = {
       line`Do not hang around on low health: ${'bloodseeker_thirst'} reveals you and gives him the speed to finish you.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const bountyHunter: HeroLines = {
+export const bountyHunter = (): HeroLines => ({
   playing: {
     lane: line`Hit their carry with ${'bounty_hunter_jinada'} each time it is ready; the gold you steal counts twice.`,
     fight: [
@@ -18,4 +18,4 @@ export const bountyHunter: HeroLines = {
       line`Sweep with detection before you smoke or start Roshan; he is often watching from ${'bounty_hunter_wind_walk'}.`,
     ],
   },
-};
+});

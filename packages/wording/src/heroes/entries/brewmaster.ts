@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const brewmaster: HeroLines = {
+export const brewmaster = (): HeroLines => ({
   playing: {
     lane: line`Soak them with ${'brewmaster_cinder_brew'}, then ignite it with ${'brewmaster_thunder_clap'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const brewmaster: HeroLines = {
       line`During ${'brewmaster_primal_split'}, fight his team or back off, and go on him when he returns.`,
     ],
   },
-};
+});

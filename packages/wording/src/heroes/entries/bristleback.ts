@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const bristleback: HeroLines = {
+export const bristleback = (): HeroLines => ({
   playing: {
     lane: line`Keep ${'bristleback_quill_spray'} stacking on both laners, and turn your back when they answer.`,
     fight: [
@@ -18,4 +18,4 @@ export const bristleback: HeroLines = {
       line`Kill his team first, and do not chase him while ${'bristleback_quill_spray'} stacks on you.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const broodmother: HeroLines = {
+export const broodmother = (): HeroLines => ({
   playing: {
     lane: line`Cover the lane and the nearest camps with ${'broodmother_spin_web'}, and trade only with ${'broodmother_insatiable_hunger'} on.`,
     fight: [
@@ -18,4 +18,4 @@ export const broodmother: HeroLines = {
       line`Clear the spiders from ${'broodmother_spawn_spiderlings'} first; they are much of her damage and all of her push.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const centaur: HeroLines = {
+export const centaur = (): HeroLines => ({
   playing: {
     lane: line`Walk up with ${'centaur_hoof_stomp'} when their carry goes for a creep, and add ${'centaur_double_edge'} only while you are healthy.`,
     fight: [
@@ -18,4 +18,4 @@ export const centaur: HeroLines = {
       line`Hold your target with a stun or root, not a slow; ${'centaur_stampede'} takes him out of slows.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const chaosKnight: HeroLines = {
+export const chaosKnight = (): HeroLines => ({
   playing: {
     lane: line`Keep mana for ${'chaos_knight_chaos_bolt'} and ${'chaos_knight_reality_rift'} together, and use them when your support can hit too.`,
     fight: [
@@ -18,4 +18,4 @@ export const chaosKnight: HeroLines = {
       line`Force the fight when ${'chaos_knight_phantasm'} has run out; he is weak until it returns.`,
     ],
   },
-};
+});

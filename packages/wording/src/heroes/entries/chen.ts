@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const chen: HeroLines = {
+export const chen = (): HeroLines => ({
   playing: {
     lane: line`Bring a strong creep to the lane with ${'chen_holy_persuasion'} early, and attack whoever has ${'chen_penitence'} on him.`,
     fight: [
@@ -18,4 +18,4 @@ export const chen: HeroLines = {
       line`Kill the creeps from ${'chen_holy_persuasion'} with area spells; their auras are what keep his team alive.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const clinkz: HeroLines = {
+export const clinkz = (): HeroLines => ({
   playing: {
     lane: line`Harass with ${'clinkz_searing_arrows'} cast by hand, and eat the ranged creep with ${'clinkz_death_pact'} to heal.`,
     fight: [
@@ -18,4 +18,4 @@ export const clinkz: HeroLines = {
       line`Reveal him as you go on him, or ${'clinkz_wind_walk'} takes him out of the fight.`,
     ],
   },
-};
+});

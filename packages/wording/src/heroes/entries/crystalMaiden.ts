@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const crystalMaiden: HeroLines = {
+export const crystalMaiden = (): HeroLines => ({
   playing: {
     lane: line`Hit both laners with ${'crystal_maiden_crystal_nova'}, and add ${'crystal_maiden_frostbite'} when your partner is close enough to attack.`,
     fight: [
@@ -18,4 +18,4 @@ export const crystalMaiden: HeroLines = {
       line`Kill her early: she dies in one combo, and every ${'crystal_maiden_frostbite'} takes one of you out of the fight.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const darkSeer: HeroLines = {
+export const darkSeer = (): HeroLines => ({
   playing: {
     lane: line`Keep ${'dark_seer_ion_shell'} on a melee creep so that their carry must last-hit under his tower.`,
     fight: [
@@ -18,4 +18,4 @@ export const darkSeer: HeroLines = {
       line`Do not fight across ${'dark_seer_wall_of_replica'}; it turns your own carry's damage against you.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const darkWillow: HeroLines = {
+export const darkWillow = (): HeroLines => ({
   playing: {
     lane: line`Lay ${'dark_willow_bramble_maze'} across their way back, and charge ${'dark_willow_shadow_realm'} before you fire from it.`,
     fight: [
@@ -18,4 +18,4 @@ export const darkWillow: HeroLines = {
       line`Hit her with area spells during ${'dark_willow_shadow_realm'}, and spread out for ${'dark_willow_terrorize'}.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const dawnbreaker: HeroLines = {
+export const dawnbreaker = (): HeroLines => ({
   playing: {
     lane: line`Slow them with ${'dawnbreaker_celestial_hammer'} first, so that the last swing of ${'dawnbreaker_fire_wreath'} lands.`,
     fight: [
@@ -18,4 +18,4 @@ export const dawnbreaker: HeroLines = {
       line`If she is in reach, interrupt ${'dawnbreaker_solar_guardian'} as she channels it; it is how she saves her team.`,
     ],
   },
-};
+});

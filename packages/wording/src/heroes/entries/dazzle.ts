@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const dazzle: HeroLines = {
+export const dazzle = (): HeroLines => ({
   playing: {
     lane: line`Land ${'dazzle_poison_touch'} and keep attacking: each hit refreshes it and deepens the slow.`,
     fight: [
@@ -18,4 +18,4 @@ export const dazzle: HeroLines = {
       line`When ${'dazzle_shallow_grave'} goes on, change target or hold the hero, and keep one hit for when it ends.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const deathProphet: HeroLines = {
+export const deathProphet = (): HeroLines => ({
   playing: {
     lane: line`Hit the hero and ranged creep with ${'death_prophet_carrion_swarm'}, and turn on anyone who commits with ${'death_prophet_spirit_siphon'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const deathProphet: HeroLines = {
       line`Burst her inside one disable, before ${'death_prophet_spirit_siphon'} starts healing her.`,
     ],
   },
-};
+});

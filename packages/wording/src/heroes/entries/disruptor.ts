@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const disruptor: HeroLines = {
+export const disruptor = (): HeroLines => ({
   playing: {
     lane: line`Harass with ${'disruptor_thunder_strike'}, and keep ${'disruptor_glimpse'} for a hero who runs or teleports in.`,
     fight: [
@@ -18,4 +18,4 @@ export const disruptor: HeroLines = {
       line`Do not teleport into his sight to join a fight: ${'disruptor_glimpse'} sends you straight back.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const doomBringer: HeroLines = {
+export const doomBringer = (): HeroLines => ({
   playing: {
     lane: line`Use ${'doom_bringer_devour'} whenever it is ready, and fight only with ${'doom_bringer_scorched_earth'} running.`,
     fight: [
@@ -18,4 +18,4 @@ export const doomBringer: HeroLines = {
       line`With ${'doom_bringer_doom'} on you, walk out behind your team; you cannot cast or heal.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const dragonKnight: HeroLines = {
+export const dragonKnight = (): HeroLines => ({
   playing: {
     lane: line`Use ${'dragon_knight_breathe_fire'} to take the ranged creep and cut the enemy's damage at once.`,
     fight: [
@@ -18,4 +18,4 @@ export const dragonKnight: HeroLines = {
       line`Fight when ${'dragon_knight_elder_dragon_form'} has just ended; he is a slow melee hero until it returns.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const drowRanger: HeroLines = {
+export const drowRanger = (): HeroLines => ({
   playing: {
     lane: line`Harass with ${'drow_ranger_frost_arrows'} cast by hand, which draws no creep aggro, and use ${'drow_ranger_multishot'} once they are slowed.`,
     fight: [
@@ -18,4 +18,4 @@ export const drowRanger: HeroLines = {
       line`Jump her from the side or after ${'drow_ranger_wave_of_silence'} is spent; from the front you are silenced and pushed away.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const earthSpirit: HeroLines = {
+export const earthSpirit = (): HeroLines => ({
   playing: {
     lane: line`Get behind the enemy with ${'earth_spirit_rolling_boulder'}, then kick him toward your team with ${'earth_spirit_boulder_smash'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const earthSpirit: HeroLines = {
       line`Go on him after ${'earth_spirit_rolling_boulder'} has brought him in; it is also his only way out.`,
     ],
   },
-};
+});

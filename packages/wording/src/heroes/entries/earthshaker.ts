@@ -1,6 +1,6 @@
 import {held, line, type HeroLines} from '../line';
 
-export const earthshaker: HeroLines = {
+export const earthshaker = (): HeroLines => ({
   playing: {
     lane: line`Lay ${'earthshaker_fissure'} so that it walls the enemy on your side of the lane, not just to stun him.`,
     fight: [
@@ -18,4 +18,4 @@ export const earthshaker: HeroLines = {
       line`Find him before the fight and tag him with any damage, which disables the ${held('blink')} that ${'earthshaker_echo_slam'} needs.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const elderTitan: HeroLines = {
+export const elderTitan = (): HeroLines => ({
   playing: {
     lane: line`Pass ${'elder_titan_ancestral_spirit'} through both heroes and the wave, then trade with the damage that it brings back.`,
     fight: [
@@ -18,4 +18,4 @@ export const elderTitan: HeroLines = {
       line`Do not trust your armor beside him: ${'elder_titan_natural_order'} removes the base part of it.`,
     ],
   },
-};
+});

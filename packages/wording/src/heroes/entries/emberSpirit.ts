@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const emberSpirit: HeroLines = {
+export const emberSpirit = (): HeroLines => ({
   playing: {
     lane: line`Harass with ${'ember_spirit_sleight_of_fist'}, and run at the enemy with ${'ember_spirit_flame_guard'} only when he cannot break it.`,
     fight: [
@@ -18,4 +18,4 @@ export const emberSpirit: HeroLines = {
       line`Spread out, so that ${'ember_spirit_sleight_of_fist'} and ${'ember_spirit_searing_chains'} reach only one of you.`,
     ],
   },
-};
+});

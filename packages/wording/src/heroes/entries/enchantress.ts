@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const enchantress: HeroLines = {
+export const enchantress = (): HeroLines => ({
   playing: {
     lane: line`Bring a jungle creep to the lane with ${'enchantress_enchant'}, and use it to drive their carry off the wave.`,
     fight: [
@@ -18,4 +18,4 @@ export const enchantress: HeroLines = {
       line`Close in on her: ${'enchantress_impetus'} does little at short range.`,
     ],
   },
-};
+});

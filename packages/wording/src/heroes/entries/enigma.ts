@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const enigma: HeroLines = {
+export const enigma = (): HeroLines => ({
   playing: {
     lane: line`Use the eidolons from ${'enigma_demonic_conversion'} to deny and harass, and keep them alive until they split.`,
     fight: [
@@ -18,4 +18,4 @@ export const enigma: HeroLines = {
       line`Force a fight or Roshan once ${'enigma_black_hole'} is spent; he is little threat until it returns.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const facelessVoid: HeroLines = {
+export const facelessVoid = (): HeroLines => ({
   playing: {
     lane: line`Trade hits, then use ${'faceless_void_time_walk'} straight after their burst to undo it.`,
     fight: [
@@ -18,4 +18,4 @@ export const facelessVoid: HeroLines = {
       line`Chain a silence or stun through your burst, or ${'faceless_void_time_walk'} gives him all his health back.`,
     ],
   },
-};
+});

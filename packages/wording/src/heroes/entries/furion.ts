@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const furion: HeroLines = {
+export const furion = (): HeroLines => ({
   playing: {
     lane: line`Harass with your attack and the treants from ${'furion_force_of_nature'}, and watch the other lanes for a ${'furion_teleportation'} kill.`,
     fight: [
@@ -18,4 +18,4 @@ export const furion: HeroLines = {
       line`Push your lanes out before you group, or he takes towers with ${'furion_force_of_nature'} while you fight.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const grimstroke: HeroLines = {
+export const grimstroke = (): HeroLines => ({
   playing: {
     lane: line`Draw ${'grimstroke_dark_artistry'} through the wave for extra damage, and put ${'grimstroke_spirit_walk'} on your partner as he goes in.`,
     fight: [
@@ -18,4 +18,4 @@ export const grimstroke: HeroLines = {
       line`Hit the phantom off a teammate under ${'grimstroke_ink_creature'}; it takes only a few attacks.`,
     ],
   },
-};
+});

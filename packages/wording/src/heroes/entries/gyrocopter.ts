@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const gyrocopter: HeroLines = {
+export const gyrocopter = (): HeroLines => ({
   playing: {
     lane: line`Send ${'gyrocopter_homing_missile'} first, then run at the hero with ${'gyrocopter_rocket_barrage'} away from the creeps.`,
     fight: [
@@ -18,4 +18,4 @@ export const gyrocopter: HeroLines = {
       line`Step sideways out of ${'gyrocopter_call_down'}; its strikes follow one another in a line.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const hoodwink: HeroLines = {
+export const hoodwink = (): HeroLines => ({
   playing: {
     lane: line`Plant a tree with ${'hoodwink_acorn_shot'} where there is none, and catch them on it with ${'hoodwink_bushwhack'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const hoodwink: HeroLines = {
       line`Do not chase ${'hoodwink_scurry'} into the trees; catch her with a stun or leave her.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const huskar: HeroLines = {
+export const huskar = (): HeroLines => ({
   playing: {
     lane: line`Stack ${'huskar_burning_spear'} on anyone who stays in range, and keep your own health where ${'huskar_berserkers_blood'} works.`,
     fight: [
@@ -18,4 +18,4 @@ export const huskar: HeroLines = {
       line`Stun him and finish him in one burst, before ${'huskar_inner_fire'} pushes you away and silences you.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const invoker: HeroLines = {
+export const invoker = (): HeroLines => ({
   playing: {
     lane: line`Use ${'invoker_cold_snap'} when you can follow it with attacks or a summon; alone it does little.`,
     fight: [
@@ -18,4 +18,4 @@ export const invoker: HeroLines = {
       line`Jump him with detection: he needs time and distance, and ${'invoker_ghost_walk'} is his way out.`,
     ],
   },
-};
+});

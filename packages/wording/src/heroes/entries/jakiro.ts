@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const jakiro: HeroLines = {
+export const jakiro = (): HeroLines => ({
   playing: {
     lane: line`Catch both laners with ${'jakiro_dual_breath'}, and add ${'jakiro_liquid_fire'} whenever it is ready.`,
     fight: [
@@ -18,4 +18,4 @@ export const jakiro: HeroLines = {
       line`Jump him from close by; ${'jakiro_ice_path'} is too slow to stop a hero who is already on him.`,
     ],
   },
-};
+});

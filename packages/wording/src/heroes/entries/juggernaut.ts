@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const juggernaut: HeroLines = {
+export const juggernaut = (): HeroLines => ({
   playing: {
     lane: line`Use ${'juggernaut_blade_fury'} for a kill only after your support has slowed the target; otherwise keep it as your escape.`,
     fight: [
@@ -18,4 +18,4 @@ export const juggernaut: HeroLines = {
       line`Kill ${'juggernaut_healing_ward'} the moment it appears: it is frail, and it heals his whole team.`,
     ],
   },
-};
+});

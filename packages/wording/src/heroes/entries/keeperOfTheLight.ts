@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const keeperOfTheLight: HeroLines = {
+export const keeperOfTheLight = (): HeroLines => ({
   playing: {
     lane: line`Charge ${'keeper_of_the_light_illuminate'} from the trees, and use ${'keeper_of_the_light_chakra_magic'} so that your lane never runs out of spells.`,
     fight: [
@@ -18,4 +18,4 @@ export const keeperOfTheLight: HeroLines = {
       line`Smoke around and jump him instead of pushing into ${'keeper_of_the_light_illuminate'}; he dies to one combo.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const kez: HeroLines = {
+export const kez = (): HeroLines => ({
   playing: {
     lane: line`Line up ${'kez_echo_slash'} on the hero and the wave, and keep ${'kez_grappling_claw'} for a tree behind you.`,
     fight: [
@@ -18,4 +18,4 @@ export const kez: HeroLines = {
       line`Chain your disables and burst him; given a moment, he leaves with ${'kez_grappling_claw'} or ${'kez_ravens_veil'}.`,
     ],
   },
-};
+});

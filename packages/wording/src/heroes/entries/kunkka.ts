@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const kunkka: HeroLines = {
+export const kunkka = (): HeroLines => ({
   playing: {
     lane: line`Line up ${'kunkka_tidebringer'} so that each last hit cleaves the hero behind the wave.`,
     fight: [
@@ -18,4 +18,4 @@ export const kunkka: HeroLines = {
       line`Hold your burst while his team has the rum from ${'kunkka_ghostship'}, and step out of where it crashes.`,
     ],
   },
-};
+});

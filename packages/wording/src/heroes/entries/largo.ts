@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const largo: HeroLines = {
+export const largo = (): HeroLines => ({
   playing: {
     lane: line`Pull them back into ${'largo_frogstomp'} with ${'largo_catchy_lick'}, so that every stomp lands.`,
     fight: [
@@ -18,4 +18,4 @@ export const largo: HeroLines = {
       line`Burst one hero instead of spreading damage, which ${'largo_amphibian_rhapsody'} heals back.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const legionCommander: HeroLines = {
+export const legionCommander = (): HeroLines => ({
   playing: {
     lane: line`Cast ${'legion_commander_overwhelming_odds'} when both heroes stand in their wave, and trade near creeps for ${'legion_commander_moment_of_courage'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const legionCommander: HeroLines = {
       line`When a teammate is in ${'legion_commander_duel'}, stun or disarm her at once instead of running.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const leshrac: HeroLines = {
+export const leshrac = (): HeroLines => ({
   playing: {
     lane: line`Slow with ${'leshrac_lightning_storm'} first, and place ${'leshrac_split_earth'} where the slow leaves him.`,
     fight: [
@@ -18,4 +18,4 @@ export const leshrac: HeroLines = {
       line`Drain his mana or wait it out: ${'leshrac_pulse_nova'} empties it quickly, and then he is harmless.`,
     ],
   },
-};
+});

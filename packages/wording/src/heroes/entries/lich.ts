@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const lich: HeroLines = {
+export const lich = (): HeroLines => ({
   playing: {
     lane: line`Use ${'lich_frost_nova'} on cooldown, and put ${'lich_frost_shield'} on your partner whenever he trades.`,
     fight: [
@@ -18,4 +18,4 @@ export const lich: HeroLines = {
       line`Change target or dispel it when ${'lich_frost_shield'} goes on: attacks into it are mostly wasted.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const lifeStealer: HeroLines = {
+export const lifeStealer = (): HeroLines => ({
   playing: {
     lane: line`Keep hitting creeps and the offlaner to heal with ${'life_stealer_feast'}, and save ${'life_stealer_rage'} for their kill attempt.`,
     fight: [
@@ -18,4 +18,4 @@ export const lifeStealer: HeroLines = {
       line`Keep him disabled when he is low, or ${'life_stealer_infest'} takes him out of the fight and heals him.`,
     ],
   },
-};
+});

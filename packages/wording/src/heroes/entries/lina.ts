@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const lina: HeroLines = {
+export const lina = (): HeroLines => ({
   playing: {
     lane: line`Hit wave and hero with ${'lina_dragon_slave'} to keep ${'lina_fiery_soul'} stacked, then use your range to harass.`,
     fight: [
@@ -18,4 +18,4 @@ export const lina: HeroLines = {
       line`Use your protection before ${'lina_light_strike_array'} lands; ${'lina_laguna_blade'} comes during the stun.`,
     ],
   },
-};
+});

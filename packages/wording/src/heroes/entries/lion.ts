@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const lion: HeroLines = {
+export const lion = (): HeroLines => ({
   playing: {
     lane: line`Use ${'lion_mana_drain'} to empty the enemy laner, and spend what you take on ${'lion_impale'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const lion: HeroLines = {
       line`Kill him first, or go in right after ${'lion_voodoo'} and ${'lion_impale'} have been spent on someone else.`,
     ],
   },
-};
+});

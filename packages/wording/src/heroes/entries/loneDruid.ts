@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const loneDruid: HeroLines = {
+export const loneDruid = (): HeroLines => ({
   playing: {
     lane: line`Send the bear at their laner to build toward ${'lone_druid_entangle'}, and take last hits with the druid.`,
     fight: [
@@ -18,4 +18,4 @@ export const loneDruid: HeroLines = {
       line`Stun the druid as you arrive, or ${'lone_druid_savage_roar'} sends you running.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const luna: HeroLines = {
+export const luna = (): HeroLines => ({
   playing: {
     lane: line`Secure ranged creeps with ${'luna_lucent_beam'}, and move to jungle stacks once ${'luna_moon_glaive'} can clear them.`,
     fight: [
@@ -18,4 +18,4 @@ export const luna: HeroLines = {
       line`When ${'luna_eclipse'} starts, step out of range or into a creep wave, then turn on her.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const lycan: HeroLines = {
+export const lycan = (): HeroLines => ({
   playing: {
     lane: line`Use ${'lycan_summon_wolves'} to deny and to chase the support, and pull them back before they die.`,
     fight: [
@@ -18,4 +18,4 @@ export const lycan: HeroLines = {
       line`Clear ${'lycan_summon_wolves'} and his creeps with area spells, and keep a teleport for your towers.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, held, line, type HeroLines} from '../line';
 
-export const magnataur: HeroLines = {
+export const magnataur = (): HeroLines => ({
   playing: {
     lane: line`Pull them closer with ${'magnataur_shockwave'}, and ${'magnataur_skewer'} anyone who stands between you and your tower.`,
     fight: [
@@ -18,4 +18,4 @@ export const magnataur: HeroLines = {
       line`Find him and hit him first; with his ${held('blink')} disabled he cannot land ${'magnataur_reverse_polarity'}.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const marci: HeroLines = {
+export const marci = (): HeroLines => ({
   playing: {
     lane: line`Jump in with ${'marci_companion_run'}, then throw the enemy back to your partner with ${'marci_grapple'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const marci: HeroLines = {
       line`Stand apart, so that ${'marci_companion_run'} stuns only one of you.`,
     ],
   },
-};
+});

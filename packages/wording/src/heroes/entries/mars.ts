@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const mars: HeroLines = {
+export const mars = (): HeroLines => ({
   playing: {
     lane: line`Hit the hero and the ranged creep with ${'mars_gods_rebuke'}, and throw ${'mars_spear'} only with a tree behind him.`,
     fight: [
@@ -18,4 +18,4 @@ export const mars: HeroLines = {
       line`Hit him from behind or with spells; ${'mars_bulwark'} blocks attacks from the front.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const medusa: HeroLines = {
+export const medusa = (): HeroLines => ({
   playing: {
     lane: line`Bounce ${'medusa_mystic_snake'} through creeps so that it reaches the hero last and brings back mana.`,
     fight: [
@@ -18,4 +18,4 @@ export const medusa: HeroLines = {
       line`Burn her mana or kill her team first; while she stands, ${'medusa_split_shot'} hits all of you.`,
     ],
   },
-};
+});

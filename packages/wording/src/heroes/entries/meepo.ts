@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const meepo: HeroLines = {
+export const meepo = (): HeroLines => ({
   playing: {
     lane: line`Push the wave with ${'meepo_poof'}, and send each new Meepo to the jungle for levels.`,
     fight: [
@@ -18,4 +18,4 @@ export const meepo: HeroLines = {
       line`Do not trade hits with him: ${'meepo_ransack'} heals every Meepo at once.`,
     ],
   },
-};
+});

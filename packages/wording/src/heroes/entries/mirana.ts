@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const mirana: HeroLines = {
+export const mirana = (): HeroLines => ({
   playing: {
     lane: line`Shoot ${'mirana_arrow'} from fog or after your partner's disable; in plain view, use it to kill a big creep.`,
     fight: [
@@ -18,4 +18,4 @@ export const mirana: HeroLines = {
       line`Lock her down before you commit: she has several charges of ${'mirana_leap'}, and slows do not stop it.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const monkeyKing: HeroLines = {
+export const monkeyKing = (): HeroLines => ({
   playing: {
     lane: line`Build ${'monkey_king_jingu_mastery'} on a hero who cannot leave, then spend it with ${'monkey_king_boundless_strike'} to heal.`,
     fight: [
@@ -18,4 +18,4 @@ export const monkeyKing: HeroLines = {
       line`Cut his tree while he is in ${'monkey_king_tree_dance'}: the fall stuns him for a long time.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const morphling: HeroLines = {
+export const morphling = (): HeroLines => ({
   playing: {
     lane: line`Shift into agility for last hits, but start ${'morphling_morph_str'} as soon as they go on you.`,
     fight: [
@@ -18,4 +18,4 @@ export const morphling: HeroLines = {
       line`Wait until he has used ${'morphling_waveform'} forward; it is his only way back out.`,
     ],
   },
-};
+});

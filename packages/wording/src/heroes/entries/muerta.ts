@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const muerta: HeroLines = {
+export const muerta = (): HeroLines => ({
   playing: {
     lane: line`Bounce ${'muerta_dead_shot'} off a tree or creep, so that the fear walks them toward you.`,
     fight: [
@@ -18,4 +18,4 @@ export const muerta: HeroLines = {
       line`Keep your magic protection for ${'muerta_pierce_the_veil'}, which turns her attacks into magic damage.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const nagaSiren: HeroLines = {
+export const nagaSiren = (): HeroLines => ({
   playing: {
     lane: line`Use ${'naga_siren_mirror_image'} to trade and last-hit, since every illusion adds to ${'naga_siren_rip_tide'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const nagaSiren: HeroLines = {
       line`Keep area damage for ${'naga_siren_mirror_image'}, and hit the one who takes the least damage.`,
     ],
   },
-};
+});

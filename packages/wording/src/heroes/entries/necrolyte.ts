@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const necrolyte: HeroLines = {
+export const necrolyte = (): HeroLines => ({
   playing: {
     lane: line`Take last hits with ${'necrolyte_death_pulse'} when it also reaches the hero; each kill refills you.`,
     fight: [
@@ -18,4 +18,4 @@ export const necrolyte: HeroLines = {
       line`Burst him first or leave: ${'necrolyte_death_pulse'} and ${'necrolyte_heartstopper_aura'} win every long fight.`,
     ],
   },
-};
+});

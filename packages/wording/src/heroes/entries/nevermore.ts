@@ -1,6 +1,6 @@
 import {held, line, type HeroLines} from '../line';
 
-export const nevermore: HeroLines = {
+export const nevermore = (): HeroLines => ({
   playing: {
     lane: line`Aim each ${'nevermore_shadowraze2'} at a creep and the hero together; the hits stack, so the third one kills.`,
     fight: [
@@ -18,4 +18,4 @@ export const nevermore: HeroLines = {
       line`Jump him first: he has no escape, and ${'nevermore_dark_lord'} weakens everyone who lets him stand and hit.`,
     ],
   },
-};
+});

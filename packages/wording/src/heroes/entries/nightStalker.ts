@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const nightStalker: HeroLines = {
+export const nightStalker = (): HeroLines => ({
   playing: {
     lane: line`Get what you can with ${'night_stalker_void'} by day, and have full health and mana for the first night.`,
     fight: [
@@ -18,4 +18,4 @@ export const nightStalker: HeroLines = {
       line`Trees do not hide you during ${'night_stalker_darkness'}; back off together and fight when it ends.`,
     ],
   },
-};
+});

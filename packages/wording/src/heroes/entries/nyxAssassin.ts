@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const nyxAssassin: HeroLines = {
+export const nyxAssassin = (): HeroLines => ({
   playing: {
     lane: line`Trade with your regeneration behind you, and keep ${'nyx_assassin_impale'} for when your core can follow.`,
     fight: [
@@ -18,4 +18,4 @@ export const nyxAssassin: HeroLines = {
       line`Put a sentry behind your own team, where he comes in ${'nyx_assassin_vendetta'} for the back line.`,
     ],
   },
-};
+});

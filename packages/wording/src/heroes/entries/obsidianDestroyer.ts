@@ -1,6 +1,6 @@
 import {answers, line, type HeroLines} from '../line';
 
-export const obsidianDestroyer: HeroLines = {
+export const obsidianDestroyer = (): HeroLines => ({
   playing: {
     lane: line`Put the enemy mid in ${'obsidian_destroyer_astral_imprisonment'} as creeps get low, and deny them while he is gone.`,
     fight: [
@@ -18,4 +18,4 @@ export const obsidianDestroyer: HeroLines = {
       line`Silence or stun him first, or ${'obsidian_destroyer_astral_imprisonment'} saves whoever you jump.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const ogreMagi: HeroLines = {
+export const ogreMagi = (): HeroLines => ({
   playing: {
     lane: line`Stand in front and trade with ${'ogre_magi_ignite'}; you outlast almost any support.`,
     fight: [
@@ -18,4 +18,4 @@ export const ogreMagi: HeroLines = {
       line`Dispel ${'ogre_magi_bloodlust'} from his carry if you can; it is his biggest part in a late fight.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const omniknight: HeroLines = {
+export const omniknight = (): HeroLines => ({
   playing: {
     lane: line`Cast ${'omniknight_purification'} when an enemy stands beside its target, so that it heals and hurts at once.`,
     fight: [
@@ -18,4 +18,4 @@ export const omniknight: HeroLines = {
       line`Stop attacking into ${'omniknight_guardian_angel'}: use magic damage, or back off until it ends.`,
     ],
   },
-};
+});

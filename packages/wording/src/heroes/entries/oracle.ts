@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const oracle: HeroLines = {
+export const oracle = (): HeroLines => ({
   playing: {
     lane: line`Hit with ${'oracle_purifying_flames'}, then remove its healing with ${'oracle_fortunes_end'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const oracle: HeroLines = {
       line`When ${'oracle_false_promise'} goes on, change target, or cut the healing so that the hero dies as it ends.`,
     ],
   },
-};
+});

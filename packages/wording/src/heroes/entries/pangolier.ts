@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const pangolier: HeroLines = {
+export const pangolier = (): HeroLines => ({
   playing: {
     lane: line`Hit the hero and the ranged creep with one ${'pangolier_swashbuckle'}, ending at a safe distance.`,
     fight: [
@@ -18,4 +18,4 @@ export const pangolier: HeroLines = {
       line`Fight in the open and sidestep ${'pangolier_gyroshell'}: he turns slowly.`,
     ],
   },
-};
+});

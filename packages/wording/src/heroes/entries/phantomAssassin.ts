@@ -1,6 +1,6 @@
 import {held, line, type HeroLines} from '../line';
 
-export const phantomAssassin: HeroLines = {
+export const phantomAssassin = (): HeroLines => ({
   playing: {
     lane: line`Take unsafe last hits with ${'phantom_assassin_stifling_dagger'}, and use ${'phantom_assassin_phantom_strike'} only on a hero who is already low.`,
     fight: [
@@ -18,4 +18,4 @@ export const phantomAssassin: HeroLines = {
       line`Kill her with spells, break or true strike; plain attacks miss against ${'phantom_assassin_immaterial'}.`,
     ],
   },
-};
+});

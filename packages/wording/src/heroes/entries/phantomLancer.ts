@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const phantomLancer: HeroLines = {
+export const phantomLancer = (): HeroLines => ({
   playing: {
     lane: line`Use ${'phantom_lancer_spirit_lance'} to secure ranged creeps and harass, and keep ${'phantom_lancer_doppelwalk'} for their kill attempt.`,
     fight: [
@@ -18,4 +18,4 @@ export const phantomLancer: HeroLines = {
       line`Hold single-target disables until ${'phantom_lancer_doppelwalk'} is down, or he dodges them and vanishes in the crowd.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const phoenix: HeroLines = {
+export const phoenix = (): HeroLines => ({
   playing: {
     lane: line`Land ${'phoenix_fire_spirits'} one at a time on their carry, so that he cannot last-hit or trade.`,
     fight: [
@@ -18,4 +18,4 @@ export const phoenix: HeroLines = {
       line`Silence or stun Phoenix first, so that neither ${'phoenix_icarus_dive'} nor ${'phoenix_supernova'} gets cast.`,
     ],
   },
-};
+});

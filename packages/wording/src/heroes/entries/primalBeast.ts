@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const primalBeast: HeroLines = {
+export const primalBeast = (): HeroLines => ({
   playing: {
     lane: line`Use ${'primal_beast_trample'} when you can walk circles on the hero and the wave together.`,
     fight: [
@@ -18,4 +18,4 @@ export const primalBeast: HeroLines = {
       line`Do not crowd the hero held in ${'primal_beast_pulverize'}; each slam hits everyone near him.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const puck: HeroLines = {
+export const puck = (): HeroLines => ({
   playing: {
     lane: line`Send ${'puck_illusory_orb'} through the wave and the hero, and dodge his main nuke with ${'puck_phase_shift'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const puck: HeroLines = {
       line`Open with an instant silence or hex; anything with a projectile is dodged by ${'puck_phase_shift'}.`,
     ],
   },
-};
+});

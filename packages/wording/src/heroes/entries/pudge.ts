@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const pudge: HeroLines = {
+export const pudge = (): HeroLines => ({
   playing: {
     lane: line`Throw ${'pudge_meat_hook'} from the trees when the target stops for a last hit, or slow him with ${'pudge_rot'} first.`,
     fight: [
@@ -18,4 +18,4 @@ export const pudge: HeroLines = {
       line`Start the fight when ${'pudge_meat_hook'} has just missed; standing around gives him another try.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const pugna: HeroLines = {
+export const pugna = (): HeroLines => ({
   playing: {
     lane: line`Put ${'pugna_nether_blast'} on the wave and the hero together, and on the tower whenever they leave.`,
     fight: [
@@ -18,4 +18,4 @@ export const pugna: HeroLines = {
       line`Go on him first, or ${'pugna_decrepify'} and ${'pugna_life_drain'} will undo your attack on his core.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const queenofpain: HeroLines = {
+export const queenofpain = (): HeroLines => ({
   playing: {
     lane: line`Keep ${'queenofpain_shadow_strike'} on the enemy mid and attack while he is slowed; use ${'queenofpain_scream_of_pain'} for the ranged creep.`,
     fight: [
@@ -18,4 +18,4 @@ export const queenofpain: HeroLines = {
       line`Hold a silence or stun until she comes in with ${'queenofpain_blink'}, then kill her before it returns.`,
     ],
   },
-};
+});

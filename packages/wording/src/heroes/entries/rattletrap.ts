@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const rattletrap: HeroLines = {
+export const rattletrap = (): HeroLines => ({
   playing: {
     lane: line`Catch a hero away from creeps with ${'rattletrap_battery_assault'} on, and close ${'rattletrap_power_cogs'} only once he is beside you.`,
     fight: [
@@ -18,4 +18,4 @@ export const rattletrap: HeroLines = {
       line`When he lands ${'rattletrap_hookshot'}, turn on him together: he has no way back.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const razor: HeroLines = {
+export const razor = (): HeroLines => ({
   playing: {
     lane: line`Start ${'razor_static_link'} when the enemy walks up for a last hit, then deny everything with his damage.`,
     fight: [
@@ -18,4 +18,4 @@ export const razor: HeroLines = {
       line`Burst him inside one disable or back off; ${'razor_eye_of_the_storm'} wins him every long fight.`,
     ],
   },
-};
+});

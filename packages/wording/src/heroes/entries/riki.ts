@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const riki: HeroLines = {
+export const riki = (): HeroLines => ({
   playing: {
     lane: line`Use ${'riki_blink_strike'} to get behind a laner for a short trade, and ${'riki_tricks_of_the_trade'} to dodge his reply.`,
     fight: [
@@ -18,4 +18,4 @@ export const riki: HeroLines = {
       line`Hold your stun until ${'riki_tricks_of_the_trade'} ends, and reveal him before he fades again.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const ringmaster: HeroLines = {
+export const ringmaster = (): HeroLines => ({
   playing: {
     lane: line`Slow them with ${'ringmaster_impalement'} first, so that a full ${'ringmaster_tame_the_beasts'} lands.`,
     fight: [
@@ -18,4 +18,4 @@ export const ringmaster: HeroLines = {
       line`Start on him, or ${'ringmaster_the_box'} takes your target out of reach.`,
     ],
   },
-};
+});

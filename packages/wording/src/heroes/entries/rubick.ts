@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const rubick: HeroLines = {
+export const rubick = (): HeroLines => ({
   playing: {
     lane: line`Bounce ${'rubick_fade_bolt'} onto their carry to cut his damage, and use ${'rubick_telekinesis'} to pull him out of position.`,
     fight: [
@@ -18,4 +18,4 @@ export const rubick: HeroLines = {
       line`Kill him early: he is frail, and a good spell from ${'rubick_spell_steal'} turns the fight.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const sandKing: HeroLines = {
+export const sandKing = (): HeroLines => ({
   playing: {
     lane: line`Set ${'sandking_sand_storm'} on the wave and hit their melee hero with ${'sandking_scorpion_strike'} whenever he comes for a creep.`,
     fight: [
@@ -18,4 +18,4 @@ export const sandKing: HeroLines = {
       line`Do not stand in a line for ${'sandking_burrowstrike'}, and turn on him once it is spent.`,
     ],
   },
-};
+});

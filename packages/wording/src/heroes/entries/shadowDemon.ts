@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const shadowDemon: HeroLines = {
+export const shadowDemon = (): HeroLines => ({
   playing: {
     lane: line`Keep landing ${'shadow_demon_shadow_poison'} on one hero; its damage doubles with each stack.`,
     fight: [
@@ -18,4 +18,4 @@ export const shadowDemon: HeroLines = {
       line`${'shadow_demon_demonic_purge'} goes through ${fails('black_king_bar')} and strips your buffs: commit after it has been used.`,
     ],
   },
-};
+});

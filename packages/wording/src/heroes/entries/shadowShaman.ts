@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const shadowShaman: HeroLines = {
+export const shadowShaman = (): HeroLines => ({
   playing: {
     lane: line`Trade with your heavy attack and ${'shadow_shaman_ether_shock'}, and use ${'shadow_shaman_shackles'} only when their partner cannot interrupt it.`,
     fight: [
@@ -18,4 +18,4 @@ export const shadowShaman: HeroLines = {
       line`Move the fight away from ${'shadow_shaman_mass_serpent_ward'}, then kill the wards from outside for their gold.`,
     ],
   },
-};
+});

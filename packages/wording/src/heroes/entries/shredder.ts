@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const shredder: HeroLines = {
+export const shredder = (): HeroLines => ({
   playing: {
     lane: line`Let creeps build ${'shredder_reactive_armor'}, and cast ${'shredder_whirling_death'} where it cuts a tree and hits the hero.`,
     fight: [
@@ -18,4 +18,4 @@ export const shredder: HeroLines = {
       line`Stun or silence him as he starts ${'shredder_timber_chain'}, and step out of ${'shredder_chakram'}.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const silencer: HeroLines = {
+export const silencer = (): HeroLines => ({
   playing: {
     lane: line`Put ${'silencer_curse_of_the_silent'} on laners who need to cast, and harass with ${'silencer_glaives_of_wisdom'} while it runs.`,
     fight: [
@@ -18,4 +18,4 @@ export const silencer: HeroLines = {
       line`Start the fight on him, or bait ${'silencer_global_silence'} and come back while it is down.`,
     ],
   },
-};
+});

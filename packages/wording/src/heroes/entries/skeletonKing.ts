@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const skeletonKing: HeroLines = {
+export const skeletonKing = (): HeroLines => ({
   playing: {
     lane: line`Spend ${'skeleton_king_mortal_strike'} on the hero when it is ready, and release ${'skeleton_king_bone_guard'} after ${'skeleton_king_hellfire_blast'} for a kill.`,
     fight: [
@@ -18,4 +18,4 @@ export const skeletonKing: HeroLines = {
       line`Kill his team first, and step away before ${'skeleton_king_reincarnation'} slows everyone around him.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const skywrathMage: HeroLines = {
+export const skywrathMage = (): HeroLines => ({
   playing: {
     lane: line`Keep casting ${'skywrath_mage_arcane_bolt'} on one laner, and bring the mana to keep it up.`,
     fight: [
@@ -18,4 +18,4 @@ export const skywrathMage: HeroLines = {
       line`Jump him before he casts ${'skywrath_mage_ancient_seal'}: he dies to any core in a few hits.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const slardar: HeroLines = {
+export const slardar = (): HeroLines => ({
   playing: {
     lane: line`Charge ${'slardar_bash'} on creeps, then spend it on the hero and follow with ${'slardar_slithereen_crush'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const slardar: HeroLines = {
       line`Spread out for ${'slardar_slithereen_crush'}, then keep your distance: he has no damage from range.`,
     ],
   },
-};
+});

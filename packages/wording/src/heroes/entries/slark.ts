@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const slark: HeroLines = {
+export const slark = (): HeroLines => ({
   playing: {
     lane: line`Take short, repeated trades, and commit with ${'slark_pounce'} only once you have stolen some stats.`,
     fight: [
@@ -18,4 +18,4 @@ export const slark: HeroLines = {
       line`Burst him inside one disable before ${'slark_shadow_dance'}; during it, only area spells can hit him.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const snapfire: HeroLines = {
+export const snapfire = (): HeroLines => ({
   playing: {
     lane: line`Hop your partner onto them with ${'snapfire_firesnap_cookie'}, and fire ${'snapfire_scatterblast'} from close up.`,
     fight: [
@@ -18,4 +18,4 @@ export const snapfire: HeroLines = {
       line`Do not bunch up in front of her melee core; ${'snapfire_firesnap_cookie'} turns him into an area stun.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const sniper: HeroLines = {
+export const sniper = (): HeroLines => ({
   playing: {
     lane: line`Use your range to hit the hero between last hits, and drop ${'sniper_shrapnel'} behind him when he commits.`,
     fight: [
@@ -18,4 +18,4 @@ export const sniper: HeroLines = {
       line`Jump him when he uses ${'sniper_take_aim'}: he is slowed and sees only what is in front.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const spectre: HeroLines = {
+export const spectre = (): HeroLines => ({
   playing: {
     lane: line`Take what is safe, and keep mana for a ${'spectre_spectral_dagger'} into the trees when they go on you.`,
     fight: [
@@ -18,4 +18,4 @@ export const spectre: HeroLines = {
       line`Do not pour damage into her first: ${'spectre_dispersion'} returns it unless she is broken.`,
     ],
   },
-};
+});

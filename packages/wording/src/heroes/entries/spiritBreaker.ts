@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const spiritBreaker: HeroLines = {
+export const spiritBreaker = (): HeroLines => ({
   playing: {
     lane: line`Trade hits for ${'spirit_breaker_greater_bash'}, and look at the other lanes for a ${'spirit_breaker_charge_of_darkness'} whenever yours is safe.`,
     fight: [
@@ -18,4 +18,4 @@ export const spiritBreaker: HeroLines = {
       line`Stop ${'spirit_breaker_charge_of_darkness'} with a stun or root on its way in, and stand off its line.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const stormSpirit: HeroLines = {
+export const stormSpirit = (): HeroLines => ({
   playing: {
     lane: line`Attack after every spell to spend ${'storm_spirit_overload'}, and push with ${'storm_spirit_static_remnant'} before each rune.`,
     fight: [
@@ -18,4 +18,4 @@ export const stormSpirit: HeroLines = {
       line`Watch his mana: after a long ${'storm_spirit_ball_lightning'} he cannot leave, and that is when to turn.`,
     ],
   },
-};
+});

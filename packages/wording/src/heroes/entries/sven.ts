@@ -1,6 +1,6 @@
 import {held, line, type HeroLines} from '../line';
 
-export const sven: HeroLines = {
+export const sven = (): HeroLines => ({
   playing: {
     lane: line`Keep mana for one ${'sven_storm_bolt'} with your support's follow-up, and have stacks ready for ${'sven_great_cleave'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const sven: HeroLines = {
       line`Do not stand behind his target: ${'sven_great_cleave'} kills the heroes he is not even hitting.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const techies: HeroLines = {
+export const techies = (): HeroLines => ({
   playing: {
     lane: line`Harass with your long attack range, and land ${'techies_sticky_bomb'} before you commit to anything.`,
     fight: [
@@ -18,4 +18,4 @@ export const techies: HeroLines = {
       line`Stop attacking a hero with ${'techies_reactive_tazer'} on, and spread out for ${'techies_suicide'}.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const templarAssassin: HeroLines = {
+export const templarAssassin = (): HeroLines => ({
   playing: {
     lane: line`Line up ${'templar_assassin_psi_blades'} through a dying creep onto the hero, and trade while ${'templar_assassin_refraction'} is up.`,
     fight: [
@@ -18,4 +18,4 @@ export const templarAssassin: HeroLines = {
       line`Carry detection: when she vanishes with ${'templar_assassin_meld'}, she is still on that spot.`,
     ],
   },
-};
+});

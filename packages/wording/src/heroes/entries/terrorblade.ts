@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const terrorblade: HeroLines = {
+export const terrorblade = (): HeroLines => ({
   playing: {
     lane: line`Use ${'terrorblade_metamorphosis'} when ${'terrorblade_reflection'} and your support can turn it into a kill or a tower.`,
     fight: [
@@ -18,4 +18,4 @@ export const terrorblade: HeroLines = {
       line`Make him use ${'terrorblade_metamorphosis'}, walk away, and fight when it has ended.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const tidehunter: HeroLines = {
+export const tidehunter = (): HeroLines => ({
   playing: {
     lane: line`Hit their carry with ${'tidehunter_anchor_smash'} as you take last hits; it ruins his damage too.`,
     fight: [
@@ -18,4 +18,4 @@ export const tidehunter: HeroLines = {
       line`Force a fight as soon as ${'tidehunter_ravage'} is spent; its cooldown is your window.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const tinker: HeroLines = {
+export const tinker = (): HeroLines => ({
   playing: {
     lane: line`Use ${'tinker_laser'} as the enemy goes for a last hit: the blind makes him miss it.`,
     fight: [
@@ -18,4 +18,4 @@ export const tinker: HeroLines = {
       line`Do not push into ${'tinker_march_of_the_machines'}: go around it, or smoke and catch him first.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const tiny: HeroLines = {
+export const tiny = (): HeroLines => ({
   playing: {
     lane: line`Use ${'tiny_tree_grab'} for last hits, and ${'tiny_toss'} anyone who oversteps back toward your tower or partner.`,
     fight: [
@@ -18,4 +18,4 @@ export const tiny: HeroLines = {
       line`Do not stand at the front alone, where ${'tiny_toss'} can throw you into his team.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const treant: HeroLines = {
+export const treant = (): HeroLines => ({
   playing: {
     lane: line`Trade with your heavy attack from the trees, and lay ${'treant_natures_grasp'} along their way back.`,
     fight: [
@@ -18,4 +18,4 @@ export const treant: HeroLines = {
       line`Finish a tower once you start it, or ${'treant_living_armor'} heals it back.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const trollWarlord: HeroLines = {
+export const trollWarlord = (): HeroLines => ({
   playing: {
     lane: line`Slow with ${'troll_warlord_whirling_axes_ranged'}, then close in and blind them with ${'troll_warlord_whirling_axes_melee'}.`,
     fight: [
@@ -18,4 +18,4 @@ export const trollWarlord: HeroLines = {
       line`Stun him through his last third of health, so that he never casts ${'troll_warlord_battle_trance'}.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const tusk: HeroLines = {
+export const tusk = (): HeroLines => ({
   playing: {
     lane: line`Block the way back with ${'tusk_ice_shards'}, then turn on ${'tusk_tag_team'} when your partner can hit too.`,
     fight: [
@@ -18,4 +18,4 @@ export const tusk: HeroLines = {
       line`${'tusk_walrus_punch'} goes through ${fails('black_king_bar')}, so do not channel or teleport beside him.`,
     ],
   },
-};
+});

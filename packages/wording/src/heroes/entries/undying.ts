@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const undying: HeroLines = {
+export const undying = (): HeroLines => ({
   playing: {
     lane: line`Hit both laners with each ${'undying_decay'}, and run at them once you hold several stacks.`,
     fight: [
@@ -18,4 +18,4 @@ export const undying: HeroLines = {
       line`Keep fights short: each ${'undying_decay'} makes him tougher and all of you frailer.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const ursa: HeroLines = {
+export const ursa = (): HeroLines => ({
   playing: {
     lane: line`Keep hitting the same hero: ${'ursa_fury_swipes'} makes every trade after the first few hits yours.`,
     fight: [
@@ -18,4 +18,4 @@ export const ursa: HeroLines = {
       line`Never stand and trade against ${'ursa_fury_swipes'}: slow him, and keep moving.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const vengefulspirit: HeroLines = {
+export const vengefulspirit = (): HeroLines => ({
   playing: {
     lane: line`Lead with ${'vengefulspirit_wave_of_terror'} so that the attacks during ${'vengefulspirit_magic_missile'} hit lowered armor.`,
     fight: [
@@ -18,4 +18,4 @@ export const vengefulspirit: HeroLines = {
       line`${'vengefulspirit_nether_swap'} goes through ${fails('black_king_bar')}: do not start a channel while she is in range.`,
     ],
   },
-};
+});

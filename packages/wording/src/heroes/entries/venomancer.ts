@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const venomancer: HeroLines = {
+export const venomancer = (): HeroLines => ({
   playing: {
     lane: line`Land ${'venomancer_venomous_gale'} when your partner can follow, then attack for as long as the slow lasts.`,
     fight: [
@@ -18,4 +18,4 @@ export const venomancer: HeroLines = {
       line`Fight fast and away from his ${'venomancer_plague_ward'} nest; his damage needs time.`,
     ],
   },
-};
+});

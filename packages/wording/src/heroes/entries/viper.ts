@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const viper: HeroLines = {
+export const viper = (): HeroLines => ({
   playing: {
     lane: line`Stack ${'viper_poison_attack'} by hand on the enemy whenever he steps up; a few stacks win any trade.`,
     fight: [
@@ -18,4 +18,4 @@ export const viper: HeroLines = {
       line`Step out of ${'viper_nethertoxin'}, and do not chip at him: ${'viper_corrosive_skin'} punishes every small hit.`,
     ],
   },
-};
+});

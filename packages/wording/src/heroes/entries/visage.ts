@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const visage: HeroLines = {
+export const visage = (): HeroLines => ({
   playing: {
     lane: line`Trade with ${'visage_grave_chill'} on the enemy, and finish with ${'visage_soul_assumption'} once it has charged.`,
     fight: [
@@ -18,4 +18,4 @@ export const visage: HeroLines = {
       line`Kill ${'visage_summon_familiars'} when they stray from him; they are most of his damage, and good gold.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const voidSpirit: HeroLines = {
+export const voidSpirit = (): HeroLines => ({
   playing: {
     lane: line`Trade with ${'void_spirit_resonant_pulse'}, which hits the wave and shields you from his attacks.`,
     fight: [
@@ -18,4 +18,4 @@ export const voidSpirit: HeroLines = {
       line`Count his charges of ${'void_spirit_astral_step'}: once they are spent, only ${'void_spirit_dissimilate'} can save him.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const warlock: HeroLines = {
+export const warlock = (): HeroLines => ({
   playing: {
     lane: line`Tie both laners to the wave with ${'warlock_fatal_bonds'}, and use ${'warlock_shadow_word'} to keep your core trading.`,
     fight: [
@@ -18,4 +18,4 @@ export const warlock: HeroLines = {
       line`Dispel ${'warlock_fatal_bonds'} or back off until it ends; bound together, you all die to one target's damage.`,
     ],
   },
-};
+});

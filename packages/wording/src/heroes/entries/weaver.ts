@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const weaver: HeroLines = {
+export const weaver = (): HeroLines => ({
   playing: {
     lane: line`Harass with ${'weaver_geminate_attack'}, and use ${'weaver_shukuchi'} through both laners only when their stun is down.`,
     fight: [
@@ -18,4 +18,4 @@ export const weaver: HeroLines = {
       line`Reveal him before you commit, and do not chase ${'weaver_shukuchi'}: you will not catch it.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const windrunner: HeroLines = {
+export const windrunner = (): HeroLines => ({
   playing: {
     lane: line`Take the ranged creep and the hero with one ${'windrunner_powershot'}, and use ${'windrunner_windrun'} to win attack trades.`,
     fight: [
@@ -18,4 +18,4 @@ export const windrunner: HeroLines = {
       line`Do not line up with a teammate for ${'windrunner_shackleshot'}, and break her vision when ${'windrunner_focusfire'} starts.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const winterWyvern: HeroLines = {
+export const winterWyvern = (): HeroLines => ({
   playing: {
     lane: line`Hit both laners during each ${'winter_wyvern_arctic_burn'}, and bounce ${'winter_wyvern_splinter_blast'} off a creep onto them.`,
     fight: [
@@ -18,4 +18,4 @@ export const winterWyvern: HeroLines = {
       line`Use magic damage on a hero in ${'winter_wyvern_cold_embrace'}; he cannot move, and attacks do nothing.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const wisp: HeroLines = {
+export const wisp = (): HeroLines => ({
   playing: {
     lane: line`Use your own regeneration while ${'wisp_tether'} is on, so that it heals two heroes.`,
     fight: [
@@ -18,4 +18,4 @@ export const wisp: HeroLines = {
       line`After a ${'wisp_relocate'} save, wait at the spot: Io has to come back.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {fails, line, type HeroLines} from '../line';
 
-export const witchDoctor: HeroLines = {
+export const witchDoctor = (): HeroLines => ({
   playing: {
     lane: line`Throw ${'witch_doctor_paralyzing_cask'} when the two laners stand together away from creeps, then add ${'witch_doctor_maledict'} and hit.`,
     fight: [
@@ -18,4 +18,4 @@ export const witchDoctor: HeroLines = {
       line`Spread out when ${'witch_doctor_paralyzing_cask'} is in the air; two heroes side by side are stunned again and again.`,
     ],
   },
-};
+});

@@ -1,6 +1,6 @@
 import {line, type HeroLines} from '../line';
 
-export const zuus: HeroLines = {
+export const zuus = (): HeroLines => ({
   playing: {
     lane: line`Last-hit with ${'zuus_arc_lightning'} so that it bounces onto the hero, and watch your mana for the kill.`,
     fight: [
@@ -18,4 +18,4 @@ export const zuus: HeroLines = {
       line`Do not drag out a stand-off; ${'zuus_lightning_bolt'} wears you down from beyond your range.`,
     ],
   },
-};
+});
