@@ -18,6 +18,13 @@ export const Mistake = PricedMoment.extend({
   kind: z.string(),
   /** Percentage points of win chance lost. */
   wpDelta: z.number(),
+  /** The part of `wpDelta` that is the player's own; it sets the severity. Null only in what an app has cached from 0.2.0. */
+  ownDelta: z.number().nullable().default(null),
+  /** What the alternative was worth, in percentage points, where the model can price one. */
+  betterMove: z
+    .object({text: z.string(), estimatedPoints: z.number()})
+    .nullable()
+    .default(null),
   severity: Severity,
   title: z.string(),
   happened: z.string(),
@@ -126,6 +133,11 @@ export const ReviewContent = z.object({
   /** The player's team, in time order. Empty without a timeline. */
   winProbability: z.array(z.object({timeSec: z.int(), p: Rate})),
   mistakes: z.array(Mistake).max(5),
+  /** Who kept killing the player, with what, and what stops it. Where no killer stands out, the hero whose spell hurt most. */
+  topKiller: z
+    .object({heroId: z.int(), deaths: z.int(), text: z.string()})
+    .nullable()
+    .default(null),
   strengths: z.array(Strength),
   /** Each strength as one paragraph; with no strengths, one line that says so. */
   positives: z.array(z.string()),

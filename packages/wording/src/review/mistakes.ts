@@ -29,6 +29,8 @@ export function sayMistakes(
         advice,
         text: `${happened} ${advice}`,
         wpDelta,
+        ownDelta: null,
+        betterMove: null,
         wpBefore,
         wpAfter,
       };

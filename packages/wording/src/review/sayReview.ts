@@ -28,6 +28,7 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
     caveats: facts.caveats.map(sayCaveat),
     winProbability: facts.winProbability,
     mistakes: sayMistakes(facts.mistakes, you),
+    topKiller: null,
     ...sayStrengths(facts.strengths, you),
     ...sayStory(facts),
     ...sayHabitAndLeaks(facts),
