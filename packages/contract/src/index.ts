@@ -16,6 +16,7 @@ export * from './pro';
 export * from './reports';
 export * from './reviewContent';
 export * from './reviews';
+export * from './reviewStory';
 export * from './session';
 export * from './stats';
 export * from './visibleText';

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {Rate, Tone} from './common';
 import {Depth, MatchId, Position, Result} from './game';
+import {ReviewStory} from './reviewStory';
 
 /** The team's chance just before a moment and 30 s after it; for a won fight, after the whole fight. */
 const PricedMoment = z.object({
@@ -141,10 +142,7 @@ export const ReviewContent = z.object({
   strengths: z.array(Strength),
   /** Each strength as one paragraph; with no strengths, one line that says so. */
   positives: z.array(z.string()),
-  /** In a win: what nearly lost it. */
-  whatLostTheGame: z.string(),
-  /** The stretch of the chart that `whatLostTheGame` is about. */
-  turningPoint: z.object({fromSec: z.int(), toSec: z.int()}).nullable(),
+  ...ReviewStory.shape,
   leaks: z.array(Leak),
   habitKind: z.string(),
   habitPlan: HabitPlan,

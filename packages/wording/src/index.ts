@@ -4,6 +4,7 @@ export * from './findings';
 export * from './format';
 export * from './heroes';
 export * from './live';
+export * from './mapAreas';
 export * from './names';
 export * from './notifications';
 export * from './objectives';

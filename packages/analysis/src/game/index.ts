@@ -3,6 +3,7 @@ export * from './heroes';
 export * from './items';
 export * from './kits';
 export * from './levels';
+export * from './mapAreas';
 export * from './mechanics';
 export * from './patches';
 export * from './ranks';

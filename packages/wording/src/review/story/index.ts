@@ -1,16 +1,20 @@
 import type {ReviewFacts} from '@gma/analysis';
-import type {ReviewContent} from '@gma/contract';
+import type {ReviewStory} from '@gma/contract';
 import {chance, sentences} from '../../format';
 import {sayLeavers} from '../caveats';
 import {sayOwnPart} from './ownPart';
 import {sayScoreboardStory} from './scoreboardStory';
 import {sayTeamStory} from './teamStory';
 
-export function sayStory(
-  facts: ReviewFacts,
-): Pick<ReviewContent, 'whatLostTheGame' | 'turningPoint'> {
+export function sayStory(facts: ReviewFacts): ReviewStory {
   const {story} = facts;
   return {
+    score: null,
+    causes: [],
+    mainCause: null,
+    ownPart: null,
+    draftNote: null,
+    wardNotes: null,
     whatLostTheGame: sayCause(facts),
     turningPoint:
       story.kind === 'replay' && story.team.kind !== 'no_decline'
