@@ -27,9 +27,10 @@ export interface Postgres {
 /** A throw-away cluster of Debian's PostgreSQL, on a free loopback port. Settings are `name=value`. */
 export async function startPostgres(
   settings: string[] = [],
+  parentFolder = tmpdir(),
 ): Promise<Postgres> {
   const programs = newestPrograms();
-  const folder = mkdtempSync(join(tmpdir(), 'gma-postgres-'));
+  const folder = mkdtempSync(join(parentFolder, 'gma-postgres-'));
   const owner = await unprivilegedUser();
   if (owner) {
     chownSync(folder, owner.uid, owner.gid);

@@ -1,14 +1,13 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {GoalList} from '@gma/contract';
 import {DAY_MS} from '@gma/server/clock';
 import {Refusal} from '../client';
 import {withArena, type Arena} from './arena';
+import {checkGoals, setGoal} from './goals';
 import {forAll, until} from './pacing';
 import {
   askForReviews,
   awaitImports,
   checkReviews,
-  problemsOf,
   regulars,
   type Regular,
 } from './regulars';
@@ -86,11 +85,7 @@ async function play(
   while (labels.length < GOALS_EACH) {
     await patiently(async () => {
       const label = `Goal ${++tries}`;
-      await arena.call(token, 'POST', '/goals', {
-        metric: 'custom',
-        label,
-        windowGames: 5,
-      });
+      await setGoal(arena, player, label);
       labels.push(label);
     });
     tally.goals++;
@@ -98,14 +93,5 @@ async function play(
       await patiently(() => askForReviews(arena, player));
     }
   }
-  const {goals} = GoalList.parse(
-    await patiently(() => arena.call(token, 'GET', '/goals')),
-  );
-  return problemsOf(
-    player,
-    labels.map(label => {
-      const copies = goals.filter(goal => goal.label === label).length;
-      return copies !== 1 && `has "${label}" ${copies} times`;
-    }),
-  );
+  return patiently(() => checkGoals(arena, player, labels));
 }

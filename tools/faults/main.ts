@@ -2,8 +2,11 @@ import {chosenSteps} from '../steps';
 import type {DatabaseKind} from './arena';
 import {restartDatabaseUnderLoad} from './databaseRestart';
 import {sendHugeReplies} from './hugeReplies';
+import {fillDisk} from './fullDisk';
 import {killDuringImports, killDuringMonday, killDuringReviews} from './kills';
 import {failPushes} from './notifications';
+import {traceFlushes} from './powerCut';
+import {silenceDatabase} from './silentDatabase';
 import {floodSockets} from './socketFlood';
 
 const SHOWN_PROBLEMS = 20;
@@ -24,6 +27,9 @@ const RUNS: Record<string, FaultRun> = {
   ...onBoth('review', killDuringReviews),
   ...onBoth('monday', killDuringMonday),
   'database-restart': restartDatabaseUnderLoad,
+  'database-silent': silenceDatabase,
+  ...onBoth('full-disk', fillDisk),
+  'power-cut': traceFlushes,
   'huge-replies': sendHugeReplies,
   notifications: failPushes,
   'socket-flood': floodSockets,

@@ -24,12 +24,27 @@ export async function forAll<Item, Result>(
 export async function until(
   what: string,
   isDone: () => boolean | Promise<boolean>,
+  patienceMs = PATIENCE_MS,
 ): Promise<void> {
-  const deadline = Date.now() + PATIENCE_MS;
+  const deadline = Date.now() + patienceMs;
   while (!(await isDone())) {
     if (Date.now() > deadline) {
       throw new Error(`Gave up waiting for ${what}`);
     }
     await sleep(100);
   }
+}
+
+/** Fails unless `work` ends in time. */
+export function within<Result>(
+  ms: number,
+  what: string,
+  work: Promise<Result>,
+): Promise<Result> {
+  return Promise.race([
+    work,
+    sleep(ms, undefined, {ref: false}).then(() =>
+      Promise.reject(new Error(`${what} took over ${ms / 1000} s`)),
+    ),
+  ]);
 }

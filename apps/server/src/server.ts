@@ -1,12 +1,16 @@
 import {setMaxListeners} from 'node:events';
-import {join} from 'node:path';
+import {join, resolve} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {FastifyInstance} from 'fastify';
 import {Bus} from './core/bus';
 import {Clock} from './core/clock';
 import {readConfig, SetupError, type Env} from './core/config';
 import type {Context} from './core/context';
-import {openDatabase, type Database} from './core/database';
+import {
+  checkMigrationHistory,
+  openDatabase,
+  type Database,
+} from './core/database';
 import type {Feature} from './core/feature';
 import {createApp} from './core/http/createApp';
 import {mountRoutes} from './core/http/mountRoutes';
@@ -70,10 +74,10 @@ export async function startServer(
   } = standIns;
   const population = populationOf(config, options.matchesDir);
   // Each kind of account has an embedded database of its own, so one setting can switch between them.
-  const dataDir =
-    population === 'offline'
-      ? options.dataDir
-      : join(options.dataDir, population);
+  const place = {
+    dataDir: resolve(options.dataDir),
+    subfolder: population === 'offline' ? '' : population,
+  };
   const app = createApp(config);
   const {log} = app;
   const closing = new AbortController();
@@ -92,7 +96,7 @@ export async function startServer(
 
   try {
     const database =
-      standIns.database ?? (await openDatabase(config, dataDir, log));
+      standIns.database ?? (await openDatabase(config, place, log));
     closers.push(() => database.close());
     const base = {
       config,
@@ -126,10 +130,11 @@ export async function startServer(
         await feature.stop?.(ctx);
       }
     });
+    const {migrationsDir = join(import.meta.dirname, '../migrations')} =
+      options;
     await database.exclusively(async () => {
-      await database.migrate(
-        options.migrationsDir ?? join(import.meta.dirname, '../migrations'),
-      );
+      await checkMigrationHistory(database.db, migrationsDir);
+      await database.migrate(migrationsDir);
       await claimDatabase(database.db, population);
       await jobs.install();
     });

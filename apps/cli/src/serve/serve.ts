@@ -3,6 +3,9 @@ import {join, resolve} from 'node:path';
 import {startServer, type ServerOptions} from '@gma/server';
 import {reportFailure, write} from '../terminal';
 
+/** Under the 30 seconds after which a container is usually killed. */
+const CLOSE_DEADLINE_SEC = 25;
+
 export interface ServeOptions {
   port: number;
   data?: string;
@@ -19,6 +22,7 @@ export async function serve(
   }
   const webRoot = join(distDir, 'web');
   const stopRequested = stopSignal();
+  void stopRequested.then(exitAtDeadline);
   try {
     const server = await startServer({
       port,
@@ -48,6 +52,18 @@ function stopSignal(): Promise<void> {
       process.on(signal, stop);
     }
   });
+}
+
+/** Nothing is lost by it: a running job goes back to the queue, as after a kill. */
+function exitAtDeadline(): void {
+  setTimeout(() => {
+    reportFailure(
+      new Error(
+        `Gave up waiting for work in progress after ${CLOSE_DEADLINE_SEC} seconds`,
+      ),
+    );
+    process.exit();
+  }, CLOSE_DEADLINE_SEC * 1000);
 }
 
 function isFolder(path: string): boolean {

@@ -222,14 +222,12 @@ test('closing lets a request finish, and hands an interrupted job to the next pr
   expect(seen.toSorted()).toEqual(['job', 'job', 'request']);
 });
 
-test('a lost database is an outage, and a bad query is not', () => {
+test('a lost or full database is an outage, and a bad query or a lost upstream is not', () => {
   const coded = code =>
     new Error('', {cause: Object.assign(new Error(), {code})});
-  expect(['ECONNREFUSED', '57P01', '23505'].map(coded).map(isOutage)).toEqual([
-    true,
-    true,
-    false,
-  ]);
+  expect(
+    ['53100', '57P01', '23505', 'ECONNREFUSED'].map(coded).map(isOutage),
+  ).toEqual([true, true, false, false]);
   expect(isOutage(new Error('Connection terminated unexpectedly'))).toBe(true);
 });
 

@@ -58,7 +58,22 @@ export async function freshDatabase() {
 }
 
 function embedded(client: PGlite, drop: () => Promise<unknown>) {
-  return {env: {}, open: () => databaseOn(client, async () => {}), drop};
+  return {env: {}, open: () => inMemory(client), drop};
+}
+
+/** Closing it leaves the client open, for the next server. */
+function inMemory(client: PGlite) {
+  const unlisteners: (() => Promise<void>)[] = [];
+  return databaseOn({
+    query: client.query.bind(client),
+    transaction: client.transaction.bind(client),
+    async listen(channel, {onMessage}) {
+      unlisteners.push(await client.listen(channel, onMessage));
+    },
+    async close() {
+      await Promise.all(unlisteners.map(unlisten => unlisten()));
+    },
+  });
 }
 
 async function administer(statement: string) {
@@ -79,7 +94,7 @@ async function migratedDump() {
   const path = join(CACHE, `tables-${hash.digest('hex').slice(0, 16)}.tar`);
   if (!existsSync(path)) {
     const client = await PGlite.create();
-    await databaseOn(client, async () => {}).migrate(MIGRATIONS);
+    await inMemory(client).migrate(MIGRATIONS);
     await client.exec(PgBoss.getConstructionPlans());
     const dump = await client.dumpDataDir('none');
     await client.close();

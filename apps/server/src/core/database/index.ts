@@ -1,13 +1,14 @@
 import type {Config} from '../config';
 import type {Log} from '../log';
-import type {Database} from './types';
+import type {Database, EmbeddedPlace} from './types';
 
 export {isOutage} from './isOutage';
+export {checkMigrationHistory} from './migrationHistory';
 export type {Database, Db, Tx} from './types';
 
 export async function openDatabase(
   config: Config,
-  dataDir: string,
+  place: EmbeddedPlace,
   log: Log,
 ): Promise<Database> {
   if (config.databaseUrl) {
@@ -15,5 +16,5 @@ export async function openDatabase(
     return openPostgres(config.databaseUrl, log);
   }
   const {openEmbedded} = await import('./embedded');
-  return openEmbedded(dataDir, log);
+  return openEmbedded(place, log);
 }

@@ -3,25 +3,22 @@ import {migrate} from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import {SetupError} from '../config';
 import type {Log} from '../log';
-import type {ChannelListener, Database} from './types';
+import {keepListening} from './keepListening';
+import type {Database} from './types';
+import {Watchdog} from './Watchdog';
+import {WatchedClient} from './WatchedClient';
 
 const POOL_SIZE = 20;
-const CONNECT_TIMEOUT_MS = 10_000;
-const RECONNECT_MS = 500;
+/** How long a query waits for one of the pool's connections. */
+const POOL_WAIT_MS = 10_000;
 const SET_UP_LOCK = 570_001;
 
 export async function openPostgres(url: string, log: Log): Promise<Database> {
-  const connection = {
-    connectionString: url,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
-  };
-  const pool = new pg.Pool({...connection, max: POOL_SIZE});
-  // Without both listeners, a database restart would end this process.
-  pool.on('error', err => log.warn({err}, 'Lost a database connection'));
-  pool.on('connect', client => client.on('error', () => {}));
+  const watchdog = new Watchdog(url, log);
+  const pool = watchedPool(url, watchdog, log);
   await pool.query('select 1').catch(async (cause: NodeJS.ErrnoException) => {
     await pool.end();
+    watchdog.stop();
     throw new SetupError(
       `Cannot reach the database in DATABASE_URL: ${cause.message || cause.code}`,
     );
@@ -51,54 +48,33 @@ export async function openPostgres(url: string, log: Log): Promise<Database> {
       }
     },
     async listen(channel, listener) {
-      unlisteners.push(await keepListening(connection, channel, listener, log));
+      unlisteners.push(
+        await keepListening(url, watchdog, channel, listener, log),
+      );
     },
     async close() {
       await Promise.all(unlisteners.map(unlisten => unlisten()));
       await pool.end();
+      watchdog.stop();
     },
   };
 }
 
-async function keepListening(
-  connection: pg.ClientConfig,
-  channel: string,
-  listener: ChannelListener,
-  log: Log,
-): Promise<() => Promise<void>> {
-  let client: pg.Client;
-  let retry: NodeJS.Timeout | undefined;
-  let stopped = false;
+function watchedPool(url: string, watchdog: Watchdog, log: Log): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: POOL_WAIT_MS,
+    Client: WatchedClient,
+    onConnect: client => watchdog.watch(client as WatchedClient),
+  });
+  // Without a listener, a database restart would end this process.
+  pool.on('error', err => log.warn({err}, 'Lost a database connection'));
+  pool.on('acquire', client => setIdle(client, false));
+  pool.on('release', (_error, client) => setIdle(client, true));
+  return pool;
+}
 
-  async function connect(): Promise<void> {
-    const attempt = (client = new pg.Client(connection));
-    attempt.on('error', err => log.warn({err}, 'Lost the bus connection'));
-    attempt.on('notification', ({payload}) =>
-      listener.onMessage(payload ?? ''),
-    );
-    try {
-      await attempt.connect();
-      await attempt.query(`listen ${pg.escapeIdentifier(channel)}`);
-    } catch (error) {
-      await attempt.end();
-      throw error;
-    }
-    attempt.once('end', reconnectSoon);
-  }
-
-  function reconnectSoon(): void {
-    if (!stopped) {
-      retry = setTimeout(
-        () => connect().then(listener.onReconnect, reconnectSoon),
-        RECONNECT_MS,
-      );
-    }
-  }
-
-  await connect();
-  return async () => {
-    stopped = true;
-    clearTimeout(retry);
-    await client.end();
-  };
+function setIdle(client: pg.ClientBase, isIdle: boolean): void {
+  (client as WatchedClient).isIdleInPool = isIdle;
 }

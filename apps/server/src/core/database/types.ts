@@ -12,6 +12,12 @@ interface RowsResult extends PgQueryResultHKT {
 export type Db = PgDatabase<RowsResult>;
 export type Tx = Parameters<Parameters<Db['transaction']>[0]>[0];
 
+export interface EmbeddedPlace {
+  dataDir: string;
+  /** Empty for the data folder itself. */
+  subfolder: string;
+}
+
 export interface ChannelListener {
   onMessage(text: string): void;
   onReconnect(): void;

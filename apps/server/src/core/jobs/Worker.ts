@@ -1,7 +1,13 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
 import type {Context, Job} from '../context';
+import {isOutage} from '../database';
 import {durations} from '../metrics';
+
+const OUTAGE_PAUSE_MS = 2000;
 
 const jobDurations = durations(
   'gma_job_duration_seconds',
@@ -80,7 +86,7 @@ export class Worker {
     const {ctx, boss, job} = this;
     const ended = jobDurations(ctx).startTimer({queue: job.name});
     try {
-      await job.run(ctx, entry.data);
+      await this.runThroughOutages(entry.data);
       ended({outcome: 'done'});
     } catch (err) {
       ended({outcome: 'failed'});
@@ -97,6 +103,22 @@ export class Worker {
       }
     }
     await boss.deleteJob(job.name, entry.id);
+  }
+
+  /** A database that is away or full is not the job's fault, and must not use up its retries. */
+  private async runThroughOutages(data: unknown): Promise<void> {
+    const {ctx, job} = this;
+    for (;;) {
+      try {
+        return await job.run(ctx, data);
+      } catch (err) {
+        if (!isOutage(err)) {
+          throw err;
+        }
+        ctx.log.warn({err, job: job.name}, 'A job waits for the database');
+        await sleep(OUTAGE_PAUSE_MS, undefined, {signal: ctx.closing});
+      }
+    }
   }
 
   private report(err: unknown): void {

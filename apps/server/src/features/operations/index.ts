@@ -16,21 +16,22 @@ const Settings = z.object({
 
 const Ok = z.object({ok: z.literal(true)});
 const OK = {ok: true} as const;
-/** Probes come every few seconds, and must be answered whoever shares their address. */
-const PROBE = {
-  config: {...PUBLIC, rateLimit: false},
-  logLevel: 'warn',
-} as const;
 
 /** For whoever runs the backend. A worker serves these routes and no others. */
 export const operationsFeature: Feature = {
   name: 'operations',
   hooks: [measureNewGameDelay],
   routes(api, ctx) {
+    // Probes come every few seconds: they stay out of the log, and are answered whoever shares their address.
+    const probe = {
+      config: {...PUBLIC, rateLimit: false},
+      logLevel: ctx.config.logLevel === 'silent' ? 'silent' : 'warn',
+    } as const;
+
     api.get(
       '/health',
       {
-        ...PROBE,
+        ...probe,
         schema: {summary: 'The process has started', response: {200: Ok}},
       },
       async () => OK,
@@ -39,7 +40,7 @@ export const operationsFeature: Feature = {
     api.get(
       '/ready',
       {
-        ...PROBE,
+        ...probe,
         schema: {
           summary: 'The process reaches its database; else 503',
           response: {200: Ok},
@@ -59,7 +60,7 @@ export const operationsFeature: Feature = {
       '/metrics',
       {
         config: PUBLIC,
-        logLevel: PROBE.logLevel,
+        logLevel: probe.logLevel,
         schema: {summary: 'Prometheus metrics; the token is METRICS_TOKEN'},
       },
       async (request, reply) => {
