@@ -22,6 +22,30 @@ const BACKEND = [
   'dotaconstants',
 ];
 
+/** Text that opens like a sentence, ends like one, or has a small English word among its others. */
+const PROSE = String.raw`/^[A-Z][a-z]+ [a-z]|[a-z] [a-z]+[.?!]$|(^| )(you|your|the|and|of|is|was|with) /`;
+
+/** All that wording may take from the analysis, apart from types. */
+const WORDING_IMPORTS = [
+  // Name tables
+  'habitByKind',
+  'heroById',
+  'heroName',
+  'itemByKey',
+  'itemName',
+  'spellNameOf',
+  // Number helpers
+  'at',
+  'averageAsShown',
+  'averageDecimals',
+  'CONVERSION_SEC',
+  'isSupport',
+  'maxBy',
+  'roundTo',
+  'sideOf',
+  'sumBy',
+];
+
 export default typescript.config(
   {
     ignores: [
@@ -102,6 +126,51 @@ export default typescript.config(
       },
     ],
   ),
+  {
+    files: ['packages/analysis/src/**/*.ts'],
+    // The reader says why it refuses a file, and the table of abilities names an unknown one.
+    ignores: [
+      ...TESTS,
+      '**/match/{payload,readMatch}.ts',
+      '**/game/abilities.ts',
+    ],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(Literal[value=${PROSE}], TemplateElement[value.raw=${PROSE}]):not(ThrowStatement *)`,
+          message: 'Analysis returns facts. Sentences belong in @gma/wording.',
+        },
+      ],
+    },
+  },
+  forbid(['packages/wording/src/**'], 'Wording sees only facts.', [
+    '@gma/*',
+    '!@gma/analysis',
+    '@gma/analysis/*',
+    '!@gma/contract',
+    'node:*',
+    'dotaconstants',
+  ]),
+  {
+    files: ['packages/wording/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `ImportDeclaration[source.value='@gma/analysis'][importKind='value'] > :matches(ImportNamespaceSpecifier, ImportSpecifier[importKind='value'][imported.name!=/^(${WORDING_IMPORTS.join('|')})$/])`,
+          message:
+            'Wording takes only types, name tables and number helpers from the analysis. Put anything else in the facts.',
+        },
+        {
+          selector:
+            'ImportSpecifier[imported.name=/^(Match|Timeline|MatchStudy|(Player|Replay|Team)View)$/]',
+          message: 'Wording never sees a match or a study, only facts.',
+        },
+      ],
+    },
+  },
   forbid(['apps/server/src/core/**'], 'Core never imports a feature.', [
     '**/features/**',
   ]),

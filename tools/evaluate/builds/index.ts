@@ -1,12 +1,15 @@
-import {at, itemById, roundTo, type Match} from '@gma/analysis';
 import {
+  at,
   buildChecksOf,
+  FITTED_BENCHMARKS,
+  itemById,
   itemDelayOf,
   ownsOrUpgraded,
+  roundTo,
   type BuildFinding,
-} from '../../../packages/analysis/src/builds';
-import {fitItemTimings} from '../../../packages/analysis/src/builds/fitItemTimings';
-import {FITTED_BENCHMARKS} from '../../../packages/analysis/src/peers';
+  type Match,
+} from '@gma/analysis';
+import {fitItemTimings} from '@gma/analysis/fitting';
 import type {RealMatch} from '../../data/realMatches';
 import {buildLobbies} from '../../fit/builds';
 import {crossValidated} from '../peers/folds';

@@ -1,9 +1,11 @@
 import {
   at,
   confirmedDeaths,
+  finalItemsOf,
   HEROES,
   heroName,
   itemName,
+  keptPurchasesOf,
   otherSide,
   sideOf,
   teamOf,
@@ -15,11 +17,7 @@ import {
 import type {ChatGame} from '@gma/chat';
 import type {Position, Side} from '@gma/contract';
 import {clock} from '@gma/wording';
-import {
-  bigItem,
-  finalItemsOf,
-} from '../../../packages/analysis/src/builds/itemKinds';
-import {keptPurchasesOf} from '../../../packages/analysis/src/builds/purchases';
+import {bigItem} from '@gma/analysis/fitting';
 
 /** One game, and who and what its questions name. */
 export interface Cast extends ChatGame {

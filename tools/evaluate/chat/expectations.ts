@@ -1,6 +1,8 @@
 import {
   at,
+  finalItemsOf,
   itemName,
+  keptPurchasesOf,
   maxBy,
   otherSide,
   sumBy,
@@ -8,11 +10,7 @@ import {
   type MatchPlayer,
 } from '@gma/analysis';
 import {clock, percent, whole} from '@gma/wording';
-import {
-  bigItem,
-  finalItemsOf,
-} from '../../../packages/analysis/src/builds/itemKinds';
-import {keptPurchasesOf} from '../../../packages/analysis/src/builds/purchases';
+import {bigItem} from '@gma/analysis/fitting';
 import {heroIn, lineOf, type Cast, type Facts} from './cast';
 
 const kda = ({kills, deaths, assists}: MatchPlayer): string =>

@@ -14,14 +14,13 @@ export {
   type HeroBuild,
   type Matchup,
 } from './heroTables';
-export {itemName, ownsOrUpgraded} from './itemKinds';
-export {shownPurchases} from './purchases';
-
-export {maxedFirstCountsOf} from './skillOrder';
-export {itemDelayOf} from './timingChecks';
-export {finalItemsOf, isMadeFrom} from './itemKinds';
+export {finalItemsOf, isMadeFrom, itemName, ownsOrUpgraded} from './itemKinds';
 export {usualItemOf} from './itemTimings';
-export {bigPurchasesOf, keptPurchasesOf, purchaseLogOf} from './purchases';
-export {maxedFirst, skillNameOf} from './skillOrder';
-
-export {timingChecks, usualBuildOf} from './timingChecks';
+export {
+  bigPurchasesOf,
+  keptPurchasesOf,
+  purchaseLogOf,
+  shownPurchases,
+} from './purchases';
+export {maxedFirst, maxedFirstCountsOf, skillNameOf} from './skillOrder';
+export {itemDelayOf, timingChecks, usualBuildOf} from './timingChecks';

@@ -1,6 +1,7 @@
 // `@gma/analysis/fitting`: the models' inner parts, for the code that fits and evaluates them.
 export {fitItemTimings} from '../builds/fitItemTimings';
 export {type MatchupTable} from '../builds/heroTables';
+export {bigItem} from '../builds/itemKinds';
 export {LEAST_GAMES, buildKey} from '../builds/itemTimings';
 export {maxedFirst, skillNameOf, type SkillTable} from '../builds/skillOrder';
 export {patchAt} from '../game/patches';
