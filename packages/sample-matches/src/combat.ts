@@ -48,7 +48,8 @@ export function teamFight(game: Game, winner: Side): void {
   );
   const fighting = (side: Side): Player[] =>
     aliveOn(game, side).filter(player => present.includes(player));
-  const before = players.map(({gold, heroDamage, deaths}) => ({
+  const before = players.map(({gold, heroDamage, kills, deaths}) => ({
+    kills: kills.length,
     gold,
     heroDamage,
     deaths: deaths.length,
@@ -80,7 +81,9 @@ export function teamFight(game: Game, winner: Side): void {
     game.fights.push({
       startSec,
       endSec: game.nowSec,
+      loser,
       parts: players.map((player, index) => ({
+        kills: player.kills.slice(at(before, index).kills),
         deaths: player.deaths.length - at(before, index).deaths,
         damage: player.heroDamage - at(before, index).heroDamage,
         goldDelta: player.gold - at(before, index).gold,
@@ -116,6 +119,7 @@ function kill(game: Game, victim: Player, attackers: Player[]): boolean {
   }
   const level = levelAtXp(victim.xp);
   victim.deadUntilSec = timeSec + respawnSec(level, game.queue);
+  victim.respawnTimes.push(victim.deadUntilSec);
   victim.deaths.push({timeSec, other: killer});
   killer.kills.push({timeSec, other: victim});
   killer.gold += pace * (125 + 8 * level);

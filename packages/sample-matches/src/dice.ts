@@ -43,6 +43,25 @@ export class Dice {
     return list.find(entry => (left -= weight(entry)) <= 0) ?? list.at(-1);
   }
 
+  /** As `pick`, from a list that is never empty. */
+  one<T>(list: readonly T[], weight?: (entry: T) => number): T {
+    return this.pick(list, weight) ?? at(list, 0);
+  }
+
+  /** Whole shares that add up to `total`, roughly in proportion to the weights. */
+  split(total: number, weights: readonly number[]): number[] {
+    const drawn = weights.map(weight => weight * this.around(1, 0.6));
+    let weightLeft = sumBy(drawn, weight => weight);
+    let left = total;
+    return drawn.map(weight => {
+      const share =
+        left > 0 ? Math.min(left, Math.round((left * weight) / weightLeft)) : 0;
+      weightLeft -= weight;
+      left -= share;
+      return share;
+    });
+  }
+
   shuffled<T>(list: readonly T[]): T[] {
     const left = [...list];
     return list.map(() =>

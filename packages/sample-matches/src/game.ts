@@ -1,4 +1,4 @@
-import {at, sumBy, type Hero} from '@gma/analysis';
+import {at, HERO_UNIT_PREFIX, sumBy, type Hero} from '@gma/analysis';
 import type {Position, Side} from '@gma/contract';
 import type {Persona} from './roster';
 import type {Fixture} from './schedule';
@@ -27,6 +27,8 @@ export interface Player extends Totals {
   /** Their totals at each whole minute. */
   samples: Totals[];
   deadUntilSec: number;
+  /** When each of `deaths` would end without a buyback. */
+  respawnTimes: number[];
   kills: Takedown[];
   deaths: Takedown[];
   assists: number;
@@ -38,8 +40,14 @@ export interface Player extends Totals {
 export interface Fight {
   startSec: number;
   endSec: number;
+  loser: Side;
   /** In the order of `Game.players`. */
-  parts: {deaths: number; damage: number; goldDelta: number}[];
+  parts: {
+    kills: Takedown[];
+    deaths: number;
+    damage: number;
+    goldDelta: number;
+  }[];
 }
 
 export interface Objective {
@@ -71,6 +79,21 @@ export function aliveOn(game: Game, side: Side): Player[] {
   return game.players.filter(
     player => player.side === side && player.deadUntilSec <= game.nowSec,
   );
+}
+
+export function wasDeadAt(
+  {deaths, respawnTimes}: Player,
+  timeSec: number,
+): boolean {
+  return deaths.some(
+    (death, index) =>
+      timeSec >= death.timeSec && timeSec < at(respawnTimes, index),
+  );
+}
+
+/** The hero's name in a replay's logs. */
+export function unitOf({hero}: Player): string {
+  return HERO_UNIT_PREFIX + hero.key;
 }
 
 /** Radiant's share of all gold less Dire's: about 0.1 in a rout. */

@@ -63,6 +63,7 @@ export function lineupOf({dice, party}: Fixture): Player[] {
       denies: 0,
       samples: [],
       deadUntilSec: 0,
+      respawnTimes: [],
       kills: [],
       deaths: [],
       assists: 0,

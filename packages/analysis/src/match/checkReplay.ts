@@ -12,8 +12,8 @@ const MOST_UNSAMPLED_SEC = 2 * SAMPLE_SEC;
 const MOST_UNLOGGED_SHARE = 0.15;
 const MOST_UNLOGGED_KILLS = 4;
 const LONGEST_QUIET_END_SEC = 180;
-/** Nobody gets this many last hits without buying anything. */
-const MOST_LAST_HITS_UNSPENT = 30;
+/** Fewer could all be gifts, or the starting items of a player who never moved. */
+const LEAST_ITEMS_BOUGHT = 3;
 /** Totals without times, of which a cut-off replay may have any part. */
 const WHOLE_GAME_KINDS: DataKind[] = [
   'casts',
@@ -73,7 +73,7 @@ function withoutEmptyLogs({players}: Match, timeline: Timeline): Timeline {
     ),
     purchases: players.some(
       (line, player) =>
-        line.lastHits > MOST_LAST_HITS_UNSPENT &&
+        line.items.length >= LEAST_ITEMS_BOUGHT &&
         at(timeline.players, player).purchases.length === 0,
     ),
   };

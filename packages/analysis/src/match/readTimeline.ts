@@ -44,9 +44,6 @@ export function readTimeline(
     dataKinds: dataKindsOf(payload),
     cutOffAtSec: null,
     players,
-    hasLogs: payload.players.some(
-      player => player.kills_log ?? player.deaths_log,
-    ),
     deaths: readDeaths(payload.players, match, {
       sampleTimes,
       players,

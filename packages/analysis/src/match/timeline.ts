@@ -33,8 +33,6 @@ export interface Timeline {
   /** Where the replay stops before the game did. Nothing is known of the time after it. */
   cutOffAtSec: number | null;
   players: PlayerTimeline[];
-  /** The same as `holds(timeline, 'kills')`, which replaces it. */
-  hasLogs: boolean;
   /** Every logged death in time order. It can disagree with the scoreboard: cite `confirmedDeaths`. */
   deaths: Death[];
   buybacks: PlayerEvent[];

@@ -34,7 +34,6 @@ function upgradeTimeline({
     : ['fights'];
   return {
     ...old,
-    hasLogs,
     dataKinds,
     cutOffAtSec: null,
     players: old.players.map(own => ({

@@ -1,4 +1,4 @@
-import {confirmedDeaths, itemById, sumBy} from '@gma/analysis';
+import {abilityById, confirmedDeaths, itemById, sumBy} from '@gma/analysis';
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {SAMPLE_PLAYERS, sampleHistory, sampleMatch, samplePayload} from '..';
@@ -99,6 +99,77 @@ describe('the matches', () => {
           count('player', player),
         ]),
       );
+    }
+  });
+
+  it('keep the results that earlier releases showed', () => {
+    expect(
+      matches
+        .slice(0, 3)
+        .map(({winner, score, players}) => [
+          winner,
+          score.radiant,
+          score.dire,
+          players[9].gpm,
+          players[9].items.length,
+        ]),
+    ).toEqual([
+      ['radiant', 48, 10, 369, 4],
+      ['dire', 30, 42, 279, 4],
+      ['radiant', 25, 21, 886, 6],
+    ]);
+  });
+
+  it('hold every kind of replay data, with Aegis steals and reconnects in a few', () => {
+    for (const {timeline, draft, patch} of matches) {
+      expect(timeline.dataKinds).toHaveLength(14);
+      expect(draft.filter(choice => choice.isPick)).toHaveLength(10);
+      expect(patch).toMatch(/^7\./);
+    }
+    const share = has => mean(matches, ({timeline}) => Number(has(timeline)));
+    expect(
+      share(({aegises}) => aegises.some(aegis => aegis.stolen)),
+    ).toBeGreaterThan(0.01);
+    expect(share(({connections}) => connections.length > 0)).toBeGreaterThan(
+      0.01,
+    );
+  });
+
+  it('have spells, damage, wards and places that agree with the scoreboard', () => {
+    for (const {players, timeline} of matches.slice(0, 60)) {
+      timeline.players.forEach((own, player) => {
+        const learnt = players[player].skills.map(id => abilityById(id).key);
+        expect(learnt).toEqual(
+          expect.arrayContaining(Object.keys(own.spellsCast)),
+        );
+        for (const [key, casts] of Object.entries(own.spellsCast)) {
+          const inFights = sumBy(
+            timeline.fights,
+            fight => fight.players[player].spellsCast[key] ?? 0,
+          );
+          expect(casts).toBeGreaterThanOrEqual(inFights);
+        }
+        expect(sumBy(Object.values(own.damageDealt).flat(), Number)).toBe(
+          players[player].heroDamage,
+        );
+        expect(
+          timeline.wards.filter(
+            ({kind, end}) => kind === 'observer' && end?.destroyer === player,
+          ),
+        ).toHaveLength(own.observersKilled);
+        const {x, y} = own.lanePlaces[0];
+        const lane = y - x > 40 ? 'top' : x - y > 40 ? 'bottom' : 'middle';
+        expect([own.lane, 'middle']).toContain(lane);
+      });
+      for (const fight of timeline.fights) {
+        const victims = fight.players.flatMap(part => part.victims);
+        fight.players.forEach(({deaths, deathPlaces}, player) => {
+          expect(deathPlaces).toHaveLength(deaths);
+          expect(victims.filter(victim => victim === player)).toHaveLength(
+            deaths,
+          );
+        });
+      }
     }
   });
 

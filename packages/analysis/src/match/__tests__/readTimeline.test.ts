@@ -56,8 +56,9 @@ describe('the logs', () => {
         key => delete player[key],
       ),
     );
-    expect(timeline).toMatchObject({hasLogs: false, deaths: []});
-    expect(clean.hasLogs).toBe(true);
+    expect(timeline).toMatchObject({deaths: []});
+    expect(timeline.dataKinds).not.toContain('kills');
+    expect(clean.dataKinds).toContain('kills');
   });
 
   it('keep purchases before the horn and repeats, but none after the end', () => {

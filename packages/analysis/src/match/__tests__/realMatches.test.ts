@@ -58,7 +58,7 @@ describe.skipIf(!HAS_REAL_DATA)(
       [
         8773063531,
         'has totals but no logs',
-        match => match.timeline.hasLogs === false,
+        match => !match.timeline.dataKinds.includes('kills'),
       ],
       [
         8791401108,

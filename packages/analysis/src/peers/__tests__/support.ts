@@ -63,7 +63,6 @@ export function withTimeline(match) {
     ...match,
     timeline: {
       sampleTimes,
-      hasLogs: true,
       dataKinds: ['kills', 'purchases', 'wardTimes', 'fights'],
       cutOffAtSec: null,
       deaths: [],

@@ -31,7 +31,6 @@ export function gameOf({
     TIMES.map((_, minute) => Math.round(minute * perMinute * rate));
   const timeline = {
     sampleTimes: TIMES,
-    hasLogs: true,
     dataKinds: ['kills', 'purchases', 'wardTimes', 'fights'],
     cutOffAtSec: null,
     players: rates.map((rate, player) => ({
