@@ -3,6 +3,9 @@ import type {StudiedFight} from '../study/fights';
 import type {ReplayView} from '../study/playerView';
 import type {TeamView} from '../study/replay';
 
+/** No detector looks further past its moment. A replay that stops sooner would pass for nothing having happened. */
+const LOOK_AHEAD_SEC = 90;
+
 export interface Timed {
   timeSec: number;
 }
@@ -33,9 +36,16 @@ export function detector<Kind extends string, Evidence extends Timed>({
   return view =>
     holds(view.replay.timeline, ...needs)
       ? find(view)
-          .filter(({timeSec}) => timeSec < view.replay.judgedUntilSec)
+          .filter(({timeSec}) => isJudged(view, timeSec))
           .map(evidence => ({kind, timeSec: evidence.timeSec, evidence}))
       : [];
+}
+
+function isJudged({replay}: TeamView, timeSec: number): boolean {
+  return (
+    timeSec < replay.judgedUntilSec &&
+    timeSec + LOOK_AHEAD_SEC <= (replay.timeline.cutOffAtSec ?? Infinity)
+  );
 }
 
 export function fightAt(

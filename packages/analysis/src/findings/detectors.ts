@@ -7,17 +7,19 @@ import {quietFight} from './alive/quietFight';
 import {unconvertedFight} from './alive/unconvertedFight';
 import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
 import {unusedSave} from './alive/unusedSave';
+import {unusedSpell} from './alive/unusedSpell';
 import {deathAfterBuyback} from './deaths/afterBuyback';
 import {deathAfterRespawn} from './deaths/afterRespawn';
 import {deathBadTrade} from './deaths/badTrade';
 import {deathFirstInFight} from './deaths/firstInFight';
 import {deathInFight} from './deaths/inFight';
-import {deathInLane} from './deaths/inLane';
+import {deathBeforeLanes, deathInLane} from './deaths/inLane';
 import {deathInLostFight} from './deaths/inLostFight';
 import {deathInSiege} from './deaths/inSiege';
 import {deathAfterFight, deathBeforeFight} from './deaths/nearFight';
 import {deathOutnumbered} from './deaths/outnumbered';
 import {deathPickedOff} from './deaths/pickedOff';
+import {deathSpellUncast} from './deaths/spellUncast';
 import {deathWithAegis} from './deaths/withAegis';
 import {deathWithoutBkb} from './deaths/withoutBkb';
 import type {ReplayView} from '../study/playerView';
@@ -27,6 +29,8 @@ export const DETECTORS = [
   deathAfterBuyback,
   deathWithAegis,
   deathWithoutBkb,
+  deathSpellUncast,
+  deathBeforeLanes,
   deathInLane,
   deathOutnumbered,
   deathFirstInFight,
@@ -40,6 +44,7 @@ export const DETECTORS = [
   deathBadTrade,
   idleBuyback,
   missedFight,
+  unusedSpell,
   quietFight,
   unusedSave,
   unconvertedFight,

@@ -1,21 +1,26 @@
 import type {Severity} from '@gma/contract';
 import {fightAt} from '../findings/detector';
 import {findingsOf, type Finding} from '../findings/detectors';
-
+import {ownCostOf} from '../findings/ownCost';
 import type {ReplayView} from '../study/playerView';
-import {pointsLost, priceOf, type Price} from '../study/price';
+import {pointsLost, teamPriceOf, type Price} from '../study/price';
 import {PRICE_WINDOW_SEC} from '../winProbability';
 
 export interface MistakeFacts extends Price {
   finding: Finding;
   /** Percentage points of win chance lost. */
   wpDelta: number;
+  /** The part of them that is the player's own. */
+  ownDelta: number;
   severity: Severity;
 }
 
 const MAX_MISTAKES = 5;
 /** Anything cheaper would be padding. */
 const MIN_POINTS = 2;
+/** With less than this, in points or as a share of the drop, the moment was someone else's. */
+const MIN_OWN_POINTS = 0.75;
+const MIN_OWN_SHARE = 0.1;
 const SEVERITIES: [points: number, Severity][] = [
   [15, 'blunder'],
   [6, 'mistake'],
@@ -25,7 +30,11 @@ const SEVERITIES: [points: number, Severity][] = [
 export function mistakesOf(view: ReplayView): MistakeFacts[] {
   const costliestFirst = findingsOf(view)
     .map(finding => priced(finding, view))
-    .filter(({wpDelta}) => wpDelta >= MIN_POINTS)
+    .filter(
+      ({wpDelta, ownDelta}) =>
+        wpDelta >= MIN_POINTS &&
+        ownDelta >= Math.max(MIN_OWN_POINTS, MIN_OWN_SHARE * wpDelta),
+    )
     .sort((a, b) => b.wpDelta - a.wpDelta);
   const chosen: MistakeFacts[] = [];
   for (const mistake of costliestFirst) {
@@ -41,11 +50,13 @@ export function mistakesOf(view: ReplayView): MistakeFacts[] {
   return chosen;
 }
 
-function priced(finding: Finding, {replay, side}: ReplayView): MistakeFacts {
-  const price = priceOf(replay, side, finding.timeSec);
+function priced(finding: Finding, view: ReplayView): MistakeFacts {
+  const price = teamPriceOf(view, finding.timeSec);
   const wpDelta = pointsLost(price);
-  const severity = SEVERITIES.find(([from]) => wpDelta >= from)?.[1] ?? 'minor';
-  return {finding, wpDelta, severity, ...price};
+  const ownDelta = ownCostOf(finding, view);
+  const severity =
+    SEVERITIES.find(([from]) => ownDelta >= from)?.[1] ?? 'minor';
+  return {finding, wpDelta, ownDelta, severity, ...price};
 }
 
 export function isSameMoment(

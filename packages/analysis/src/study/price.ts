@@ -1,7 +1,7 @@
 import type {Side} from '@gma/contract';
 import {roundTo} from '../numbers';
 import {PRICE_WINDOW_SEC, type ChanceChange} from '../winProbability';
-import type {Replay} from './replay';
+import {perTeam, type TeamView, type Replay} from './replay';
 
 /** A team's chance before and after something happened. */
 export interface Price {
@@ -27,6 +27,19 @@ export function priceOf(replay: Replay, side: Side, timeSec: number): Price {
     side,
     replay.chance.across(timeSec - 1, timeSec + PRICE_WINDOW_SEC),
   );
+}
+
+const pricesBySecond = perTeam(() => new Map<number, Price>());
+
+/** `priceOf`, worked out once for all the teammates and habits that ask about a second. */
+export function teamPriceOf(team: TeamView, timeSec: number): Price {
+  const known = pricesBySecond(team);
+  let price = known.get(timeSec);
+  if (!price) {
+    price = priceOf(team.replay, team.side, timeSec);
+    known.set(timeSec, price);
+  }
+  return price;
 }
 
 /** Percentage points of win chance lost; negative for a gain. */

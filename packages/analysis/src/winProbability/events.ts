@@ -48,6 +48,8 @@ export interface Payout {
   players: readonly number[];
   /** In the units of the cause's fitted rate: per event, or per second where it lasts. */
   size: number;
+  /** Whose death caused it; null for an objective. */
+  victim: number | null;
 }
 
 const ALONE = Array.from({length: 10}, (_, player) => [player]);
@@ -102,17 +104,31 @@ export function payoutsOf(
     cause: Cause,
     players: readonly number[],
     size = 1,
+    victim: number | null = null,
     endSec = timeSec,
   ): void => {
-    payouts.push({timeSec, endSec, cause, players, size});
+    payouts.push({timeSec, endSec, cause, players, size, victim});
   };
   timeline.deaths.forEach(({timeSec, player, killer}, index) => {
     const {certainty, respawnAtSec, buybackAtSec} = at(deadTimes, index);
     const backAtSec = Math.min(respawnAtSec, buybackAtSec) + WALK_BACK_SEC;
-    pay(timeSec, 'secondsOut', at(ALONE, player), -certainty, backAtSec);
+    pay(
+      timeSec,
+      'secondsOut',
+      at(ALONE, player),
+      -certainty,
+      player,
+      backAtSec,
+    );
     if (killer !== null) {
-      pay(timeSec, 'kill', at(ALONE, killer), certainty);
-      pay(timeSec, 'teamKill', teamOf(otherSide(sideOf(player))), certainty);
+      pay(timeSec, 'kill', at(ALONE, killer), certainty, player);
+      pay(
+        timeSec,
+        'teamKill',
+        teamOf(otherSide(sideOf(player))),
+        certainty,
+        player,
+      );
     }
   });
   for (const {timeSec, kind, owner} of timeline.buildings) {

@@ -26,6 +26,22 @@ const RETURN_SHARE = 1 / 8;
 /** An earlier bounty is weighed as at this minute: measured against the starting gold, first blood would cost twice what results show. */
 const FIRST_BOUNTY_MINUTE = 2;
 
+/** A player whose deaths and buybacks are left out from this second on. */
+export interface Spared {
+  player: number;
+  fromSec: number;
+}
+
+function isSpared(
+  spared: Spared | null,
+  player: number | null,
+  timeSec: number,
+): boolean {
+  return (
+    spared !== null && spared.player === player && timeSec >= spared.fromSec
+  );
+}
+
 /** The state of a match at one second, for fitting and for use alike. Each `moveTo` overwrites it. */
 export class GameState {
   minute = 0;
@@ -68,13 +84,17 @@ export class GameState {
   }
 
   /** Uses the last sample taken by `sampledBySec`, and every event up to `timeSec`. */
-  moveTo(timeSec: number, sampledBySec: number): void {
+  moveTo(
+    timeSec: number,
+    sampledBySec: number,
+    spared: Spared | null = null,
+  ): void {
     this.minute = normalMinute(timeSec, this.queue);
     this.sample = sampleIndexAt(this.input.sampleTimes, sampledBySec);
     const sample = this.sample < 0 ? NO_SAMPLE : at(this.samples, this.sample);
     this.leads.fill(0);
-    this.estimateTotals(timeSec, sample);
-    this.countDeadHeroes(timeSec);
+    this.estimateTotals(timeSec, sample, spared);
+    this.countDeadHeroes(timeSec, spared);
     this.countTotals(0);
     this.countTotals(5);
     this.add(LEAD.recentGold, -sample.earlierGold);
@@ -86,7 +106,10 @@ export class GameState {
       if (change.timeSec > timeSec) {
         break;
       }
-      if (timeSec < change.endSec) {
+      if (
+        timeSec < change.endSec &&
+        !isSpared(spared, change.buyer, change.timeSec)
+      ) {
         this.add(
           change.lead,
           change.sign * (1 - (timeSec - change.timeSec) / change.fadeSec),
@@ -100,7 +123,11 @@ export class GameState {
   }
 
   /** Between samples each hero keeps the same share of the usual total, but for what events pay. */
-  private estimateTotals(timeSec: number, sample: Sample): void {
+  private estimateTotals(
+    timeSec: number,
+    sample: Sample,
+    spared: Spared | null,
+  ): void {
     const {gold, xp, payouts} = this;
     for (let player = 0; player < 10; player++) {
       gold[player] = sample.gold[player] ?? 1;
@@ -121,7 +148,10 @@ export class GameState {
         break;
       }
       const paid = paidBetween(due.payout, sample.timeSec, timeSec);
-      if (paid !== 0) {
+      if (
+        paid !== 0 &&
+        !isSpared(spared, due.payout.victim, due.payout.timeSec)
+      ) {
         for (const player of due.payout.players) {
           gold[player] = (gold[player] ?? 0) + paid * due.gold * perGold;
           xp[player] = (xp[player] ?? 0) + paid * due.xp * perXp;
@@ -130,7 +160,7 @@ export class GameState {
     }
   }
 
-  private countDeadHeroes(timeSec: number): void {
+  private countDeadHeroes(timeSec: number, spared: Spared | null): void {
     const {deadTimes, respawn} = this;
     respawn.fill(0);
     for (
@@ -144,7 +174,11 @@ export class GameState {
         break;
       }
       const {player, certainty, respawnAtSec, buybackAtSec} = deadTime;
-      if (timeSec < respawnAtSec && timeSec < buybackAtSec) {
+      if (
+        timeSec < respawnAtSec &&
+        (timeSec < buybackAtSec || isSpared(spared, player, buybackAtSec)) &&
+        !isSpared(spared, player, deadTime.timeSec)
+      ) {
         const left = (respawnAtSec - timeSec) / LONGEST_RESPAWN_SEC;
         const loss = -signOf(player) * certainty;
         respawn[player] = Math.max(respawn[player] ?? 0, left * certainty);

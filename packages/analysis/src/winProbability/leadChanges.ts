@@ -15,6 +15,8 @@ export interface LeadChange {
   fadeSec: number;
   lead: number;
   sign: number;
+  /** Whose buyback caused it; null for any other cause. */
+  buyer: number | null;
 }
 
 /** In time order. */
@@ -26,6 +28,7 @@ export function leadChangesOf(input: ModelInput, queue: Queue): LeadChange[] {
     sign: number,
     fadeSec = Infinity,
     endSec = Infinity,
+    buyer: number | null = null,
   ): void => {
     leadChanges.push({
       timeSec,
@@ -33,6 +36,7 @@ export function leadChangesOf(input: ModelInput, queue: Queue): LeadChange[] {
       fadeSec,
       lead,
       sign,
+      buyer,
     });
   };
   const barracksLost = {radiant: 0, dire: 0};
@@ -48,8 +52,16 @@ export function leadChangesOf(input: ModelInput, queue: Queue): LeadChange[] {
     }
   }
   for (const {timeSec, player} of input.buybacks) {
-    add(timeSec, LEAD.buybacksSpent, -signOf(player));
-    add(timeSec, LEAD.buybackCooldown, -signOf(player), BUYBACK_COOLDOWN_SEC);
+    const sign = -signOf(player);
+    add(timeSec, LEAD.buybacksSpent, sign, Infinity, Infinity, player);
+    add(
+      timeSec,
+      LEAD.buybackCooldown,
+      sign,
+      BUYBACK_COOLDOWN_SEC,
+      Infinity,
+      player,
+    );
   }
   for (const {timeSec, player} of input.aegises) {
     const death = input.deaths.find(

@@ -11,7 +11,7 @@ import {
 import {signOf, type ModelInput} from './modelInput';
 import {LEAD_NAMES, type LeadName} from './leads';
 import {SHOP_ITEMS} from './purchases';
-import {GameState, type Bounties} from './gameState';
+import {GameState, type Bounties, type Spared} from './gameState';
 
 export interface ChanceChange {
   before: number;
@@ -23,6 +23,8 @@ export interface WinProbability {
   at(timeSec: number): number;
   /** Both ends rest on the gold and XP sample of `fromSec`, so a later sample's step never passes for an event's cost. */
   across(fromSec: number, toSec: number): ChanceChange;
+  /** The `after` of `across`, had this player neither died nor bought back after `fromSec`. All else stays as it happened. */
+  sparing(player: number, fromSec: number, toSec: number): number;
 }
 
 /** Log-odds for the hero's team. */
@@ -115,8 +117,12 @@ export function winModelOf({
       };
     });
     const bought = itemTermsBySample(state, itemTerms);
-    const chance = (timeSec: number, sampledBySec: number): number => {
-      state.moveTo(timeSec, sampledBySec);
+    const chance = (
+      timeSec: number,
+      sampledBySec: number,
+      spared: Spared | null = null,
+    ): number => {
+      state.moveTo(timeSec, sampledBySec, spared);
       const {minute, sample, leads} = state;
       const {lasting, early} = sample < 0 ? NEUTRAL_ITEM : at(bought, sample);
       const position = knotPosition(minute);
@@ -144,6 +150,8 @@ export function winModelOf({
         before: read(fromSec),
         after: chance(toSec, fromSec),
       }),
+      sparing: (player, fromSec, toSec) =>
+        chance(toSec, fromSec, {player, fromSec: fromSec + 1}),
     };
   };
 }

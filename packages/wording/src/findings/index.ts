@@ -14,12 +14,14 @@ import {quietFight} from './alive/quietFight';
 import {unconvertedFight} from './alive/unconvertedFight';
 import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
 import {unusedSave} from './alive/unusedSave';
+import {unusedSpell} from './alive/unusedSpell';
+import {deathSpellUncast} from './deaths/spellUncast';
 import {deathAfterBuyback} from './deaths/afterBuyback';
 import {deathAfterRespawn} from './deaths/afterRespawn';
 import {deathBadTrade} from './deaths/badTrade';
 import {deathFirstInFight} from './deaths/firstInFight';
 import {deathInFight} from './deaths/inFight';
-import {deathInLane} from './deaths/inLane';
+import {deathBeforeLanes, deathInLane} from './deaths/inLane';
 import {deathInLostFight} from './deaths/inLostFight';
 import {deathInSiege} from './deaths/inSiege';
 import {deathBeforeFight, deathAfterFight} from './deaths/nearFight';
@@ -37,6 +39,9 @@ const WORDS: {[Kind in FindingKind]: FindingWords<Kind>} = {
   death_after_respawn: deathAfterRespawn,
   death_bad_trade: deathBadTrade,
   death_before_fight: deathBeforeFight,
+  death_before_lanes: deathBeforeLanes,
+  death_spell_uncast: deathSpellUncast,
+  unused_spell: unusedSpell,
   death_first_in_fight: deathFirstInFight,
   death_in_fight: deathInFight,
   death_in_lane: deathInLane,

@@ -10,7 +10,7 @@ export function sayMistakes(
 ): Mistake[] {
   const given = new Set<string>();
   return mistakes.map(
-    ({finding, severity, wpDelta, wpBefore, wpAfter}, index) => {
+    ({finding, severity, wpDelta, ownDelta, wpBefore, wpAfter}, index) => {
       const {title, happened, advice: choices} = sayFinding(finding, you);
       const sameKind = mistakes
         .slice(0, index)
@@ -29,7 +29,7 @@ export function sayMistakes(
         advice,
         text: `${happened} ${advice}`,
         wpDelta,
-        ownDelta: null,
+        ownDelta,
         betterMove: null,
         wpBefore,
         wpAfter,

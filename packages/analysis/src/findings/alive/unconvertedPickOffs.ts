@@ -1,8 +1,12 @@
 import {otherSide, sideOf} from '../../match/sides';
-import {takenBetween} from '../../study/objectives';
 import {aliveAt, isDeadAt, perTeam} from '../../study/replay';
 import {detector, fightAt} from '../detector';
-import {CONVERSION_SEC} from './unconvertedFight';
+import {
+  hasTimeToConvert,
+  lastOfEachRun,
+  openingAt,
+  tookNothing,
+} from './opening';
 
 /** Before this, two kills are not enough to take a building. */
 const FROM_SEC = 1200;
@@ -10,45 +14,35 @@ const FROM_SEC = 1200;
 const USABLE_SEC = 30;
 /** As after a fight, the cost is measured from this long after the last kill. */
 const SETTLE_SEC = 15;
+const MIN_EXTRA_HEROES = 2;
 
 const unusedPickOffs = perTeam(team => {
-  const {replay, side, match} = team;
-  return replay.deaths.flatMap(({timeSec: killSec, player: victim}) => {
-    if (
-      killSec < FROM_SEC ||
-      sideOf(victim) === side ||
-      killSec + CONVERSION_SEC > match.durationSec ||
-      fightAt(team, killSec)
-    ) {
-      return [];
+  const {replay, side} = team;
+  const kills = replay.deaths.filter(({player}) => sideOf(player) !== side);
+  const openingKills = kills.filter(({timeSec}) => {
+    if (timeSec < FROM_SEC || fightAt(team, timeSec)) {
+      return false;
     }
-    const dead = replay.deaths.filter(
+    const dead = kills.filter(
       death =>
-        sideOf(death.player) !== side &&
-        death.timeSec <= killSec &&
-        death.backAtSec >= killSec + USABLE_SEC,
+        death.timeSec <= timeSec && death.backAtSec >= timeSec + USABLE_SEC,
     );
-    const isOpen =
-      dead.length >= 2 &&
+    const shownSec = timeSec + SETTLE_SEC;
+    return (
+      dead.length >= MIN_EXTRA_HEROES &&
       dead.every(death => !fightAt(team, death.timeSec)) &&
-      aliveAt(replay, side, killSec + SETTLE_SEC) -
-        aliveAt(replay, otherSide(side), killSec + SETTLE_SEC) >=
-        2;
-    return isOpen &&
-      takenBetween(
-        replay.objectives,
-        side,
-        killSec - USABLE_SEC,
-        killSec + CONVERSION_SEC,
-      ).length === 0
-      ? {
-          timeSec: killSec + SETTLE_SEC,
-          killSec,
-          dead: dead.map(death => death.player),
-          withinSec: CONVERSION_SEC,
-        }
-      : [];
+      aliveAt(replay, side, shownSec) -
+        aliveAt(replay, otherSide(side), shownSec) >=
+        MIN_EXTRA_HEROES
+    );
   });
+  return lastOfEachRun(openingKills, kill => kill.timeSec)
+    .filter(
+      ({timeSec}) =>
+        hasTimeToConvert(team, timeSec + SETTLE_SEC) &&
+        tookNothing(team, timeSec - USABLE_SEC, timeSec + SETTLE_SEC),
+    )
+    .map(({timeSec}) => openingAt(team, timeSec + SETTLE_SEC));
 });
 
 export const unconvertedPickOffs = detector({

@@ -6,6 +6,7 @@ import {
 } from '../../study/deathScenes';
 import type {ReplayView} from '../../study/playerView';
 import {detector, type Detector} from '../detector';
+import {initiatedFairTrade} from '../initiation';
 
 interface DeathSpec<Kind, Extra> {
   kind: Kind;
@@ -31,7 +32,7 @@ export function deathDetector<
       const found: (DeathFacts & Extra)[] = [];
       for (const scene of view.scenes) {
         const extra = scene.paidOff ? null : judge(scene, view);
-        if (extra) {
+        if (extra && !initiatedFairTrade(scene, view)) {
           found.push(Object.assign(deathFactsOf(scene), extra));
         }
       }

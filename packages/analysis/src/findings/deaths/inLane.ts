@@ -1,24 +1,28 @@
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import {deathDetector} from './deathDetector';
 
-const RUNE_FIGHT_SEC = 30;
+/** The first creep waves have met by then. */
+const LANES_BEGIN_SEC = 40;
+
+export const deathBeforeLanes = deathDetector({
+  kind: 'death_before_lanes',
+  judge: ({timeSec}) => (timeSec < LANES_BEGIN_SEC ? {} : null),
+});
 
 export const deathInLane = deathDetector({
   kind: 'death_in_lane',
   judge(scene, view) {
-    if (scene.timeSec >= LANING_ENDS_SEC) {
+    const {killer, timeSec} = scene;
+    if (timeSec < LANES_BEGIN_SEC || timeSec >= LANING_ENDS_SEC) {
       return null;
     }
-    const {killer} = scene;
-    const beforeLanes = scene.timeSec <= RUNE_FIGHT_SEC;
     const opponents = view.lane?.opponents;
-    const isLaning = !beforeLanes && killer !== null && opponents !== undefined;
-    const wasOpponent = isLaning && opponents.includes(killer);
+    const isKnown = killer !== null && opponents !== undefined;
+    const wasOpponent = isKnown && opponents.includes(killer);
     return {
       nth: view.scenes.indexOf(scene) + 1,
-      beforeLanes,
       wasOpponent,
-      fromAnotherLane: isLaning && !wasOpponent,
+      fromAnotherLane: isKnown && !wasOpponent,
     };
   },
 });

@@ -1,19 +1,26 @@
 import {aegisLifeSec} from '../../game/mechanics';
+import {untimedDeaths} from '../../study/playerView';
 import {deathDetector} from './deathDetector';
+
+/** Nothing logs an Aegis being spent or expiring, so a death near its end proves neither. */
+const DOUBTFUL_SEC = 45;
 
 export const deathWithAegis = deathDetector({
   kind: 'death_with_aegis',
-  judge({timeSec, previous}, {replay, player, match}) {
+  judge({timeSec, previous}, view) {
     const heldSince = Math.max(
-      timeSec - aegisLifeSec(match.queue),
+      timeSec - aegisLifeSec(view.match.queue) + DOUBTFUL_SEC,
       previous?.timeSec ?? -Infinity,
     );
-    const aegis = replay.timeline.aegises.find(
+    const aegis = view.replay.timeline.aegises.find(
       taken =>
-        taken.player === player &&
+        taken.player === view.player &&
         taken.timeSec > heldSince &&
         taken.timeSec < timeSec,
     );
-    return aegis ? {aegisSec: aegis.timeSec} : null;
+    // With a death missing from the log, this entry could be the revival standing in for it.
+    return aegis && untimedDeaths(view) === 0
+      ? {aegisSec: aegis.timeSec}
+      : null;
   },
 });

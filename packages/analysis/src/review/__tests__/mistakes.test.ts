@@ -129,13 +129,13 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'unconverted_fight',
       OFFLANE,
       script().fight(1500, [5, 6, 7]),
-      'at 25:00 went 3-0 and left 5 of your heroes alive, you among them, against 2',
+      'The fight at 25:00 left Sven, Puck and Tidehunter dead',
     ],
     [
       'unconverted_pick_offs',
       MID,
       script().kill(2000, 5).kill(2020, 6),
-      'Sven and Puck were dead together at 33:40',
+      'Sven and Puck were dead together at 33:55',
     ],
     [
       'idle_buyback',

@@ -1,10 +1,11 @@
-import {clock, score} from '../../format';
+import {clock} from '../../format';
+import {heroList} from '../../names';
 import type {FindingWords} from '../findingWords';
 
 export const unconvertedFight: FindingWords<'unconverted_fight'> = {
   title: 'Nothing taken after a won fight',
-  happened: fight =>
-    `The fight at ${clock(fight.fightSec)} went ${score(fight)} and left ${fight.allies} of your heroes alive, you among them, against ${fight.enemies || 'none'}. Your team took no building or Roshan within ${fight.withinSec} s of its last kill.`,
+  happened: (opening, you) =>
+    `The fight at ${clock(opening.fightSec)} left ${heroList(you, opening.dead)} dead, but your team took nothing in the next ${opening.withinSec} s.`,
   advice: (_, {support}) => [
     support
       ? 'Ping the nearest tower or Roshan as the last kill lands, and walk there: someone has to call it.'

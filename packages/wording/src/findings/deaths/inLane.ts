@@ -6,22 +6,20 @@ import {killedYou, sayOtherDeaths} from './phrases';
 export const deathInLane: FindingWords<'death_in_lane'> = {
   title: 'Died during laning',
   happened(death, you) {
-    const {killer, nth, wasOpponent, fromAnotherLane, beforeLanes} = death;
+    const {killer, nth, wasOpponent, fromAnotherLane} = death;
     const who = wasOpponent
       ? 'your lane opponent'
       : fromAnotherLane && 'from another lane';
     const opening =
       who && killer !== null
         ? `${heroAt(you, killer)}, ${who}, killed you`
-        : `${killedYou(death, you)} ${beforeLanes ? 'before the lanes had begun' : 'during laning'}`;
+        : `${killedYou(death, you)} during laning`;
     return sentences(
       `${opening}${nth > 1 ? `: already your ${ordinal(nth)} death` : ''}.`,
       sayOtherDeaths(death, you),
     );
   },
-  advice: ({beforeLanes, killer, fight, nth, fromAnotherLane}, you) => [
-    beforeLanes &&
-      'A bounty rune is worth less than a death: contest it only when you have the numbers.',
+  advice: ({killer, fight, nth, fromAnotherLane}, you) => [
     fight !== null &&
       'An early skirmish goes to the side that brings more heroes. Count who can arrive before you join one or stay in it.',
     fromAnotherLane &&
@@ -33,5 +31,17 @@ export const deathInLane: FindingWords<'death_in_lane'> = {
     killer !== null &&
       `Stay above half health against ${heroAt(you, killer)}, and step back each time they gain a level before you.`,
     'Pull the wave towards your tower instead of walking past it for a last hit.',
+  ],
+};
+
+export const deathBeforeLanes: FindingWords<'death_before_lanes'> = {
+  title: 'Died before the lanes began',
+  happened: (death, you) =>
+    sentences(
+      `${killedYou(death, you)} before the lanes had begun.`,
+      sayOtherDeaths(death, you),
+    ),
+  advice: () => [
+    'A bounty rune is worth less than a death: contest it only when you have the numbers.',
   ],
 };
