@@ -14,6 +14,8 @@ export interface SpellMechanics {
   isPassive: boolean;
   isInnate: boolean;
   isUltimate: boolean;
+  /** At its highest level; 0 where it has none. */
+  cooldownSec: number;
 }
 
 interface AbilityRecord {
@@ -24,6 +26,7 @@ interface AbilityRecord {
   dispellable?: string | string[];
   dmg_type?: string | string[];
   target_team?: string | string[];
+  cd?: string | string[];
   is_innate?: boolean;
 }
 
@@ -117,6 +120,7 @@ function readMechanics(spell: string, record: AbilityRecord): SpellMechanics {
     isPassive: behavior.includes('Passive'),
     isInnate: record.is_innate ?? false,
     isUltimate: ultimates.has(spell) && !record.is_innate,
+    cooldownSec: Number([record.cd].flat().at(-1)) || 0,
   };
 }
 

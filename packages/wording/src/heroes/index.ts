@@ -1,2 +1,2 @@
-export type {ItemMention} from './line';
+export type {ItemMention, LineAim} from './line';
 export * from './sayHeroLines';

@@ -12,7 +12,23 @@ export interface ItemMention {
   claim: 'held' | 'answers' | 'fails';
 }
 
+/**
+ * What a line is for, so that advice can fit its moment. Against a hero: `disable` needs a stun or silence,
+ * `jump` is for whoever can dive, `damage` for whoever hits, and `other` keeps nobody alive; with no aim, the
+ * line keeps any hero alive. With a lead: the objective that the line takes straight after a fight.
+ */
+export type LineAim =
+  | 'disable'
+  | 'jump'
+  | 'damage'
+  | 'other'
+  | 'roshan'
+  | 'buildings'
+  | 'high_ground'
+  | 'any_objective';
+
 export interface HeroLine {
+  aim?: LineAim;
   /** The words around the mentions. */
   words: readonly string[];
   /** Ability keys and items, in the order named. */
@@ -46,6 +62,10 @@ export function line(
   ...mentions: (string | ItemMention)[]
 ): HeroLine {
   return {words, mentions};
+}
+
+export function aimed(aim: LineAim, heroLine: HeroLine): HeroLine {
+  return {...heroLine, aim};
 }
 
 export function held(item: string): ItemMention {

@@ -1,6 +1,6 @@
 import {heroById, itemByKey, spellNameOf, type HeroInGame} from '@gma/analysis';
 import {HERO_LINE_ENTRIES} from './entries';
-import type {HeroLine, HeroLines, ItemMention} from './line';
+import type {HeroLine, HeroLines, ItemMention, LineAim} from './line';
 
 export type HeroTopic =
   | readonly ['playing', keyof HeroLines['playing']]
@@ -11,7 +11,12 @@ export interface SaidHeroLine {
   /** Ability keys, the line's subject first. */
   spells: string[];
   items: ItemMention[];
+  aim?: LineAim;
+  /** Its first words are the name of one of the hero's spells. */
+  opensWithSpell: boolean;
 }
+
+const saidLines = new Map<HeroLine, SaidHeroLine>();
 
 /** Every line on a topic, for the present patch. Undefined for an unknown hero. */
 export function sayHeroLines(
@@ -38,7 +43,13 @@ export function sayHeroLinesInGame(
   );
 }
 
-function sayLine({words, mentions}: HeroLine): SaidHeroLine {
+export function sayLine(heroLine: HeroLine): SaidHeroLine {
+  const said = saidLines.get(heroLine) ?? fillIn(heroLine);
+  saidLines.set(heroLine, said);
+  return said;
+}
+
+function fillIn({words, mentions, aim}: HeroLine): SaidHeroLine {
   const names = mentions.map(mention =>
     typeof mention === 'string'
       ? spellNameOf(mention)
@@ -48,5 +59,7 @@ function sayLine({words, mentions}: HeroLine): SaidHeroLine {
     text: words.map((part, index) => part + (names[index] ?? '')).join(''),
     spells: mentions.filter(mention => typeof mention === 'string'),
     items: mentions.filter(mention => typeof mention !== 'string'),
+    aim,
+    opensWithSpell: words[0] === '' && typeof mentions[0] === 'string',
   };
 }

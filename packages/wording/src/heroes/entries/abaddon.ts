@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const abaddon = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const abaddon = (): HeroLines => ({
     lane: line`Do not break ${'abaddon_aphotic_shield'} while you stand next to it, and avoid long trades under ${'abaddon_frostmourne'}.`,
     safety: line`Do not let him start hitting you: ${'abaddon_frostmourne'} slows you and speeds up every attacker.`,
     fight: [
-      line`Stop all damage when ${'abaddon_borrowed_time'} starts; it heals him. Kill him after it ends.`,
-      line`Do not rely on one long stun while he is free: ${'abaddon_aphotic_shield'} removes it.`,
+      aimed(
+        'damage',
+        line`Stop all damage when ${'abaddon_borrowed_time'} starts; it heals him. Kill him after it ends.`,
+      ),
+      aimed(
+        'other',
+        line`Do not rely on one long stun while he is free: ${'abaddon_aphotic_shield'} removes it.`,
+      ),
     ],
   },
 });

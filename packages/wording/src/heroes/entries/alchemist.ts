@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const alchemist = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const alchemist = (): HeroLines => ({
     lead: line`Your lead is temporary: take Roshan and go high ground with ${'alchemist_chemical_rage'} before their cores catch up.`,
   },
   against: {
-    lane: line`Pressure him before he has ${'alchemist_chemical_rage'}, and do not trade inside ${'alchemist_acid_spray'}.`,
+    lane: aimed(
+      'other',
+      line`Pressure him before he has ${'alchemist_chemical_rage'}, and do not trade inside ${'alchemist_acid_spray'}.`,
+    ),
     safety: line`When you hear ${'alchemist_unstable_concoction'} brewing, get out of his sight; with no target he stuns himself.`,
     fight: [
-      line`Cut his healing before you focus him, or ${'alchemist_chemical_rage'} outheals you.`,
-      line`Go on him when ${'alchemist_chemical_rage'} has just ended, and stun him before he can cast it again.`,
+      aimed(
+        'damage',
+        line`Cut his healing before you focus him, or ${'alchemist_chemical_rage'} outheals you.`,
+      ),
+      aimed(
+        'disable',
+        line`Go on him when ${'alchemist_chemical_rage'} has just ended, and stun him before he can cast it again.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const antimage = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const antimage = (): HeroLines => ({
     lead: line`Use ${'antimage_blink'} to clear their jungle and cut waves, so that your lead grows while their cores starve.`,
   },
   against: {
-    lane: line`Spend your mana on him before ${'antimage_mana_break'} burns it, and pressure him early, while he is weak.`,
+    lane: aimed(
+      'other',
+      line`Spend your mana on him before ${'antimage_mana_break'} burns it, and pressure him early, while he is weak.`,
+    ),
     safety: line`Do not linger on an empty mana pool: ${'antimage_mana_void'} turns missing mana into a kill.`,
     fight: [
-      line`Bait ${'antimage_counterspell'} before you cast a targeted disable, or open with an area stun.`,
-      line`Hold a silence or stun until he has used ${'antimage_blink'} to come in; then he has no way out.`,
+      aimed(
+        'disable',
+        line`Bait ${'antimage_counterspell'} before you cast a targeted disable, or open with an area stun.`,
+      ),
+      aimed(
+        'disable',
+        line`Hold a silence or stun until he has used ${'antimage_blink'} to come in; then he has no way out.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const arcWarden = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const arcWarden = (): HeroLines => ({
     lane: line`Stay next to your creeps: ${'arc_warden_flux'} does no damage while another unit is near you.`,
     safety: line`With ${'arc_warden_flux'} on you, run to a creep or teammate, not away through open ground.`,
     fight: [
-      line`Step inside ${'arc_warden_magnetic_field'} to hit him; attacks from outside it miss.`,
-      line`Do not spend big spells on ${'arc_warden_tempest_double'}: find the real one, who has no escape.`,
+      aimed(
+        'damage',
+        line`Step inside ${'arc_warden_magnetic_field'} to hit him; attacks from outside it miss.`,
+      ),
+      aimed(
+        'other',
+        line`Do not spend big spells on ${'arc_warden_tempest_double'}: find the real one, who has no escape.`,
+      ),
     ],
   },
 });

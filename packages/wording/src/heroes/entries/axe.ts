@@ -1,4 +1,4 @@
-import {fails, held, line, type HeroLines} from '../line';
+import {aimed, fails, held, line, type HeroLines} from '../line';
 
 export const axe = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const axe = (): HeroLines => ({
     safety: line`When he is missing, farm within reach of a teammate: ${'axe_berserkers_call'} holds you until his team arrives.`,
     fight: [
       line`${'axe_berserkers_call'} goes through ${fails('black_king_bar')}: stand apart, and go in after it has been used on someone else.`,
-      line`Stop attacking while his ${held('blade_mail')} is on, and leave before you are low enough for ${'axe_culling_blade'}.`,
+      aimed(
+        'damage',
+        line`Stop attacking while his ${held('blade_mail')} is on, and leave before you are low enough for ${'axe_culling_blade'}.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const bane = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const bane = (): HeroLines => ({
     lane: line`Avoid long trades, which ${'bane_brain_sap'} wins for him, and do not wander from your lane partner.`,
     safety: line`${'bane_fiends_grip'} is a sure kill on a lone hero, so farm near a teammate who can interrupt it.`,
     fight: [
-      line`${'bane_fiends_grip'} goes through ${fails('black_king_bar')}: find him before you commit, and keep a stun to break the channel.`,
-      line`Attacking a teammate in ${'bane_nightmare'} passes the sleep to you: do it only if he matters more right now.`,
+      aimed(
+        'disable',
+        line`${'bane_fiends_grip'} goes through ${fails('black_king_bar')}: find him before you commit, and keep a stun to break the channel.`,
+      ),
+      aimed(
+        'other',
+        line`Attacking a teammate in ${'bane_nightmare'} passes the sleep to you: do it only if he matters more right now.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const bloodseeker = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const bloodseeker = (): HeroLines => ({
       line`Join once enemies are hurt: ${'bloodseeker_thirst'} gives you the speed to pick your target and leave again.`,
     ],
     safety: line`${'bloodseeker_thirst'} is your only escape, so farm on your own side while their heroes are all healthy.`,
-    lead: line`Chase the low heroes that ${'bloodseeker_thirst'} reveals, then use ${'bloodseeker_bloodrage'} on the nearest tower.`,
+    lead: aimed(
+      'buildings',
+      line`Chase the low heroes that ${'bloodseeker_thirst'} reveals, then use ${'bloodseeker_bloodrage'} on the nearest tower.`,
+    ),
   },
   against: {
     lane: line`Walk out of ${'bloodseeker_blood_bath'} before it bursts, and keep your health up: every wounded hero speeds him up.`,

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const bountyHunter = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const bountyHunter = (): HeroLines => ({
     lead: line`Stay in their jungle under ${'bounty_hunter_wind_walk'}, and make sure that every kill has ${'bounty_hunter_track'} on it.`,
   },
   against: {
-    lane: line`Put a sentry in the lane, and punish him when he walks up for ${'bounty_hunter_jinada'}.`,
+    lane: aimed(
+      'other',
+      line`Put a sentry in the lane, and punish him when he walks up for ${'bounty_hunter_jinada'}.`,
+    ),
     safety: line`With ${'bounty_hunter_track'} on you they see every move: dispel it or stay with your team.`,
     fight: [
-      line`Avoid even trades: each death under ${'bounty_hunter_track'} pays his whole team extra.`,
-      line`Sweep with detection before you smoke or start Roshan; he is often watching from ${'bounty_hunter_wind_walk'}.`,
+      aimed(
+        'other',
+        line`Avoid even trades: each death under ${'bounty_hunter_track'} pays his whole team extra.`,
+      ),
+      aimed(
+        'other',
+        line`Sweep with detection before you smoke or start Roshan; he is often watching from ${'bounty_hunter_wind_walk'}.`,
+      ),
     ],
   },
 });

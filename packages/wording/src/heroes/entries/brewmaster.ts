@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const brewmaster = (): HeroLines => ({
   playing: {
@@ -14,7 +14,10 @@ export const brewmaster = (): HeroLines => ({
     lane: line`With ${'brewmaster_cinder_brew'} on you, stay out of reach of ${'brewmaster_thunder_clap'}, which ignites it.`,
     safety: line`${'brewmaster_primal_split'} can chase you under a tower, so leave when he walks up with it ready.`,
     fight: [
-      line`Silence or stun him and burst him before ${'brewmaster_primal_split'}; afterwards it is too late.`,
+      aimed(
+        'disable',
+        line`Silence or stun him and burst him before ${'brewmaster_primal_split'}; afterwards it is too late.`,
+      ),
       line`During ${'brewmaster_primal_split'}, fight his team or back off, and go on him when he returns.`,
     ],
   },

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const broodmother = (): HeroLines => ({
   playing: {
@@ -8,14 +8,20 @@ export const broodmother = (): HeroLines => ({
       line`Keep the spiders from ${'broodmother_spawn_spiderlings'} out of area spells until those are spent.`,
     ],
     safety: line`Stay inside ${'broodmother_spin_web'}, near a cliff or trees that you can cross and they cannot.`,
-    lead: line`Take their tower with ${'broodmother_spawn_spiderlings'}, then move ${'broodmother_spin_web'} into their jungle and keep it.`,
+    lead: aimed(
+      'buildings',
+      line`Take their tower with ${'broodmother_spawn_spiderlings'}, then move ${'broodmother_spin_web'} into their jungle and keep it.`,
+    ),
   },
   against: {
     lane: line`Do not trade into ${'broodmother_insatiable_hunger'}; keep area spells for her spiders, which are easy gold.`,
     safety: line`Do not walk into ${'broodmother_spin_web'} alone: she is faster there and crosses any terrain.`,
     fight: [
       line`Fight her away from ${'broodmother_spin_web'}, and back off or disable her while ${'broodmother_insatiable_hunger'} lasts.`,
-      line`Clear the spiders from ${'broodmother_spawn_spiderlings'} first; they are much of her damage and all of her push.`,
+      aimed(
+        'other',
+        line`Clear the spiders from ${'broodmother_spawn_spiderlings'} first; they are much of her damage and all of her push.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const centaur = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const centaur = (): HeroLines => ({
     lane: line`Do not harass him with small attacks, which ${'centaur_return'} returns; step away when he winds up ${'centaur_hoof_stomp'}.`,
     safety: line`${'centaur_hoof_stomp'} and ${'centaur_double_edge'} kill a frail hero outright, so stay healthy when he is missing.`,
     fight: [
-      line`Do not open on him: spread out for ${'centaur_hoof_stomp'}, then go past to his team.`,
-      line`Hold your target with a stun or root, not a slow; ${'centaur_stampede'} takes him out of slows.`,
+      aimed(
+        'damage',
+        line`Do not open on him: spread out for ${'centaur_hoof_stomp'}, then go past to his team.`,
+      ),
+      aimed(
+        'disable',
+        line`Hold your target with a stun or root, not a slow; ${'centaur_stampede'} takes him out of slows.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const chen = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const chen = (): HeroLines => ({
     lead: line`Group and take towers now: the army from ${'chen_holy_persuasion'} gets weaker with every minute.`,
   },
   against: {
-    lane: line`Block or clear the nearby camps, so that ${'chen_holy_persuasion'} has nothing to take.`,
+    lane: aimed(
+      'other',
+      line`Block or clear the nearby camps, so that ${'chen_holy_persuasion'} has nothing to take.`,
+    ),
     safety: line`When ${'chen_penitence'} lands, leave at once: his creeps are about to surround you.`,
     fight: [
-      line`Count on ${'chen_hand_of_god'} in every dive, wherever he is: bring more damage than the kill seems to need.`,
-      line`Kill the creeps from ${'chen_holy_persuasion'} with area spells; their auras are what keep his team alive.`,
+      aimed(
+        'other',
+        line`Count on ${'chen_hand_of_god'} in every dive, wherever he is: bring more damage than the kill seems to need.`,
+      ),
+      aimed(
+        'other',
+        line`Kill the creeps from ${'chen_holy_persuasion'} with area spells; their auras are what keep his team alive.`,
+      ),
     ],
   },
 });

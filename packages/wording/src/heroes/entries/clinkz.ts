@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const clinkz = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const clinkz = (): HeroLines => ({
     safety: line`Farm near a sentry or a teammate: he arrives unseen in ${'clinkz_wind_walk'} and kills within one ${'clinkz_strafe'}.`,
     fight: [
       line`Disable him or break his line of sight when ${'clinkz_strafe'} starts; it is most of his damage.`,
-      line`Reveal him as you go on him, or ${'clinkz_wind_walk'} takes him out of the fight.`,
+      aimed(
+        'other',
+        line`Reveal him as you go on him, or ${'clinkz_wind_walk'} takes him out of the fight.`,
+      ),
     ],
   },
 });

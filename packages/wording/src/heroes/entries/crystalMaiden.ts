@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const crystalMaiden = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const crystalMaiden = (): HeroLines => ({
     lead: line`Ward their jungle with a core beside you, and catch whoever comes to farm it with ${'crystal_maiden_frostbite'}.`,
   },
   against: {
-    lane: line`She is slow and frail: go on her once ${'crystal_maiden_crystal_nova'} is down instead of soaking it wave after wave.`,
+    lane: aimed(
+      'other',
+      line`She is slow and frail: go on her once ${'crystal_maiden_crystal_nova'} is down instead of soaking it wave after wave.`,
+    ),
     safety: line`${'crystal_maiden_frostbite'} stops blinks and teleports, so leave before she is in range, not after.`,
     fight: [
       line`Keep one stun or silence to interrupt ${'crystal_maiden_freezing_field'}; if you have none, walk out at once.`,
-      line`Kill her early: she dies in one combo, and every ${'crystal_maiden_frostbite'} takes one of you out of the fight.`,
+      aimed(
+        'jump',
+        line`Kill her early: she dies in one combo, and every ${'crystal_maiden_frostbite'} takes one of you out of the fight.`,
+      ),
     ],
   },
 });

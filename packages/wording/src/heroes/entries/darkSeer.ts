@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const darkSeer = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const darkSeer = (): HeroLines => ({
       line`Give ${'dark_seer_ion_shell'} and ${'dark_seer_surge'} to the melee core who needs to stay on a target.`,
     ],
     safety: line`Use ${'dark_seer_surge'} before their stun or root is in range; speed is no use once you are held.`,
-    lead: line`Push two lanes at once with ${'dark_seer_ion_shell'}, and set ${'dark_seer_wall_of_replica'} across the ramp when you siege.`,
+    lead: aimed(
+      'high_ground',
+      line`Push two lanes at once with ${'dark_seer_ion_shell'}, and set ${'dark_seer_wall_of_replica'} across the ramp when you siege.`,
+    ),
   },
   against: {
     lane: line`Kill or dispel the creep with ${'dark_seer_ion_shell'} instead of last-hitting beside it.`,

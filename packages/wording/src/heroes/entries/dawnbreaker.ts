@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const dawnbreaker = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const dawnbreaker = (): HeroLines => ({
     safety: line`Count her in every gank you try or face: ${'dawnbreaker_solar_guardian'} brings her from anywhere.`,
     fight: [
       line`Leave the circle of ${'dawnbreaker_solar_guardian'} before she lands, then turn on her.`,
-      line`If she is in reach, interrupt ${'dawnbreaker_solar_guardian'} as she channels it; it is how she saves her team.`,
+      aimed(
+        'disable',
+        line`If she is in reach, interrupt ${'dawnbreaker_solar_guardian'} as she channels it; it is how she saves her team.`,
+      ),
     ],
   },
 });

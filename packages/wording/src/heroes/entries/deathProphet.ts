@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const deathProphet = (): HeroLines => ({
   playing: {
@@ -8,14 +8,20 @@ export const deathProphet = (): HeroLines => ({
       line`Cast ${'death_prophet_silence'} on their stuns, then put ${'death_prophet_spirit_siphon'} on several heroes to stay alive.`,
     ],
     safety: line`Do not fight or show far up while ${'death_prophet_exorcism'} is down; clear waves with ${'death_prophet_carrion_swarm'} from range.`,
-    lead: line`Every ${'death_prophet_exorcism'} should end with a tower or Roshan, so cast it near one.`,
+    lead: aimed(
+      'any_objective',
+      line`Every ${'death_prophet_exorcism'} should end with a tower or Roshan, so cast it near one.`,
+    ),
   },
   against: {
     lane: line`Walk out of ${'death_prophet_spirit_siphon'} at once; staying to trade heals her and drains you.`,
     safety: line`Do not defend a tower alone against ${'death_prophet_exorcism'}: ${'death_prophet_silence'} stops your escape and the spirits do the rest.`,
     fight: [
       line`Back off when ${'death_prophet_exorcism'} starts, and fight during its long cooldown.`,
-      line`Burst her inside one disable, before ${'death_prophet_spirit_siphon'} starts healing her.`,
+      aimed(
+        'disable',
+        line`Burst her inside one disable, before ${'death_prophet_spirit_siphon'} starts healing her.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const disruptor = (): HeroLines => ({
   playing: {
@@ -11,7 +11,10 @@ export const disruptor = (): HeroLines => ({
     lead: line`Ward ahead and chase: with vision, ${'disruptor_glimpse'} turns every retreat into another kill.`,
   },
   against: {
-    lane: line`He is frail and weak when you run at him; ${'disruptor_glimpse'} only punishes those who run away.`,
+    lane: aimed(
+      'other',
+      line`He is frail and weak when you run at him; ${'disruptor_glimpse'} only punishes those who run away.`,
+    ),
     safety: line`Break his vision before you flee or teleport: ${'disruptor_glimpse'} brings back anyone whom he can see.`,
     fight: [
       line`Spread out, and walk out of ${'disruptor_kinetic_field'} before it forms; inside, ${'disruptor_static_storm'} silences you.`,

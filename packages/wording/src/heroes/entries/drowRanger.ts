@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const drowRanger = (): HeroLines => ({
   playing: {
@@ -8,14 +8,23 @@ export const drowRanger = (): HeroLines => ({
       line`Keep ${'drow_ranger_wave_of_silence'} for whoever jumps you; spent on offence, it leaves you with nothing.`,
     ],
     safety: line`${'drow_ranger_wave_of_silence'} is your only defence, so do not show on a far wave while their initiator is missing.`,
-    lead: line`Hit towers from full range with your team in front, and use ${'drow_ranger_multishot'} to clear the defending wave.`,
+    lead: aimed(
+      'buildings',
+      line`Hit towers from full range with your team in front, and use ${'drow_ranger_multishot'} to clear the defending wave.`,
+    ),
   },
   against: {
     lane: line`Do not retreat down the open lane under ${'drow_ranger_frost_arrows'}: break her vision in the trees, or commit onto her.`,
     safety: line`Once ${'drow_ranger_frost_arrows'} lands you will not outrun her, so cross open ground only when you know where she is.`,
     fight: [
-      line`Get right on top of her: ${'drow_ranger_marksmanship'} stops working with an enemy hero beside her.`,
-      line`Jump her from the side or after ${'drow_ranger_wave_of_silence'} is spent; from the front you are silenced and pushed away.`,
+      aimed(
+        'jump',
+        line`Get right on top of her: ${'drow_ranger_marksmanship'} stops working with an enemy hero beside her.`,
+      ),
+      aimed(
+        'jump',
+        line`Jump her from the side or after ${'drow_ranger_wave_of_silence'} is spent; from the front you are silenced and pushed away.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const earthSpirit = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const earthSpirit = (): HeroLines => ({
     safety: line`${'earth_spirit_rolling_boulder'} comes from far outside your vision, so ward its approach or stay near your tower.`,
     fight: [
       line`With ${'earth_spirit_magnetize'} on you, move away from teammates and stones, or dispel it.`,
-      line`Go on him after ${'earth_spirit_rolling_boulder'} has brought him in; it is also his only way out.`,
+      aimed(
+        'jump',
+        line`Go on him after ${'earth_spirit_rolling_boulder'} has brought him in; it is also his only way out.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {held, line, type HeroLines} from '../line';
+import {aimed, held, line, type HeroLines} from '../line';
 
 export const earthshaker = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const earthshaker = (): HeroLines => ({
     safety: line`Avoid narrow paths while he is missing; one ${'earthshaker_fissure'} stuns you and closes the way home.`,
     fight: [
       line`Spread out and stay off creep waves: ${'earthshaker_echo_slam'} hits harder for every unit beside you.`,
-      line`Find him before the fight and tag him with any damage, which disables the ${held('blink')} that ${'earthshaker_echo_slam'} needs.`,
+      aimed(
+        'jump',
+        line`Find him before the fight and tag him with any damage, which disables the ${held('blink')} that ${'earthshaker_echo_slam'} needs.`,
+      ),
     ],
   },
 });

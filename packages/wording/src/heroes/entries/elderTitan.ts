@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const elderTitan = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const elderTitan = (): HeroLines => ({
       line`Keep ${'elder_titan_ancestral_spirit'} on your team's target, so that ${'elder_titan_natural_order'} strips his magic resistance.`,
     ],
     safety: line`Cast ${'elder_titan_echo_stomp'} through ${'elder_titan_ancestral_spirit'} from far back; you need not show at all.`,
-    lead: line`Scout their high ground with ${'elder_titan_ancestral_spirit'}, and hold the defenders with ${'elder_titan_echo_stomp'} while towers fall.`,
+    lead: aimed(
+      'high_ground',
+      line`Scout their high ground with ${'elder_titan_ancestral_spirit'}, and hold the defenders with ${'elder_titan_echo_stomp'} while towers fall.`,
+    ),
   },
   against: {
     lane: line`Do not trade after ${'elder_titan_ancestral_spirit'} has returned to him; wait for the bonus to end.`,

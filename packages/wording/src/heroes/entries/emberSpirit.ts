@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const emberSpirit = (): HeroLines => ({
   playing: {
@@ -11,10 +11,16 @@ export const emberSpirit = (): HeroLines => ({
     lead: line`Push far lanes with a ${'ember_spirit_fire_remnant'} left by your team, so that you never miss their fight.`,
   },
   against: {
-    lane: line`Break ${'ember_spirit_flame_guard'} with magic damage or dispel it, and hit him: his armor is poor.`,
+    lane: aimed(
+      'other',
+      line`Break ${'ember_spirit_flame_guard'} with magic damage or dispel it, and hit him: his armor is poor.`,
+    ),
     safety: line`${'ember_spirit_searing_chains'} cancels your teleport and ${'ember_spirit_fire_remnant'} closes any gap, so do not farm on half health.`,
     fight: [
-      line`Silence, root or stun him instantly; given a moment, he is gone to a ${'ember_spirit_fire_remnant'}.`,
+      aimed(
+        'disable',
+        line`Silence, root or stun him instantly; given a moment, he is gone to a ${'ember_spirit_fire_remnant'}.`,
+      ),
       line`Spread out, so that ${'ember_spirit_sleight_of_fist'} and ${'ember_spirit_searing_chains'} reach only one of you.`,
     ],
   },

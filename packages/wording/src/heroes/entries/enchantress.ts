@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const enchantress = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const enchantress = (): HeroLines => ({
     lead: line`Take the first towers with a creep from ${'enchantress_enchant'}, then hold their jungle with it.`,
   },
   against: {
-    lane: line`Kill the creep that she takes with ${'enchantress_enchant'}, and do not trade into ${'enchantress_natures_attendants'}.`,
+    lane: aimed(
+      'other',
+      line`Kill the creep that she takes with ${'enchantress_enchant'}, and do not trade into ${'enchantress_natures_attendants'}.`,
+    ),
     safety: line`Running in a straight line makes ${'enchantress_impetus'} hurt more: break her vision in the trees.`,
     fight: [
-      line`Kill her with spells: ${'enchantress_untouchable'} slows your attacks to a crawl, and her health is low.`,
-      line`Close in on her: ${'enchantress_impetus'} does little at short range.`,
+      aimed(
+        'damage',
+        line`Kill her with spells: ${'enchantress_untouchable'} slows your attacks to a crawl, and her health is low.`,
+      ),
+      aimed(
+        'jump',
+        line`Close in on her: ${'enchantress_impetus'} does little at short range.`,
+      ),
     ],
   },
 });

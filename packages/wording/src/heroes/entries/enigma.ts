@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const enigma = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const enigma = (): HeroLines => ({
     lead: line`Take towers with ${'enigma_demonic_conversion'} while ${'enigma_black_hole'} is ready and they dare not defend together.`,
   },
   against: {
-    lane: line`Kill the eidolons from ${'enigma_demonic_conversion'} before they split; they are gold, and most of his lane.`,
+    lane: aimed(
+      'other',
+      line`Kill the eidolons from ${'enigma_demonic_conversion'} before they split; they are gold, and most of his lane.`,
+    ),
     safety: line`He will spend ${'enigma_black_hole'} on one rich hero, so do not farm alone just because you have immunity.`,
     fight: [
       line`${'enigma_black_hole'} goes through ${fails('black_king_bar')}: spread out, and keep one hero far back to interrupt it.`,
-      line`Force a fight or Roshan once ${'enigma_black_hole'} is spent; he is little threat until it returns.`,
+      aimed(
+        'other',
+        line`Force a fight or Roshan once ${'enigma_black_hole'} is spent; he is little threat until it returns.`,
+      ),
     ],
   },
 });

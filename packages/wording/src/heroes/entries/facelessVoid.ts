@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const facelessVoid = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const facelessVoid = (): HeroLines => ({
     lead: line`Take Roshan or a tower with ${'faceless_void_chronosphere'} ready, and farm when it is down.`,
   },
   against: {
-    lane: line`Harass in small, steady hits; ${'faceless_void_time_walk'} undoes one big burst for free.`,
+    lane: aimed(
+      'other',
+      line`Harass in small, steady hits; ${'faceless_void_time_walk'} undoes one big burst for free.`,
+    ),
     safety: line`He will spend ${'faceless_void_chronosphere'} on a lone core, so farm deep only when you know it is down.`,
     fight: [
       line`${'faceless_void_chronosphere'} goes through ${fails('black_king_bar')}: spread out, with your save standing well outside it.`,
-      line`Chain a silence or stun through your burst, or ${'faceless_void_time_walk'} gives him all his health back.`,
+      aimed(
+        'disable',
+        line`Chain a silence or stun through your burst, or ${'faceless_void_time_walk'} gives him all his health back.`,
+      ),
     ],
   },
 });

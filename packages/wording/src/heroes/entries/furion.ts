@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const furion = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const furion = (): HeroLines => ({
     lead: line`Push the far lane with ${'furion_force_of_nature'} while your team threatens another, and join with ${'furion_teleportation'}.`,
   },
   against: {
-    lane: line`Kill the treants from ${'furion_force_of_nature'} for gold, and carry something that cuts a tree.`,
+    lane: aimed(
+      'other',
+      line`Kill the treants from ${'furion_force_of_nature'} for gold, and carry something that cuts a tree.`,
+    ),
     safety: line`Treat every skirmish as one hero worse: ${'furion_teleportation'} brings him, and ${'furion_sprout'} keeps you there.`,
     fight: [
       line`Cut your way out of ${'furion_sprout'} at once; immunity does not move trees.`,
-      line`Push your lanes out before you group, or he takes towers with ${'furion_force_of_nature'} while you fight.`,
+      aimed(
+        'other',
+        line`Push your lanes out before you group, or he takes towers with ${'furion_force_of_nature'} while you fight.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const grimstroke = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const grimstroke = (): HeroLines => ({
     safety: line`Kill the phantom from ${'grimstroke_ink_creature'} at once; it silences you until you do.`,
     fight: [
       line`${'grimstroke_soul_chain'} goes through ${fails('black_king_bar')}: keep apart from your other core, so that it binds nobody.`,
-      line`Hit the phantom off a teammate under ${'grimstroke_ink_creature'}; it takes only a few attacks.`,
+      aimed(
+        'other',
+        line`Hit the phantom off a teammate under ${'grimstroke_ink_creature'}; it takes only a few attacks.`,
+      ),
     ],
   },
 });

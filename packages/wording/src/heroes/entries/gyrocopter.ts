@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const gyrocopter = (): HeroLines => ({
   playing: {
@@ -14,7 +14,10 @@ export const gyrocopter = (): HeroLines => ({
     lane: line`Stay among your creeps, which share the damage of ${'gyrocopter_rocket_barrage'}.`,
     safety: line`You will not outrun ${'gyrocopter_homing_missile'}: destroy it, or be beside your team when it lands.`,
     fight: [
-      line`Disarm or stun him when ${'gyrocopter_flak_cannon'} starts: it hits your whole team, even at the back.`,
+      aimed(
+        'disable',
+        line`Disarm or stun him when ${'gyrocopter_flak_cannon'} starts: it hits your whole team, even at the back.`,
+      ),
       line`Step sideways out of ${'gyrocopter_call_down'}; its strikes follow one another in a line.`,
     ],
   },

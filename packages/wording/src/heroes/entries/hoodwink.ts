@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const hoodwink = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const hoodwink = (): HeroLines => ({
     safety: line`Do not retreat along the tree line: ${'hoodwink_bushwhack'} into ${'hoodwink_sharpshooter'} kills from fog.`,
     fight: [
       line`Step out of the line of ${'hoodwink_sharpshooter'}, or block it for a low teammate.`,
-      line`Do not chase ${'hoodwink_scurry'} into the trees; catch her with a stun or leave her.`,
+      aimed(
+        'disable',
+        line`Do not chase ${'hoodwink_scurry'} into the trees; catch her with a stun or leave her.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const huskar = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const huskar = (): HeroLines => ({
     lane: line`Leave after a couple of ${'huskar_burning_spear'} stacks, and get your farm elsewhere instead of contesting him.`,
     safety: line`Stay beyond the range of ${'huskar_life_break'} when alone; it takes much of your health and slows you.`,
     fight: [
-      line`His low health is bait: ${'huskar_berserkers_blood'} makes him stronger, so cut his healing before you commit.`,
-      line`Stun him and finish him in one burst, before ${'huskar_inner_fire'} pushes you away and silences you.`,
+      aimed(
+        'damage',
+        line`His low health is bait: ${'huskar_berserkers_blood'} makes him stronger, so cut his healing before you commit.`,
+      ),
+      aimed(
+        'disable',
+        line`Stun him and finish him in one burst, before ${'huskar_inner_fire'} pushes you away and silences you.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const invoker = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const invoker = (): HeroLines => ({
     safety: line`When you are low, do not run in a straight line or stand still; ${'invoker_sun_strike'} reaches anywhere.`,
     fight: [
       line`Spread out against ${'invoker_tornado'}, and walk out of ${'invoker_emp'} before it takes your mana.`,
-      line`Jump him with detection: he needs time and distance, and ${'invoker_ghost_walk'} is his way out.`,
+      aimed(
+        'jump',
+        line`Jump him with detection: he needs time and distance, and ${'invoker_ghost_walk'} is his way out.`,
+      ),
     ],
   },
 });

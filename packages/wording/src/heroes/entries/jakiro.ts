@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const jakiro = (): HeroLines => ({
   playing: {
@@ -8,14 +8,20 @@ export const jakiro = (): HeroLines => ({
       line`Cast ${'jakiro_ice_path'} after a teammate's disable, or across the way to your cores.`,
     ],
     safety: line`Your spells are slow to cast, so lay ${'jakiro_ice_path'} behind you early when they chase.`,
-    lead: line`Hit towers with ${'jakiro_liquid_fire'} after every kill, and cut off the defenders with ${'jakiro_ice_path'}.`,
+    lead: aimed(
+      'buildings',
+      line`Hit towers with ${'jakiro_liquid_fire'} after every kill, and cut off the defenders with ${'jakiro_ice_path'}.`,
+    ),
   },
   against: {
     lane: line`Stand apart from your partner so that ${'jakiro_dual_breath'} hits only one of you.`,
     safety: line`Once ${'jakiro_dual_breath'} slows you, ${'jakiro_ice_path'} follows: step sideways instead of running straight.`,
     fight: [
       line`Do not fight him in a choke: ${'jakiro_ice_path'} and ${'jakiro_macropyre'} cover all of it.`,
-      line`Jump him from close by; ${'jakiro_ice_path'} is too slow to stop a hero who is already on him.`,
+      aimed(
+        'jump',
+        line`Jump him from close by; ${'jakiro_ice_path'} is too slow to stop a hero who is already on him.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const juggernaut = (): HeroLines => ({
   playing: {
@@ -8,14 +8,23 @@ export const juggernaut = (): HeroLines => ({
       line`Put ${'juggernaut_healing_ward'} behind the fight and move it yourself; it dies at once to their attacks.`,
     ],
     safety: line`${'juggernaut_blade_fury'} and a teleport get you out of most ganks, so do not spend it on creeps while enemies are missing.`,
-    lead: line`After a won fight, drop ${'juggernaut_healing_ward'} and push on instead of going home to heal.`,
+    lead: aimed(
+      'buildings',
+      line`After a won fight, drop ${'juggernaut_healing_ward'} and push on instead of going home to heal.`,
+    ),
   },
   against: {
     lane: line`Keep enough distance to outwalk ${'juggernaut_blade_fury'}, and punish him while it is on cooldown.`,
     safety: line`Stay near creeps or teammates when he has ${'juggernaut_omni_slash'}: alone, you take every slash.`,
     fight: [
-      line`Do not throw stuns into ${'juggernaut_blade_fury'}; wait for it to end, when he has no protection.`,
-      line`Kill ${'juggernaut_healing_ward'} the moment it appears: it is frail, and it heals his whole team.`,
+      aimed(
+        'damage',
+        line`Do not throw stuns into ${'juggernaut_blade_fury'}; wait for it to end, when he has no protection.`,
+      ),
+      aimed(
+        'other',
+        line`Kill ${'juggernaut_healing_ward'} the moment it appears: it is frail, and it heals his whole team.`,
+      ),
     ],
   },
 });

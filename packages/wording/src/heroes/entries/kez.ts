@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const kez = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const kez = (): HeroLines => ({
     safety: line`Carry detection and stay near a teammate: he comes out of ${'kez_ravens_veil'} and silences you with ${'kez_talon_toss'}.`,
     fight: [
       line`Step away or stun him when ${'kez_raptor_dance'} starts; it heals him for what it hits.`,
-      line`Chain your disables and burst him; given a moment, he leaves with ${'kez_grappling_claw'} or ${'kez_ravens_veil'}.`,
+      aimed(
+        'disable',
+        line`Chain your disables and burst him; given a moment, he leaves with ${'kez_grappling_claw'} or ${'kez_ravens_veil'}.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const legionCommander = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const legionCommander = (): HeroLines => ({
     safety: line`Do not farm alone when she is missing: every lost ${'legion_commander_duel'} makes her stronger for good.`,
     fight: [
       line`${'legion_commander_duel'} goes through ${fails('black_king_bar')}: stay near a teammate who can save you or disable her.`,
-      line`When a teammate is in ${'legion_commander_duel'}, stun or disarm her at once instead of running.`,
+      aimed(
+        'other',
+        line`When a teammate is in ${'legion_commander_duel'}, stun or disarm her at once instead of running.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const leshrac = (): HeroLines => ({
   playing: {
@@ -8,14 +8,23 @@ export const leshrac = (): HeroLines => ({
       line`Turn ${'leshrac_pulse_nova'} off when nobody is in it; without mana you have no damage.`,
     ],
     safety: line`${'leshrac_split_earth'} is too slow to stop a jump, so clear the wave and leave before they arrive.`,
-    lead: line`After each kill, clear the creeps and stand by the tower with ${'leshrac_diabolic_edict'}.`,
+    lead: aimed(
+      'buildings',
+      line`After each kill, clear the creeps and stand by the tower with ${'leshrac_diabolic_edict'}.`,
+    ),
   },
   against: {
     lane: line`When ${'leshrac_lightning_storm'} slows you, change direction: ${'leshrac_split_earth'} is coming where you were heading.`,
     safety: line`Do not meet him away from creeps, where all of ${'leshrac_diabolic_edict'} lands on you.`,
     fight: [
-      line`Burst him inside one disable or stay out of ${'leshrac_pulse_nova'}; a long fight beside him is lost.`,
-      line`Drain his mana or wait it out: ${'leshrac_pulse_nova'} empties it quickly, and then he is harmless.`,
+      aimed(
+        'disable',
+        line`Burst him inside one disable or stay out of ${'leshrac_pulse_nova'}; a long fight beside him is lost.`,
+      ),
+      aimed(
+        'other',
+        line`Drain his mana or wait it out: ${'leshrac_pulse_nova'} empties it quickly, and then he is harmless.`,
+      ),
     ],
   },
 });

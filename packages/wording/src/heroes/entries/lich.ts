@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const lich = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const lich = (): HeroLines => ({
     safety: line`${'lich_sinister_gaze'} drags you toward him and cancels a teleport, so keep your distance when his team is near.`,
     fight: [
       line`When ${'lich_chain_frost'} flies, move away from teammates, never toward them.`,
-      line`Change target or dispel it when ${'lich_frost_shield'} goes on: attacks into it are mostly wasted.`,
+      aimed(
+        'damage',
+        line`Change target or dispel it when ${'lich_frost_shield'} goes on: attacks into it are mostly wasted.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const lifeStealer = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const lifeStealer = (): HeroLines => ({
     lead: line`Ride your initiator with ${'life_stealer_infest'} for a kill, then take Roshan.`,
   },
   against: {
-    lane: line`Harass him from range: ${'life_stealer_feast'} heals him through any melee trade.`,
+    lane: aimed(
+      'other',
+      line`Harass him from range: ${'life_stealer_feast'} heals him through any melee trade.`,
+    ),
     safety: line`When he and their initiator are both missing, expect two heroes: he travels inside with ${'life_stealer_infest'}.`,
     fight: [
-      line`Do not cast into ${'life_stealer_rage'}; keep your distance, and use everything when it ends.`,
-      line`Keep him disabled when he is low, or ${'life_stealer_infest'} takes him out of the fight and heals him.`,
+      aimed(
+        'damage',
+        line`Do not cast into ${'life_stealer_rage'}; keep your distance, and use everything when it ends.`,
+      ),
+      aimed(
+        'disable',
+        line`Keep him disabled when he is low, or ${'life_stealer_infest'} takes him out of the fight and heals him.`,
+      ),
     ],
   },
 });

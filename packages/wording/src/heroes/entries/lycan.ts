@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const lycan = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const lycan = (): HeroLines => ({
     lead: line`Send ${'lycan_summon_wolves'} at buildings after every kill, and end before their area damage grows.`,
   },
   against: {
-    lane: line`Kill ${'lycan_summon_wolves'} when they step up; he is a weak laner without them.`,
+    lane: aimed(
+      'other',
+      line`Kill ${'lycan_summon_wolves'} when they step up; he is a weak laner without them.`,
+    ),
     safety: line`You cannot outrun or slow ${'lycan_shapeshift'}: stun him, or get to a teammate.`,
     fight: [
       line`Disable him or back off when ${'lycan_shapeshift'} starts, and fight during its long cooldown.`,
-      line`Clear ${'lycan_summon_wolves'} and his creeps with area spells, and keep a teleport for your towers.`,
+      aimed(
+        'other',
+        line`Clear ${'lycan_summon_wolves'} and his creeps with area spells, and keep a teleport for your towers.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, held, line, type HeroLines} from '../line';
+import {aimed, fails, held, line, type HeroLines} from '../line';
 
 export const magnataur = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const magnataur = (): HeroLines => ({
     safety: line`When he is missing, stay back from their side of the map; ${'magnataur_skewer'} takes you to his team.`,
     fight: [
       line`${'magnataur_reverse_polarity'} goes through ${fails('black_king_bar')}: spread out, so that it never catches two cores.`,
-      line`Find him and hit him first; with his ${held('blink')} disabled he cannot land ${'magnataur_reverse_polarity'}.`,
+      aimed(
+        'jump',
+        line`Find him and hit him first; with his ${held('blink')} disabled he cannot land ${'magnataur_reverse_polarity'}.`,
+      ),
     ],
   },
 });

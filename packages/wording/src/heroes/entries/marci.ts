@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const marci = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const marci = (): HeroLines => ({
       line`Go for a frail hero with ${'marci_companion_run'}; ${'marci_unleash'} is wasted on one who can kite you.`,
     ],
     safety: line`${'marci_companion_run'} needs an allied unit to jump from, so do not farm far from one.`,
-    lead: line`Hunt with every ${'marci_unleash'}, and spend what is left of it on Roshan or a tower.`,
+    lead: aimed(
+      'any_objective',
+      line`Hunt with every ${'marci_unleash'}, and spend what is left of it on Roshan or a tower.`,
+    ),
   },
   against: {
     lane: line`Keep your distance when she has an ally to ${'marci_companion_run'} from; ${'marci_grapple'} throws you behind her.`,

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const mars = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const mars = (): HeroLines => ({
     safety: line`${'mars_arena_of_blood'} and ${'mars_spear'} hold a lone hero for the whole kill, so stay back when he is missing.`,
     fight: [
       line`Inside ${'mars_arena_of_blood'}, keep off the wall and turn on any immunity before ${'mars_spear'} lands.`,
-      line`Hit him from behind or with spells; ${'mars_bulwark'} blocks attacks from the front.`,
+      aimed(
+        'damage',
+        line`Hit him from behind or with spells; ${'mars_bulwark'} blocks attacks from the front.`,
+      ),
     ],
   },
 });

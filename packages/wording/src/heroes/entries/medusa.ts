@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const medusa = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const medusa = (): HeroLines => ({
     safety: line`Step sideways out of ${'medusa_gorgon_grasp'}; rooted, you take her full damage.`,
     fight: [
       line`Turn your back when ${'medusa_stone_gaze'} starts, even with immunity, and return when it ends.`,
-      line`Burn her mana or kill her team first; while she stands, ${'medusa_split_shot'} hits all of you.`,
+      aimed(
+        'other',
+        line`Burn her mana or kill her team first; while she stands, ${'medusa_split_shot'} hits all of you.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const meepo = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const meepo = (): HeroLines => ({
     lead: line`Take Roshan early on ${'meepo_ransack'}, and end before their cores can burst one Meepo.`,
   },
   against: {
-    lane: line`Pressure him early and ward his camps; his lead comes from clearing them with ${'meepo_poof'}.`,
+    lane: aimed(
+      'other',
+      line`Pressure him early and ward his camps; his lead comes from clearing them with ${'meepo_poof'}.`,
+    ),
     safety: line`One ${'meepo_earthbind'} leads to the next, so do not farm alone without a dispel.`,
     fight: [
-      line`Put everything into one Meepo, with a stun so that he cannot ${'meepo_poof'} out: they all die together.`,
-      line`Do not trade hits with him: ${'meepo_ransack'} heals every Meepo at once.`,
+      aimed(
+        'disable',
+        line`Put everything into one Meepo, with a stun so that he cannot ${'meepo_poof'} out: they all die together.`,
+      ),
+      aimed(
+        'damage',
+        line`Do not trade hits with him: ${'meepo_ransack'} heals every Meepo at once.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const mirana = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const mirana = (): HeroLines => ({
     lane: line`Keep creeps between you and her: ${'mirana_arrow'} hits the first unit in its path.`,
     safety: line`Do not stand still or walk a straight line near fog; a long ${'mirana_arrow'} stuns for the whole gank.`,
     fight: [
-      line`Bring detection to every fight, or ${'mirana_invis'} lets her whole team walk in or away.`,
-      line`Lock her down before you commit: she has several charges of ${'mirana_leap'}, and slows do not stop it.`,
+      aimed(
+        'other',
+        line`Bring detection to every fight, or ${'mirana_invis'} lets her whole team walk in or away.`,
+      ),
+      aimed(
+        'disable',
+        line`Lock her down before you commit: she has several charges of ${'mirana_leap'}, and slows do not stop it.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const monkeyKing = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const monkeyKing = (): HeroLines => ({
     safety: line`He watches from the trees in ${'monkey_king_tree_dance'}, so farm away from the tree line when he is missing.`,
     fight: [
       line`Leave ${'monkey_king_wukongs_command'} at once, or push him out of it; do not fight inside the ring.`,
-      line`Cut his tree while he is in ${'monkey_king_tree_dance'}: the fall stuns him for a long time.`,
+      aimed(
+        'other',
+        line`Cut his tree while he is in ${'monkey_king_tree_dance'}: the fall stuns him for a long time.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const morphling = (): HeroLines => ({
   playing: {
@@ -8,14 +8,26 @@ export const morphling = (): HeroLines => ({
       line`Pick your ${'morphling_morph_replicate'} target before the fight, for the stun or save that your team lacks.`,
     ],
     safety: line`Do not farm on minimum health with ${'morphling_waveform'} down while their burst is missing.`,
-    lead: line`Take Roshan next: with an Aegis you can ${'morphling_waveform'} forward and stay in agility while you siege.`,
+    lead: aimed(
+      'roshan',
+      line`Take Roshan next: with an Aegis you can ${'morphling_waveform'} forward and stay in agility while you siege.`,
+    ),
   },
   against: {
-    lane: line`His low health is bait, because ${'morphling_morph_str'} refills it; drain his mana with steady harass instead.`,
+    lane: aimed(
+      'other',
+      line`His low health is bait, because ${'morphling_morph_str'} refills it; drain his mana with steady harass instead.`,
+    ),
     safety: line`Do not farm on half health near him: ${'morphling_waveform'} into ${'morphling_adaptive_strike_agi'} kills from a long way off.`,
     fight: [
-      line`Silence or stun him before he starts ${'morphling_morph_str'}, and burst him inside that one disable.`,
-      line`Wait until he has used ${'morphling_waveform'} forward; it is his only way back out.`,
+      aimed(
+        'disable',
+        line`Silence or stun him before he starts ${'morphling_morph_str'}, and burst him inside that one disable.`,
+      ),
+      aimed(
+        'jump',
+        line`Wait until he has used ${'morphling_waveform'} forward; it is his only way back out.`,
+      ),
     ],
   },
 });

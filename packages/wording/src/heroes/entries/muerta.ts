@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const muerta = (): HeroLines => ({
   playing: {
@@ -14,7 +14,10 @@ export const muerta = (): HeroLines => ({
     lane: line`Watch the trees and creeps beside you: ${'muerta_dead_shot'} ricochets off them, and its fear can walk you toward her.`,
     safety: line`Leave ${'muerta_the_calling'} between its spirits; touching one silences you.`,
     fight: [
-      line`Do not attack her during ${'muerta_pierce_the_veil'}: use spells, or get out of range until it ends.`,
+      aimed(
+        'damage',
+        line`Do not attack her during ${'muerta_pierce_the_veil'}: use spells, or get out of range until it ends.`,
+      ),
       line`Keep your magic protection for ${'muerta_pierce_the_veil'}, which turns her attacks into magic damage.`,
     ],
   },

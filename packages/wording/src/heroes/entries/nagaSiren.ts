@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const nagaSiren = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const nagaSiren = (): HeroLines => ({
     lead: line`Keep every lane pushed with ${'naga_siren_mirror_image'}, and use ${'naga_siren_song_of_the_siren'} to secure Roshan.`,
   },
   against: {
-    lane: line`Clear ${'naga_siren_mirror_image'} with area spells, and trade while it is on cooldown.`,
+    lane: aimed(
+      'other',
+      line`Clear ${'naga_siren_mirror_image'} with area spells, and trade while it is on cooldown.`,
+    ),
     safety: line`${'naga_siren_ensnare'} stops blinks and teleports, so do not farm alone without a dispel.`,
     fight: [
-      line`Chain your disables when you catch her: one free moment is enough for ${'naga_siren_song_of_the_siren'}.`,
-      line`Keep area damage for ${'naga_siren_mirror_image'}, and hit the one who takes the least damage.`,
+      aimed(
+        'disable',
+        line`Chain your disables when you catch her: one free moment is enough for ${'naga_siren_song_of_the_siren'}.`,
+      ),
+      aimed(
+        'damage',
+        line`Keep area damage for ${'naga_siren_mirror_image'}, and hit the one who takes the least damage.`,
+      ),
     ],
   },
 });

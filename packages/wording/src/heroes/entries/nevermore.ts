@@ -1,4 +1,4 @@
-import {held, line, type HeroLines} from '../line';
+import {aimed, held, line, type HeroLines} from '../line';
 
 export const nevermore = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const nevermore = (): HeroLines => ({
     safety: line`If he appears on top of you, he is starting ${'nevermore_requiem'}: stun him or get away at once.`,
     fight: [
       line`Stun him during the wind-up of ${'nevermore_requiem'}, or move away: it is weak at the edge.`,
-      line`Jump him first: he has no escape, and ${'nevermore_dark_lord'} weakens everyone who lets him stand and hit.`,
+      aimed(
+        'jump',
+        line`Jump him first: he has no escape, and ${'nevermore_dark_lord'} weakens everyone who lets him stand and hit.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const nyxAssassin = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const nyxAssassin = (): HeroLines => ({
     safety: line`Farm near a sentry when he is missing: ${'nyx_assassin_vendetta'} and ${'nyx_assassin_impale'} kill a frail hero outright.`,
     fight: [
       line`Stop all damage when ${'nyx_assassin_spiked_carapace'} is up; even a lingering area spell will stun you.`,
-      line`Put a sentry behind your own team, where he comes in ${'nyx_assassin_vendetta'} for the back line.`,
+      aimed(
+        'other',
+        line`Put a sentry behind your own team, where he comes in ${'nyx_assassin_vendetta'} for the back line.`,
+      ),
     ],
   },
 });

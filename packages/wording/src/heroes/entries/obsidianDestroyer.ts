@@ -1,4 +1,4 @@
-import {answers, line, type HeroLines} from '../line';
+import {aimed, answers, line, type HeroLines} from '../line';
 
 export const obsidianDestroyer = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const obsidianDestroyer = (): HeroLines => ({
     lead: line`Hunt with ${'obsidian_destroyer_astral_imprisonment'}, which holds a hero until your team arrives; you are slow at towers alone.`,
   },
   against: {
-    lane: line`Push the wave and take camps: ${'obsidian_destroyer_astral_imprisonment'} will cost you last hits if you stand and contest.`,
+    lane: aimed(
+      'other',
+      line`Push the wave and take camps: ${'obsidian_destroyer_astral_imprisonment'} will cost you last hits if you stand and contest.`,
+    ),
     safety: line`${'obsidian_destroyer_astral_imprisonment'} holds you until his team surrounds you, so stay out of its range when alone.`,
     fight: [
       line`${'obsidian_destroyer_arcane_orb'} does nothing extra through ${answers('black_king_bar')}: fight him during your immunity and leave before it ends.`,
-      line`Silence or stun him first, or ${'obsidian_destroyer_astral_imprisonment'} saves whoever you jump.`,
+      aimed(
+        'disable',
+        line`Silence or stun him first, or ${'obsidian_destroyer_astral_imprisonment'} saves whoever you jump.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const omniknight = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const omniknight = (): HeroLines => ({
     lane: line`Do not stand in melee beside his wounded partner: ${'omniknight_purification'} heals him and bursts you.`,
     safety: line`Do not let him walk up to you: after ${'omniknight_hammer_of_purity'} slows you, you will not get away.`,
     fight: [
-      line`Start on him with a silence or stun, or ${'omniknight_martyr'} and ${'omniknight_purification'} undo your jump.`,
-      line`Stop attacking into ${'omniknight_guardian_angel'}: use magic damage, or back off until it ends.`,
+      aimed(
+        'disable',
+        line`Start on him with a silence or stun, or ${'omniknight_martyr'} and ${'omniknight_purification'} undo your jump.`,
+      ),
+      aimed(
+        'damage',
+        line`Stop attacking into ${'omniknight_guardian_angel'}: use magic damage, or back off until it ends.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const oracle = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const oracle = (): HeroLines => ({
     lead: line`Let your core hit the tower, and stand far behind him with ${'oracle_false_promise'} ready.`,
   },
   against: {
-    lane: line`Do not trust a buff or a salve near him: ${'oracle_fortunes_end'} removes it.`,
+    lane: aimed(
+      'other',
+      line`Do not trust a buff or a salve near him: ${'oracle_fortunes_end'} removes it.`,
+    ),
     safety: line`Do not linger on low health near him; ${'oracle_purifying_flames'} is a heavy nuke on a short cooldown.`,
     fight: [
-      line`Find him and start on him, or ${'oracle_false_promise'} undoes your jump.`,
-      line`When ${'oracle_false_promise'} goes on, change target, or cut the healing so that the hero dies as it ends.`,
+      aimed(
+        'jump',
+        line`Find him and start on him, or ${'oracle_false_promise'} undoes your jump.`,
+      ),
+      aimed(
+        'damage',
+        line`When ${'oracle_false_promise'} goes on, change target, or cut the healing so that the hero dies as it ends.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const pangolier = (): HeroLines => ({
   playing: {
@@ -11,10 +11,16 @@ export const pangolier = (): HeroLines => ({
     lead: line`Force a fight in their jungle or at Roshan whenever ${'pangolier_gyroshell'} is ready.`,
   },
   against: {
-    lane: line`Go on him after he has used ${'pangolier_swashbuckle'} forward; he has no other escape yet.`,
+    lane: aimed(
+      'other',
+      line`Go on him after he has used ${'pangolier_swashbuckle'} forward; he has no other escape yet.`,
+    ),
     safety: line`Keep away from cliffs and narrow paths when he has ${'pangolier_gyroshell'}; he chains the stun there.`,
     fight: [
-      line`Stun or silence him before ${'pangolier_gyroshell'} starts; once he rolls, most spells are wasted.`,
+      aimed(
+        'disable',
+        line`Stun or silence him before ${'pangolier_gyroshell'} starts; once he rolls, most spells are wasted.`,
+      ),
       line`Fight in the open and sidestep ${'pangolier_gyroshell'}: he turns slowly.`,
     ],
   },

@@ -1,4 +1,4 @@
-import {held, line, type HeroLines} from '../line';
+import {aimed, held, line, type HeroLines} from '../line';
 
 export const phantomAssassin = (): HeroLines => ({
   playing: {
@@ -8,14 +8,26 @@ export const phantomAssassin = (): HeroLines => ({
       line`Turn on ${held('black_king_bar')} as you jump: evasion does nothing against the spells that kill you.`,
     ],
     safety: line`Farm under ${'phantom_assassin_blur'}, and keep a creep or ally in range for a ${'phantom_assassin_phantom_strike'} out.`,
-    lead: line`Take Roshan early; with an Aegis you can ${'phantom_assassin_phantom_strike'} in first.`,
+    lead: aimed(
+      'roshan',
+      line`Take Roshan; with an Aegis you can ${'phantom_assassin_phantom_strike'} in first.`,
+    ),
   },
   against: {
-    lane: line`Pressure her with spells early: she has little health, and ${'phantom_assassin_stifling_dagger'} is her only safe farm.`,
+    lane: aimed(
+      'other',
+      line`Pressure her with spells early: she has little health, and ${'phantom_assassin_stifling_dagger'} is her only safe farm.`,
+    ),
     safety: line`A ${'phantom_assassin_stifling_dagger'} from fog means that ${'phantom_assassin_phantom_strike'} is coming: move to your team at once.`,
     fight: [
-      line`Keep a stun or save for the moment she lands ${'phantom_assassin_phantom_strike'}; one ${'phantom_assassin_coup_de_grace'} hit kills a support.`,
-      line`Kill her with spells, break or true strike; plain attacks miss against ${'phantom_assassin_immaterial'}.`,
+      aimed(
+        'disable',
+        line`Keep a stun or save for the moment she lands ${'phantom_assassin_phantom_strike'}; one ${'phantom_assassin_coup_de_grace'} hit kills a support.`,
+      ),
+      aimed(
+        'damage',
+        line`Kill her with spells, break or true strike; plain attacks miss against ${'phantom_assassin_immaterial'}.`,
+      ),
     ],
   },
 });

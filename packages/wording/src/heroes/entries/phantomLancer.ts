@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const phantomLancer = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const phantomLancer = (): HeroLines => ({
     lead: line`Keep ${'phantom_lancer_juxtapose'} illusions pushing two lanes while you take their jungle; they cannot answer everything.`,
   },
   against: {
-    lane: line`Pressure him early, and bait ${'phantom_lancer_doppelwalk'} with one spell before you commit the rest.`,
+    lane: aimed(
+      'other',
+      line`Pressure him early, and bait ${'phantom_lancer_doppelwalk'} with one spell before you commit the rest.`,
+    ),
     safety: line`Leave when ${'phantom_lancer_spirit_lance'} hits you alone: ${'phantom_lancer_phantom_edge'} closes the gap and the illusions do the rest.`,
     fight: [
-      line`Keep area spells for when ${'phantom_lancer_juxtapose'} has built up, and look for the one who takes the least damage.`,
-      line`Hold single-target disables until ${'phantom_lancer_doppelwalk'} is down, or he dodges them and vanishes in the crowd.`,
+      aimed(
+        'damage',
+        line`Keep area spells for when ${'phantom_lancer_juxtapose'} has built up, and look for the one who takes the least damage.`,
+      ),
+      aimed(
+        'disable',
+        line`Hold single-target disables until ${'phantom_lancer_doppelwalk'} is down, or he dodges them and vanishes in the crowd.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const phoenix = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const phoenix = (): HeroLines => ({
     safety: line`Do not stay to trade under ${'phoenix_fire_spirits'}: you can barely attack, and the burn adds up.`,
     fight: [
       line`Decide together at once: everyone hits ${'phoenix_supernova'}, or everyone leaves.`,
-      line`Silence or stun Phoenix first, so that neither ${'phoenix_icarus_dive'} nor ${'phoenix_supernova'} gets cast.`,
+      aimed(
+        'disable',
+        line`Silence or stun Phoenix first, so that neither ${'phoenix_icarus_dive'} nor ${'phoenix_supernova'} gets cast.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const primalBeast = (): HeroLines => ({
   playing: {
@@ -14,7 +14,10 @@ export const primalBeast = (): HeroLines => ({
     lane: line`Move away or root him when ${'primal_beast_trample'} starts; it only hurts while he is moving.`,
     safety: line`When you hear ${'primal_beast_onslaught'} charging, step sideways instead of running straight.`,
     fight: [
-      line`${'primal_beast_pulverize'} goes through ${fails('black_king_bar')}: keep a stun to interrupt the channel.`,
+      aimed(
+        'disable',
+        line`${'primal_beast_pulverize'} goes through ${fails('black_king_bar')}: keep a stun to interrupt the channel.`,
+      ),
       line`Do not crowd the hero held in ${'primal_beast_pulverize'}; each slam hits everyone near him.`,
     ],
   },

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const puck = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const puck = (): HeroLines => ({
     lead: line`Push the dangerous waves with ${'puck_illusory_orb'}, and gank a side lane each time ${'puck_dream_coil'} is ready.`,
   },
   against: {
-    lane: line`Bait ${'puck_phase_shift'} with an attack before you cast your real spell, and go in when ${'puck_illusory_orb'} is down.`,
+    lane: aimed(
+      'other',
+      line`Bait ${'puck_phase_shift'} with an attack before you cast your real spell, and go in when ${'puck_illusory_orb'} is down.`,
+    ),
     safety: line`${'puck_dream_coil'} stops your teleport, so leave the side lane as soon as Puck goes missing.`,
     fight: [
       line`Caught in ${'puck_dream_coil'}, fight where you stand: walking out snaps it and stuns you.`,
-      line`Open with an instant silence or hex; anything with a projectile is dodged by ${'puck_phase_shift'}.`,
+      aimed(
+        'disable',
+        line`Open with an instant silence or hex; anything with a projectile is dodged by ${'puck_phase_shift'}.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const pugna = (): HeroLines => ({
   playing: {
@@ -8,14 +8,23 @@ export const pugna = (): HeroLines => ({
       line`Use ${'pugna_decrepify'} and ${'pugna_life_drain'} on your own core to save him; on their attacker, to stop his damage.`,
     ],
     safety: line`${'pugna_decrepify'} on yourself stops attacks but not spells, so use your speed to stay at the edge.`,
-    lead: line`Take towers early with ${'pugna_nether_blast'}; you do not even need a creep wave.`,
+    lead: aimed(
+      'buildings',
+      line`Take towers with ${'pugna_nether_blast'}; you do not even need a creep wave.`,
+    ),
   },
   against: {
     lane: line`Step out of ${'pugna_nether_blast'} before it bursts, and go on him: he has very little health.`,
     safety: line`${'pugna_decrepify'} into ${'pugna_life_drain'} kills a lone hero: interrupt the channel or get out of range at once.`,
     fight: [
-      line`Kill ${'pugna_nether_ward'} before you cast your expensive spells.`,
-      line`Go on him first, or ${'pugna_decrepify'} and ${'pugna_life_drain'} will undo your attack on his core.`,
+      aimed(
+        'other',
+        line`Kill ${'pugna_nether_ward'} before you cast your expensive spells.`,
+      ),
+      aimed(
+        'jump',
+        line`Go on him first, or ${'pugna_decrepify'} and ${'pugna_life_drain'} will undo your attack on his core.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const queenofpain = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const queenofpain = (): HeroLines => ({
     safety: line`Do not farm on half health when she is missing: ${'queenofpain_blink'}, ${'queenofpain_scream_of_pain'} and ${'queenofpain_sonic_wave'} land almost together.`,
     fight: [
       line`${'queenofpain_sonic_wave'} goes through ${fails('black_king_bar')}, so do not line up, and do not stay in on low health.`,
-      line`Hold a silence or stun until she comes in with ${'queenofpain_blink'}, then kill her before it returns.`,
+      aimed(
+        'disable',
+        line`Hold a silence or stun until she comes in with ${'queenofpain_blink'}, then kill her before it returns.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const rattletrap = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const rattletrap = (): HeroLines => ({
     safety: line`Keep a unit between you and the fog: ${'rattletrap_hookshot'} stops at the first thing that it hits.`,
     fight: [
       line`Trapped in ${'rattletrap_power_cogs'}, break one or get pushed out; ${'rattletrap_battery_assault'} interrupts any slow cast.`,
-      line`When he lands ${'rattletrap_hookshot'}, turn on him together: he has no way back.`,
+      aimed(
+        'jump',
+        line`When he lands ${'rattletrap_hookshot'}, turn on him together: he has no way back.`,
+      ),
     ],
   },
 });

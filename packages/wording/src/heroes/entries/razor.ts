@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const razor = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const razor = (): HeroLines => ({
     safety: line`Do not try to duel him: ${'razor_static_link'} takes your damage, and ${'razor_plasma_field'} slows you as you run.`,
     fight: [
       line`${'razor_static_link'} goes through ${fails('black_king_bar')}: break it with distance, and come back when your damage has returned.`,
-      line`Burst him inside one disable or back off; ${'razor_eye_of_the_storm'} wins him every long fight.`,
+      aimed(
+        'disable',
+        line`Burst him inside one disable or back off; ${'razor_eye_of_the_storm'} wins him every long fight.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const riki = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const riki = (): HeroLines => ({
     safety: line`${'riki_backstab'} lets him follow you unseen, so carry detection and farm near a sentry.`,
     fight: [
       line`Get out of ${'riki_smoke_screen'} before anything else; inside it you cannot cast and your attacks miss.`,
-      line`Hold your stun until ${'riki_tricks_of_the_trade'} ends, and reveal him before he fades again.`,
+      aimed(
+        'disable',
+        line`Hold your stun until ${'riki_tricks_of_the_trade'} ends, and reveal him before he fades again.`,
+      ),
     ],
   },
 });

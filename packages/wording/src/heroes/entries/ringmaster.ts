@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const ringmaster = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const ringmaster = (): HeroLines => ({
     safety: line`A hit from ${'ringmaster_impalement'} sets up ${'ringmaster_tame_the_beasts'}, so change direction at once.`,
     fight: [
       line`Turn away from ${'ringmaster_wheel'} and leave its area; facing it draws you in.`,
-      line`Start on him, or ${'ringmaster_the_box'} takes your target out of reach.`,
+      aimed(
+        'jump',
+        line`Start on him, or ${'ringmaster_the_box'} takes your target out of reach.`,
+      ),
     ],
   },
 });

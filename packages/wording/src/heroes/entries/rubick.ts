@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const rubick = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const rubick = (): HeroLines => ({
     lane: line`Trade when ${'rubick_fade_bolt'} has worn off, and do not stand near his tower, where ${'rubick_telekinesis'} can drop you.`,
     safety: line`${'rubick_telekinesis'} is instant and cancels a teleport, so leave before he is in range.`,
     fight: [
-      line`Cast a minor spell straight after your big one, so that ${'rubick_spell_steal'} takes the wrong one.`,
-      line`Kill him early: he is frail, and a good spell from ${'rubick_spell_steal'} turns the fight.`,
+      aimed(
+        'other',
+        line`Cast a minor spell straight after your big one, so that ${'rubick_spell_steal'} takes the wrong one.`,
+      ),
+      aimed(
+        'jump',
+        line`Kill him early: he is frail, and a good spell from ${'rubick_spell_steal'} turns the fight.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const shadowShaman = (): HeroLines => ({
   playing: {
@@ -8,13 +8,19 @@ export const shadowShaman = (): HeroLines => ({
       line`Drop ${'shadow_shaman_mass_serpent_ward'} before you start ${'shadow_shaman_shackles'}, so that the wards hit for the whole hold.`,
     ],
     safety: line`You stand still during ${'shadow_shaman_shackles'}, so cast it from fog and never with enemy stuns unaccounted for.`,
-    lead: line`After any kill, put ${'shadow_shaman_mass_serpent_ward'} on a tower or Roshan; an unused cooldown is a building left standing.`,
+    lead: aimed(
+      'any_objective',
+      line`After any kill, put ${'shadow_shaman_mass_serpent_ward'} on a tower or Roshan; an unused cooldown is a building left standing.`,
+    ),
   },
   against: {
     lane: line`Stay near your partner, so that one of you can interrupt ${'shadow_shaman_shackles'} on the other.`,
     safety: line`Do not farm alone when he is missing: ${'shadow_shaman_voodoo'} into ${'shadow_shaman_shackles'} holds you until help arrives.`,
     fight: [
-      line`Keep a stun for ${'shadow_shaman_shackles'}: he stands still and exposed for the whole channel.`,
+      aimed(
+        'disable',
+        line`Keep a stun for ${'shadow_shaman_shackles'}: he stands still and exposed for the whole channel.`,
+      ),
       line`Move the fight away from ${'shadow_shaman_mass_serpent_ward'}, then kill the wards from outside for their gold.`,
     ],
   },

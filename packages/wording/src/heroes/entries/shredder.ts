@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const shredder = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const shredder = (): HeroLines => ({
     lane: line`Attacks only feed ${'shredder_reactive_armor'}: use spells on him, and stay out of reach of ${'shredder_whirling_death'}.`,
     safety: line`Run through open ground, not trees: ${'shredder_timber_chain'} follows you there, and ${'shredder_whirling_death'} hits harder.`,
     fight: [
-      line`Kill him with magic damage, break or healing reduction; plain attacks stack ${'shredder_reactive_armor'}.`,
-      line`Stun or silence him as he starts ${'shredder_timber_chain'}, and step out of ${'shredder_chakram'}.`,
+      aimed(
+        'damage',
+        line`Kill him with magic damage, break or healing reduction; plain attacks stack ${'shredder_reactive_armor'}.`,
+      ),
+      aimed(
+        'disable',
+        line`Stun or silence him as he starts ${'shredder_timber_chain'}, and step out of ${'shredder_chakram'}.`,
+      ),
     ],
   },
 });

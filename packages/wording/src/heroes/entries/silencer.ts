@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const silencer = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const silencer = (): HeroLines => ({
     safety: line`With ${'silencer_last_word'} on you, cast something cheap at once, so that the silence ends sooner.`,
     fight: [
       line`Keep your dispel for after ${'silencer_global_silence'} lands; immunity turned on earlier does not stop it.`,
-      line`Start the fight on him, or bait ${'silencer_global_silence'} and come back while it is down.`,
+      aimed(
+        'jump',
+        line`Start the fight on him, or bait ${'silencer_global_silence'} and come back while it is down.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const skywrathMage = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const skywrathMage = (): HeroLines => ({
     safety: line`${'skywrath_mage_ancient_seal'} silences your escape at once, so stay off open waves when he and a stunner are missing.`,
     fight: [
       line`Move out of ${'skywrath_mage_mystic_flare'} at once; it is small, and only kills those who stay.`,
-      line`Jump him before he casts ${'skywrath_mage_ancient_seal'}: he dies to any core in a few hits.`,
+      aimed(
+        'jump',
+        line`Jump him before he casts ${'skywrath_mage_ancient_seal'}: he dies to any core in a few hits.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const slardar = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const slardar = (): HeroLines => ({
       line`Put ${'slardar_amplify_damage'} on the hero whom your carry is hitting, and on anyone who can turn invisible.`,
     ],
     safety: line`Keep ${'slardar_sprint'} for the way out, and retreat through the river, where you are fastest.`,
-    lead: line`Take Roshan early: ${'slardar_amplify_damage'} makes him fall quickly.`,
+    lead: aimed(
+      'roshan',
+      line`Take Roshan: ${'slardar_amplify_damage'} makes him fall quickly.`,
+    ),
   },
   against: {
     lane: line`Count his attacks on creeps, and stay back when ${'slardar_bash'} is charged.`,

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const slark = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const slark = (): HeroLines => ({
     lane: line`Avoid long trades, in which he steals your stats, and sidestep ${'slark_pounce'}.`,
     safety: line`${'slark_pounce'} stops your teleport and most escapes, so do not farm alone in the dark.`,
     fight: [
-      line`Hold your stun until ${'slark_dark_pact'} has finished, or he removes it.`,
-      line`Burst him inside one disable before ${'slark_shadow_dance'}; during it, only area spells can hit him.`,
+      aimed(
+        'disable',
+        line`Hold your stun until ${'slark_dark_pact'} has finished, or he removes it.`,
+      ),
+      aimed(
+        'disable',
+        line`Burst him inside one disable before ${'slark_shadow_dance'}; during it, only area spells can hit him.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const sniper = (): HeroLines => ({
   playing: {
@@ -8,14 +8,23 @@ export const sniper = (): HeroLines => ({
       line`Lay ${'sniper_shrapnel'} on the path that their divers must take, for the slow and the vision.`,
     ],
     safety: line`You cannot escape a jump, so scout with ${'sniper_shrapnel'} and keep a teammate between you and the fog.`,
-    lead: line`Siege from beyond the tower's reach with ${'sniper_take_aim'}, and make them come out to you.`,
+    lead: aimed(
+      'buildings',
+      line`Siege from beyond the tower's reach with ${'sniper_take_aim'}, and make them come out to you.`,
+    ),
   },
   against: {
     lane: line`Do not take ${'sniper_headshot'} harass for free: commit onto him together, or stay out of his range.`,
     safety: line`Leave early when you are low: ${'sniper_assassinate'} finishes you long after you think you are safe.`,
     fight: [
-      line`Never walk at him through ${'sniper_shrapnel'}; smoke around and start the fight on him.`,
-      line`Jump him when he uses ${'sniper_take_aim'}: he is slowed and sees only what is in front.`,
+      aimed(
+        'jump',
+        line`Never walk at him through ${'sniper_shrapnel'}; smoke around and start the fight on him.`,
+      ),
+      aimed(
+        'jump',
+        line`Jump him when he uses ${'sniper_take_aim'}: he is slowed and sees only what is in front.`,
+      ),
     ],
   },
 });

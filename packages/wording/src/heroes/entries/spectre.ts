@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const spectre = (): HeroLines => ({
   playing: {
@@ -11,11 +11,17 @@ export const spectre = (): HeroLines => ({
     lead: line`Keep farming a far lane, and join each kill with ${'spectre_haunt'} instead of walking with your team.`,
   },
   against: {
-    lane: line`Pressure her from the first wave: she is weak early, and ${'spectre_spectral_dagger'} is her only way out.`,
+    lane: aimed(
+      'other',
+      line`Pressure her from the first wave: she is weak early, and ${'spectre_spectral_dagger'} is her only way out.`,
+    ),
     safety: line`Do not farm alone on low health: ${'spectre_haunt'} finds you anywhere, and she hits lone heroes harder.`,
     fight: [
       line`When ${'spectre_haunt'} starts, close up on your supports; she is coming for whoever is alone.`,
-      line`Do not pour damage into her first: ${'spectre_dispersion'} returns it unless she is broken.`,
+      aimed(
+        'damage',
+        line`Do not pour damage into her first: ${'spectre_dispersion'} returns it unless she is broken.`,
+      ),
     ],
   },
 });

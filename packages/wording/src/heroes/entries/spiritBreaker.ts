@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const spiritBreaker = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const spiritBreaker = (): HeroLines => ({
     safety: line`${'spirit_breaker_charge_of_darkness'} comes from anywhere once they see you, so ward its path and farm out of their vision.`,
     fight: [
       line`${'spirit_breaker_greater_bash'} and ${'spirit_breaker_nether_strike'} go through ${fails('black_king_bar')}: do not channel or teleport near him.`,
-      line`Stop ${'spirit_breaker_charge_of_darkness'} with a stun or root on its way in, and stand off its line.`,
+      aimed(
+        'disable',
+        line`Stop ${'spirit_breaker_charge_of_darkness'} with a stun or root on its way in, and stand off its line.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const stormSpirit = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const stormSpirit = (): HeroLines => ({
     lead: line`With full mana, hunt lone supports with ${'storm_spirit_ball_lightning'} and ${'storm_spirit_electric_vortex'}, then refill before the next fight.`,
   },
   against: {
-    lane: line`Punish him before he has ${'storm_spirit_ball_lightning'}: he is slow, short of range and has no escape.`,
+    lane: aimed(
+      'other',
+      line`Punish him before he has ${'storm_spirit_ball_lightning'}: he is slow, short of range and has no escape.`,
+    ),
     safety: line`${'storm_spirit_ball_lightning'} reaches you from beyond your vision, so do not show alone on a wave while he has mana.`,
     fight: [
-      line`Keep an instant silence, root or stun for when ${'storm_spirit_ball_lightning'} ends; spend it on nobody else.`,
-      line`Watch his mana: after a long ${'storm_spirit_ball_lightning'} he cannot leave, and that is when to turn.`,
+      aimed(
+        'disable',
+        line`Keep an instant silence, root or stun for when ${'storm_spirit_ball_lightning'} ends; spend it on nobody else.`,
+      ),
+      aimed(
+        'jump',
+        line`Watch his mana: after a long ${'storm_spirit_ball_lightning'} he cannot leave, and that is when to turn.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {held, line, type HeroLines} from '../line';
+import {aimed, held, line, type HeroLines} from '../line';
 
 export const sven = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const sven = (): HeroLines => ({
       line`Keep ${held('black_king_bar')} for the moment you reach them; kited during ${'sven_gods_strength'}, you have wasted the fight.`,
     ],
     safety: line`Do not take fights with ${'sven_gods_strength'} down; use ${'sven_warcry'} to leave and go back to farming.`,
-    lead: line`Spend what is left of ${'sven_gods_strength'} on a tower or Roshan, not on a chase.`,
+    lead: aimed(
+      'any_objective',
+      line`Spend what is left of ${'sven_gods_strength'} on a tower or Roshan, not on a chase.`,
+    ),
   },
   against: {
     lane: line`Stand apart from your partner so that ${'sven_storm_bolt'} stuns only one, and harass him while his mana is low.`,

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const techies = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const techies = (): HeroLines => ({
       line`Put ${'techies_reactive_tazer'} on whoever their carry is hitting.`,
     ],
     safety: line`${'techies_suicide'} costs health and lands you among them; when ganked, use ${'techies_reactive_tazer'} and run.`,
-    lead: line`Put ${'techies_land_mines'} on the paths to the tower or Roshan that your team is taking.`,
+    lead: aimed(
+      'any_objective',
+      line`Put ${'techies_land_mines'} on the paths to the tower or Roshan that your team is taking.`,
+    ),
   },
   against: {
     lane: line`Step away from ${'techies_sticky_bomb'} before it lands, and go on him after ${'techies_suicide'} has cost him health.`,

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const templarAssassin = (): HeroLines => ({
   playing: {
@@ -8,14 +8,23 @@ export const templarAssassin = (): HeroLines => ({
       line`Open with ${'templar_assassin_meld'} on a frail hero, and keep hitting while his armor is down.`,
     ],
     safety: line`Put a ${'templar_assassin_trap'} on each approach to your farm, and leave when one shows a hero.`,
-    lead: line`Take Roshan early with ${'templar_assassin_meld'}, and keep a ${'templar_assassin_trap'} in the pit.`,
+    lead: aimed(
+      'roshan',
+      line`Take Roshan with ${'templar_assassin_meld'}, and keep a ${'templar_assassin_trap'} in the pit.`,
+    ),
   },
   against: {
     lane: line`Do not stand in line behind the creep that she is hitting: ${'templar_assassin_psi_blades'} spills onto you.`,
     safety: line`Her ${'templar_assassin_trap'} gives vision and starts the kill, so clear them where you farm.`,
     fight: [
-      line`Strip ${'templar_assassin_refraction'} with quick hits or damage over time before you spend your burst.`,
-      line`Carry detection: when she vanishes with ${'templar_assassin_meld'}, she is still on that spot.`,
+      aimed(
+        'damage',
+        line`Strip ${'templar_assassin_refraction'} with quick hits or damage over time before you spend your burst.`,
+      ),
+      aimed(
+        'other',
+        line`Carry detection: when she vanishes with ${'templar_assassin_meld'}, she is still on that spot.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const terrorblade = (): HeroLines => ({
   playing: {
@@ -8,13 +8,19 @@ export const terrorblade = (): HeroLines => ({
       line`Use ${'terrorblade_sunder'} with health to spare; wait for the last moment and a stun kills you.`,
     ],
     safety: line`Send ${'terrorblade_conjure_image'} down the dangerous lanes; your armor does not protect you from magic burst.`,
-    lead: line`Spend the rest of ${'terrorblade_metamorphosis'} on buildings, and do not fight again until it is back.`,
+    lead: aimed(
+      'buildings',
+      line`Spend the rest of ${'terrorblade_metamorphosis'} on buildings, and do not fight again until it is back.`,
+    ),
   },
   against: {
     lane: line`Back off during ${'terrorblade_metamorphosis'}, and punish him with spells during its long cooldown.`,
     safety: line`Do not chase him when he is low and you are healthy: ${'terrorblade_sunder'} swaps that.`,
     fight: [
-      line`Burst him with magic inside one stun or silence, so that he cannot cast ${'terrorblade_sunder'}.`,
+      aimed(
+        'disable',
+        line`Burst him with magic inside one stun or silence, so that he cannot cast ${'terrorblade_sunder'}.`,
+      ),
       line`Make him use ${'terrorblade_metamorphosis'}, walk away, and fight when it has ended.`,
     ],
   },

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const tidehunter = (): HeroLines => ({
   playing: {
@@ -11,7 +11,10 @@ export const tidehunter = (): HeroLines => ({
     lead: line`Group for a tower while ${'tidehunter_ravage'} is ready, and farm while it is not.`,
   },
   against: {
-    lane: line`Harass him with spells: ${'tidehunter_kraken_shell'} blocks small attacks, and ${'tidehunter_anchor_smash'} punishes melee trades.`,
+    lane: aimed(
+      'other',
+      line`Harass him with spells: ${'tidehunter_kraken_shell'} blocks small attacks, and ${'tidehunter_anchor_smash'} punishes melee trades.`,
+    ),
     safety: line`${'tidehunter_gush'} starts his kills: once it hits, move toward your team instead of trading.`,
     fight: [
       line`Spread out, and turn on any immunity as he appears: ${'tidehunter_ravage'} travels outward, so distance buys time.`,

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const tinker = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const tinker = (): HeroLines => ({
     lane: line`Step out of ${'tinker_march_of_the_machines'} instead of last-hitting in it, and do not trade attacks while blinded by ${'tinker_laser'}.`,
     safety: line`${'tinker_keen_teleport'} brings him to any skirmish, so count him in even when he was just across the map.`,
     fight: [
-      line`Find him behind the fight and interrupt ${'tinker_rearm'}; without it he has one round of spells.`,
-      line`Do not push into ${'tinker_march_of_the_machines'}: go around it, or smoke and catch him first.`,
+      aimed(
+        'disable',
+        line`Find him behind the fight and interrupt ${'tinker_rearm'}; without it he has one round of spells.`,
+      ),
+      aimed(
+        'other',
+        line`Do not push into ${'tinker_march_of_the_machines'}: go around it, or smoke and catch him first.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const treant = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const treant = (): HeroLines => ({
     safety: line`Carry detection near trees: he watches from them and holds you with ${'treant_overgrowth'}.`,
     fight: [
       line`${'treant_overgrowth'} roots you through immunity that is already on, so keep your dispel until after it lands.`,
-      line`Finish a tower once you start it, or ${'treant_living_armor'} heals it back.`,
+      aimed(
+        'other',
+        line`Finish a tower once you start it, or ${'treant_living_armor'} heals it back.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const tusk = (): HeroLines => ({
   playing: {
@@ -14,7 +14,10 @@ export const tusk = (): HeroLines => ({
     lane: line`Do not trade during ${'tusk_tag_team'}, and keep space behind you so that ${'tusk_ice_shards'} cannot close it.`,
     safety: line`Avoid ramps and narrow paths when he is missing; ${'tusk_ice_shards'} blocks them completely.`,
     fight: [
-      line`Catch him before you spend a big spell, or ${'tusk_snowball'} hides your target from it.`,
+      aimed(
+        'other',
+        line`Catch him before you spend a big spell, or ${'tusk_snowball'} hides your target from it.`,
+      ),
       line`${'tusk_walrus_punch'} goes through ${fails('black_king_bar')}, so do not channel or teleport beside him.`,
     ],
   },

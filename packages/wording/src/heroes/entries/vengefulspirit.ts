@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const vengefulspirit = (): HeroLines => ({
   playing: {
@@ -8,14 +8,23 @@ export const vengefulspirit = (): HeroLines => ({
       line`Use ${'vengefulspirit_nether_swap'} to interrupt a big channel, even through immunity.`,
     ],
     safety: line`Check fog with ${'vengefulspirit_wave_of_terror'} before you walk up a ramp or place a ward.`,
-    lead: line`Take Roshan with ${'vengefulspirit_wave_of_terror'}, and ${'vengefulspirit_nether_swap'} a defender off their high ground.`,
+    lead: aimed(
+      'roshan',
+      line`Take Roshan with ${'vengefulspirit_wave_of_terror'}, and ${'vengefulspirit_nether_swap'} a defender off their high ground.`,
+    ),
   },
   against: {
     lane: line`Back off when ${'vengefulspirit_wave_of_terror'} hits you: your armor is down and ${'vengefulspirit_magic_missile'} comes next.`,
     safety: line`${'vengefulspirit_nether_swap'} pulls you into her team from long range, so do not stand at the front without backup.`,
     fight: [
-      line`Kill or silence her before you spend a big disable, or ${'vengefulspirit_nether_swap'} takes your target away.`,
-      line`${'vengefulspirit_nether_swap'} goes through ${fails('black_king_bar')}: do not start a channel while she is in range.`,
+      aimed(
+        'jump',
+        line`Kill or silence her before you spend a big disable, or ${'vengefulspirit_nether_swap'} takes your target away.`,
+      ),
+      aimed(
+        'other',
+        line`${'vengefulspirit_nether_swap'} goes through ${fails('black_king_bar')}: do not start a channel while she is in range.`,
+      ),
     ],
   },
 });

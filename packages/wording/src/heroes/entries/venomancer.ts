@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const venomancer = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const venomancer = (): HeroLines => ({
       line`Set ${'venomancer_plague_ward'}s around the fight before it starts: they give vision, and slow whoever comes in.`,
     ],
     safety: line`Put a ${'venomancer_plague_ward'} on each approach while you farm; you are too slow to leave a gank that you see late.`,
-    lead: line`Fill the ground around their tower or Roshan with ${'venomancer_plague_ward'}s before your team commits.`,
+    lead: aimed(
+      'any_objective',
+      line`Fill the ground around their tower or Roshan with ${'venomancer_plague_ward'}s before your team commits.`,
+    ),
   },
   against: {
     lane: line`Sidestep ${'venomancer_venomous_gale'}, and kill each ${'venomancer_plague_ward'} while it is weak instead of taking its poison.`,

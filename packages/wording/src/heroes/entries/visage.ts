@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const visage = (): HeroLines => ({
   playing: {
@@ -14,8 +14,14 @@ export const visage = (): HeroLines => ({
     lane: line`Pressure him before ${'visage_summon_familiars'}, and keep trades short so that ${'visage_soul_assumption'} does not charge.`,
     safety: line`When you see ${'visage_summon_familiars'}, he is close: leave before ${'visage_grave_chill'} slows you.`,
     fight: [
-      line`Strip ${'visage_gravekeepers_cloak'} with quick small hits before you spend your burst.`,
-      line`Kill ${'visage_summon_familiars'} when they stray from him; they are most of his damage, and good gold.`,
+      aimed(
+        'damage',
+        line`Strip ${'visage_gravekeepers_cloak'} with quick small hits before you spend your burst.`,
+      ),
+      aimed(
+        'other',
+        line`Kill ${'visage_summon_familiars'} when they stray from him; they are most of his damage, and good gold.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const voidSpirit = (): HeroLines => ({
   playing: {
@@ -14,7 +14,10 @@ export const voidSpirit = (): HeroLines => ({
     lane: line`Do not trade attacks into the shield from ${'void_spirit_resonant_pulse'}, and walk around the gaze of ${'void_spirit_aether_remnant'}.`,
     safety: line`Do not farm on half health when he is missing; ${'void_spirit_astral_step'} reaches you from fog.`,
     fight: [
-      line`Keep an instant silence or stun for when he comes out of ${'void_spirit_dissimilate'}.`,
+      aimed(
+        'disable',
+        line`Keep an instant silence or stun for when he comes out of ${'void_spirit_dissimilate'}.`,
+      ),
       line`Count his charges of ${'void_spirit_astral_step'}: once they are spent, only ${'void_spirit_dissimilate'} can save him.`,
     ],
   },

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const warlock = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const warlock = (): HeroLines => ({
       line`Keep ${'warlock_rain_of_chaos'} to answer their jump, then channel ${'warlock_upheaval'} over the ground they must cross.`,
     ],
     safety: line`Stand a screen behind your team: if they catch you before ${'warlock_rain_of_chaos'}, the fight is lost.`,
-    lead: line`Send the golem from ${'warlock_rain_of_chaos'} at a tower while it lasts, and avoid fights until it is back.`,
+    lead: aimed(
+      'buildings',
+      line`Send the golem from ${'warlock_rain_of_chaos'} at a tower while it lasts, and avoid fights until it is back.`,
+    ),
   },
   against: {
     lane: line`Step back when ${'warlock_fatal_bonds'} ties you to your creeps: every hit on them hurts you.`,

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const windrunner = (): HeroLines => ({
   playing: {
@@ -8,13 +8,19 @@ export const windrunner = (): HeroLines => ({
       line`Start ${'windrunner_focusfire'} on a hero who is already held, and stop if he turns on returned damage.`,
     ],
     safety: line`${'windrunner_windrun'} dodges attacks, not spells, so leave before their stuns are in range.`,
-    lead: line`Use ${'windrunner_focusfire'} on towers and Roshan whenever no fight is coming.`,
+    lead: aimed(
+      'any_objective',
+      line`Use ${'windrunner_focusfire'} on towers and Roshan whenever no fight is coming.`,
+    ),
   },
   against: {
     lane: line`Step sideways when she winds up ${'windrunner_powershot'}, and do not trade attacks into ${'windrunner_windrun'}.`,
     safety: line`Do not stand with a tree or creep right behind you: that turns ${'windrunner_shackleshot'} into a long stun.`,
     fight: [
-      line`Use spells on her during ${'windrunner_windrun'}, or dispel it; ordinary attacks miss.`,
+      aimed(
+        'damage',
+        line`Use spells on her during ${'windrunner_windrun'}, or dispel it; ordinary attacks miss.`,
+      ),
       line`Do not line up with a teammate for ${'windrunner_shackleshot'}, and break her vision when ${'windrunner_focusfire'} starts.`,
     ],
   },

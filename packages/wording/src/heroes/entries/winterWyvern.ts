@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const winterWyvern = (): HeroLines => ({
   playing: {
@@ -15,7 +15,10 @@ export const winterWyvern = (): HeroLines => ({
     safety: line`${'winter_wyvern_winters_curse'} holds a lone hero until her team arrives, so do not trust immunity to get you out.`,
     fight: [
       line`${'winter_wyvern_winters_curse'} goes through ${fails('black_king_bar')}: do not pile onto one target beside your own carry.`,
-      line`Use magic damage on a hero in ${'winter_wyvern_cold_embrace'}; he cannot move, and attacks do nothing.`,
+      aimed(
+        'damage',
+        line`Use magic damage on a hero in ${'winter_wyvern_cold_embrace'}; he cannot move, and attacks do nothing.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const wisp = (): HeroLines => ({
   playing: {
@@ -11,11 +11,20 @@ export const wisp = (): HeroLines => ({
     lead: line`Bring your core onto any lone hero with ${'wisp_relocate'}, and be back before they answer.`,
   },
   against: {
-    lane: line`Go on Io, not the carry: ${'wisp_tether'} heals whatever you do to him.`,
+    lane: aimed(
+      'other',
+      line`Go on Io, not the carry: ${'wisp_tether'} heals whatever you do to him.`,
+    ),
     safety: line`${'wisp_relocate'} brings two heroes from anywhere, so leave as soon as you see its marker.`,
     fight: [
-      line`Kill Io first, and keep a stun to cancel ${'wisp_relocate'}.`,
-      line`After a ${'wisp_relocate'} save, wait at the spot: Io has to come back.`,
+      aimed(
+        'disable',
+        line`Kill Io first, and keep a stun to cancel ${'wisp_relocate'}.`,
+      ),
+      aimed(
+        'other',
+        line`After a ${'wisp_relocate'} save, wait at the spot: Io has to come back.`,
+      ),
     ],
   },
 });

@@ -1,4 +1,4 @@
-import {fails, line, type HeroLines} from '../line';
+import {aimed, fails, line, type HeroLines} from '../line';
 
 export const witchDoctor = (): HeroLines => ({
   playing: {
@@ -8,7 +8,10 @@ export const witchDoctor = (): HeroLines => ({
       line`Channel ${'witch_doctor_death_ward'} from trees or high ground, once their stuns are spent.`,
     ],
     safety: line`Stay behind your cores and keep ${'witch_doctor_paralyzing_cask'} for the dive; you have no other way to leave.`,
-    lead: line`Keep the push going with ${'witch_doctor_voodoo_restoration'}, and hunt with a stunner whenever ${'witch_doctor_death_ward'} is ready.`,
+    lead: aimed(
+      'buildings',
+      line`Keep the push going with ${'witch_doctor_voodoo_restoration'}, and hunt with a stunner whenever ${'witch_doctor_death_ward'} is ready.`,
+    ),
   },
   against: {
     lane: line`Stand apart from your partner so that ${'witch_doctor_paralyzing_cask'} cannot bounce between you.`,

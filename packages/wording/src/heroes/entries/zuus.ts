@@ -1,4 +1,4 @@
-import {line, type HeroLines} from '../line';
+import {aimed, line, type HeroLines} from '../line';
 
 export const zuus = (): HeroLines => ({
   playing: {
@@ -14,7 +14,10 @@ export const zuus = (): HeroLines => ({
     lane: line`Stand away from the creeps that ${'zuus_arc_lightning'} bounces through, and bring extra regeneration.`,
     safety: line`Heal before you farm on: ${'zuus_thundergods_wrath'} finishes a low hero anywhere on the map.`,
     fight: [
-      line`Reach him first, after ${'zuus_heavenly_jump'} is spent: left alone at the back, he outdamages everyone.`,
+      aimed(
+        'jump',
+        line`Reach him first, after ${'zuus_heavenly_jump'} is spent: left alone at the back, he outdamages everyone.`,
+      ),
       line`Do not drag out a stand-off; ${'zuus_lightning_bolt'} wears you down from beyond your range.`,
     ],
   },
