@@ -7,6 +7,7 @@ import {killDuringImports, killDuringMonday, killDuringReviews} from './kills';
 import {failPushes} from './notifications';
 import {traceFlushes} from './powerCut';
 import {silenceDatabase} from './silentDatabase';
+import {silenceSource} from './silentSource';
 import {floodSockets} from './socketFlood';
 
 const SHOWN_PROBLEMS = 20;
@@ -31,6 +32,7 @@ const RUNS: Record<string, FaultRun> = {
   ...onBoth('full-disk', fillDisk),
   'power-cut': traceFlushes,
   'huge-replies': sendHugeReplies,
+  'silent-source': silenceSource,
   notifications: failPushes,
   'socket-flood': floodSockets,
 };

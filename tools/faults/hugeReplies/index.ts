@@ -11,6 +11,9 @@ import {z} from 'zod';
 const HEAP_MB = 256;
 const MOST_GROWTH_MB = 150;
 const LONGEST_REFUSAL_MS = 4 * SECOND_MS;
+/** Each client's words for it. The chat model's error page is never read, and the companion does not say why. */
+const REFUSAL =
+  /too large|maxBuffer|buffer size|limit of|model answered HTTP 500|coach at .* cannot be reached/i;
 const Outcomes = z.array(
   z.object({
     name: z.string(),
@@ -48,7 +51,11 @@ export async function sendHugeReplies(): Promise<string[]> {
         `${kind}: ${outcomes.length} clients, at most ${worst('ms')} ms and ${worst('grownMb')} MB more memory`,
       );
       for (const {name, error, ms, grownMb} of outcomes) {
-        if (!error || ms > LONGEST_REFUSAL_MS || grownMb > MOST_GROWTH_MB) {
+        if (
+          !REFUSAL.test(error ?? '') ||
+          ms > LONGEST_REFUSAL_MS ||
+          grownMb > MOST_GROWTH_MB
+        ) {
           problems.push(
             `${name}, given ${kind}: ${error ?? 'no refusal'}, after ${ms} ms and ${grownMb} MB`,
           );
