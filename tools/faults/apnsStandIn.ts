@@ -21,8 +21,9 @@ const REASONS = {
   500: 'InternalServerError',
 } as const;
 
-/** `drop` cuts the connection; `dropAfter` does so once the phone has the push, so that the sender cannot know. */
-export type Answer = 200 | keyof typeof REASONS | 'drop' | 'dropAfter';
+/** `drop` cuts the connection; `dropAfter` does so once the phone has the push, so that the sender cannot know. `silence` leaves it open, carrying nothing. */
+export type Answer =
+  200 | keyof typeof REASONS | 'drop' | 'dropAfter' | 'silence';
 
 const Payload = z.object({
   aps: z.looseObject({alert: z.object({title: z.string(), body: z.string()})}),
@@ -52,8 +53,9 @@ export function wasDelivered({answer}: SeenPush): boolean {
 /** Apple's push service as its documents describe it, on loopback and without TLS. */
 export async function startApnsStandIn(): Promise<ApnsStandIn> {
   const keys = generateKeyPairSync('ec', {namedCurve: 'prime256v1'});
-  const lines = new Set<Socket>();
-  const cut = (): void => lines.forEach(line => line.destroy());
+  const connections = new Set<Socket>();
+  const cut = (): void =>
+    connections.forEach(connection => connection.destroy());
 
   function isSigned({authorization = ''}: IncomingHttpHeaders): boolean {
     const [head, claims, signature = ''] = authorization
@@ -88,6 +90,9 @@ export async function startApnsStandIn(): Promise<ApnsStandIn> {
     const token = url.replace('/3/device/', '');
     const answer = standIn.answer(token);
     standIn.seen.push({token, headers, payload, answer});
+    if (answer === 'silence') {
+      return connections.forEach(connection => connection.cork());
+    }
     if (typeof answer === 'string') {
       return cut();
     }
@@ -95,13 +100,13 @@ export async function startApnsStandIn(): Promise<ApnsStandIn> {
   });
   const port = await listen(server);
   // Connections are cut at a relay, as a network would cut them, and never from inside a live HTTP/2 session.
-  const relay = createRelay({noDelay: true}, line => {
-    lines.add(line);
+  const relay = createRelay({noDelay: true}, connection => {
+    connections.add(connection);
     pipeline(
-      line,
+      connection,
       connect({port, host: '127.0.0.1', noDelay: true}),
-      line,
-      () => lines.delete(line),
+      connection,
+      () => connections.delete(connection),
     );
   });
 

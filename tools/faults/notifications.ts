@@ -21,6 +21,8 @@ const DEAD_TOKEN_EVERY = 10;
 const FAULTS: Answer[] = [403, 403, 429, 429, 429, 500, 500, 500, 500];
 const FAULT_CYCLE = 30;
 const CUT_EVERY = 97;
+/** Set once, after the last crash, which would end the silent connection by itself. */
+let goesSilent = false;
 
 const tokenOf = (phone: string, {accountId}: Regular): string =>
   createHash('sha256').update(`${phone}/${accountId}`).digest('hex');
@@ -34,6 +36,10 @@ export async function failPushes(): Promise<string[]> {
     const turn = apns.seen.length + 1;
     if (deadTokens.has(token)) {
       return 410;
+    }
+    if (goesSilent) {
+      goesSilent = false;
+      return 'silence';
     }
     if (turn % CUT_EVERY === 0) {
       return turn % 2 ? 'drop' : 'dropAfter';
@@ -54,7 +60,7 @@ async function run(arena: Arena, apns: ApnsStandIn): Promise<string[]> {
   const friends = players.slice(0, FRIENDS);
   const followers = players.slice(FRIENDS);
   await forAll([...followers.entries()], ([index, follower]) =>
-    equip(arena, follower, friends[index % FRIENDS], index),
+    setUpFollower(arena, follower, friends[index % FRIENDS], index),
   );
 
   for (const wave of groupsOf(friends, Math.ceil(FRIENDS / CRASHES))) {
@@ -68,6 +74,8 @@ async function run(arena: Arena, apns: ApnsStandIn): Promise<string[]> {
     await until('pushes in flight', () => apns.seen.length > seenBefore + 40);
     await arena.crash();
   }
+
+  goesSilent = true;
 
   // The clock runs twenty times as fast, so that the later rounds come soon.
   const startedAt = Date.now();
@@ -87,7 +95,7 @@ async function run(arena: Arena, apns: ApnsStandIn): Promise<string[]> {
   return [...found.flat(), ...(await checkDeadTokens(arena, apns, followers))];
 }
 
-async function equip(
+async function setUpFollower(
   arena: Arena,
   follower: Regular,
   friend: Regular | undefined,
