@@ -3,9 +3,9 @@ import {MatchDetail, MatchRow} from './matches';
 
 export const MAX_FRIENDS = 200;
 
-/** Body of `POST /friends`: an account ID, a SteamID64 or a profile link. */
+/** Body of `POST /friends`: an account ID, a SteamID64 or a profile link. `parsePlayerId` refuses the rest, in the player's words. */
 export const FriendRequest = z.object({
-  playerId: z.union([z.string().max(500), z.int()]),
+  playerId: z.union([z.string(), z.int()]),
 });
 
 /** Body of `PATCH /friends/:playerId`. */

@@ -129,5 +129,7 @@ export const NotificationFrame = z.discriminatedUnion('type', [
     status: ReviewStatus,
   }),
   z.object({type: z.literal('games')}),
+  /** A late game or replay has rewritten a weekly report. */
+  z.object({type: z.literal('report')}),
 ]);
 export type NotificationFrame = z.infer<typeof NotificationFrame>;

@@ -21,6 +21,7 @@ test('friends are added by any form of ID, or refused with the reason', async ()
     [4002, 409, 'private_player'],
     [123, 404, 'not_signed_in'],
     ['Dendi', 400, 'bad_player_id'],
+    ['a long paste '.repeat(4000), 400, 'bad_player_id'],
   ]) {
     expect(await fan.send('POST', '/friends', {playerId})).toMatchObject({
       status,

@@ -226,6 +226,11 @@ it("names every friend of any party, within Apple's 4 KB", () => {
     kills: fc.nat(99),
     deaths: fc.nat(99),
     assists: fc.nat(99),
+    highlight: fc.constant({
+      kind: 'bestOnTeam',
+      figure: 'towerDamage',
+      value: 100_000,
+    }),
   });
   fc.assert(
     fc.property(fc.array(line, {minLength: 1, maxLength: 10}), lines => {

@@ -1,3 +1,4 @@
+export {highlightOf, type Highlight, type ScoreboardFigure} from './highlight';
 export {
   lobbyFiguresOf,
   mediansOf,

@@ -46,8 +46,16 @@ function sayCheck(
 ): GameCheck {
   return {
     ...game,
-    figure: `${sayHabitFigure(kind, value)} (target: ${sayHabitTarget(kind, target)})`,
+    figure: sayAgainstTarget(kind, {value, target}),
   };
+}
+
+/** `3 (target: at most 5)`. */
+export function sayAgainstTarget(
+  kind: HabitKind,
+  {value, target}: Pick<FocusCheck, 'value' | 'target'>,
+): string {
+  return `${sayHabitFigure(kind, value)} (target: ${sayHabitTarget(kind, target)})`;
 }
 
 export function sayFocus({

@@ -4,7 +4,7 @@ import {SECOND_MS} from '../clock';
 import {perServer, type Context} from '../context';
 import {ApiError} from './errors';
 
-/** An app sends one frame every 15 seconds, and answers one ping every 30. */
+/** An app sends about 7 in a window. After a stall, two windows' worth can arrive at once. */
 export const MOST_FRAMES = 50;
 const FRAME_WINDOW_MS = 10 * SECOND_MS;
 const MOST_UNSENT_BYTES = 1024 * 1024;

@@ -2,7 +2,7 @@ import {MAX_FRIENDS} from '@gma/contract';
 import {and, eq, type SQL} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
-import {ApiError, notFound, type Caller} from '../../core/http';
+import {ApiError, type Caller} from '../../core/http';
 import {users, type UserRow} from '../auth/tables';
 import {holdUser, lockCaller} from '../auth/userLocks';
 import {imports} from '../import/tables';
@@ -26,7 +26,11 @@ export async function followed(
     .leftJoin(imports, eq(imports.userId, users.id))
     .where(and(eq(follows.userId, userId), eq(users.accountId, accountId)));
   if (!found) {
-    throw notFound('friend');
+    throw new ApiError(
+      404,
+      'not_found',
+      'You do not follow this player, or they have left Match Coach.',
+    );
   }
   return {...found.friend, isPrivate: found.isPrivate ?? false};
 }

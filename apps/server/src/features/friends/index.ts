@@ -10,7 +10,7 @@ import {
 } from '@gma/contract';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
-import {notFound} from '../../core/http';
+import {ApiError} from '../../core/http';
 import {matchDetail} from '../history/detail';
 import {follow, followed, isFollow, unfollow} from './following';
 import {lockFollowers} from './lockFollowers';
@@ -107,7 +107,11 @@ export const friendsFeature: Feature = {
         const accountId = parsePlayerId(params.playerId);
         const friend = await followed(db, caller.id, accountId);
         if (friend.isPrivate) {
-          throw notFound('public match');
+          throw new ApiError(
+            404,
+            'not_found',
+            `${friend.displayName} has switched off public match data, so their games are hidden.`,
+          );
         }
         const match = await matchDetail(ctx, friend.id, params.matchId);
         return {

@@ -1,4 +1,4 @@
-import {at} from '@gma/analysis';
+import {at, type GameAgainstFocus} from '@gma/analysis';
 import type {NotificationKind, ReviewContent} from '@gma/contract';
 import {
   sayFriendsFinished,
@@ -13,8 +13,9 @@ import type {Content} from './tables';
 export function reviewContent(
   reviewId: string,
   review: ReviewContent,
+  focus: GameAgainstFocus | null,
 ): Content {
-  return {...sayReviewReady(review), target: {type: 'review', reviewId}};
+  return {...sayReviewReady(review, focus), target: {type: 'review', reviewId}};
 }
 
 export function reportContent({id, content, nextFocus}: ReportRow): Content {

@@ -5,6 +5,7 @@ import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {users} from '../auth/tables';
 import {follows} from '../friends/tables';
+import {imports} from '../import/tables';
 import {games} from '../matches/tables';
 import {DEFAULT_PREFS} from './prefs';
 import {
@@ -82,6 +83,7 @@ async function entriesWhere(
   });
 }
 
+/** By notification. A friend is left out for as long as their match data is private. */
 async function friendLinesOf(
   db: Db,
   notificationIds: string[],
@@ -92,6 +94,7 @@ async function friendLinesOf(
   const lines = await db
     .select({
       notificationId: mentions.notificationId,
+      highlight: mentions.highlight,
       notify: follows.notify,
       name: users.displayName,
       accountId: users.accountId,
@@ -116,7 +119,13 @@ async function friendLinesOf(
       games,
       and(eq(games.userId, users.id), eq(games.matchId, mentions.matchId)),
     )
-    .where(inArray(mentions.notificationId, notificationIds))
+    .innerJoin(imports, eq(imports.userId, users.id))
+    .where(
+      and(
+        inArray(mentions.notificationId, notificationIds),
+        eq(imports.isPrivate, false),
+      ),
+    )
     .orderBy(games.player);
   return groupBy(lines, line => line.notificationId);
 }

@@ -1,33 +1,39 @@
-import {and, eq, inArray, ne, notExists, notInArray} from 'drizzle-orm';
+import {highlightOf, type Highlight} from '@gma/analysis';
+import {and, eq, inArray, lte, ne, notExists, notInArray} from 'drizzle-orm';
 import chunk from 'lodash/chunk.js';
 import {HOUR_MS} from '../../core/clock';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {userBeingDeleted} from '../auth/hooks';
 import {users} from '../auth/tables';
+import {isFollow} from '../friends/following';
 import {friendBeingRemoved} from '../friends/hooks';
 import {follows} from '../friends/tables';
-import {gamesImported} from '../import/hooks';
+import {gamesImported, type ImportedGame} from '../import/hooks';
 import {endOf} from '../matches/replayLife';
 import {accountsIn} from '../matches/study';
+import {games} from '../matches/tables';
+import {COUNTS, NEWEST_FIRST} from '../matches/queries';
 import {notify, ROWS_AT_ONCE} from './notify';
 import {announceInboxes} from './openApps';
 import {mentions, notifications} from './tables';
 
 const FRESH_MS = 2 * HOUR_MS;
+const LONGEST_STREAK = 100;
 
 /**
  * The match is the cause, so a second friend in it joins the notification that the first one made.
  * Of several games that come at once, only the newest was just finished.
  */
 export const notifyFollowers = gamesImported.subscribe(
-  async (ctx, tx, {user: friend, games}) => {
-    const match = games.find(
-      game => game.arrival === 'new' && game.result,
-    )?.match;
-    if (!match) {
+  async (ctx, tx, {user: friend, games: imported}) => {
+    const game = imported.find(
+      ({arrival, result}) => arrival === 'new' && result,
+    );
+    if (!game) {
       return;
     }
+    const {match} = game;
     // The lock holds off an unfollow or a deletion, which would break the rows written below.
     const followers = await tx
       .select({id: users.id})
@@ -49,6 +55,7 @@ export const notifyFollowers = gamesImported.subscribe(
       expiresAt: new Date(endOf(match).getTime() + FRESH_MS),
     }));
     const stored = await notify(ctx, tx, 'friend_finished', news);
+    const highlight = stored.length > 0 ? await highlightIn(tx, game) : null;
     for (const some of chunk(stored, ROWS_AT_ONCE)) {
       await tx
         .insert(mentions)
@@ -58,12 +65,33 @@ export const notifyFollowers = gamesImported.subscribe(
             userId,
             friendId: friend.id,
             matchId: match.id,
+            highlight,
           })),
         )
         .onConflictDoNothing();
     }
   },
 );
+
+async function highlightIn(
+  tx: Tx,
+  {userId, startedAt, match, player}: ImportedGame,
+): Promise<Highlight | null> {
+  const latest = await tx
+    .select({matchId: games.matchId, result: games.result})
+    .from(games)
+    .where(
+      and(eq(games.userId, userId), lte(games.startedAt, startedAt), COUNTS),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(LONGEST_STREAK);
+  // A game against bots, say, is part of no streak.
+  const results =
+    latest[0]?.matchId === match.id
+      ? latest.flatMap(row => row.result ?? [])
+      : [];
+  return highlightOf(match, player, results);
+}
 
 export const forgetFormerFriends = [
   userBeingDeleted.subscribe((ctx, tx, {user}) => forget(ctx, tx, user.id)),
@@ -72,7 +100,7 @@ export const forgetFormerFriends = [
   ),
 ];
 
-/** Their mentions are about to cascade. This removes the notifications that name nobody else. */
+/** Their mentions are about to cascade. This removes the notifications that name nobody else, and tells the followers' open apps. */
 async function forget(
   ctx: Context,
   tx: Tx,
@@ -84,9 +112,13 @@ async function forget(
     followerId ? eq(mentions.userId, followerId) : undefined,
   );
   const affected = await tx
-    .selectDistinct({userId: mentions.userId})
-    .from(mentions)
-    .where(isTheirs);
+    .select({userId: follows.userId})
+    .from(follows)
+    .where(
+      followerId
+        ? isFollow(followerId, friendId)
+        : eq(follows.friendId, friendId),
+    );
   const named = {id: mentions.notificationId};
   const others = and(
     eq(mentions.notificationId, notifications.id),

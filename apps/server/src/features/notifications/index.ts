@@ -1,5 +1,5 @@
 import type {Feature} from '../../core/feature';
-import {notifyOfReports, notifyOfReview} from './causes';
+import {followAmendedReport, notifyOfReports, notifyOfReview} from './causes';
 import {deliver, startDueDeliveries} from './deliveries';
 import {push} from './devices';
 import {forgetFormerFriends, notifyFollowers} from './friendGames';
@@ -15,6 +15,7 @@ export const notificationsFeature: Feature = {
     ...refreshOpenApps,
     notifyOfReview,
     notifyOfReports,
+    followAmendedReport,
     notifyFollowers,
     ...forgetFormerFriends,
   ],

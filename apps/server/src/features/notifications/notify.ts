@@ -23,7 +23,7 @@ interface News {
 }
 
 /**
- * Stores the news of each user who wants it, one piece each, and starts its delivery, all in the transaction
+ * Stores one notification for each user who wants this kind, and starts its delivery, all in the transaction
  * of its cause. Returns every such user's notification, also where an earlier call had stored it.
  */
 export async function notify(
@@ -40,6 +40,31 @@ export async function notify(
     }
   }
   return stored;
+}
+
+/** Brings a notification up to date with its cause, where there is one. It keeps its ID, so it alerts nobody again. */
+export async function reword(
+  ctx: Context,
+  tx: Tx,
+  kind: NotificationKind,
+  {userId, cause, content}: Omit<News, 'expiresAt'>,
+): Promise<void> {
+  const changed = await tx
+    .update(notifications)
+    .set({content})
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        eq(notifications.kind, kind),
+        eq(notifications.cause, cause),
+      ),
+    )
+    .returning({userId: notifications.userId});
+  await announceInboxes(
+    ctx,
+    tx,
+    changed.map(row => row.userId),
+  );
 }
 
 async function store(

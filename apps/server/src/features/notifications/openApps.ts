@@ -12,6 +12,7 @@ import type {Api} from '../../core/http';
 import {socketRoute, type Peer} from '../../core/http/sockets';
 import {findCaller} from '../auth/sessions';
 import {gamesImported, timelineArrived} from '../import/hooks';
+import {reportAmended} from '../reports/hooks';
 import {reviewFailed, reviewReady} from '../reviews/hooks';
 import {isPushedTo} from './devices';
 import {alertsFor} from './inbox';
@@ -47,6 +48,9 @@ export const refreshOpenApps = [
       userIds: [user.id],
       frame: {type: 'review', reviewId, matchId, status: 'failed'},
     }),
+  ),
+  reportAmended.subscribe(({bus}, tx, {userId}) =>
+    bus.publish(tx, FRAME, {userIds: [userId], frame: {type: 'report'}}),
   ),
   // The app follows a first import and a backfill by their progress.
   gamesImported.subscribe(async ({bus}, tx, {user, games}) => {

@@ -1,3 +1,4 @@
+import type {Highlight} from '@gma/analysis';
 import type {NotificationKind, NotificationTarget} from '@gma/contract';
 import {
   bigserial,
@@ -65,6 +66,8 @@ export const mentions = pgTable(
     userId: ownerId(),
     friendId: uuid().notNull(),
     matchId: wideId().notNull(),
+    /** Null for an unremarkable game. */
+    highlight: json().$type<Highlight>(),
   },
   table => [
     primaryKey({

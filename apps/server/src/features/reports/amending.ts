@@ -11,6 +11,7 @@ import {gamesImported, timelineArrived} from '../import/hooks';
 import {currentBenchmarks} from '../matches/benchmarks';
 import type {GameRow} from '../matches/tables';
 import {spanOf} from './closeWeeks';
+import {reportAmended} from './hooks';
 import {coversSome, reports} from './tables';
 
 /** Rewrites a report whose week gained a game or a replay. The focus that followed from it stands. */
@@ -37,6 +38,7 @@ export const amendReport: Job<{userId: string; reportId: string}> = {
       };
       const content = sayWeek(reviewWeek(record, spanOf(report), report.focus));
       await tx.update(reports).set({content}).where(isReport);
+      await reportAmended.run(ctx, tx, {...report, content});
     }),
 };
 

@@ -1,4 +1,9 @@
-import {gameAgainstFocus, suggestGoal} from '@gma/analysis';
+import {
+  gameAgainstFocus,
+  suggestGoal,
+  type CoachGame,
+  type GameAgainstFocus,
+} from '@gma/analysis';
 import type {GameFollowUp} from '@gma/contract';
 import {sayGameAgainstFocus, saySuggestedGoal} from '@gma/wording';
 import {and, eq} from 'drizzle-orm';
@@ -8,7 +13,6 @@ import {coversSome, reports} from './tables';
 import {latestGames, oneGame} from '../matches/coachGames';
 import {coachings} from '../coach/tables';
 
-/** A game is judged against the focus of its week. One from before any focus is judged against today's. */
 export async function followUpOn(
   db: Db,
   userId: string,
@@ -19,6 +23,22 @@ export async function followUpOn(
   if (!game) {
     throw notFound('match');
   }
+  const focus = await gameAgainstItsFocus(db, userId, game);
+  const goal = habitKind
+    ? suggestGoal(habitKind, await latestGames(db, userId))
+    : null;
+  return {
+    focus: focus ? sayGameAgainstFocus(focus) : null,
+    goal: goal && saySuggestedGoal(goal),
+  };
+}
+
+/** A game is judged against the focus of its week. One from before any focus is judged against today's. */
+export async function gameAgainstItsFocus(
+  db: Db,
+  userId: string,
+  game: CoachGame,
+): Promise<GameAgainstFocus | null> {
   const startedAt = new Date(game.startedAt);
   const [past] = await db
     .select({focus: reports.focus})
@@ -31,12 +51,5 @@ export async function followUpOn(
   const ownWeek = (past ?? open)?.focus;
   const isInFocusWeek = !!ownWeek && game.startedAt >= ownWeek.from;
   const plan = isInFocusWeek ? ownWeek : open?.focus;
-  const focus = plan && gameAgainstFocus(plan, game, isInFocusWeek);
-  const goal = habitKind
-    ? suggestGoal(habitKind, await latestGames(db, userId))
-    : null;
-  return {
-    focus: focus ? sayGameAgainstFocus(focus) : null,
-    goal: goal && saySuggestedGoal(goal),
-  };
+  return plan ? gameAgainstFocus(plan, game, isInFocusWeek) : null;
 }
