@@ -1,92 +1,18 @@
-import {execFileSync} from 'node:child_process';
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
-import type {Page} from '@playwright/test';
-import {writeGame} from '../tools/faults/matchFiles';
-import {button, expect, heading, openAs, openMatch, test} from './support';
+import {button, expect, heading, openMatch, test} from './support';
+import {
+  arrive,
+  back,
+  banner,
+  MINUTE_MS,
+  openFriends,
+  pass,
+  passUntil,
+  refresh,
+  toggle,
+  useMatchFolder,
+} from './support/notifications';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-
-let folder: string;
-test.use({
-  matchesDir: async ({browserName: _}, use) =>
-    use((folder ??= mkdtempSync(join(tmpdir(), 'gma-e2e-matches-')))),
-});
-// Playwright's loader cannot read the simulator's data files, so another process runs it.
-let patterns;
-test.beforeAll(() => {
-  const program = `import(${JSON.stringify(new URL('../tools/faults/gamePatterns.ts', import.meta.url))})
-    .then(({GAME_PATTERNS}) => console.log(JSON.stringify(GAME_PATTERNS.slice(0, 3))))`;
-  patterns = JSON.parse(
-    execFileSync(process.execPath, ['--import', 'tsx', '--eval', program], {
-      encoding: 'utf8',
-    }),
-  );
-});
-test.afterAll(() => rmSync(folder, {recursive: true, force: true}));
-
-/** A Tuesday. The tests share one backend, whose clock only moves on. */
-let now = Date.parse('2026-03-03T12:00:00Z');
-let lastAccount = 7000;
-
-async function pass(backend, ms: number) {
-  now += ms;
-  await backend.setClock(new Date(now));
-}
-
-/** The browser's notification permission, which a question turns into `answer`. */
-function setPermission(page: Page, permission: string, answer = permission) {
-  return page.addInitScript(
-    ([before, after]) => {
-      window.Notification = {
-        permission: before,
-        requestPermission: async () => (window.Notification.permission = after),
-      };
-    },
-    [permission, answer],
-  );
-}
-
-/** A new player with one old game, on Home, once their socket is up. */
-async function arrive(backend, page: Page, permission = 'granted', answer?) {
-  await pass(backend, MINUTE_MS);
-  const id = ++lastAccount;
-  const play = (game = {}) =>
-    writeGame(folder, patterns, {
-      accountIds: [id],
-      endedAt: new Date(now),
-      ...game,
-    });
-  const oldGame = play({endedAt: new Date(now - DAY_MS)});
-  const player = await backend.player(id);
-  await setPermission(page, permission, answer);
-  const connected = page
-    .waitForEvent('websocket')
-    .then(socket => socket.waitForEvent('framereceived'));
-  await openAs(page, player);
-  await connected;
-  return {
-    ...player,
-    id,
-    name: `Player ${id}`,
-    oldGame,
-    play,
-    inbox: () => player.call('GET', '/notifications'),
-  };
-}
-
-const banner = (page: Page) => page.getByTestId('banner');
-const toggle = (page: Page, name: string) =>
-  page.getByRole('switch', {name: new RegExp(`^${name}`)});
-const back = (page: Page) => button(page, 'Back').last().click();
-const refresh = (page: Page) => button(page, 'Check for new matches').click();
-
-async function openFriends(page: Page) {
-  await button(page, 'Settings').click();
-  await page.getByRole('button', {name: /^Friends/}).click();
-}
+useMatchFolder();
 
 test('a pending review explains the permission, and turns ready with no polling and no banner', async ({
   page,
@@ -237,9 +163,16 @@ test('each toggle stops its kind, while another player gets all three and opens 
   const games = [loud.play(), quiet.play()];
   await Promise.all([loud.importGames(), quiet.importGames()]);
   await Promise.all([loud.review(games[0]), quiet.review(games[1])]);
-  await pass(backend, Date.parse('2026-03-09T06:01:00+01:00') - now);
+  await passUntil(backend, '2026-03-09T06:01:00+01:00');
 
-  await expect(banner(page)).toContainText(/Weekly report: \d wins?, \d loss/);
+  await expect(banner(page)).toContainText('2 more to come');
+  await button(page, 'Dismiss').click();
+  await expect(banner(page)).toContainText('1 more to come');
+  await button(page, 'Dismiss').click();
+
+  await expect(banner(page)).toContainText(
+    /Weekly report: .*\d wins?, \d loss/,
+  );
   const read = page.waitForResponse(/\/reports\/./);
   await banner(page).getByText('Weekly report').click();
   const [{target}, ...earlier] = (await loud.inbox()).notifications;

@@ -12,6 +12,7 @@ const strings = {
     'Match Coach is unofficial, and is not affiliated with or endorsed by Valve. Dota 2 and Steam are trademarks of Valve Corporation.',
   error: {
     title: 'This did not load',
+    gone: 'No longer available',
     unreachable:
       'The coach cannot be reached. Check your connection and try again.',
     unexpected: 'Something went wrong on our side. Try again in a moment.',

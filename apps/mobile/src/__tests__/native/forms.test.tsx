@@ -14,6 +14,10 @@ import {
 import {useGoalForm} from '@features/goals/hooks/useGoalForm';
 import {Sheet} from '@shared/components';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
 // Holds the sheet's animation still.
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());

@@ -5,6 +5,10 @@ import {queryClient} from '@core/api';
 import {GoalEditor} from '@features/goals/components/GoalEditor';
 import {ConfirmDialog, Sheet} from '@shared/components';
 
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
 // Holds the sheet's animation still.
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());

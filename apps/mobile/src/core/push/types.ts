@@ -39,7 +39,7 @@ export interface PushService extends Omit<PushAdapter, 'listen' | 'raise'> {
   /** Hears of each alert once, however many channels bring it. */
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
   setPrefs(change: PushPrefsChange): Promise<PushSettings>;
-  /** Passes on alerts from the socket: to `onMessage` while the app is in view, else to the system. */
+  /** Passes on alerts from the socket: to `onMessage` while the app is in view, else to the system, or without permission to `onMessage` on return. */
   receive(alerts: PushAlert[]): Promise<void>;
   /** For alerts that the player has learnt of in another way. */
   skip(alerts: PushAlert[]): Promise<void>;

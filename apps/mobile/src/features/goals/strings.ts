@@ -39,6 +39,14 @@ const strings = {
   archive: 'Archive',
   restore: 'Restore',
   delete: 'Delete',
+  confirmArchive: {
+    title: 'Archive this goal?',
+    text: '“{{label}}” stops counting towards your coach score.',
+  },
+  confirmRestore: {
+    title: 'Restore this goal?',
+    text: '“{{label}}” becomes active again, and is judged on your latest games.',
+  },
   confirmDelete: {
     title: 'Delete this goal?',
     text: '“{{label}}” and its progress will be gone. Archive it to keep the record.',

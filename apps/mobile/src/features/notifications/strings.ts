@@ -2,7 +2,9 @@ import {registerStrings} from '@core/i18n';
 
 const strings = {
   markAllRead: 'Mark all read',
-  unread: 'Unread',
+  markRead: 'Mark read',
+  markNamedRead: 'Unread: {{title}}. Mark as read',
+  waiting: '{{waiting}} more to come',
   dismiss: 'Dismiss',
   empty: {
     title: 'Nothing new',
@@ -39,7 +41,7 @@ const strings = {
   },
   switchOn: 'Switch on',
   about: {
-    review_ready: 'With the habit to fix',
+    review_ready: 'With how your weekly focus went',
     weekly_report: 'Mondays at 06:00',
     friend_finished: 'Unless you were in it',
   },

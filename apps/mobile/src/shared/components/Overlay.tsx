@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -9,6 +10,7 @@ import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, motionMs, space} from '../constants';
 import {useReducedMotion} from '../hooks/useReducedMotion';
+import {OverlayBannerSlot} from './BannerSlot';
 
 interface Props {
   visible: boolean;
@@ -32,9 +34,11 @@ export function Overlay({
   }
   const slides = !useReducedMotion() && placement === 'bottom';
   const paddingTop = useSafeAreaInsets().top;
+  // A screen that a notification opens would lie under it. It comes back with its own screen.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      isVisible={visible}
+      isVisible={visible && isFocused}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       backdropColor={colors.scrim}
@@ -49,6 +53,7 @@ export function Overlay({
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, styles[placement], {paddingTop}]}>
+        <OverlayBannerSlot />
         <IsInsideOverlay value>{children}</IsInsideOverlay>
       </KeyboardAvoidingView>
     </Modal>

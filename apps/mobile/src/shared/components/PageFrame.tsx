@@ -8,6 +8,7 @@ import {colors, space} from '../constants';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {COMMON} from '../strings';
 import {AppText} from './AppText';
+import {PageBannerSlot} from './BannerSlot';
 import {IconButton} from './IconButton';
 import {InboxButton} from './InboxButton';
 import {Column} from './Layout';
@@ -71,7 +72,14 @@ export function PageFrame({
         </View>
       </View>
       <OfflineBanner />
-      {isTab ? <TabFade>{children}</TabFade> : <Column fill>{children}</Column>}
+      <Column fill>
+        {isTab ? (
+          <TabFade>{children}</TabFade>
+        ) : (
+          <Column fill>{children}</Column>
+        )}
+        <PageBannerSlot />
+      </Column>
       {footer ? (
         <View style={[styles.footer, {paddingBottom: bottom + space.md}]}>
           {footer}

@@ -5,6 +5,7 @@ import {ActivityIndicator, StyleSheet} from 'react-native';
 import {colors, space} from '../constants';
 import {useErrorText} from '../hooks/useErrorText';
 import {COMMON} from '../strings';
+import {isGone} from '../utils/isGone';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 
@@ -13,9 +14,9 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A spinner, an error with Retry, or the data. Cached data stays in view when a refetch fails. */
+/** A spinner, an error with Retry, or the data. Cached data stays in view when a refetch fails, unless it is gone. */
 export function QueryState<Data>({query, children}: Props<Data>): ReactNode {
-  if (query.data !== undefined) {
+  if (query.data !== undefined && !isGone(query.error)) {
     return children(query.data);
   }
   return query.isError ? (
@@ -45,6 +46,15 @@ export function LoadFailure({
 }): ReactElement {
   const {t} = useTranslation(COMMON);
   const errorText = useErrorText();
+  if (isGone(error)) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title={t('error.gone')}
+        hint={error.message}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="cloud-alert-outline"

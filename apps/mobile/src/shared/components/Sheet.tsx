@@ -66,6 +66,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   sheet: {
+    flexShrink: 1,
     maxHeight: '95%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {createContext, useContext, type ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -14,12 +14,17 @@ interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+/** In a browser, a swipe would end by clicking the button on which it began. */
+export const IsSwiped = createContext(false);
+
 /** The base of everything that can be tapped: thumb-sized, and dimmed while pressed. */
-export function Touchable({style, ...rest}: Props): ReactElement {
+export function Touchable({style, onPress, ...rest}: Props): ReactElement {
+  const isSwiped = useContext(IsSwiped);
   return (
     <Pressable
       role="button"
       {...rest}
+      onPress={event => isSwiped || onPress?.(event)}
       style={({pressed}) => [
         styles.target,
         style,

@@ -1,6 +1,7 @@
 export * from './AppText';
 export * from './ArtTile';
 export * from './Badge';
+export {BannerProvider} from './BannerSlot';
 export * from './Bubble';
 export * from './Button';
 export * from './Callout';
@@ -37,6 +38,7 @@ export * from './SearchField';
 export * from './Section';
 export * from './Sheet';
 export * from './SimulatedLabel';
+export * from './Swipe';
 export * from './TextField';
 export * from './Timeline';
 export * from './Touchable';

@@ -1,3 +1,4 @@
+import {PlayerIdError} from '@gma/contract';
 import {useTranslation} from 'react-i18next';
 import {ApiError} from '@core/api';
 import {COMMON} from '../strings';
@@ -6,7 +7,10 @@ import {COMMON} from '../strings';
 export function useErrorText(): (error: unknown) => string {
   const {t} = useTranslation(COMMON);
   return error => {
-    if (error instanceof ApiError && error.refused) {
+    if (
+      (error instanceof ApiError && error.refused) ||
+      error instanceof PlayerIdError
+    ) {
       return error.message;
     }
     return t(

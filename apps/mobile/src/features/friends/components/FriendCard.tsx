@@ -11,6 +11,7 @@ import {
   IconButton,
   ItemRow,
   RowGroup,
+  SwipeAction,
   SwitchRow,
 } from '@shared/components';
 import {space} from '@shared/constants';
@@ -33,44 +34,50 @@ export function FriendCard({friend, onRemove}: Props): ReactElement {
   const notify = useFriendNotify(playerId);
   return (
     <Column gap="sm" testID={`friend-${playerId}`}>
-      <RowGroup>
-        <ItemRow
-          style={styles.head}
-          leading={<ArtTile name={name} imageUrl={friend.avatarUrl} />}
-          title={name}
-          caption={t('playerId', {id: playerId})}
-          trailing={
-            <IconButton
-              icon="account-remove-outline"
-              label={t('remove.label', {name})}
-              onPress={onRemove}
-            />
-          }
-        />
-        {game ? (
-          <GroupRow
-            label={t('lastGame', {
-              result: t(`common:result.${game.result ?? 'none'}`),
-              hero: heroOf(game.hero).name,
-            })}
-            caption={dotted(
-              `${game.kills} / ${game.deaths} / ${game.assists}`,
-              dayAndTime(game.startedAt),
-            )}
-            onPress={() =>
-              navigation.navigate('FriendGame', {playerId, matchId: game.id})
+      <SwipeAction
+        icon="account-remove-outline"
+        label={t('remove.confirm')}
+        accent="bad"
+        onSwipe={onRemove}>
+        <RowGroup>
+          <ItemRow
+            style={styles.head}
+            leading={<ArtTile name={name} imageUrl={friend.avatarUrl} />}
+            title={name}
+            caption={t('playerId', {id: playerId})}
+            trailing={
+              <IconButton
+                icon="account-remove-outline"
+                label={t('remove.label', {name})}
+                onPress={onRemove}
+              />
             }
           />
-        ) : (
-          <GroupRow label={t(friend.private ? 'private' : 'noGames')} />
-        )}
-        <SwitchRow
-          label={t('notify')}
-          caption={t('notifyAbout', {name})}
-          value={notify.isPending ? notify.variables : friend.notify}
-          onChange={notify.mutate}
-        />
-      </RowGroup>
+          {game ? (
+            <GroupRow
+              label={t('lastGame', {
+                result: t(`common:result.${game.result ?? 'none'}`),
+                hero: heroOf(game.hero).name,
+              })}
+              caption={dotted(
+                `${game.kills} / ${game.deaths} / ${game.assists}`,
+                dayAndTime(game.startedAt),
+              )}
+              onPress={() =>
+                navigation.navigate('FriendGame', {playerId, matchId: game.id})
+              }
+            />
+          ) : (
+            <GroupRow label={t(friend.private ? 'private' : 'noGames')} />
+          )}
+          <SwitchRow
+            label={t('notify')}
+            caption={t('notifyAbout', {name})}
+            value={notify.isPending ? notify.variables : friend.notify}
+            onChange={notify.mutate}
+          />
+        </RowGroup>
+      </SwipeAction>
       <ErrorNote error={notify.error} />
     </Column>
   );

@@ -1,4 +1,10 @@
-import {Friend, FriendGame, FriendList, TeammateList} from '@gma/contract';
+import {
+  Friend,
+  FriendGame,
+  FriendList,
+  parsePlayerId,
+  TeammateList,
+} from '@gma/contract';
 import {
   queryOptions,
   useMutation,
@@ -6,13 +12,17 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {queryClient, request, send} from '@core/api';
+import {queryClient, readAgain, request, send} from '@core/api';
+import {inboxQuery} from '@shared/queries/inbox';
+import {untilRead} from '@shared/queries/untilRead';
+import {isGone} from '@shared/utils/isGone';
 
 // A muted friend's new game is announced by nothing, so each visit reads again.
 export const friendsQuery = queryOptions({
   queryKey: ['friends', 'list'],
   queryFn: () => request(FriendList, 'GET', '/friends'),
   staleTime: 0,
+  refetchInterval: untilRead,
 });
 
 export const teammatesQuery = queryOptions({
@@ -27,7 +37,20 @@ export function useFriendGame(
   return useQuery({
     queryKey: ['friends', 'game', playerId, matchId],
     queryFn: () =>
-      request(FriendGame, 'GET', `/friends/${playerId}/matches/${matchId}`),
+      request(
+        FriendGame,
+        'GET',
+        `/friends/${playerId}/matches/${matchId}`,
+      ).catch(error => {
+        // The row or card that led here is outdated.
+        if (isGone(error)) {
+          readAgain(inboxQuery.queryKey);
+          readAgain(friendsQuery.queryKey);
+        }
+        throw error;
+      }),
+    // The friend can have gone private since the last visit.
+    staleTime: 0,
   });
 }
 
@@ -36,18 +59,30 @@ function useFriendsChange<Input>(
 ): UseMutationResult<unknown, Error, Input> {
   return useMutation({
     mutationFn,
+    // So that two quick taps on a switch arrive in their order.
+    scope: {id: 'friends'},
     onSuccess: () => queryClient.invalidateQueries({queryKey: ['friends']}),
+    // The change may have arrived and its reply been lost, or the friend may have left.
+    onError: () => readAgain(['friends']),
   });
 }
 
+/** Takes what the player typed or pasted, however long. */
 export function useFollow(): UseMutationResult<unknown, Error, string> {
-  return useFriendsChange(playerId =>
-    request(Friend, 'POST', '/friends', {playerId}),
+  return useFriendsChange(async typed =>
+    request(Friend, 'POST', '/friends', {playerId: parsePlayerId(typed)}),
   );
 }
 
+/** A friend who is gone already counts as removed. */
 export function useUnfollow(): UseMutationResult<unknown, Error, string> {
-  return useFriendsChange(playerId => send('DELETE', `/friends/${playerId}`));
+  return useFriendsChange(playerId =>
+    send('DELETE', `/friends/${playerId}`).catch(error => {
+      if (!isGone(error)) {
+        throw error;
+      }
+    }),
+  );
 }
 
 export function useFriendNotify(

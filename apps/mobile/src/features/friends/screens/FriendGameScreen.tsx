@@ -12,6 +12,7 @@ import {
   QueryState,
   SimulatedLabel,
 } from '@shared/components';
+import {isGone} from '@shared/utils/isGone';
 import {useFriendGame} from '../queries/friends';
 import {FRIENDS} from '../strings';
 
@@ -20,7 +21,7 @@ export function FriendGameScreen({
 }: ScreenProps<'FriendGame'>): ReactElement {
   const {t} = useTranslation(FRIENDS);
   const query = useFriendGame(params.playerId, params.matchId);
-  const name = query.data?.displayName;
+  const name = !isGone(query.error) && query.data?.displayName;
   return (
     <PageFrame title={name ? t('game.title', {name}) : t('game.untitled')}>
       <QueryState query={query}>

@@ -15,13 +15,16 @@ import {goalsQuery} from '../queries/goals';
 import {GOALS} from '../strings';
 import {GoalCard} from './GoalCard';
 import {GoalEditor} from './GoalEditor';
+import {GoalSwipe} from './GoalSwipe';
 
 export function GoalSection(): ReactElement {
   const {t} = useTranslation(GOALS);
   const query = useQuery(goalsQuery);
   const [edited, setEdited] = useState<Goal | 'new' | null>(null);
   const cardOf = (goal: Goal): ReactElement => (
-    <GoalCard key={goal.id} goal={goal} onEdit={() => setEdited(goal)} />
+    <GoalSwipe key={goal.id} goal={goal}>
+      <GoalCard goal={goal} onEdit={() => setEdited(goal)} />
+    </GoalSwipe>
   );
   return (
     <Section title={t('title')} hint={t('hint')}>

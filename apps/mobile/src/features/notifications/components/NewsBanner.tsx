@@ -1,54 +1,56 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText, Column, IconButton, Row, Touchable} from '@shared/components';
+import {StyleSheet} from 'react-native';
+import {
+  AppText,
+  Column,
+  IconButton,
+  Row,
+  SwipeAway,
+  Touchable,
+} from '@shared/components';
 import {colors, radius, shadows, space} from '@shared/constants';
 import type {News} from '../hooks/useNews';
 import {openTarget} from '../services/targets';
 import {NOTIFICATIONS} from '../strings';
 import {TargetTile} from './TargetTile';
 
-const SHOWN_MS = 8000;
-
 interface Props {
   news: News;
+  /** How many banners follow it. */
+  waiting: number;
   onClose: () => void;
 }
 
-export function NewsBanner({news, onClose}: Props): ReactElement {
+export function NewsBanner({news, waiting, onClose}: Props): ReactElement {
   const {t} = useTranslation(NOTIFICATIONS);
-  const top = useSafeAreaInsets().top + space.sm;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${news.title}. ${news.body}`);
-    const timer = setTimeout(onClose, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [news, onClose]);
-
   return (
-    <Row testID="banner" role="status" gap="xs" style={[styles.banner, {top}]}>
-      <Touchable onPress={() => openTarget(news.target)} style={styles.news}>
-        <TargetTile target={news.target} />
-        <Column fill>
-          <AppText variant="row" numberOfLines={2}>
-            {news.title}
-          </AppText>
-          <AppText variant="chip" color="textSecondary" numberOfLines={4}>
-            {news.body}
-          </AppText>
-        </Column>
-      </Touchable>
-      <IconButton icon="close" label={t('dismiss')} onPress={onClose} />
-    </Row>
+    <SwipeAway onSwipe={onClose}>
+      <Row testID="banner" role="status" gap="xs" style={styles.banner}>
+        <Touchable onPress={() => openTarget(news.target)} style={styles.news}>
+          <TargetTile target={news.target} />
+          <Column fill>
+            <AppText variant="row" numberOfLines={2}>
+              {news.title}
+            </AppText>
+            <AppText variant="chip" color="textSecondary" numberOfLines={4}>
+              {news.body}
+            </AppText>
+            {waiting > 0 && (
+              <AppText variant="caption" color="primary">
+                {t('waiting', {waiting})}
+              </AppText>
+            )}
+          </Column>
+        </Touchable>
+        <IconButton icon="close" label={t('dismiss')} onPress={onClose} />
+      </Row>
+    </SwipeAway>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
-    position: 'absolute',
-    left: space.sm,
-    right: space.sm,
     padding: space.md,
     paddingRight: space.xs,
     borderRadius: radius.card,

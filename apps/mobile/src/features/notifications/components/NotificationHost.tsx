@@ -1,12 +1,9 @@
-import {useIsMutating} from '@tanstack/react-query';
-import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {Column} from '@shared/components';
-import {REVIEW_REQUEST} from '@shared/queries/keys';
+import type {ReactElement, ReactNode} from 'react';
+import {BannerProvider} from '@shared/components';
+import {useBannerQueue} from '../hooks/useBannerQueue';
 import {useCurrentRoute} from '../hooks/useCurrentRoute';
 import {useDelivery} from '../hooks/useDelivery';
-import {useNews} from '../hooks/useNews';
 import {useReadOnScreen} from '../hooks/useReadOnScreen';
-import {isShowing} from '../services/targets';
 import {NewsBanner} from './NewsBanner';
 
 /** Surrounds the signed-in screens with all that notifications need. */
@@ -16,25 +13,22 @@ export function NotificationHost({
   children: ReactNode;
 }): ReactElement {
   const route = useCurrentRoute();
-  const [news, clearNews] = useNews();
+  const {shown, waiting, next} = useBannerQueue(route);
   useDelivery();
   useReadOnScreen(route);
-
-  // A quick review can be ready before the tap that asked for it has opened its screen.
-  const isOpeningReview = useIsMutating(REVIEW_REQUEST) > 0;
-  const isOnScreen = news !== null && isShowing(route, news.target);
-  useEffect(() => {
-    if (isOnScreen) {
-      clearNews();
-    }
-  }, [isOnScreen, clearNews]);
-
   return (
-    <Column fill>
+    <BannerProvider
+      banner={
+        shown && (
+          <NewsBanner
+            key={shown.collapseId}
+            news={shown}
+            waiting={waiting}
+            onClose={next}
+          />
+        )
+      }>
       {children}
-      {news && !isOnScreen && !isOpeningReview && (
-        <NewsBanner news={news} onClose={clearNews} />
-      )}
-    </Column>
+    </BannerProvider>
   );
 }

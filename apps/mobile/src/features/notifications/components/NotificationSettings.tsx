@@ -13,7 +13,7 @@ import {
 } from '@shared/components';
 import {inboxQuery} from '@shared/queries/inbox';
 import {COMMON} from '@shared/strings';
-import {pushSettingsQuery, usePrefsChange} from '../queries/settings';
+import {usePrefsChange, usePushSettings} from '../queries/settings';
 import {NOTIFICATIONS} from '../strings';
 import {PermissionNotice} from './PermissionNotice';
 import {TestNotifications} from './TestNotifications';
@@ -21,7 +21,7 @@ import {TestNotifications} from './TestNotifications';
 export function NotificationSettings(): ReactElement {
   const {t} = useTranslation([NOTIFICATIONS, PUSH_KINDS, COMMON]);
   const navigation = useNavigation();
-  const query = useQuery(pushSettingsQuery);
+  const query = usePushSettings();
   const unread = useQuery(inboxQuery).data?.unread;
   const {mutate: change, error} = usePrefsChange();
   return (

@@ -1,9 +1,8 @@
 import {PREF_OF_KIND, type NotificationKind} from '@gma/contract';
-import {useQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Callout, ErrorNote, Row} from '@shared/components';
-import {pushSettingsQuery, usePrefsChange} from '../queries/settings';
+import {usePrefsChange, usePushSettings} from '../queries/settings';
 import {NOTIFICATIONS} from '../strings';
 
 interface Props {
@@ -16,7 +15,7 @@ interface Props {
 export function UnlessSwitchedOff({kind, children}: Props): ReactElement {
   const {t} = useTranslation(NOTIFICATIONS);
   const pref = PREF_OF_KIND[kind];
-  const isWanted = useQuery(pushSettingsQuery).data?.[pref] ?? true;
+  const isWanted = usePushSettings().data?.[pref] ?? true;
   const {mutate: change, error} = usePrefsChange();
   return isWanted ? (
     children

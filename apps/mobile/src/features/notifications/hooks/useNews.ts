@@ -1,37 +1,42 @@
-import type {NotificationTarget} from '@gma/contract';
+import type {NotificationKind, NotificationTarget} from '@gma/contract';
 import noop from 'lodash/noop';
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {queryClient, readEverythingAgain} from '@core/api';
 import {push, type PushMessage} from '@core/push';
 import {meQuery} from '@shared/queries/me';
 import {useMarkRead} from '../queries/reading';
-import {watchUpdates} from '../services/updates';
 import {openTarget} from '../services/targets';
+import {watchUpdates} from '../services/updates';
 import {NOTIFICATIONS} from '../strings';
 
+/** What a banner says. */
 export interface News {
+  /** Later news with the same ID replaces it. */
+  collapseId: string;
+  /** A failed review has none. */
+  kind?: NotificationKind;
   title: string;
   body: string;
   target: NotificationTarget;
 }
 
-/** Listens on every channel. It opens what was tapped outside the app, and returns the latest that arrived inside. */
-export function useNews(): [News | null, () => void] {
+/** Listens on every channel. It opens what was tapped outside the app, and passes on what arrives inside. */
+export function useNews(onNews: (news: News) => void): void {
   const {t} = useTranslation(NOTIFICATIONS);
-  const [news, setNews] = useState<News | null>(null);
   const {mutate: markRead} = useMarkRead();
 
   useEffect(
     () =>
       watchUpdates(reviewId =>
-        setNews({
+        onNews({
+          collapseId: reviewId,
           title: t('reviewFailed.title'),
           body: t('reviewFailed.body'),
           target: {type: 'review', reviewId},
         }),
       ),
-    [t],
+    [t, onNews],
   );
 
   useEffect(() => {
@@ -44,7 +49,7 @@ export function useNews(): [News | null, () => void] {
         markRead([alert.id]);
         openTarget(alert.target);
       } else {
-        setNews(alert);
+        onNews(alert);
         if (alert.kind === 'weekly_report') {
           readEverythingAgain();
         }
@@ -52,7 +57,5 @@ export function useNews(): [News | null, () => void] {
     }
     // With no way to tell whose it is, nothing opens; the inbox still has it.
     return push.onMessage(message => void handle(message).catch(noop));
-  }, [markRead]);
-
-  return [news, useCallback(() => setNews(null), [])];
+  }, [markRead, onNews]);
 }

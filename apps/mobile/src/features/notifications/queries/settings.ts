@@ -2,35 +2,51 @@ import {PushSettings, type PushPrefsChange} from '@gma/contract';
 import {
   queryOptions,
   useMutation,
+  useMutationState,
   useQuery,
   type UseMutationResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
-import mapValues from 'lodash/mapValues';
-import {queryClient, request} from '@core/api';
+import {queryClient, readAgain, request} from '@core/api';
 import {push, type PushPermission} from '@core/push';
+import {untilRead} from '@shared/queries/untilRead';
 
-export const pushSettingsQuery = queryOptions({
+const settingsQuery = queryOptions({
   queryKey: ['notifications', 'settings'],
   queryFn: () => request(PushSettings, 'GET', '/notifications/settings'),
+  refetchInterval: untilRead,
 });
 
-/** The switch moves at once, and moves back if the backend cannot be told. */
+const mutationKey = ['notifications', 'settings'];
+
+/** What the backend holds, with the changes that are on their way to it. */
+export function usePushSettings(): UseQueryResult<PushSettings> {
+  const changes = useMutationState({
+    filters: {mutationKey, status: 'pending'},
+    select: ({state}) => state.variables,
+  });
+  return useQuery({
+    ...settingsQuery,
+    select: (held): PushSettings => Object.assign({}, held, ...changes),
+  });
+}
+
 export function usePrefsChange(): UseMutationResult<
   PushSettings,
   Error,
   PushPrefsChange
 > {
-  const {queryKey} = pushSettingsQuery;
-  const show = (change: PushPrefsChange): unknown =>
-    queryClient.setQueryData(queryKey, now => now && {...now, ...change});
+  const {queryKey} = settingsQuery;
   return useMutation({
+    mutationKey,
     mutationFn: push.setPrefs,
     scope: {id: 'pushPrefs'},
-    async onMutate(change) {
+    async onSuccess(held) {
       await queryClient.cancelQueries({queryKey});
-      show(change);
+      queryClient.setQueryData(queryKey, held);
     },
-    onError: (_error, change) => show(mapValues(change, isOn => !isOn)),
+    // The change may have arrived, and only its reply been lost.
+    onError: () => readAgain(queryKey),
   });
 }
 

@@ -42,6 +42,8 @@ export function watchUpdates(
         readAgain(meQuery.queryKey);
         readAgain(matchDetailKey(frame.matchId));
         return readAgain(reviewKey(frame.reviewId));
+      case 'report':
+        return readAgain(['reports']);
       case 'games':
         return readEverythingAgain();
     }

@@ -1,0 +1,9 @@
+import {focusManager} from '@tanstack/react-query';
+import {useSyncExternalStore} from 'react';
+
+/** False while the app is in the background. */
+export function useIsInView(): boolean {
+  return useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+}
