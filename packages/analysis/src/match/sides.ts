@@ -1,4 +1,6 @@
 import type {Result, Side} from '@gma/contract';
+import {at} from '../numbers';
+import {totalAt} from './samples';
 import type {Match} from './types';
 
 /** Valve's `player_slot` of each player index. */
@@ -32,8 +34,36 @@ export function resultOf(match: Match, player: number): Result | null {
   return resultFor(match, sideOf(player));
 }
 
+/** A leaver who was back for less than this did not really return. */
+const PLAYED_ON_SEC = 300;
+
+/** When a player whom the game marks as a leaver reconnected and played on. Null where no replay shows that. */
+export function cameBackAtSec(match: Match, player: number): number | null {
+  const {timeline, durationSec} = match;
+  const own = timeline?.players[player];
+  if (!timeline || own?.leftAtSec == null) {
+    return null;
+  }
+  const last = timeline.connections.findLast(
+    connection => connection.player === player,
+  );
+  return last?.kind === 'reconnect' &&
+    last.timeSec > own.leftAtSec &&
+    last.timeSec <= durationSec - PLAYED_ON_SEC &&
+    (own.xp.at(-1) ?? 0) > totalAt(own.xp, timeline.sampleTimes, last.timeSec)
+    ? last.timeSec
+    : null;
+}
+
+export function leftForGood(match: Match, player: number): boolean {
+  return (
+    at(match.players, player).abandoned && cameBackAtSec(match, player) === null
+  );
+}
+
+/** Somebody left for good. A leaver who came back leaves the game an ordinary one. */
 export function hasAbandon(match: Match): boolean {
-  return match.players.some(line => line.abandoned);
+  return match.players.some((_, player) => leftForGood(match, player));
 }
 
 /** A whole team stayed away, as when a league enters a default as a game. */

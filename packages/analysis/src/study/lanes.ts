@@ -1,6 +1,5 @@
 import type {Outcome} from '@gma/contract';
-import {incomeScale} from '../game/mechanics';
-import {LANING_ENDS_SEC} from '../game/mechanics';
+import {incomeScale, LANING_ENDS_SEC} from '../game/mechanics';
 import {totalAt} from '../match/samples';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import type {Lane, Match, Timeline} from '../match/types';
@@ -23,6 +22,8 @@ export interface LaneResult {
 const WINNING_LEAD = 450;
 /** Experience alone never wins a lane. */
 const MIN_GOLD_LEAD = 400;
+/** This much gold wins a lane whatever the experience, which a support who roams leaves to the core. */
+const DECISIVE_GOLD_LEAD = 1000;
 
 /** Who won the player's lane by 10:00. Null without a lane, an opponent or a sample at 10:00. */
 export function laneResultOf(
@@ -58,8 +59,9 @@ export function laneResultOf(
   const scale = incomeScale(match.queue);
   const needed = WINNING_LEAD * Math.sqrt(compared(allies).length) * scale;
   const wins = (sign: number): boolean =>
-    (sign * (goldLead + xpLead)) / 2 >= needed &&
-    sign * goldLead >= MIN_GOLD_LEAD * scale;
+    sign * goldLead >= DECISIVE_GOLD_LEAD * scale ||
+    ((sign * (goldLead + xpLead)) / 2 >= needed &&
+      sign * goldLead >= MIN_GOLD_LEAD * scale);
   return {
     lane,
     partners: allies.filter(ally => ally !== player),

@@ -1,6 +1,6 @@
 import type {Side} from '@gma/contract';
 import {confirmedDeaths, type ConfirmedDeath} from '../match/confirmedDeaths';
-import {otherSide, teamOf} from '../match/sides';
+import {leftForGood, otherSide, teamOf} from '../match/sides';
 import type {Match, Timeline} from '../match/types';
 import {at, sumBy} from '../numbers';
 import {winProbabilityOf, type WinProbability} from '../winProbability';
@@ -17,7 +17,7 @@ export interface Replay {
   deathsOf: ConfirmedDeath[][];
   objectives: Objective[];
   fights: StudiedFight[];
-  /** Nothing from here on is judged: somebody has abandoned, or the samples have run out. */
+  /** Nothing from here on is judged: somebody has left for good, or the replay has stopped. */
   judgedUntilSec: number;
   /** What `perTeam` has worked out so far. */
   cache: Record<Side, Map<unknown, unknown>>;
@@ -37,8 +37,8 @@ export function studyReplay(match: Match, timeline: Timeline): Replay {
   const deaths = confirmedDeaths(match, timeline);
   const objectives = objectivesOf(timeline);
   // An abandon with no known time could have come at any point.
-  const abandons = match.players.map((line, player) =>
-    line.abandoned
+  const abandons = match.players.map((_, player) =>
+    leftForGood(match, player)
       ? (at(timeline.players, player).leftAtSec ?? -Infinity)
       : Infinity,
   );
@@ -53,6 +53,7 @@ export function studyReplay(match: Match, timeline: Timeline): Replay {
     fights: studyFights({match, timeline, deaths, objectives, chance}),
     judgedUntilSec: Math.min(
       ...abandons,
+      timeline.cutOffAtSec ?? Infinity,
       (timeline.sampleTimes.at(-1) ?? 0) + STALE_SAMPLE_SEC,
     ),
     cache: {radiant: new Map(), dire: new Map()},

@@ -1,4 +1,5 @@
-export type {ChanceChange, WinProbability} from './model';
+export {heroEdgeAt} from './heroEdge';
+export {chanceOfLogit, type ChanceChange, type WinProbability} from './model';
 export {
   chanceOfDeath,
   chanceOfGold,

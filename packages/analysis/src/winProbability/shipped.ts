@@ -19,7 +19,7 @@ export const winProbabilityOf = winModelOf(fitted);
 export const PRICE_WINDOW_SEC = 30;
 
 /** How a team's gold and XP are usually shared out, richest first, twice over for the two teams. */
-const USUAL_SHARES = [1.4, 1.2, 1, 0.75, 0.65, 1.4, 1.2, 1, 0.75, 0.65];
+export const USUAL_SHARES = [1.4, 1.2, 1, 0.75, 0.65, 1.4, 1.2, 1, 0.75, 0.65];
 /** The part of a team's gold that goes to its three richest heroes. */
 const CORE_SHARE = 0.72;
 const LAST_PRICED_MINUTE = 90;

@@ -1,0 +1,106 @@
+import type {Side} from '@gma/contract';
+import {mapAreaOf, type MapArea} from '../game/mapAreas';
+import {
+  decidingSpellsOf,
+  HARD_DISABLES,
+  spellDoesAny,
+  spellMechanicsOf,
+} from '../heroes';
+import {gameKindOf} from '../match/gameKind';
+import {teamOf} from '../match/sides';
+import type {Match, Place} from '../match/types';
+import {at, maxBy, sumBy} from '../numbers';
+import type {StudiedFight} from '../study/fights';
+
+/** Who did the most for one team in a fight. */
+export interface FightDeciders {
+  /** By kills and damage together. Null where the replay shows neither. */
+  star: {player: number; kills: number; dealtMost: boolean} | null;
+  /** The weightiest of the team's teamfight spells that was cast in it. */
+  keySpell: {player: number; spell: string} | null;
+}
+
+/** All of a team's damage in a fight counts for this many kills. */
+const KILLS_FOR_ALL_DAMAGE = 4;
+/** Below this, a spell is an everyday one. */
+const MIN_SPELL_WEIGHT = 4;
+/** Deaths further apart than this, on OpenDota's grid, were not in one place. */
+const FIGHT_RADIUS = 18;
+
+export function fightDecidersOf(
+  fight: StudiedFight,
+  side: Side,
+  match: Match,
+): FightDeciders {
+  const team = teamOf(side);
+  const damageOf = (player: number): number =>
+    fight.parts?.[player]?.damage ?? 0;
+  const killsOf = (player: number): number =>
+    sumBy(fight.deaths, death => Number(death.killer === player));
+  const teamDamage = sumBy(team, damageOf) || 1;
+  const impactOf = (player: number): number =>
+    killsOf(player) + (KILLS_FOR_ALL_DAMAGE * damageOf(player)) / teamDamage;
+  const player = maxBy(team, impactOf) ?? at(team, 0);
+  const kills = killsOf(player);
+  const dealtMost =
+    damageOf(player) > 0 &&
+    team.every(ally => damageOf(ally) <= damageOf(player));
+  const casts =
+    gameKindOf(match) === 'ability_draft'
+      ? []
+      : team.flatMap(caster =>
+          castsOf(fight, caster, match, damageOf(caster) / teamDamage),
+        );
+  const best = maxBy(casts, cast => cast.weight);
+  return {
+    star: kills > 0 || dealtMost ? {player, kills, dealtMost} : null,
+    keySpell:
+      best && best.weight >= MIN_SPELL_WEIGHT
+        ? {player: best.player, spell: best.spell}
+        : null,
+  };
+}
+
+/** A spell weighs more for being its hero's main one, an ultimate or a disable, and for its hero's damage. */
+function castsOf(
+  {parts}: StudiedFight,
+  player: number,
+  match: Match,
+  damageShare: number,
+): {player: number; spell: string; weight: number}[] {
+  const cast = parts?.[player]?.spellsCast;
+  // With no damage at all, the hero was casting somewhere else.
+  if (!cast || damageShare === 0) {
+    return [];
+  }
+  const spells = decidingSpellsOf(at(match.players, player).heroId, 'fight');
+  return (spells ?? []).flatMap((spell, rank) =>
+    cast[spell]
+      ? {
+          player,
+          spell,
+          weight:
+            (rank === 0 ? 2 : 0) +
+            (spellMechanicsOf(spell)?.isUltimate ? 2 : 0) +
+            (spellDoesAny(spell, HARD_DISABLES) ? 1.5 : 0) +
+            4 * damageShare,
+        }
+      : [],
+  );
+}
+
+/** Where most of its deaths were. Null where they were scattered, or have no places. */
+export function fightAreaOf(
+  {parts}: StudiedFight,
+  {patch}: Match,
+): MapArea | null {
+  const places = (parts ?? []).flatMap(part => part.deathPlaces);
+  const distance = (a: Place, b: Place): number =>
+    Math.hypot(a.x - b.x, a.y - b.y);
+  const centre = maxBy(places, a => -sumBy(places, b => distance(a, b)));
+  return centre &&
+    2 * sumBy(places, b => Number(distance(centre, b) <= FIGHT_RADIUS)) >
+      places.length
+    ? mapAreaOf(centre, patch)
+    : null;
+}

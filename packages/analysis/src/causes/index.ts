@@ -1,0 +1,6 @@
+export type * from './cause';
+export {causesOf, inTimeOrder, scareOf, tellsWholeGame} from './chain';
+export {draftEdgesOf} from './draft';
+export * from './fightDeciders';
+export {rivalOf, teamTotal} from './scoreboard';
+export * from './summary';

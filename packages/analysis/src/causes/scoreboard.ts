@@ -1,0 +1,148 @@
+import type {Position, Side} from '@gma/contract';
+import {itemById} from '../game/items';
+import {incomeScale} from '../game/mechanics';
+import {otherSide, teamOf} from '../match/sides';
+import type {Match, MatchPlayer} from '../match/types';
+import {at, maxBy, sumBy} from '../numbers';
+import type {
+  BuildingDamageCause,
+  CarryCause,
+  Cause,
+  OutfarmedCause,
+} from './cause';
+import {draftCauseOf} from './draft';
+
+const ITEMS_NAMED = 3;
+const BIG_ITEM_GOLD = 2000;
+const OUTFARMED_GPM = 100;
+const GAPS_NAMED = 2;
+/** A scoreboard has no win chance, so these only order the causes. */
+const WEIGHTS = {carry: 30, building_damage: 25, outfarmed: 20};
+
+/** What the final scoreboard shows of why `side` won. Nothing in it has a time. */
+export function scoreboardCausesOf(
+  match: Match,
+  positions: readonly Position[],
+  side: Side,
+): Cause[] {
+  return [
+    draftCauseOf(match, positions, side, match.durationSec),
+    carryOf(match, side),
+    outfarmedOf(match, positions, side),
+    buildingDamageOf(match, side),
+  ].filter(cause => cause !== null);
+}
+
+export function teamTotal(
+  {players}: Match,
+  side: Side,
+  figure: (line: MatchPlayer) => number | null,
+): number {
+  return sumBy(teamOf(side), player => figure(at(players, player)) ?? 0);
+}
+
+/** The enemy of the same position, if they picked a hero. */
+export function rivalOf(
+  {players}: Match,
+  positions: readonly Position[],
+  player: number,
+): number | undefined {
+  return teamOf(otherSide(at(players, player).side)).find(
+    enemy =>
+      positions[enemy] === positions[player] && at(players, enemy).heroId !== 0,
+  );
+}
+
+function carryOf(match: Match, side: Side): CarryCause | null {
+  const shareOf = (
+    player: number,
+    figure: (line: MatchPlayer) => number | null,
+  ): number =>
+    (figure(at(match.players, player)) ?? 0) /
+    (teamTotal(match, side, figure) || 1);
+  const player = maxBy(
+    teamOf(side).filter(ally => at(match.players, ally).kills > 0),
+    ally =>
+      shareOf(ally, line => line.kills) +
+      shareOf(ally, line => line.heroDamage) +
+      2 * shareOf(ally, line => line.gpm) -
+      shareOf(ally, line => line.deaths) / 2,
+  );
+  if (player === undefined) {
+    return null;
+  }
+  const {kills, deaths, assists, heroDamage, items} = at(match.players, player);
+  return {
+    kind: 'carry',
+    side,
+    timeSec: null,
+    players: [player],
+    kills,
+    deaths,
+    assists,
+    damageShare: heroDamage ? shareOf(player, line => line.heroDamage) : null,
+    items: [...new Set(items)]
+      .flatMap(id => itemById(id) ?? [])
+      .filter(item => item.cost >= BIG_ITEM_GOLD && !item.isConsumable)
+      .sort((a, b) => b.cost - a.cost)
+      .slice(0, ITEMS_NAMED)
+      .map(item => item.key),
+    weight: WEIGHTS.carry,
+  };
+}
+
+function outfarmedOf(
+  match: Match,
+  positions: readonly Position[],
+  side: Side,
+): OutfarmedCause | null {
+  const gaps = teamOf(side)
+    .flatMap(player => {
+      const rival = rivalOf(match, positions, player);
+      return rival === undefined
+        ? []
+        : {
+            position: at(positions, player),
+            player,
+            rival,
+            gpm: at(match.players, player).gpm - at(match.players, rival).gpm,
+          };
+    })
+    .filter(({gpm}) => gpm >= OUTFARMED_GPM * incomeScale(match.queue))
+    .sort((a, b) => b.gpm - a.gpm)
+    .slice(0, GAPS_NAMED);
+  return gaps.length === 0
+    ? null
+    : {
+        kind: 'outfarmed',
+        side,
+        timeSec: null,
+        players: gaps.map(gap => gap.player),
+        gaps,
+        weight: WEIGHTS.outfarmed,
+      };
+}
+
+function buildingDamageOf(
+  match: Match,
+  side: Side,
+): BuildingDamageCause | null {
+  const damageOf = (player: number): number =>
+    at(match.players, player).towerDamage ?? 0;
+  const killsOf = (team: Side): number =>
+    teamTotal(match, team, line => line.kills);
+  const player = maxBy(teamOf(side), damageOf) ?? at(teamOf(side), 0);
+  const rivalDamage = sumBy(teamOf(otherSide(side)), damageOf);
+  return killsOf(otherSide(side)) >= killsOf(side) &&
+    damageOf(player) > rivalDamage
+    ? {
+        kind: 'building_damage',
+        side,
+        timeSec: null,
+        players: [player],
+        damage: damageOf(player),
+        rivalDamage,
+        weight: WEIGHTS.building_damage,
+      }
+    : null;
+}
