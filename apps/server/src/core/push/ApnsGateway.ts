@@ -5,8 +5,8 @@ import {
   type ClientHttp2Session,
   type OutgoingHttpHeaders,
 } from 'node:http2';
-import {text} from 'node:stream/consumers';
 import type {PushAlert} from '@gma/contract';
+import getStream from 'get-stream';
 import {SignJWT} from 'jose';
 import {z} from 'zod';
 import {MINUTE_MS, SECOND_MS} from '../clock';
@@ -14,6 +14,8 @@ import type {Push, PushGateway, PushOutcome} from './types';
 
 /** Apple accepts a provider token for an hour, and refuses one that is renewed within 20 minutes. */
 const TOKEN_LIFE_MS = 50 * MINUTE_MS;
+/** A refusal is one short line of JSON. */
+const MAX_REPLY_LENGTH = 4096;
 const TIMEOUT_MS = 10 * SECOND_MS;
 const DEAD_TOKEN_REASONS = ['BadDeviceToken', 'Unregistered', 'ExpiredToken'];
 
@@ -101,7 +103,7 @@ export class ApnsGateway implements PushGateway {
       session.destroy(new Error('APNs did not answer')),
     );
     stream.end(JSON.stringify(payload));
-    const ended = text(stream);
+    const ended = getStream(stream, {maxBuffer: MAX_REPLY_LENGTH});
     const [reply] = await Promise.race([
       once(stream, 'response'),
       ended.then(() => Promise.reject(new Error('APNs hung up'))),

@@ -1,4 +1,9 @@
-import {holds, MATCH_FORMAT, type Match} from '@gma/analysis';
+import {
+  holds,
+  MATCH_FORMAT,
+  UnusableMatchError,
+  type Match,
+} from '@gma/analysis';
 import {and, desc, eq, isNotNull, isNull, lt, lte, or} from 'drizzle-orm';
 import {DAY_MS} from '../../core/clock';
 import type {Context, Job} from '../../core/context';
@@ -25,7 +30,14 @@ export const refetchMatch: Job<unknown> = {
     }
     const isThis = eq(matches.id, matchId);
     try {
-      const fresh = await ctx.source.match({matchId}, 'backfill');
+      const fresh = await ctx.source
+        .match({matchId}, 'backfill')
+        .catch(error => {
+          if (error instanceof UnusableMatchError) {
+            return null;
+          }
+          throw error;
+        });
       await ctx.db.transaction(async tx => {
         const replaced =
           fresh &&
