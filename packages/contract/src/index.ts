@@ -14,6 +14,7 @@ export * from './notifications';
 export * from './playerId';
 export * from './pro';
 export * from './reports';
+export * from './reviewBuild';
 export * from './reviewContent';
 export * from './reviews';
 export * from './reviewStory';

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {Rate, Tone} from './common';
 import {Depth, MatchId, Position, Result} from './game';
+import {ReviewBuild} from './reviewBuild';
 import {ReviewStory} from './reviewStory';
 
 /** The team's chance just before a moment and 30 s after it; for a won fight, after the whole fight. */
@@ -75,12 +76,6 @@ export const HabitPlan = z.object({
 });
 export type HabitPlan = z.infer<typeof HabitPlan>;
 
-const BuildCheck = z.object({
-  kind: z.string(),
-  tone: Tone,
-  text: z.string(),
-});
-
 export const Outcome = z.enum(['won', 'even', 'lost']);
 export type Outcome = z.infer<typeof Outcome>;
 
@@ -150,9 +145,7 @@ export const ReviewContent = z.object({
   habit: z.string(),
   /** The player's earlier results on this hero and against theirs. Null with too few games. */
   recordNote: z.string().nullable().default(null),
-  buildChecks: z.array(BuildCheck),
-  /** `buildChecks` as one paragraph, or why there are none. */
-  buildNotes: z.string(),
+  ...ReviewBuild.shape,
   lane: LaneReport.nullable(),
   /** `lane` as one paragraph, or why it is null. */
   laneNotes: z.string(),

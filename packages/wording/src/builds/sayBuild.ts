@@ -9,7 +9,7 @@ import {
   type MissingAnswer,
   type SkillOrder,
 } from '@gma/analysis';
-import type {Position, ReviewContent, Tone} from '@gma/contract';
+import type {Position, ReviewBuild, Tone} from '@gma/contract';
 import {clock, counted, listed, percent} from '../format';
 import {THREAT_WORDS} from './threats';
 import {bracketName} from '../names';
@@ -24,15 +24,14 @@ const ROLES: Record<Position, string> = {
 
 const SAME_TIME_SEC = 90;
 
-export function sayBuildChecks(
-  findings: readonly BuildFinding[],
-): Pick<ReviewContent, 'buildChecks' | 'buildNotes'> {
+export function sayBuildChecks(findings: readonly BuildFinding[]): ReviewBuild {
   const buildChecks = findings.map(finding => ({
     kind: finding.kind,
     tone: finding.tone,
     text: sayBuild(finding),
   }));
   return {
+    items: [],
     buildChecks,
     buildNotes:
       buildChecks.map(check => check.text).join(' ') ||
