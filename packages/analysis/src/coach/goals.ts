@@ -1,5 +1,6 @@
 import type {GoalMetric, GoalRule} from '@gma/contract';
 import {asShown} from '../habits/targets';
+import {ordinaryGames} from '../match/gameKind';
 import {
   isTurbo,
   linkTo,
@@ -67,8 +68,8 @@ export function goalTallyAt(
   const overdue = open.filter(
     goal =>
       !met.includes(goal) &&
-      played.filter(({startedAt}) => startedAt >= goal.setAt).length >=
-        goal.windowGames,
+      ordinaryGames(played).filter(({startedAt}) => startedAt >= goal.setAt)
+        .length >= goal.windowGames,
   );
   return {met: met.length, counted: met.length + overdue.length};
 }
@@ -76,8 +77,9 @@ export function goalTallyAt(
 /** The games that the goal can judge. It skips the others, as if they had not been played. */
 export function checksOf(
   goal: JudgedGoal,
-  games: readonly CoachGame[],
+  played: readonly CoachGame[],
 ): Check[] {
+  const games = ordinaryGames(played);
   const {metric, comparator, target, habitKind} = goal;
   const check = (game: CoachGame, value: number): Check => ({
     game,

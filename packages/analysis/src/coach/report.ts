@@ -1,3 +1,4 @@
+import {ordinaryGames} from '../match/gameKind';
 import {maxBy} from '../numbers';
 import {gradeFocus, type FocusVerdict} from './focus';
 import type {FocusPlan} from './focusPlan';
@@ -36,7 +37,7 @@ export function reviewWeek(
   const played = week.length > 0;
   const trend = played ? trendBetween(scoreOf(record, from), score) : null;
   const best = maxBy(
-    week,
+    ordinaryGames(week),
     game =>
       game.imp + (game.result === 'win' ? 0.5 : 0) - (game.abandoned ? 200 : 0),
   );

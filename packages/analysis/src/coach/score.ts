@@ -1,4 +1,5 @@
 import type {ScoreParts} from '@gma/contract';
+import {ordinaryGames} from '../match/gameKind';
 import {clamp, sumBy} from '../numbers';
 import type {Benchmarks} from '../peers';
 import {medianOf} from '../stats/medians';
@@ -23,6 +24,9 @@ export const WEIGHTS: ScoreParts = {
 };
 export const PARTS = ['winRate', 'imp', 'deaths', 'goals'] as const;
 
+/** What median deaths earn. A player of Ability Draft alone has no deaths that count. */
+const TYPICAL_PART = 0.5;
+
 /** All that a player's score depends on. */
 export interface PlayerRecord {
   games: readonly CoachGame[];
@@ -46,19 +50,23 @@ export interface Score {
 export function scoreOf(record: PlayerRecord, until = Infinity): Score {
   const played = playedBetween(record.games, -Infinity, until);
   const games = newestFirst(played).slice(0, RECENT_GAMES);
-  const imp = meanBy(games, game => game.imp);
-  const deaths = meanBy(games, game => game.deaths);
+  const ordinary = ordinaryGames(games);
+  const imp = meanBy(ordinary, game => game.imp);
+  const deaths = meanBy(ordinary, game => game.deaths);
   const medianDeaths = medianOf(
     'deaths',
-    games,
+    ordinary,
     record.bracket,
     record.benchmarks,
   ).value;
   const goals = goalTallyAt(record.goals, played, until);
+  const deathsPart =
+    deaths === 0 ? 1 : Math.max(0, 1 - deaths / (2 * medianDeaths));
   const parts = {
     winRate: winsIn(games) / Math.max(1, games.length),
     imp: clamp((imp + 50) / 100, 0, 1),
-    deaths: deaths === 0 ? 1 : Math.max(0, 1 - deaths / (2 * medianDeaths)),
+    deaths:
+      ordinary.length === 0 && games.length > 0 ? TYPICAL_PART : deathsPart,
     goals: goals.met / Math.max(1, goals.counted),
   };
   const score =

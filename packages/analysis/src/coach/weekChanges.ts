@@ -2,6 +2,7 @@ import {HABITS, type Habit, type HabitKind} from '../habits';
 import {overlaps} from '../habits/habits';
 import {FITTED_SPREADS} from '../habits/readings';
 import {averageAsShown, shortfallOf} from '../habits/targets';
+import {ordinaryGames} from '../match/gameKind';
 import {IMP_SPREAD} from '../peers/imp';
 import {RESULT_SPREAD} from '../stats/statsOf';
 import {
@@ -89,22 +90,25 @@ function luckOf(noise: number, now: number, before: number): number | null {
 }
 
 function overallChanges(
-  week: readonly CoachGame[],
-  earlier: readonly CoachGame[],
+  allOfWeek: readonly CoachGame[],
+  allEarlier: readonly CoachGame[],
 ): Change[] {
   const figures = [
     {
       type: 'winRate' as const,
       noise: RESULT_SPREAD,
+      among: (games: readonly CoachGame[]) => games,
       of: (games: readonly CoachGame[]) => winsIn(games) / games.length,
     },
     {
       type: 'imp' as const,
       noise: IMP_SPREAD,
+      among: ordinaryGames<CoachGame>,
       of: (games: readonly CoachGame[]) => meanBy(games, ({imp}) => imp),
     },
   ];
-  return figures.flatMap(({type, noise, of}) => {
+  return figures.flatMap(({type, noise, among, of}) => {
+    const [week, earlier] = [among(allOfWeek), among(allEarlier)];
     const luck = luckOf(noise, week.length, earlier.length);
     const [now, before] = [of(week), of(earlier)];
     return luck === null

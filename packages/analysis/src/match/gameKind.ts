@@ -29,3 +29,15 @@ export function gameKindOf(match: Match): GameKind {
   }
   return STANDARD_MODES.includes(match.gameMode) ? 'normal' : 'event';
 }
+
+/** Whether the game's figures and habits say anything about its players. Of Ability Draft, only the result counts. */
+export function isOrdinary(kind: GameKind = 'normal'): boolean {
+  return kind === 'normal' || kind === 'turbo';
+}
+
+/** The games whose figures may be averaged, and judged by a goal. */
+export function ordinaryGames<Game extends {kind?: GameKind}>(
+  games: readonly Game[],
+): Game[] {
+  return games.filter(({kind}) => isOrdinary(kind));
+}

@@ -1,7 +1,7 @@
 export {confirmedDeaths, type ConfirmedDeath} from './confirmedDeaths';
 export {ATTACKS, damageTaken, type DamageTaken} from './damage';
 export {holds} from './dataKinds';
-export {gameKindOf} from './gameKind';
+export {gameKindOf, isOrdinary, ordinaryGames} from './gameKind';
 export {readMatch, UnusableMatchError} from './readMatch';
 export {LANE_SQUARE} from './readTotals';
 export {WARD_LIFE_SEC} from './readWards';

@@ -1,18 +1,26 @@
-import type {Counts, Place} from './types';
+import type {Counts} from './types';
 
-/** No count or damage total is near this, and no place. */
+/** No count or damage total is near this. */
 const MAX_AMOUNT = 2 ** 31 - 1;
-const GRID_SIZE = 256;
+export const GRID_SIZE = 256;
+
+function isMap(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+function isAmount(value: unknown): value is number {
+  return typeof value === 'number' && value >= 1 && value <= MAX_AMOUNT;
+}
 
 /** Visits each entry of one of the payload's maps, if it is one. */
 export function eachEntry(
   map: unknown,
   visit: (key: string, value: unknown) => void,
 ): void {
-  if (typeof map === 'object' && map !== null) {
+  if (isMap(map)) {
     for (const key of Object.keys(map)) {
       if (key !== '__proto__') {
-        visit(key, (map as Record<string, unknown>)[key]);
+        visit(key, map[key]);
       }
     }
   }
@@ -24,7 +32,7 @@ export function eachCount(
   visit: (key: string, count: number) => void,
 ): void {
   eachEntry(map, (key, value) => {
-    if (typeof value === 'number' && value >= 1 && value <= MAX_AMOUNT) {
+    if (isAmount(value)) {
       visit(key, Math.round(value));
     }
   });
@@ -43,17 +51,20 @@ export function eachPlace(
   map: unknown,
   visit: (x: number, y: number, count: number) => void,
 ): void {
-  eachEntry(map, (column, counts) => {
+  // A match has some 4,000 of these, so they are looked up by number, and without a callback for each level.
+  for (const column of isMap(map) ? Object.keys(map) : []) {
     const x = Number(column);
-    eachCount(counts, (row, count) => {
+    const counts = (map as Record<number, unknown>)[x];
+    for (const row of isMap(counts) ? Object.keys(counts) : []) {
       const y = Number(row);
-      if (isOnGrid({x, y})) {
+      const count = (counts as Record<number, unknown>)[y];
+      if (isAmount(count) && isOnGrid(x, y)) {
         visit(x, y, count);
       }
-    });
-  });
+    }
+  }
 }
 
-export function isOnGrid({x, y}: Place): boolean {
+export function isOnGrid(x: number, y: number): boolean {
   return x >= 0 && x < GRID_SIZE && y >= 0 && y < GRID_SIZE;
 }

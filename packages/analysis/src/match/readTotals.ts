@@ -1,7 +1,13 @@
 import {HERO_UNIT_PREFIX} from '../game/heroes';
 import {ATTACKS} from './damage';
 import type {PlayerPayload} from './payload';
-import {eachCount, eachEntry, eachPlace, readCounts} from './readCounts';
+import {
+  eachCount,
+  eachEntry,
+  eachPlace,
+  GRID_SIZE,
+  readCounts,
+} from './readCounts';
 import type {ByTarget, LanePlace, NonHeroKiller, PlayerTimeline} from './types';
 import type {FindPlayer} from './unitNames';
 
@@ -17,6 +23,7 @@ type Totals = Pick<
 
 /** The side of one square of `lanePlaces`, in grid units: about a hero's sight at night. */
 export const LANE_SQUARE = 8;
+const SQUARES_ACROSS = GRID_SIZE / LANE_SQUARE;
 /** Less than this is only walking through. */
 const LEAST_LANE_PERCENT = 2;
 /** The first that a unit's name contains. */
@@ -81,25 +88,26 @@ function readNonHeroKillers(player: PlayerPayload): Totals['nonHeroKillers'] {
 }
 
 function readLanePlaces(player: PlayerPayload): LanePlace[] {
-  const squares = new Map<number, LanePlace>();
+  const counts = new Array<number>(SQUARES_ACROSS ** 2).fill(0);
   let total = 0;
-  eachPlace(player.lane_pos, (column, row, count) => {
-    const x = centreOf(column);
-    const y = centreOf(row);
-    const key = x * 1000 + y;
-    const square = squares.get(key) ?? {x, y, percent: 0};
-    square.percent += count;
-    squares.set(key, square);
+  eachPlace(player.lane_pos, (x, y, count) => {
+    const square =
+      Math.floor(x / LANE_SQUARE) * SQUARES_ACROSS +
+      Math.floor(y / LANE_SQUARE);
+    counts[square] = (counts[square] ?? 0) + count;
     total += count;
   });
-  for (const square of squares.values()) {
-    square.percent = Math.round((100 * square.percent) / total);
+  const places: LanePlace[] = [];
+  for (let square = 0; square < counts.length; square++) {
+    const count = counts[square];
+    const percent = count ? Math.round((100 * count) / total) : 0;
+    if (percent >= LEAST_LANE_PERCENT) {
+      places.push({
+        x: (Math.floor(square / SQUARES_ACROSS) + 0.5) * LANE_SQUARE,
+        y: ((square % SQUARES_ACROSS) + 0.5) * LANE_SQUARE,
+        percent,
+      });
+    }
   }
-  return [...squares.values()]
-    .filter(square => square.percent >= LEAST_LANE_PERCENT)
-    .sort((a, b) => b.percent - a.percent);
-}
-
-function centreOf(coordinate: number): number {
-  return (Math.floor(coordinate / LANE_SQUARE) + 0.5) * LANE_SQUARE;
+  return places.sort((a, b) => b.percent - a.percent);
 }

@@ -57,7 +57,7 @@ function placeOf({x, y, key}: WardPayload): Place | null {
   const [first, second] =
     x != null && y != null ? [x, y] : (String(key).match(/[\d.]+/g) ?? []);
   const place = {x: roundTo(Number(first), 1), y: roundTo(Number(second), 1)};
-  return isOnGrid(place) ? place : null;
+  return isOnGrid(place.x, place.y) ? place : null;
 }
 
 function readEnd(

@@ -1,7 +1,7 @@
 import {heroById} from '../game/heroes';
 import {itemById} from '../game/items';
 import {at, sumBy} from '../numbers';
-import {gameKindOf} from './gameKind';
+import {gameKindOf, isOrdinary} from './gameKind';
 import type {
   Match,
   MatchPlayer,
@@ -128,7 +128,7 @@ function castsAnothersSpells(
     );
   };
   return (
-    ['normal', 'turbo'].includes(gameKindOf(match)) &&
+    isOrdinary(gameKindOf(match)) &&
     heroById(line.heroId) !== undefined &&
     castsOf(line) === 0 &&
     match.players.some(other => castsOf(other) >= FOREIGN_CASTS)

@@ -1,9 +1,11 @@
 import type {Position} from '@gma/contract';
+import {gameKindOf} from '../match/gameKind';
 import type {Match} from '../match/types';
 import {at, clamp, sumBy} from '../numbers';
 
 /** All that decides who a player's peers are. */
 export interface PeerContext {
+  /** 0, which compares with any hero, in Ability Draft. */
   heroId: number;
   position: Position;
   /** The player's, else the lobby's, else the middle of the ladder. */
@@ -34,8 +36,9 @@ export function peerContextsOf(
   const total = sumBy(filled, bracket => bracket);
   const leadOf = (own: number): number =>
     own - (total - own) / (filled.length - 1);
+  const hasOwnSpells = gameKindOf(match) !== 'ability_draft';
   return match.players.map((line, player) => ({
-    heroId: line.heroId,
+    heroId: hasOwnSpells ? line.heroId : 0,
     position: at(positions, player),
     bracket: at(filled, player),
     ranked: lobby !== null,

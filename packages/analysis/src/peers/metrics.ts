@@ -57,7 +57,9 @@ function logged(
     shape,
     higherIsBetter: true,
     measure: ({timeline, durationSec}, player) =>
-      timeline && holds(timeline, 'kills') && durationSec >= LANING_ENDS_SEC
+      timeline?.cutOffAtSec === null &&
+      holds(timeline, 'kills') &&
+      durationSec >= LANING_ENDS_SEC
         ? read(at(timeline.players, player))
         : null,
   };
@@ -80,7 +82,7 @@ function deathsAt10(match: Match, player: number): number | null {
   if (
     !match.timeline ||
     !holds(match.timeline, 'kills') ||
-    match.durationSec < LANING_ENDS_SEC
+    (match.timeline.cutOffAtSec ?? match.durationSec) < LANING_ENDS_SEC
   ) {
     return null;
   }

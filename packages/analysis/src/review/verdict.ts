@@ -38,7 +38,7 @@ export type Verdict = {result: Result | null} & (
   | {kind: 'too_little_play'}
   | {
       kind: 'judged';
-      /** Null without a replay or a result. */
+      /** Null without a whole replay or a result. */
       shape: GameShape | null;
       performance: Performance;
     }
@@ -57,7 +57,12 @@ export function verdictOf(view: PlayerView): Verdict {
   return {
     kind: 'judged',
     result,
-    shape: result !== null && view.replay ? shapeOf(view) : null,
+    shape:
+      result !== null &&
+      view.replay &&
+      view.replay.timeline.cutOffAtSec === null
+        ? shapeOf(view)
+        : null,
     performance:
       PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1] ?? 'far_below',
   };

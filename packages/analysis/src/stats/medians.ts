@@ -1,4 +1,4 @@
-import type {Position, Queue} from '@gma/contract';
+import type {GameKind, Position, Queue} from '@gma/contract';
 import {at, roundTo, sumBy} from '../numbers';
 import {FITTED_BENCHMARKS, type Benchmarks} from '../peers/benchmarks';
 import {comparisonsOf, EVEN_TRUST_SAMPLES} from '../peers/comparisons';
@@ -16,6 +16,7 @@ export interface PlayedGame {
   hero: number;
   position: Position;
   queue: Queue;
+  kind?: GameKind;
   durationSec: number;
   /** Without it, the table serves even where it is thin. */
   lobby?: LobbyFigures | null;

@@ -1,4 +1,5 @@
 import type {Result, Stats, Tone} from '@gma/contract';
+import {ordinaryGames} from '../match/gameKind';
 import {sumBy} from '../numbers';
 import type {Benchmarks} from '../peers/benchmarks';
 import {IMP_SPREAD} from '../peers/imp';
@@ -26,6 +27,7 @@ export function statsOf(
   benchmarks?: Benchmarks,
 ): Omit<Stats, 'window'> {
   const {games, wins, winRate} = tallyOf(newestFirst);
+  const ordinary = ordinaryGames(newestFirst);
   const counts = {
     games,
     wins,
@@ -36,18 +38,23 @@ export function statsOf(
       position,
       ...tallyOf(newestFirst.filter(game => game.position === position)),
     })).filter(role => role.games > 0),
-    bestHeroes: bestHeroesOf(newestFirst),
+    bestHeroes: bestHeroesOf(ordinary),
     bestHeroGames: BEST_HERO_GAMES,
   };
-  const medians = mediansOf(newestFirst, bracket, benchmarks);
+  const medians = mediansOf(ordinary, bracket, benchmarks);
   if (!medians) {
-    const none = {winRate: null, imp: null, kda: null, gpm: null, deaths: null};
-    return {...counts, ...none, peers: null};
+    const none = {imp: null, kda: null, gpm: null, deaths: null};
+    return {
+      ...counts,
+      ...none,
+      winRate: games > 0 ? winRate : null,
+      peers: null,
+    };
   }
-  const imp = sumBy(newestFirst, game => game.imp) / games;
-  const gpm = sumBy(newestFirst, game => game.gpm) / games;
-  const deaths = sumBy(newestFirst, game => game.deaths) / games;
-  const kda = totalKdaOf(newestFirst);
+  const imp = sumBy(ordinary, game => game.imp) / ordinary.length;
+  const gpm = sumBy(ordinary, game => game.gpm) / ordinary.length;
+  const deaths = sumBy(ordinary, game => game.deaths) / ordinary.length;
+  const kda = totalKdaOf(ordinary);
   const root = Math.sqrt(games);
   return {
     ...counts,
@@ -63,7 +70,10 @@ export function statsOf(
       comparisons: {
         // Every bracket wins half its games, and IMP is already measured from the peers.
         winRate: compare(winRate, {value: 0.5, noise: RESULT_SPREAD / root}),
-        imp: compare(imp, {value: 0, noise: IMP_SPREAD / root}),
+        imp: compare(imp, {
+          value: 0,
+          noise: IMP_SPREAD / Math.sqrt(ordinary.length),
+        }),
         kda: compare(kda, medians.kda, METRICS.kda),
         gpm: compare(gpm, medians.gpm, METRICS.gpm),
         deaths: compare(deaths, medians.deaths, METRICS.deaths),

@@ -7,7 +7,8 @@ export type Curve = ReviewContent['winProbability'];
 const STEP_SEC = 20;
 
 /** The team's chance on a fixed grid, plus the second before each death, where the chart's drops begin. */
-export const curveOf = perTeam(({match: {durationSec}, replay, side}) => {
+export const curveOf = perTeam(({match, replay, side}) => {
+  const endSec = replay.timeline.cutOffAtSec ?? match.durationSec;
   const curve: Curve = [];
   let lastSec = -Infinity;
   let gridSec = 0;
@@ -24,8 +25,8 @@ export const curveOf = perTeam(({match: {durationSec}, replay, side}) => {
     add(timeSec);
   };
   for (const {timeSec} of replay.timeline.deaths) {
-    drawTo(Math.min(timeSec - 1, durationSec));
+    drawTo(Math.min(timeSec - 1, endSec));
   }
-  drawTo(durationSec);
+  drawTo(endSec);
   return curve;
 });

@@ -4,6 +4,7 @@ import {
   type HabitReading,
   type ObservedHabit,
 } from '../habits/readings';
+import {gameKindOf, isOrdinary} from '../match/gameKind';
 import {hasAbandon} from '../match/sides';
 import type {Match} from '../match/types';
 import {at} from '../numbers';
@@ -74,10 +75,17 @@ export function studyMatch(
     ...facts,
     views,
     habits: wasContested(match)
-      ? observeHabits(facts, views)
+      ? observeHabits(facts, viewsForHabits(facts, views))
       : views.map(() => []),
     curveOf: side => (replay ? curveOf({match, replay, side}) : []),
   };
+}
+
+/** Habits are counted over a whole game, so a replay that stops early shows no more of them than the scoreboard does. */
+function viewsForHabits(facts: MatchFacts, views: PlayerView[]): PlayerView[] {
+  return facts.match.timeline?.cutOffAtSec == null
+    ? views
+    : views.map(({player}) => viewOf({...facts, replay: null}, player));
 }
 
 export function summaryOf(study: MatchStudy, player: number): GameSummary {
@@ -86,13 +94,14 @@ export function summaryOf(study: MatchStudy, player: number): GameSummary {
     position: at(study.positions, player),
     imp: at(study.imps, player),
     abandoned,
-    habits: abandoned
-      ? {}
-      : Object.fromEntries(
-          at(study.habits, player).map(({habit, reading}) => [
-            habit.kind,
-            reading,
-          ]),
-        ),
+    habits:
+      abandoned || !isOrdinary(gameKindOf(study.match))
+        ? {}
+        : Object.fromEntries(
+            at(study.habits, player).map(({habit, reading}) => [
+              habit.kind,
+              reading,
+            ]),
+          ),
   };
 }

@@ -2,7 +2,13 @@ import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import {listMatchFiles, readMatchFile} from '@gma/match-files';
 import {describe, expect, it} from 'vitest';
-import {confirmedDeaths, UnusableMatchError} from '../..';
+import {
+  ATTACKS,
+  confirmedDeaths,
+  damageTaken,
+  sumBy,
+  UnusableMatchError,
+} from '../..';
 import {
   HAS_REAL_DATA,
   REAL_DATA_DIR,
@@ -20,6 +26,30 @@ const some = (match, test) => match.players.some(test);
 describe.skipIf(!HAS_REAL_DATA)(
   'real matches (skipped without the real data)',
   () => {
+    it.each([
+      ['players-mixed-up', {timeline: null, replayFault: 'playersMixedUp'}],
+      ['replay-stops-early', {timeline: {cutOffAtSec: 900}}],
+      ['against-bots', {hasBots: true, replayFault: null}],
+      ['ability-draft', {gameMode: 18, replayFault: null}],
+    ])('the fault %s is noticed', (name, expected) => {
+      expect(
+        readMatchFile(join(REAL_DATA_DIR, 'faults', `${name}.json.gz`)),
+      ).toMatchObject(expected);
+    });
+
+    it('8765793065 has its stolen Aegis, and the damage that its file sums up', () => {
+      const {timeline} = real(8765793065);
+      expect(timeline.aegises.at(-1)).toEqual({
+        timeSec: 2803,
+        player: 1,
+        stolen: true,
+      });
+      const attacks = damageTaken(timeline, 0).filter(
+        ({source}) => source === ATTACKS,
+      );
+      expect(sumBy(attacks, ({amount}) => amount)).toBe(13_290);
+    });
+
     it.each([
       [6964225042, 'has no winner', match => match.winner === null],
       [

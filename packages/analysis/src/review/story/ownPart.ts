@@ -63,6 +63,10 @@ export function ownPartOf(
     };
   }
 
+  // What the replay lacks could hold any fault.
+  if (replay.timeline.cutOffAtSec !== null) {
+    return null;
+  }
   const hasUntimedDeaths = untimedDeaths(view) > 0;
   if (
     hasUntimedDeaths &&
