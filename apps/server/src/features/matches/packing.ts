@@ -6,8 +6,7 @@ import {fromColumn, toColumn, type Column} from './columns';
 const QUICK_QUALITY = 5;
 /** It saves a tenth and takes ten times as long, so it is kept for the few long games that need it. */
 const THOROUGH_QUALITY = 10;
-/** With its row and PostgreSQL's own overhead, this comes to 12 KB on disk. */
-const MOST_QUICK_BYTES = 11_000;
+const MOST_QUICK_BYTES = 12 * 1024;
 
 /** A match in a seventh of the size of its JSON: columns, as MessagePack, compressed with Brotli. */
 export function packMatch(match: Match): Buffer {
