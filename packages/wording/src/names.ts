@@ -39,11 +39,15 @@ export function heroList(you: Viewpoint, players: readonly number[]): string {
   return listed(players.map(player => heroAt(you, player)));
 }
 
+/** `an Archon Lion`, or `a typical Lion` where the rank is not known. */
+export function sayPeer({heroId, bracket}: PeerGroup): string {
+  const rank = bracket === null ? 'typical' : bracketName(bracket);
+  return `${/^[AI]/.test(rank) ? 'an' : 'a'} ${rank} ${heroId === 0 ? 'player' : heroName(heroId)}`;
+}
+
 /** `an Archon Lion in a game like this`. */
-export function sayPeers({heroId, bracket}: PeerGroup): string {
-  if (bracket === null) {
-    return `${heroName(heroId)} in a lobby like this`;
-  }
-  const medal = bracketName(bracket);
-  return `${/^[AI]/.test(medal) ? 'an' : 'a'} ${medal} ${heroName(heroId)} in a game like this`;
+export function sayPeers(peers: PeerGroup): string {
+  return peers.bracket === null && peers.heroId !== 0
+    ? `${heroName(peers.heroId)} in a lobby like this`
+    : `${sayPeer(peers)} in a game like this`;
 }

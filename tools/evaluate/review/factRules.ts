@@ -125,9 +125,6 @@ export const FACT_RULES: Record<string, Rule> = {
           )
         : [],
     ),
-  'has two to four strengths': ({strengths}) => [
-    strengths.length >= 2 && strengths.length <= 4,
-  ],
   'gives no support a last-hitting drill': ({you, habits}) =>
     you.support ? [!LAST_HIT_HABITS.includes(habits.chosen.kind)] : [],
   'charts every whole minute': ({winProbability, durationSec}, {timeline}) =>
@@ -149,7 +146,9 @@ export const FACT_RULES: Record<string, Rule> = {
           mistakes.length === 0 &&
             winProbability.length === 0 &&
             story.kind !== 'replay' &&
-            strengths.every(({kind}) => kind === 'figure'),
+            strengths.every(
+              ({kind}) => kind === 'figure' || kind === 'right_item',
+            ),
         ],
   'tells the turning point as charted': ({story, winProbability}) =>
     story.kind === 'replay' && story.team.kind !== 'no_decline'

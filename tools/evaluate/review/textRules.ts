@@ -25,7 +25,6 @@ export const TEXT_RULES: Record<string, (review: ReviewContent) => boolean[]> =
       mistakes.map(a => mistakes.every(b => a === b || a.advice !== b.advice)),
     'ranks its mistakes from 1': ({mistakes}) =>
       mistakes.map(({rank}, index) => rank === index + 1),
-    'sets a drill with a number': ({habitPlan}) => [
-      /\d|none/.test(habitPlan.drill),
-    ],
+    'sets a target with a number': ({habitPlan: {target}}) =>
+      target === null ? [] : [/\d|none/.test(target)],
   };

@@ -5,23 +5,29 @@ export type HabitKind =
   | 'caught_alone'
   | 'risky_laning'
   | 'first_in'
+  | 'going_in_alone'
   | 'overstaying'
   | 'rushing_back'
   | 'missing_fights'
   | 'not_converting'
   | 'hasty_buybacks'
   | 'holding_bkb'
+  | 'spell_uncast'
+  | 'missing_answer'
   | 'lane_last_hits'
   | 'farm_gaps'
   | 'thin_vision'
   | 'leaving_wards'
+  | 'predictable_wards'
   | 'not_stacking'
   | 'lane_experience'
   | 'dying_often'
   | 'slow_farm'
+  | 'few_denies'
   | 'low_levels'
   | 'low_involvement'
   | 'low_damage'
+  | 'low_healing'
   | 'ignoring_towers';
 
 /** What one game shows of one habit. */
@@ -53,6 +59,6 @@ export interface Habit {
   metric?: MetricName;
   /** Uses its own table despite `metric`, whose benchmark includes games that cannot show the habit. */
   hasOwnPeers?: true;
-  /** Null when this game cannot show it. */
+  /** Null when this game cannot show it, or the hero's job asks for something else. */
   observe(view: PlayerView): Observation | null;
 }

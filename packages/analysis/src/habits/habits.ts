@@ -1,17 +1,20 @@
 import type {Habit, HabitKind} from './habit';
 import {farmGaps, laneLastHits} from './kinds/farming';
-import {holdingBkb} from './kinds/items';
+import {holdingBkb, missingAnswer} from './kinds/items';
 import {
   caughtAlone,
   firstIn,
+  goingInAlone,
   overstaying,
   riskyLaning,
   rushingBack,
 } from './kinds/positioning';
 import {
   dyingOften,
+  fewDenies,
   ignoringTowers,
   lowDamage,
+  lowHealing,
   lowInvolvement,
   lowLevels,
   slowFarm,
@@ -20,6 +23,7 @@ import {
   laneExperience,
   leavingWards,
   notStacking,
+  predictableWards,
   thinVision,
 } from './kinds/supporting';
 import {hastyBuybacks, missingFights, notConverting} from './kinds/teamplay';
@@ -28,23 +32,28 @@ export const HABITS: readonly Habit[] = [
   caughtAlone,
   riskyLaning,
   firstIn,
+  goingInAlone,
   overstaying,
   rushingBack,
   missingFights,
   notConverting,
   hastyBuybacks,
   holdingBkb,
+  missingAnswer,
   laneLastHits,
   farmGaps,
   thinVision,
   leavingWards,
+  predictableWards,
   notStacking,
   laneExperience,
   dyingOften,
   slowFarm,
+  fewDenies,
   lowLevels,
   lowInvolvement,
   lowDamage,
+  lowHealing,
   ignoringTowers,
 ];
 
@@ -63,7 +72,15 @@ export function habitByKind(kind: string): Habit | undefined {
 const CAUSES = new Map<Habit, readonly Habit[]>([
   [
     dyingOften,
-    [caughtAlone, riskyLaning, firstIn, overstaying, rushingBack, holdingBkb],
+    [
+      caughtAlone,
+      riskyLaning,
+      firstIn,
+      goingInAlone,
+      overstaying,
+      rushingBack,
+      holdingBkb,
+    ],
   ],
   [slowFarm, [laneLastHits, farmGaps]],
   [lowLevels, [laneExperience]],

@@ -46,6 +46,11 @@ export function hasKillLog(view: PlayerView): view is ReplayView {
   return holds(view.replay?.timeline ?? null, 'kills');
 }
 
+/** A count over the whole game needs a replay that reaches its end. */
+export function hasWholeKillLog(view: PlayerView): view is ReplayView {
+  return hasKillLog(view) && view.replay.timeline.cutOffAtSec === null;
+}
+
 /** Counts a mistake detector's findings, each worth `deaths` typical deaths. Null when the game gave no occasion for the mistake. */
 export function countFindings(
   view: ReplayView,

@@ -22,6 +22,8 @@ export interface ObservedHabit {
   habit: Habit;
   observation: Observation;
   reading: HabitReading;
+  /** Standard deviations worse than the peers; negative when better. */
+  shortfallZ: number;
 }
 
 /** How a habit's cost varies, in points of win chance. */
@@ -74,6 +76,7 @@ export function observeHabits(
           habit,
           observation,
           reading: readingOf(habit, observation, standing),
+          shortfallZ: shortfallOf(habit, standing.z, 0),
         });
       }
     });

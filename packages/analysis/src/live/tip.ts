@@ -23,6 +23,9 @@ export type ReminderKind =
   | 'stack_camp'
   | 'stay_in_xp_range'
   | 'wisdom_shrine'
+  | 'choose_answer'
+  | 'first_spell'
+  | 'heal_early'
   | 'keep_hitting'
   | 'no_teleport';
 

@@ -86,6 +86,7 @@ export const FOCUS_CUES: Record<HabitKind, Cue[]> = {
     cue(atMinutes(12, 25), 'name_initiator'),
     cue(afterLaneDeath, 'team_in_range'),
   ],
+  going_in_alone: [cue(afterLaneDeath, 'team_in_range')],
   overstaying: [
     cue(atMinutes(12, 25), 'plan_escape'),
     cue(afterLaneDeath, 'leave_lost_fight'),
@@ -126,6 +127,11 @@ export const FOCUS_CUES: Record<HabitKind, Cue[]> = {
   leaving_wards: [cue(atMinutes(8, 16, 24), 'carry_sentry')],
   not_stacking: [cue(atMinutes(3.5, 6.5, 9.5, 13.5), 'stack_camp')],
   lane_experience: [cue(atMinutes(2.5, 6.5), 'stay_in_xp_range')],
+  predictable_wards: [cue(atMinutes(12, 18, 24, 30), 'next_observer')],
+  few_denies: [lastHits(atMinutes(3, 6), 'creeps_first')],
+  spell_uncast: [cue(atMinutes(12, 25), 'first_spell')],
+  missing_answer: [cue(atMinutes(12, 22), 'choose_answer')],
+  low_healing: [cue(atMinutes(14, 26), 'heal_early')],
   low_levels: [cue(atMinutes(6.5, 13.5, 20.5), 'wisdom_shrine')],
   low_damage: [cue(atMinutes(14, 26), 'keep_hitting')],
 };

@@ -4,6 +4,7 @@ import type {GameSummary} from '../studyMatch';
 import {chooseHabit, type ChosenHabit} from './habitPlan';
 import {leaksOf, type LeakFacts} from './leaks';
 
+export type {HabitHeroes, HeroAndSpell} from './habitHeroes';
 export type {ChosenHabit, LeakFacts};
 
 /** The habit to fix, and the other costs that have no single moment. */
@@ -18,7 +19,10 @@ export function habitFactsOf(
   earlierGames: readonly GameSummary[],
 ): HabitFacts {
   const chosen = chooseHabit(view, observed, earlierGames);
-  return {chosen, leaks: leaksOf(view, observed, chosen.kind)};
+  return {
+    chosen,
+    leaks: 'heroes' in chosen ? leaksOf(view, observed, chosen.kind) : [],
+  };
 }
 
 /** The kinds of habit that the review criticises, so that it praises nothing like them. */

@@ -1,21 +1,20 @@
-import type {HabitEvidence} from '../habits';
+import type {HabitEvidence, HabitKind} from '../habits';
 import type {ObservedHabit} from '../habits/readings';
 import {nextTarget} from '../habits/targets';
-import {at, maxBy} from '../numbers';
+import {gameKindOf} from '../match/gameKind';
+import {leftForGood} from '../match/sides';
+import {maxBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../studyMatch';
+import {habitHeroesOf, type HabitHeroes} from './habitHeroes';
+import {weightOf} from './habitWeight';
 
-const LEGEND = 5;
-/** A habit that suits the player's rank weighs more, and each recent game with the same habit adds weight. */
-const RANK_WEIGHT = 1.25;
+/** Each recent game with the same habit adds this much weight. */
 const RECURRENCE_WEIGHT = 0.15;
-/** Something that happened once is weak evidence of a habit. */
-const ONE_OFF_WEIGHT = 0.6;
-/** A scoreboard figure is a symptom, so it is chosen over a cause only when that cause is slight. */
-const SYMPTOM_WEIGHT = 0.25;
 
 export type ChosenHabit =
   | {kind: 'abandoning'}
+  | {kind: 'uncounted_game'; gameKind: 'bots' | 'event'}
   | {kind: 'too_little_play'; durationSec: number}
   | (HabitEvidence & {
       /** False when no habit stood out, and this one came closest. */
@@ -24,39 +23,36 @@ export type ChosenHabit =
       recurrence: {times: number; games: number} | null;
       /** For the next game. */
       target: number;
+      heroes: HabitHeroes;
     });
 
-/** The one habit that cost the most beyond the player's peers. `earlier` is their last few games, newest first. */
+/** The one habit that mattered most. `earlier` is the player's last few games, newest first. */
 export function chooseHabit(
   view: PlayerView,
   observed: ObservedHabit[],
   earlier: readonly GameSummary[],
 ): ChosenHabit {
-  if (view.line.abandoned) {
+  const gameKind = gameKindOf(view.match);
+  if (gameKind === 'bots' || gameKind === 'event') {
+    return {kind: 'uncounted_game', gameKind};
+  }
+  if (leftForGood(view.match, view.player)) {
     return {kind: 'abandoning'};
   }
-  const timesBefore = ({habit}: ObservedHabit): number =>
-    earlier.filter(game => game.habits[habit.kind]?.present).length;
-  const suitedTier =
-    at(view.facts.contexts, view.player).bracket < LEGEND
-      ? 'basics'
-      : 'advanced';
-  const weight = (seen: ObservedHabit): number =>
-    seen.reading.cost *
-    (seen.habit.tier === suitedTier ? RANK_WEIGHT : 1) *
-    (seen.habit.tier === 'scoreboard' ? SYMPTOM_WEIGHT : 1) *
-    (1 + RECURRENCE_WEIGHT * timesBefore(seen)) *
-    (seen.habit.shape === 'count' && seen.reading.value === 1
-      ? ONE_OFF_WEIGHT
-      : 1);
-  const clear = observed.filter(({reading}) => reading.present);
-
-  const chosen = maxBy(clear, weight) ?? closestToWeakness(observed);
+  const timesBefore = (kind: HabitKind): number =>
+    earlier.filter(game => game.habits[kind]?.present).length;
+  const chosen =
+    maxBy(
+      observed.filter(({reading}) => reading.present),
+      seen =>
+        weightOf(view, seen) *
+        (1 + RECURRENCE_WEIGHT * timesBefore(seen.habit.kind)),
+    ) ?? closestToWeakness(observed);
   if (!chosen) {
     return {kind: 'too_little_play', durationSec: view.match.durationSec};
   }
   const {habit, reading} = chosen;
-  const before = timesBefore(chosen);
+  const before = timesBefore(habit.kind);
   return {
     ...evidenceOf(chosen),
     isClear: reading.present,
@@ -65,6 +61,7 @@ export function chooseHabit(
         ? {times: before + 1, games: earlier.length + 1}
         : null,
     target: nextTarget(habit, reading.value, reading.expected),
+    heroes: habitHeroesOf(view, chosen),
   };
 }
 
@@ -72,12 +69,11 @@ export function chooseHabit(
 function closestToWeakness(
   observed: ObservedHabit[],
 ): ObservedHabit | undefined {
-  return maxBy(observed, ({habit, reading: {value, expected}}) =>
-    habit.shape === 'amount'
-      ? (expected + 1) / (value + 1)
-      : value === 0
-        ? -Infinity
-        : (value + 1) / (expected + 1),
+  return maxBy(
+    observed.filter(
+      ({habit, reading}) => habit.shape === 'amount' || reading.value > 0,
+    ),
+    ({shortfallZ}) => shortfallZ,
   );
 }
 

@@ -3,6 +3,7 @@ export {fightFactsOf, fightsOf, type FightFacts} from './fights';
 export type * from './habitFacts';
 export type * from './laning';
 export {mistakesOf, type MistakeFacts} from './mistakes';
+export {RECORD_GAMES, type PastGame, type RecordFacts} from './record';
 export {reviewOf, type ReviewFacts} from './reviewOf';
 export type * from './story';
 export type * from './strengths';

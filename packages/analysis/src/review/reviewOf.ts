@@ -11,6 +11,7 @@ import {fightsOf, type FightFacts} from './fights';
 import {criticisedKinds, habitFactsOf, type HabitFacts} from './habitFacts';
 import {laningOf, type LaningFacts} from './laning';
 import {mistakesOf, type MistakeFacts} from './mistakes';
+import {recordOf, type PastGame, type RecordFacts} from './record';
 import {storyOf, type Story} from './story';
 import {strengthsOf, type StrengthFacts} from './strengths';
 import {verdictOf, type Verdict} from './verdict';
@@ -35,17 +36,20 @@ export interface ReviewFacts {
   strengths: StrengthFacts[];
   story: Story;
   habits: HabitFacts;
+  /** Null with too few earlier games. */
+  record: RecordFacts | null;
   build: BuildFinding[];
   /** Null without a replay, as `fights` is. */
   laning: LaningFacts | null;
   fights: FightFacts[] | null;
 }
 
-/** `earlierGames` are the player's last few before this one, newest first. */
+/** `earlierGames` are the player's last few before this one, newest first; `pastGames` go further back, for their record. */
 export function reviewOf(
   study: MatchStudy,
   player: number,
   earlierGames: readonly GameSummary[],
+  pastGames: readonly PastGame[] = [],
 ): ReviewFacts {
   const view = at(study.views, player);
   const {match, line} = view;
@@ -70,6 +74,7 @@ export function reviewOf(
     strengths: strengthsOf(view, mistakeTimes, criticisedKinds(habits)),
     story: storyOf(view, mistakeTimes),
     habits,
+    record: recordOf(view, pastGames),
     build: buildChecksOf(study, player),
     laning: view.replay && laningOf(view),
     fights: view.replay && fightsOf(view),

@@ -14,6 +14,7 @@ import {
   sayHabitFigure,
   sayHabitMeasure,
   sayHabitTarget,
+  sayHabitTargetLine,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
 import {ofGames, points} from './numbers';
@@ -83,7 +84,7 @@ export function sayFocus({
       isScaled &&
         'The target is adjusted to the hero, position and length of each game.',
     ),
-    drill: words.drill(target, plan.position),
+    drill: `${words.drill(plan.position)} ${sayHabitTargetLine(kind, plan.target)}`,
     steps: [...words.steps],
     games: checks.map(check => sayCheck(kind, check)),
     standing:

@@ -1,5 +1,6 @@
 import {clock, whole} from '../format';
 import type {HabitWords} from './habitWords';
+import {sayFarmingHere, sayLaneOpponents} from './phrases';
 
 export const FARMING_HABITS = {
   lane_last_hits: {
@@ -7,8 +8,12 @@ export const FARMING_HABITS = {
     unit: 'last hits at 10:00',
     evidence: ({value, usual}) =>
       `You had ${whole(value)} last hits at 10:00; ${usual}.`,
-    drill: target =>
-      `Before you queue, last-hit for five minutes in demo mode, and in lane hit a hero only when no creep is low. Last hits at 10:00: ${target}.`,
+    involved: sayLaneOpponents,
+    drill: () => 'Hit a hero only when no creep is low.',
+    inThisGame: ({ownSpell, laneLine}) =>
+      ownSpell
+        ? `Secure each ranged creep with ${ownSpell}. ${laneLine ?? ''}`.trim()
+        : laneLine,
     steps: [
       'Time your hit by the allied creeps that are attacking your target.',
       'Secure each ranged creep, with a spell if you must.',
@@ -19,9 +24,10 @@ export const FARMING_HABITS = {
     title: 'Keep farming between fights',
     unit: 'last hits a minute after laning',
     evidence: ({value, moments: [slowestSec = 0], usual}) =>
-      `In the mid game you took ${value.toFixed(1)} last hits for each minute alive; ${usual}. Your slowest five minutes began at ${clock(slowestSec)}.`,
-    drill: target =>
-      `Next game, pick your next wave or camp before you finish the current one, and clear one on every walk. Last hits a minute from 10:00 to 30:00: ${target}.`,
+      `In the mid game you took ${value.toFixed(1)} last hits for each minute alive, fewest from ${clock(slowestSec)}; ${usual}.`,
+    drill: () =>
+      'Pick your next wave or camp before you finish this one, and clear one on every walk.',
+    inThisGame: sayFarmingHere,
     steps: [
       'Take the lane wave first, then the camps behind it.',
       'Never walk across the map empty-handed: clear what lies on the way.',

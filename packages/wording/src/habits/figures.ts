@@ -2,9 +2,10 @@ import {
   averageAsShown,
   averageDecimals,
   habitByKind,
+  maxBy,
   type HabitKind,
 } from '@gma/analysis';
-import {capitalised, whole} from '../format';
+import {capitalised, times, whole} from '../format';
 import {HABIT_WORDS} from './habits';
 
 /** What a habit's figure counts, as a label: `Pick-offs`. */
@@ -39,10 +40,53 @@ export function sayHabitTarget(kind: HabitKind, target: number): string {
   return `at least ${sayHabitFigure(kind, target)}`;
 }
 
-/** `Pick-offs: you average 1.4, and your peers 0.9.` */
+/** `Pick-offs: at most 2.` */
+export function sayHabitTargetLine(kind: HabitKind, target: number): string {
+  return `${sayHabitMeasure(kind)}: ${sayHabitTarget(kind, target)}.`;
+}
+
+const ONE_GAME_IN = new Map([
+  [2, 'two'],
+  [3, 'three'],
+  [4, 'four'],
+  [5, 'five'],
+  [7, 'seven'],
+  [10, 'ten'],
+  [20, 'twenty'],
+]);
+/** From here, a rate is spoken of as so many a game. */
+const MOST_GAMES = 0.7;
+const HARDLY_EVER = 0.03;
+
+/** A rate a game, as people say it: `about one game in ten`, `about twice a game`. */
+export function sayHowOften(perGame: number): string {
+  if (perGame >= MOST_GAMES) {
+    return `about ${times(Math.round(perGame))} a game`;
+  }
+  const nearest = maxBy(
+    [...ONE_GAME_IN],
+    ([games]) => -Math.abs(Math.log(games * perGame)),
+  );
+  return nearest && perGame >= HARDLY_EVER
+    ? `about one game in ${nearest[1]}`
+    : 'hardly ever';
+}
+
+/** As `sayHabitAverage`, for a sentence: an event that most games lack is given as `about one game in ten`. */
+export function sayHabitRate(kind: HabitKind, value: number): string {
+  return habitByKind(kind).shape === 'count' && value < MOST_GAMES
+    ? sayHowOften(value)
+    : sayHabitAverage(kind, value);
+}
+
+/** `Pick-offs: 1.4 for you, and about one game in two for your peers.` */
 export function sayAgainstPeers(
   kind: HabitKind,
   {own, peers}: {own: number; peers: number},
 ): string {
-  return `${sayHabitMeasure(kind)}: you average ${sayHabitAverage(kind, own)}, and your peers ${sayHabitAverage(kind, peers)}.`;
+  const [yours, theirs] = [sayHabitRate(kind, own), sayHabitRate(kind, peers)];
+  if (theirs === sayHabitAverage(kind, peers)) {
+    return `${sayHabitMeasure(kind)}: you average ${sayHabitAverage(kind, own)}, and your peers ${theirs}.`;
+  }
+  return `${sayHabitMeasure(kind)}: ${own < MOST_GAMES ? yours : `${yours} a game`} for you, and ${theirs} for your peers.`;
 }

@@ -1,15 +1,23 @@
 import {isSupport} from '@gma/analysis';
-import {atTimes, counted, times} from '../format';
-import type {HabitWords} from './habitWords';
+import {atTimes, counted, sentences, times} from '../format';
+import type {EvidenceWords, HabitWords} from './habitWords';
+import {sayKillers, sayLaneOpponents, sayPeersDo} from './phrases';
+
+function firstDeaths(facts: EvidenceWords): string {
+  return `You died first in ${counted(facts.value, 'fight')} that went against you, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'dies that way')}`;
+}
 
 export const POSITIONING_HABITS = {
   caught_alone: {
     title: 'Count their heroes before you show',
     unit: 'pick-offs',
-    evidence: ({value, moments, usual}) =>
-      `You were picked off ${times(value)} after laning, ${atTimes(moments)}, with no teamfight on and nothing taken in return; ${usual}.`,
-    drill: (target, position) =>
-      `Next game, count the enemies on the map before ${isSupport(position) ? 'you walk out to ward or push a wave' : 'each wave or camp'}, and with three missing go back to your team. Pick-offs: ${target}.`,
+    evidence: facts =>
+      `You were picked off ${times(facts.value)}, ${atTimes(facts.moments)}, for nothing in return. ${sayPeersDo(facts, 'is picked off')}`,
+    involved: sayKillers,
+    drill: position =>
+      `Find their catchers on the map before you ${isSupport(position) ? 'walk out to ward' : 'show on a wave'}.`,
+    inThisGame: ({otherSpell, safetyLine}) =>
+      sentences(otherSpell && `Here the danger was ${otherSpell}.`, safetyLine),
     steps: [
       'Before you show on a wave, count the enemies that you can see.',
       'With three or more missing, stay on your side of the river or beside a teammate.',
@@ -19,10 +27,16 @@ export const POSITIONING_HABITS = {
   risky_laning: {
     title: 'Respect their kill threat in lane',
     unit: 'costly laning deaths',
-    evidence: ({value, moments, usual}) =>
-      `You died ${times(value)} before 10:00 without a fair trade, ${atTimes(moments)}; ${usual}.`,
-    drill: target =>
-      `Next game, heal whenever you drop under half health, and step back when they gain a level first. Deaths like these before 10:00: ${target}.`,
+    evidence: facts =>
+      `You died ${times(facts.value)} before 10:00 without a fair trade, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'dies that way')}`,
+    involved: (names, {value}) =>
+      sentences(
+        sayKillers(names) ?? sayLaneOpponents(names),
+        names.laneDeaths > value &&
+          `In all, you died ${times(names.laneDeaths)} by 10:00.`,
+      ),
+    drill: () => 'Under half health, heal before you go near the wave.',
+    inThisGame: ({laneLine}) => laneLine,
     steps: [
       'In the loading screen, decide which of their spells kills you, and at what level.',
       'Under half health, heal before you go near the wave again.',
@@ -32,23 +46,34 @@ export const POSITIONING_HABITS = {
   first_in: {
     title: 'Enter fights second',
     unit: 'fights opened by your death',
-    evidence: ({value, moments, usual}) =>
-      `You were the first to die in ${counted(value, 'fight')} that went against your team, ${atTimes(moments)}; ${usual}.`,
-    drill: (target, position) =>
-      `Next game, ${position === 3 ? 'jump only when three teammates are close enough to follow' : 'stay out of sight until one of their stuns has gone on somebody else'}. Fights that open with your death: ${target}.`,
+    evidence: firstDeaths,
+    involved: sayKillers,
+    drill: () =>
+      'Stay out of sight until their opening spell has gone on somebody else.',
+    inThisGame: ({otherSpell, ownSpell}) =>
+      otherSpell
+        ? `Here: wait out ${otherSpell}${ownSpell ? `, then come in with ${ownSpell}` : ''}.`
+        : ownSpell && `Then come in with ${ownSpell}.`,
     steps: [
       'Name the enemy who starts their fights, and hold back until you see them.',
       'As the teams gather, wait where they cannot see you.',
-      'If starting is your job, count your teammates in range first.',
+      'Come in from the side once their first stun is spent.',
     ],
   },
   overstaying: {
     title: 'Leave a fight that is lost',
     unit: 'deaths in fights already lost',
-    evidence: ({value, moments, usual}) =>
-      `You died ${times(value)} in a fight where your team was already two heroes down, ${atTimes(moments)}; ${usual}.`,
-    drill: target =>
-      `Next game, turn and leave the moment that your team is two heroes down. Deaths in fights already lost: ${target}.`,
+    evidence: facts =>
+      `You died ${times(facts.value)} with your team already two heroes down, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'dies that way')}`,
+    involved: sayKillers,
+    drill: () => 'When your team is two heroes down with no kill back, leave.',
+    inThisGame({ownSpell, item, otherSpell}) {
+      const escape = ownSpell ?? item;
+      return escape
+        ? `Keep ${escape} for the way out${otherSpell ? `, and use it before ${otherSpell} can reach you` : ''}.`
+        : otherSpell &&
+            `Here that meant turning before ${otherSpell} could reach you.`;
+    },
     steps: [
       'Choose your way out before the fight starts.',
       'Two teammates down with no kill in return is the signal: leave.',
@@ -58,14 +83,37 @@ export const POSITIONING_HABITS = {
   rushing_back: {
     title: 'Reset after each death',
     unit: 'deaths straight after a respawn',
-    evidence: ({value, moments, usual}) =>
-      `You died within a minute of respawning ${times(value)}, ${atTimes(moments)}; ${usual}.`,
-    drill: target =>
-      `Next game, spend the first minute after each respawn away from where you died. Deaths in that minute: ${target}.`,
+    evidence: facts =>
+      `You died within a minute of respawning ${times(facts.value)}, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'dies that way')}`,
+    involved: sayKillers,
+    drill: () =>
+      'Spend the first minute after each respawn away from where you died.',
+    inThisGame: ({otherSpell}) =>
+      otherSpell &&
+      `Here, choose the side of the map that ${otherSpell} cannot reach.`,
     steps: [
       'While dead, find their heroes and choose the safest place to go next.',
       'Never teleport into a fight that has already started.',
       'Wait for teammates who respawn within 15 s of you.',
+    ],
+  },
+  going_in_alone: {
+    title: 'Go in with your team in range',
+    unit: 'fights lost from your death',
+    evidence: firstDeaths,
+    involved: sayKillers,
+    drill: () =>
+      'Going first is your job, but count three teammates close enough to follow before you commit.',
+    inThisGame: ({ownSpell, otherSpell}) =>
+      sentences(
+        ownSpell &&
+          `${ownSpell} is only worth the damage that lands behind it.`,
+        otherSpell && `Know where ${otherSpell} is, or they turn on you.`,
+      ),
+    steps: [
+      'Before you jump, look at your teammates, not at the target.',
+      'Ping the target, and go only once they have started walking.',
+      'If your team is out of range, let the chance go: another will come.',
     ],
   },
 } satisfies Record<string, HabitWords>;

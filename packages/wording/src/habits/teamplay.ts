@@ -1,15 +1,17 @@
 import {CONVERSION_SEC} from '@gma/analysis';
-import {atTimes, counted, spelled, times} from '../format';
+import {atTimes, counted, sentences, times} from '../format';
 import type {HabitWords} from './habitWords';
+import {sayDefender, sayMissedSpell, sayPeersDo} from './phrases';
 
 export const TEAMPLAY_HABITS = {
   missing_fights: {
     title: 'Be there when your team fights',
     unit: 'missed fights',
-    evidence: ({value, scale, moments, usual}) =>
-      `You were alive but absent when your team lost ${value} of its ${counted(scale, 'fight')} after laning, ${atTimes(moments)}; ${usual}.`,
-    drill: target =>
-      `Next game, whenever three teammates group, move towards them or tell them that you are not coming. Lost fights without you: ${target}.`,
+    evidence: facts =>
+      `Your team lost ${counted(facts.value, 'fight')} while you were alive and took no part, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'misses one')}`,
+    drill: () =>
+      'When three teammates group, move towards them, or tell them that you are not coming.',
+    inThisGame: sayMissedSpell,
     steps: [
       'Look at your teammates on the map after every wave or camp.',
       'Keep a teleport scroll ready, and stay within reach of a fight.',
@@ -19,10 +21,11 @@ export const TEAMPLAY_HABITS = {
   not_converting: {
     title: 'Turn won fights into buildings',
     unit: 'won fights left unused',
-    evidence: ({value, scale, moments, usual}) =>
-      `Your team won ${counted(scale, 'fight')} after 15:00 that left you alive and two heroes up, and took nothing within ${CONVERSION_SEC} s of ${value === scale ? (value === 1 ? 'it' : 'any') : spelled(value)}, ${atTimes(moments)}; ${usual}.`,
-    drill: target =>
-      `Next game, when two enemies are dead, walk to the nearest tower or Roshan before any camp. Won fights left unused: ${target}.`,
+    evidence: facts =>
+      `Your team took nothing within ${CONVERSION_SEC} s of ${counted(facts.value, 'won fight')} that left you alive and two heroes up, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'sees that')}`,
+    drill: () =>
+      'When two enemies are dead, walk to the nearest tower or Roshan before any camp.',
+    inThisGame: sayDefender,
     steps: [
       'Before a fight, know which building or Roshan a win would buy.',
       'Ping it as the last kill lands, and walk there first.',
@@ -32,14 +35,38 @@ export const TEAMPLAY_HABITS = {
   hasty_buybacks: {
     title: 'Buy back only with a plan',
     unit: 'wasted buybacks',
-    evidence: ({value, moments, usual}) =>
-      `A buyback of yours ended in a second death or changed nothing ${times(value)}, ${atTimes(moments)}; ${usual}.`,
-    drill: target =>
-      `Next game, count who will be alive beside you before you buy back, and come back behind them. Wasted buybacks: ${target}.`,
+    evidence: facts =>
+      `Your buyback ended in a second death or changed nothing ${times(facts.value)}, ${atTimes(facts.moments)}.`,
+    drill: () =>
+      'Count who will be alive beside you before you buy back, and come back behind them.',
+    inThisGame: ({ownSpell, otherSpell}) =>
+      sentences(
+        ownSpell && `Check that ${ownSpell} is ready first.`,
+        otherSpell && `Stay out of reach of ${otherSpell} until it is spent.`,
+      ),
     steps: [
       'Ask who else has buyback before you spend yours.',
       'Buy back only when it brings your team to even numbers or better.',
       'Return to the edge of the fight: a second death lasts longer.',
+    ],
+  },
+  spell_uncast: {
+    title: 'Cast your key spell before you die',
+    unit: 'deaths with a key spell uncast',
+    evidence: ({value, moments}) =>
+      `You died ${times(value)} in a fight without casting a spell that your peers nearly always do, ${atTimes(moments)}.`,
+    involved: ({uncast}) =>
+      uncast && `It was ${uncast}; the log cannot show stuns or cooldowns.`,
+    drill: () =>
+      'Before each fight, choose the spell that you must not die with, and cast it early.',
+    inThisGame: ({uncast, otherSpell}) =>
+      uncast &&
+      otherSpell &&
+      `Here, get ${uncast} out before ${otherSpell} can stop you.`,
+    steps: [
+      'As the teams gather, check that the spell is ready and that you have its mana.',
+      'Cast it on a good target rather than waiting for the perfect one.',
+      'While it is on cooldown, tell your team, and do not take a fight.',
     ],
   },
 } satisfies Record<string, HabitWords>;

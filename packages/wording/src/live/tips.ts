@@ -35,6 +35,11 @@ const REMINDERS: Record<ReminderKind, string> = {
     'Be in range when creeps die, and take the wisdom shrine at 7:00.',
   wisdom_shrine:
     'The wisdom shrine is about to fill. After it, take a lane that nobody is in.',
+  choose_answer:
+    'Which enemy hurts you most? Choose your next item against them.',
+  first_spell:
+    'Before the next fight, choose the spell that you must not die with.',
+  heal_early: 'Next fight, heal from the first hit, not at low health.',
   keep_hitting:
     'Next fight, hit the nearest enemy that you safely can, and keep hitting.',
   no_teleport: 'You have no teleport scroll. Send one on the courier.',

@@ -1,101 +1,118 @@
-import {
-  itemName,
-  type ChosenHabit,
-  type HabitEvidence,
-  type LeakFacts,
-  type ReviewFacts,
-  type Viewpoint,
+import type {
+  ChosenHabit,
+  HabitEvidence,
+  LeakFacts,
+  ReviewFacts,
+  Viewpoint,
 } from '@gma/analysis';
 import type {HabitPlan, Leak, ReviewContent} from '@gma/contract';
-import {capitalised, clock, ordinal, sentences} from '../format';
-import {sayHabitFigure, sayHabitTarget} from '../habits/figures';
+import {capitalised, clock, ordinal, sentences, whole} from '../format';
+import {
+  sayHabitFigure,
+  sayHabitTargetLine,
+  sayHowOften,
+} from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
-import {sayPeers} from '../names';
+import {sayPeer} from '../names';
+import {sayGameNames} from './habitNames';
+import {sayRecord} from './record';
 
-export function sayHabitAndLeaks({
-  you,
-  habits: {chosen, leaks},
-}: ReviewFacts): Pick<
+/** `alreadySaid` is the review's other advice. */
+export function sayHabitAndLeaks(
+  {you, record, habits: {chosen, leaks}}: ReviewFacts,
+  alreadySaid: readonly string[],
+): Pick<
   ReviewContent,
   'leaks' | 'habitKind' | 'habitPlan' | 'habit' | 'recordNote'
 > {
-  const habitPlan = sayHabitPlan(chosen, you);
-  const {title, evidence, recurrence, drill} = habitPlan;
+  const habitPlan = sayHabitPlan(chosen, you, alreadySaid);
+  const {title, evidence, recurrence, drill, target} = habitPlan;
   return {
     leaks: leaks.map(leak => sayLeak(leak, you)),
     habitKind: chosen.kind,
     habitPlan,
-    recordNote: null,
-    habit: sentences(`${title}.`, evidence, recurrence, drill),
+    habit: sentences(`${title}.`, evidence, recurrence, drill, target),
+    recordNote: record && sayRecord(record),
   };
 }
 
-function sayHabitPlan(chosen: ChosenHabit, you: Viewpoint): HabitPlan {
-  if (chosen.kind === 'abandoning') {
-    return {
-      title: 'Finish the games that you start',
-      evidence:
-        'The game recorded you as having abandoned, which outweighs anything that you did in it.',
-      recurrence: null,
-      target: null,
-      drill:
-        'Next game, queue only with 60 minutes free and a connection that you trust.',
-    };
+function sayHabitPlan(
+  chosen: ChosenHabit,
+  you: Viewpoint,
+  alreadySaid: readonly string[],
+): HabitPlan {
+  if (!('heroes' in chosen)) {
+    return {...sayNoHabit(chosen), recurrence: null, target: null};
   }
-  if (chosen.kind === 'too_little_play') {
-    return {
-      title: 'Give the coach a full game',
-      evidence: `This game ended at ${clock(chosen.durationSec)}, with too little play to show a habit.`,
-      recurrence: null,
-      target: null,
-      drill:
-        'Next game, note your last hits and deaths at 10:00, and review it if it is played out.',
-    };
-  }
-  const {kind, isClear, recurrence, target} = chosen;
+  const {kind, isClear, recurrence, target, heroes} = chosen;
   const words = HABIT_WORDS[kind];
+  const names = sayGameNames(heroes, you, alreadySaid);
   return {
     title: words.title,
     evidence: sentences(
-      !isClear && 'No habit stood out in this game; this one came closest.',
+      !isClear && 'No habit stood out; this came closest.',
       sayEvidence(chosen, you),
+      words.involved?.(names, chosen) ?? null,
     ),
     recurrence:
       recurrence &&
       `${capitalised(ordinal(recurrence.times))} time in your last ${recurrence.games} games.`,
-    drill: words.drill(sayHabitTarget(kind, target), you.position),
-    target: null,
+    drill: sentences(words.drill(you.position), words.inThisGame(names)),
+    target: sayHabitTargetLine(kind, target),
   };
+}
+
+function sayNoHabit(
+  chosen: Exclude<ChosenHabit, HabitEvidence>,
+): Pick<HabitPlan, 'title' | 'evidence' | 'drill'> {
+  switch (chosen.kind) {
+    case 'abandoning':
+      return {
+        title: 'Finish the games that you start',
+        evidence:
+          'The game recorded you as having abandoned, which outweighs anything that you did in it.',
+        drill:
+          'Queue only with 60 minutes free and a connection that you trust.',
+      };
+    case 'uncounted_game':
+      return {
+        title: 'Give the coach an ordinary game',
+        evidence: `A game ${chosen.gameKind === 'bots' ? 'against bots' : 'in an event mode'} cannot be compared with your peers' games, so it shows no habit.`,
+        drill: 'Review your next All Pick or Turbo game against people.',
+      };
+    case 'too_little_play':
+      return {
+        title: 'Give the coach a full game',
+        evidence: `This game ended at ${clock(chosen.durationSec)}, with too little play to show a habit.`,
+        drill: 'Review your next game that is played out.',
+      };
+  }
 }
 
 function sayEvidence(
   {kind, value, scale, moments, expected}: HabitEvidence,
   you: Viewpoint,
 ): string {
-  const usual = `${sayHabitFigure(kind, expected)} is usual for ${sayPeers(you.peers)}`;
+  const peers = sayPeer(you.peers);
+  const often = sayHowOften(expected);
   return HABIT_WORDS[kind].evidence({
     kind,
     value,
     scale,
     moments,
     expected,
-    usual,
+    peers,
+    often,
+    usual: `${kind === 'dying_often' ? whole(expected) : sayHabitFigure(kind, expected)} is usual for ${peers}`,
   });
 }
 
 function sayLeak(leak: LeakFacts, you: Viewpoint): Leak {
   const {kind, estimatedPoints} = leak;
-  return leak.kind === 'late_item'
-    ? {
-        kind,
-        title: 'Finish your first big item sooner',
-        text: `Your ${itemName(leak.item)} came at ${clock(leak.boughtSec)}; ${clock(leak.usualSec)} is usual.`,
-        estimatedPoints,
-      }
-    : {
-        kind,
-        title: HABIT_WORDS[leak.kind].title,
-        text: sayEvidence(leak, you),
-        estimatedPoints,
-      };
+  return {
+    kind,
+    title: HABIT_WORDS[kind].title,
+    text: sayEvidence(leak, you),
+    estimatedPoints,
+  };
 }

@@ -13,6 +13,7 @@ import {sayVerdict} from './verdict';
 export function sayReview(facts: ReviewFacts): ReviewContent {
   const {you} = facts;
   const heroId = at(you.heroIds, you.player);
+  const mistakes = sayMistakes(facts.mistakes, you);
   return {
     analysisVersion: facts.analysisVersion,
     matchId: facts.matchId,
@@ -27,11 +28,14 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
     verdict: sayVerdict(facts.verdict),
     caveats: facts.caveats.map(sayCaveat),
     winProbability: facts.winProbability,
-    mistakes: sayMistakes(facts.mistakes, you),
+    mistakes,
     topKiller: null,
-    ...sayStrengths(facts.strengths, you),
+    ...sayStrengths(facts),
     ...sayStory(facts),
-    ...sayHabitAndLeaks(facts),
+    ...sayHabitAndLeaks(
+      facts,
+      mistakes.map(({advice}) => advice),
+    ),
     ...sayBuildChecks(facts.build),
     ...sayLaning(facts.laning, you),
     ...sayFights(facts.fights),

@@ -1,7 +1,14 @@
+import {answerChecks} from '../../builds/answerChecks';
 import {BKB, deathWithoutBkb} from '../../findings/deaths/withoutBkb';
 import {heldSince} from '../../findings/ownedItems';
+import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
-import {hasKillLog, countFindings} from '../observe';
+import {
+  countFindings,
+  hadNoAbandon,
+  hasWholeKillLog,
+  worthOfDeath,
+} from '../observe';
 
 export const holdingBkb: Habit = {
   kind: 'holding_bkb',
@@ -9,7 +16,53 @@ export const holdingBkb: Habit = {
   decimals: 0,
   tier: 'advanced',
   observe: view =>
-    hasKillLog(view) && heldSince(view, BKB, view.match.durationSec) !== null
+    hasWholeKillLog(view) &&
+    heldSince(view, BKB, view.match.durationSec) !== null
       ? countFindings(view, deathWithoutBkb, 1)
+      : null,
+};
+
+/** An item that the enemy line-up called for, and the enemies who made it so, by player index. */
+export interface LackedItem {
+  item: string;
+  enemies: number[];
+}
+
+export function lackedItemOf({
+  facts,
+  match,
+  player,
+}: PlayerView): LackedItem | null {
+  const lacked = answerChecks(facts, player).findLast(
+    ({kind}) => kind === 'missingAnswer',
+  );
+  return lacked?.kind === 'missingAnswer' && lacked.items[0]
+    ? {
+        item: lacked.items[0],
+        enemies: lacked.enemyHeroIds.map(id =>
+          match.players.findIndex(({heroId}) => heroId === id),
+        ),
+      }
+    : null;
+}
+
+/** A shorter game is over before most players can afford an answer. */
+const MIN_GAME_SEC = 1200;
+/** An assumption: the item would have saved this many deaths. */
+const DEATHS_SAVED = 1;
+
+export const missingAnswer: Habit = {
+  kind: 'missing_answer',
+  shape: 'count',
+  decimals: 0,
+  tier: 'basics',
+  observe: view =>
+    hadNoAbandon(view) && view.match.durationSec >= MIN_GAME_SEC
+      ? {
+          value: Number(lackedItemOf(view) !== null),
+          scale: 1,
+          moments: [],
+          unitCost: DEATHS_SAVED * worthOfDeath(view),
+        }
       : null,
 };

@@ -5,9 +5,12 @@ import {deathInLostFight} from '../../findings/deaths/inLostFight';
 import {deathPickedOff} from '../../findings/deaths/pickedOff';
 import {deathInLane} from '../../findings/deaths/inLane';
 import {LANING_ENDS_SEC} from '../../study/lanes';
-import type {Habit} from '../habit';
+import type {PlayerView} from '../../study/playerView';
+import type {Habit, Observation} from '../habit';
+import {goesInFirst} from '../jobs';
 import {
   hasKillLog,
+  hasWholeKillLog,
   countFindings,
   hadNoAbandon,
   worthOfDeath,
@@ -22,7 +25,7 @@ export const caughtAlone: Habit = {
   decimals: 0,
   tier: 'basics',
   observe: view =>
-    hasKillLog(view) && view.match.durationSec >= MIN_MID_GAME_SEC
+    hasWholeKillLog(view) && view.match.durationSec >= MIN_MID_GAME_SEC
       ? countFindings(view, deathPickedOff, 1)
       : null,
 };
@@ -45,16 +48,28 @@ export const riskyLaning: Habit = {
   },
 };
 
+/** Being first to fall loses the fight for everybody, not only one life. */
+function firstDeaths(view: PlayerView): Observation | null {
+  return hasWholeKillLog(view) && view.replay.fights.length > 0
+    ? countFindings(view, deathFirstInFight, 1.25)
+    : null;
+}
+
 export const firstIn: Habit = {
   kind: 'first_in',
   shape: 'count',
   decimals: 0,
   tier: 'advanced',
-  // Being first to fall loses the fight for everybody, not only one life.
-  observe: view =>
-    hasKillLog(view) && view.replay.fights.length > 0
-      ? countFindings(view, deathFirstInFight, 1.25)
-      : null,
+  observe: view => (goesInFirst(view) ? null : firstDeaths(view)),
+};
+
+/** The same deaths, for a hero that is right to go first: the fault is then in when, and with whom. */
+export const goingInAlone: Habit = {
+  kind: 'going_in_alone',
+  shape: 'count',
+  decimals: 0,
+  tier: 'advanced',
+  observe: view => (goesInFirst(view) ? firstDeaths(view) : null),
 };
 
 export const overstaying: Habit = {
@@ -63,7 +78,7 @@ export const overstaying: Habit = {
   decimals: 0,
   tier: 'advanced',
   observe: view =>
-    hasKillLog(view) && teamFights(view).length > 0
+    hasWholeKillLog(view) && teamFights(view).length > 0
       ? countFindings(view, deathInLostFight, 1)
       : null,
 };
@@ -74,7 +89,7 @@ export const rushingBack: Habit = {
   decimals: 0,
   tier: 'basics',
   observe: view =>
-    hasKillLog(view) && view.match.durationSec >= MIN_MID_GAME_SEC
+    hasWholeKillLog(view) && view.match.durationSec >= MIN_MID_GAME_SEC
       ? countFindings(view, deathAfterRespawn, 0.8)
       : null,
 };

@@ -1,5 +1,9 @@
 import {killsOf} from '../../peers/metrics';
+import {NOTABLE_Z} from '../../peers';
+import {LANING_ENDS_SEC} from '../../study/lanes';
+import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
+import {hasJob, mayHaveJob, playsApart} from '../jobs';
 import {
   readMetric,
   LAST_HIT_GOLD,
@@ -11,6 +15,7 @@ import {
 // The scoreboard has no moments, so these are assumed values, in gold or in deaths.
 const GOLD_PER_TOWER_DAMAGE = 0.3;
 const DAMAGE_PER_DEATH = 8000;
+const DENY_GOLD = 30;
 /** Taking part in a kill is one hero's share of it. */
 const INVOLVEMENT_IN_DEATHS = 0.2;
 
@@ -36,6 +41,22 @@ export const slowFarm: Habit = {
       : readMetric(view, 'lastHits', worthOfGold(view, LAST_HIT_GOLD), 60),
 };
 
+export const fewDenies: Habit = {
+  kind: 'few_denies',
+  shape: 'amount',
+  decimals: 0,
+  tier: 'scoreboard',
+  metric: 'denies',
+  observe: view =>
+    view.support
+      ? null
+      : readMetric(
+          view,
+          'denies',
+          worthOfGold(view, DENY_GOLD, LANING_ENDS_SEC),
+        ),
+};
+
 export const lowLevels: Habit = {
   kind: 'low_levels',
   shape: 'amount',
@@ -48,6 +69,13 @@ export const lowLevels: Habit = {
       : null,
 };
 
+/** A core who won, far ahead in gold, spent the time away from the team well. */
+function snowballed({support, match, side, standings}: PlayerView): boolean {
+  return (
+    !support && match.winner === side && (standings.gpm?.z ?? 0) >= NOTABLE_Z
+  );
+}
+
 export const lowInvolvement: Habit = {
   kind: 'low_involvement',
   isPercentage: true,
@@ -57,7 +85,7 @@ export const lowInvolvement: Habit = {
   metric: 'killShare',
   observe(view) {
     const share = view.standings.killShare?.value;
-    if (share === undefined) {
+    if (share === undefined || playsApart(view) || snowballed(view)) {
       return null;
     }
     const killsPerPercent = killsOf(view.match, view.side) / 100;
@@ -77,14 +105,30 @@ export const lowDamage: Habit = {
   tier: 'scoreboard',
   metric: 'heroDamage',
   observe: view =>
-    view.support
-      ? null
-      : readMetric(
+    (
+      view.support
+        ? hasJob(view, 'nuker')
+        : mayHaveJob(view, 'carry', 'nuker', 'assassin', 'frontliner')
+    )
+      ? readMetric(
           view,
           'heroDamage',
           worthOfDeath(view) / DAMAGE_PER_DEATH,
           60,
-        ),
+        )
+      : null,
+};
+
+export const lowHealing: Habit = {
+  kind: 'low_healing',
+  shape: 'amount',
+  decimals: 0,
+  tier: 'scoreboard',
+  metric: 'healing',
+  observe: view =>
+    view.support && hasJob(view, 'healer')
+      ? readMetric(view, 'healing', worthOfDeath(view) / DAMAGE_PER_DEATH, 60)
+      : null,
 };
 
 export const ignoringTowers: Habit = {
@@ -96,7 +140,9 @@ export const ignoringTowers: Habit = {
   // The losing side rarely reaches a building, so only a win can show this, and only against other wins.
   hasOwnPeers: true,
   observe: view =>
-    view.support || view.match.winner !== view.side
+    view.support ||
+    view.match.winner !== view.side ||
+    !mayHaveJob(view, 'carry', 'pusher', 'split_pusher')
       ? null
       : readMetric(
           view,

@@ -1,5 +1,7 @@
+import {holds, type Ward} from '../../match';
+import {sideOf} from '../../match/sides';
 import {LANING_ENDS_SEC} from '../../study/lanes';
-import type {PlayerView} from '../../study/playerView';
+import type {PlayerView, ReplayView} from '../../study/playerView';
 import type {Habit} from '../habit';
 import {readMetric, hadNoAbandon, worthOfGold, worthOfXp} from '../observe';
 
@@ -44,6 +46,53 @@ export const leavingWards: Habit = {
     supportedThroughout(view)
       ? readMetric(view, 'observersKilled', worthOfGold(view, DEWARD_GOLD))
       : null,
+};
+
+/** Two wards this close, in map cells, are under one sentry. */
+const SAME_SPOT = 6;
+
+/** The player's observers that the enemy destroyed at a spot where the team had lost one before it was placed. */
+export function wardsLostAgain({replay, player, side}: ReplayView): Ward[] {
+  const lost = replay.timeline.wards.filter(
+    ({kind, end, player: owner}) =>
+      kind === 'observer' &&
+      sideOf(owner) === side &&
+      end?.destroyed &&
+      (end.destroyer === null || sideOf(end.destroyer) !== side),
+  );
+  return lost.filter(
+    ward =>
+      ward.player === player &&
+      lost.some(
+        ({end, x, y}) =>
+          end &&
+          end.timeSec < ward.timeSec &&
+          Math.hypot(x - ward.x, y - ward.y) <= SAME_SPOT,
+      ),
+  );
+}
+
+export const predictableWards: Habit = {
+  kind: 'predictable_wards',
+  shape: 'count',
+  decimals: 0,
+  tier: 'advanced',
+  observe(view) {
+    if (
+      !view.replay ||
+      !holds(view.replay.timeline, 'wardEnds') ||
+      !supportedThroughout(view)
+    ) {
+      return null;
+    }
+    const moments = wardsLostAgain(view).map(({timeSec}) => timeSec);
+    return {
+      value: moments.length,
+      scale: 1,
+      moments,
+      unitCost: worthOfGold(view, OBSERVER_GOLD + DEWARD_GOLD),
+    };
+  },
 };
 
 export const notStacking: Habit = {

@@ -75,9 +75,9 @@ describe('the habit', () => {
     const {habitKind, habitPlan} = caught().review(CARRY);
     expect(habitKind).toBe('caught_alone');
     expect(habitPlan.evidence).toContain(
-      '4 times after laning, at 15:00, 20:00, 25:00 and 30:00',
+      '4 times, at 15:00, 20:00, 25:00 and 30:00',
     );
-    expect(habitPlan.drill).toContain('Pick-offs: at most 2.');
+    expect(habitPlan.target).toBe('Pick-offs: at most 2.');
   });
 
   test('counts the recent games that showed it', () => {

@@ -92,7 +92,7 @@ describe('what lost the game', () => {
 test("a player's two kills are both called theirs", () => {
   const game = script().kill(900, 5, CARRY).kill(910, 9, CARRY);
   expect(game.review(CARRY).strengths[0].text).toBe(
-    'You killed Sven and Lich, and your team lost nobody for it.',
+    'You killed Sven and Lich and lost nobody.',
   );
 });
 

@@ -1,27 +1,42 @@
+import {ATTACKS, holds} from '../../match';
+import {otherSide, teamOf} from '../../match/sides';
+import {heroById} from '../../game/heroes';
+import {kitKeysOf} from '../../heroes';
+import {at, maxBy, sumBy} from '../../numbers';
 import {METRICS, NOTABLE_Z, type MetricName} from '../../peers';
-import {hasPlayed, type PlayerView} from '../../study/playerView';
+import type {PlayerView} from '../../study/playerView';
+import {counterpartOf} from '../counterpart';
 import {PRAISED_FIGURES, type PraisedMetric} from './praisedFigures';
 
-/** A figure of the whole game, against the player's peers. */
+/** A figure of the whole game that was better than the peers'. */
 export interface FigureStrength {
   kind: 'figure';
   metric: PraisedMetric;
   value: number;
   usual: number;
-  /** Only `notable` is praise. */
-  grade: 'notable' | 'ahead' | 'level' | 'behind' | 'unjudged';
+  /** False where it was only somewhat better. */
+  isNotable: boolean;
+  /** Better than all nine others'. */
+  isBestInGame: boolean;
+  /** The enemy in the player's position, where the player clearly beat them. */
+  counterpart: {player: number; value: number} | null;
+  /** For hero damage: the spell that dealt more of it than any other source. */
+  spell: string | null;
 }
 
-/** In standard deviations: down to here, a figure is level with the peers'. */
-const LEVEL_Z = -0.3;
+/** In standard deviations: from here, a figure is ahead of the peers'. */
+const AHEAD_Z = 0.3;
 const LOBBY_TRUST = 0.65;
 /** One freak figure must not hide the others. */
 const MAX_Z = 2.5;
+/** So that the two figures never read the same once rounded. */
+const LEAST_GAP = {count: 1, share: 0.02};
+/** This far below the peers in kills taken part in, few deaths came from staying away. */
+const PASSIVE_Z = -1;
 
 /**
- * The player's best figures against their peers, up to `most`. If fewer than `least` deserve praise,
- * the next best are added, with a lesser grade. The `excluded` figures are left out,
- * and those like them are used only to make up `least`.
+ * The player's best figures against their peers: the notable ones up to `most`, and those somewhat ahead up to `least`.
+ * The `excluded` figures are left out, with those that say the same thing.
  */
 export function bestFigures(
   view: PlayerView,
@@ -29,59 +44,94 @@ export function bestFigures(
   most: number,
   excluded: (MetricName | undefined)[],
 ): FigureStrength[] {
-  const excludedThemes = PRAISED_FIGURES.filter(figure =>
-    excluded.includes(figure.metric),
-  ).map(figure => figure.theme);
-  const played = hasPlayed(view);
-  const ranked = PRAISED_FIGURES.map(figure => {
-    const standing = view.standings[figure.metric];
-    const weight = figure.weight[view.support ? 1 : 0];
-    if (!standing || weight === 0 || excluded.includes(figure.metric)) {
-      return null;
-    }
-    const z = METRICS[figure.metric].higherIsBetter ? standing.z : -standing.z;
-    // Nine other players are a less certain benchmark than a table, so praise needs a wider margin there.
-    const sure = standing.basis === 'lobby' && z > 0 ? z * LOBBY_TRUST : z;
-    const counts = played && standing.value >= figure.least;
-    return {
-      figure,
-      standing,
-      isNewTheme: !excludedThemes.includes(figure.theme),
-      z: counts ? sure : Math.min(z, LEVEL_Z),
-      rank: counts ? (z > 0 ? Math.min(z, MAX_Z) * weight : z / weight) : -100,
-    };
-  })
-    .filter(entry => entry !== null)
-    .sort(
-      (a, b) =>
-        Number(b.isNewTheme) - Number(a.isNewTheme) ||
-        Number(b.z >= NOTABLE_Z) - Number(a.z >= NOTABLE_Z) ||
-        b.rank - a.rank,
-    );
-  const themes = new Set<string>();
+  const themes = new Set<string>(
+    PRAISED_FIGURES.filter(figure => excluded.includes(figure.metric)).map(
+      figure => figure.theme,
+    ),
+  );
+  const ranked = PRAISED_FIGURES.flatMap(figure => {
+    const z = leadOf(view, figure);
+    const rank = Math.min(z, MAX_Z) * figure.weight[view.support ? 1 : 0];
+    return z >= AHEAD_Z && rank > 0
+      ? {figure, isNotable: z >= NOTABLE_Z, rank}
+      : [];
+  }).sort(
+    (a, b) => Number(b.isNotable) - Number(a.isNotable) || b.rank - a.rank,
+  );
   const best: FigureStrength[] = [];
-  for (const {figure, standing, isNewTheme, z} of ranked) {
+  for (const {figure, isNotable} of ranked) {
+    const {metric, theme} = figure;
+    const standing = view.standings[metric];
     if (
-      themes.has(figure.theme) ||
-      best.length >= (isNewTheme && z >= NOTABLE_Z ? most : least)
+      standing &&
+      !themes.has(theme) &&
+      best.length < (isNotable ? most : least)
     ) {
-      continue;
+      themes.add(theme);
+      best.push({
+        kind: 'figure',
+        metric,
+        value: standing.value,
+        usual: standing.expected,
+        isNotable,
+        isBestInGame: isBestInGame(view, metric, standing.value),
+        counterpart: counterpartOf(view, metric, 'worse'),
+        spell: metric === 'heroDamage' ? topDamageSpell(view) : null,
+      });
     }
-    themes.add(figure.theme);
-    best.push({
-      kind: 'figure',
-      metric: figure.metric,
-      value: standing.value,
-      usual: standing.expected,
-      grade: played ? gradeOf(z) : 'unjudged',
-    });
   }
   return best;
 }
 
-function gradeOf(z: number): FigureStrength['grade'] {
-  if (z > -LEVEL_Z) {
-    return z >= NOTABLE_Z ? 'notable' : 'ahead';
+/** Standard deviations better than the peers; 0 for a figure that deserves no praise. */
+function leadOf(
+  {standings}: PlayerView,
+  {metric, least}: (typeof PRAISED_FIGURES)[number],
+): number {
+  const standing = standings[metric];
+  if (
+    !standing ||
+    standing.value < least ||
+    Math.abs(standing.value - standing.expected) <
+      LEAST_GAP[metric === 'killShare' ? 'share' : 'count'] ||
+    (metric === 'deaths' &&
+      (standings.killShare?.z ?? 0) < PASSIVE_Z &&
+      (standings.gpm?.z ?? 0) < 0)
+  ) {
+    return 0;
   }
-  return z > LEVEL_Z ? 'level' : 'behind';
+  const z = METRICS[metric].higherIsBetter ? standing.z : -standing.z;
+  // Nine other players are a less certain benchmark than a table, so praise needs a wider margin there.
+  return standing.basis === 'lobby' ? z * LOBBY_TRUST : z;
+}
+
+function isBestInGame(
+  {facts, player}: PlayerView,
+  metric: MetricName,
+  value: number,
+): boolean {
+  const sign = METRICS[metric].higherIsBetter ? 1 : -1;
+  return facts.standings.every((standings, other) => {
+    const theirs = standings[metric]?.value;
+    return (
+      other === player || (theirs !== undefined && sign * value > sign * theirs)
+    );
+  });
+}
+
+function topDamageSpell(view: PlayerView): string | null {
+  if (!view.replay || !holds(view.replay.timeline, 'damage')) {
+    return null;
+  }
+  const enemies = teamOf(otherSide(view.side));
+  const [source = ATTACKS] =
+    maxBy(Object.entries(view.own.damageDealt), ([, amounts]) =>
+      sumBy(enemies, enemy => at(amounts, enemy)),
+    ) ?? [];
+  return isOwnSpell(view, source) ? source : null;
+}
+
+function isOwnSpell({facts, player}: PlayerView, source: string): boolean {
+  const {heroId} = at(facts.contexts, player);
+  return kitKeysOf(heroById(heroId)?.key ?? '').includes(source);
 }

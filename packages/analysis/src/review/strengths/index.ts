@@ -1,41 +1,72 @@
-import {habitByKind} from '../../habits';
+import {habitByKind, HABITS, isCauseOf} from '../../habits/habits';
+import {gameKindOf} from '../../match/gameKind';
+import {leftForGood} from '../../match/sides';
+import type {MetricName} from '../../peers';
 import {hasPlayed, type PlayerView} from '../../study/playerView';
-import type {LaneResult} from '../../study/lanes';
 import {bestFigures, type FigureStrength} from './figures';
+import {rightItem, shutDown, wonLane, type MatchupStrength} from './matchups';
 import {bestMoments, type MomentStrength} from './moments';
 
 export type {GoodPlay} from './moments';
 export type {PraisedMetric} from './praisedFigures';
-export type {FigureStrength, MomentStrength};
+export type {FigureStrength, MatchupStrength, MomentStrength};
 
-export type StrengthFacts =
-  MomentStrength | {kind: 'won_lane'; lane: LaneResult} | FigureStrength;
+export type StrengthFacts = MomentStrength | MatchupStrength | FigureStrength;
 
-const MIN_STRENGTHS = 2;
-const MAX_STRENGTHS = 4;
+/** Lesser praise is given only to make up this many. */
+const ENOUGH_STRENGTHS = 2;
+const MAX_STRENGTHS = 3;
+const LANE_FAULTS = ['risky_laning', 'lane_last_hits', 'lane_experience'];
 
-/** `faults` are the kinds of habit that the review criticises, so that it praises nothing like them. */
+/**
+ * Empty where nothing stood out, and where the game or the player's part in it cannot be compared with others.
+ * `faults` are the kinds of habit that the review criticises, so that it praises nothing like them.
+ */
 export function strengthsOf(
   view: PlayerView,
   mistakeTimes: readonly number[],
   faults: readonly string[],
 ): StrengthFacts[] {
-  const timed = view.replay && hasPlayed(view) ? view : null;
-  const found: StrengthFacts[] = timed ? bestMoments(timed, mistakeTimes) : [];
-  const lane = timed?.lane?.outcome === 'won' ? timed.lane : null;
-  if (lane) {
-    found.push({kind: 'won_lane', lane});
+  const gameKind = gameKindOf(view.match);
+  if (
+    !hasPlayed(view) ||
+    leftForGood(view.match, view.player) ||
+    gameKind === 'bots' ||
+    gameKind === 'event'
+  ) {
+    return [];
   }
-  return [
-    ...found,
-    ...bestFigures(
-      view,
-      MIN_STRENGTHS - found.length,
-      MAX_STRENGTHS - found.length,
-      [
-        ...faults.map(kind => habitByKind(kind)?.metric),
-        lane ? 'lastHitsAt10' : undefined,
-      ],
-    ),
-  ];
+  const lane =
+    view.replay && !faults.some(kind => LANE_FAULTS.includes(kind))
+      ? wonLane(view)
+      : null;
+  const matchups = [view.replay && shutDown(view), lane].filter(
+    found => found !== null,
+  );
+  const [best, second] = view.replay ? bestMoments(view, mistakeTimes) : [];
+  const found = [best ?? [], matchups].flat();
+  const figures = bestFigures(
+    view,
+    ENOUGH_STRENGTHS - found.length - Number(second !== undefined),
+    MAX_STRENGTHS - found.length,
+    [...faults.map(faultyMetric), lane ? 'lastHitsAt10' : undefined],
+  );
+  const [bestFigure, ...otherFigures] = figures;
+  const item =
+    found.length + figures.length < MAX_STRENGTHS &&
+    !faults.includes('missing_answer')
+      ? rightItem(view)
+      : null;
+  return [found, bestFigure ?? [], second ?? [], otherFigures, item ?? []]
+    .flat()
+    .slice(0, MAX_STRENGTHS);
+}
+
+/** The figure that a criticised habit rules out. */
+function faultyMetric(kind: string): MetricName | undefined {
+  const habit = habitByKind(kind);
+  return (
+    habit &&
+    (habit.metric ?? HABITS.find(symptom => isCauseOf(habit, symptom))?.metric)
+  );
 }

@@ -1,5 +1,17 @@
+import {
+  decidingSpellsOf,
+  DISABLES,
+  spellDoesAny,
+  spellMechanicsOf,
+} from '../../heroes';
 import {otherSide, sideOf} from '../../match/sides';
-import {outcomeFor, scoreFor, type KillScore} from '../../study/fights';
+import {at} from '../../numbers';
+import {
+  outcomeFor,
+  scoreFor,
+  type KillScore,
+  type StudiedFight,
+} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {takenBetween, type Objective} from '../../study/objectives';
 import {type ReplayView} from '../../study/playerView';
@@ -12,12 +24,14 @@ export type GoodPlay = {timeSec: number} & (
   | {
       kind: 'won_fight';
       score: KillScore;
-      kills: number;
+      /** Killed by the player. */
+      victims: number[];
+      /** The hero's most decisive spell of those that were cast in it. */
+      spell: string | null;
       damage: number;
       dealtMost: boolean;
       /** 0 unless it was enough to matter. */
       healing: number;
-      died: boolean;
       taken: Objective[];
     }
   | {
@@ -99,14 +113,20 @@ function wonFights(view: ReplayView): MomentStrength[] {
     if (outcomeFor(fight, view.side) !== 'won') {
       return [];
     }
-    const {kills, died, damage, healing, teamDamage, dealtMost} = shareIn(
+    const {kills, damage, healing, teamDamage, dealtMost} = shareIn(
       fight,
       view,
     );
     const bigDamage =
       damage > 0 &&
       damage >= BIG_SHARE[view.support ? 'support' : 'core'] * teamDamage;
-    if (!bigDamage && healing < BIG_HEAL && kills < 2) {
+    const spell = decidingSpellIn(fight, view);
+    // An ultimate that holds or saves heroes wins fights without any damage to show for it.
+    const heldOrSaved =
+      spell !== null &&
+      spellMechanicsOf(spell)?.isUltimate &&
+      spellDoesAny(spell, [...DISABLES, 'save']);
+    if (!bigDamage && !heldOrSaved && healing < BIG_HEAL && kills < 2) {
       return [];
     }
     return priced(
@@ -115,16 +135,34 @@ function wonFights(view: ReplayView): MomentStrength[] {
         kind: 'won_fight',
         timeSec: fight.firstDeathSec,
         score: scoreFor(fight, view.side),
-        kills,
+        victims: [
+          ...new Set(
+            fight.deaths
+              .filter(({killer}) => killer === view.player)
+              .map(({player}) => player),
+          ),
+        ],
+        spell,
         damage,
         dealtMost,
         healing: healing >= BIG_HEAL ? healing : 0,
-        died,
         taken: followUp(view, fight.firstDeathSec, fight.lastDeathSec),
       },
       priceFor(view.side, fight.chance),
     );
   });
+}
+
+function decidingSpellIn(
+  {parts}: StudiedFight,
+  {facts, player}: ReplayView,
+): string | null {
+  const cast = parts?.[player]?.spellsCast ?? {};
+  return (
+    decidingSpellsOf(at(facts.contexts, player).heroId, 'fight')?.find(
+      spell => cast[spell],
+    ) ?? null
+  );
 }
 
 function cleanKills(view: ReplayView): MomentStrength[] {

@@ -1,10 +1,16 @@
-import type {FigureStrength, PeerGroup, PraisedMetric} from '@gma/analysis';
+import {
+  roundTo,
+  spellNameOf,
+  type FigureStrength,
+  type PraisedMetric,
+  type Viewpoint,
+} from '@gma/analysis';
 import type {Strength} from '@gma/contract';
-import {counted, percent, times, whole} from '../../format';
-import {sayPeers} from '../../names';
+import {counted, percent, sentences, times, whole} from '../../format';
+import {heroAt, sayPeer} from '../../names';
 
 interface FigureWords {
-  /** Names it where it earns no praise. */
+  /** Names it where it is only somewhat ahead. */
   label: string;
   title: string;
   did(value: number): string;
@@ -96,40 +102,33 @@ const WORDS: Record<PraisedMetric, FigureWords> = {
   },
 };
 
-const LESSER_GRADES: Record<
-  Exclude<FigureStrength['grade'], 'notable'>,
-  string
-> = {
-  ahead: 'ahead of your peers',
-  level: 'level with your peers',
-  behind: 'among your better figures',
-  unjudged: 'too little play to judge',
-};
-
-/** `peers` is null where an earlier figure has named them. */
+/** `namePeers` is false where an earlier figure has named them. */
 export function sayFigureStrength(
-  {metric, value, usual, grade}: FigureStrength,
-  peers: PeerGroup | null,
+  facts: FigureStrength,
+  you: Viewpoint,
+  namePeers: boolean,
 ): Strength {
+  const {metric, value, usual, isNotable, isBestInGame, counterpart, spell} =
+    facts;
   const {label, title, did, show = whole} = WORDS[metric];
-  const text = `${did(value)}; ${show(usual)} is usual${peers ? ` for ${sayPeers(peers)}` : ''}.`;
-  return grade === 'notable'
-    ? {
-        kind: metric,
-        title,
-        text,
-        moment: null,
-        figure: {
-          value,
-          usual,
-          better: metric === 'deaths' ? 'lower' : 'higher',
-        },
-      }
-    : {
-        kind: 'steady',
-        title: `${label}: ${LESSER_GRADES[grade]}`,
-        text,
-        moment: null,
-        figure: null,
-      };
+  const isLowerBetter = metric === 'deaths';
+  const rank = isBestInGame
+    ? `, the ${isLowerBetter ? 'fewest deaths' : 'most'} in the game`
+    : counterpart
+      ? `, to their ${heroAt(you, counterpart.player)}'s ${show(counterpart.value)}`
+      : '';
+  return {
+    kind: metric,
+    title: isNotable ? title : `${label}: ahead of your peers`,
+    text: sentences(
+      `${did(value)}${rank}; ${show(usual)} is usual${namePeers ? ` for ${sayPeer(you.peers)}` : ''}.`,
+      spell && `${spellNameOf(spell)} did the most.`,
+    ),
+    moment: null,
+    figure: {
+      value: roundTo(value, 3),
+      usual: roundTo(usual, 3),
+      better: isLowerBetter ? 'lower' : 'higher',
+    },
+  };
 }

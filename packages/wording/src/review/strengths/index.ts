@@ -1,14 +1,15 @@
-import type {StrengthFacts, Viewpoint} from '@gma/analysis';
+import type {ChosenHabit, ReviewFacts} from '@gma/analysis';
 import type {ReviewContent, Strength} from '@gma/contract';
 import {clock} from '../../format';
-import {sayLaneResult} from '../laning';
 import {sayFigureStrength} from './figures';
+import {sayMatchup} from './matchups';
 import {sayGoodPlay} from './plays';
 
-export function sayStrengths(
-  facts: readonly StrengthFacts[],
-  you: Viewpoint,
-): Pick<ReviewContent, 'strengths' | 'positives'> {
+export function sayStrengths({
+  strengths: facts,
+  you,
+  habits: {chosen},
+}: ReviewFacts): Pick<ReviewContent, 'strengths' | 'positives'> {
   const firstFigure = facts.find(({kind}) => kind === 'figure');
   const strengths = facts.map((strength): Strength => {
     switch (strength.kind) {
@@ -23,22 +24,22 @@ export function sayStrengths(
           figure: null,
         };
       }
-      case 'won_lane':
+      case 'figure':
+        return sayFigureStrength(strength, you, strength === firstFigure);
+      default:
         return {
-          kind: 'won_lane',
-          title: 'Won the lane',
-          text: sayLaneResult(strength.lane, you),
+          kind: strength.kind,
+          ...sayMatchup(strength, you),
           moment: null,
           figure: null,
         };
-      case 'figure':
-        return sayFigureStrength(
-          strength,
-          strength === firstFigure ? you.peers : null,
-        );
     }
   });
-  return {strengths, positives: strengths.map(asParagraph)};
+  return {
+    strengths,
+    positives:
+      strengths.length > 0 ? strengths.map(asParagraph) : [sayNoPraise(chosen)],
+  };
 }
 
 /** Outside its card, a strength has to carry its own heading and time. */
@@ -46,4 +47,10 @@ function asParagraph({title, text, moment}: Strength): string {
   return moment
     ? `${title} at ${clock(moment.timeSec)} (+${Math.round(moment.wpGain)} points). ${text}`
     : `${title}. ${text}`;
+}
+
+function sayNoPraise(habit: ChosenHabit): string {
+  return 'heroes' in habit
+    ? 'Nothing stood out for praise this time.'
+    : 'There is nothing to praise: this game cannot be compared with others.';
 }

@@ -1,5 +1,10 @@
-import type {GoodPlay, Objective, Viewpoint} from '@gma/analysis';
-import {counted, listed, score, sentences, whole} from '../../format';
+import {
+  spellNameOf,
+  type GoodPlay,
+  type Objective,
+  type Viewpoint,
+} from '@gma/analysis';
+import {listed, score, sentences, whole} from '../../format';
 import {heroList} from '../../names';
 import {sayObjectives} from '../../objectives';
 
@@ -9,22 +14,25 @@ export function sayGoodPlay(
 ): {title: string; text: string} {
   switch (play.kind) {
     case 'won_fight': {
-      const {kills, damage, dealtMost, healing, died} = play;
+      const {spell, victims, damage, dealtMost, healing} = play;
       const deeds = [
-        kills > 0 && `took ${counted(kills, 'kill')}`,
-        damage > 0 &&
-          `dealt ${whole(damage)} damage${dealtMost ? ' (the most on your team)' : ''}`,
+        spell !== null && `cast ${spellNameOf(spell)}`,
+        victims.length > 0 && `killed ${heroList(you, victims)}`,
+        dealtMost && `dealt your team's most damage (${whole(damage)})`,
+        !dealtMost &&
+          damage > 0 &&
+          (spell === null || victims.length === 0) &&
+          `dealt ${whole(damage)} damage`,
         healing > 0 && `healed ${whole(healing)}`,
-        !died && 'survived',
       ].filter(deed => deed !== false);
       return {
         title: dealtMost
           ? 'Led a won fight'
           : healing > 0
             ? 'Sustained a won fight'
-            : 'A big part in a won fight',
+            : 'Helped win a fight',
         text: sentences(
-          `In a fight that went ${score(play.score)}, you ${listed(deeds)}.`,
+          `You ${listed(deeds)}, and it went ${score(play.score)}.`,
           sayFollowUp(play.taken),
         ),
       };
@@ -33,7 +41,7 @@ export function sayGoodPlay(
       return {
         title: 'A clean kill',
         text: sentences(
-          `You killed ${heroList(you, play.victims)}, and your team lost nobody for it.`,
+          `You killed ${heroList(you, play.victims)} and lost nobody.`,
           play.otherVictims.length > 0 &&
             `${heroList(you, play.otherVictims)} fell too.`,
           sayFollowUp(play.taken),
@@ -53,7 +61,5 @@ export function sayGoodPlay(
 }
 
 function sayFollowUp(taken: readonly Objective[]): string | false {
-  return (
-    taken.length > 0 && `Your team went on to take ${sayObjectives(taken)}.`
-  );
+  return taken.length > 0 && `Your team then took ${sayObjectives(taken)}.`;
 }

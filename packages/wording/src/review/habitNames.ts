@@ -1,0 +1,87 @@
+import {
+  itemName,
+  spellNameOf,
+  type HabitHeroes,
+  type HeroAndSpell,
+  type Viewpoint,
+} from '@gma/analysis';
+import {listed, times} from '../format';
+import type {GameNames} from '../habits/habitWords';
+import {sayHeroLinesInGame, type HeroTopic} from '../heroes';
+import {heroAt, heroList} from '../names';
+
+/** `alreadySaid` is the review's other advice, whose lines are not repeated. */
+export function sayGameNames(
+  {
+    culprits,
+    laneOpponents,
+    laneDeaths,
+    counterpart,
+    own,
+    other,
+    item,
+    uncast,
+  }: HabitHeroes,
+  you: Viewpoint,
+  alreadySaid: readonly string[],
+): GameNames {
+  const lineOf = (
+    about: HeroAndSpell | null,
+    topic: HeroTopic,
+  ): string | null =>
+    (about &&
+      sayHeroLinesInGame(about.hero, topic).find(
+        ({text}) => !alreadySaid.some(said => said.includes(text)),
+      )?.text) ??
+    null;
+  const otherName = other && heroAt(you, other.player);
+  const laneLine = lineOf(other, ['against', 'lane']);
+  return {
+    culprits: sayCulprits(culprits, you),
+    laneOpponents:
+      laneOpponents.length > 0 ? heroList(you, laneOpponents) : null,
+    laneDeaths,
+    counterpart: counterpart && {
+      name: heroAt(you, counterpart.player),
+      value: counterpart.value,
+    },
+    ownSpell: spellNameOf(own?.spell ?? '') ?? null,
+    other: otherName,
+    otherSpell: other?.spell
+      ? `${otherName}'s ${spellNameOf(other.spell)}`
+      : null,
+    uncast:
+      uncast.length > 0
+        ? listed(
+            uncast.map(spell => spellNameOf(spell) ?? spell),
+            'or',
+          )
+        : null,
+    item: item && itemName(item),
+    safetyLine: lineOf(own, ['playing', 'safety']),
+    laneLine: laneLine && `Against ${otherName}: ${laneLine}`,
+  };
+}
+
+const MOST_NAMED = 3;
+
+/** `Axe (twice) and Lion`, the commonest first. */
+function sayCulprits(
+  culprits: readonly number[],
+  you: Viewpoint,
+): string | null {
+  const counts = [...new Set(culprits)]
+    .map(player => ({
+      name: heroAt(you, player),
+      count: culprits.filter(other => other === player).length,
+    }))
+    .sort((a, b) => b.count - a.count)
+    .map(({name, count}) => (count > 1 ? `${name} (${times(count)})` : name));
+  return counts.length === 0
+    ? null
+    : listed(
+        counts.length > MOST_NAMED
+          ? [...counts.slice(0, MOST_NAMED - 1), 'others']
+          : counts,
+      );
+}
