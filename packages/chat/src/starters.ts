@@ -21,7 +21,9 @@ export function startersOf(review: ReviewContent): string[] {
       : 'How was my build?',
     hasTimedDeath && 'Who killed me most?',
     lane?.outcome === 'lost' && 'How did my lane go?',
-    isSupport(position) ? supportQuestion : 'How was my farm?',
+    position !== null && isSupport(position)
+      ? supportQuestion
+      : 'How was my farm?',
     'What should I work on?',
   ].filter(starter => typeof starter === 'string');
 }

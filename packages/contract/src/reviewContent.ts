@@ -116,7 +116,8 @@ export const ReviewContent = z.object({
   slot: z.int(),
   heroId: z.int(),
   heroName: z.string(),
-  position: Position,
+  /** Null in a walkover, where nobody played one. */
+  position: Position.nullable(),
   imp: z.int(),
   /** Null for a game that was not scored. */
   result: Result.nullable(),

@@ -1,4 +1,5 @@
 import type {Position, Side} from '@gma/contract';
+import {causeSummariesOf, type CauseSummary} from '../causes';
 import {
   observeHabits,
   type HabitReading,
@@ -45,6 +46,8 @@ export interface GameSummary {
   imp: number;
   /** Somebody abandoned, so the game says nothing about habits. */
   abandoned: boolean;
+  /** Why the game was won or lost, the weightiest first. Absent from what 0.2.0 stored. */
+  causes?: CauseSummary[];
   /** By habit kind; a habit that the game cannot show is absent. */
   habits: Record<string, HabitReading | undefined>;
 }
@@ -94,6 +97,7 @@ export function summaryOf(study: MatchStudy, player: number): GameSummary {
     position: at(study.positions, player),
     imp: at(study.imps, player),
     abandoned,
+    causes: causeSummariesOf(study, player),
     habits:
       abandoned || !isOrdinary(gameKindOf(study.match))
         ? {}

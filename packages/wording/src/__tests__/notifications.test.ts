@@ -4,6 +4,7 @@ import {sayFriendsFinished, sayReportReady, sayReviewReady} from '..';
 const review = {
   heroName: 'Lina',
   result: 'loss',
+  mainCause: 'Ursa snowballed: 9 kills by 25:00.',
   habitPlan: {title: 'Enter fights second'},
 };
 const focus = (passed, value, isInFocusWeek = true) => ({
@@ -13,7 +14,8 @@ const focus = (passed, value, isInFocusWeek = true) => ({
 });
 
 it('tells how a reviewed game went against the focus, only where it counts', () => {
-  const habit = 'Habit to fix: Enter fights second.';
+  const habit =
+    'Ursa snowballed: 9 kills by 25:00. Habit to fix: Enter fights second.';
   expect(
     [
       focus(true, 3),

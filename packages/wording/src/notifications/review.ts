@@ -5,7 +5,10 @@ import {sentences} from '../format';
 import {sayHabitMeasure} from '../habits/figures';
 import type {NotificationText} from './text';
 
-type Review = Pick<ReviewContent, 'heroName' | 'result' | 'habitPlan'>;
+type Review = Pick<
+  ReviewContent,
+  'heroName' | 'result' | 'habitPlan' | 'mainCause'
+>;
 
 export function sayReviewReady(
   review: Review,
@@ -18,8 +21,8 @@ export function sayReviewReady(
 }
 
 /** The review in a few words. A lock screen may show nothing after it. */
-function sayTakeaway({habitPlan}: Review): string {
-  return `Habit to fix: ${habitPlan.title}.`;
+function sayTakeaway({mainCause, habitPlan}: Review): string {
+  return sentences(mainCause, `Habit to fix: ${habitPlan.title}.`);
 }
 
 /** Nothing for a game that does not count towards the focus. */

@@ -21,9 +21,9 @@ interface Props {
 export function VerdictCard({review, children}: Props): ReactElement {
   const {t} = useTranslation([REVIEW, COMMON]);
   const caption = dotted(
-    t(`common:position.${review.position}`),
+    review.position !== null && t(`common:position.${review.position}`),
     gameClock(review.durationSec),
-    t('imp', {imp: signed(review.imp)}),
+    review.position !== null && t('imp', {imp: signed(review.imp)}),
   );
   return (
     <Card>
