@@ -24,7 +24,19 @@ export function listRealFiles(folder: RealFolder): string[] {
 
 /** Every usable match in the given folders. */
 export function loadRealMatches(...folders: RealFolder[]): RealMatch[] {
-  const paths = folders.flatMap(listRealFiles);
+  return loadRealSample(Infinity, ...folders);
+}
+
+/** At most `size` matches of each folder, spread evenly over it. */
+export function loadRealSample(
+  size: number,
+  ...folders: RealFolder[]
+): RealMatch[] {
+  const paths = folders.flatMap(folder => {
+    const all = listRealFiles(folder);
+    const step = Math.max(1, Math.ceil(all.length / size));
+    return all.filter((_, index) => index % step === 0);
+  });
   const kinds = readKinds();
   return paths.flatMap(path => {
     try {

@@ -1,4 +1,4 @@
-import {loadRealMatches, type RealMatch} from '../data/realMatches';
+import {loadRealSample, type RealMatch} from '../data/realMatches';
 import {chosenSteps} from '../steps';
 import {evaluateBuilds} from './builds';
 import {evaluateChat} from './chat';
@@ -20,7 +20,14 @@ const STEPS: Record<string, (real: RealMatch[]) => boolean> = {
 };
 
 const steps = chosenSteps(STEPS);
-const real = loadRealMatches('matches', 'training', 'unparsed');
+const sampleSize = Number(process.env.GMA_SAMPLE ?? Infinity);
+if (!(sampleSize >= 1)) {
+  console.error(
+    'GMA_SAMPLE is the number of matches to read from each folder, such as 100.',
+  );
+  process.exit(2);
+}
+const real = loadRealSample(sampleSize, 'matches', 'training', 'unparsed');
 for (const [name, evaluate] of steps) {
   console.log(`\n== ${name}`);
   const met = evaluate(real);

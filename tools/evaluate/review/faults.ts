@@ -1,6 +1,7 @@
 import type {Match, ReviewFacts} from '@gma/analysis';
 import {sayReview} from '@gma/wording';
 import {FACT_RULES} from './factRules';
+import {MISTAKE_RULES} from './mistakeRules';
 import {TEXT_RULES} from './textRules';
 
 export interface Check {
@@ -12,10 +13,12 @@ export interface Check {
 export function checksOf(facts: ReviewFacts, match: Match): Check[] {
   const review = sayReview(facts);
   return [
-    ...Object.entries(FACT_RULES).map(([rule, check]) => ({
-      rule,
-      results: check(facts, match),
-    })),
+    ...Object.entries({...FACT_RULES, ...MISTAKE_RULES}).map(
+      ([rule, check]) => ({
+        rule,
+        results: check(facts, match),
+      }),
+    ),
     ...Object.entries(TEXT_RULES).map(([rule, check]) => ({
       rule,
       results: check(review),

@@ -1,15 +1,21 @@
+import {basename, dirname} from 'node:path';
 import {reviewOf, studyMatch} from '@gma/analysis';
-
+import {sayReview} from '@gma/wording';
 import type {RealMatch} from '../../data/realMatches';
+import {adviceIn, percent, printAdvice, type GivenAdvice} from './advice';
 import {checksOf} from './faults';
+import {lengthOf, printLength} from './length';
 
 const MAX_HABIT_SHARE = 0.25;
 const MIN_NON_DEATH_SHARE = 0.15;
 
 interface Reviewed {
-  group: 'amateur' | 'other parsed' | 'scoreboard';
+  group: RealMatch['kind'] | 'scoreboard';
   habitKind: string;
   mistakeKinds: string[];
+  advice: GivenAdvice[];
+  /** Null outside `matches/`, whose files alone hold all that a review can use. */
+  length: number[] | null;
 }
 
 interface RuleTally {
@@ -20,7 +26,7 @@ interface RuleTally {
 /** Reviews every player of every match, checks each review, and shows how varied they are. */
 export function evaluateReview(real: RealMatch[]): boolean {
   const rules = new Map<string, RuleTally>();
-  const reviews = real.flatMap(({match, kind}) => {
+  const reviews = real.flatMap(({match, kind, path}) => {
     const study = studyMatch(match);
     return match.players.flatMap((line, player): Reviewed | [] => {
       if (line.heroId === 0) {
@@ -36,13 +42,14 @@ export function evaluateReview(real: RealMatch[]): boolean {
         }
       }
       return {
-        group: !match.timeline
-          ? 'scoreboard'
-          : kind === 'amateur'
-            ? 'amateur'
-            : 'other parsed',
+        group: match.timeline ? kind : 'scoreboard',
         habitKind: review.habits.chosen.kind,
         mistakeKinds: review.mistakes.map(({finding}) => finding.kind),
+        advice: adviceIn(review, match),
+        length:
+          match.timeline && basename(dirname(path)) === 'matches'
+            ? lengthOf(sayReview(review))
+            : null,
       };
     });
   });
@@ -65,6 +72,7 @@ export function evaluateReview(real: RealMatch[]): boolean {
   const groups = {
     parsed,
     amateur: parsed.filter(review => review.group === 'amateur'),
+    public: parsed.filter(review => review.group === 'pub'),
   };
   const habits = printShares(
     'Habit, % of players',
@@ -91,9 +99,24 @@ export function evaluateReview(real: RealMatch[]): boolean {
     console.log(
       `${name}: ${group.length} players, commonest habit ${percent(topHabit)}%, ${listed.toFixed(1)} mistakes a review, ${percent(nonDeaths)}% of them not deaths`,
     );
-    return topHabit <= MAX_HABIT_SHARE && nonDeaths >= MIN_NON_DEATH_SHARE;
+    // The public games are too few to hold to a share.
+    return (
+      name === 'public' ||
+      (topHabit <= MAX_HABIT_SHARE && nonDeaths >= MIN_NON_DEATH_SHARE)
+    );
   });
-  return isSound && met.every(Boolean);
+  const isSpecific = printAdvice(
+    Object.fromEntries(
+      Object.entries(groups).map(([name, group]) => [
+        name,
+        group.flatMap(({advice}) => advice),
+      ]),
+    ),
+  );
+  const isShort = printLength(
+    reviews.map(({length}) => length).filter(length => length !== null),
+  );
+  return isSound && isSpecific && isShort && met.every(Boolean);
 }
 
 function printShares(
@@ -116,8 +139,4 @@ function printShares(
   console.log(title);
   console.table(table);
   return Object.fromEntries(shares);
-}
-
-function percent(share: number): number {
-  return Math.round(share * 1000) / 10;
 }

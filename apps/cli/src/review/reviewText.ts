@@ -1,5 +1,5 @@
 import type {Mistake, ReviewContent} from '@gma/contract';
-import {chance, clock} from '@gma/wording';
+import {chance, clock, sayCost} from '@gma/wording';
 import {chanceChart} from './chanceChart';
 import {colours, paragraph, WIDTH} from './style';
 
@@ -26,6 +26,10 @@ export function reviewText(review: ReviewContent): string {
       winProbability.length > 0 ? chanceChart(review, WIDTH) : [],
     ),
     section('Mistakes, costliest first', mistakes.flatMap(mistakeLines)),
+    section(
+      'What kept killing you',
+      review.topKiller ? [paragraph(review.topKiller.text)] : [],
+    ),
     section(
       'Slow leaks',
       leaks.map(leak => paragraph(leak.text, BULLET)),
@@ -72,11 +76,14 @@ function mistakeLines(mistake: Mistake): string[] {
   const {rank, timeSec, title, wpBefore, wpAfter, severity} = mistake;
   return [
     paragraph(
-      `${clock(timeSec)} ${title} (${chance(wpBefore)} to ${chance(wpAfter)})`,
+      `${clock(timeSec)} ${title} (${chance(wpBefore)} to ${chance(wpAfter)}: ${sayCost(mistake)})`,
       `  ${rank}. `,
       severity === 'blunder' ? colours.red : colours.yellow,
     ),
     paragraph(mistake.happened, '     '),
     paragraph(mistake.advice, '     → ', colours.cyan),
+    ...(mistake.betterMove
+      ? [paragraph(mistake.betterMove.text, '       ')]
+      : []),
   ];
 }

@@ -1,3 +1,5 @@
+export type {Opening, OpenTarget} from './alive/opening';
+export type {BetterMove} from './betterMove';
 export {
   DETECTORS,
   findingsOf,
@@ -5,3 +7,7 @@ export {
   type Finding,
   type FindingKind,
 } from './detectors';
+export type {Kit} from './kits';
+export {matchupOf, type HeroMatchup, type OwnSpell} from './matchup';
+export type {Counter, Danger, SpellThreat} from './threats';
+export {topKillerOf, type TopKiller, type Wound} from './topKiller';

@@ -1,18 +1,25 @@
 import type {Severity} from '@gma/contract';
+import {betterMoveOf, type BetterMove} from '../findings/betterMove';
 import {fightAt} from '../findings/detector';
 import {findingsOf, type Finding} from '../findings/detectors';
+import {matchupOf, type HeroMatchup} from '../findings/matchup';
 import {ownCostOf} from '../findings/ownCost';
 import type {ReplayView} from '../study/playerView';
 import {pointsLost, teamPriceOf, type Price} from '../study/price';
 import {PRICE_WINDOW_SEC} from '../winProbability';
 
-export interface MistakeFacts extends Price {
+interface PricedFinding extends Price {
   finding: Finding;
   /** Percentage points of win chance lost. */
   wpDelta: number;
   /** The part of them that is the player's own. */
   ownDelta: number;
   severity: Severity;
+}
+
+export interface MistakeFacts extends PricedFinding {
+  matchup: HeroMatchup | null;
+  betterMove: BetterMove | null;
 }
 
 const MAX_MISTAKES = 5;
@@ -36,7 +43,7 @@ export function mistakesOf(view: ReplayView): MistakeFacts[] {
         ownDelta >= Math.max(MIN_OWN_POINTS, MIN_OWN_SHARE * wpDelta),
     )
     .sort((a, b) => b.wpDelta - a.wpDelta);
-  const chosen: MistakeFacts[] = [];
+  const chosen: PricedFinding[] = [];
   for (const mistake of costliestFirst) {
     if (
       chosen.length < MAX_MISTAKES &&
@@ -47,10 +54,14 @@ export function mistakesOf(view: ReplayView): MistakeFacts[] {
       chosen.push(mistake);
     }
   }
-  return chosen;
+  return chosen.map(mistake => ({
+    ...mistake,
+    matchup: matchupOf(mistake.finding, view),
+    betterMove: betterMoveOf(mistake.finding, mistake.ownDelta, view),
+  }));
 }
 
-function priced(finding: Finding, view: ReplayView): MistakeFacts {
+function priced(finding: Finding, view: ReplayView): PricedFinding {
   const price = teamPriceOf(view, finding.timeSec);
   const wpDelta = pointsLost(price);
   const ownDelta = ownCostOf(finding, view);

@@ -1,6 +1,7 @@
 import {
   at,
   findingsOf,
+  matchupOf,
   holds,
   isUntraded,
   maxBy,
@@ -70,11 +71,18 @@ export function untimed(view: ReplayView): string | false {
 export function adviceAt({me}: Asking, timeSec: number): string | false {
   const finding =
     me.replay && findingsOf(me).find(entry => entry.timeSec === timeSec);
-  if (!finding) {
+  if (!me.replay || !finding) {
     return false;
   }
-  const {title, advice} = sayFinding(finding, viewpointOf(me));
-  return sentences(`My read: ${uncapitalised(title)}.`, advice[0] ?? false);
+  const {title, advice} = sayFinding(
+    finding,
+    viewpointOf(me),
+    matchupOf(finding, me),
+  );
+  return sentences(
+    `My read: ${uncapitalised(title)}.`,
+    advice[0]?.text ?? false,
+  );
 }
 
 export function deathInWords(

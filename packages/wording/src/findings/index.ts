@@ -2,9 +2,11 @@ import type {
   EvidenceByKind,
   Finding,
   FindingKind,
+  HeroMatchup,
   Viewpoint,
 } from '@gma/analysis';
 import {sentences} from '../format';
+import {applicable, type Advice} from './advice/advice';
 import {freeBuilding} from './alive/freeBuilding';
 import {freeRoshan} from './alive/freeRoshan';
 import {idleAegis} from './alive/idleAegis';
@@ -62,18 +64,25 @@ const WORDS: {[Kind in FindingKind]: FindingWords<Kind>} = {
   unused_save: unusedSave,
 };
 
+export type {Advice};
+
 export interface WordedFinding {
   title: string;
   happened: string;
   /** Best first. */
-  advice: string[];
+  advice: Advice[];
 }
 
-export function sayFinding(finding: Finding, you: Viewpoint): WordedFinding {
+export function sayFinding(
+  finding: Finding,
+  you: Viewpoint,
+  matchup: HeroMatchup | null,
+): WordedFinding {
   const {title, happened, advice} = wordsOf(
     finding.kind,
     finding.evidence,
     you,
+    matchup,
   );
   const aftermath =
     'deadSec' in finding.evidence && sayAftermath(finding.evidence);
@@ -84,11 +93,13 @@ function wordsOf<Kind extends FindingKind>(
   kind: Kind,
   evidence: EvidenceByKind[Kind],
   you: Viewpoint,
+  matchup: HeroMatchup | null,
 ): WordedFinding {
   const words: FindingWords<Kind> = WORDS[kind];
   return {
-    title: words.title,
-    happened: words.happened(evidence, you),
-    advice: words.advice(evidence, you).filter(line => line !== false),
+    title:
+      typeof words.title === 'string' ? words.title : words.title(evidence),
+    happened: words.happened(evidence, you, matchup),
+    advice: applicable(words.advice(evidence, you, matchup)),
   };
 }

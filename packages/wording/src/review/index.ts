@@ -6,5 +6,7 @@ export {
   type Person,
 } from './fights';
 export {sayLaneResult} from './laning';
+export {adviseOn, sayCost} from './mistakes';
 export {sayReview} from './sayReview';
+export {adviseAgainstKiller} from './topKiller';
 export {sayHowItWent} from './verdict';

@@ -1,11 +1,15 @@
+import {fightJobsOf} from '../../heroes';
 import {scoreFor, wentAgainst, type StudiedFight} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import {LANING_ENDS_SEC} from '../../study/lanes';
+import {takenBetween} from '../../study/objectives';
 import type {ReplayView} from '../../study/playerView';
 import {detector} from '../detector';
 
 /** With fewer teammates in it, it was a gank or a skirmish that nobody had to join. */
 const MIN_ALLIES_PRESENT = 3;
+/** A push that ends this soon after a fight was under way during it. */
+const FINISHING_SEC = 20;
 
 /** Fights after laning that most of the team took part in. */
 export function teamFights(view: ReplayView): StudiedFight[] {
@@ -25,7 +29,8 @@ export const missedFight = detector({
       .filter(
         fight =>
           wentAgainst(fight, view.side) &&
-          shareIn(fight, view).presence === 'absent',
+          shareIn(fight, view).presence === 'absent' &&
+          !tookBuildingMeanwhile(fight, view),
       )
       .map(fight => ({
         timeSec: fight.firstDeathSec,
@@ -33,3 +38,21 @@ export const missedFight = detector({
         allies: fight.present[view.side],
       })),
 });
+
+/** A building is a fair price for a fight, and a split-pusher is meant to be elsewhere. */
+function tookBuildingMeanwhile(
+  {startSec, endSec}: StudiedFight,
+  view: ReplayView,
+): boolean {
+  return takenBetween(
+    view.replay.objectives,
+    view.side,
+    startSec,
+    endSec + FINISHING_SEC,
+  ).some(
+    ({kind, lastHitBy}) =>
+      lastHitBy === view.player ||
+      (kind === 'tower' &&
+        fightJobsOf(view.line.heroId, view.position)?.includes('split_pusher')),
+  );
+}

@@ -1,4 +1,5 @@
 import {LANING_ENDS_SEC} from '../../study/lanes';
+import {untimedDeaths} from '../../study/playerView';
 import {deathDetector} from './deathDetector';
 
 /** The first creep waves have met by then. */
@@ -20,7 +21,8 @@ export const deathInLane = deathDetector({
     const isKnown = killer !== null && opponents !== undefined;
     const wasOpponent = isKnown && opponents.includes(killer);
     return {
-      nth: view.scenes.indexOf(scene) + 1,
+      // A death with no recorded time could have come earlier.
+      nth: untimedDeaths(view) === 0 ? view.scenes.indexOf(scene) + 1 : null,
       wasOpponent,
       fromAnotherLane: isKnown && !wasOpponent,
     };

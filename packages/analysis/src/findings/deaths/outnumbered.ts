@@ -7,7 +7,12 @@ export const deathOutnumbered = deathDetector({
   kind: 'death_outnumbered',
   judge(scene, {replay, side}) {
     const {fight, wholeFight} = scene;
-    if (!fight || !wholeFight || wasForTheBase(scene)) {
+    if (
+      !fight ||
+      !wholeFight ||
+      fight.kills > fight.losses ||
+      wasForTheBase(scene)
+    ) {
       return null;
     }
     const beganSec = wholeFight.firstDeathSec - 1;

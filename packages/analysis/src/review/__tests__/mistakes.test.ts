@@ -21,49 +21,49 @@ describe('each kind of mistake is found, and told with its facts', () => {
       script()
         .kill(1421, CARRY)
         .objective(1450, 'CHAT_MESSAGE_ROSHAN_KILL', {team: 3}),
-      'Pudge killed you with no teamfight on and nothing taken in return. Before you were back, they took Roshan.',
+      'Pudge killed you with nothing taken in return. They took Roshan before you were back.',
     ],
     [
       'death_in_lane',
       MID,
       script().kill(200, MID, 6).kill(400, MID, 8),
-      'Puck, your lane opponent, killed you.',
+      'Puck killed you.',
     ],
     [
       'death_first_in_fight',
       HARD,
       script().fight(1500, [HARD, SOFT, 9, MID]),
-      'at the start of a fight that went 1-3',
+      'Pudge killed you first, in a 1-3 fight',
     ],
     [
       'death_in_fight',
       SOFT,
       script().fight(1500, [HARD, SOFT, MID]),
-      "your team's second death. You dealt 1,000 of the team's 5,000 damage",
+      'Pudge killed you in a 0-3 fight',
     ],
     [
       'death_in_lost_fight',
       MID,
       script().fight(1500, [HARD, SOFT, MID]),
-      'already lost 2 heroes for none when, 6 s later, Pudge killed you',
+      'You were 3 against 5 when Pudge killed you, 6 s after a teammate fell',
     ],
     [
       'death_outnumbered',
       MID,
       script().kill(1770, CARRY).fight(1800, [HARD, MID, SOFT]),
-      'began with 4 of your heroes alive against 5',
+      'began with 4 alive against 5',
     ],
     [
       'death_after_respawn',
       HARD,
       script().kill(1200, HARD).kill(1280, HARD),
-      'return from the death at 20:00',
+      'soon after you respawned',
     ],
     [
       'death_after_buyback',
       CARRY,
       buyback(script().kill(1800, CARRY).kill(1850, CARRY), CARRY, 1810),
-      '40 s after your buyback at 30:10',
+      '40 s after your buyback',
     ],
     [
       'death_with_aegis',
@@ -71,7 +71,7 @@ describe('each kind of mistake is found, and told with its facts', () => {
       script()
         .objective(1700, 'CHAT_MESSAGE_AEGIS', {player_slot: 0})
         .kill(1800, CARRY),
-      'taken the Aegis at 28:20',
+      'lost the Aegis from 28:20',
     ],
     [
       'death_without_bkb',
@@ -79,37 +79,37 @@ describe('each kind of mistake is found, and told with its facts', () => {
       script()
         .own(CARRY, 1200, 'black_king_bar', BKB)
         .fight(1800, [HARD, CARRY, MID]),
-      'never used the BKB you had bought at 20:00',
+      'with your BKB unused',
     ],
     [
       'death_bad_trade',
       CARRY,
       script().kill(1795, 9).kill(1800, CARRY).kill(1828, MID),
-      'your team killed Lich, and also lost Lina',
+      'and Lina died too. Your team got Lich in return',
     ],
     [
       'death_in_siege',
       CARRY,
       script().building(1790, 'goodguys_tower3_mid').kill(1800, CARRY),
-      'while they were taking buildings in your base',
+      'during their push into your base',
     ],
     [
       'death_before_fight',
       CARRY,
       script().kill(1480, CARRY).fight(1500, [HARD, SOFT, MID]),
-      '20 s before the fight at 25:00, which went 0-3',
+      'just before the fight at 25:00, which went 0-3',
     ],
     [
       'death_after_fight',
       CARRY,
       script().fight(1500, [HARD, SOFT, MID]).kill(1532, CARRY),
-      '20 s after its last death Pudge killed you',
+      '20 s after the 0-3 fight at 25:00 had ended',
     ],
     [
       'missed_fight',
       CARRY,
       script().fight(1500, [HARD, SOFT, MID], {[CARRY]: {damage: 0}}),
-      'Four of your team took a fight that went 0-3',
+      'four of your team were in a 0-3 fight',
     ],
     [
       'quiet_fight',
@@ -123,19 +123,19 @@ describe('each kind of mistake is found, and told with its facts', () => {
       script()
         .own(HARD, 900, 'glimmer_cape', GLIMMER)
         .fight(1500, [CARRY, SOFT, MID]),
-      'without using your Glimmer Cape',
+      'without using Glimmer Cape',
     ],
     [
       'unconverted_fight',
       OFFLANE,
       script().fight(1500, [5, 6, 7]),
-      'The fight at 25:00 left Sven, Puck and Tidehunter dead',
+      'After the fight at 25:00, Sven, Puck and Tidehunter were dead',
     ],
     [
       'unconverted_pick_offs',
       MID,
       script().kill(2000, 5).kill(2020, 6),
-      'Sven and Puck were dead together at 33:55',
+      'Sven and Puck were dead, but',
     ],
     [
       'idle_buyback',
@@ -151,7 +151,7 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'idle_aegis',
       CARRY,
       script().objective(1500, 'CHAT_MESSAGE_AEGIS', {player_slot: 0}),
-      'took the Aegis at 25:00',
+      'Your Aegis from 25:00',
     ],
     [
       'free_roshan',
@@ -172,6 +172,7 @@ describe('each kind of mistake is found, and told with its facts', () => {
       sayFinding(
         found(game, player).find(finding => finding.kind === kind),
         viewpointOf(game.study().views[player]),
+        null,
       ).happened,
     ).toContain(words);
   });

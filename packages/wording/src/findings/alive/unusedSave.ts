@@ -1,14 +1,30 @@
 import {itemName} from '@gma/analysis';
 import {score} from '../../format';
-import {heroList} from '../../names';
+import {heroAt, heroList} from '../../names';
+import {advise, item, spell} from '../advice/advice';
 import type {FindingWords} from '../findingWords';
 
 export const unusedSave: FindingWords<'unused_save'> = {
   title: 'A save left unused',
   happened: (fight, you) =>
-    `${heroList(you, fight.fallen)} died in a fight that went ${score(fight)}. You survived it without using your ${itemName(fight.item)}.`,
-  advice: ({item}) => [
-    `Stand within range of the teammate they will jump, and use ${itemName(item)} on the first burst instead of waiting for low health.`,
-    'Before a fight, decide whom your item is for, and watch that hero rather than the enemy.',
-  ],
+    `${heroList(you, fight.fallen)} died in a ${score(fight)} fight that you survived without using ${itemName(fight.item)}.`,
+  advice({item: key, fallen}, you, matchup) {
+    const [save, ally] = [item(key), heroList(you, fallen.slice(0, 1))];
+    const threat = matchup?.threats.find(({answer}) => answer?.item === key);
+    const isForOne = [
+      'glimmer_cape',
+      'force_staff',
+      'lotus_orb',
+      'solar_crest',
+      'pavise',
+    ].includes(key);
+    return [
+      threat &&
+        advise`${save} is your answer to ${heroAt(you, threat.player)}'s ${spell(threat.spell)}: stay in range of whomever that is meant for.`,
+      isForOne
+        ? advise`Stay in range of ${ally}, and use ${save} on the first burst, not at low health.`
+        : advise`${save} covers everyone near you: stand with ${ally}, and press it as their damage starts.`,
+      'Before a fight, decide whom your item is for, and watch that hero rather than the enemy.',
+    ];
+  },
 };

@@ -1,16 +1,21 @@
-import {clock, sentences} from '../../format';
+import {heroAt} from '../../names';
+import {advise, spell} from '../advice/advice';
+import {survivingFight} from '../advice/survival';
 import type {FindingWords} from '../findingWords';
-import {killedYou, sayOtherDeaths} from './phrases';
+import {killedYou} from './phrases';
 
 export const deathAfterBuyback: FindingWords<'death_after_buyback'> = {
   title: 'Died after buying back',
   happened: (death, you) =>
-    sentences(
-      `${killedYou(death, you)} ${death.timeSec - death.buybackSec} s after your buyback at ${clock(death.buybackSec)}.`,
-      sayOtherDeaths(death, you),
-    ),
-  advice: () => [
-    'After a buyback you have no third life, and a longer timer. Come back to the edge of the fight and let a teammate go first.',
-    'Buy back together with your teammates: one hero returning alone just dies twice.',
-  ],
+    `${killedYou(death, you)} ${death.timeSec - death.buybackSec} s after your buyback.`,
+  advice(_, you, matchup) {
+    const threat = matchup?.threats.find(({isPassive}) => !isPassive);
+    return [
+      threat &&
+        advise`After a buyback you have no third life: stay back until ${heroAt(you, threat.player)} has used ${spell(threat.spell)} on someone else.`,
+      ...survivingFight(matchup, you),
+      'After a buyback you have no third life. Come back to the edge of the fight and let a teammate go first.',
+      'Buy back together with your teammates: one hero returning alone just dies twice.',
+    ];
+  },
 };

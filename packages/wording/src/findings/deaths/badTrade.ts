@@ -1,6 +1,8 @@
-import {listed, sentences} from '../../format';
-import {heroList} from '../../names';
+import {listed} from '../../format';
+import {heroAt, heroList} from '../../names';
 import {sayObjectives} from '../../objectives';
+import {advise, spell} from '../advice/advice';
+import {avoidingCatch, survivingFight} from '../advice/survival';
 import type {FindingWords} from '../findingWords';
 import {killedYou} from './phrases';
 
@@ -9,21 +11,28 @@ export const deathBadTrade: FindingWords<'death_bad_trade'> = {
   happened(death, you) {
     const {enemiesLost, gained, alliesLost} = death;
     const returns = [
-      enemiesLost.length > 0 && `killed ${heroList(you, enemiesLost)}`,
-      gained.length > 0 && `took ${sayObjectives(gained)}`,
-    ].filter(deed => deed !== false);
-    return sentences(
-      `${killedYou(death, you)} in an exchange that favoured them.`,
-      `Within 30 s of it your team ${listed(returns)}${alliesLost.length > 0 ? `, and also lost ${heroList(you, alliesLost)}` : ''}.`,
-    );
+      enemiesLost.length > 0 && heroList(you, enemiesLost),
+      gained.length > 0 && sayObjectives(gained),
+    ].filter(prize => prize !== false);
+    return `${killedYou(death, you)}${alliesLost.length > 0 ? `, and ${heroList(you, alliesLost)} died too` : ''}. Your team got ${listed(returns)} in return.`;
   },
-  advice: ({wasTopEarner, gained, enemiesLost, timeSec}) => [
-    gained.some(taken => taken.timeSec <= timeSec) &&
-      'An objective tells them where your team is. Leave as it falls instead of staying for more.',
-    wasTopEarner &&
-      'You had earned the most gold on your team, so few things are worth your life. Commit only where you can walk away.',
-    enemiesLost.length > 0 &&
-      'Before you commit to a kill, count who can arrive in the next ten seconds, and leave as soon as it is done.',
-    'When a kill or a building takes longer than you planned, drop it: their help is on the way.',
-  ],
+  advice({wasTopEarner, gained, enemiesLost, timeSec}, you, matchup) {
+    const threat = matchup?.threats.find(
+      ({danger, isPassive}) => danger === 'hold' && !isPassive,
+    );
+    const stayedOn = gained.some(taken => taken.timeSec <= timeSec);
+    return [
+      stayedOn &&
+        threat &&
+        advise`An objective shows them where you are: leave as it falls, before ${heroAt(you, threat.player)} arrives with ${spell(threat.spell)}.`,
+      ...survivingFight(matchup, you),
+      ...avoidingCatch(matchup, you),
+      stayedOn && 'An objective shows them where you are: leave as it falls.',
+      wasTopEarner &&
+        'As the richest hero on your team, commit only where you can walk away.',
+      enemiesLost.length > 0 &&
+        'Before you commit to a kill, count who can arrive in the next ten seconds.',
+      'When a kill or a building takes longer than you planned, drop it: their help is on the way.',
+    ];
+  },
 };

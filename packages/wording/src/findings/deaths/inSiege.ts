@@ -1,4 +1,5 @@
 import {sentences} from '../../format';
+import {survivingFight} from '../advice/survival';
 import type {FindingWords} from '../findingWords';
 import {killedYou, sayOtherDeaths} from './phrases';
 
@@ -6,11 +7,12 @@ export const deathInSiege: FindingWords<'death_in_siege'> = {
   title: 'Died as they broke the base',
   happened: (death, you) =>
     sentences(
-      `${killedYou(death, you)} while they were taking buildings in your base.`,
+      `${killedYou(death, you)} during their push into your base.`,
       sayOtherDeaths(death, you),
     ),
-  advice: () => [
-    'Defend from behind your buildings, and step up only with the whole team. If you cannot hold one, let it go and stay alive for the next.',
-    'In a siege, clear their creeps from range and wait for one of them to come too far.',
+  advice: (_, you, matchup) => [
+    ...survivingFight(matchup, you),
+    'Defend from behind your buildings, and step up only with the whole team.',
+    'If you cannot hold a building, let it go and stay alive for the next.',
   ],
 };

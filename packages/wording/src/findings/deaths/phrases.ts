@@ -1,15 +1,26 @@
-import type {DeathFacts, Viewpoint} from '@gma/analysis';
-import {score, sentences} from '../../format';
+import {
+  spellNameOf,
+  type DeathFacts,
+  type KillScore,
+  type HeroMatchup,
+  type Viewpoint,
+} from '@gma/analysis';
+import {listed, score, sentences} from '../../format';
 import {heroAt, heroList} from '../../names';
 import {sayObjectives} from '../../objectives';
 
-/** A wait shorter than this is not worth a sentence. */
-const LONG_DEATH_SEC = 50;
+const MAX_ULTIMATES = 2;
 
 export function killedYou({killer}: DeathFacts, you: Viewpoint): string {
-  return killer === null
-    ? 'You died, with no enemy hero credited,'
-    : `${heroAt(you, killer)} killed you`;
+  return killer === null ? 'You died' : `${heroAt(you, killer)} killed you`;
+}
+
+/** `in a 1-3 fight against Ravage and Black Hole`. */
+export function inFight(fight: KillScore, matchup: HeroMatchup | null): string {
+  const ultimates = (matchup?.ultimates ?? [])
+    .slice(0, MAX_ULTIMATES)
+    .flatMap(key => spellNameOf(key) ?? []);
+  return `in a ${score(fight)} fight${ultimates.length > 0 ? ` against ${listed(ultimates)}` : ''}`;
 }
 
 /** The drop in win chance is the whole team's, so say who else died. */
@@ -20,8 +31,7 @@ export function sayOtherDeaths(
   return fight
     ? `The fight went ${score(fight)}.`
     : sentences(
-        alliesLost.length > 0 &&
-          `${heroList(you, alliesLost)} died within 30 s of you.`,
+        alliesLost.length > 0 && `${heroList(you, alliesLost)} died too.`,
         enemiesLost.length > 0 && `They lost ${heroList(you, enemiesLost)}.`,
       );
 }
@@ -30,16 +40,11 @@ export function sayOtherDeaths(
 export function sayAftermath({
   conceded,
   boughtBack,
-  deadSec,
 }: DeathFacts): string | false {
-  if (conceded.length > 0) {
-    return `Before you ${boughtBack ? 'bought' : 'were'} back, they took ${sayObjectives(conceded)}.`;
+  if (conceded.some(({kind}) => kind === 'ancient')) {
+    return 'They won before you were back.';
   }
-  if (boughtBack) {
-    return 'You spent a buyback on it.';
-  }
-  return (
-    deadSec >= LONG_DEATH_SEC &&
-    `You were dead for about ${Math.round(deadSec / 5) * 5} s.`
-  );
+  return conceded.length > 0
+    ? `They took ${sayObjectives(conceded)} before you ${boughtBack ? 'bought' : 'were'} back.`
+    : boughtBack && 'You bought back.';
 }

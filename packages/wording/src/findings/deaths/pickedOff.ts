@@ -1,5 +1,5 @@
 import {sentences} from '../../format';
-import {heroAt} from '../../names';
+import {avoidingCatch} from '../advice/survival';
 import type {FindingWords} from '../findingWords';
 import {killedYou, sayOtherDeaths} from './phrases';
 
@@ -7,24 +7,22 @@ export const deathPickedOff: FindingWords<'death_picked_off'> = {
   title: 'Picked off',
   happened: (death, you) =>
     sentences(
-      `${killedYou(death, you)} with ${death.alliesLost.length < 2 ? 'no teamfight on and ' : ''}nothing taken in return.`,
+      `${killedYou(death, you)} with nothing taken in return.`,
       sayOtherDeaths(death, you),
     ),
-  advice: ({wasTopEarner, outlook, conceded, followedAlly, killer}, you) => [
+  advice: ({wasTopEarner, outlook, conceded, followedAlly}, you, matchup) => [
+    ...avoidingCatch(matchup, you),
     conceded.some(taken => taken.kind === 'roshan') &&
-      'While Roshan is up, one death can hand him over. Stay within reach of your team until he has fallen.',
-    followedAlly &&
-      'When a teammate is caught and you cannot turn it, leave: one death is cheaper than two.',
+      'While Roshan is up, one death can hand him over: stay within reach of your team.',
+    followedAlly && 'When a teammate is caught and you cannot turn it, leave.',
     wasTopEarner &&
-      'You had earned the most gold on your team, so you were the kill they wanted. Farm on your own side until you can see their catch.',
+      'As the richest hero on your team, farm on your own side until you can see their catch.',
     outlook === 'ahead' &&
-      'You were well ahead, and a lone kill is their only way back. Move with a teammate when you cross the river.',
+      'From ahead, a lone kill is their way back: cross the river only with a teammate.',
     outlook === 'behind' &&
-      'From behind, the dark parts of the map are theirs. Stay where you have vision or a tower behind you.',
+      'From behind, stay where you have vision or a tower behind you.',
     you.support &&
       'Ward and push waves only when you can see most of their team, or with a core beside you.',
-    killer !== null &&
-      `Know where ${heroAt(you, killer)} is before you show on a wave; if you do not, assume they are coming for you.`,
-    'Count the enemies on the map before each wave or camp. With three missing, step back towards your team.',
+    'Count the enemies on the map before each wave or camp. With three missing, step back.',
   ],
 };

@@ -1,13 +1,28 @@
 import {spellNameOf} from '@gma/analysis';
-import {score} from '../../format';
+import {percent, score} from '../../format';
+import {heroAt} from '../../names';
+import {advise, spell} from '../advice/advice';
+import {sayCounter} from '../advice/counters';
+import {playing} from '../advice/heroLines';
 import type {FindingWords} from '../findingWords';
 import {killedYou} from './phrases';
 
 export const deathSpellUncast: FindingWords<'death_spell_uncast'> = {
   title: 'Died with a key spell uncast',
   happened: (death, you) =>
-    `${killedYou(death, you)} in a fight that went ${score(death.fight)}, and you never cast ${spellNameOf(death.spell)}.`,
-  advice: ({spell}) => [
-    `Cast ${spellNameOf(spell)} before your other spells, while you still can.`,
+    `${killedYou(death, you)} in a ${score(death.fight)} fight. You cast other spells but not ${spellNameOf(death.spell)}, which ${heroAt(you, you.player)} players cast in ${percent(death.usualRate)} of such fights.`,
+  advice: ({spell: key}, you, matchup) => [
+    ...(matchup?.threats ?? [])
+      .filter(
+        ({counter}) => counter?.defence === key && counter.result !== 'fails',
+      )
+      .map(threat =>
+        sayCounter(threat, heroAt(you, threat.player), 'fight', false),
+      ),
+    ...(matchup
+      ? playing(matchup.own, 'fight', ({spells}) => spells[0] === key)
+      : []),
+    advise`Go into a fight only with ${spell(key)} ready, and use it before you are too low to act.`,
+    'Cast the spell that matters most first.',
   ],
 };

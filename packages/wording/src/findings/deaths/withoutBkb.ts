@@ -1,14 +1,42 @@
-import {clock, score} from '../../format';
+import {heroAt} from '../../names';
+import {advise, item, spell} from '../advice/advice';
+import {sayCounter} from '../advice/counters';
+import {goesFirst, survivingFight} from '../advice/survival';
 import type {FindingWords} from '../findingWords';
-import {killedYou} from './phrases';
+import {killedYou, inFight} from './phrases';
+
+const BKB = 'black_king_bar';
 
 export const deathWithoutBkb: FindingWords<'death_without_bkb'> = {
   title: 'Died without using BKB',
-  happened: (death, you) =>
-    `${killedYou(death, you)} in a fight that went ${score(death.fight)}, and you never used the BKB you had bought at ${clock(death.boughtSec)}.`,
-  advice: () => [
-    'If it was ready, press it as you commit, not at low health. If you were stunned from the start, stand where you cannot be jumped first.',
-    'A BKB saved for later is worth nothing on a dead hero: use it on the first spell aimed at you.',
-    'If BKB is on cooldown, say so and sit the fight out until it is back.',
-  ],
+  happened: (death, you, matchup) =>
+    `${killedYou(death, you)} ${inFight(death.fight, matchup)}, with your BKB unused.`,
+  advice(_, you, matchup) {
+    const threats = matchup?.threats ?? [];
+    const [first, second] = threats.filter(
+      ({counter}) => counter?.defence === BKB && counter.result === 'stops',
+    );
+    const piercing = threats.find(
+      ({counter, danger}) => danger === 'hold' && counter?.result === 'fails',
+    );
+    return [
+      piercing &&
+        sayCounter(
+          piercing,
+          heroAt(you, piercing.player),
+          'fight',
+          matchup !== null && goesFirst(matchup),
+        ),
+      first &&
+        second &&
+        advise`They cast ${spell(first.spell)} and ${spell(second.spell)}, and ${item(BKB)} stops both: press it before you are in their range.`,
+      first &&
+        (first.danger === 'hold'
+          ? advise`Once ${heroAt(you, first.player)}'s ${spell(first.spell)} lands you cannot press ${item(BKB)}: have it on before you step in.`
+          : advise`${item(BKB)} stops ${heroAt(you, first.player)}'s ${spell(first.spell)}: press it as that comes, not at low health.`),
+      advise`Press ${item(BKB)} as you commit; if it is on cooldown, sit the fight out.`,
+      ...survivingFight(matchup, you),
+      'If you are disabled from the start, stand where you cannot be jumped first.',
+    ];
+  },
 };

@@ -1,0 +1,160 @@
+import {
+  HARD_DISABLES,
+  heroKnowledgeOf,
+  ITEM_PROTECTIONS,
+  itemAgainstSpell,
+  itemAnswersTo,
+  ownDefencesAgainst,
+  spellDoesAny,
+  spellMechanicsOf,
+  type DefenceResult,
+  type ItemAnswer,
+  type SpellEffect,
+  type SpellUse,
+} from '../heroes';
+import type {StudiedFight} from '../study/fights';
+import type {ReplayView} from '../study/playerView';
+import {hasCast, type Kit} from './kits';
+
+/** The worst that a spell does to its victim. `hold` is any disable under which nothing can be pressed. */
+export type Danger =
+  | 'hold'
+  | 'silence'
+  | 'root'
+  | 'displace'
+  | 'burst'
+  | 'attacks'
+  | 'slow'
+  | 'damage';
+
+/** One of the player's spells or items, and how it fares against an enemy's spell. */
+export interface Counter extends DefenceResult {
+  isItem: boolean;
+  /** In that fight; null where no fight logged it. */
+  wasUsed: boolean | null;
+}
+
+/** An enemy's spell that can kill the player. The logs never prove that it hit them. */
+export interface SpellThreat {
+  player: number;
+  spell: string;
+  danger: Danger;
+  isUltimate: boolean;
+  isPassive: boolean;
+  /** In that fight. */
+  wasCast: boolean;
+  counter: Counter | null;
+  /** Another item of the player's that answers it. */
+  answer: ItemAnswer | null;
+}
+
+/** The player's side of a moment. `own.items` are those certainly held. */
+export interface Standoff {
+  view: ReplayView;
+  own: Kit;
+  fight: StudiedFight | null;
+}
+
+const DANGERS: [Danger, readonly SpellEffect[]][] = [
+  ['hold', HARD_DISABLES],
+  ['silence', ['silence']],
+  ['root', ['root', 'leash']],
+  ['displace', ['displace']],
+  ['burst', ['burst']],
+  ['attacks', ['attacks']],
+  ['damage', ['damage', 'damage_over_time', 'returned_damage']],
+  ['slow', ['slow']],
+];
+const DISABLING: readonly Danger[] = ['hold', 'silence', 'root', 'displace'];
+
+export function dangerOf(spell: string): Danger | undefined {
+  // Nobody dies to an invisibility, whatever comes with it.
+  return spellDoesAny(spell, ['invisibility']) &&
+    !spellDoesAny(spell, ['burst'])
+    ? undefined
+    : DANGERS.find(([, effects]) => spellDoesAny(spell, effects))?.[0];
+}
+
+/** The enemy's learnt spells that hurt or hold, most decisive first. Where a fight logged the casts, only those cast, and passives. */
+export function dangerousSpellsOf(
+  enemy: Kit,
+  uses: readonly SpellUse[],
+  fight: StudiedFight | null,
+): string[] {
+  const known = heroKnowledgeOf(enemy.heroId)?.spells ?? {};
+  return Object.keys(known).filter(
+    spell =>
+      enemy.spells.includes(spell) &&
+      known[spell]?.uses.some(use => uses.includes(use)) &&
+      dangerOf(spell) !== undefined &&
+      (!fight ||
+        hasCast(fight, enemy.player, spell) ||
+        spellMechanicsOf(spell)?.isPassive),
+  );
+}
+
+export function threatOf(
+  standoff: Standoff,
+  enemy: Kit,
+  spell: string,
+): SpellThreat {
+  const {view, own, fight} = standoff;
+  const {isUltimate = false, isPassive = false} = spellMechanicsOf(spell) ?? {};
+  const danger = dangerOf(spell) ?? 'damage';
+  return {
+    player: enemy.player,
+    spell,
+    danger,
+    isUltimate,
+    isPassive,
+    wasCast: hasCast(fight, enemy.player, spell),
+    counter:
+      !isPassive &&
+      (DISABLING.includes(danger) || (isUltimate && danger !== 'slow'))
+        ? counterTo(standoff, spell)
+        : null,
+    answer:
+      itemAnswersTo(enemy.heroId, own.heroId, view.position)?.find(
+        answer => answer.spell === spell && own.items.includes(answer.item),
+      ) ?? null,
+  };
+}
+
+/** What the player most needs to know: a defence that works and went unused, else one that fails, else one that works. */
+function counterTo({own, fight}: Standoff, spell: string): Counter | null {
+  const part = fight?.parts?.[own.player];
+  const spells = (ownDefencesAgainst(own.heroId, spell) ?? [])
+    .filter(
+      ({defence}) =>
+        own.spells.includes(defence) && !spellMechanicsOf(defence)?.isPassive,
+    )
+    .map(result => ({
+      ...result,
+      isItem: false,
+      wasUsed: part ? result.defence in part.spellsCast : null,
+    }));
+  const items = own.items
+    .flatMap(
+      item => (item in ITEM_PROTECTIONS && itemAgainstSpell(item, spell)) || [],
+    )
+    .map(result => ({
+      ...result,
+      isItem: true,
+      // Linken's Sphere works without being pressed.
+      wasUsed:
+        part && result.protection !== 'spell_block'
+          ? part.itemsUsed.includes(result.defence)
+          : null,
+    }));
+  const counters = [...spells, ...items];
+  const working = counters.filter(({result}) => result !== 'fails');
+  return (
+    working.find(({wasUsed}) => wasUsed === false) ??
+    counters.find(
+      ({result, protection}) =>
+        result === 'fails' && protection === 'debuff_immunity',
+    ) ??
+    working[0] ??
+    null
+  );
+}

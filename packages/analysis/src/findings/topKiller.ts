@@ -1,0 +1,169 @@
+import {heroesHaveOwnKits, kitAt, type Kit} from './kits';
+import {ownKitAt} from './matchup';
+import {
+  dangerOf,
+  dangerousSpellsOf,
+  threatOf,
+  type SpellThreat,
+} from './threats';
+import {
+  damageSourceOf,
+  itemAnswersTo,
+  spellNameOf,
+  type DamageType,
+  type ItemAnswer,
+} from '../heroes';
+import {ATTACKS, damageTaken, holds, type DamageTaken} from '../match';
+import {otherSide, sideOf, teamOf} from '../match/sides';
+import {at, sumBy} from '../numbers';
+import type {ReplayView} from '../study/playerView';
+
+export interface Wound extends DamageTaken {
+  kind: 'attack' | 'spell' | 'item';
+  damageType: DamageType | null;
+}
+
+/** Who kept killing the player. Where nobody stands out, the enemy whose spell hurt most. */
+export interface TopKiller {
+  standsOut: boolean;
+  killer: Kit;
+  kills: number;
+  /** The log has more kills by this hero, which may have been revivals. */
+  mayBeMore: boolean;
+  /** On the scoreboard. */
+  deaths: number;
+  /** Whole-game damage, largest first: the killer's, or else the spells and items that hurt most. */
+  wounds: Wound[];
+  /** All that enemy heroes dealt to the player; 0 where the replay does not say. */
+  damageTaken: number;
+  own: Kit;
+  threats: SpellThreat[];
+  /** Items against this hero that the player never bought, best first. */
+  unbought: ItemAnswer[];
+}
+
+const LEAST_KILLS = 3;
+const LEAST_SHARE_OF_DEATHS = 1 / 3;
+/** With fewer deaths, what hurt the player was no problem. */
+const LEAST_DEATHS_FOR_SPELLS = 5;
+const LEAST_SHARE_OF_DAMAGE = 0.22;
+const MAX_WOUNDS = 2;
+/** A second source is named only at this share of the first. */
+const SECOND_WOUND_SHARE = 1 / 3;
+const DETECTION = ['dust', 'ward_sentry', 'gem'];
+
+export function topKillerOf(view: ReplayView): TopKiller | null {
+  const {replay, player, side, line, match} = view;
+  if (
+    line.deaths < LEAST_KILLS ||
+    replay.judgedUntilSec < match.durationSec ||
+    !heroesHaveOwnKits(view)
+  ) {
+    return null;
+  }
+  const deaths = at(replay.deathsOf, player);
+  const killsBy = (enemy: number): number =>
+    deaths.filter(death => death.killer === enemy).length;
+  const [first = 0, second = 0] = [...teamOf(otherSide(side))].sort(
+    (a, b) => killsBy(b) - killsBy(a),
+  );
+  const standsOut =
+    killsBy(first) >=
+    Math.max(
+      LEAST_KILLS,
+      LEAST_SHARE_OF_DEATHS * line.deaths,
+      killsBy(second) + 1,
+    );
+  if (!standsOut && line.deaths < LEAST_DEATHS_FOR_SPELLS) {
+    return null;
+  }
+  const taken = holds(replay.timeline, 'damage')
+    ? damageTaken(replay.timeline, player).filter(
+        ({dealer}) => sideOf(dealer) !== side,
+      )
+    : [];
+  const total = sumBy(taken, ({amount}) => amount);
+  const wounds = worstWounds(
+    taken.filter(({dealer, source}) =>
+      standsOut ? dealer === first : source !== ATTACKS,
+    ),
+  );
+  const enemy = standsOut ? first : wounds[0]?.dealer;
+  if (
+    enemy === undefined ||
+    (!standsOut &&
+      sumBy(wounds, ({amount}) => amount) < LEAST_SHARE_OF_DAMAGE * total)
+  ) {
+    return null;
+  }
+  const killer = kitAt(view, enemy, match.durationSec);
+  // Advice names only what the player had for the last of those deaths.
+  const lastSec =
+    deaths.findLast(death => death.killer === enemy)?.timeSec ??
+    match.durationSec;
+  const own = ownKitAt(view, lastSec);
+  const hurt = wounds
+    .filter(({dealer}) => dealer === enemy)
+    .map(({source}) => source);
+  const spells = new Set([
+    ...hurt.filter(
+      source => killer.spells.includes(source) && dangerOf(source),
+    ),
+    ...(standsOut ? dangerousSpellsOf(killer, ['kill', 'fight'], null) : []),
+  ]);
+  return {
+    standsOut,
+    killer,
+    kills: killsBy(enemy),
+    mayBeMore:
+      replay.timeline.deaths.filter(
+        death => death.player === player && death.killer === enemy,
+      ).length > killsBy(enemy),
+    deaths: line.deaths,
+    wounds,
+    damageTaken: total,
+    own,
+    threats: [...spells].map(spell =>
+      threatOf({view, own, fight: null}, killer, spell),
+    ),
+    unbought: unboughtAnswers(view, killer)
+      .filter(({spell}) => standsOut || hurt.includes(spell))
+      .sort(
+        (a, b) =>
+          Number(hurt.includes(b.spell)) - Number(hurt.includes(a.spell)),
+      ),
+  };
+}
+
+function worstWounds(largestFirst: DamageTaken[]): Wound[] {
+  const [worst] = largestFirst;
+  const wounds: Wound[] = [];
+  for (const wound of largestFirst.slice(0, MAX_WOUNDS)) {
+    const {kind, damageType = null} = damageSourceOf(wound.source) ?? {};
+    const hasName =
+      kind === 'attack' ||
+      kind === 'item' ||
+      (kind === 'spell' && spellNameOf(wound.source));
+    if (!hasName || wound.amount < SECOND_WOUND_SHARE * (worst?.amount ?? 0)) {
+      break;
+    }
+    wounds.push({...wound, kind, damageType});
+  }
+  return wounds;
+}
+
+function unboughtAnswers(
+  {line, position, own, replay}: ReplayView,
+  killer: Kit,
+): ItemAnswer[] {
+  if (!holds(replay.timeline, 'purchases') || own.purchases.length === 0) {
+    return [];
+  }
+  const hasBought = (key: string): boolean =>
+    own.purchases.some(({item}) => item === key);
+  return (itemAnswersTo(killer.heroId, line.heroId, position) ?? []).filter(
+    ({item, spell, reason}) =>
+      killer.spells.includes(spell) &&
+      !(reason === 'detection' ? DETECTION : [item]).some(hasBought),
+  );
+}

@@ -1,0 +1,75 @@
+import {itemName, spellNameOf} from '@gma/analysis';
+
+/** A piece of advice, with the keys of what it names, so that no code has to read its words. */
+export interface Advice {
+  text: string;
+  spells: string[];
+  items: string[];
+  /** The same for two pieces that differ only in their names. */
+  pattern: unknown;
+}
+
+/** Best first. A plain string names no spell or item; false does not apply. */
+export type Choices = (Advice | string | false | null | undefined)[];
+
+export interface Named {
+  key: string;
+  isItem: boolean;
+}
+
+export function spell(key: string): Named {
+  return {key, isItem: false};
+}
+
+export function item(key: string): Named {
+  return {key, isItem: true};
+}
+
+export function nameOf({key, isItem}: Named): string {
+  return isItem ? itemName(key) : (spellNameOf(key) ?? key);
+}
+
+/** A template tag: advise`Hold ${spell(key)} for ${hero}.` */
+export function advise(
+  words: TemplateStringsArray,
+  ...parts: (Named | string)[]
+): Advice {
+  const advice: Advice = {
+    text: words[0] ?? '',
+    spells: [],
+    items: [],
+    pattern: words,
+  };
+  parts.forEach((part, index) => {
+    if (typeof part !== 'string') {
+      (part.isItem ? advice.items : advice.spells).push(part.key);
+    }
+    advice.text +=
+      (typeof part === 'string' ? part : nameOf(part)) + words[index + 1];
+  });
+  return advice;
+}
+
+export function applicable(choices: Choices): Advice[] {
+  return choices
+    .filter(choice => !!choice)
+    .map(choice =>
+      typeof choice === 'string'
+        ? {text: choice, spells: [], items: [], pattern: choice}
+        : (choice as Advice),
+    );
+}
+
+/** The best that has not been given: neither the same sentence with other names, nor another about the same spells. */
+export function firstNew(
+  choices: Advice[],
+  given: readonly Advice[],
+): Advice | undefined {
+  return choices.find(({pattern, spells}) =>
+    given.every(
+      old =>
+        old.pattern !== pattern &&
+        (spells.length === 0 || old.spells.join() !== spells.join()),
+    ),
+  );
+}
