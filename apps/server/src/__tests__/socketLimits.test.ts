@@ -11,7 +11,7 @@ import {PATIENCE} from './support/client';
 import {notifyingServer} from './support/notifyingServer';
 import {connectApp, openApp} from './support/openApp';
 
-const peers = [];
+const talkers = [];
 const world = notifyingServer(async () => ({
   features: [
     {
@@ -19,10 +19,10 @@ const world = notifyingServer(async () => ({
       routes: (api, ctx) =>
         socketRoute(api, ctx, {
           path: '/talker',
-          summary: 'Hands its peer to the test',
+          summary: 'Hands its socket to the test',
           hello: SocketHello,
           findCaller,
-          open: peer => void peers.push(peer),
+          open: app => void talkers.push(app),
         }),
     },
   ],
@@ -67,12 +67,12 @@ it('drops an app that does not read what it is sent', async () => {
     JSON.stringify({token}),
     '/talker',
   );
-  await vi.waitFor(() => expect(peers).toHaveLength(1), PATIENCE);
+  await vi.waitFor(() => expect(talkers).toHaveLength(1), PATIENCE);
   app.socket.pause();
-  const [peer] = peers;
-  const closed = new Promise(resolve => peer.onClose(resolve));
+  const [talker] = talkers;
+  const closed = new Promise(resolve => talker.onClose(resolve));
   for (let sent = 0; sent < 200; sent++) {
-    peer.send('x'.repeat(100_000));
+    talker.send('x'.repeat(100_000));
   }
   await closed;
   app.socket.resume();

@@ -11,7 +11,7 @@ import {Glyph} from './Glyph';
 import {Column} from './Layout';
 import {Surface} from './Touchable';
 
-/** From here on, a title has no room beside its trailing part. */
+/** From this font scale on, a title has no room beside its trailing part. */
 const STACKED_FONT_SCALE = 1.5;
 
 export interface ItemRowProps extends ViewProps {
@@ -25,7 +25,7 @@ export interface ItemRowProps extends ViewProps {
   onPress?: () => void;
 }
 
-/** A title over a caption, with no ground of its own. */
+/** A title over a caption, with no background of its own. */
 export function ItemRow({
   title,
   titleColor,

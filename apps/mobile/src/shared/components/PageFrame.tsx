@@ -24,7 +24,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A screen's header and ground. A tab gets a centred title, the inbox and Settings; a detail gets a back arrow. */
+/** A screen's header and background. A tab gets a centred title, the inbox and Settings; a detail gets a back arrow. */
 export function PageFrame({
   title,
   actions,

@@ -10,7 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A heading on the page's ground, over one or more cards. */
+/** A heading on the page's background, over one or more cards. */
 export function Section({title, hint, children}: Props): ReactElement {
   return (
     <Column role="region" aria-label={title} gap="md" style={styles.section}>

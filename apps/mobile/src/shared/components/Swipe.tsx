@@ -71,7 +71,7 @@ export function SwipeAction({
             aria-hidden
             style={[
               StyleSheet.absoluteFill,
-              styles.ground,
+              styles.behind,
               {backgroundColor: colors[accents[accent].strong]},
             ]}>
             <View style={styles.action}>
@@ -160,7 +160,7 @@ function Moved({
 }
 
 const styles = StyleSheet.create({
-  ground: {
+  behind: {
     alignItems: 'flex-end',
     justifyContent: 'center',
     borderRadius: radius.card,

@@ -28,7 +28,7 @@ export function Touchable({style, onPress, ...rest}: Props): ReactElement {
       style={({pressed}) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && !isSwiped && styles.pressed,
         rest.disabled && styles.disabled,
       ]}
     />

@@ -14,7 +14,7 @@ export const MOST_SOCKETS_EACH = 20;
 export const SOCKET_OPTIONS = {
   maxPayload: 64 * 1024,
   maxFragments: 64,
-  /** How long a closed socket waits for its peer to agree. */
+  /** How long a closed socket waits for its app to agree. */
   closeTimeout: SECOND_MS,
 };
 
@@ -41,7 +41,7 @@ export function limitFrames(socket: WebSocket): void {
   socket.on('message', count).on('ping', count).on('pong', count);
 }
 
-/** Drops a peer that has stopped reading. It could not read a close frame either. */
+/** Drops an app that has stopped reading. It could not read a close frame either. */
 export function sendOrDrop(socket: WebSocket, text: string): void {
   if (socket.bufferedAmount > MOST_UNSENT_BYTES) {
     socket.terminate();

@@ -18,7 +18,7 @@ const INTERNAL_ERROR = 1011;
 export const SESSION_ENDED: Topic<string> = {name: 'sockets.sessionEnded'};
 
 /** One signed-in app on a socket. */
-export interface Peer<Frame> {
+export interface AppSocket<Frame> {
   caller: Caller;
   send(frame: Frame): void;
   /** An `ApiError` closes it as a refusal; anything else as a fault, after which the app reconnects. */
@@ -33,8 +33,8 @@ interface SocketRoute<Hello, Frame> {
   /** The first frame: `SocketHello`, or an extension of it. */
   hello: ZodType<Hello>;
   findCaller(ctx: Context, token: string): Promise<Caller | null>;
-  /** What it throws goes to `peer.fail`. */
-  open(peer: Peer<Frame>, hello: Hello): void | Promise<void>;
+  /** What it throws goes to `app.fail`. */
+  open(app: AppSocket<Frame>, hello: Hello): void | Promise<void>;
 }
 
 /** A socket on which the backend speaks to a signed-in app, for as long as its session lasts. */
@@ -53,8 +53,8 @@ export function socketRoute<Frame, Hello extends SocketHello = SocketHello>(
   );
 }
 
-/** A peer whose token has yet to be checked. */
-type Connection<Frame> = Omit<Peer<Frame>, 'caller'>;
+/** An app whose token has yet to be checked. */
+type Connection<Frame> = Omit<AppSocket<Frame>, 'caller'>;
 
 function connectionOf<Frame>(
   {log}: Context,
@@ -131,7 +131,7 @@ async function readHello<Hello>(
   }
 }
 
-/** Drops a peer that has vanished, and answers the app's own pings. Returns how to stop. */
+/** Drops an app that has vanished, and answers the app's own pings. Returns how to stop. */
 function keepAlive(socket: WebSocket): () => void {
   let hasAnswered = true;
   socket.on('pong', () => (hasAnswered = true));

@@ -3,7 +3,7 @@ import type {LiveEvent} from '@gma/contract';
 import {sayDraft, sayNextItem, sayTip} from '@gma/wording';
 import type {Context} from '../../core/context';
 import {notFound} from '../../core/http';
-import type {Peer} from '../../core/http/sockets';
+import type {AppSocket} from '../../core/http/sockets';
 import type {LiveNews} from './news';
 import {readPlayer} from './player';
 import {
@@ -27,7 +27,7 @@ export class Mirror {
 
   constructor(
     private readonly ctx: Context,
-    private readonly peer: Peer<LiveFrame>,
+    private readonly app: AppSocket<LiveFrame>,
     private readonly code: string,
   ) {}
 
@@ -42,7 +42,7 @@ export class Mirror {
           this.send({type: 'heartbeat', payload: beat.pulse});
         }
       })
-      .catch(this.peer.fail);
+      .catch(this.app.fail);
   }
 
   private async catchUp(): Promise<void> {
@@ -62,7 +62,7 @@ export class Mirror {
       this.stage = stage;
       this.sent.clear();
       this.player = shown
-        ? await readPlayer(this.ctx, this.peer.caller)
+        ? await readPlayer(this.ctx, this.app.caller)
         : undefined;
       const now = this.ctx.clock.now().getTime();
       this.send({
@@ -98,8 +98,8 @@ export class Mirror {
 
   /** Only ever the caller's own: the code merely has to agree. */
   private async readSession(): Promise<LiveSessionRow> {
-    const found = await findSession(this.ctx).byUser(this.peer.caller.id);
-    requireUltimate(found?.plan ?? this.peer.caller.plan);
+    const found = await findSession(this.ctx).byUser(this.app.caller.id);
+    requireUltimate(found?.plan ?? this.app.caller.plan);
     const isOurs = this.sessionId
       ? found?.session.id === this.sessionId
       : found?.session.pairCode === this.code;
@@ -121,7 +121,7 @@ export class Mirror {
   private send(event: LiveEvent): void {
     if (this.sessionId) {
       const at = this.ctx.clock.now().toISOString();
-      this.peer.send({...event, sessionId: this.sessionId, at});
+      this.app.send({...event, sessionId: this.sessionId, at});
     }
   }
 }

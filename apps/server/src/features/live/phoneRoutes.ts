@@ -89,13 +89,13 @@ export function phoneSocket(api: Api, ctx: Context): void {
     summary: 'A socket of live events; its first frame is {token, code}',
     hello: LiveHello,
     findCaller,
-    open(peer, {code}) {
-      const mirror = new Mirror(ctx, peer, code);
+    open(app, {code}) {
+      const mirror = new Mirror(ctx, app, code);
       const hear = (news: LiveNews): void => mirror.hear(news);
       const catchUp = (): void => mirror.hear({hasChanged: true});
-      phones.on(peer.caller.id, hear);
-      peer.onClose(() => phones.off(peer.caller.id, hear));
-      peer.onClose(ctx.bus.onReconnect(catchUp));
+      phones.on(app.caller.id, hear);
+      app.onClose(() => phones.off(app.caller.id, hear));
+      app.onClose(ctx.bus.onReconnect(catchUp));
       catchUp();
     },
   });

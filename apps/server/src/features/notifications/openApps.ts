@@ -9,7 +9,7 @@ import type {Topic} from '../../core/bus';
 import type {Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import type {Api} from '../../core/http';
-import {socketRoute, type Peer} from '../../core/http/sockets';
+import {socketRoute, type AppSocket} from '../../core/http/sockets';
 import {findCaller} from '../auth/sessions';
 import {gamesImported, timelineArrived} from '../import/hooks';
 import {reportAmended} from '../reports/hooks';
@@ -93,20 +93,18 @@ export function serveOpenApps(api: Api, ctx: Context): void {
     summary: 'A socket of alerts and changes; its first frame is {token}',
     hello: SocketHello,
     findCaller,
-    async open(peer) {
-      apps.on(peer.caller.id, peer.send);
-      peer.onClose(() => apps.off(peer.caller.id, peer.send));
-      peer.onClose(
-        ctx.bus.onReconnect(() => catchUp(ctx, peer).catch(peer.fail)),
-      );
-      await catchUp(ctx, peer);
+    async open(app) {
+      apps.on(app.caller.id, app.send);
+      app.onClose(() => apps.off(app.caller.id, app.send));
+      app.onClose(ctx.bus.onReconnect(() => catchUp(ctx, app).catch(app.fail)));
+      await catchUp(ctx, app);
     },
   });
 }
 
 async function catchUp(
   ctx: Context,
-  {caller, send}: Peer<NotificationFrame>,
+  {caller, send}: AppSocket<NotificationFrame>,
 ): Promise<void> {
   const missed = await alertsFor(ctx, [caller.id]);
   send({

@@ -17,7 +17,7 @@ import {inboxQuery} from '@shared/queries/inbox';
 import {untilRead} from '@shared/queries/untilRead';
 import {isGone} from '@shared/utils/isGone';
 
-// A muted friend's new game is announced by nothing, so each visit reads again.
+// Nothing announces a muted friend's new game, so each visit reads the list again.
 export const friendsQuery = queryOptions({
   queryKey: ['friends', 'list'],
   queryFn: () => request(FriendList, 'GET', '/friends'),

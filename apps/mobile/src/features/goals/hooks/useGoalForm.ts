@@ -71,7 +71,7 @@ export function useGoalForm(
           : {
               metric,
               habitKind: null,
-              // Five deaths are no target for GPM.
+              // A target for one metric means nothing for another.
               target: '',
               comparator: metric === 'deaths' ? 'lte' : 'gte',
             },

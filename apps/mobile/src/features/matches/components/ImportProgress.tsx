@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText, ProgressBar, ProgressCard} from '@shared/components';
 import {MATCHES} from '../strings';
 
-/** A source that is well lists a player's games in a second or two. */
+/** A healthy source lists a player's games in a second or two. */
 const SLOW_AFTER_MS = 10_000;
 
 export function ImportProgress({status}: {status: ImportStatus}): ReactElement {

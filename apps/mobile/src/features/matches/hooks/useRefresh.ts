@@ -17,7 +17,7 @@ export function useRefresh(): Refresh {
   const {mutate, isPending, isSuccess, error, reset} = useMutation({
     mutationFn: startImport,
   });
-  // An outage's failure must not outlast it.
+  // An error from an outage goes when the outage ends.
   const isOffline = useOffline();
   useEffect(() => reset(), [isOffline, reset]);
   return {
