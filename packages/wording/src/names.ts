@@ -45,9 +45,14 @@ export function sayPeer({heroId, bracket}: PeerGroup): string {
   return `${/^[AI]/.test(rank) ? 'an' : 'a'} ${rank} ${heroId === 0 ? 'player' : heroName(heroId)}`;
 }
 
+/** For "usual for": `an Archon Lion`, or `Lion` where the rank is not known. */
+export function sayUsualFor(peers: PeerGroup): string {
+  return peers.bracket === null && peers.heroId !== 0
+    ? heroName(peers.heroId)
+    : sayPeer(peers);
+}
+
 /** `an Archon Lion in a game like this`. */
 export function sayPeers(peers: PeerGroup): string {
-  return peers.bracket === null && peers.heroId !== 0
-    ? `${heroName(peers.heroId)} in a lobby like this`
-    : `${sayPeer(peers)} in a game like this`;
+  return `${sayUsualFor(peers)} in a ${peers.bracket === null ? 'lobby' : 'game'} like this`;
 }

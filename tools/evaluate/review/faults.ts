@@ -1,6 +1,7 @@
 import type {Match, ReviewFacts} from '@gma/analysis';
 import {sayReview} from '@gma/wording';
 import {FACT_RULES} from './factRules';
+import {HABIT_RULES} from './habitRules';
 import {MISTAKE_RULES} from './mistakeRules';
 import {TEXT_RULES} from './textRules';
 
@@ -13,7 +14,7 @@ export interface Check {
 export function checksOf(facts: ReviewFacts, match: Match): Check[] {
   const review = sayReview(facts);
   return [
-    ...Object.entries({...FACT_RULES, ...MISTAKE_RULES}).map(
+    ...Object.entries({...FACT_RULES, ...HABIT_RULES, ...MISTAKE_RULES}).map(
       ([rule, check]) => ({
         rule,
         results: check(facts, match),

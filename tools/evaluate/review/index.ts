@@ -7,6 +7,7 @@ import {checksOf} from './faults';
 import {lengthOf, printLength} from './length';
 
 const MAX_HABIT_SHARE = 0.25;
+const MAX_SCOREBOARD_HABIT_SHARE = 0.2;
 const MIN_NON_DEATH_SHARE = 0.15;
 
 interface Reviewed {
@@ -116,7 +117,10 @@ export function evaluateReview(real: RealMatch[]): boolean {
   const isShort = printLength(
     reviews.map(({length}) => length).filter(length => length !== null),
   );
-  return isSound && isSpecific && isShort && met.every(Boolean);
+  const isVaried = [...(habits.scoreboard?.values() ?? [])].every(
+    share => share <= MAX_SCOREBOARD_HABIT_SHARE,
+  );
+  return isSound && isVaried && isSpecific && isShort && met.every(Boolean);
 }
 
 function printShares(

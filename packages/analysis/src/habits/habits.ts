@@ -26,7 +26,12 @@ import {
   predictableWards,
   thinVision,
 } from './kinds/supporting';
-import {hastyBuybacks, missingFights, notConverting} from './kinds/teamplay';
+import {
+  spellUncast,
+  hastyBuybacks,
+  missingFights,
+  notConverting,
+} from './kinds/teamplay';
 
 export const HABITS: readonly Habit[] = [
   caughtAlone,
@@ -39,6 +44,7 @@ export const HABITS: readonly Habit[] = [
   notConverting,
   hastyBuybacks,
   holdingBkb,
+  spellUncast,
   missingAnswer,
   laneLastHits,
   farmGaps,

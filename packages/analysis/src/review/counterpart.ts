@@ -3,8 +3,9 @@ import {at} from '../numbers';
 import {METRICS, type MetricName} from '../peers';
 import type {PlayerView} from '../study/playerView';
 
-/** Figures this close say nothing about either player. */
-const CLEAR_GAP = 1.15;
+/** In standard deviations: closer figures say nothing about either player. */
+const CLEAR_GAP = 1.5;
+const LEAST_GAP = 3;
 
 /** The figure of the enemy who played the same position, where it was clearly better, or clearly worse, than the player's. */
 export function counterpartOf(
@@ -18,12 +19,15 @@ export function counterpartOf(
   if (player === undefined || at(match.players, player).abandoned) {
     return null;
   }
-  const own = standings[metric]?.value;
+  const own = standings[metric];
   const value = at(facts.standings, player)[metric]?.value;
-  if (own === undefined || value === undefined) {
+  if (!own || value === undefined) {
     return null;
   }
   const shouldBeHigher = METRICS[metric].higherIsBetter === (did === 'better');
-  const [high, low] = shouldBeHigher ? [value, own] : [own, value];
-  return high > CLEAR_GAP * low ? {player, value} : null;
+  const gap = shouldBeHigher ? value - own.value : own.value - value;
+  return gap >=
+    Math.max(CLEAR_GAP * own.spread, metric === 'killShare' ? 0 : LEAST_GAP)
+    ? {player, value}
+    : null;
 }

@@ -17,6 +17,7 @@ import {spellFor, type SpellPurpose} from './spellPurposes';
 export interface HeroAndSpell {
   player: number;
   hero: HeroInGame;
+  kills: number;
   spell: string | null;
 }
 
@@ -61,7 +62,7 @@ const SUBJECTS: Record<HabitKind, Subjects> = {
   caught_alone: {other: ['enemies', 'catch']},
   risky_laning: {other: ['laners', 'lane']},
   first_in: {own: 'fight', other: ['enemies', 'opening']},
-  going_in_alone: {own: 'opening', other: ['enemies', 'opening']},
+  going_in_alone: {own: 'jump', other: ['enemies', 'opening']},
   overstaying: {own: 'escape', other: ['enemies', 'catch'], items: ESCAPES},
   rushing_back: {other: ['enemies', 'catch']},
   missing_fights: {own: 'fight', other: ['enemies', 'opening']},
@@ -156,10 +157,15 @@ function heroAndSpell(
     return null;
   }
   const hero = heroInGameOf(match, player);
-  return {player, hero, spell: purpose ? spellFor(hero, purpose) : null};
+  return {
+    player,
+    hero,
+    kills: at(match.players, player).kills,
+    spell: purpose ? spellFor(hero, purpose) : null,
+  };
 }
 
-/** The likeliest candidate who has a spell for the purpose: the commonest culprit, then the one with the most kills. */
+/** The likeliest candidate who has a spell for the purpose: the commonest culprit, their initiator, or the one with the most kills. */
 function otherHero(
   view: PlayerView,
   [who, purpose]: NonNullable<Subjects['other']>,
@@ -173,11 +179,17 @@ function otherHero(
   }
   const timesGuilty = (enemy: number): number =>
     culprits.filter(culprit => culprit === enemy).length;
+  const startsFights = (enemy: number): number =>
+    Number(
+      purpose === 'opening' &&
+        heroKnowledgeOf(at(players, enemy).heroId)?.jobs[0] === 'initiator',
+    );
   const candidates = [
     ...(who === 'laners' ? lanersOf(view) : teamOf(otherSide(view.side))),
   ].sort(
     (a, b) =>
       timesGuilty(b) - timesGuilty(a) ||
+      startsFights(b) - startsFights(a) ||
       at(players, b).kills - at(players, a).kills,
   );
   for (const candidate of candidates) {
@@ -186,7 +198,9 @@ function otherHero(
       return found;
     }
   }
-  return null;
+  // A game of an old patch may show none of today's spells, but the hero can still be named.
+  const [first] = candidates;
+  return first === undefined ? null : heroAndSpell(view, first, undefined);
 }
 
 function lanersOf(view: PlayerView): number[] {

@@ -1,9 +1,10 @@
 import type {HabitEvidence, HabitKind} from '../habits';
 import type {ObservedHabit} from '../habits/readings';
 import {nextTarget} from '../habits/targets';
+import {heroInGameOf, type HeroInGame} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {leftForGood} from '../match/sides';
-import {maxBy} from '../numbers';
+import {at, maxBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../studyMatch';
 import {habitHeroesOf, type HabitHeroes} from './habitHeroes';
@@ -11,11 +12,15 @@ import {weightOf} from './habitWeight';
 
 /** Each recent game with the same habit adds this much weight. */
 const RECURRENCE_WEIGHT = 0.15;
+/** In standard deviations: a figure less far behind than this is level with the peers'. */
+const LEVEL_Z = 0.1;
 
 export type ChosenHabit =
   | {kind: 'abandoning'}
   | {kind: 'uncounted_game'; gameKind: 'bots' | 'event'}
   | {kind: 'too_little_play'; durationSec: number}
+  /** No figure was behind the peers'. `hero` is null where it is unknown. */
+  | {kind: 'no_weakness'; hero: HeroInGame | null}
   | (HabitEvidence & {
       /** False when no habit stood out, and this one came closest. */
       isClear: boolean;
@@ -52,6 +57,13 @@ export function chooseHabit(
     return {kind: 'too_little_play', durationSec: view.match.durationSec};
   }
   const {habit, reading} = chosen;
+  if (!reading.present && chosen.shortfallZ < LEVEL_Z) {
+    const {heroId} = at(view.facts.contexts, view.player);
+    return {
+      kind: 'no_weakness',
+      hero: heroId === 0 ? null : heroInGameOf(view.match, view.player),
+    };
+  }
   const before = timesBefore(habit.kind);
   return {
     ...evidenceOf(chosen),

@@ -12,7 +12,7 @@ export type LeakFacts = HabitEvidence & {
   estimatedPoints: number | null;
 };
 
-const MIN_POINTS = 2;
+const MIN_POINTS = 3;
 
 /** The largest cost with no single moment, other than the habit itself. An abandon skews the figures that it rests on. */
 export function leaksOf(

@@ -4,6 +4,7 @@ import {
   heroKnowledgeOf,
   itemAgainstSpell,
   spellDoesAny,
+  spellEffectsOf,
   spellMechanicsOf,
   type HeroInGame,
   type HeroKnowledge,
@@ -26,18 +27,31 @@ const holdsOrBursts: Test = spell =>
 const hurts: Test = spell => spellDoesAny(spell, ['burst', 'damage']);
 const isNoDefence: Test = (spell, {defences}) => !(spell in defences);
 
+const isNoMovement: Test = spell =>
+  spellEffectsOf(spell).some(effect => effect !== 'mobility');
+
 /** What a spell must pass to serve each purpose. */
 const PURPOSES = {
   catch: [inKills, holdsOrBursts],
   /** An observer ward does not show an invisible hero. */
   visibleCatch: [inKills, holdsOrBursts, (_, {traits}) => !traits.invisibility],
-  opening: [inFights, disables],
+  opening: [
+    inFights,
+    (spell, hero) =>
+      spellDoesAny(spell, isUltimate(spell, hero) ? DISABLES : HARD_DISABLES),
+  ],
+  jump: [
+    inFights,
+    isNoDefence,
+    (spell, hero) =>
+      disables(spell, hero) || (isUltimate(spell, hero) && hurts(spell, hero)),
+  ],
   stoppedByBkb: [
     disables,
     spell => itemAgainstSpell('black_king_bar', spell)?.result === 'stops',
   ],
   silencer: [spell => spellDoesAny(spell, [...HARD_DISABLES, 'silence'])],
-  fight: [inFights, isNoDefence],
+  fight: [inFights, isNoDefence, isNoMovement],
   fightUltimate: [inFights, isUltimate],
   ultimate: [isUltimate],
   damage: [

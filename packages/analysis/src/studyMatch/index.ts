@@ -6,7 +6,7 @@ import {
   type ObservedHabit,
 } from '../habits/readings';
 import {gameKindOf, isOrdinary} from '../match/gameKind';
-import {hasAbandon} from '../match/sides';
+import {hasAbandon, otherSide, sideOf, teamOf} from '../match/sides';
 import type {Match} from '../match/types';
 import {at} from '../numbers';
 import {
@@ -48,6 +48,8 @@ export interface GameSummary {
   abandoned: boolean;
   /** Why the game was won or lost, the weightiest first. Absent from what 0.2.0 stored. */
   causes?: CauseSummary[];
+  /** For the player's record against heroes. Absent in what 0.2.0 stored. */
+  enemyHeroIds?: number[];
   /** By habit kind; a habit that the game cannot show is absent. */
   habits: Record<string, HabitReading | undefined>;
 }
@@ -97,6 +99,9 @@ export function summaryOf(study: MatchStudy, player: number): GameSummary {
     position: at(study.positions, player),
     imp: at(study.imps, player),
     abandoned,
+    enemyHeroIds: teamOf(otherSide(sideOf(player))).map(
+      enemy => at(study.contexts, enemy).heroId,
+    ),
     causes: causeSummariesOf(study, player),
     habits:
       abandoned || !isOrdinary(gameKindOf(study.match))

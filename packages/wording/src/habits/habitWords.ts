@@ -21,6 +21,7 @@ export interface GameNames {
   counterpart: {name: string; value: number} | null;
   ownSpell: string | null;
   other: string | null;
+  otherKills: number;
   /** `Lion's Hex`. */
   otherSpell: string | null;
   item: string | null;

@@ -26,11 +26,11 @@ export function sayCounterpart(
     `Their ${counterpart.name} ${verb} ${whole(counterpart.value)}.`;
 }
 
-export function sayFarmingHere({item, otherSpell}: GameNames): string {
+export function sayFarmingHere({item, other, otherSpell}: GameNames): string {
   return sentences(
     item && `${item} pays for itself only while you are on creeps.`,
-    otherSpell &&
-      `With ${otherSpell} unaccounted for, take camps rather than waiting.`,
+    other &&
+      `When ${otherSpell ?? other} makes the lanes unsafe, take camps instead of waiting.`,
   );
 }
 
@@ -50,6 +50,6 @@ export function sayMissedSpell({
 
 export function sayDefender({otherSpell}: GameNames): string | null {
   return (
-    otherSpell && `Here, go hardest when ${otherSpell} is not there to defend.`
+    otherSpell && `Here, push hardest while ${otherSpell} cannot punish it.`
   );
 }

@@ -12,7 +12,7 @@ export const POSITIONING_HABITS = {
     title: 'Count their heroes before you show',
     unit: 'pick-offs',
     evidence: facts =>
-      `You were picked off ${times(facts.value)}, ${atTimes(facts.moments)}, for nothing in return. ${sayPeersDo(facts, 'is picked off')}`,
+      `You were picked off ${times(facts.value)}, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'is picked off')}`,
     involved: sayKillers,
     drill: position =>
       `Find their catchers on the map before you ${isSupport(position) ? 'walk out to ward' : 'show on a wave'}.`,
@@ -90,7 +90,7 @@ export const POSITIONING_HABITS = {
       'Spend the first minute after each respawn away from where you died.',
     inThisGame: ({otherSpell}) =>
       otherSpell &&
-      `Here, choose the side of the map that ${otherSpell} cannot reach.`,
+      `Here, first check whether ${otherSpell} is waiting for you.`,
     steps: [
       'While dead, find their heroes and choose the safest place to go next.',
       'Never teleport into a fight that has already started.',
@@ -99,16 +99,15 @@ export const POSITIONING_HABITS = {
   },
   going_in_alone: {
     title: 'Go in with your team in range',
-    unit: 'fights lost from your death',
+    unit: 'lost fights where you died first',
     evidence: firstDeaths,
     involved: sayKillers,
     drill: () =>
-      'Going first is your job, but count three teammates close enough to follow before you commit.',
+      'Go first, but only with three teammates close enough to follow.',
     inThisGame: ({ownSpell, otherSpell}) =>
       sentences(
-        ownSpell &&
-          `${ownSpell} is only worth the damage that lands behind it.`,
-        otherSpell && `Know where ${otherSpell} is, or they turn on you.`,
+        ownSpell && `Hold ${ownSpell} until then.`,
+        otherSpell && `Here, expect ${otherSpell} in reply.`,
       ),
     steps: [
       'Before you jump, look at your teammates, not at the target.',

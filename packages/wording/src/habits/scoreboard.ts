@@ -14,10 +14,16 @@ export const SCOREBOARD_HABITS = {
     title: 'Know your way out before you step up',
     unit: 'deaths',
     evidence: ({value, usual}) => `You died ${times(value)}; ${usual}.`,
-    involved: sayKillers,
+    involved: names =>
+      sayKillers(names) ??
+      (names.other &&
+        `Their ${names.other} had ${counted(names.otherKills, 'kill')}.`),
     drill: () => 'Before each move, ask who can kill you and where they are.',
-    inThisGame: ({otherSpell, safetyLine}) =>
-      sentences(otherSpell && `Here, start with ${otherSpell}.`, safetyLine),
+    inThisGame: ({other, otherSpell, safetyLine}) =>
+      sentences(
+        other && `Here, start with ${otherSpell ?? other}.`,
+        safetyLine,
+      ),
     steps: [
       'In the loading screen, name the two enemies who can catch you.',
       'After each death, name the one thing that would have avoided it.',

@@ -8,7 +8,7 @@ export const TEAMPLAY_HABITS = {
     title: 'Be there when your team fights',
     unit: 'missed fights',
     evidence: facts =>
-      `Your team lost ${counted(facts.value, 'fight')} while you were alive and took no part, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'misses one')}`,
+      `Your team lost ${counted(facts.value, 'fight')} while you were alive and took no part, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'misses such a fight')}`,
     drill: () =>
       'When three teammates group, move towards them, or tell them that you are not coming.',
     inThisGame: sayMissedSpell,

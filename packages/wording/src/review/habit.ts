@@ -1,19 +1,21 @@
-import type {
-  ChosenHabit,
-  HabitEvidence,
-  LeakFacts,
-  ReviewFacts,
-  Viewpoint,
+import {
+  habitByKind,
+  type ChosenHabit,
+  type HabitEvidence,
+  type LeakFacts,
+  type ReviewFacts,
+  type Viewpoint,
 } from '@gma/analysis';
 import type {HabitPlan, Leak, ReviewContent} from '@gma/contract';
-import {capitalised, clock, ordinal, sentences, whole} from '../format';
+import {capitalised, clock, ordinal, sentences} from '../format';
 import {
   sayHabitFigure,
   sayHabitTargetLine,
   sayHowOften,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
-import {sayPeer} from '../names';
+import {sayHeroLinesInGame} from '../heroes';
+import {sayPeer, sayUsualFor} from '../names';
 import {sayGameNames} from './habitNames';
 import {sayRecord} from './record';
 
@@ -80,6 +82,18 @@ function sayNoHabit(
         evidence: `A game ${chosen.gameKind === 'bots' ? 'against bots' : 'in an event mode'} cannot be compared with your peers' games, so it shows no habit.`,
         drill: 'Review your next All Pick or Turbo game against people.',
       };
+    case 'no_weakness':
+      return {
+        title: 'Keep it up, and sharpen your fights',
+        evidence:
+          "No figure that the coach measures was clearly behind your peers'.",
+        drill: sentences(
+          'Check one thing in each fight.',
+          (chosen.hero &&
+            sayHeroLinesInGame(chosen.hero, ['playing', 'fight'])[0]?.text) ??
+            'Name their most dangerous spell, and see it spent before you commit.',
+        ),
+      };
     case 'too_little_play':
       return {
         title: 'Give the coach a full game',
@@ -94,6 +108,11 @@ function sayEvidence(
   you: Viewpoint,
 ): string {
   const peers = sayPeer(you.peers);
+  // Nobody dies 4.8 times, but the two figures must not read the same.
+  const shown =
+    habitByKind(kind).decimals === 0 && Math.round(expected) !== value
+      ? sayHabitFigure(kind, Math.round(expected))
+      : sayHabitFigure(kind, expected);
   const often = sayHowOften(expected);
   return HABIT_WORDS[kind].evidence({
     kind,
@@ -103,7 +122,7 @@ function sayEvidence(
     expected,
     peers,
     often,
-    usual: `${kind === 'dying_often' ? whole(expected) : sayHabitFigure(kind, expected)} is usual for ${peers}`,
+    usual: `${shown} is usual for ${sayUsualFor(you.peers)}`,
   });
 }
 

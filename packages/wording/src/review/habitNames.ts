@@ -47,6 +47,7 @@ export function sayGameNames(
     },
     ownSpell: spellNameOf(own?.spell ?? '') ?? null,
     other: otherName,
+    otherKills: other?.kills ?? 0,
     otherSpell: other?.spell
       ? `${otherName}'s ${spellNameOf(other.spell)}`
       : null,

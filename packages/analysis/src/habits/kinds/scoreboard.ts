@@ -1,5 +1,5 @@
 import {killsOf} from '../../peers/metrics';
-import {NOTABLE_Z} from '../../peers';
+import {NOTABLE_Z, type MetricName} from '../../peers';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
@@ -16,6 +16,8 @@ import {
 const GOLD_PER_TOWER_DAMAGE = 0.3;
 const DAMAGE_PER_DEATH = 8000;
 const DENY_GOLD = 30;
+/** Where the peers hardly deny, as in Turbo, neither need the player. */
+const LEAST_USUAL_DENIES = 4;
 /** Taking part in a kill is one hero's share of it. */
 const INVOLVEMENT_IN_DEATHS = 0.2;
 
@@ -48,7 +50,9 @@ export const fewDenies: Habit = {
   tier: 'scoreboard',
   metric: 'denies',
   observe: view =>
-    view.support
+    view.support ||
+    (view.standings.denies?.expected ?? 0) < LEAST_USUAL_DENIES ||
+    (view.replay && view.lane?.outcome === 'won')
       ? null
       : readMetric(
           view,
@@ -69,11 +73,17 @@ export const lowLevels: Habit = {
       : null,
 };
 
-/** A core who won, far ahead in gold, spent the time away from the team well. */
-function snowballed({support, match, side, standings}: PlayerView): boolean {
-  return (
-    !support && match.winner === side && (standings.gpm?.z ?? 0) >= NOTABLE_Z
-  );
+/** Whether something other than staying away from the team explains a small part in its kills. */
+function isExcusedFromKills(view: PlayerView): boolean {
+  const {support, match, side, position, standings} = view;
+  const z = (metric: MetricName): number => standings[metric]?.z ?? 0;
+  const snowballed =
+    !support &&
+    match.winner === side &&
+    Math.max(z('gpm'), z('kda')) >= NOTABLE_Z;
+  const neededFarm = position === 1 && z('gpm') < 0;
+  const wasOftenDead = z('deaths') >= 2 * NOTABLE_Z;
+  return playsApart(view) || snowballed || neededFarm || wasOftenDead;
 }
 
 export const lowInvolvement: Habit = {
@@ -85,7 +95,7 @@ export const lowInvolvement: Habit = {
   metric: 'killShare',
   observe(view) {
     const share = view.standings.killShare?.value;
-    if (share === undefined || playsApart(view) || snowballed(view)) {
+    if (share === undefined || isExcusedFromKills(view)) {
       return null;
     }
     const killsPerPercent = killsOf(view.match, view.side) / 100;

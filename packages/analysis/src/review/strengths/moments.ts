@@ -2,6 +2,7 @@ import {
   decidingSpellsOf,
   DISABLES,
   spellDoesAny,
+  spellEffectsOf,
   spellMechanicsOf,
 } from '../../heroes';
 import {otherSide, sideOf} from '../../match/sides';
@@ -160,7 +161,9 @@ function decidingSpellIn(
   const cast = parts?.[player]?.spellsCast ?? {};
   return (
     decidingSpellsOf(at(facts.contexts, player).heroId, 'fight')?.find(
-      spell => cast[spell],
+      spell =>
+        cast[spell] &&
+        spellEffectsOf(spell).some(effect => effect !== 'mobility'),
     ) ?? null
   );
 }

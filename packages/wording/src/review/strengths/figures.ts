@@ -7,7 +7,7 @@ import {
 } from '@gma/analysis';
 import type {Strength} from '@gma/contract';
 import {counted, percent, sentences, times, whole} from '../../format';
-import {heroAt, sayPeer} from '../../names';
+import {heroAt, sayUsualFor} from '../../names';
 
 interface FigureWords {
   /** Names it where it is only somewhat ahead. */
@@ -121,7 +121,7 @@ export function sayFigureStrength(
     kind: metric,
     title: isNotable ? title : `${label}: ahead of your peers`,
     text: sentences(
-      `${did(value)}${rank}; ${show(usual)} is usual${namePeers ? ` for ${sayPeer(you.peers)}` : ''}.`,
+      `${did(value)}${rank}; ${show(usual)} is usual${namePeers ? ` for ${sayUsualFor(you.peers)}` : ''}.`,
       spell && `${spellNameOf(spell)} did the most.`,
     ),
     moment: null,

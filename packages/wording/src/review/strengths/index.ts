@@ -50,7 +50,9 @@ function asParagraph({title, text, moment}: Strength): string {
 }
 
 function sayNoPraise(habit: ChosenHabit): string {
-  return 'heroes' in habit
+  return 'heroes' in habit || habit.kind === 'no_weakness'
     ? 'Nothing stood out for praise this time.'
-    : 'There is nothing to praise: this game cannot be compared with others.';
+    : habit.kind === 'abandoning'
+      ? 'A game that you left shows nothing to praise.'
+      : 'This game cannot be compared with others, so it shows nothing to praise.';
 }

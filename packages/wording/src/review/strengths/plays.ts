@@ -17,22 +17,20 @@ export function sayGoodPlay(
       const {spell, victims, damage, dealtMost, healing} = play;
       const deeds = [
         spell !== null && `cast ${spellNameOf(spell)}`,
-        victims.length > 0 && `killed ${heroList(you, victims)}`,
-        dealtMost && `dealt your team's most damage (${whole(damage)})`,
-        !dealtMost &&
-          damage > 0 &&
-          (spell === null || victims.length === 0) &&
+        damage > 0 &&
+          (dealtMost || victims.length === 0) &&
           `dealt ${whole(damage)} damage`,
         healing > 0 && `healed ${whole(healing)}`,
+        victims.length > 0 && `killed ${heroList(you, victims)}`,
       ].filter(deed => deed !== false);
       return {
         title: dealtMost
-          ? 'Led a won fight'
+          ? 'Top damage in a won fight'
           : healing > 0
             ? 'Sustained a won fight'
             : 'Helped win a fight',
         text: sentences(
-          `You ${listed(deeds)}, and it went ${score(play.score)}.`,
+          `It went ${score(play.score)}: you ${listed(deeds)}.`,
           sayFollowUp(play.taken),
         ),
       };
@@ -61,5 +59,5 @@ export function sayGoodPlay(
 }
 
 function sayFollowUp(taken: readonly Objective[]): string | false {
-  return taken.length > 0 && `Your team then took ${sayObjectives(taken)}.`;
+  return taken.length > 0 && `Your team took ${sayObjectives(taken)}.`;
 }
