@@ -5,7 +5,13 @@ import type {HabitKind} from '../habits';
 import {lackedItemOf} from '../habits/kinds/items';
 import {wardsLostAgain} from '../habits/kinds/supporting';
 import type {ObservedHabit} from '../habits/readings';
-import {heroInGameOf, heroKnowledgeOf, type HeroInGame} from '../heroes';
+import {
+  DISABLES,
+  spellDoesAny,
+  heroInGameOf,
+  heroKnowledgeOf,
+  type HeroInGame,
+} from '../heroes';
 import {otherSide, teamOf} from '../match/sides';
 import {at, maxBy} from '../numbers';
 import {LANING_ENDS_SEC} from '../study/lanes';
@@ -192,15 +198,27 @@ function otherHero(
       startsFights(b) - startsFights(a) ||
       at(players, b).kills - at(players, a).kills,
   );
+  let best: HeroAndSpell | null = null;
   for (const candidate of candidates) {
+    // A nuke or a slow will do, unless an equally guilty hero has a disable.
+    if (
+      best?.spell &&
+      (purpose !== 'catch' ||
+        spellDoesAny(best.spell, DISABLES) ||
+        timesGuilty(candidate) < timesGuilty(best.player))
+    ) {
+      break;
+    }
     const found = heroAndSpell(view, candidate, purpose);
-    if (found?.spell) {
-      return found;
+    // A game of an old patch may show none of today's spells, but the hero can still be named.
+    if (
+      !best ||
+      (found?.spell && (!best.spell || spellDoesAny(found.spell, DISABLES)))
+    ) {
+      best = found;
     }
   }
-  // A game of an old patch may show none of today's spells, but the hero can still be named.
-  const [first] = candidates;
-  return first === undefined ? null : heroAndSpell(view, first, undefined);
+  return best;
 }
 
 function lanersOf(view: PlayerView): number[] {

@@ -20,6 +20,9 @@ const LANE_HABITS: readonly HabitKind[] = [
   'lane_last_hits',
   'lane_experience',
 ];
+/** Few last hits matter less to a player who got the gold from kills. */
+const RICH_ANYWAY_WEIGHT = 0.4;
+const FARMING_HABITS: readonly HabitKind[] = ['farm_gaps', 'slow_farm'];
 /** A moment counts in full from `open` upwards, and hardly at all at `lost`. In a win, it counts less beyond `won`. */
 const CHANCE = {lost: 0.05, open: 0.35, won: 0.85};
 const LEAST_STAKE = 0.1;
@@ -33,7 +36,13 @@ const SCOREBOARD_WORTH: Partial<Record<HabitKind, number>> = {
 
 /** How much a habit mattered in this game. Weights compare only within one player's game. */
 export function weightOf(view: PlayerView, seen: ObservedHabit): number {
-  return view.replay ? replayWeight(view, seen) : scoreboardWeight(view, seen);
+  const earnedAnyway =
+    FARMING_HABITS.includes(seen.habit.kind) &&
+    (view.standings.gpm?.z ?? 0) > 0;
+  return (
+    (view.replay ? replayWeight(view, seen) : scoreboardWeight(view, seen)) *
+    (earnedAnyway ? RICH_ANYWAY_WEIGHT : 1)
+  );
 }
 
 function replayWeight(

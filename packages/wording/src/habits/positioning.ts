@@ -17,7 +17,7 @@ export const POSITIONING_HABITS = {
     drill: position =>
       `Find their catchers on the map before you ${isSupport(position) ? 'walk out to ward' : 'show on a wave'}.`,
     inThisGame: ({otherSpell, safetyLine}) =>
-      sentences(otherSpell && `Here the danger was ${otherSpell}.`, safetyLine),
+      sentences(otherSpell && `Here, watch for ${otherSpell}.`, safetyLine),
     steps: [
       'Before you show on a wave, count the enemies that you can see.',
       'With three or more missing, stay on your side of the river or beside a teammate.',
@@ -102,8 +102,7 @@ export const POSITIONING_HABITS = {
     unit: 'lost fights where you died first',
     evidence: firstDeaths,
     involved: sayKillers,
-    drill: () =>
-      'Go first, but only with three teammates close enough to follow.',
+    drill: () => 'Commit only with three teammates close enough to follow.',
     inThisGame: ({ownSpell, otherSpell}) =>
       sentences(
         ownSpell && `Hold ${ownSpell} until then.`,

@@ -112,11 +112,14 @@ export function sayFigureStrength(
     facts;
   const {label, title, did, show = whole} = WORDS[metric];
   const isLowerBetter = metric === 'deaths';
-  const rank = isBestInGame
-    ? `, the ${isLowerBetter ? 'fewest deaths' : 'most'} in the game`
-    : counterpart
-      ? `, to their ${heroAt(you, counterpart.player)}'s ${show(counterpart.value)}`
-      : '';
+  const rank =
+    value === 0
+      ? ''
+      : isBestInGame
+        ? `, the ${isLowerBetter ? 'fewest deaths' : 'most'} in the game`
+        : counterpart
+          ? `, to their ${heroAt(you, counterpart.player)}'s ${show(counterpart.value)}`
+          : '';
   return {
     kind: metric,
     title: isNotable ? title : `${label}: ahead of your peers`,

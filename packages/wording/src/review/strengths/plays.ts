@@ -59,5 +59,5 @@ export function sayGoodPlay(
 }
 
 function sayFollowUp(taken: readonly Objective[]): string | false {
-  return taken.length > 0 && `Your team took ${sayObjectives(taken)}.`;
+  return taken.length > 0 && `Your team then took ${sayObjectives(taken)}.`;
 }
