@@ -71,7 +71,7 @@ export const MISTAKE_RULES: Record<string, Rule> = {
     mistakes.flatMap(({finding: {kind, timeSec, evidence}, matchup}) =>
       [
         ...('usualRate' in evidence ? [evidence.spell] : []),
-        ...(kind === 'unused_save' ? [evidence.item] : []),
+        ...('item' in evidence ? [evidence.item] : []),
         ...(kind === 'death_without_bkb' ? ['black_king_bar'] : []),
         ...(matchup?.threats ?? []).flatMap(({counter}) =>
           counter?.wasUsed === false ? counter.defence : [],

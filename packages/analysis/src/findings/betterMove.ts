@@ -52,6 +52,7 @@ function pricedMove(
       return holdingBuyback(view, evidence.timeSec, evidence.timeSec);
     case 'unconverted_fight':
     case 'unconverted_pick_offs':
+    case 'unconverted_kill':
       return taking(view, evidence);
     default:
       return null;

@@ -1,4 +1,5 @@
 import {holds, type DataKind} from '../match';
+import {cameBackAtSec} from '../match/sides';
 import type {StudiedFight} from '../study/fights';
 import type {ReplayView} from '../study/playerView';
 import type {TeamView} from '../study/replay';
@@ -41,8 +42,16 @@ export function detector<Kind extends string, Evidence extends Timed>({
       : [];
 }
 
-function isJudged({replay}: TeamView, timeSec: number): boolean {
+function isJudged(
+  {match, replay, player, own}: ReplayView,
+  timeSec: number,
+): boolean {
+  const wasAway =
+    own.leftAtSec !== null &&
+    timeSec >= own.leftAtSec &&
+    timeSec <= (cameBackAtSec(match, player) ?? Infinity);
   return (
+    !wasAway &&
     timeSec < replay.judgedUntilSec &&
     timeSec + LOOK_AHEAD_SEC <= (replay.timeline.cutOffAtSec ?? Infinity)
   );

@@ -5,7 +5,9 @@ import {idleBuyback} from './alive/idleBuyback';
 import {missedFight} from './alive/missedFight';
 import {quietFight} from './alive/quietFight';
 import {unconvertedFight} from './alive/unconvertedFight';
+import {unconvertedKill} from './alive/unconvertedKill';
 import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
+import {unusedItem} from './alive/unusedItem';
 import {unusedSave} from './alive/unusedSave';
 import {unusedSpell} from './alive/unusedSpell';
 import {deathAfterBuyback} from './deaths/afterBuyback';
@@ -47,8 +49,10 @@ export const DETECTORS = [
   unusedSpell,
   quietFight,
   unusedSave,
+  unusedItem,
   unconvertedFight,
   unconvertedPickOffs,
+  unconvertedKill,
   idleAegis,
   freeRoshan,
   freeBuilding,

@@ -54,6 +54,7 @@ export interface HeroMatchup {
 export interface OwnSpell {
   spell: string;
   does: 'global' | 'save' | 'disable' | 'damage';
+  isUltimate: boolean;
   /** In that fight; null where no fight logged it. */
   wasCast: boolean | null;
 }
@@ -229,6 +230,7 @@ function fightSpellsOf(own: Kit, fight: StudiedFight | null): OwnSpell[] {
   return [...new Set([...deciding, ...global])].map(spell => ({
     spell,
     does: roleOf(spell),
+    isUltimate: spellMechanicsOf(spell)?.isUltimate ?? false,
     wasCast: fight && hasCast(fight, own.player, spell),
   }));
 }

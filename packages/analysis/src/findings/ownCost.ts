@@ -13,6 +13,7 @@ const ASSUMED_SHARES: Record<string, number> = {
   quiet_fight: 0.3,
   unused_spell: 0.25,
   unused_save: 0.2,
+  unused_item: 0.2,
   idle_aegis: 0.5,
 };
 

@@ -111,7 +111,7 @@ export function threatOf(
     counter:
       !isPassive &&
       (DISABLING.includes(danger) || (isUltimate && danger !== 'slow'))
-        ? counterTo(standoff, spell)
+        ? counterTo(standoff, spell, danger)
         : null,
     answer:
       itemAnswersTo(enemy.heroId, own.heroId, view.position)?.find(
@@ -121,7 +121,11 @@ export function threatOf(
 }
 
 /** What the player most needs to know: a defence that works and went unused, else one that fails, else one that works. */
-function counterTo({own, fight}: Standoff, spell: string): Counter | null {
+function counterTo(
+  {own, fight}: Standoff,
+  spell: string,
+  danger: Danger,
+): Counter | null {
   const part = fight?.parts?.[own.player];
   const spells = (ownDefencesAgainst(own.heroId, spell) ?? [])
     .filter(
@@ -147,7 +151,12 @@ function counterTo({own, fight}: Standoff, spell: string): Counter | null {
           : null,
     }));
   const counters = [...spells, ...items];
-  const working = counters.filter(({result}) => result !== 'fails');
+  // Dispelling the slow that comes with a nuke saves nobody.
+  const isWorthDispelling = danger === 'silence' || danger === 'root';
+  const working = counters.filter(
+    ({result}) =>
+      result !== 'fails' && (result !== 'removes' || isWorthDispelling),
+  );
   return (
     working.find(({wasUsed}) => wasUsed === false) ??
     counters.find(

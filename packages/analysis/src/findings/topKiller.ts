@@ -46,7 +46,7 @@ const LEAST_KILLS = 3;
 const LEAST_SHARE_OF_DEATHS = 1 / 3;
 /** With fewer deaths, what hurt the player was no problem. */
 const LEAST_DEATHS_FOR_SPELLS = 5;
-const LEAST_SHARE_OF_DAMAGE = 0.22;
+const LEAST_SHARE_OF_DAMAGE = 0.25;
 const MAX_WOUNDS = 2;
 /** A second source is named only at this share of the first. */
 const SECOND_WOUND_SHARE = 1 / 3;
@@ -69,11 +69,13 @@ export function topKillerOf(view: ReplayView): TopKiller | null {
   );
   const standsOut =
     killsBy(first) >=
-    Math.max(
-      LEAST_KILLS,
-      LEAST_SHARE_OF_DEATHS * line.deaths,
-      killsBy(second) + 1,
-    );
+      Math.max(
+        LEAST_KILLS,
+        LEAST_SHARE_OF_DEATHS * line.deaths,
+        killsBy(second) + 1,
+      ) &&
+    // The fewest kills stand out only as most of the deaths.
+    (killsBy(first) > LEAST_KILLS || 2 * killsBy(first) > line.deaths);
   if (!standsOut && line.deaths < LEAST_DEATHS_FOR_SPELLS) {
     return null;
   }

@@ -37,11 +37,7 @@ const SEVERITIES: [points: number, Severity][] = [
 export function mistakesOf(view: ReplayView): MistakeFacts[] {
   const costliestFirst = findingsOf(view)
     .map(finding => priced(finding, view))
-    .filter(
-      ({wpDelta, ownDelta}) =>
-        wpDelta >= MIN_POINTS &&
-        ownDelta >= Math.max(MIN_OWN_POINTS, MIN_OWN_SHARE * wpDelta),
-    )
+    .filter(isWorthListing)
     .sort((a, b) => b.wpDelta - a.wpDelta);
   const chosen: PricedFinding[] = [];
   for (const mistake of costliestFirst) {
@@ -59,6 +55,17 @@ export function mistakesOf(view: ReplayView): MistakeFacts[] {
     matchup: matchupOf(mistake.finding, view),
     betterMove: betterMoveOf(mistake.finding, mistake.ownDelta, view),
   }));
+}
+
+function isWorthListing({finding, wpDelta, ownDelta}: PricedFinding): boolean {
+  // A death too cheap to list by itself is no costlier for having come in a fight.
+  const leastOwn = finding.kind.startsWith('death')
+    ? MIN_POINTS
+    : MIN_OWN_POINTS;
+  return (
+    wpDelta >= MIN_POINTS &&
+    ownDelta >= Math.max(leastOwn, MIN_OWN_SHARE * wpDelta)
+  );
 }
 
 function priced(finding: Finding, view: ReplayView): PricedFinding {

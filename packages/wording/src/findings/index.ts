@@ -14,7 +14,9 @@ import {idleBuyback} from './alive/idleBuyback';
 import {missedFight} from './alive/missedFight';
 import {quietFight} from './alive/quietFight';
 import {unconvertedFight} from './alive/unconvertedFight';
+import {unconvertedKill} from './alive/unconvertedKill';
 import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
+import {unusedItem} from './alive/unusedItem';
 import {unusedSave} from './alive/unusedSave';
 import {unusedSpell} from './alive/unusedSpell';
 import {deathSpellUncast} from './deaths/spellUncast';
@@ -60,7 +62,9 @@ const WORDS: {[Kind in FindingKind]: FindingWords<Kind>} = {
   missed_fight: missedFight,
   quiet_fight: quietFight,
   unconverted_fight: unconvertedFight,
+  unconverted_kill: unconvertedKill,
   unconverted_pick_offs: unconvertedPickOffs,
+  unused_item: unusedItem,
   unused_save: unusedSave,
 };
 

@@ -1,9 +1,17 @@
-import type {BetterMove, MistakeFacts, Viewpoint} from '@gma/analysis';
+import {
+  spellNameOf,
+  type Kit,
+  type BetterMove,
+  type MistakeFacts,
+  type Viewpoint,
+} from '@gma/analysis';
 import type {Mistake} from '@gma/contract';
 import {sayFinding, type WordedFinding} from '../findings';
 import {firstNew, type Advice} from '../findings/advice/advice';
 import {sayTarget} from '../findings/advice/converting';
+import {MAX_ULTIMATES} from '../findings/deaths/phrases';
 import {capitalised, chance, clock, counted, sentences} from '../format';
+import {heroAt} from '../names';
 
 export interface AdvisedMistake extends Omit<WordedFinding, 'advice'> {
   facts: MistakeFacts;
@@ -33,8 +41,44 @@ export function adviseOn(
     const advice =
       firstNew(choices, given) ?? sameAs(mistakes.slice(0, index), facts);
     given.push(advice);
-    return {facts, title, happened, advice};
+    return {
+      facts,
+      title,
+      happened: sentences(happened, sayOtherCaster(advice, facts, you)),
+      advice,
+    };
   });
+}
+
+/** Advice about a hero other than the killer needs its reason. */
+function sayOtherCaster(
+  {spells}: Advice,
+  {finding, matchup}: MistakeFacts,
+  you: Viewpoint,
+): string | false {
+  if (!matchup || !('killer' in finding.evidence)) {
+    return false;
+  }
+  const {killer, lanePartner, threats} = matchup;
+  const isAbout = (kit: Kit | null): boolean =>
+    spells.some(key => kit?.spells.includes(key));
+  const cast = threats.find(
+    ({spell, wasCast}) => wasCast && spells.includes(spell),
+  );
+  if (isAbout(killer)) {
+    return false;
+  }
+  if (cast) {
+    return (
+      !matchup.ultimates.slice(0, MAX_ULTIMATES).includes(cast.spell) &&
+      `${heroAt(you, cast.player)} cast ${spellNameOf(cast.spell)} in that fight.`
+    );
+  }
+  return (
+    lanePartner !== null &&
+    isAbout(lanePartner) &&
+    `${heroAt(you, lanePartner.player)} shared that lane.`
+  );
 }
 
 function sameAs(costlier: MistakeFacts[], {finding}: MistakeFacts): Advice {

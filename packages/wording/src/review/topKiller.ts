@@ -24,6 +24,17 @@ import {against} from '../findings/advice/heroLines';
 import {listed, percent, sentences, whole} from '../format';
 import {heroAt} from '../names';
 
+/** Answers that help to kill a hero, not to survive one. */
+const OFFENSIVE: readonly AnswerReason[] = [
+  'detection',
+  'anti_heal',
+  'true_strike',
+  'close_gap',
+  'mana_burn',
+  'area_damage',
+  'purge',
+  'lockdown',
+];
 const AGAINST_MAGIC = ['black_king_bar', 'pipe', 'glimmer_cape'];
 const AGAINST_ATTACKS: readonly AnswerReason[] = [
   'physical_immunity',
@@ -58,7 +69,7 @@ export function adviseAgainstKiller(
   const hurt = wounds
     .filter(({dealer}) => dealer === killer.player)
     .map(({source}) => source);
-  const lines = (['fight', 'safety', 'lane'] as const).flatMap(topic =>
+  const lines = (['fight', 'safety'] as const).flatMap(topic =>
     against(killer, own, topic, [undefined, 'damage']),
   );
   const missing = unbought.map(answer => {
@@ -66,6 +77,7 @@ export function adviseAgainstKiller(
     return {
       ...advice,
       text: `${advice.text} You never bought it.`,
+      keepsAlive: !OFFENSIVE.includes(answer.reason),
       answersWound:
         hurt.includes(answer.spell) ||
         (wounds[0]?.kind === 'attack' &&
@@ -83,13 +95,14 @@ export function adviseAgainstKiller(
     ...lines.filter(isAboutWound),
     ...(standsOut
       ? [
-          ...missing,
           ...against(killer, own, 'fight'),
+          ...missing.filter(({keepsAlive}) => keepsAlive),
+          ...against(killer, own, 'fight', ['damage']),
           ...against(killer, own, 'safety'),
         ]
       : []),
+    ...against(killer, own, 'lane').filter(isAboutWound),
     wounds[0] && sayResistance(wounds[0], own),
-    ...against(killer, own, 'fight', ['damage', 'disable', 'jump']),
   ]);
   return firstNew(choices, given);
 }

@@ -19,6 +19,8 @@ export interface Opening {
 }
 
 export const CONVERSION_SEC = 90;
+/** As after a fight, an opening is timed from this long after the last kill. */
+export const SETTLE_SEC = 15;
 /** Roshan is certainly back this long after a kill. */
 const ROSHAN_RESPAWN_SEC = 660;
 /** Earlier, or with fewer heroes, most line-ups cannot finish him before the enemy is back. */

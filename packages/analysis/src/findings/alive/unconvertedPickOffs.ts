@@ -5,6 +5,7 @@ import {
   hasTimeToConvert,
   lastOfEachRun,
   openingAt,
+  SETTLE_SEC,
   tookNothing,
 } from './opening';
 
@@ -12,8 +13,6 @@ import {
 const FROM_SEC = 1200;
 /** Both must stay dead this long after the second kill. */
 const USABLE_SEC = 30;
-/** As after a fight, the cost is measured from this long after the last kill. */
-const SETTLE_SEC = 15;
 const MIN_EXTRA_HEROES = 2;
 
 const unusedPickOffs = perTeam(team => {

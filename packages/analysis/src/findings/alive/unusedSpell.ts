@@ -1,22 +1,15 @@
-import {scoreFor, wentAgainst} from '../../study/fights';
-import {shareIn} from '../../study/fightShare';
+import {scoreFor} from '../../study/fights';
+
 import {detector} from '../detector';
 import {uncastSpellIn} from '../uncastSpell';
-import {teamFights} from './missedFight';
+import {lostFightsSurvived} from './survivedFights';
 
 export const unusedSpell = detector({
   kind: 'unused_spell',
   needs: ['kills', 'fights', 'fightDetails'],
   find: view =>
-    teamFights(view).flatMap(fight => {
-      if (!wentAgainst(fight, view.side)) {
-        return [];
-      }
-      const {presence, died} = shareIn(fight, view);
-      const uncast =
-        presence === 'present' &&
-        !died &&
-        uncastSpellIn(fight, view, 'tookPart');
+    lostFightsSurvived(view).flatMap(fight => {
+      const uncast = uncastSpellIn(fight, view, 'tookPart');
       return uncast
         ? {
             timeSec: fight.firstDeathSec,

@@ -138,6 +138,34 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'Sven and Puck were dead, but',
     ],
     [
+      'unconverted_kill',
+      MID,
+      script().kill(2000, 5),
+      'Sven was dead and all five of you alive',
+    ],
+    [
+      'quiet_fight',
+      OFFLANE,
+      script().fight(
+        1500,
+        [HARD, SOFT, MID],
+        Array.from({length: 10}, (_, player) =>
+          player === OFFLANE
+            ? {damage: 200, ability_uses: {axe_battle_hunger: 1}, killed: {}}
+            : {ability_uses: {}, killed: {}},
+        ),
+      ),
+      'cast one spell and dealt only 200',
+    ],
+    [
+      'unused_item',
+      MID,
+      script()
+        .own(MID, 1200, 'sheepstick', 96)
+        .fight(1500, [CARRY, SOFT, HARD]),
+      'without using Scythe of Vyse',
+    ],
+    [
       'idle_buyback',
       CARRY,
       buyback(

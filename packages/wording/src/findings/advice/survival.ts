@@ -48,8 +48,8 @@ export function survivingFight(
     ...killers.map(answer),
     ...killers.map(counter),
     ...rest.filter(({isUltimate}) => isUltimate).flatMap(lines),
-    ...playing(own, 'fight', ({spells}) =>
-      spells.some(key => matchup.defences.includes(key)),
+    ...playing(own, 'fight', ({spells: [subject = '']}) =>
+      matchup.defences.includes(subject),
     ),
     ...killers.filter(isDisable).map(danger),
     ...(killer ? against(killer, own, 'fight', aimsOf(matchup, you)) : []),
@@ -69,17 +69,19 @@ export function survivingLane(
   wasFight: boolean,
 ): Choices {
   const {own, killer, lanePartner, threats} = matchup;
-  const laners = wasGank
-    ? []
-    : [killer, lanePartner].filter(kit => kit !== null);
   return [
-    ...laners.flatMap(enemy => against(enemy, own, 'lane')),
+    ...(killer && !wasGank ? against(killer, own, 'lane') : []),
     ...(wasFight ? survivingFight(matchup, you) : []),
     ...(killer ? against(killer, own, 'safety') : []),
     ...threats
-      .filter(({player}) => player === killer?.player)
+      .filter(
+        threat =>
+          threat.player === killer?.player &&
+          (!wasGank || !['attacks', 'damage'].includes(threat.danger)),
+      )
       .map(threat => sayCatch(threat, you)),
-    ...(killer ? against(killer, own, 'lane', [undefined, 'other']) : []),
+    ...(lanePartner ? against(lanePartner, own, 'lane') : []),
+    ...(killer && !wasGank ? against(killer, own, 'lane', ['other']) : []),
   ];
 }
 
@@ -209,8 +211,9 @@ function sayCatch(
     case 'burst':
       return advise`${hero}'s ${theirs} punishes low health: heal before you show on a wave again.`;
     case 'attacks':
-    case 'damage':
       return advise`Long trades favour ${hero}'s ${theirs}: back off at the first hit.`;
+    case 'damage':
+      return advise`${hero}'s ${theirs} wears you down for the kill: heal early, and leave while you still can.`;
     default:
       return advise`Once ${hero}'s ${theirs} lands it is too late to leave: stay near a tower while ${hero} is missing.`;
   }

@@ -12,7 +12,10 @@ export const missedFight: FindingWords<'missed_fight'> = {
     const missed =
       matchup?.fightSpells.filter(({wasCast}) => wasCast === false) ?? [];
     const global = missed.find(({does}) => does === 'global');
-    const [best] = missed;
+    // A core's small spells and its own defences are not what its team missed.
+    const best = missed.find(
+      ({does, isUltimate}) => support || isUltimate || does !== 'damage',
+    );
     const yours = best && spell(best.spell);
     return [
       global &&

@@ -20,6 +20,9 @@ export const unusedSave: FindingWords<'unused_save'> = {
     ].includes(key);
     return [
       threat &&
+        !isForOne &&
+        advise`${save} covers everyone near you against ${heroAt(you, threat.player)}'s ${spell(threat.spell)}: press it as that starts.`,
+      threat &&
         advise`${save} is your answer to ${heroAt(you, threat.player)}'s ${spell(threat.spell)}: stay in range of whomever that is meant for.`,
       isForOne
         ? advise`Stay in range of ${ally}, and use ${save} on the first burst, not at low health.`

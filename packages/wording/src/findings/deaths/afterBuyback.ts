@@ -9,7 +9,10 @@ export const deathAfterBuyback: FindingWords<'death_after_buyback'> = {
   happened: (death, you) =>
     `${killedYou(death, you)} ${death.timeSec - death.buybackSec} s after your buyback.`,
   advice(_, you, matchup) {
-    const threat = matchup?.threats.find(({isPassive}) => !isPassive);
+    const threat = matchup?.threats.find(
+      ({isPassive, danger}) =>
+        !isPassive && ['hold', 'silence', 'root', 'burst'].includes(danger),
+    );
     return [
       threat &&
         advise`After a buyback you have no third life: stay back until ${heroAt(you, threat.player)} has used ${spell(threat.spell)} on someone else.`,

@@ -10,8 +10,10 @@ export const deathInLostFight: FindingWords<'death_in_lost_fight'> = {
   advice(_, you, matchup) {
     const escape = matchup?.escape;
     const threat = matchup?.threats.find(
-      ({danger, isPassive}) =>
-        !isPassive && ['hold', 'root', 'slow', 'silence'].includes(danger),
+      ({danger, isPassive, isUltimate}) =>
+        !isPassive &&
+        !isUltimate &&
+        ['hold', 'root', 'slow', 'silence'].includes(danger),
     );
     const chaser = matchup?.threats[0];
     const cover = matchup?.fightSpells.find(({does}) => does === 'disable');

@@ -22,7 +22,11 @@ export const deathAfterFight: FindingWords<'death_after_fight'> = {
     `${killedYou(death, you)} ${death.afterSec} s after the ${score(death)} fight at ${clock(death.fightSec)} had ended.`,
   advice({won}, you, matchup) {
     const threat = matchup?.threats.find(
-      ({isUltimate, isPassive}) => !isUltimate && !isPassive,
+      ({isUltimate, isPassive, danger}) =>
+        !isUltimate &&
+        !isPassive &&
+        danger !== 'attacks' &&
+        danger !== 'damage',
     );
     const [hero, theirs] = threat
       ? [heroAt(you, threat.player), spell(threat.spell)]

@@ -9,7 +9,7 @@ import {listed, score, sentences} from '../../format';
 import {heroAt, heroList} from '../../names';
 import {sayObjectives} from '../../objectives';
 
-const MAX_ULTIMATES = 2;
+export const MAX_ULTIMATES = 2;
 
 export function killedYou({killer}: DeathFacts, you: Viewpoint): string {
   return killer === null ? 'You died' : `${heroAt(you, killer)} killed you`;
