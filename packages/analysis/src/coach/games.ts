@@ -7,7 +7,7 @@ import type {GameSummary} from '../studyMatch';
 
 /** One of a player's games. Lists of them are newest first. */
 export interface CoachGame
-  extends PlayedGame, Pick<GameSummary, 'abandoned' | 'habits'> {
+  extends PlayedGame, Omit<GameSummary, 'position' | 'imp'> {
   matchId: number;
   /** Milliseconds since the epoch, like every time in the coach. */
   startedAt: number;

@@ -50,6 +50,9 @@ export interface GameSummary {
   causes?: CauseSummary[];
   /** For the player's record against heroes. Absent in what 0.2.0 stored. */
   enemyHeroIds?: number[];
+  /** The player's deaths to enemy heroes. Absent without a replay, and in what 0.2.0 stored; so is the next. */
+  killedBy?: [heroId: number, timeSec: number][];
+  laneOpponentIds?: number[];
   /** By habit kind; a habit that the game cannot show is absent. */
   habits: Record<string, HabitReading | undefined>;
 }
@@ -93,6 +96,25 @@ function viewsForHabits(facts: MatchFacts, views: PlayerView[]): PlayerView[] {
     : views.map(({player}) => viewOf({...facts, replay: null}, player));
 }
 
+function encountersOf(
+  view: PlayerView,
+): Pick<GameSummary, 'killedBy' | 'laneOpponentIds'> {
+  if (!view.replay) {
+    return {};
+  }
+  const heroOf = (player: number): number =>
+    at(view.facts.contexts, player).heroId;
+  return {
+    killedBy: at(view.replay.deathsOf, view.player).flatMap(
+      ({killer, timeSec}) =>
+        killer === null || sideOf(killer) === view.side
+          ? []
+          : [[heroOf(killer), timeSec]],
+    ),
+    laneOpponentIds: view.lane?.opponents.map(heroOf) ?? [],
+  };
+}
+
 export function summaryOf(study: MatchStudy, player: number): GameSummary {
   const abandoned = hasAbandon(study.match);
   return {
@@ -102,6 +124,7 @@ export function summaryOf(study: MatchStudy, player: number): GameSummary {
     enemyHeroIds: teamOf(otherSide(sideOf(player))).map(
       enemy => at(study.contexts, enemy).heroId,
     ),
+    ...encountersOf(at(study.views, player)),
     causes: causeSummariesOf(study, player),
     habits:
       abandoned || !isOrdinary(gameKindOf(study.match))

@@ -29,10 +29,7 @@ const NEWEST_FIRST = sql`order by ${games.startedAt} desc, ${games.matchId} desc
 const AS_LIST = sql`coalesce(json_agg(game order by "startedAt" desc, "matchId" desc), '[]') as list`;
 
 function toCoachGames(list: StoredGame[] = []): CoachGame[] {
-  return list.map(game => {
-    const {habits, abandoned} = game.summary;
-    return Object.assign(game, {habits, abandoned});
-  });
+  return list.map(game => Object.assign(game, game.summary));
 }
 
 export async function latestGames(
