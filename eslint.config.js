@@ -33,7 +33,9 @@ const WORDING_IMPORTS = [
   'heroName',
   'itemByKey',
   'itemName',
+  'skillName',
   'spellNameOf',
+  'talentName',
   // Number helpers
   'at',
   'averageAsShown',

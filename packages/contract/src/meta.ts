@@ -66,7 +66,17 @@ const HeroInfoBuild = z.object({
   name: z.string(),
   position: Position,
   games: z.int(),
-  /** Item IDs, in the order usually bought. */
+  /** Bought before the horn. The default is for what an app has cached from 0.2.0. */
+  startingItems: z
+    .array(
+      z.object({
+        name: z.string(),
+        imageUrl: z.string().nullable(),
+        count: z.int(),
+      }),
+    )
+    .default([]),
+  /** Item IDs of the boots and the big items, in the order usually bought. */
   items: z.array(z.int()),
   /** The same items, with their usual times and the share of games that had them. */
   timings: z.array(

@@ -2,6 +2,7 @@ import {
   abilityById,
   at,
   HERO_UNIT_PREFIX,
+  heroBuildsOf,
   levelAtXp,
   maxedFirstCountsOf,
   type Hero,
@@ -21,6 +22,8 @@ const IDS = new Map(
   Object.entries<string>(ability_ids).map(([id, key]) => [key, Number(id)]),
 );
 const ULTIMATE_PLACE = 5;
+/** A stance that swaps skills is not simulated. */
+const SWAPS_SKILLS = ['troll_warlord'];
 
 /** A letter for each point: the three skills by priority, the ultimate, or a talent. */
 const ORDER = 'abacaUabbTbUccTcUTT';
@@ -33,12 +36,23 @@ export function skillsOf(
   const kit = (KITS[HERO_UNIT_PREFIX + hero.key]?.abilities ?? []).map(key =>
     abilityById(IDS.get(String(key)) ?? -1),
   );
-  const games = maxedFirstCountsOf(hero.id, position);
-  const ultimate = kit.slice(ULTIMATE_PLACE).find(({name}) => name in games);
+  if (
+    SWAPS_SKILLS.includes(hero.key) ||
+    !heroBuildsOf(hero.id).some(build => build.position === position)
+  ) {
+    return null;
+  }
+  // The hero's other role fills in the skills that this one's games lack.
+  const games = {
+    ...maxedFirstCountsOf(hero.id, 1),
+    ...maxedFirstCountsOf(hero.id, 5),
+    ...maxedFirstCountsOf(hero.id, position),
+  };
+  const ultimate = kit.slice(ULTIMATE_PLACE).find(({key}) => key in games);
   const basics = kit
-    .filter(skill => skill.name in games && skill !== ultimate)
+    .filter(skill => skill.key in games && skill !== ultimate)
     .slice(0, 3)
-    .sort((a, b) => (games[b.name] ?? 0) - (games[a.name] ?? 0))
+    .sort((a, b) => (games[b.key] ?? 0) - (games[a.key] ?? 0))
     .map(({id}) => id);
   return ultimate && basics.length === 3
     ? {ultimate: ultimate.id, basics}

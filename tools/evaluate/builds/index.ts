@@ -1,6 +1,6 @@
 import {
   at,
-  buildChecksOf,
+  buildFactsOf,
   FITTED_BENCHMARKS,
   itemById,
   itemDelayOf,
@@ -25,8 +25,8 @@ export function evaluateBuilds(real: RealMatch[]): boolean {
     };
     return unseen.flatMap(({match, contexts, kind}) =>
       contexts.map((_, player) => {
-        const study = {match, contexts, benchmarks};
-        const findings = buildChecksOf(study, player);
+        const study = {match, contexts, benchmarks, replay: null};
+        const findings = buildFactsOf(study, player).findings ?? [];
         const first = itemDelayOf(study, player);
         return {
           kind,
@@ -81,7 +81,6 @@ function advisesOwned(
   );
   return findings.some(
     finding =>
-      finding.kind === 'missingAnswer' &&
-      finding.items.some(key => ownsOrUpgraded(owned, key)),
+      finding.kind === 'missingAnswer' && ownsOrUpgraded(owned, finding.item),
   );
 }

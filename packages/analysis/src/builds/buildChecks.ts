@@ -1,91 +1,115 @@
-import {at, maxBy} from '../numbers';
-import {answerChecks} from './answerChecks';
-import type {BuildFinding, BuildStudy, ItemTiming} from './findings';
-import {bigItem, finalItemsOf, isMadeFrom, ownsOrUpgraded} from './itemKinds';
-import {paceOf, usualItemOf} from './itemTimings';
-import {keptPurchasesOf, purchaseLogOf, type BigPurchase} from './purchases';
+import {at} from '../numbers';
+import type {BuildFacts, BuildFinding, BuildStudy} from './findings';
+import {hasWholeLog, inventoryOf} from './inventory';
+import {isMadeFrom} from './itemKinds';
+import {usualItemOf} from './itemTimings';
+import {itemVerdictsOf, unjudgedItemsOf, type Verdict} from './itemVerdicts';
+import {getsBuildAdvice} from './missingAnswer';
+import {keptPurchasesOf, type BigPurchase} from './purchases';
 import {skillCheck} from './skillOrder';
-import {timingChecks, usualBuildOf} from './timingChecks';
+import {rareTalentOf} from './talents';
+import {paceFor, usualBuildOf} from './timingChecks';
 
-const MOST_FINDINGS = 4;
+/** One fewer beside a missing item, whose case is twice as long. */
+const MOST_FINDINGS = 3;
 const STAPLE_SHARE = 0.6;
+const RARE_SHARE = 0.03;
+/** With fewer games, an item that none of them had may still be common. */
+const LEAST_GAMES_FOR_RARE = 60;
+const MOST_TIMES_LISTED = 3;
 
-/** Up to four findings: items in the order bought, the answer to the enemy line-up, then skills. */
-export function buildChecksOf(
-  study: BuildStudy,
-  player: number,
-): BuildFinding[] {
-  if (at(study.match.players, player).heroId === 0) {
-    return [];
+/** A verdict for each big item, and the two or three findings that matter most. */
+export function buildFactsOf(study: BuildStudy, player: number): BuildFacts {
+  if (!getsBuildAdvice(study, player)) {
+    return {items: unjudgedItemsOf(study, player), findings: null};
   }
-  const answers = answerChecks(study, player);
-  // Threats are listed from general to specific, and the most specific is the most useful.
-  const answer =
-    answers.findLast(({tone}) => tone === 'bad') ?? answers.at(-1) ?? null;
-  const rest = [answer, skillCheck(study, player)].filter(
-    finding => finding !== null,
-  );
-  const bought = keptPurchasesOf(study.match, player);
-  const items =
-    bought.length > 0
-      ? purchaseFindings(study, player, bought)
-      : finalItemFindings(study, player);
-  return [...items, ...rest].slice(0, MOST_FINDINGS);
-}
-
-/** At most two. */
-function purchaseFindings(
-  study: BuildStudy,
-  player: number,
-  bought: BigPurchase[],
-): BuildFinding[] {
-  const [first, ...later] = timingChecks(study, player, bought);
-  if (!first) {
-    return [
-      timesOf(bought.filter((own, index) => index < 3 || own.againSec[0])),
-    ];
-  }
-  const repeated = bought.filter(
-    own => own.againSec.length > 0 && own.item !== first.item,
-  );
-  // A second item that is as late or as early as the first, or late for the same detour, adds nothing.
-  const second = maxBy(
-    first.delayedBy[0] ? later.filter(check => !check.delayedBy[0]) : later,
-    check => Math.abs(delayOf(check) - delayOf(first)),
-  );
-  if (repeated.some(own => own.item !== second?.item)) {
-    return [first, timesOf(repeated)];
-  }
-  return second ? [first, {...second, isSecond: true}] : [first];
-}
-
-function delayOf({boughtSec, usualSec}: ItemTiming): number {
-  return boughtSec - usualSec;
-}
-
-function timesOf(bought: BigPurchase[]): BuildFinding {
+  const {verdicts, missing} = itemVerdictsOf(study, player);
+  const first = (...kinds: BuildFinding['kind'][]): BuildFinding | null =>
+    verdicts.find(({finding}) => finding && kinds.includes(finding.kind))
+      ?.finding ?? null;
+  const [best, ...otherAnswers] = verdicts
+    .filter(({finding}) => finding?.kind === 'answered')
+    .sort((a, b) => b.weight - a.weight)
+    .map(({finding}) => finding);
+  const bought = hasWholeLog(study.match, player)
+    ? keptPurchasesOf(study.match, player)
+    : [];
+  // Later items are late or early for the same reason as the first.
+  const timing = first('itemEarly', 'itemOnTime', 'itemLate');
+  const isOnTime = timing?.kind === 'itemOnTime';
+  const skills = skillCheck(study, player);
+  const usual = usualItemsOf(study, player, verdicts);
+  const findings = [
+    missing,
+    first('itemCountered'),
+    first('lateAnswer'),
+    !isOnTime && timing,
+    best,
+    !missing && usual?.tone === 'bad' && usual,
+    skills?.tone === 'bad' && skills,
+    rareTalentOf(study, player),
+    timesOf(bought.filter(own => own.againSec.length > 0)),
+  ].filter(finding => !!finding);
+  const fillers = [
+    otherAnswers.find(other => !answersSameEnemy(other, best)),
+    isOnTime && timing,
+    !missing && usual?.tone === 'good' && !timing && usual,
+  ].filter(finding => !!finding);
+  const shown = [
+    ...findings,
+    ...fillers.slice(0, Math.max(0, MOST_FINDINGS - 1 - findings.length)),
+  ].slice(0, missing ? MOST_FINDINGS - 1 : MOST_FINDINGS);
+  const plain = timesOf(bought.slice(0, MOST_TIMES_LISTED)) ?? usual;
   return {
-    kind: 'itemsBought',
-    tone: 'neutral',
-    purchases: bought.map(({item, boughtSec, againSec}) => ({
+    items: verdicts.map(({item, timeSec, usualSec, verdict, instead}) => ({
       item,
-      timesSec: [boughtSec, ...againSec],
+      timeSec,
+      usualSec,
+      verdict,
+      instead,
     })),
+    findings: shown.length === 0 && plain ? [plain] : shown,
   };
 }
 
-function finalItemFindings(study: BuildStudy, player: number): BuildFinding[] {
-  const {match, contexts, benchmarks} = study;
+function answersSameEnemy(
+  ...findings: (BuildFinding | null | undefined)[]
+): boolean {
+  const [a, b] = findings.map(finding =>
+    finding?.kind === 'answered' ? finding.dangers[0]?.enemy : null,
+  );
+  return a === b;
+}
+
+function timesOf(bought: BigPurchase[]): BuildFinding | null {
+  return bought.length === 0
+    ? null
+    : {
+        kind: 'itemsBought',
+        tone: 'neutral',
+        purchases: bought.map(({item, boughtSec, againSec}) => ({
+          item,
+          timesSec: [boughtSec, ...againSec],
+        })),
+      };
+}
+
+/** Bad only where the gold went into a rare item while a staple was left out: less gold alone is no choice. */
+function usualItemsOf(
+  study: BuildStudy,
+  player: number,
+  verdicts: Verdict[],
+): BuildFinding | null {
+  const {match, contexts} = study;
   const context = at(contexts, player);
-  const {heroId, position} = context;
-  const held = finalItemsOf(match, player).map(item => item.key);
-  if (held.length === 0 && purchaseLogOf(match, player).length === 0) {
-    return [];
+  const owned = inventoryOf(study, player);
+  if (owned.size === 0) {
+    return null;
   }
   const build = usualBuildOf(study, player);
-  const pace = paceOf(benchmarks.itemTimings.pace, context)?.factor ?? 1;
+  const pace = paceFor(study, player)?.factor ?? 1;
   const common = Object.keys(build?.items ?? {}).filter(key => {
-    const usual = usualItemOf(build, key);
+    const usual = usualItemOf(build, key, match.patch);
     return (
       usual &&
       usual.share >= STAPLE_SHARE &&
@@ -95,17 +119,27 @@ function finalItemFindings(study: BuildStudy, player: number): BuildFinding[] {
   const staples = common.filter(
     key => !common.some(other => isMadeFrom(other, key)),
   );
-  const staplesOwned = staples.filter(key => ownsOrUpgraded(held, key));
-  const staplesLacking = staples.filter(key => !staplesOwned.includes(key));
-  return [
-    {
-      kind: 'finalItems',
-      tone: staplesOwned[0] && !staplesLacking[0] ? 'good' : 'neutral',
-      heroId,
-      position,
-      items: [...new Set(held.filter(bigItem))],
-      staplesOwned,
-      staplesLacking,
-    },
-  ];
+  const staplesOwned = staples.filter(key => owned.has(key));
+  const staplesLacking = staples.filter(key => !owned.has(key));
+  const rare = verdicts
+    .filter(
+      ({item, share, weight}) =>
+        (build?.games ?? 0) >= LEAST_GAMES_FOR_RARE &&
+        weight === 0 &&
+        (share ?? 1) < RARE_SHARE &&
+        !common.some(key => isMadeFrom(item, key) || isMadeFrom(key, item)),
+    )
+    .map(({item}) => item);
+  const isComplete = staplesOwned.length > 0 && staplesLacking.length === 0;
+  const isOdd = staplesLacking.length > 0 && rare.length > 0;
+  return {
+    kind: 'finalItems',
+    tone: isOdd ? 'bad' : isComplete ? 'good' : 'neutral',
+    heroId: context.heroId,
+    position: context.position,
+    items: verdicts.map(({item}) => item),
+    staplesOwned,
+    staplesLacking,
+    rare,
+  };
 }

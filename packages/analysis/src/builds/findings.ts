@@ -1,23 +1,111 @@
-import type {Position, Tone} from '@gma/contract';
-import type {Match} from '../match/types';
+import type {ItemVerdict, Position, Tone} from '@gma/contract';
+import type {AnswerReason} from '../heroes';
+import type {Death, Match} from '../match/types';
 import type {Benchmarks} from '../peers/benchmarks';
 import type {PeerContext} from '../peers/context';
-import type {ThreatName} from '../heroes/threats';
 
 export interface BuildStudy {
   match: Match;
   contexts: readonly PeerContext[];
   benchmarks: Benchmarks;
+  replay: {deathsOf: readonly Pick<Death, 'timeSec' | 'killer'>[][]} | null;
 }
 
-/** Items are keys, such as `black_king_bar`. */
+/** Items, skills and talents are keys, such as `black_king_bar`. */
+export interface BuildFacts {
+  items: JudgedItem[];
+  /** The few worth saying, the weightiest first. Null for a game that gets no build advice. */
+  findings: BuildFinding[] | null;
+}
+
+export interface JudgedItem {
+  item: string;
+  timeSec: number | null;
+  usualSec: number | null;
+  verdict: ItemVerdict | null;
+  instead: string | null;
+}
+
 export type BuildFinding = {tone: Tone} & (
-  ItemTiming | ItemsBought | MissingAnswer | Answered | SkillOrder | FinalItems
+  | MissingAnswer
+  | LateAnswer
+  | RightAnswer
+  | CounteredItem
+  | ItemTiming
+  | ItemsBought
+  | UsualItems
+  | SkillOrder
+  | RareTalent
 );
 
-interface HeroRole {
+export interface HeroRole {
   heroId: number;
   position: Position;
+}
+
+/** An enemy's spell or item. */
+export interface EnemyDanger {
+  enemy: number;
+  heroId: number;
+  key: string;
+  isItem: boolean;
+}
+
+/** What the match shows of a danger. Shares are of the damage that enemy heroes dealt to the player. */
+export type HarmDone =
+  | {kind: 'magical' | 'physical'; share: number}
+  | {kind: 'damage'; heroId: number; share: number}
+  | {kind: 'kills'; heroId: number; kills: number}
+  | {kind: 'score'; heroId: number; kills: number; deaths: number};
+
+/** Why an item fits this game. */
+export interface ItemCase {
+  item: string;
+  reason: AnswerReason;
+  /** The worst first. */
+  dangers: EnemyDanger[];
+  harm: HarmDone | null;
+}
+
+export interface MissingAnswer extends HeroRole, ItemCase {
+  kind: 'missingAnswer';
+  /** Of this hero and position's games, those with the item. Null where the tables cannot say. */
+  share: number | null;
+  /** Null where the item is not for staying alive. */
+  deaths: number | null;
+  /** True where one serves the team, and no teammate had one either. */
+  forTeam: boolean;
+  /** False where only the final inventory is known. */
+  hasLog: boolean;
+  /** The item whose gold would have paid for most of it. The time and the deaths are null without a replay. */
+  inPlaceOf: {
+    item: string;
+    timeSec: number | null;
+    deathsAfter: number | null;
+  } | null;
+}
+
+export interface LateAnswer extends ItemCase {
+  kind: 'lateAnswer';
+  boughtSec: number;
+  usualSec: number;
+  /** Between the usual time and the purchase. */
+  deaths: number;
+}
+
+export interface RightAnswer extends ItemCase {
+  kind: 'answered';
+  boughtSec: number | null;
+}
+
+/** An item bought when the enemy already had its counter. */
+export interface CounteredItem {
+  kind: 'itemCountered';
+  item: string;
+  boughtSec: number;
+  counter: EnemyDanger;
+  counterSec: number;
+  instead: string | null;
 }
 
 export interface ItemTiming extends HeroRole {
@@ -28,10 +116,10 @@ export interface ItemTiming extends HeroRole {
   againSec: number[];
   /** The big items that came first but usually come later, or not at all. */
   delayedBy: string[];
+  /** Null without the deaths' times. */
+  deathsBefore: number | null;
   /** Whose usual time it is. Null where no rank is known. */
   peers: number | 'turbo' | null;
-  /** The finding before it has already said whose usual times these are. */
-  isSecond?: true;
 }
 
 /** Times with no verdict: there is no fair benchmark, or the item was bought again. */
@@ -40,43 +128,34 @@ export interface ItemsBought {
   purchases: {item: string; timesSec: number[]}[];
 }
 
-export interface LineUpThreat {
-  threat: ThreatName;
-  enemyHeroIds: number[];
-  /** Set where an item made those heroes the threat. */
-  enemyItem: string | null;
-}
-
-export interface MissingAnswer extends HeroRole, LineUpThreat {
-  kind: 'missingAnswer';
-  /** Best first. None was owned. */
+/** The build beside the items in most of this hero and position's games that were due by this one's end. */
+export interface UsualItems extends HeroRole {
+  kind: 'finalItems';
   items: string[];
-  /** Of this hero and position's games, those with the first item. Null for detection. */
-  share: number | null;
-  deaths: number;
+  staplesOwned: string[];
+  staplesLacking: string[];
+  /** Owned, and in hardly any of those games. */
+  rare: string[];
 }
 
-export interface Answered extends LineUpThreat {
-  kind: 'answered';
-  item: string;
+/** A choice beside the commonest one, among the hero's games as a core or as a support. */
+export interface UsualChoice {
+  key: string;
+  games: number;
+  usualGames: number;
+  ownGames: number;
 }
 
 export interface SkillOrder extends HeroRole {
   kind: 'skillOrder';
+  /** The one maxed first. */
   skill: string;
-  /** Null where the tables cannot say. `games` are those in which some skill was maxed. */
-  usual: {
-    skill: string;
-    games: number;
-    usualGames: number;
-    ownGames: number;
-  } | null;
+  /** Null where the tables cannot say. */
+  usual: UsualChoice | null;
 }
 
-export interface FinalItems extends HeroRole {
-  kind: 'finalItems';
-  items: string[];
-  /** The items in most of this hero and position's games, and due by this one's end: those owned, and those not. */
-  staplesOwned: string[];
-  staplesLacking: string[];
+export interface RareTalent extends HeroRole {
+  kind: 'rareTalent';
+  talent: string;
+  usual: UsualChoice;
 }

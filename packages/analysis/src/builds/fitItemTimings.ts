@@ -16,12 +16,16 @@ import {bigPurchasesOf, purchaseLogOf, type BigPurchase} from './purchases';
 
 interface Buyer {
   context: PeerContext;
+  patch: string | null;
   bought: BigPurchase[];
 }
 
 /** Builds change with the patch, so each hero and position remembers only this many games. */
 const MOST_GAMES = 200;
 const LEAST_SHARE = 0.03;
+const LEAST_SHIFT = {share: 0.15, errors: 2.5};
+/** Only a build's newest patches keep their own shares, so that the table stays small. */
+const SHIFT_PATCHES = 3;
 /** Later items are seen only in games long enough for them, which hides a slow pace. */
 const PACE_ITEMS = 2;
 /** Further than this from its usual place in the build, an item's time says more about order than farm. */
@@ -43,7 +47,7 @@ export function fitItemTimings(
     .flatMap(({match, contexts}) =>
       contexts.flatMap((context, player) =>
         purchaseLogOf(match, player).length > 0
-          ? {context, bought: bigPurchasesOf(match, player)}
+          ? {context, patch: match.patch, bought: bigPurchasesOf(match, player)}
           : [],
       ),
     );
@@ -78,14 +82,16 @@ function buildsOf(
     const key = buildKey(buyer.context.heroId, buyer.context.position);
     const group = groups.get(key) ?? [];
     groups.set(key, group);
-    if (!buyer.context.turbo && group.length < MOST_GAMES) {
+    if (!buyer.context.turbo) {
       group.push(buyer);
     }
   }
   const builds = {...stored};
   for (const [key, group] of groups) {
     if (group.length > 0) {
-      builds[key] = buildOf(group, factorOf, stored[key]);
+      const build = buildOf(group.slice(0, MOST_GAMES), factorOf, stored[key]);
+      const shifts = stored[key] ? stored[key].shifts : shiftsOf(group, build);
+      builds[key] = shifts ? {...build, shifts} : build;
     }
   }
   return builds;
@@ -132,7 +138,38 @@ function buildOf(
   return {games, items};
 }
 
-function middleOf(values: number[]): number {
+/** Undefined where every patch agrees with the build. */
+function shiftsOf(group: Buyer[], build: StoredBuild): StoredBuild['shifts'] {
+  const shifts: NonNullable<StoredBuild['shifts']> = {};
+  const patches = [...new Set(group.flatMap(({patch}) => patch ?? []))];
+  for (const patch of patches.slice(0, SHIFT_PATCHES)) {
+    const games = group.filter(buyer => buyer.patch === patch);
+    const bought = games.flatMap(buyer => buyer.bought.map(({item}) => item));
+    for (const key of new Set([...Object.keys(build.items), ...bought])) {
+      const usual = usualItemOf(build, key);
+      const buyers = bought.filter(item => item === key).length;
+      if (hasShifted(buyers, games.length, usual?.buyers ?? 0, build.games)) {
+        (shifts[patch] ??= {})[key] = roundTo(buyers / games.length, 2);
+      }
+    }
+  }
+  return Object.keys(shifts).length > 0 ? shifts : undefined;
+}
+
+/** Whether two shares differ by enough to matter, and by more than chance would make them. */
+export function hasShifted(
+  count: number,
+  games: number,
+  otherCount: number,
+  otherGames: number,
+): boolean {
+  const gap = Math.abs(count / games - otherCount / otherGames);
+  const share = (count + otherCount) / (games + otherGames);
+  const error = Math.sqrt(share * (1 - share) * (1 / games + 1 / otherGames));
+  return gap >= LEAST_SHIFT.share && gap >= LEAST_SHIFT.errors * error;
+}
+
+export function middleOf(values: number[]): number {
   return values.length === 0
     ? 0
     : at(Float64Array.from(values).sort(), values.length >> 1);

@@ -31,8 +31,8 @@ const GAMES_BY_POSITION: Record<string, number[] | undefined> =
   fitted.positions;
 const SHOWN_SHARE = 0.2;
 
-/** The most played position first. */
-export function heroBuildsOf(heroId: number): HeroBuild[] {
+/** The most played position first. A build with fewer common items than `leastItems` is filled up with its next commonest. */
+export function heroBuildsOf(heroId: number, leastItems = 0): HeroBuild[] {
   const shares = usualPositionsOf(heroId);
   return POSITIONS.toSorted((a, b) => shares[b] - shares[a]).flatMap(
     position => {
@@ -40,10 +40,12 @@ export function heroBuildsOf(heroId: number): HeroBuild[] {
       const items = Object.keys(build?.items ?? {})
         .flatMap(key => {
           const usual = usualItemOf(build, key);
-          return usual && usual.share >= SHOWN_SHARE
+          return usual
             ? {key, usualSec: usual.baseSec, share: usual.share}
             : [];
         })
+        .sort((a, b) => b.share - a.share)
+        .filter(({share}, place) => share >= SHOWN_SHARE || place < leastItems)
         .sort((a, b) => a.usualSec - b.usualSec);
       return build ? {position, samples: build.games, items} : [];
     },

@@ -1,5 +1,5 @@
-export {answersTo} from './answerChecks';
-export {buildChecksOf} from './buildChecks';
+export {answersTo} from './answersTo';
+export {buildFactsOf} from './buildChecks';
 export type * from './findings';
 export {
   buildsWithSkillOf,
@@ -22,5 +22,12 @@ export {
   purchaseLogOf,
   shownPurchases,
 } from './purchases';
-export {maxedFirst, maxedFirstCountsOf, skillNameOf} from './skillOrder';
+export {missingAnswerOf} from './missingAnswer';
+export {
+  firstMaxedSkillOf,
+  maxedFirstCountsOf,
+  skillCheck,
+  skillName,
+} from './skillOrder';
+export {rareTalentOf} from './talents';
 export {itemDelayOf, timingChecks, usualBuildOf} from './timingChecks';

@@ -35,11 +35,12 @@ const STAND_ALONE = new Set([
 
 const BIG_ITEM_GOLD = 1600;
 
+export function partsOf(key: string): readonly string[] {
+  return UNLISTED_PARTS[key] ?? itemByKey(key)?.parts ?? [];
+}
+
 function allPartsOf(key: string): string[] {
-  return (UNLISTED_PARTS[key] ?? itemByKey(key)?.parts ?? []).flatMap(part => [
-    part,
-    ...allPartsOf(part),
-  ]);
+  return partsOf(key).flatMap(part => [part, ...allPartsOf(part)]);
 }
 
 const ALL_PARTS = new Map(

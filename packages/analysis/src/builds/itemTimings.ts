@@ -31,14 +31,19 @@ export function storedBuildOf(
   return build && build.games >= LEAST_GAMES ? build : undefined;
 }
 
+/** With a patch, the share is that patch's own wherever it differed from the table's. */
 export function usualItemOf(
   build: StoredBuild | undefined,
   key: string,
+  patch: string | null = null,
 ): UsualItem | undefined {
-  const row = build?.items[key];
+  const shifted = build?.shifts?.[patch ?? '']?.[key];
+  // An item common only in that patch has a share, but too few buyers for a usual time.
+  const row = build?.items[key] ?? (shifted ? [0, 0, 0] : undefined);
   return (
+    build &&
     row && {
-      share: at(row, 0) / build.games,
+      share: shifted ?? at(row, 0) / build.games,
       buyers: at(row, 0),
       baseSec: at(row, 1),
       spentBefore: at(row, 2),

@@ -1,98 +1,112 @@
 import type {Position} from '@gma/contract';
-import fitted from '../fitted/builds.json';
 import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
+import {kitKeysOf, spellNameOf, spellOwnerOf} from '../heroes';
 import type {MatchPlayer} from '../match/types';
 import {at, maxBy, sumBy} from '../numbers';
+import {
+  choiceKey,
+  countsFor,
+  isLaterPatch,
+  SKILLS,
+  type Counts,
+} from './choiceTables';
 import type {BuildFinding, BuildStudy} from './findings';
-import {buildKey, LEAST_GAMES} from './itemTimings';
 
-/** By `buildKey`, then by `skillNameOf`: the games in which that skill was maxed first. A skill that was seen but never maxed first has 0. */
-export type SkillTable = Record<
-  string,
-  Record<string, number | undefined> | undefined
->;
-
-const SKILLS: SkillTable = fitted.skills;
 const UNKNOWN_SKILL = abilityById(-1).name;
 const MAX_POINTS = 4;
 const COMMON_SHARE = 0.3;
-const RARE_SHARE = 0.05;
+const RARE_SHARE = 0.08;
 /** A rare choice is only a fault where nearly everybody agrees on another. */
 const AGREED_SHARE = 0.7;
 
-const names = new Map<number, string | null>();
+const keys = new Map<number, string | null>();
 
-/** One name for all the IDs of a skill, such as the three Shadowrazes. Null for a talent or an unknown skill. */
-export function skillNameOf(id: number): string | null {
-  let name = names.get(id);
-  if (name === undefined) {
-    const ability = abilityById(id);
-    name =
-      ability.isTalent || ability.name === UNKNOWN_SKILL
-        ? null
-        : ability.name.replace(/ \(.*\)$/, '');
-    names.set(id, name);
-  }
-  return name;
+/** One name for all the forms of a skill, such as the three Shadowrazes. */
+export function skillName(key: string): string {
+  return (spellNameOf(key) ?? key).replace(/ \(.*\)$/, '');
 }
 
-/** Null where no skill was maxed, or where the first one maxed is unknown. */
-export function maxedFirst({heroId, skills}: MatchPlayer): string | null {
+/** One key for all the forms of a skill. Null for a talent or an unknown skill. */
+export function skillKeyOf(id: number): string | null {
+  let found = keys.get(id);
+  if (found === undefined) {
+    const {key, name, isTalent} = abilityById(id);
+    found = isTalent || name === UNKNOWN_SKILL ? null : firstFormOf(key);
+    keys.set(id, found);
+  }
+  return found;
+}
+
+function firstFormOf(key: string): string {
+  const name = skillName(key);
+  const kit =
+    name === spellNameOf(key)
+      ? []
+      : kitKeysOf(heroById(spellOwnerOf(key) ?? 0)?.key ?? '');
+  return kit.find(own => skillName(own) === name) ?? key;
+}
+
+/** An ability key. Null where no skill was maxed, or where the first one maxed is unknown. */
+export function firstMaxedSkillOf({
+  heroId,
+  skills,
+}: MatchPlayer): string | null {
   // Invoker's orbs take seven points or more, so four says nothing.
   if (heroById(heroId)?.key === 'invoker') {
     return null;
   }
   const points = new Map<string | number, number>();
   for (const id of skills) {
-    const skill = skillNameOf(id) ?? id;
-    const count = (points.get(skill) ?? 0) + 1;
-    points.set(skill, count);
+    const key = skillKeyOf(id);
+    const count = (points.get(key ?? id) ?? 0) + 1;
+    points.set(key ?? id, count);
     if (count === MAX_POINTS && !abilityById(id).isTalent) {
-      return skillNameOf(id);
+      return key;
     }
   }
   return null;
 }
 
-/** By skill name: the games in which that skill was maxed first. */
-export function maxedFirstCountsOf(
-  heroId: number,
-  position: Position,
-): Record<string, number | undefined> {
-  return SKILLS[buildKey(heroId, position)] ?? {};
+/** In the newest patch with enough games. A skill that was learnt but never maxed first has 0. */
+export function maxedFirstCountsOf(heroId: number, position: Position): Counts {
+  return Object.values(SKILLS[choiceKey(heroId, position)] ?? {}).at(-1) ?? {};
+}
+
+export function commonestOf(counts: Counts): string | undefined {
+  return maxBy(Object.keys(counts), key => counts[key] ?? 0);
 }
 
 export function skillCheck(
-  {match, contexts, benchmarks}: BuildStudy,
+  study: BuildStudy,
   player: number,
 ): BuildFinding | null {
-  const skill = maxedFirst(at(match.players, player));
+  const line = at(study.match.players, player);
+  const skill = firstMaxedSkillOf(line);
   if (skill === null) {
     return null;
   }
-  const {heroId, position, turbo} = at(contexts, player);
-  const counts = maxedFirstCountsOf(heroId, position);
-  const known = Object.keys(counts);
-  const games = sumBy(known, name => counts[name] ?? 0);
-  const own = counts[skill];
-  const top = maxBy(known, name => counts[name] ?? 0);
+  const {heroId, position} = at(study.contexts, player);
+  const counts = countsFor(SKILLS, study, player);
+  const key = commonestOf(counts);
   const about = {kind: 'skillOrder', heroId, position, skill} as const;
+  const ownGames =
+    counts[skill] ?? (isLaterPatch(study.match.patch) ? null : 0);
+  // A skill that the table never saw, or a usual one never learnt, may mean that the kit has changed.
   if (
-    turbo ||
-    own === undefined ||
-    top === undefined ||
-    games < LEAST_GAMES ||
-    match.startedAt < benchmarks.itemTimings.since
+    key === undefined ||
+    ownGames === null ||
+    !line.skills.some(id => skillKeyOf(id) === key)
   ) {
     return {...about, tone: 'neutral', usual: null};
   }
-  const usualGames = counts[top] ?? 0;
-  const ownShare = own / games;
+  const games = sumBy(Object.values(counts), count => count ?? 0);
+  const usualGames = counts[key] ?? 0;
+  const ownShare = ownGames / games;
   const isFault = ownShare < RARE_SHARE && usualGames / games >= AGREED_SHARE;
   return {
     ...about,
     tone: ownShare >= COMMON_SHARE ? 'good' : isFault ? 'bad' : 'neutral',
-    usual: {skill: top, games, usualGames, ownGames: own},
+    usual: {key, games, usualGames, ownGames},
   };
 }

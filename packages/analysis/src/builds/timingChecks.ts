@@ -1,12 +1,15 @@
 import {at} from '../numbers';
 import type {BuildFinding, BuildStudy, ItemTiming} from './findings';
 import {REORDER_GOLD} from './fitItemTimings';
+import {deathsBetween} from './harm';
+import {perPlayer} from './inventory';
 import {isMadeFrom} from './itemKinds';
 import {
   paceOf,
   storedBuildOf,
   usualItemOf,
   type StoredBuild,
+  type UsualItem,
 } from './itemTimings';
 import {keptPurchasesOf, type BigPurchase} from './purchases';
 
@@ -17,15 +20,51 @@ const LEAST_SHARE = {first: 0.1, later: 0.25};
 const USUAL_SHARE = 0.4;
 const LEAST_GAP_SEC = 90;
 
+/** True for a game on a patch older than any that the tables know. */
+export function isBeforeTables({match, benchmarks}: BuildStudy): boolean {
+  return match.startedAt < benchmarks.itemTimings.since;
+}
+
 /** Undefined for a hero, position or patch that the table lacks. */
 export function usualBuildOf(
-  {match, contexts, benchmarks}: BuildStudy,
+  study: BuildStudy,
   player: number,
 ): StoredBuild | undefined {
-  return match.startedAt >= benchmarks.itemTimings.since
-    ? storedBuildOf(benchmarks.itemTimings, at(contexts, player))
-    : undefined;
+  return isBeforeTables(study)
+    ? undefined
+    : storedBuildOf(study.benchmarks.itemTimings, at(study.contexts, player));
 }
+
+/** At the pace of the player's rank, with the time from which it is late. Null without a fair benchmark. */
+export function usualTimeOf(
+  study: BuildStudy,
+  player: number,
+  item: string,
+): (UsualItem & {usualSec: number; lateSec: number}) | null {
+  const usual = usualItemOf(
+    usualBuildOf(study, player),
+    item,
+    study.match.patch,
+  );
+  if (
+    !usual ||
+    usual.buyers < LEAST_BUYERS ||
+    usual.share < LEAST_SHARE.first
+  ) {
+    return null;
+  }
+  const pace = paceFor(study, player);
+  if (!pace) {
+    return null;
+  }
+  const usualSec = Math.round(usual.baseSec * pace.factor);
+  const slackSec = Math.max(LEAST_GAP_SEC, pace.slack * usualSec);
+  return {...usual, usualSec, lateSec: usualSec + slackSec};
+}
+
+export const paceFor = perPlayer(({benchmarks, contexts}, player) =>
+  paceOf(benchmarks.itemTimings.pace, at(contexts, player)),
+);
 
 /** The player's first big items that have a fair benchmark, in the order bought. */
 export function timingChecks(
@@ -35,20 +74,14 @@ export function timingChecks(
 ): (BuildFinding & ItemTiming)[] {
   const context = at(study.contexts, player);
   const build = usualBuildOf(study, player);
-  const pace = paceOf(study.benchmarks.itemTimings.pace, context);
   const checks: (BuildFinding & ItemTiming)[] = [];
   bought.slice(0, KEY_ITEMS).forEach((own, index) => {
-    const usual = usualItemOf(build, own.item);
-    if (
-      !pace ||
-      !usual ||
-      usual.buyers < LEAST_BUYERS ||
-      usual.share < (index === 0 ? LEAST_SHARE.first : LEAST_SHARE.later)
-    ) {
+    const usual = usualTimeOf(study, player, own.item);
+    if (!usual || (index > 0 && usual.share < LEAST_SHARE.later)) {
       return;
     }
-    const usualSec = Math.round(usual.baseSec * pace.factor);
-    const slackSec = Math.max(LEAST_GAP_SEC, pace.slack * usualSec);
+    const {usualSec} = usual;
+    const slackSec = usual.lateSec - usualSec;
     const lateSec = own.boughtSec - usualSec;
     const isLate = lateSec > slackSec;
     // Times are skewed to the late side, so three quarters of the slack early is as rare as all of it late.
@@ -58,7 +91,7 @@ export function timingChecks(
       return;
     }
     const isOutOfTurn = (key: string): boolean => {
-      const other = usualItemOf(build, key);
+      const other = usualItemOf(build, key, study.match.patch);
       return (
         !isMadeFrom(own.item, key) &&
         (!other || other.share < USUAL_SHARE || other.baseSec > usual.baseSec)
@@ -81,6 +114,7 @@ export function timingChecks(
       usualSec,
       againSec: own.againSec,
       delayedBy,
+      deathsBefore: deathsBetween(study, player, -Infinity, own.boughtSec),
       peers: context.turbo ? 'turbo' : context.ranked ? context.bracket : null,
     });
   });

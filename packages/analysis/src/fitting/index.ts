@@ -1,9 +1,16 @@
 // `@gma/analysis/fitting`: the models' inner parts, for the code that fits and evaluates them.
-export {fitItemTimings} from '../builds/fitItemTimings';
+export {
+  choiceKey,
+  LATER_PATCHES,
+  type ChoiceTable,
+  type Counts,
+} from '../builds/choiceTables';
+export {type OpeningTable} from '../builds/heroInfo';
+export {fitItemTimings, hasShifted, middleOf} from '../builds/fitItemTimings';
 export {type MatchupTable} from '../builds/heroTables';
 export {bigItem} from '../builds/itemKinds';
 export {LEAST_GAMES, buildKey} from '../builds/itemTimings';
-export {maxedFirst, skillNameOf, type SkillTable} from '../builds/skillOrder';
+export {skillKeyOf} from '../builds/skillOrder';
 export {patchAt} from '../game/patches';
 export {fitMetricNorms} from '../peers/benchmarks';
 export {

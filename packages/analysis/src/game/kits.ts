@@ -1,7 +1,7 @@
 import type {HeroInfo} from '@gma/contract';
 import {abilities, hero_abilities} from 'dotaconstants';
 import {withoutPlaceholders} from './abilities';
-import {HERO_UNIT_PREFIX, type Hero} from './heroes';
+import {HERO_UNIT_PREFIX, heroById, type Hero} from './heroes';
 import {imageUrlOf} from './images';
 
 type Values = string | string[];
@@ -42,6 +42,21 @@ export function kitOf(hero: Hero): Pick<HeroInfo, 'abilities' | 'talents'> {
         .filter(Boolean),
     })),
   };
+}
+
+/** The ability keys of the talents that exclude each other, the earliest pair first. */
+export function talentPairsOf(heroId: number): string[][] {
+  const talents = KITS[HERO_UNIT_PREFIX + heroById(heroId)?.key]?.talents ?? [];
+  return TALENT_LEVELS.map((_, tier) =>
+    talents.filter(({level}) => level === tier + 1).map(({name}) => name),
+  );
+}
+
+/** Without its figures, which change from patch to patch: `Rage Duration`. */
+export function talentName(key: string): string {
+  return withoutPlaceholders(RECORDS[key]?.dname ?? '')
+    .replace(/[+-]?\d[\d.]*[%sx]?\s*/g, '')
+    .trim();
 }
 
 function describeAbility(key: string): HeroInfo['abilities'] {

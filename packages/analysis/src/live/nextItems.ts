@@ -1,7 +1,7 @@
 import type {Position} from '@gma/contract';
 import {answersTo, heroBuildsOf, ownsOrUpgraded} from '../builds';
-import {isMadeFrom} from '../builds/itemKinds';
-import {itemByKey} from '../game';
+import {bigItem, isMadeFrom} from '../builds/itemKinds';
+import {isSupport, itemByKey} from '../game';
 import {sumBy} from '../numbers';
 import {lineupThreatsOf} from '../heroes/threats';
 import {type LineupThreat} from './threats';
@@ -25,6 +25,21 @@ const ONE_OF_A_KIND = ['boots', 'blink'];
 const CORE_ITEM_SHARE = 0.33;
 /** An option this long past its usual time was skipped on purpose. */
 const SKIPPED_SEC = 600;
+/** These pay for themselves only when bought early, however many games have them. */
+const FARMING_ITEMS = ['hand_of_midas', 'bfury', 'radiance', 'maelstrom'];
+/** So do cheap items, but for these, which are as useful at any time. */
+const ALWAYS_USEFUL = [
+  'blink',
+  'force_staff',
+  'glimmer_cape',
+  'cyclone',
+  'aghanims_shard',
+];
+const CHEAP_GOLD = 3000;
+const SLOTS = 6;
+/** With every slot full, only an item this dear is worth selling another for. */
+const LATE_ITEM_GOLD = 5000;
+const NEEDS_NO_SLOT = ['aghanims_shard', 'ultimate_scepter_2', 'moon_shard'];
 
 /** Core items and answers to the enemy in the order usually bought, then the options. */
 export function nextItemsOf(
@@ -60,7 +75,13 @@ export function nextItemsOf(
         isCore: usual.share >= CORE_ITEM_SHARE || !!answer,
       };
     })
-    .filter(each => each.isCore || each.usualSec > passedSec)
+    .filter(
+      ({key, usualSec, isCore, answer}) =>
+        usualSec > passedSec ||
+        !!answer ||
+        (isCore && !isOutgrown(key, position)),
+    )
+    .filter(({key}) => hasRoomFor(key, game.items))
     .sort((a, b) => Number(b.isCore) - Number(a.isCore))
     .flatMap(({key, share, answer}) => {
       const item = itemByKey(key);
@@ -85,6 +106,34 @@ export function nextItemsOf(
       };
     })
     .slice(0, SHOWN);
+}
+
+/** A support's items are all cheap, and come whenever the gold does. */
+function isOutgrown(key: string, position: Position): boolean {
+  return (
+    FARMING_ITEMS.includes(key) ||
+    (!isSupport(position) &&
+      (itemByKey(key)?.cost ?? 0) < CHEAP_GOLD &&
+      !ALWAYS_USEFUL.includes(key))
+  );
+}
+
+function hasRoomFor(key: string, held: readonly string[]): boolean {
+  const slotted = held.filter(
+    own =>
+      !NEEDS_NO_SLOT.includes(own) &&
+      (bigItem(own) ?? isMadeFrom(own, 'boots')),
+  );
+  return (
+    slotted.length < SLOTS ||
+    NEEDS_NO_SLOT.includes(key) ||
+    (itemByKey(key)?.cost ?? 0) >= LATE_ITEM_GOLD ||
+    slotted.some(
+      own =>
+        isMadeFrom(key, own) ||
+        (isMadeFrom(key, 'boots') && isMadeFrom(own, 'boots')),
+    )
+  );
 }
 
 /** Boots of Travel replace any other pair, so they can follow any. */

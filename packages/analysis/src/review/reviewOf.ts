@@ -1,5 +1,5 @@
 import type {Depth, Result} from '@gma/contract';
-import {buildChecksOf, type BuildFinding} from '../builds';
+import {buildFactsOf, type BuildFacts} from '../builds';
 import {resultOf} from '../match/sides';
 import {ANALYSIS_VERSION} from '../match/versions';
 import {at} from '../numbers';
@@ -38,7 +38,7 @@ export interface ReviewFacts {
   habits: HabitFacts;
   /** Null with too few earlier games. */
   record: RecordFacts | null;
-  build: BuildFinding[];
+  build: BuildFacts;
   /** Null without a replay, as `fights` is. */
   laning: LaningFacts | null;
   fights: FightFacts[] | null;
@@ -75,7 +75,7 @@ export function reviewOf(
     story: storyOf(view, mistakeTimes),
     habits,
     record: recordOf(view, pastGames),
-    build: buildChecksOf(study, player),
+    build: buildFactsOf(study, player),
     laning: view.replay && laningOf(view),
     fights: view.replay && fightsOf(view),
   };

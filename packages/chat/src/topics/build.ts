@@ -1,15 +1,15 @@
 import {
   abilityById,
-  buildChecksOf,
+  firstMaxedSkillOf,
   heroBuildsOf,
   itemById,
   itemName,
   keptPurchasesOf,
-  maxedFirst,
   ownsOrUpgraded,
   purchaseLogOf,
   shownPurchases,
-  skillNameOf,
+  skillCheck,
+  skillName,
   teamOf,
   usualBuildOf,
 } from '@gma/analysis';
@@ -47,7 +47,9 @@ export const skills: Topic = {
         ? `${Who(asking, player)} took these talents: ${talents.map(talent => talent.name).join('; ')}. I have no benchmark to judge them by.`
         : `The match lists no talent for ${who(asking, player)}.`;
     }
-    const opening = line.skills.slice(0, OPENING_POINTS).map(skillNameOf);
+    const opening = line.skills
+      .slice(0, OPENING_POINTS)
+      .map(id => skillName(abilityById(id).key));
     if (
       /\b(first|start|level 1|lvl 1)\b/.test(wording) &&
       !wording.includes('max') &&
@@ -58,15 +60,13 @@ export const skills: Topic = {
         text: `${Who(asking, player)} put the first points into ${opening.filter(Boolean).join(', then ')}.`,
       };
     }
-    const check = buildChecksOf(study, player).find(
-      ({kind}) => kind === 'skillOrder',
-    );
-    const maxed = maxedFirst(line);
+    const check = skillCheck(study, player);
+    const maxed = firstMaxedSkillOf(line);
     if (check && isMe(asking)) {
       return sayBuild(check);
     }
     return maxed
-      ? `${Who(asking, player)} maxed ${maxed} first.`
+      ? `${Who(asking, player)} maxed ${skillName(maxed)} first.`
       : decline('This match shows too little of the skill order to judge it.');
   },
 };

@@ -1,6 +1,6 @@
 import {
   at,
-  buildChecksOf,
+  buildFactsOf,
   finalItemsOf,
   isMadeFrom,
   itemByKey,
@@ -69,7 +69,9 @@ export function itemStory(
     `It is in ${percent(usual.share)} of ${roleName(at(study.positions, player))} ${heroOf(study, player)} games.`;
   const answer =
     player === asking.me.player
-      ? buildChecksOf(study, player).find(finding => concerns(finding, item))
+      ? buildFactsOf(study, player).findings?.find(finding =>
+          concerns(finding, item),
+        )
       : undefined;
   const verdict = answer && sayBuild(answer);
   if (check) {
@@ -200,9 +202,13 @@ export const item: Topic = {
 function concerns(finding: BuildFinding, item: string): boolean {
   switch (finding.kind) {
     case 'answered':
-      return finding.item === item || finding.enemyItem === item;
+    case 'lateAnswer':
     case 'missingAnswer':
-      return finding.items.includes(item) || finding.enemyItem === item;
+      return (
+        finding.item === item || finding.dangers.some(({key}) => key === item)
+      );
+    case 'itemCountered':
+      return finding.item === item;
     default:
       return false;
   }

@@ -1,4 +1,10 @@
-import {itemByKey, type BuildWithSkill, type PatchRange} from '@gma/analysis';
+import {
+  itemByKey,
+  itemName,
+  skillName,
+  type BuildWithSkill,
+  type PatchRange,
+} from '@gma/analysis';
 import type {HeroInfo} from '@gma/contract';
 import {capitalised} from '../format';
 import {roleName} from '../names';
@@ -10,6 +16,7 @@ export function sayHeroTablesSource({first, last}: PatchRange): string {
 export function sayHeroBuild({
   position,
   samples,
+  startingItems,
   items,
   firstSkill,
 }: BuildWithSkill): HeroInfo['builds'][number] {
@@ -21,12 +28,17 @@ export function sayHeroBuild({
     name: capitalised(roleName(position)),
     position,
     games: samples,
+    startingItems: [...new Set(startingItems)].map(key => ({
+      name: itemName(key),
+      imageUrl: itemByKey(key)?.imageUrl ?? null,
+      count: startingItems.filter(own => own === key).length,
+    })),
     items: known.map(({item}) => item.id),
     timings: known.map(({item: {name, imageUrl}, ...usual}) => ({
       name,
       imageUrl,
       ...usual,
     })),
-    firstSkill,
+    firstSkill: firstSkill && skillName(firstSkill),
   };
 }

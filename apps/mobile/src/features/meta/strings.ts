@@ -49,6 +49,8 @@ const strings = {
     games_one: '{{count}} game',
     games_other: '{{count}} games',
     firstSkill: 'Max {{skill}} first',
+    start: 'Start with {{items}}',
+    several: '{{name}} ×{{count}}',
     share: 'Bought in {{share}}',
     best: 'Best matchups',
     worst: 'Worst matchups',

@@ -55,12 +55,16 @@ export function HeroImage({
   return <ArtTile name={name} imageUrl={imageUrl} size={size} />;
 }
 
-/** `PA` for Phantom Assassin, `QP` for Queen of Pain, `Pu` for Pudge. */
+/** `PA` for Phantom Assassin, `QP` for Queen of Pain, `Pu` for Pudge. A note in brackets, signs and punctuation are left out. */
 function initials(name: string): string {
-  const firsts = name.split(/[\s-]+/).flatMap(word => [...word].slice(0, 1));
+  const words = name
+    .replace(/ \(.*\)$/, '')
+    .split(/[\s!-&(-/:-@[-`{-~]+/)
+    .filter(Boolean);
+  const firsts = words.flatMap(word => [...word].slice(0, 1));
   return firsts.length > 1
     ? `${firsts[0]}${firsts.at(-1)}`.toUpperCase()
-    : [...name].slice(0, 2).join('');
+    : [...(words[0] ?? name)].slice(0, 2).join('');
 }
 
 const styles = StyleSheet.create({

@@ -1,10 +1,9 @@
-import {ability_ids} from 'dotaconstants';
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
 import {clock, sayBuild} from '@gma/wording';
 import {
   answersTo,
-  buildChecksOf,
+  buildFactsOf,
   heroBuildsOf,
   itemDelayOf,
   matchupsOf,
@@ -22,30 +21,9 @@ import {
   plainMatch,
   SEEDED,
   studied,
-  withTimeline,
 } from '../../peers/__tests__/support';
 import {THREATS} from '../../heroes/threats';
-
-/** Juggernaut, who lost, with these purchases as `[item, second]`. */
-function gameWith(...purchases) {
-  const match = withTimeline(plainMatch());
-  buy(match, 0, ...purchases);
-  return match;
-}
-
-function buy(match, player, ...purchases) {
-  match.timeline.players[player].purchases.push(
-    ...purchases.map(([item, timeSec]) => ({item, timeSec})),
-  );
-}
-
-const checks = (match, player = 0) =>
-  buildChecksOf(studied(match, IN_ORDER), player);
-const ofKind = (match, kind, player = 0) =>
-  checks(match, player).find(finding => finding.kind === kind);
-const notes = match => checks(match).map(sayBuild).join(' ');
-const skillId = key =>
-  Number(Object.keys(ability_ids).find(id => ability_ids[id] === key));
+import {checks, gameWith, notes, ofKind, scoreboard} from './support';
 
 describe('item timings', () => {
   it.each([
@@ -87,15 +65,9 @@ describe('item timings', () => {
     ).toEqual([1568, 3182]);
   });
 
-  it('name the peers once', () => {
-    const text = notes(gameWith(['bfury', 900], ['manta', 1900]));
-    expect(text.match(/the usual \d/g)).toHaveLength(2);
-    expect(text.match(/Legend rank/g)).toHaveLength(1);
-  });
-
   it('miss no item that usually comes after the game had ended', () => {
     const lacking = durationSec =>
-      ofKind({...plainMatch(), durationSec}, 'finalItems').staplesLacking;
+      ofKind({...scoreboard(), durationSec}, 'finalItems').staplesLacking;
     expect(lacking(2400)).toContain('manta');
     expect(lacking(1080)).not.toContain('manta');
   });
@@ -116,7 +88,7 @@ describe('item timings', () => {
       Array(80).fill(turbo),
     );
     expect(
-      buildChecksOf(studied(turbo, IN_ORDER, refreshed), 0)[0],
+      buildFactsOf(studied(turbo, IN_ORDER, refreshed), 0).findings[0],
     ).toMatchObject({kind: 'itemOnTime', peers: 'turbo'});
     expect(refreshed.itemTimings.builds).toEqual(
       expect.objectContaining({
@@ -136,51 +108,6 @@ describe('item timings', () => {
 });
 
 describe('answers to the line-up', () => {
-  function against(key, ...purchases) {
-    const match = gameWith(...purchases);
-    match.players[5].heroId = heroId(key);
-    match.players[0].gpm = 750;
-    return match;
-  }
-
-  it('name the item and the enemy', () => {
-    expect(ofKind(against('phantom_assassin'), 'missingAnswer')).toMatchObject({
-      threat: 'evasion',
-      items: ['monkey_king_bar'],
-      enemyHeroIds: [heroId('phantom_assassin')],
-    });
-    expect(
-      ofKind(against('phantom_assassin', ['monkey_king_bar', 2000]), 'answered')
-        .item,
-    ).toBe('monkey_king_bar');
-  });
-
-  it('earn neither praise nor blame when bought as the game ends', () => {
-    const late = against('phantom_assassin', ['monkey_king_bar', 2390]);
-    expect(ofKind(late, 'answered')).toBeUndefined();
-    expect(ofKind(late, 'missingAnswer')).toBeUndefined();
-  });
-
-  it('are not asked for in a short game, a win, or without the gold', () => {
-    const poor = against('phantom_assassin');
-    poor.players[0].gpm = 300;
-    for (const match of [
-      poor,
-      {...against('phantom_assassin'), durationSec: 1300},
-      {...against('phantom_assassin'), winner: 'radiant'},
-    ]) {
-      expect(ofKind(match, 'missingAnswer')).toBeUndefined();
-    }
-  });
-
-  it('judge detection for the team, and only from a log', () => {
-    const match = against('riki');
-    expect(ofKind(match, 'missingAnswer').threat).toBe('invisibility');
-    expect(ofKind({...match, timeline: null}, 'missingAnswer')).toBeUndefined();
-    buy(match, 4, ['dust', 700]);
-    expect(ofKind(match, 'missingAnswer')).toBeUndefined();
-  });
-
   it('know an upgrade when they see one', () => {
     expect(ownsOrUpgraded(['hurricane_pike'], 'force_staff')).toBe(true);
     expect(ownsOrUpgraded(['dagon_5'], 'dagon')).toBe(true);
@@ -202,38 +129,6 @@ describe('answers to the line-up', () => {
         [...answers, ...alsoAnswers].filter(key => !itemByKey(key)),
       ).toEqual([]);
     }
-  });
-});
-
-describe('skill order', () => {
-  function learning(...skills) {
-    const match = plainMatch();
-    match.players[0].skills = skills;
-    return ofKind(match, 'skillOrder');
-  }
-  const [fury, ward, ultimate] = [
-    'blade_fury',
-    'healing_ward',
-    'omni_slash',
-  ].map(key => skillId(`juggernaut_${key}`));
-
-  it('claims no level when the ultimate is fifth in the list', () => {
-    const finding = learning(fury, ward, fury, fury, ultimate, fury);
-    expect(finding.tone).toBe('good');
-    expect(sayBuild(finding)).toMatch(
-      /^You maxed Blade Fury first.*\d+ of \d+/,
-    );
-    expect(sayBuild(finding)).not.toMatch(/level/i);
-  });
-
-  it('questions a rare choice, but not a skill that the tables lack', () => {
-    expect(learning(ward, ward, ward, ward).tone).toBe('bad');
-    expect(
-      learning(...Array(4).fill(skillId('axe_berserkers_call'))),
-    ).toMatchObject({tone: 'neutral', usual: null});
-    expect(
-      learning(...Array(4).fill(999_999), fury, fury, fury, fury),
-    ).toBeUndefined();
   });
 });
 
@@ -259,14 +154,14 @@ it('never advises what is owned, invents a time, or prints a hole', () => {
     fc.property(anyMatch, match => {
       const study = studied(match);
       match.players.forEach((line, player) => {
-        const findings = buildChecksOf(study, player);
+        const findings = buildFactsOf(study, player).findings ?? [];
         const owned = line.items.flatMap(id => itemById(id)?.key ?? []);
         const advised = findings.flatMap(finding =>
           finding.kind === 'missingAnswer'
-            ? finding.items
+            ? finding.item
             : (finding.staplesLacking ?? []),
         );
-        expect(findings.length).toBeLessThanOrEqual(4);
+        expect(findings.length).toBeLessThanOrEqual(3);
         expect(advised.filter(key => ownsOrUpgraded(owned, key))).toEqual([]);
         expect(findings.map(sayBuild).join(' ')).not.toMatch(
           /\d:\d\d|undefined|NaN|null| \./,

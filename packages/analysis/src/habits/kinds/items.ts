@@ -1,4 +1,4 @@
-import {answerChecks} from '../../builds/answerChecks';
+import {missingAnswerOf} from '../../builds';
 import {BKB, deathWithoutBkb} from '../../findings/deaths/withoutBkb';
 import {heldSince} from '../../findings/ownedItems';
 import type {PlayerView} from '../../study/playerView';
@@ -28,22 +28,14 @@ export interface LackedItem {
   enemies: number[];
 }
 
-export function lackedItemOf({
-  facts,
-  match,
-  player,
-}: PlayerView): LackedItem | null {
-  const lacked = answerChecks(facts, player).findLast(
-    ({kind}) => kind === 'missingAnswer',
+export function lackedItemOf({facts, player}: PlayerView): LackedItem | null {
+  const lacked = missingAnswerOf(facts, player);
+  return (
+    lacked && {
+      item: lacked.item,
+      enemies: lacked.dangers.map(({enemy}) => enemy),
+    }
   );
-  return lacked?.kind === 'missingAnswer' && lacked.items[0]
-    ? {
-        item: lacked.items[0],
-        enemies: lacked.enemyHeroIds.map(id =>
-          match.players.findIndex(({heroId}) => heroId === id),
-        ),
-      }
-    : null;
 }
 
 /** A shorter game is over before most players can afford an answer. */

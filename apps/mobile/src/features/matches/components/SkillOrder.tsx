@@ -5,6 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {AppText, ArtTile, Card, Column, Disc, Row} from '@shared/components';
 import {MATCHES} from '../strings';
 
+/** Listed with the talents, but not one. */
+const ATTRIBUTE_POINT_ID = 730;
+
 export function SkillOrder({
   match: {skills, abilities},
 }: {
@@ -40,7 +43,9 @@ export function SkillOrder({
                   <Disc key={pick} mark={pick} accent="neutral" />
                 ))}
               </Row>
-              <AppText color="textQuiet">{t('detail.talent', {name})}</AppText>
+              <AppText color="textQuiet">
+                {id === ATTRIBUTE_POINT_ID ? name : t('detail.talent', {name})}
+              </AppText>
             </>
           ) : (
             <>

@@ -18,7 +18,7 @@ export function HeroBuilds({
       hint={
         builds.length > 0 ? t('hero.buildsHint', {source}) : t('hero.noBuilds')
       }>
-      {builds.map(({position, games, firstSkill, timings}) => (
+      {builds.map(({position, games, firstSkill, startingItems, timings}) => (
         <Card key={position} title={t(`common:position.${position}`)}>
           <AppText color="textSecondary">
             {dotted(
@@ -26,6 +26,17 @@ export function HeroBuilds({
               firstSkill && t('hero.firstSkill', {skill: firstSkill}),
             )}
           </AppText>
+          {startingItems.length > 0 && (
+            <AppText>
+              {t('hero.start', {
+                items: startingItems
+                  .map(({name, count}) =>
+                    count > 1 ? t('hero.several', {name, count}) : name,
+                  )
+                  .join(', '),
+              })}
+            </AppText>
+          )}
           <Timeline
             entries={timings.map(({name, imageUrl, usualSec, share}) => ({
               title: name,
