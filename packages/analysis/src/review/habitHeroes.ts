@@ -104,7 +104,9 @@ export function habitHeroesOf(
   const {kind, metric} = seen.habit;
   const subjects = SUBJECTS[kind];
   const lacked = kind === 'missing_answer' ? lackedItemOf(view) : null;
-  const culprits = lacked?.enemies ?? culpritsOf(view, seen);
+  const culprits = lacked
+    ? [...new Set(lacked.enemies)]
+    : culpritsOf(view, seen);
   const held = view.line.items.map(id => itemById(id)?.key);
   return {
     culprits,

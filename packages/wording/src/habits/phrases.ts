@@ -35,7 +35,10 @@ export function sayFarmingHere({item, other, otherSpell}: GameNames): string {
 }
 
 export function sayLevelsBring({ownSpell}: GameNames): string | null {
-  return ownSpell && `Every level that you miss delays a point in ${ownSpell}.`;
+  return (
+    ownSpell &&
+    `Every level that you miss delays ${ownSpell} and its next point.`
+  );
 }
 
 export function sayMissedSpell({
