@@ -11,7 +11,7 @@ import {
   type Match,
   type ReviewFacts,
 } from '@gma/analysis';
-import {adviseOn, type Advice} from '@gma/wording';
+import {adviseAgainstKiller, adviseOn, type Advice} from '@gma/wording';
 
 // These rules recompute each claim from the match's own logs, apart from the code that made it.
 
@@ -98,6 +98,37 @@ export const MISTAKE_RULES: Record<string, Rule> = {
             )
           : [];
       }),
+  "counts the top killer's kills as the log does": (
+    {topKiller, you},
+    {timeline, players},
+  ) => {
+    if (!topKiller) {
+      return [];
+    }
+    const logged = (timeline?.deaths ?? []).filter(
+      ({player, killer}) =>
+        player === you.player && killer === topKiller.killer.player,
+    ).length;
+    return [
+      (topKiller.mayBeMore
+        ? topKiller.kills < logged
+        : topKiller.kills === logged) &&
+        topKiller.kills <= at(players, you.player).deaths,
+    ];
+  },
+  "states the top killer's damage as the replay does": (
+    {topKiller, you},
+    {timeline},
+  ) =>
+    (topKiller?.wounds ?? []).map(
+      ({dealer, source, amount}) =>
+        timeline?.players[dealer]?.damageDealt[source]?.[you.player] === amount,
+    ),
+  "answers only the top killer's own spells": ({topKiller, you}, match) =>
+    (topKiller
+      ? (adviseAgainstKiller(topKiller, you, [])?.spells ?? [])
+      : []
+    ).map(spell => wasLearnt(spell, match, match.durationSec)),
 };
 
 /** One result for each spell and item that the advice names. */

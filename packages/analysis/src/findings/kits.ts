@@ -10,8 +10,9 @@ import {
   type HeroInGame,
 } from '../heroes';
 import {gameKindOf} from '../match';
-import {totalAt} from '../match/samples';
+
 import {sideOf} from '../match/sides';
+import type {Purchase} from '../match/types';
 import {at} from '../numbers';
 import type {StudiedFight} from '../study/fights';
 import {perTeam, type TeamView} from '../study/replay';
@@ -29,9 +30,9 @@ interface KitSpell {
   leastLevel: number;
 }
 
-interface Unlock {
-  spell: string;
-  level: number;
+interface Progress {
+  unlocks: {spell: string; timeSec: number}[];
+  purchases: Purchase[];
 }
 
 const ULTIMATE_LEVEL = 6;
@@ -39,7 +40,7 @@ const ULTIMATE_LEVEL = 6;
 const LEAST_ITEM_COST = 800;
 
 const kitsByHero = new Map<number, KitSpell[]>();
-const unlocksByPlayer = perTeam(() => new Map<number, Unlock[]>());
+const progressByPlayer = perTeam(() => new Map<number, Progress>());
 
 /** In Ability Draft a hero's name says nothing of its spells. */
 export function heroesHaveOwnKits({match}: TeamView): boolean {
@@ -47,42 +48,24 @@ export function heroesHaveOwnKits({match}: TeamView): boolean {
 }
 
 export function kitAt(team: TeamView, player: number, timeSec: number): Kit {
-  const items: string[] = [];
-  for (const bought of at(team.replay.timeline.players, player).purchases) {
-    if (
-      bought.timeSec <= timeSec &&
-      (itemByKey(bought.item)?.cost ?? 0) >= LEAST_ITEM_COST
-    ) {
-      items.push(bought.item);
-    }
-  }
   return {
     player,
     heroId: at(team.match.players, player).heroId,
     spells: spellsAt(team, player, timeSec),
-    items,
+    items: progressOf(team, player)
+      .purchases.filter(bought => bought.timeSec <= timeSec)
+      .map(({item}) => item),
   };
 }
 
 /** Those that the hero's level had reached in the skill order, or that a fight so far shows cast. */
 export function spellsAt(
-  {match, replay}: TeamView,
+  team: TeamView,
   player: number,
   timeSec: number,
 ): string[] {
-  const {players, sampleTimes} = replay.timeline;
-  const level = levelAtXp(
-    totalAt(at(players, player).xp, sampleTimes, timeSec),
-  );
-  return unlocksOf({match, replay, side: sideOf(player)}, player)
-    .filter(
-      unlock =>
-        unlock.level <= level ||
-        replay.fights.some(
-          fight =>
-            fight.startSec <= timeSec && hasCast(fight, player, unlock.spell),
-        ),
-    )
+  return progressOf(team, player)
+    .unlocks.filter(unlock => unlock.timeSec <= timeSec)
     .map(({spell}) => spell);
 }
 
@@ -94,26 +77,48 @@ export function hasCast(
   return fight?.parts?.[player]?.spellsCast[spell] !== undefined;
 }
 
-function unlocksOf(team: TeamView, player: number): Unlock[] {
-  const known = unlocksByPlayer(team);
-  let unlocks = known.get(player);
-  if (!unlocks) {
-    const {heroId, skills} = at(team.match.players, player);
-    const order = skills.map(id => abilityById(id).key);
-    unlocks = kitSpellsOf(heroId).map(
-      ({key, taughtBy, isInnate, leastLevel}) => {
-        const place = order.findIndex(skill => taughtBy.includes(skill));
-        const unskilled =
-          isInnate && wasInPatch(key, team.match.patch) ? 1 : Infinity;
-        return {
-          spell: key,
-          level: place < 0 ? unskilled : Math.max(place + 1, leastLevel),
-        };
-      },
-    );
-    known.set(player, unlocks);
+function progressOf({match, replay}: TeamView, player: number): Progress {
+  const team = {match, replay, side: sideOf(player)};
+  const known = progressByPlayer(team);
+  let progress = known.get(player);
+  if (!progress) {
+    progress = {
+      unlocks: unlocksOf(team, player),
+      purchases: at(replay.timeline.players, player).purchases.filter(
+        ({item}) => (itemByKey(item)?.cost ?? 0) >= LEAST_ITEM_COST,
+      ),
+    };
+    known.set(player, progress);
   }
-  return unlocks;
+  return progress;
+}
+
+function unlocksOf(
+  {match, replay}: TeamView,
+  player: number,
+): Progress['unlocks'] {
+  const {heroId, skills} = at(match.players, player);
+  const {players, sampleTimes} = replay.timeline;
+  const order = skills.map(id => abilityById(id).key);
+  const reachedSec = (level: number): number =>
+    level === 1
+      ? -Infinity
+      : (sampleTimes[
+          at(players, player).xp.findIndex(xp => levelAtXp(xp) >= level)
+        ] ?? Infinity);
+  return kitSpellsOf(heroId).map(({key, taughtBy, isInnate, leastLevel}) => {
+    const place = order.findIndex(skill => taughtBy.includes(skill));
+    const unskilledSec =
+      isInnate && wasInPatch(key, match.patch) ? -Infinity : Infinity;
+    return {
+      spell: key,
+      timeSec: Math.min(
+        place < 0 ? unskilledSec : reachedSec(Math.max(place + 1, leastLevel)),
+        replay.fights.find(fight => hasCast(fight, player, key))?.startSec ??
+          Infinity,
+      ),
+    };
+  });
 }
 
 function kitSpellsOf(heroId: number): KitSpell[] {

@@ -10,9 +10,11 @@ import {
 } from '../heroes';
 import {holds} from '../match';
 import {otherSide, teamOf} from '../match/sides';
+import {at} from '../numbers';
 import type {StudiedFight} from '../study/fights';
 import {LANING_ENDS_SEC} from '../study/lanes';
 import type {ReplayView} from '../study/playerView';
+import {perTeam} from '../study/replay';
 import {fightAt} from './detector';
 import type {Finding} from './detectors';
 import {hasCast, heroesHaveOwnKits, kitAt, type Kit} from './kits';
@@ -184,23 +186,26 @@ function otherThreats(
     });
 }
 
-/** Each enemy's own deciding spells that were cast in the fight. */
+/** Each enemy's own deciding spells that were cast in each fight. */
+const castsByFight = perTeam(({match, replay, side}) => {
+  const deciding = teamOf(otherSide(side)).flatMap(player =>
+    (decidingSpellsOf(at(match.players, player).heroId, 'fight') ?? []).map(
+      spell => ({player, spell}),
+    ),
+  );
+  return new Map(
+    replay.fights.map(fight => [
+      fight,
+      deciding.filter(({player, spell}) => hasCast(fight, player, spell)),
+    ]),
+  );
+});
+
 function enemyCasts(
-  {match, side}: ReplayView,
+  view: ReplayView,
   fight: StudiedFight | null,
 ): {player: number; spell: string}[] {
-  const casts: {player: number; spell: string}[] = [];
-  for (const player of fight ? teamOf(otherSide(side)) : []) {
-    for (const spell of decidingSpellsOf(
-      match.players[player]?.heroId ?? 0,
-      'fight',
-    ) ?? []) {
-      if (hasCast(fight, player, spell)) {
-        casts.push({player, spell});
-      }
-    }
-  }
-  return casts;
+  return (fight && castsByFight(view).get(fight)) ?? [];
 }
 
 function isLongUltimate(spell: string): boolean {

@@ -3,7 +3,7 @@ import {
   heroKnowledgeOf,
   ITEM_PROTECTIONS,
   itemAgainstSpell,
-  itemAnswersTo,
+  coreOrSupport,
   ownDefencesAgainst,
   spellDoesAny,
   spellMechanicsOf,
@@ -67,12 +67,21 @@ const DANGERS: [Danger, readonly SpellEffect[]][] = [
 ];
 const DISABLING: readonly Danger[] = ['hold', 'silence', 'root', 'displace'];
 
+const dangers = new Map<string, Danger | undefined>();
+
 export function dangerOf(spell: string): Danger | undefined {
-  // Nobody dies to an invisibility, whatever comes with it.
-  return spellDoesAny(spell, ['invisibility']) &&
-    !spellDoesAny(spell, ['burst'])
-    ? undefined
-    : DANGERS.find(([, effects]) => spellDoesAny(spell, effects))?.[0];
+  if (!dangers.has(spell)) {
+    // Nobody dies to an invisibility, whatever comes with it.
+    const onlyHides =
+      spellDoesAny(spell, ['invisibility']) && !spellDoesAny(spell, ['burst']);
+    dangers.set(
+      spell,
+      onlyHides
+        ? undefined
+        : DANGERS.find(([, effects]) => spellDoesAny(spell, effects))?.[0],
+    );
+  }
+  return dangers.get(spell);
 }
 
 /** The enemy's learnt spells that hurt or hold, most decisive first. Where a fight logged the casts, only those cast, and passives. */
@@ -114,7 +123,7 @@ export function threatOf(
         ? counterTo(standoff, spell, danger)
         : null,
     answer:
-      itemAnswersTo(enemy.heroId, own.heroId, view.position)?.find(
+      heroKnowledgeOf(enemy.heroId)?.answers[coreOrSupport(view.position)].find(
         answer => answer.spell === spell && own.items.includes(answer.item),
       ) ?? null,
   };
@@ -138,9 +147,8 @@ function counterTo(
       wasUsed: part ? result.defence in part.spellsCast : null,
     }));
   const items = own.items
-    .flatMap(
-      item => (item in ITEM_PROTECTIONS && itemAgainstSpell(item, spell)) || [],
-    )
+    .filter(item => item in ITEM_PROTECTIONS)
+    .flatMap(item => itemAgainstSpell(item, spell) ?? [])
     .map(result => ({
       ...result,
       isItem: true,

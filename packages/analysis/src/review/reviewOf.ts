@@ -1,5 +1,6 @@
 import type {Depth, Result} from '@gma/contract';
 import {buildFactsOf, type BuildFacts} from '../builds';
+import {topKillerOf, type TopKiller} from '../findings';
 import {resultOf} from '../match/sides';
 import {ANALYSIS_VERSION} from '../match/versions';
 import {at} from '../numbers';
@@ -33,6 +34,7 @@ export interface ReviewFacts {
   winProbability: Curve;
   /** Costliest first. */
   mistakes: MistakeFacts[];
+  topKiller: TopKiller | null;
   strengths: StrengthFacts[];
   story: Story;
   habits: HabitFacts;
@@ -71,6 +73,7 @@ export function reviewOf(
     leavers: leaversOf(view),
     winProbability: study.curveOf(view.side),
     mistakes,
+    topKiller: view.replay && topKillerOf(view),
     strengths: strengthsOf(view, mistakeTimes, criticisedKinds(habits)),
     story: storyOf(view, mistakeTimes),
     habits,

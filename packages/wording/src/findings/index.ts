@@ -6,7 +6,7 @@ import type {
   Viewpoint,
 } from '@gma/analysis';
 import {sentences} from '../format';
-import {applicable, type Advice} from './advice/advice';
+import {applicable, type Advice, type Choices} from './advice/advice';
 import {freeBuilding} from './alive/freeBuilding';
 import {freeRoshan} from './alive/freeRoshan';
 import {idleAegis} from './alive/idleAegis';
@@ -73,16 +73,25 @@ export type {Advice};
 export interface WordedFinding {
   title: string;
   happened: string;
-  /** Best first. */
-  advice: Advice[];
+  choices: Choices;
 }
 
+/** With all of its advice, best first. */
 export function sayFinding(
   finding: Finding,
   you: Viewpoint,
   matchup: HeroMatchup | null,
+): Omit<WordedFinding, 'choices'> & {advice: Advice[]} {
+  const {choices, ...words} = wordFinding(finding, you, matchup);
+  return {...words, advice: [...applicable(choices)]};
+}
+
+export function wordFinding(
+  finding: Finding,
+  you: Viewpoint,
+  matchup: HeroMatchup | null,
 ): WordedFinding {
-  const {title, happened, advice} = wordsOf(
+  const {title, happened, choices} = wordsOf(
     finding.kind,
     finding.evidence,
     you,
@@ -90,7 +99,7 @@ export function sayFinding(
   );
   const aftermath =
     'deadSec' in finding.evidence && sayAftermath(finding.evidence);
-  return {title, happened: sentences(happened, aftermath), advice};
+  return {title, happened: sentences(happened, aftermath), choices};
 }
 
 function wordsOf<Kind extends FindingKind>(
@@ -104,6 +113,6 @@ function wordsOf<Kind extends FindingKind>(
     title:
       typeof words.title === 'string' ? words.title : words.title(evidence),
     happened: words.happened(evidence, you, matchup),
-    advice: applicable(words.advice(evidence, you, matchup)),
+    choices: words.advice(evidence, you, matchup),
   };
 }

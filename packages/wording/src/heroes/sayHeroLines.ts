@@ -16,17 +16,21 @@ export interface SaidHeroLine {
   opensWithSpell: boolean;
 }
 
-const saidLines = new Map<HeroLine, SaidHeroLine>();
+const saidLines = new Map<string, SaidHeroLine[] | undefined>();
 
 /** Every line on a topic, for the present patch. Undefined for an unknown hero. */
 export function sayHeroLines(
   heroId: number,
   [side, topic]: HeroTopic,
 ): SaidHeroLine[] | undefined {
-  const entry = HERO_LINE_ENTRIES[heroById(heroId)?.key ?? '']?.();
-  const lines =
-    side === 'playing' ? entry?.playing[topic] : entry?.against[topic];
-  return lines && [lines].flat().map(sayLine);
+  const key = `${heroId} ${side} ${topic}`;
+  if (!saidLines.has(key)) {
+    const entry = HERO_LINE_ENTRIES[heroById(heroId)?.key ?? '']?.();
+    const lines =
+      side === 'playing' ? entry?.playing[topic] : entry?.against[topic];
+    saidLines.set(key, lines && [lines].flat().map(sayLine));
+  }
+  return saidLines.get(key);
 }
 
 /** Only the lines whose spells and held items the hero had in that game. */
@@ -43,13 +47,7 @@ export function sayHeroLinesInGame(
   );
 }
 
-export function sayLine(heroLine: HeroLine): SaidHeroLine {
-  const said = saidLines.get(heroLine) ?? fillIn(heroLine);
-  saidLines.set(heroLine, said);
-  return said;
-}
-
-function fillIn({words, mentions, aim}: HeroLine): SaidHeroLine {
+function sayLine({words, mentions, aim}: HeroLine): SaidHeroLine {
   const names = mentions.map(mention =>
     typeof mention === 'string'
       ? spellNameOf(mention)

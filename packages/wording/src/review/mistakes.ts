@@ -6,14 +6,14 @@ import {
   type Viewpoint,
 } from '@gma/analysis';
 import type {Mistake} from '@gma/contract';
-import {sayFinding, type WordedFinding} from '../findings';
+import {wordFinding, type WordedFinding} from '../findings';
 import {firstNew, type Advice} from '../findings/advice/advice';
 import {sayTarget} from '../findings/advice/converting';
 import {MAX_ULTIMATES} from '../findings/deaths/phrases';
 import {capitalised, chance, clock, counted, sentences} from '../format';
 import {heroAt} from '../names';
 
-export interface AdvisedMistake extends Omit<WordedFinding, 'advice'> {
+export interface AdvisedMistake extends Omit<WordedFinding, 'choices'> {
   facts: MistakeFacts;
   advice: Advice;
 }
@@ -33,11 +33,7 @@ export function adviseOn(
   const given: Advice[] = [];
   return mistakes.map((facts, index) => {
     const {finding, matchup} = facts;
-    const {
-      title,
-      happened,
-      advice: choices,
-    } = sayFinding(finding, you, matchup);
+    const {title, happened, choices} = wordFinding(finding, you, matchup);
     const advice =
       firstNew(choices, given) ?? sameAs(mistakes.slice(0, index), facts);
     given.push(advice);

@@ -9,11 +9,11 @@ import {
 import type {ReviewContent} from '@gma/contract';
 import {
   advise,
-  applicable,
   firstNew,
   item,
   nameOf,
   type Advice,
+  type Choices,
 } from '../findings/advice/advice';
 import {
   sayAnswer,
@@ -69,9 +69,10 @@ export function adviseAgainstKiller(
   const hurt = wounds
     .filter(({dealer}) => dealer === killer.player)
     .map(({source}) => source);
-  const lines = (['fight', 'safety'] as const).flatMap(topic =>
-    against(killer, own, topic, [undefined, 'damage']),
-  );
+  const lines = (): Advice[] =>
+    (['fight', 'safety'] as const).flatMap(topic =>
+      against(killer, own, topic, [undefined, 'damage']),
+    );
   const missing = unbought.map(answer => {
     const advice = sayAnswer(answer, hero);
     return {
@@ -86,24 +87,25 @@ export function adviseAgainstKiller(
   });
   const isAboutWound = ({spells}: Advice): boolean =>
     spells.some(key => hurt.includes(key));
-  const choices = applicable([
+  const choices: Choices = [
     hurt.includes('blade_mail') &&
       advise`Stop hitting ${hero} while ${item('blade_mail')} is on.`,
     ...threats.map(threat => sayCounter(threat, hero, 'fight', false)),
     ...threats.map(threat => sayHeldAnswer(threat, hero)),
     ...missing.filter(({answersWound}) => answersWound),
-    ...lines.filter(isAboutWound),
-    ...(standsOut
-      ? [
-          ...against(killer, own, 'fight'),
-          ...missing.filter(({keepsAlive}) => keepsAlive),
-          ...against(killer, own, 'fight', ['damage']),
-          ...against(killer, own, 'safety'),
-        ]
-      : []),
-    ...against(killer, own, 'lane').filter(isAboutWound),
+    () => lines().filter(isAboutWound),
+    () =>
+      standsOut
+        ? [
+            ...against(killer, own, 'fight'),
+            ...missing.filter(({keepsAlive}) => keepsAlive),
+            ...against(killer, own, 'fight', ['damage']),
+            ...against(killer, own, 'safety'),
+          ]
+        : [],
+    () => against(killer, own, 'lane').filter(isAboutWound),
     wounds[0] && sayResistance(wounds[0], own),
-  ]);
+  ];
   return firstNew(choices, given);
 }
 

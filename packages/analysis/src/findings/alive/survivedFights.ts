@@ -4,18 +4,19 @@ import type {ReplayView} from '../../study/playerView';
 import {heldSince} from '../ownedItems';
 import {teamFights} from './missedFight';
 
+/** Four detectors ask. */
+const known = new WeakMap<ReplayView, StudiedFight[]>();
+
 /** Teamfights that went badly, which the player was in and lived through: they had all of it to act in. */
 export function lostFightsSurvived(view: ReplayView): StudiedFight[] {
-  return teamFights(view).filter(fight => {
-    if (
-      !wentAgainst(fight, view.side) ||
-      fight.deaths.some(({player}) => player === view.player)
-    ) {
-      return false;
-    }
-    const {presence, died} = shareIn(fight, view);
-    return presence === 'present' && !died;
-  });
+  const fights =
+    known.get(view) ??
+    teamFights(view).filter(fight => {
+      const share = wentAgainst(fight, view.side) ? shareIn(fight, view) : null;
+      return share?.presence === 'present' && !share.died;
+    });
+  known.set(view, fights);
+  return fights;
 }
 
 /** The first of these items that the player certainly held, and did not use in the fight. */

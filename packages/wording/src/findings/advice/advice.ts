@@ -9,8 +9,10 @@ export interface Advice {
   pattern: unknown;
 }
 
-/** Best first. A plain string names no spell or item; false does not apply. */
-export type Choices = (Advice | string | false | null | undefined)[];
+export type Choice = Advice | string | false | null | undefined;
+
+/** Best first. A plain string names no spell or item, and false does not apply. A function is called only if nothing before it will do. */
+export type Choices = (Choice | (() => Choice[]))[];
 
 export interface Named {
   key: string;
@@ -50,26 +52,34 @@ export function advise(
   return advice;
 }
 
-export function applicable(choices: Choices): Advice[] {
-  return choices
-    .filter(choice => !!choice)
-    .map(choice =>
-      typeof choice === 'string'
+export function* applicable(choices: Choices): Generator<Advice> {
+  for (const choice of choices) {
+    if (typeof choice === 'function') {
+      yield* applicable(choice());
+    } else if (choice) {
+      yield typeof choice === 'string'
         ? {text: choice, spells: [], items: [], pattern: choice}
-        : (choice as Advice),
-    );
+        : choice;
+    }
+  }
 }
 
 /** The best that has not been given: neither the same sentence with other names, nor another about the same spells. */
 export function firstNew(
-  choices: Advice[],
+  choices: Choices,
   given: readonly Advice[],
 ): Advice | undefined {
-  return choices.find(({pattern, spells}) =>
-    given.every(
-      old =>
-        old.pattern !== pattern &&
-        (spells.length === 0 || old.spells.join() !== spells.join()),
-    ),
-  );
+  for (const advice of applicable(choices)) {
+    const {pattern, spells} = advice;
+    if (
+      given.every(
+        old =>
+          old.pattern !== pattern &&
+          (spells.length === 0 || old.spells.join() !== spells.join()),
+      )
+    ) {
+      return advice;
+    }
+  }
+  return undefined;
 }

@@ -1,7 +1,7 @@
 import type {HeroMatchup, SpellThreat, Viewpoint} from '@gma/analysis';
 import type {LineAim} from '../../heroes';
 import {heroAt} from '../../names';
-import {advise, spell, type Advice, type Choices} from './advice';
+import {advise, spell, type Advice, type Choice, type Choices} from './advice';
 import {sayCounter, sayHeldAnswer} from './counters';
 import {against, playing} from './heroLines';
 import {PIERCING_SPELLS} from './piercingSpells';
@@ -27,7 +27,7 @@ export function survivingFight(
     sayHeldAnswer(threat, heroAt(you, threat.player));
   const danger = (threat: SpellThreat): Advice | false =>
     sayDanger(threat, matchup, you);
-  const lines = (threat: SpellThreat): Choices => {
+  const lines = (threat: SpellThreat): Choice[] => {
     const enemy = [killer, ...others].find(
       kit => kit?.player === threat.player,
     );
@@ -41,23 +41,24 @@ export function survivingFight(
   const killers = threats.filter(({player}) => player === killer?.player);
   const rest = threats.filter(threat => !killers.includes(threat));
   return [
-    ...killers.filter(isTelling).map(counter),
-    ...killers.flatMap(lines),
-    ...killers.map(threat => sayLostEscape(threat, matchup, you)),
-    ...rest.filter(isTelling).map(counter),
-    ...killers.map(answer),
-    ...killers.map(counter),
-    ...rest.filter(({isUltimate}) => isUltimate).flatMap(lines),
-    ...playing(own, 'fight', ({spells: [subject = '']}) =>
-      matchup.defences.includes(subject),
-    ),
-    ...killers.filter(isDisable).map(danger),
-    ...(killer ? against(killer, own, 'fight', aimsOf(matchup, you)) : []),
-    ...rest.flatMap(lines),
-    ...rest.map(counter),
-    ...(you.support && !goesFirst(matchup) ? playing(own, 'safety') : []),
-    ...killers.map(danger),
-    ...rest.map(danger),
+    () => killers.filter(isTelling).map(counter),
+    () => killers.flatMap(lines),
+    () => killers.map(threat => sayLostEscape(threat, matchup, you)),
+    () => rest.filter(isTelling).map(counter),
+    () => killers.map(answer),
+    () => killers.map(counter),
+    () => rest.filter(({isUltimate}) => isUltimate).flatMap(lines),
+    () =>
+      playing(own, 'fight', ({spells: [subject = '']}) =>
+        matchup.defences.includes(subject),
+      ),
+    () => killers.filter(isDisable).map(danger),
+    () => (killer ? against(killer, own, 'fight', aimsOf(matchup, you)) : []),
+    () => rest.flatMap(lines),
+    () => rest.map(counter),
+    () => (you.support && !goesFirst(matchup) ? playing(own, 'safety') : []),
+    () => killers.map(danger),
+    () => rest.map(danger),
   ];
 }
 
@@ -70,18 +71,19 @@ export function survivingLane(
 ): Choices {
   const {own, killer, lanePartner, threats} = matchup;
   return [
-    ...(killer && !wasGank ? against(killer, own, 'lane') : []),
+    () => (killer && !wasGank ? against(killer, own, 'lane') : []),
     ...(wasFight ? survivingFight(matchup, you) : []),
-    ...(killer ? against(killer, own, 'safety') : []),
-    ...threats
-      .filter(
-        threat =>
-          threat.player === killer?.player &&
-          (!wasGank || !['attacks', 'damage'].includes(threat.danger)),
-      )
-      .map(threat => sayCatch(threat, you)),
-    ...(lanePartner ? against(lanePartner, own, 'lane') : []),
-    ...(killer && !wasGank ? against(killer, own, 'lane', ['other']) : []),
+    () => (killer ? against(killer, own, 'safety') : []),
+    () =>
+      threats
+        .filter(
+          threat =>
+            threat.player === killer?.player &&
+            (!wasGank || !['attacks', 'damage'].includes(threat.danger)),
+        )
+        .map(threat => sayCatch(threat, you)),
+    () => (lanePartner ? against(lanePartner, own, 'lane') : []),
+    () => (killer && !wasGank ? against(killer, own, 'lane', ['other']) : []),
   ];
 }
 
@@ -98,16 +100,19 @@ export function avoidingCatch(
   const counter = (threat: SpellThreat): Advice | null =>
     sayCounter(threat, heroAt(you, threat.player), 'alone', false);
   return [
-    ...killers
-      .filter(
-        ({counter, danger}) => danger === 'hold' && counter?.result === 'fails',
-      )
-      .map(counter),
-    ...(killer ? against(killer, own, 'safety') : []),
-    ...playing(own, 'safety'),
-    ...killers.map(counter),
-    ...killers.map(threat => sayHeldAnswer(threat, heroAt(you, threat.player))),
-    ...killers.map(threat => sayCatch(threat, you)),
+    () =>
+      killers
+        .filter(
+          ({counter, danger}) =>
+            danger === 'hold' && counter?.result === 'fails',
+        )
+        .map(counter),
+    () => (killer ? against(killer, own, 'safety') : []),
+    () => playing(own, 'safety'),
+    () => killers.map(counter),
+    () =>
+      killers.map(threat => sayHeldAnswer(threat, heroAt(you, threat.player))),
+    () => killers.map(threat => sayCatch(threat, you)),
   ];
 }
 
