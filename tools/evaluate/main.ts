@@ -6,6 +6,7 @@ import {evaluateFocus} from './focus';
 import {evaluatePeers} from './peers';
 import {evaluatePosition} from './position';
 import {evaluateReview} from './review';
+import {evaluateStory} from './review/story';
 import {evaluateWinProbability} from './winProbability';
 
 /** Each prints its figures, and says whether its targets are met. */
@@ -15,6 +16,7 @@ const STEPS: Record<string, (real: RealMatch[]) => boolean> = {
   peers: evaluatePeers,
   builds: evaluateBuilds,
   review: evaluateReview,
+  story: evaluateStory,
   focus: evaluateFocus,
   chat: evaluateChat,
 };

@@ -127,8 +127,11 @@ export const FACT_RULES: Record<string, Rule> = {
     ),
   'gives no support a last-hitting drill': ({you, habits}) =>
     you.support ? [!LAST_HIT_HABITS.includes(habits.chosen.kind)] : [],
-  'charts every whole minute': ({winProbability, durationSec}, {timeline}) =>
-    timeline
+  'charts every whole minute': (
+    {winProbability, durationSec, story},
+    {timeline},
+  ) =>
+    timeline && story.explanation.kind !== 'walkover'
       ? [
           winProbability.filter(
             ({timeSec}) => timeSec >= 0 && timeSec % 60 === 0,
@@ -145,19 +148,14 @@ export const FACT_RULES: Record<string, Rule> = {
       : [
           mistakes.length === 0 &&
             winProbability.length === 0 &&
-            story.kind !== 'replay' &&
+            (story.explanation.kind !== 'chain' ||
+              story.explanation.causes.every(
+                ({timeSec}) => timeSec === null,
+              )) &&
             strengths.every(
               ({kind}) => kind === 'figure' || kind === 'right_item',
             ),
         ],
-  'tells the turning point as charted': ({story, winProbability}) =>
-    story.kind === 'replay' && story.team.kind !== 'no_decline'
-      ? [story.team.decline.from, story.team.decline.to].map(({timeSec, p}) =>
-          winProbability.some(
-            point => point.timeSec === timeSec && point.p === p,
-          ),
-        )
-      : [],
 };
 
 function findingsIn({mistakes}: ReviewFacts): Finding[] {

@@ -9,6 +9,10 @@ const BULLET = '  • ';
 /** A review for reading in a terminal, the most useful part first. */
 export function reviewText(review: ReviewContent): string {
   const {habitPlan, mistakes, leaks, positives, winProbability} = review;
+  // Only a walkover has no position, and it has nothing to review.
+  if (review.position === null) {
+    return `${header(review)}\n${paragraph(review.whatLostTheGame, '')}\n\n`;
+  }
   const blocks = [
     header(review),
     section('The habit to fix', [
@@ -18,8 +22,15 @@ export function reviewText(review: ReviewContent): string {
       ...(habitPlan.target ? [paragraph(habitPlan.target, '    ')] : []),
     ]),
     section(
-      review.result === 'win' ? 'What nearly lost it' : 'What lost the game',
-      [paragraph(review.whatLostTheGame)],
+      review.result === 'win'
+        ? 'What won it, and what nearly lost it'
+        : 'What lost the game',
+      [
+        ...(review.causes.length > 0 && review.mainCause
+          ? [paragraph(review.mainCause, '  ', colours.bold)]
+          : []),
+        paragraph(review.whatLostTheGame),
+      ],
     ),
     section(
       "Your team's win chance",
@@ -42,24 +53,32 @@ export function reviewText(review: ReviewContent): string {
       'Your record',
       review.recordNote ? [paragraph(review.recordNote)] : [],
     ),
+    section('Draft', review.draftNote ? [paragraph(review.draftNote)] : []),
     section('Lane', [paragraph(review.laneNotes)]),
     section('Fights', [paragraph(review.fightNotes)]),
+    section('Wards', review.wardNotes ? [paragraph(review.wardNotes)] : []),
     section('Build', [paragraph(review.buildNotes)]),
   ];
   return `${blocks.filter(Boolean).join('\n\n')}\n\n`;
 }
 
 function header(review: ReviewContent): string {
-  const {heroName, position, result, durationSec, imp} = review;
+  const {heroName, position, result, durationSec, imp, score} = review;
   const paint = result === 'win' ? colours.green : colours.red;
   return [
     colours.dim('─'.repeat(WIDTH)),
     paragraph(
-      `${heroName}, position ${position} · ${RESULTS[result ?? 'unscored']} · ${clock(durationSec)} · IMP ${imp > 0 ? '+' : ''}${imp}`,
+      position === null
+        ? `${heroName} · ${RESULTS[result ?? 'unscored']}`
+        : `${heroName}, position ${position} · ${RESULTS[result ?? 'unscored']} · ${clock(durationSec)} · IMP ${imp > 0 ? '+' : ''}${imp}`,
       '',
       line => colours.bold(result ? paint(line) : line),
     ),
-    paragraph(`Match ${review.matchId}, slot ${review.slot}`, '', colours.dim),
+    paragraph(
+      `Match ${review.matchId}, slot ${review.slot}${score ? `, score ${score.own}-${score.enemy}` : ''}`,
+      '',
+      colours.dim,
+    ),
     '',
     paragraph(review.verdict, ''),
     ...review.caveats.map(caveat => paragraph(caveat, '! ', colours.yellow)),

@@ -61,6 +61,8 @@ export interface RichHeroCause extends CauseOf<'rich_hero'> {
   lastHits: number;
   /** One for each kill. */
   victims: number[];
+  /** On the final scoreboard. */
+  final: {kills: number; deaths: number};
 }
 
 /** The other team led from `timeSec` to `untilSec`, and took no barracks. `players` is its richest hero. */
@@ -118,7 +120,7 @@ export interface CarryCause extends CauseOf<'carry', null> {
 }
 
 export interface OutfarmedCause extends CauseOf<'outfarmed', null> {
-  /** Widest first. */
+  /** Cores first, then the widest. */
   gaps: {position: Position; player: number; rival: number; gpm: number}[];
 }
 

@@ -99,7 +99,8 @@ export function scareOf(facts: MatchFacts): Cause | null {
     maxBy(
       // With no later chances, nothing counts as recovered from.
       setbacksOf({...whole, chances: []}).filter(
-        ({chance}) => chance.before - chance.after >= MIN_SCARE,
+        ({chance: {before, after}}) =>
+          before - after >= MIN_SCARE || after < BEHIND,
       ),
       setback => setback.weight,
     ) ?? null

@@ -1,5 +1,4 @@
 import type {Position, Side} from '@gma/contract';
-import {isSupport} from '../game/roles';
 import {heroKnowledgeOf} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {otherSide, teamOf} from '../match/sides';
@@ -10,7 +9,7 @@ import type {DraftCause} from './cause';
 
 const STAGE_MINUTES = {early: 15, late: 45};
 /** With a smaller chance than this, the line-ups were close. */
-const STRONGER = 0.58;
+const STRONGER = 0.62;
 const HEROES_NAMED = 2;
 /** The model has seen no game from before this patch. */
 const FIRST_PATCH = 7.37;
@@ -33,28 +32,29 @@ export function draftEdgesOf(
     return [];
   }
   return (['early', 'late'] as const).flatMap((stage): DraftCause | [] => {
-    const edges = match.players.map(({heroId}, player) =>
-      heroEdgeAt(
-        heroId,
-        at(positions, player),
-        STAGE_MINUTES[stage],
-        match.patch,
-      ),
+    const edgesAt = (minute: number): number[] =>
+      match.players.map(({heroId}, player) =>
+        heroEdgeAt(heroId, at(positions, player), minute, match.patch),
+      );
+    const edges = edgesAt(STAGE_MINUTES[stage]);
+    const otherwise = edgesAt(
+      STAGE_MINUTES[stage === 'early' ? 'late' : 'early'],
     );
     const total = (side: Side): number =>
       sumBy(teamOf(side), player => at(edges, player));
     const side = total('radiant') > total('dire') ? 'radiant' : 'dire';
     const chance = chanceOfLogit(total(side) - total(otherSide(side)));
-    // Only heroes that players too would call strong at this stage are named.
+    // A hero is named only where the model and its entry agree that this is its stage.
     const isKnownFor = (player: number): boolean => {
       const peak = heroKnowledgeOf(at(match.players, player).heroId)?.peak;
-      return stage === 'early'
-        ? peak === 'early' || peak === 'mid'
-        : peak === 'late' ||
-            (peak === 'mid' && !isSupport(at(positions, player)));
+      return (
+        peak !== undefined &&
+        (peak === 'late') === (stage === 'late') &&
+        at(edges, player) > Math.max(0, at(otherwise, player))
+      );
     };
     const players = teamOf(side)
-      .filter(player => at(edges, player) > 0 && isKnownFor(player))
+      .filter(isKnownFor)
       .sort((a, b) => at(edges, b) - at(edges, a))
       .slice(0, HEROES_NAMED);
     return chance < STRONGER || players.length === 0

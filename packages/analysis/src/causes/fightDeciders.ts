@@ -5,6 +5,7 @@ import {
   HARD_DISABLES,
   spellDoesAny,
   spellMechanicsOf,
+  type SpellEffect,
 } from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {teamOf} from '../match/sides';
@@ -14,14 +15,27 @@ import type {StudiedFight} from '../study/fights';
 
 /** Who did the most for one team in a fight. */
 export interface FightDeciders {
-  /** By kills and damage together. Null where the replay shows neither. */
-  star: {player: number; kills: number; dealtMost: boolean} | null;
+  /** Who took several kills, or else dealt the most damage. */
+  star: {player: number; kills: number; by: 'kills' | 'damage'} | null;
+  /** Everyone who took a kill. */
+  killers: number[];
   /** The weightiest of the team's teamfight spells that was cast in it. */
   keySpell: {player: number; spell: string} | null;
 }
 
-/** All of a team's damage in a fight counts for this many kills. */
-const KILLS_FOR_ALL_DAMAGE = 4;
+const STAR_KILLS = 2;
+/** A spell that only moves, hides or strengthens its hero is never named. */
+const FIGHT_EFFECTS: readonly SpellEffect[] = [
+  ...HARD_DISABLES,
+  'silence',
+  'root',
+  'leash',
+  'wall',
+  'burst',
+  'damage',
+  'damage_over_time',
+  'attacks',
+];
 /** Below this, a spell is an everyday one. */
 const MIN_SPELL_WEIGHT = 4;
 /** Deaths further apart than this, on OpenDota's grid, were not in one place. */
@@ -38,13 +52,17 @@ export function fightDecidersOf(
   const killsOf = (player: number): number =>
     sumBy(fight.deaths, death => Number(death.killer === player));
   const teamDamage = sumBy(team, damageOf) || 1;
-  const impactOf = (player: number): number =>
-    killsOf(player) + (KILLS_FOR_ALL_DAMAGE * damageOf(player)) / teamDamage;
-  const player = maxBy(team, impactOf) ?? at(team, 0);
-  const kills = killsOf(player);
-  const dealtMost =
-    damageOf(player) > 0 &&
-    team.every(ally => damageOf(ally) <= damageOf(player));
+  const topKiller = maxBy(
+    team,
+    ally => killsOf(ally) + damageOf(ally) / teamDamage,
+  );
+  const player =
+    topKiller !== undefined && killsOf(topKiller) >= STAR_KILLS
+      ? topKiller
+      : maxBy(
+          team.filter(ally => damageOf(ally) > 0),
+          damageOf,
+        );
   const casts =
     gameKindOf(match) === 'ability_draft'
       ? []
@@ -53,7 +71,15 @@ export function fightDecidersOf(
         );
   const best = maxBy(casts, cast => cast.weight);
   return {
-    star: kills > 0 || dealtMost ? {player, kills, dealtMost} : null,
+    star:
+      player === undefined
+        ? null
+        : {
+            player,
+            kills: killsOf(player),
+            by: killsOf(player) >= STAR_KILLS ? 'kills' : 'damage',
+          },
+    killers: team.filter(ally => killsOf(ally) > 0),
     keySpell:
       best && best.weight >= MIN_SPELL_WEIGHT
         ? {player: best.player, spell: best.spell}
@@ -75,7 +101,11 @@ function castsOf(
   }
   const spells = decidingSpellsOf(at(match.players, player).heroId, 'fight');
   return (spells ?? []).flatMap((spell, rank) =>
-    cast[spell]
+    cast[spell] &&
+    spellDoesAny(
+      spell,
+      spellDoesAny(spell, ['mobility']) ? HARD_DISABLES : FIGHT_EFFECTS,
+    )
       ? {
           player,
           spell,

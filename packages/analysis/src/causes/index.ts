@@ -2,5 +2,5 @@ export type * from './cause';
 export {causesOf, inTimeOrder, scareOf, tellsWholeGame} from './chain';
 export {draftEdgesOf} from './draft';
 export * from './fightDeciders';
-export {rivalOf, teamTotal} from './scoreboard';
+export {rivalOf, teamKillsOf, teamTotal} from './scoreboard';
 export * from './summary';

@@ -19,7 +19,11 @@ const BROKEN_LANE_GOLD = 800;
 /** In choosing the hero who mattered, a kill counts for this much gold beyond its bounty. */
 const GOLD_PER_KILL = 350;
 /** So much of a hero's own gold counts too, since a rich core does more than a rich support. */
-const OWN_GOLD_SHARE = 0.3;
+const OWN_GOLD_SHARE = 0.5;
+/** The rest of a hero's lead was won in the fights, which are causes of their own. */
+const RICH_HERO_SHARE = 0.8;
+const LEAD_CHECKS_SEC = [20, 25, 30, 35, 40, 50].map(minute => 60 * minute);
+const NEARLY_ALL = 0.75;
 const RICH_GOLD = 1500;
 const MANY_KILLS = 5;
 const WELL_AHEAD = 0.75;
@@ -39,7 +43,7 @@ function goldWeight(
   gold: number,
   timeSec: number,
 ): number {
-  const kept = clamp((0.85 - highestAfter(search, timeSec)) / 0.35, 0.15, 1);
+  const kept = clamp((0.85 - highestAfter(search, timeSec)) / 0.35, 0.3, 1);
   return 100 * kept * chanceOfGold(gold, timeSec, search.match.queue);
 }
 
@@ -91,36 +95,57 @@ export function brokenLaneOf(search: CauseSearch): LaneCause | null {
   };
 }
 
-/** The hero of `side` who had the most gold and kills over their opposite number, by the minute before `bySec`. */
+/** The hero of `side` who had the most gold and kills over their opposite number by `bySec`, as of when that lead first told. */
 export function richHeroOf(
   search: CauseSearch,
   bySec: number,
 ): RichHeroCause | null {
-  const {match, replay, positions, side} = search;
-  const timeSec = 60 * Math.floor(bySec / 60);
+  const {match, replay, side} = search;
+  const lastSec = 60 * Math.floor(bySec / 60);
   const scale = incomeScale(match.queue);
-  const heroes = teamOf(side).flatMap(player => {
-    const rival = rivalOf(match, positions, player);
-    if (rival === undefined) {
-      return [];
-    }
-    const gold = goldAt(replay, player, timeSec);
-    const goldLead = gold - goldAt(replay, rival, timeSec);
-    const victims = replay.deaths
-      .filter(death => death.killer === player && death.timeSec <= timeSec)
-      .map(death => death.player);
-    const edge = goldLead + GOLD_PER_KILL * scale * victims.length;
-    return goldLead >= RICH_GOLD * scale ||
-      (goldLead > 0 && victims.length >= MANY_KILLS)
-      ? {player, rival, gold, goldLead, victims, edge}
-      : [];
-  });
-  const best = maxBy(heroes, ({edge, gold}) => edge + OWN_GOLD_SHARE * gold);
-  if (!best) {
+  const last = maxBy(
+    teamOf(side).flatMap(player => leadOf(search, player, lastSec) ?? []),
+    lead =>
+      edgeOf(lead, scale) +
+      OWN_GOLD_SHARE * goldAt(replay, at(lead.players, 0), lastSec) +
+      (GOLD_PER_KILL / 2) * scale * (lead.final.kills - lead.final.deaths),
+  );
+  if (!last) {
     return null;
   }
-  const {player, rival, goldLead, victims, edge} = best;
+  const leads = [
+    ...LEAD_CHECKS_SEC.filter(timeSec => timeSec < lastSec).flatMap(
+      timeSec => leadOf(search, at(last.players, 0), timeSec) ?? [],
+    ),
+    last,
+  ];
+  const most = Math.max(...leads.map(lead => lead.weight));
+  return leads.find(lead => lead.weight >= NEARLY_ALL * most) ?? last;
+}
+
+/** Null where the hero did not stand out. */
+function leadOf(
+  search: CauseSearch,
+  player: number,
+  timeSec: number,
+): RichHeroCause | null {
+  const {match, replay, positions, side} = search;
+  const rival = rivalOf(match, positions, player);
+  if (rival === undefined) {
+    return null;
+  }
+  const scale = incomeScale(match.queue);
+  const goldLead =
+    goldAt(replay, player, timeSec) - goldAt(replay, rival, timeSec);
+  const victims = replay.deaths
+    .filter(death => death.killer === player && death.timeSec <= timeSec)
+    .map(death => death.player);
+  if (goldLead < (victims.length >= MANY_KILLS ? 0 : RICH_GOLD * scale)) {
+    return null;
+  }
   const {players, sampleTimes} = replay.timeline;
+  const {kills, deaths} = at(match.players, player);
+  const edge = edgeOf({goldLead, victims}, scale);
   return {
     kind: 'rich_hero',
     side,
@@ -130,8 +155,16 @@ export function richHeroOf(
     goldLead,
     lastHits: totalAt(at(players, player).lastHits, sampleTimes, timeSec),
     victims,
-    weight: 100 * chanceOfGold(edge, timeSec, match.queue),
+    final: {kills, deaths},
+    weight: RICH_HERO_SHARE * goldWeight(search, edge, timeSec),
   };
+}
+
+function edgeOf(
+  {goldLead, victims}: Pick<RichHeroCause, 'goldLead' | 'victims'>,
+  scale: number,
+): number {
+  return goldLead + GOLD_PER_KILL * scale * victims.length;
 }
 
 /** The other team's last long stretch well ahead, where it ended with no barracks taken. */

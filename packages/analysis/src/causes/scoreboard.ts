@@ -1,6 +1,7 @@
 import type {Position, Side} from '@gma/contract';
 import {itemById} from '../game/items';
 import {incomeScale} from '../game/mechanics';
+import {isSupport} from '../game/roles';
 import {otherSide, teamOf} from '../match/sides';
 import type {Match, MatchPlayer} from '../match/types';
 import {at, maxBy, sumBy} from '../numbers';
@@ -39,6 +40,14 @@ export function teamTotal(
   figure: (line: MatchPlayer) => number | null,
 ): number {
   return sumBy(teamOf(side), player => figure(at(players, player)) ?? 0);
+}
+
+/** The game's own score, which also counts heroes that towers and creeps killed. */
+export function teamKillsOf(match: Match, side: Side): number {
+  return Math.max(
+    match.score?.[side] ?? 0,
+    teamTotal(match, side, line => line.kills),
+  );
 }
 
 /** The enemy of the same position, if they picked a hero. */
@@ -109,7 +118,11 @@ function outfarmedOf(
           };
     })
     .filter(({gpm}) => gpm >= OUTFARMED_GPM * incomeScale(match.queue))
-    .sort((a, b) => b.gpm - a.gpm)
+    .sort(
+      (a, b) =>
+        Number(isSupport(a.position)) - Number(isSupport(b.position)) ||
+        b.gpm - a.gpm,
+    )
     .slice(0, GAPS_NAMED);
   return gaps.length === 0
     ? null
@@ -129,11 +142,9 @@ function buildingDamageOf(
 ): BuildingDamageCause | null {
   const damageOf = (player: number): number =>
     at(match.players, player).towerDamage ?? 0;
-  const killsOf = (team: Side): number =>
-    teamTotal(match, team, line => line.kills);
   const player = maxBy(teamOf(side), damageOf) ?? at(teamOf(side), 0);
   const rivalDamage = sumBy(teamOf(otherSide(side)), damageOf);
-  return killsOf(otherSide(side)) >= killsOf(side) &&
+  return teamKillsOf(match, otherSide(side)) >= teamKillsOf(match, side) &&
     damageOf(player) > rivalDamage
     ? {
         kind: 'building_damage',

@@ -1,3 +1,4 @@
+import {LANING_ENDS_SEC} from '../game/mechanics';
 import {isSupport} from '../game/roles';
 import type {ConfirmedDeath} from '../match/confirmedDeaths';
 import {otherSide, sideOf, teamOf} from '../match/sides';
@@ -29,8 +30,9 @@ const FRESH_AEGIS_SEC = 180;
 const SURELY_DEAD_SEC = 15;
 /** A pick-off takes this share of the blame for a fight lost without its victim. */
 const MISSING_SHARE = 0.7;
-/** Fights that cost less are not worth studying. */
+/** A setback that cost less explains nothing. */
 const MIN_FIGHT_POINTS = 2;
+const MIN_PICK_OFF_POINTS = 8;
 
 export function setbacksOf(search: CauseSearch): Setback[] {
   const {replay, side, untilSec} = search;
@@ -43,11 +45,22 @@ export function setbacksOf(search: CauseSearch): Setback[] {
   const fightCauses = fights
     .filter(({weight}) => weight >= MIN_FIGHT_POINTS)
     .map(({fight, ...aftermath}) => fightCause(fight, aftermath, search));
-  const pickOffs = pickOffsOf(search, fightCauses);
+  // A death while the team was still down from a fight belongs to that fight.
+  const pickOffs = pickOffsOf(search, fightCauses).filter(
+    ({timeSec}) =>
+      !fights.some(
+        ({fight, untilSec: endSec}) =>
+          timeSec > fight.firstDeathSec && timeSec <= endSec,
+      ),
+  );
   const explained = new Set(
     [...fights, ...pickOffs].flatMap(({taken}) => taken),
   );
-  return [...fightCauses, ...pickOffs, ...pushesOf(search, explained)];
+  return [
+    ...fightCauses,
+    ...pickOffs.filter(({weight}) => weight >= MIN_PICK_OFF_POINTS),
+    ...pushesOf(search, explained),
+  ];
 }
 
 type Weighed = Aftermath & {weight: number};
@@ -76,7 +89,7 @@ function aftermathOf(
       Infinity) - 1,
     search.untilSec,
   );
-  const taken = takenBetween(replay.objectives, side, timeSec, untilSec);
+  const taken = takenInPlay(search, timeSec, untilSec);
   const lowest = taken.some(({kind}) => kind === 'ancient')
     ? 0
     : taken.length > 0
@@ -93,13 +106,27 @@ function aftermathOf(
   };
 }
 
+/** An Ancient that falls behind standing tier 4 towers was conceded, not taken. */
+function takenInPlay(
+  {replay: {objectives}, side}: CauseSearch,
+  fromSec: number,
+  toSec: number,
+): Objective[] {
+  return takenBetween(objectives, side, fromSec, toSec).filter(
+    ({kind}) =>
+      kind !== 'ancient' ||
+      objectives.some(({takenBy, tier}) => takenBy === side && tier === 4),
+  );
+}
+
 function fightCause(
   fight: StudiedFight,
   aftermath: Weighed,
   {match, replay, positions, side}: CauseSearch,
 ): FightCause {
   const timeSec = fight.firstDeathSec;
-  const {star, keySpell} = fightDecidersOf(fight, side, match);
+  const deciders = fightDecidersOf(fight, side, match);
+  const {star, keySpell, killers} = deciders;
   const aegis = replay.timeline.aegises.find(
     pickup =>
       sideOf(pickup.player) === side &&
@@ -126,11 +153,12 @@ function fightCause(
     kind: 'fight',
     side,
     timeSec,
-    players: [...new Set([star, keySpell].flatMap(by => by?.player ?? []))],
+    players: star
+      ? [...new Set([star.player, keySpell?.player ?? star.player])]
+      : killers,
     ...aftermath,
     ...scoreFor(fight, side),
-    star,
-    keySpell,
+    ...deciders,
     area: fightAreaOf(fight, match),
     aegisTaker: aegis?.player ?? null,
     missing: missing ?? null,
@@ -144,7 +172,10 @@ function pickOffsOf(
   const {replay, side, untilSec} = search;
   const inFights = new Set(replay.fights.flatMap(fight => fight.deaths));
   const lone = replay.deaths.filter(
-    death => death.timeSec < untilSec && !inFights.has(death),
+    death =>
+      death.timeSec > LANING_ENDS_SEC &&
+      death.timeSec < untilSec &&
+      !inFights.has(death),
   );
   return runsOf(lone, TOGETHER_SEC).flatMap((deaths): PickOffCause | [] => {
     const {timeSec} = at(deaths, 0);
@@ -185,12 +216,9 @@ function pushesOf(
   explained: ReadonlySet<Objective>,
 ): PushCause[] {
   const {replay, side} = search;
-  const fallen = takenBetween(
-    replay.objectives,
-    side,
-    0,
-    search.untilSec,
-  ).filter(objective => isInBase(objective) && !explained.has(objective));
+  const fallen = takenInPlay(search, 0, search.untilSec).filter(
+    objective => isInBase(objective) && !explained.has(objective),
+  );
   return runsOf(fallen, PUSH_GAP_SEC).flatMap((taken): PushCause | [] => {
     const {timeSec} = at(taken, 0);
     const last = at(taken, taken.length - 1);

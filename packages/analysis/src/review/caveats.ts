@@ -1,5 +1,10 @@
 import {gameKindOf} from '../match/gameKind';
-import {hasAbandon} from '../match/sides';
+import {
+  cameBackAtSec,
+  hasAbandon,
+  isWalkover,
+  leftForGood,
+} from '../match/sides';
 import type {ReplayFault} from '../match/types';
 import {untimedDeaths, type PlayerView} from '../study/playerView';
 
@@ -16,25 +21,40 @@ export type Caveat =
   | {kind: 'not_scored'}
   | {kind: 'bots' | 'event' | 'ability_draft'}
   | {kind: 'abandon'; hasReplay: boolean}
+  | {kind: 'came_back'; player: number; fromSec: number; toSec: number}
   | {kind: 'untimed_deaths'; untimed: number; deaths: number}
   | {kind: 'replay_stops_early'; timeSec: number}
   | {kind: 'turbo'; hasReplay: boolean};
 
 export function leaversOf({match, replay}: PlayerView): Leaver[] {
   return [...match.players.keys()]
-    .filter(player => match.players[player]?.abandoned)
+    .filter(player => leftForGood(match, player))
     .map(player => ({
       player,
       leftAtSec: replay?.timeline.players[player]?.leftAtSec ?? null,
     }));
 }
 
+function returnsOf({match}: PlayerView): Caveat[] {
+  return (match.timeline?.players ?? []).flatMap(({leftAtSec}, player) => {
+    const toSec = cameBackAtSec(match, player);
+    return leftAtSec === null || toSec === null
+      ? []
+      : {kind: 'came_back', player, fromSec: leftAtSec, toSec};
+  });
+}
+
 export function caveatsOf(view: PlayerView): Caveat[] {
   const {match, replay, line} = view;
+  if (isWalkover(match)) {
+    return [];
+  }
   const hasReplay = replay !== null;
   const gameKind = gameKindOf(match);
   const abandoned = hasAbandon(match);
-  const untimed = view.replay ? untimedDeaths(view) : 0;
+  const stopsEarly =
+    hasReplay && !abandoned && replay.judgedUntilSec < match.durationSec;
+  const untimed = view.replay && !stopsEarly ? untimedDeaths(view) : 0;
   const caveats: (Caveat | false)[] = [
     match.replayFault
       ? {kind: 'bad_replay', fault: match.replayFault}
@@ -45,12 +65,11 @@ export function caveatsOf(view: PlayerView): Caveat[] {
       gameKind === 'ability_draft') && {kind: gameKind},
     abandoned && {kind: 'abandon', hasReplay},
     untimed > 0 && {kind: 'untimed_deaths', untimed, deaths: line.deaths},
-    hasReplay &&
-      !abandoned &&
-      replay.judgedUntilSec < match.durationSec && {
-        kind: 'replay_stops_early',
-        timeSec: replay.judgedUntilSec,
-      },
+    ...returnsOf(view),
+    stopsEarly && {
+      kind: 'replay_stops_early',
+      timeSec: replay.judgedUntilSec,
+    },
     match.queue === 'turbo' && {kind: 'turbo', hasReplay},
   ];
   return caveats.filter(caveat => caveat !== false);

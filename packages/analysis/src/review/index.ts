@@ -1,8 +1,9 @@
 export {leaversOf, type Caveat, type Leaver} from './caveats';
-export {fightFactsOf, fightsOf, type FightFacts} from './fights';
+export {fightFactsOf, fightsOf, type FightFacts, type KeyFight} from './fights';
 export type * from './habitFacts';
 export type * from './laning';
 export {mistakesOf, type MistakeFacts} from './mistakes';
+export type * from './opponents';
 export {RECORD_GAMES, type PastGame, type RecordFacts} from './record';
 export {reviewOf, type ReviewFacts} from './reviewOf';
 export type * from './story';
@@ -13,3 +14,4 @@ export {
   type Performance,
   type Verdict,
 } from './verdict';
+export type * from './wards';

@@ -1,8 +1,11 @@
 import type {Tone} from '@gma/contract';
-import {roundTo} from '../numbers';
+import {hasAbandon} from '../match/sides';
+import {at, maxBy, roundTo} from '../numbers';
 import {METRICS, NOTABLE_Z} from '../peers';
 import {LANING_ENDS_SEC, type LaneResult} from '../study/lanes';
 import type {ReplayView} from '../study/playerView';
+import {lanerOf, type Opponent} from './opponents';
+import {hasPeers} from './verdict';
 
 const LANE_METRICS = [
   'lastHitsAt10',
@@ -15,7 +18,8 @@ const LANE_METRICS = [
 export interface LaneFigure {
   metric: (typeof LANE_METRICS)[number];
   value: number;
-  usual: number;
+  /** Null in a game that has no peers, such as one against bots. */
+  usual: number | null;
   tone: Tone;
 }
 
@@ -24,6 +28,8 @@ export interface LaningFacts {
   result: LaneResult | null;
   /** Empty where the replay has no sample at 10:00. */
   figures: LaneFigure[];
+  /** The opponent who killed the player most in the lane, or else their core. Null in a lane won without a death to them. */
+  threat: (Opponent & {kills: number}) | null;
   hadAbandon: boolean;
 }
 
@@ -33,17 +39,41 @@ export function laningOf(view: ReplayView): LaningFacts {
     figures: LANE_METRICS.map(metric => figureOf(metric, view)).filter(
       figure => figure !== null,
     ),
-    hadAbandon: view.replay.judgedUntilSec < LANING_ENDS_SEC,
+    threat: view.lane && threatOf(view.lane, view),
+    hadAbandon:
+      hasAbandon(view.match) && view.replay.judgedUntilSec < LANING_ENDS_SEC,
   };
+}
+
+function threatOf(
+  {opponents, outcome}: LaneResult,
+  {match, facts, replay, player}: ReplayView,
+): LaningFacts['threat'] {
+  const killsOf = (enemy: number): number =>
+    at(replay.deathsOf, player).filter(
+      ({killer, timeSec}) =>
+        killer === enemy && timeSec >= 0 && timeSec <= LANING_ENDS_SEC,
+    ).length;
+  // Kills first; the higher position breaks a tie.
+  const enemy = maxBy(
+    opponents,
+    opponent => killsOf(opponent) - at(facts.positions, opponent) / 10,
+  );
+  const kills = enemy === undefined ? 0 : killsOf(enemy);
+  const laner = outcome === 'won' && kills === 0 ? null : lanerOf(match, enemy);
+  return laner && {...laner, kills};
 }
 
 function figureOf(
   metric: LaneFigure['metric'],
-  {standings, support}: ReplayView,
+  {match, standings, support}: ReplayView,
 ): LaneFigure | null {
   const standing = standings[metric];
   if (!standing) {
     return null;
+  }
+  if (!hasPeers(match)) {
+    return {metric, value: standing.value, usual: null, tone: 'neutral'};
   }
   // Last hits are not a support's job.
   const judged = !(support && metric === 'lastHitsAt10');

@@ -1,5 +1,7 @@
 import type {Result} from '@gma/contract';
-import {hasAbandon, resultOf} from '../match/sides';
+import {gameKindOf} from '../match/gameKind';
+import {hasAbandon, isWalkover, resultOf} from '../match/sides';
+import type {Match} from '../match/types';
 import {at} from '../numbers';
 import {curveOf, type Curve} from '../study/curve';
 import {LANING_ENDS_SEC} from '../study/lanes';
@@ -34,19 +36,29 @@ export type GameShape =
   | {kind: 'fell_behind'; lastEvenSec: number};
 
 export type Verdict = {result: Result | null} & (
+  | {kind: 'walkover'}
   | {kind: 'abandoned'}
   | {kind: 'too_little_play'}
   | {
       kind: 'judged';
       /** Null without a whole replay or a result. */
       shape: GameShape | null;
-      performance: Performance;
+      /** Null in a game that has no peers. */
+      performance: Performance | null;
     }
 );
+
+/** Our benchmarks are of people playing their heroes' own spells by the usual rules. */
+export function hasPeers(match: Match): boolean {
+  return !['bots', 'event', 'ability_draft'].includes(gameKindOf(match));
+}
 
 export function verdictOf(view: PlayerView): Verdict {
   const {match, facts, player} = view;
   const result = resultOf(match, player);
+  if (isWalkover(match)) {
+    return {kind: 'walkover', result};
+  }
   if (hasAbandon(match)) {
     return {kind: 'abandoned', result};
   }
@@ -60,11 +72,12 @@ export function verdictOf(view: PlayerView): Verdict {
     shape:
       result !== null &&
       view.replay &&
-      view.replay.timeline.cutOffAtSec === null
+      view.replay.judgedUntilSec >= match.durationSec
         ? shapeOf(view)
         : null,
-    performance:
-      PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1] ?? 'far_below',
+    performance: hasPeers(match)
+      ? (PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1] ?? 'far_below')
+      : null,
   };
 }
 

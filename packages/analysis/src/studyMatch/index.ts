@@ -6,7 +6,13 @@ import {
   type ObservedHabit,
 } from '../habits/readings';
 import {gameKindOf, isOrdinary} from '../match/gameKind';
-import {hasAbandon, otherSide, sideOf, teamOf} from '../match/sides';
+import {
+  hasAbandon,
+  otherSide,
+  sideOf,
+  teamOf,
+  isWalkover,
+} from '../match/sides';
 import type {Match} from '../match/types';
 import {at} from '../numbers';
 import {
@@ -30,7 +36,7 @@ import {studyReplay} from '../study/replay';
 export interface MatchStudy extends MatchFacts {
   views: PlayerView[];
   habits: ObservedHabit[][];
-  /** Drawn on first use, since an import needs no chart. Empty without a replay. */
+  /** Drawn on first use, since an import needs no chart. Empty without a replay, and in a walkover. */
   curveOf(side: Side): Curve;
 }
 
@@ -85,7 +91,8 @@ export function studyMatch(
     habits: wasContested(match)
       ? observeHabits(facts, viewsForHabits(facts, views))
       : views.map(() => []),
-    curveOf: side => (replay ? curveOf({match, replay, side}) : []),
+    curveOf: side =>
+      replay && !isWalkover(match) ? curveOf({match, replay, side}) : [],
   };
 }
 

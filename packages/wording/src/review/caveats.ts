@@ -44,10 +44,10 @@ function nameOfLeaver(player: number, you: Viewpoint): string {
     : `${team} ${heroAt(you, player)}`;
 }
 
-export function sayCaveat(caveat: Caveat): string {
+export function sayCaveat(caveat: Caveat, you: Viewpoint): string {
   switch (caveat.kind) {
     case 'no_replay':
-      return 'Scoreboard review: this match has no usable replay, so there are no timed mistakes and no win chance.';
+      return 'Scoreboard review: with no usable replay, there are no times and no win chance.';
     case 'bad_replay':
       return `Scoreboard review: ${REPLAY_FAULTS[caveat.fault]}. It was set aside, so there are no timed mistakes and no win chance.`;
     case 'bots':
@@ -60,6 +60,8 @@ export function sayCaveat(caveat: Caveat): string {
       return 'This game was not scored, so it is neither a win nor a loss.';
     case 'abandon':
       return `${caveat.hasReplay ? 'No mistakes are listed after the abandon, and the' : 'An abandoned'} game does not count towards your patterns.`;
+    case 'came_back':
+      return `${capitalised(nameOfLeaver(caveat.player, you))} left at ${clock(caveat.fromSec)} and came back at ${clock(caveat.toSec)}.`;
     case 'untimed_deaths': {
       const {untimed, deaths} = caveat;
       return untimed === deaths

@@ -1,15 +1,29 @@
-import {maxBy, sumBy, type FightFacts} from '@gma/analysis';
+import {
+  maxBy,
+  sumBy,
+  sideOf,
+  type FightFacts,
+  type ReviewFacts,
+  type ScoreboardPlay,
+  type Viewpoint,
+} from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
 import {
+  capitalised,
   clock,
   counted,
   listed,
   OUTCOME_VERBS,
+  percent,
   score,
   sentences,
   whole,
 } from '../format';
+import {sayHeroLinesInGame} from '../heroes';
+import {sayMapArea} from '../mapAreas';
+import {heroAt} from '../names';
 import {sayObjectives} from '../objectives';
+import {sayDeciders} from './story/people';
 
 const NOTABLE_HEALING = 400;
 const NOTABLE_SWING = 5;
@@ -40,8 +54,10 @@ export function thirdPerson(hero: string, isAlly: boolean): Person {
 }
 
 export function sayFights(
-  fights: readonly FightFacts[] | null,
+  facts: ReviewFacts,
 ): Pick<ReviewContent, 'fights' | 'fightNotes'> {
+  const {story, you} = facts;
+  const fights = story.explanation.kind === 'walkover' ? null : facts.fights;
   return {
     fights: (fights ?? []).map(fight => {
       const {startSec, endSec, outcome, kills, losses, wpSwing} = fight;
@@ -52,13 +68,79 @@ export function sayFights(
         kills,
         losses,
         wpSwing,
-        part: sayPartInFight(fight),
+        part: sayPartBriefly(fight),
       };
     }),
     fightNotes: fights
-      ? sayFightOverview(fights)
-      : 'The scoreboard does not show single fights.',
+      ? sentences(sayFightRecord(fights, YOU), ...sayKeyFights(facts))
+      : sayScoreboardFights(story.scoreboardPlay, you),
   };
+}
+
+/** For a row of the list of fights. */
+function sayPartBriefly({
+  share,
+  diedFirst,
+  survived,
+  decidedBy,
+}: FightFacts): string {
+  const {presence, kills, died, damage, healing, dealtMost} = share;
+  const deeds = [
+    presence === 'absent' && 'not there',
+    presence === 'dead' && 'already dead',
+    damage > 0 &&
+      presence === 'present' &&
+      `${whole(damage)} damage${dealtMost ? ' (most)' : ''}`,
+    healing >= NOTABLE_HEALING && `${whole(healing)} healing`,
+    kills > 0 && counted(kills, 'kill'),
+    died && (diedFirst ? 'died first' : 'died'),
+  ].filter(deed => deed !== false);
+  return sentences(
+    `${capitalised(deeds.join(', ') || (survived ? 'no death' : 'no figures'))}.`,
+    decidedBy &&
+      `Decided by ${decidedBy.objectives.length > 0 ? sayObjectives(decidedBy.objectives) : 'gold'}.`,
+  );
+}
+
+/** Leaves out a fight that the story has told. */
+function sayKeyFights({
+  story: {keyFights, explanation},
+  you,
+}: ReviewFacts): string[] {
+  const causes = explanation.kind === 'chain' ? explanation.causes : [];
+  return keyFights
+    .filter(
+      ({timeSec}) =>
+        !causes.some(
+          cause => cause.kind === 'fight' && cause.timeSec === timeSec,
+        ),
+    )
+    .map(fight => {
+      const place = fight.area && sayMapArea(fight.area, sideOf(you.player));
+      const deciders = sayDeciders(fight, you);
+      return `${capitalised(fight.kind)}: ${score(fight)} at ${clock(fight.timeSec)}${place ? ` ${place}` : ''}${deciders && `, where ${deciders}`}.`;
+    });
+}
+
+function sayScoreboardFights(
+  play: ScoreboardPlay | null,
+  you: Viewpoint,
+): string {
+  if (!play) {
+    return 'Too little was played to judge the fights.';
+  }
+  const {killsJoined, teamKills, damageShare, mainThreat} = play;
+  const [line] = mainThreat
+    ? sayHeroLinesInGame(mainThreat.hero, ['against', 'fight'])
+    : [];
+  return sentences(
+    teamKills === 0
+      ? 'Your team took no kills.'
+      : `You were in on ${killsJoined || 'none'} of your team's ${counted(teamKills, 'kill')}${damageShare === null ? '' : `, with ${percent(damageShare)} of its hero damage`}.`,
+    mainThreat && line
+      ? `Their main threat was ${heroAt(you, mainThreat.player)}. ${line.text}`
+      : null,
+  );
 }
 
 export function sayPartInFight(fight: FightFacts, person = YOU): string {
@@ -72,7 +154,10 @@ export function sayPartInFight(fight: FightFacts, person = YOU): string {
   );
 }
 
-function sayShare({share, diedFirst}: FightFacts, {name, was}: Person): string {
+function sayShare(
+  {share, diedFirst, survived}: FightFacts,
+  {name, was}: Person,
+): string {
   const {presence, kills, died, damage, healing, dealtMost} = share;
   switch (presence) {
     case 'absent':
@@ -80,16 +165,16 @@ function sayShare({share, diedFirst}: FightFacts, {name, was}: Person): string {
     case 'dead':
       return `${name} ${was} dead as it began.`;
     case 'unknown':
-      return `${name} did not die; the replay has no damage figures for it.`;
+      return `${survived ? `${name} did not die; the` : 'The'} replay has no damage figures for it.`;
     case 'present': {
       const deeds = [
         damage > 0 &&
           `dealt ${whole(damage)} damage${dealtMost ? ' (team best)' : ''}`,
         healing >= NOTABLE_HEALING && `healed ${whole(healing)}`,
         kills > 0 && `took ${counted(kills, 'kill')}`,
-        died ? (diedFirst ? 'died first' : 'died') : 'survived',
+        died ? (diedFirst ? 'died first' : 'died') : survived && 'survived',
       ];
-      return `${name} ${listed(deeds.filter(deed => deed !== false))}.`;
+      return `${name} ${listed(deeds.filter(deed => deed !== false)) || 'took part'}.`;
     }
   }
 }
@@ -98,15 +183,6 @@ export function sayFightOverview(
   fights: readonly FightFacts[],
   person = YOU,
 ): string {
-  if (fights.length === 0) {
-    return 'There was no teamfight: three heroes never died close together.';
-  }
-  const record = Object.entries(OUTCOME_VERBS)
-    .map(([outcome, verb]) => {
-      const count = sumBy(fights, fight => Number(fight.outcome === outcome));
-      return count > 0 && `${verb} ${count}`;
-    })
-    .filter(part => part !== false);
   const biggest = (sign: number, name: string): string | false => {
     const fight = maxBy(fights, ({wpSwing}) => sign * wpSwing);
     return (
@@ -116,10 +192,25 @@ export function sayFightOverview(
     );
   };
   return sentences(
-    `Of ${counted(fights.length, 'teamfight')}, ${person.team} ${listed(record)}.`,
-    sayAttendance(fights, person),
+    sayFightRecord(fights, person),
     biggest(1, 'The best'),
     biggest(-1, 'The costliest'),
+  );
+}
+
+function sayFightRecord(fights: readonly FightFacts[], person: Person): string {
+  if (fights.length === 0) {
+    return 'There was no teamfight: three heroes never died close together.';
+  }
+  const record = Object.entries(OUTCOME_VERBS)
+    .map(([outcome, verb]) => {
+      const count = sumBy(fights, fight => Number(fight.outcome === outcome));
+      return count > 0 && `${verb} ${count}`;
+    })
+    .filter(part => part !== false);
+  return sentences(
+    `Of ${counted(fights.length, 'teamfight')}, ${person.team} ${listed(record)}.`,
+    sayAttendance(fights, person),
   );
 }
 
@@ -138,7 +229,7 @@ function sayAttendance(
   const teamDamage = sumBy(present, share => share.teamDamage);
   const dealing =
     teamDamage > 0
-      ? `, dealing ${whole((100 * sumBy(present, share => share.damage)) / teamDamage)}% of the team's damage in them`
+      ? `, with ${whole((100 * sumBy(present, share => share.damage)) / teamDamage)}% of the team's damage`
       : '';
   return `${name} ${was} in ${atLeast}${present.length} and died in ${present.filter(share => share.died).length || 'none'}${dealing}.`;
 }

@@ -1,11 +1,20 @@
 import type {
   LaneFigure,
   LaneResult,
-  LaningFacts,
+  Opponent,
+  ReviewFacts,
   Viewpoint,
 } from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
-import {capitalised, listed, OUTCOME_VERBS, sentences, whole} from '../format';
+import {
+  capitalised,
+  listed,
+  OUTCOME_VERBS,
+  sentences,
+  times,
+  whole,
+} from '../format';
+import {sayHeroLinesInGame} from '../heroes';
 import {heroAt} from '../names';
 
 const LABELS: Record<LaneFigure['metric'], string> = {
@@ -16,33 +25,42 @@ const LABELS: Record<LaneFigure['metric'], string> = {
   deathsAt10: 'deaths',
 };
 
-export function sayLaning(
-  laning: LaningFacts | null,
-  you: Viewpoint,
-): Pick<ReviewContent, 'lane' | 'laneNotes'> {
+const SINGULARS: Partial<typeof LABELS> = {
+  lastHitsAt10: 'last hit',
+  deniesAt10: 'deny',
+};
+
+/** The figures that are told beside the result. The rest are in the lane's table. */
+const FIGURES_TOLD = 2;
+
+export function sayLaning({
+  laning,
+  story: {explanation, scoreboardPlay},
+  you,
+}: ReviewFacts): Pick<ReviewContent, 'lane' | 'laneNotes'> {
+  if (explanation.kind === 'walkover') {
+    return {lane: null, laneNotes: 'No lane was played.'};
+  }
   if (!laning?.figures.length) {
     return {
       lane: null,
       laneNotes: laning
         ? 'The replay has no figures at 10:00, so laning is not judged.'
-        : 'The scoreboard does not show how the lanes went.',
+        : sayLikelyLane(scoreboardPlay?.likelyLaner ?? null, you),
     };
   }
-  const {result, figures, hadAbandon} = laning;
+  const {result, figures, threat, hadAbandon} = laning;
   const summary = sentences(
     result
       ? sayLaneResult(result, you)
       : 'You had no fixed lane opponent, so the lane has no result.',
     hadAbandon && 'An abandon may have decided it.',
   );
-  const shown = figures.map(
-    ({metric, value, usual}) =>
-      `${LABELS[metric]} ${whole(value)} (usual ${usual < 10 ? usual : whole(usual)})`,
-  );
+  const advice = threat && sayThreat(threat, you);
   return {
     lane: {
       outcome: result?.outcome ?? null,
-      summary,
+      summary: sentences(summary, advice),
       figures: figures.map(({metric, value, usual, tone}) => ({
         label: capitalised(LABELS[metric]),
         value,
@@ -50,8 +68,48 @@ export function sayLaning(
         tone,
       })),
     },
-    laneNotes: `${summary} Your figures at 10:00: ${shown.join(', ')}.`,
+    laneNotes: sentences(summary, sayFigures(figures, you), advice),
   };
+}
+
+function laneAdviceOn({hero}: Opponent): string | null {
+  return sayHeroLinesInGame(hero, ['against', 'lane'])[0]?.text ?? null;
+}
+
+function sayThreat(threat: Opponent & {kills: number}, you: Viewpoint): string {
+  const hero = heroAt(you, threat.player);
+  const advice = laneAdviceOn(threat);
+  return threat.kills > 0
+    ? sentences(`${hero} killed you ${times(threat.kills)} in lane.`, advice)
+    : sentences(advice && `Against ${hero}: ${advice}`);
+}
+
+function sayLikelyLane(laner: Opponent | null, you: Viewpoint): string {
+  const advice = laner && laneAdviceOn(laner);
+  return advice
+    ? `By position, you probably laned against ${heroAt(you, laner.player)}. ${advice}`
+    : 'The scoreboard does not show how the lanes went.';
+}
+
+/** A core's last hits, and whatever else was far from usual. A support's denies and the deaths, which the threat has, go unsaid. */
+function sayFigures(
+  figures: readonly LaneFigure[],
+  {support}: Viewpoint,
+): string | false {
+  const told = figures
+    .filter(({metric, tone}) =>
+      metric === 'lastHitsAt10'
+        ? !support
+        : tone !== 'neutral' &&
+          metric !== 'deathsAt10' &&
+          !(support && metric === 'deniesAt10'),
+    )
+    .slice(0, FIGURES_TOLD)
+    .map(
+      ({metric, value, usual}) =>
+        `${whole(value)} ${(value === 1 && SINGULARS[metric]) || LABELS[metric]}${usual === null ? '' : ` (usual ${whole(usual)})`}`,
+    );
+  return told.length > 0 && `You had ${listed(told)}.`;
 }
 
 /** `subject` names the player, where that is not the reader. */

@@ -14,19 +14,20 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
   const {you} = facts;
   const heroId = at(you.heroIds, you.player);
   const mistakes = sayMistakes(facts.mistakes, you);
+  const isWalkover = facts.story.explanation.kind === 'walkover';
   return {
     analysisVersion: facts.analysisVersion,
     matchId: facts.matchId,
     slot: facts.slot,
     heroId,
     heroName: heroName(heroId),
-    position: you.position,
+    position: isWalkover ? null : you.position,
     imp: facts.imp,
     result: facts.result,
     durationSec: facts.durationSec,
     depth: facts.depth,
     verdict: sayVerdict(facts.verdict),
-    caveats: facts.caveats.map(sayCaveat),
+    caveats: facts.caveats.map(caveat => sayCaveat(caveat, you)),
     winProbability: facts.winProbability,
     mistakes,
     topKiller: null,
@@ -37,7 +38,11 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
       mistakes.map(({advice}) => advice),
     ),
     ...sayBuildChecks(facts.build),
-    ...sayLaning(facts.laning, you),
-    ...sayFights(facts.fights),
+    ...(isWalkover && {
+      buildChecks: [],
+      buildNotes: 'No game was played, so there is no build to judge.',
+    }),
+    ...sayLaning(facts),
+    ...sayFights(facts),
   };
 }

@@ -14,6 +14,7 @@ export function sayVerdict(verdict: Verdict): string {
   return sentences(
     sayHowItWent(verdict),
     verdict.kind === 'judged' &&
+      verdict.performance !== null &&
       `Your numbers were ${PERFORMANCES[verdict.performance]} your peers'.`,
   );
 }
@@ -21,6 +22,8 @@ export function sayVerdict(verdict: Verdict): string {
 export function sayHowItWent(verdict: Verdict): string {
   const game = verdict.result ?? 'game with no result';
   switch (verdict.kind) {
+    case 'walkover':
+      return `A ${game} by walkover. It counts in none of your stats.`;
     case 'abandoned':
       return `A ${game}, marked by an abandon.`;
     case 'too_little_play':

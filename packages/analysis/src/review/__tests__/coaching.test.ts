@@ -11,7 +11,7 @@ import {
   loadRealMatches,
 } from '../../../../../tools/data/realMatches';
 import {faultsOf} from '../../../../../tools/evaluate/review/faults';
-import {CARRY, ENEMY, HARD, MID, script, SOFT} from './script';
+import {CARRY, HARD, script} from './script';
 
 const allFaults = match => {
   const study = studyMatch(match);
@@ -23,45 +23,6 @@ const allFaults = match => {
         ),
   );
 };
-
-describe('what lost the game', () => {
-  const thrown = () => {
-    const game = script()
-      .gold(CARRY, 11, 3000)
-      .fight(1800, [HARD, SOFT, MID, 2])
-      .building(1850, 'goodguys_melee_rax_mid');
-    ENEMY.forEach(enemy => game.gold(enemy, 31, 3000));
-    return game;
-  };
-
-  test("names the turning point and the player's part in it", () => {
-    const {whatLostTheGame, turningPoint} = thrown().review(HARD);
-    expect(whatLostTheGame).toMatch(
-      /The game turned.*a fight 0-4 at 30:00.*mid melee barracks.*you died first, at 30:00/,
-    );
-    expect(turningPoint.fromSec).toBeLessThan(1800);
-  });
-
-  test('does not blame a player who had no part in it', () => {
-    expect(thrown().review(CARRY).whatLostTheGame).toContain(
-      'no fault of yours',
-    );
-  });
-
-  test('does not clear a player whose listed mistake lies in it', () => {
-    const game = thrown();
-    game.payload.teamfights[0].players[CARRY].damage = 100;
-    expect(game.review(CARRY).whatLostTheGame).toContain(
-      'see the mistake at 30:00',
-    );
-  });
-
-  test('tells a winner what nearly lost it', () => {
-    const game = thrown();
-    game.payload.radiant_win = true;
-    expect(game.review(CARRY).whatLostTheGame).toContain('It was nearly lost');
-  });
-});
 
 describe('the habit', () => {
   const caught = () =>

@@ -116,9 +116,7 @@ test('the gold graph is called gold earned, never net worth', () => {
     ENEMY.forEach(enemy => game.gold(enemy, minute, 100));
   }
   const review = game.review(CARRY);
-  expect(review.whatLostTheGame).toMatch(
-    /No single moment lost it.*Gold earned went from/,
-  );
+  expect(review.whatLostTheGame).toMatch(/more gold earned than/);
   expect(JSON.stringify(review)).not.toMatch(/net worth/i);
 });
 

@@ -1,52 +1,43 @@
-import {hasAbandon, isWalkover} from '../../match/sides';
-import {curveOf} from '../../study/curve';
+import type {DraftCause} from '../../causes';
+import {isWalkover, otherSide} from '../../match/sides';
 import type {PlayerView} from '../../study/playerView';
-import {ownPartOf, type OwnPart} from './ownPart';
-import {scoreboardStory, type ScoreboardStory} from './scoreboardStory';
-import {teamStoryOf, type TeamStory} from './teamStory';
+import {keyFightsOf, type KeyFight} from '../fights';
+import {scoreboardPlayOf, type ScoreboardPlay} from '../opponents';
+import {wardsOf, type WardFacts} from '../wards';
+import {draftOf, explanationOf, type Explanation} from './explanation';
 
-export type {Decline} from './decline';
-export type {DeclineEvents} from './events';
-export type {Defeat, LeadUp, NoDecline, Scare} from './teamStory';
-export type {OwnPart, ScoreboardStory, TeamStory};
+export type {Chain, EarlyItem, Explanation} from './explanation';
+export type {FightPartTold, OwnPart} from './ownPart';
 
-/** What lost the game, or in a win what nearly did. */
-export type Story =
-  | {kind: 'walkover'}
-  // Somebody left while the team still had a chance.
-  | {kind: 'abandon'; chance: number | null}
-  | ScoreboardStory
-  | {kind: 'replay'; team: TeamStory; ownPart: OwnPart | null};
-
-/** From here down, a game was lost before anybody abandoned it. */
-const ALREADY_LOST = 0.15;
+/** How the game went, for one player. */
+export interface Story {
+  /** As the game showed it. Null where the source has none. */
+  score: {own: number; enemy: number} | null;
+  explanation: Explanation;
+  draft: DraftCause[];
+  keyFights: KeyFight[];
+  /** Null without a replay. */
+  wards: WardFacts | null;
+  /** Null with a replay. */
+  scoreboardPlay: ScoreboardPlay | null;
+}
 
 export function storyOf(
   view: PlayerView,
   mistakeTimes: readonly number[],
 ): Story {
-  if (isWalkover(view.match)) {
-    return {kind: 'walkover'};
-  }
-  if (!view.replay) {
-    return scoreboardStory(view);
-  }
-  if (hasAbandon(view.match)) {
-    const {judgedUntilSec} = view.replay;
-    const last = curveOf(view).findLast(
-      point => point.timeSec <= judgedUntilSec,
-    );
-    if (last === undefined || last.p > ALREADY_LOST) {
-      return {kind: 'abandon', chance: last?.p ?? null};
-    }
-  }
-  const team = teamStoryOf(view);
+  const {match, side} = view;
+  const explanation = explanationOf(view, mistakeTimes);
+  const timed = view.replay && !isWalkover(match) ? view : null;
   return {
-    kind: 'replay',
-    team,
-    ownPart:
-      team.kind === 'no_decline'
-        ? null
-        : ownPartOf(team.decline, view, mistakeTimes),
+    score: match.score && {
+      own: match.score[side],
+      enemy: match.score[otherSide(side)],
+    },
+    explanation,
+    draft: draftOf(view, explanation),
+    keyFights: timed ? keyFightsOf(timed) : [],
+    wards: timed && wardsOf(timed),
+    scoreboardPlay: timed ? null : scoreboardPlayOf(view),
   };
 }

@@ -1,87 +1,127 @@
 import type {Outcome} from '@gma/contract';
-import {teamFights} from '../../findings/alive/missedFight';
-import {sideOf} from '../../match/sides';
-import {shareIn} from '../../study/fightShare';
-import {LANING_ENDS_SEC} from '../../study/lanes';
-import {untimedDeaths, type ReplayView} from '../../study/playerView';
-import type {Decline} from './decline';
-import {deathsIn, fightsLostIn, isDuring} from './events';
-import {holds} from '../../match';
+import {
+  rivalOf,
+  teamTotal,
+  tellsWholeGame,
+  type Cause,
+  type FightCause,
+} from '../../causes';
+import type {MatchPlayer} from '../../match/types';
+import {at} from '../../numbers';
+import type {PlayerView, ReplayView} from '../../study/playerView';
+import {fightFactsOf} from '../fights';
 
-/** What the player did while the team's chance fell. */
+type ScoreLine = Pick<MatchPlayer, 'kills' | 'deaths' | 'assists' | 'gpm'>;
+
+/** What the player did in the causes. */
 export type OwnPart =
-  // The replay has no log of deaths.
-  | {kind: 'lane_only'; lane: Outcome}
+  // Without a whole replay: the player beside the enemy of the same position.
   | {
-      kind: 'involved';
-      lane: Outcome | null;
-      missedFightSec: number | null;
-      deathTimes: number[];
-      diedFirst: boolean;
+      kind: 'scoreboard';
+      /** Null where the story has told it already. */
+      own: ScoreLine | null;
+      rival: (ScoreLine & {player: number}) | null;
     }
-  // The log has a death that may have been a revival.
-  | {kind: 'unclear'}
   | {
-      kind: 'survived';
+      kind: 'replay';
+      /** Only where a lane is among the causes. */
       lane: Outcome | null;
-      hasUntimedDeaths: boolean;
-      kills: number;
-      mistakeSec: number | null;
+      fights: FightPartTold[];
+      /** A cause is the player's own death: a pick-off, or one after a buyback. */
+      ownDeath: 'pick_off' | 'buyback_death' | null;
+      /** Of the whole game. */
+      deaths: number;
+      teamDeaths: number;
     };
+
+export interface FightPartTold {
+  timeSec: number;
+  part:
+    | 'died_first'
+    | 'died'
+    | 'died_after'
+    | 'absent'
+    | 'dead'
+    | 'dealt_most'
+    | 'survived';
+}
 
 export function ownPartOf(
-  decline: Decline,
-  view: ReplayView,
+  causes: readonly Cause[],
+  view: PlayerView,
   mistakeTimes: readonly number[],
-): OwnPart | null {
-  const {replay, player, side} = view;
-  const {pace, from, to} = decline;
-  const beganInLane =
-    pace === 'slide' &&
-    from.timeSec < LANING_ENDS_SEC &&
-    to.timeSec >= LANING_ENDS_SEC;
-  const lane = beganInLane && view.lane ? view.lane.outcome : null;
-  if (!holds(replay.timeline, 'kills')) {
-    return lane && {kind: 'lane_only', lane};
-  }
-
-  const missed = fightsLostIn(decline, view).find(
-    fight =>
-      shareIn(fight, view).presence === 'absent' &&
-      teamFights(view).includes(fight),
-  );
-  const deaths = deathsIn(decline, view);
-  const losses = deaths.filter(death => sideOf(death.player) === side);
-  const own = losses.filter(death => death.player === player);
-  if (missed || own.length > 0 || lane === 'lost') {
+): OwnPart {
+  const {match, facts, player, side, line} = view;
+  if (!view.replay || !tellsWholeGame(facts)) {
+    const isCarry = (other: number): boolean =>
+      causes.some(
+        ({kind, players}) => kind === 'carry' && players.includes(other),
+      );
+    const rival = rivalOf(match, facts.positions, player);
     return {
-      kind: 'involved',
-      lane,
-      missedFightSec: missed?.firstDeathSec ?? null,
-      deathTimes: own.map(death => death.timeSec),
-      diedFirst: losses.length > 1 && losses[0] === own[0],
+      kind: 'scoreboard',
+      own: isCarry(player) ? null : scoreLineOf(line),
+      rival:
+        rival === undefined || isCarry(rival)
+          ? null
+          : {player: rival, ...scoreLineOf(at(match.players, rival))},
     };
   }
+  const isOwnDeath = (cause: Cause): boolean =>
+    cause.kind === 'pick_off'
+      ? cause.victims.includes(player)
+      : cause.kind === 'buyback_death' && cause.players.includes(player);
+  const ownDeath = causes.find(isOwnDeath)?.kind;
+  const {lane} = view;
+  return {
+    kind: 'replay',
+    lane:
+      lane && causes.some(({kind}) => kind === 'lane') ? lane.outcome : null,
+    fights: causes.flatMap(cause =>
+      cause.kind === 'fight' ? (partIn(cause, view, mistakeTimes) ?? []) : [],
+    ),
+    ownDeath:
+      ownDeath === 'pick_off' || ownDeath === 'buyback_death' ? ownDeath : null,
+    deaths: line.deaths,
+    teamDeaths: teamTotal(match, side, ({deaths}) => deaths),
+  };
+}
 
-  // What the replay lacks could hold any fault.
-  if (replay.timeline.cutOffAtSec !== null) {
+function scoreLineOf({kills, deaths, assists, gpm}: MatchPlayer): ScoreLine {
+  return {kills, deaths, assists, gpm};
+}
+
+/** Null where the replay cannot tell, or the cause already names the player. */
+function partIn(
+  {timeSec, untilSec, missing, players}: FightCause,
+  view: ReplayView,
+  mistakeTimes: readonly number[],
+): FightPartTold | null {
+  const fight = view.replay.fights.find(
+    ({firstDeathSec}) => firstDeathSec === timeSec,
+  );
+  if (!fight || missing === view.player || players.includes(view.player)) {
     return null;
   }
-  const hasUntimedDeaths = untimedDeaths(view) > 0;
+  const {share, diedFirst, survived} = fightFactsOf(fight, view);
+  if (share.died) {
+    return {timeSec, part: diedFirst ? 'died_first' : 'died'};
+  }
   if (
-    hasUntimedDeaths &&
-    replay.timeline.deaths.some(
-      death => death.player === player && isDuring(decline, death.timeSec),
+    at(view.replay.deathsOf, view.player).some(
+      death => death.timeSec > timeSec && death.timeSec <= untilSec,
     )
   ) {
-    return {kind: 'unclear'};
+    return {timeSec, part: 'died_after'};
   }
-  return {
-    kind: 'survived',
-    lane,
-    hasUntimedDeaths,
-    kills: deaths.filter(death => death.killer === player).length,
-    mistakeSec:
-      mistakeTimes.find(timeSec => isDuring(decline, timeSec)) ?? null,
-  };
+  if (share.presence === 'absent' || share.presence === 'dead') {
+    return {timeSec, part: share.presence};
+  }
+  // A fight that holds one of the player's mistakes is no credit to them.
+  const erred = mistakeTimes.some(
+    mistakeSec => mistakeSec >= fight.startSec && mistakeSec <= fight.endSec,
+  );
+  return survived && !erred && share.presence === 'present'
+    ? {timeSec, part: share.dealtMost ? 'dealt_most' : 'survived'}
+    : null;
 }

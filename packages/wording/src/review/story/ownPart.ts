@@ -1,57 +1,62 @@
-import type {OwnPart} from '@gma/analysis';
-import type {Outcome} from '@gma/contract';
+import type {FightPartTold, OwnPart, Viewpoint} from '@gma/analysis';
 import {
-  atTimes,
+  capitalised,
   clock,
   counted,
   listed,
   OUTCOME_VERBS,
-  times,
+  whole,
 } from '../../format';
+import {heroAt, roleName} from '../../names';
+import {kda} from './scoreboard';
 
-export function sayOwnPart(part: OwnPart): string {
-  switch (part.kind) {
-    case 'lane_only':
-      return `You ${listDeeds(part.lane)}.`;
-    case 'unclear':
-      return 'The replay cannot tell whether you died in it or were revived.';
-    case 'involved': {
-      const {lane, missedFightSec, deathTimes, diedFirst} = part;
-      const how =
-        deathTimes.length > 1
-          ? `${times(deathTimes.length)}, `
-          : diedFirst
-            ? 'first, '
-            : '';
-      const deeds = listDeeds(
-        lane,
-        missedFightSec !== null &&
-          `were alive but not in the fight at ${clock(missedFightSec)}`,
-        deathTimes.length > 0 && `died ${how}${atTimes(deathTimes)}`,
-      );
-      return `Your part: you ${deeds}.`;
-    }
-    case 'survived': {
-      const {lane, hasUntimedDeaths, kills, mistakeSec} = part;
-      const deeds = listDeeds(
-        lane,
-        hasUntimedDeaths ? 'had no recorded death' : 'did not die',
-        kills > 0 && `took ${counted(kills, 'kill')}`,
-      );
-      return mistakeSec === null
-        ? `The replay shows no fault of yours in it: you ${deeds}.`
-        : `You ${deeds}, but see the mistake at ${clock(mistakeSec)}.`;
-    }
+const FIGHT_PARTS: Record<FightPartTold['part'], string> = {
+  died_first: 'died first in',
+  died: 'died in',
+  died_after: 'died just after',
+  absent: 'were alive but not in',
+  dead: 'were dead for the start of',
+  dealt_most: "led your team's damage in",
+  survived: 'survived',
+};
+
+/** Null in a win where the causes leave nothing of the player's to add. */
+export function sayOwnPart(
+  part: OwnPart,
+  won: boolean,
+  you: Viewpoint,
+): string | null {
+  if (part.kind === 'scoreboard') {
+    const {own, rival} = part;
+    const lines = [
+      own && `you went ${kda(own)} at ${whole(own.gpm)} GPM`,
+      rival &&
+        `their ${roleName(you.position)}, ${heroAt(you, rival.player)}, went ${kda(rival)} at ${whole(rival.gpm)} GPM`,
+    ].filter(line => line !== null);
+    return lines.length > 0 ? `${capitalised(lines.join('; '))}.` : null;
   }
-}
-
-function listDeeds(
-  lane: Outcome | null,
-  ...others: (string | false)[]
-): string {
-  return listed(
-    [lane !== null && `${OUTCOME_VERBS[lane]} your lane`, ...others].filter(
-      deed => deed !== false,
-    ),
+  const {lane, ownDeath, deaths, teamDeaths} = part;
+  // Living through a fight says little beside a win, or beside a death that is itself a cause.
+  const fights = part.fights.filter(fight =>
+    won
+      ? fight.part === 'dealt_most'
+      : ownDeath === null || fight.part !== 'survived',
   );
+  const [first, second] = fights;
+  const deeds = [
+    !won && lane && `${OUTCOME_VERBS[lane]} your lane`,
+    ownDeath === 'pick_off' && !won && 'were picked off',
+    ...(first && first.part === second?.part
+      ? [`${FIGHT_PARTS[first.part]} both fights`]
+      : fights.map(
+          fight =>
+            `${FIGHT_PARTS[fight.part]} the ${clock(fight.timeSec)} fight`,
+        )),
+    ownDeath === 'buyback_death' && !won && 'lost your buyback',
+    !won &&
+      !first &&
+      ownDeath === null &&
+      `had ${deaths || 'none'} of your team's ${counted(teamDeaths, 'death')}`,
+  ].filter(deed => typeof deed === 'string');
+  return deeds.length > 0 ? `Your part: you ${listed(deeds)}.` : null;
 }

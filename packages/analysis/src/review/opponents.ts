@@ -1,0 +1,95 @@
+import type {Position} from '@gma/contract';
+import {teamKillsOf, teamTotal} from '../causes';
+import {abilityById} from '../game/abilities';
+import {heroInGameOf, type HeroInGame} from '../heroes';
+import {gameKindOf} from '../match/gameKind';
+import {otherSide, teamOf} from '../match/sides';
+import type {Match} from '../match/types';
+import {at, maxBy} from '../numbers';
+import {hasPlayed, type PlayerView} from '../study/playerView';
+
+/** An enemy to give advice against. */
+export interface Opponent {
+  player: number;
+  hero: HeroInGame;
+}
+
+/** What a scoreboard can say of a player's lane and fights. */
+export interface ScoreboardPlay {
+  /** The enemy whose position usually lanes against the player's. */
+  likelyLaner: Opponent | null;
+  /** The enemy who dealt the most hero damage, or without that figure had the most kills. */
+  mainThreat: Opponent | null;
+  killsJoined: number;
+  teamKills: number;
+  /** Of the team's hero damage. Null where the scoreboard has none. */
+  damageShare: number | null;
+}
+
+/** A safe lane meets the other team's offlane. */
+const LANES_AGAINST: Record<Position, Position> = {
+  1: 3,
+  2: 2,
+  3: 1,
+  4: 5,
+  5: 4,
+};
+/** About as many skill points as a hero has by 10:00. */
+const LANE_SKILL_POINTS = 6;
+
+/** Null in Ability Draft, where nothing that we know of a hero holds. */
+function opponentOf(match: Match, player: number | undefined): Opponent | null {
+  return player === undefined || gameKindOf(match) === 'ability_draft'
+    ? null
+    : {player, hero: heroInGameOf(match, player)};
+}
+
+/** Without the spells that were first learnt after the lane. */
+export function lanerOf(
+  match: Match,
+  player: number | undefined,
+): Opponent | null {
+  const opponent = opponentOf(match, player);
+  if (!opponent) {
+    return null;
+  }
+  const skills = at(match.players, opponent.player).skills.map(
+    id => abilityById(id).key,
+  );
+  const spells = opponent.hero.spells.filter(
+    spell => skills.indexOf(spell) < LANE_SKILL_POINTS,
+  );
+  return {player: opponent.player, hero: {...opponent.hero, spells}};
+}
+
+/** Null where the player hardly played. */
+export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
+  const {match, facts, side, position, line} = view;
+  if (!hasPlayed(view)) {
+    return null;
+  }
+  const enemies = teamOf(otherSide(side)).filter(
+    enemy => at(match.players, enemy).heroId !== 0,
+  );
+  const teamKills = teamKillsOf(match, side);
+  const teamDamage = teamTotal(match, side, ({heroDamage}) => heroDamage);
+  return {
+    likelyLaner: lanerOf(
+      match,
+      enemies.find(enemy => facts.positions[enemy] === LANES_AGAINST[position]),
+    ),
+    mainThreat: opponentOf(
+      match,
+      maxBy(enemies, enemy => {
+        const {heroDamage, kills} = at(match.players, enemy);
+        return heroDamage ?? kills;
+      }),
+    ),
+    killsJoined: Math.min(teamKills, line.kills + line.assists),
+    teamKills,
+    damageShare:
+      line.heroDamage === null || teamDamage === 0
+        ? null
+        : line.heroDamage / teamDamage,
+  };
+}
