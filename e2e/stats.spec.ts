@@ -1,3 +1,4 @@
+import {fixed} from '@gma/contract';
 import {button, expect, heading, openAs, PLAYERS, tab, test} from './support';
 
 const FIRST_DAY = Date.UTC(2026, 2, 1);
@@ -27,7 +28,7 @@ test('acceptance 5: a window of 50 over 30 games reads "last 30", with the KDA o
   await button(page, '50 games').click();
   await expect(heading(page, 'Your last 30 games')).toBeVisible();
   await expect(
-    page.getByTestId('stat-kda').getByText(kda.toFixed(2), {exact: true}),
+    page.getByTestId('stat-kda').getByText(fixed(kda, 2), {exact: true}),
   ).toBeVisible();
   await expect(
     page.getByTestId(/^stat-/).filter({hasText: 'vs median'}),

@@ -1,6 +1,6 @@
-import {chance, clock} from '@gma/contract';
+import {chance, clock, fixed} from '@gma/contract';
 
-export {chance, clock};
+export {chance, clock, fixed};
 
 /** A whole number with thousands separators; `Intl` is several times slower. */
 export function whole(value: number): string {

@@ -122,9 +122,10 @@ function bestHeroesOf(list: readonly ScoredGame[]): Stats['bestHeroes'] {
   return [...new Set(list.map(game => game.hero))]
     .flatMap(hero => {
       const own = list.filter(game => game.hero === hero);
-      return own.length < BEST_HERO_GAMES
+      const tally = tallyOf(own);
+      return tally.games < BEST_HERO_GAMES || tally.wins === 0
         ? []
-        : {hero, ...tallyOf(own), kda: totalKdaOf(own)};
+        : {hero, ...tally, kda: totalKdaOf(own)};
     })
     .sort(
       (a, b) => b.winRate - a.winRate || b.games - a.games || b.kda - a.kda,

@@ -6,7 +6,7 @@ import type {
   ScoreTrend,
 } from '@gma/analysis';
 import type {ScoreStory} from '@gma/contract';
-import {capitalised, counted, percent, sentences} from '../format';
+import {capitalised, counted, fixed, percent, sentences} from '../format';
 import {ofGames, points, signed} from './numbers';
 
 type PartWords = Record<ScorePart, (figures: ScoreFigures) => string>;
@@ -23,7 +23,7 @@ const FIGURES: PartWords = {
   imp: ({imp}) => signed(imp),
   // The median follows the heroes played, so the part can rise with more deaths.
   deaths: ({deaths, medianDeaths}) =>
-    `${deaths.toFixed(1)} (median ${medianDeaths.toFixed(1)})`,
+    `${fixed(deaths, 1)} (median ${fixed(medianDeaths, 1)})`,
   goals: ({goals}) => `${goals.met} of ${goals.counted} met`,
 };
 
@@ -31,9 +31,11 @@ const DETAILS: PartWords = {
   winRate: ({wins, games}) => `Won ${ofGames(wins, games)}`,
   imp: ({imp}) => `${signed(imp)} on average; 0 is a typical game`,
   deaths: ({deaths, medianDeaths}) =>
-    `${deaths.toFixed(1)} a game; the median is ${medianDeaths.toFixed(1)}`,
+    `${fixed(deaths, 1)} a game; the median is ${fixed(medianDeaths, 1)}`,
   goals: figures =>
-    figures.goals.counted === 0 ? 'No goal met yet' : FIGURES.goals(figures),
+    figures.goals.counted === 0
+      ? 'No met goal counts now'
+      : FIGURES.goals(figures),
 };
 
 export function sayScoreStory({
@@ -72,7 +74,7 @@ export function sayScoreTrend(trend: ScoreTrend, period: string): string {
     sayChange(trend, period),
     mainPartChange !== null &&
       (mainPart === 'goals' && after.goals.met < before.goals.met
-        ? `A met goal was archived or changed, which cost ${points(mainPartChange)}. Set a new one to earn them back.`
+        ? `A met goal stopped counting, which cost ${points(mainPartChange)}. Set a new one to earn them back.`
         : `${capitalised(NAMES[mainPart])} went from ${FIGURES[mainPart](before)} to ${FIGURES[mainPart](after)}, which ${mainPartChange > 0 ? 'added' : 'cost'} ${points(mainPartChange)}.`),
   );
 }

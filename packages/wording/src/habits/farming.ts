@@ -1,4 +1,4 @@
-import {clock, whole} from '../format';
+import {clock, fixed, whole} from '../format';
 import type {HabitWords} from './habitWords';
 import {sayFarmingHere, sayLaneOpponents} from './phrases';
 
@@ -24,7 +24,7 @@ export const FARMING_HABITS = {
     title: 'Keep farming between fights',
     unit: 'last hits a minute after laning',
     evidence: ({value, moments: [slowestSec = 0], usual}) =>
-      `In the mid game you took ${value.toFixed(1)} last hits for each minute alive, fewest from ${clock(slowestSec)}; ${usual}.`,
+      `In the mid game you took ${fixed(value, 1)} last hits for each minute alive, fewest from ${clock(slowestSec)}; ${usual}.`,
     drill: () =>
       'Pick your next wave or camp before you finish this one, and clear one on every walk.',
     inThisGame: sayFarmingHere,

@@ -5,7 +5,7 @@ import {
   maxBy,
   type HabitKind,
 } from '@gma/analysis';
-import {capitalised, times, whole} from '../format';
+import {capitalised, fixed, times, whole} from '../format';
 import {HABIT_WORDS} from './habits';
 
 /** What a habit's figure counts, as a label: `Pick-offs`. */
@@ -20,7 +20,7 @@ export function sayHabitFigure(kind: HabitKind, value: number): string {
     return `${whole(value)}%`;
   }
   return decimals > 0 || (value < 10 && !Number.isInteger(value))
-    ? value.toFixed(1)
+    ? fixed(value, 1)
     : whole(value);
 }
 
@@ -28,7 +28,7 @@ export function sayHabitAverage(kind: HabitKind, value: number): string {
   const habit = habitByKind(kind);
   const shown = averageAsShown(habit, value);
   return averageDecimals(habit, value) === 1
-    ? shown.toFixed(1)
+    ? fixed(shown, 1)
     : sayHabitFigure(kind, shown);
 }
 

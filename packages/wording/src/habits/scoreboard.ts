@@ -1,4 +1,4 @@
-import {counted, percent, sentences, times, whole} from '../format';
+import {counted, fixed, percent, sentences, times, whole} from '../format';
 import type {HabitWords} from './habitWords';
 import {
   sayCounterpart,
@@ -34,7 +34,7 @@ export const SCOREBOARD_HABITS = {
     title: 'Always be walking to creeps',
     unit: 'last hits a minute',
     evidence: ({value, scale, usual}) =>
-      `You took ${whole(value / scale)} last hits, ${value.toFixed(1)} a minute; ${usual}.`,
+      `You took ${whole(value / scale)} last hits, ${fixed(value, 1)} a minute; ${usual}.`,
     involved: sayCounterpart('took'),
     drill: () => 'Pick your next wave or camp before you finish this one.',
     inThisGame: sayFarmingHere,

@@ -1,4 +1,4 @@
-import {atTimes, counted, whole} from '../format';
+import {atTimes, counted, fixed, whole} from '../format';
 import type {GameNames, HabitWords} from './habitWords';
 import {sayCounterpart, sayLaneOpponents, sayLevelsBring} from './phrases';
 
@@ -14,7 +14,7 @@ export const SUPPORTING_HABITS = {
     title: 'Keep your observers on the map',
     unit: 'observers per 10 minutes',
     evidence: ({value, scale, usual}) =>
-      `You placed ${counted(value / scale, 'observer')}, ${value.toFixed(1)} per 10 minutes; ${usual}.`,
+      `You placed ${counted(value / scale, 'observer')}, ${fixed(value, 1)} per 10 minutes; ${usual}.`,
     involved: sayCounterpart('placed'),
     drill: () =>
       'Take every observer that is in stock, and place it where your team goes next.',

@@ -9,7 +9,14 @@ import {
   type PickReason,
 } from '@gma/analysis';
 import type {LiveDraft, NextItem} from '@gma/contract';
-import {capitalised, counted, listed, percent, sentences} from '../format';
+import {
+  capitalised,
+  counted,
+  fixed,
+  listed,
+  percent,
+  sentences,
+} from '../format';
 import {THREAT_WORDS} from '../builds';
 import {roleName} from '../names';
 
@@ -34,7 +41,7 @@ function sayPickReason(reason: PickReason): string {
     case 'ownRecord':
       return `You won ${reason.wins} of ${counted(reason.games, 'game')} on it in this position.`;
     case 'bracketWinRate':
-      return `Wins ${(100 * reason.winRate).toFixed(1)}% in your bracket.`;
+      return `Wins ${fixed(100 * reason.winRate, 1)}% in your bracket.`;
     case 'matchups':
       return sentences(
         reason.goodAgainst.length > 0 &&
@@ -60,7 +67,7 @@ function sayEnemyThreat({
     brings.length > 0 &&
       `${capitalised(listed(brings.map(threat => THREAT_WORDS[threat])))}.`,
     matchup &&
-      `${hero}'s win rate is ${(-matchup.advantage).toFixed(1)} points lower against it (${matchup.games} games).`,
+      `${hero}'s win rate is ${fixed(-matchup.advantage, 1)} points lower against it (${matchup.games} games).`,
     answers.length > 0 &&
       `On ${hero}, answer with ${listed(answers.map(itemName))}.`,
   );

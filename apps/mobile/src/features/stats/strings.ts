@@ -38,8 +38,8 @@ const strings = {
   won: '{{rate}} won',
   heroes: {
     title: 'Best heroes',
-    hint: 'With at least {{size}} games, by win rate.',
-    none: 'No hero has {{size}} games in this window yet.',
+    hint: 'With at least {{size}} games and a win, by win rate.',
+    none: 'No hero has {{size}} games and a win in this window yet.',
     kda: 'KDA {{kda}}',
   },
   empty: {

@@ -1,6 +1,7 @@
+import {fixed} from '@gma/contract';
 import moment from 'moment';
 
-export {chance as winChance, clock as gameClock} from '@gma/contract';
+export {chance as winChance, clock as gameClock, fixed} from '@gma/contract';
 
 const MINUS = '−';
 
@@ -11,12 +12,12 @@ export function dayAndTime(instant: string): string {
 
 /** A rate of 0..1, as `52%` or `52.4%`. */
 export function percent(rate: number, decimals = 0): string {
-  return `${(rate * 100).toFixed(decimals)}%`;
+  return `${fixed(rate * 100, decimals)}%`;
 }
 
 /** `+4`, `−2.5`, `0`. */
 export function signed(value: number, decimals = 0): string {
-  const size = Math.abs(value).toFixed(decimals);
+  const size = fixed(Math.abs(value), decimals);
   return Number(size) === 0 ? size : `${value < 0 ? MINUS : '+'}${size}`;
 }
 

@@ -99,7 +99,7 @@ test("a lobby's figures follow the other players, and not the player", () => {
   );
 });
 
-test('form runs oldest first, and a best hero needs three games', () => {
+test('form runs oldest first, and a best hero needs three games and a win', () => {
   const [axe, lina] = [heroId('axe'), heroId('lina')];
   const stats = statsOf(
     [
@@ -110,7 +110,7 @@ test('form runs oldest first, and a best hero needs three games', () => {
     LEGEND,
   );
   expect(stats.form).toEqual([0.4, 0.6, 0.8, 1]);
-  expect(stats.bestHeroes.map(({hero}) => hero)).toEqual([lina, GAME.hero]);
+  expect(stats.bestHeroes.map(({hero}) => hero)).toEqual([lina]);
   expect(stats.roles.map(role => [role.position, role.games])).toEqual([
     [1, 3],
     [2, 3],

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroRow} from '@features/meta/components/HeroRow';
 import {Section} from '@shared/components';
-import {dotted, percent} from '@shared/utils/format';
+import {dotted, fixed, percent} from '@shared/utils/format';
 import {STATS} from '../strings';
 
 export function BestHeroes({
@@ -23,7 +23,7 @@ export function BestHeroes({
           heroId={hero}
           caption={dotted(
             t('games', {count: games}),
-            t('heroes.kda', {kda: kda.toFixed(2)}),
+            t('heroes.kda', {kda: fixed(kda, 2)}),
           )}
           figure={t('won', {rate: percent(winRate)})}
         />

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useBracketName} from '@features/meta/hooks/useBracketName';
 import {AppText, Badge, Card, Column, Row} from '@shared/components';
-import {grouped, percent, signed} from '@shared/utils/format';
+import {fixed, grouped, percent, signed} from '@shared/utils/format';
 import {STATS} from '../strings';
 
 const DECIMALS = {imp: 1, kda: 2, gpm: 0, deaths: 1};
@@ -34,7 +34,7 @@ export function StatCards({stats, peers}: Props): ReactElement {
       };
     }
     const decimals = DECIMALS[name];
-    const [own, usual] = [value.toFixed(decimals), median.toFixed(decimals)];
+    const [own, usual] = [fixed(value, decimals), fixed(median, decimals)];
     return {
       value: name === 'imp' ? signed(value, decimals) : own,
       median: name === 'imp' ? signed(median) : usual,
