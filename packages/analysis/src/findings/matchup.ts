@@ -140,7 +140,11 @@ export function matchupOf(
     threats: [...killerThreats, ...others.map(({threat}) => threat)],
     ultimates: enemyCasts(view, fight)
       .map(({spell}) => spell)
-      .filter(isLongUltimate)
+      .filter(
+        spell =>
+          isLongUltimate(spell) &&
+          (dangerOf(spell) || !spellDoesAny(spell, ['mobility'])),
+      )
       .sort(
         (a, b) =>
           Number(dangerOf(b) === 'hold') - Number(dangerOf(a) === 'hold'),

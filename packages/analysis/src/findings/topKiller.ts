@@ -1,3 +1,4 @@
+import {itemByKey} from '../game/items';
 import {heroesHaveOwnKits, kitAt, type Kit} from './kits';
 import {ownKitAt} from './matchup';
 import {
@@ -16,6 +17,7 @@ import {
 import {ATTACKS, damageTaken, holds, type DamageTaken} from '../match';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import {at, sumBy} from '../numbers';
+import {LANING_ENDS_SEC} from '../study/lanes';
 import type {ReplayView} from '../study/playerView';
 
 export interface Wound extends DamageTaken {
@@ -30,6 +32,8 @@ export interface TopKiller {
   kills: number;
   /** The log has more kills by this hero, which may have been revivals. */
   mayBeMore: boolean;
+  /** Most of those kills came during laning. */
+  mostlyInLane: boolean;
   /** On the scoreboard. */
   deaths: number;
   /** Whole-game damage, largest first: the killer's, or else the spells and items that hurt most. */
@@ -50,6 +54,8 @@ const LEAST_SHARE_OF_DAMAGE = 0.25;
 const MAX_WOUNDS = 2;
 /** A second source is named only at this share of the first. */
 const SECOND_WOUND_SHARE = 1 / 3;
+/** An item is suggested up to this many times the price of the dearest that the player bought. */
+const AFFORDABLE = 1.3;
 const DETECTION = ['dust', 'ward_sentry', 'gem'];
 
 export function topKillerOf(view: ReplayView): TopKiller | null {
@@ -99,10 +105,14 @@ export function topKillerOf(view: ReplayView): TopKiller | null {
     return null;
   }
   const killer = kitAt(view, enemy, match.durationSec);
+
+  const killed = deaths.filter(death => death.killer === enemy);
+  const mostlyInLane =
+    standsOut &&
+    2 * killed.filter(({timeSec}) => timeSec < LANING_ENDS_SEC).length >
+      killed.length;
   // Advice names only what the player had for the last of those deaths.
-  const lastSec =
-    deaths.findLast(death => death.killer === enemy)?.timeSec ??
-    match.durationSec;
+  const lastSec = killed.at(-1)?.timeSec ?? match.durationSec;
   const own = ownKitAt(view, lastSec);
   const hurt = wounds
     .filter(({dealer}) => dealer === enemy)
@@ -116,7 +126,8 @@ export function topKillerOf(view: ReplayView): TopKiller | null {
   return {
     standsOut,
     killer,
-    kills: killsBy(enemy),
+    kills: killed.length,
+    mostlyInLane,
     mayBeMore:
       replay.timeline.deaths.filter(
         death => death.player === player && death.killer === enemy,
@@ -129,7 +140,7 @@ export function topKillerOf(view: ReplayView): TopKiller | null {
       threatOf({view, own, fight: null}, killer, spell),
     ),
     unbought: unboughtAnswers(view, killer)
-      .filter(({spell}) => standsOut || hurt.includes(spell))
+      .filter(({spell}) => (standsOut ? !mostlyInLane : hurt.includes(spell)))
       .sort(
         (a, b) =>
           Number(hurt.includes(b.spell)) - Number(hurt.includes(a.spell)),
@@ -161,11 +172,15 @@ function unboughtAnswers(
   if (!holds(replay.timeline, 'purchases') || own.purchases.length === 0) {
     return [];
   }
+  const costOf = (key: string): number => itemByKey(key)?.cost ?? 0;
+  const budget =
+    AFFORDABLE * Math.max(...own.purchases.map(({item}) => costOf(item)));
   const hasBought = (key: string): boolean =>
     own.purchases.some(({item}) => item === key);
   return (itemAnswersTo(killer.heroId, line.heroId, position) ?? []).filter(
     ({item, spell, reason}) =>
       killer.spells.includes(spell) &&
+      costOf(item) <= budget &&
       !(reason === 'detection' ? DETECTION : [item]).some(hasBought),
   );
 }

@@ -3,26 +3,39 @@ import {
   type Kit,
   type BetterMove,
   type MistakeFacts,
+  type ReviewFacts,
   type Viewpoint,
 } from '@gma/analysis';
-import type {Mistake} from '@gma/contract';
+import type {Mistake, ReviewContent} from '@gma/contract';
 import {wordFinding, type WordedFinding} from '../findings';
 import {firstNew, type Advice} from '../findings/advice/advice';
 import {sayTarget} from '../findings/advice/converting';
 import {MAX_ULTIMATES} from '../findings/deaths/phrases';
 import {capitalised, chance, clock, counted, sentences} from '../format';
 import {heroAt} from '../names';
+import {sayTopKiller} from './topKiller';
 
 export interface AdvisedMistake extends Omit<WordedFinding, 'choices'> {
   facts: MistakeFacts;
   advice: Advice;
 }
 
-export function sayMistakes(
-  mistakes: readonly MistakeFacts[],
-  you: Viewpoint,
-): Mistake[] {
-  return adviseOn(mistakes, you).map(sayMistake);
+export function sayMistakes({
+  mistakes,
+  topKiller,
+  you,
+}: ReviewFacts): Pick<ReviewContent, 'mistakes' | 'topKiller'> {
+  const advised = adviseOn(mistakes, you);
+  return {
+    mistakes: advised.map(sayMistake),
+    topKiller:
+      topKiller &&
+      sayTopKiller(
+        topKiller,
+        you,
+        advised.map(({advice}) => advice),
+      ),
+  };
 }
 
 /** Each mistake gets the best advice that a costlier one has not been given. */

@@ -13,7 +13,7 @@ import {sayVerdict} from './verdict';
 export function sayReview(facts: ReviewFacts): ReviewContent {
   const {you} = facts;
   const heroId = at(you.heroIds, you.player);
-  const mistakes = sayMistakes(facts.mistakes, you);
+  const {mistakes, topKiller} = sayMistakes(facts);
   const isWalkover = facts.story.explanation.kind === 'walkover';
   return {
     analysisVersion: facts.analysisVersion,
@@ -30,7 +30,7 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
     caveats: facts.caveats.map(caveat => sayCaveat(caveat, you)),
     winProbability: facts.winProbability,
     mistakes,
-    topKiller: null,
+    topKiller,
     ...sayStrengths(facts),
     ...sayStory(facts),
     ...sayHabitAndLeaks(

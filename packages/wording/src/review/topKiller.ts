@@ -61,7 +61,7 @@ export function sayTopKiller(
 }
 
 export function adviseAgainstKiller(
-  {standsOut, killer, own, wounds, threats, unbought}: TopKiller,
+  {standsOut, mostlyInLane, killer, own, wounds, threats, unbought}: TopKiller,
   you: Viewpoint,
   given: readonly Advice[],
 ): Advice | undefined {
@@ -74,7 +74,7 @@ export function adviseAgainstKiller(
       against(killer, own, topic, [undefined, 'damage']),
     );
   const missing = unbought.map(answer => {
-    const advice = sayAnswer(answer, hero);
+    const advice = sayAnswer(answer, killer.player, you);
     return {
       ...advice,
       text: `${advice.text} You never bought it.`,
@@ -88,6 +88,8 @@ export function adviseAgainstKiller(
   const isAboutWound = ({spells}: Advice): boolean =>
     spells.some(key => hurt.includes(key));
   const choices: Choices = [
+    () =>
+      mostlyInLane ? against(killer, own, 'lane', [undefined, 'other']) : [],
     hurt.includes('blade_mail') &&
       advise`Stop hitting ${hero} while ${item('blade_mail')} is on.`,
     ...threats.map(threat => sayCounter(threat, hero, 'fight', false)),
@@ -104,7 +106,7 @@ export function adviseAgainstKiller(
           ]
         : [],
     () => against(killer, own, 'lane').filter(isAboutWound),
-    wounds[0] && sayResistance(wounds[0], own),
+    ...wounds.map(wound => sayResistance(wound, own)),
   ];
   return firstNew(choices, given);
 }

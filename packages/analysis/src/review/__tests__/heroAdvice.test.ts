@@ -119,3 +119,45 @@ describe('an initiator who dies first', () => {
     );
   });
 });
+
+describe('the top killer', () => {
+  const killedBy = (...killers) =>
+    killers.reduce(
+      (scripted, killer, index) =>
+        scripted.kill(700 + 200 * index, CARRY, killer),
+      game(),
+    );
+  const hurt = scripted => {
+    const to = amount => ({npc_dota_hero_life_stealer: amount});
+    scripted.players.forEach(player => (player.damage_targets = {}));
+    scripted.players[AXE].damage_targets = {
+      axe_counter_helix: to(5000),
+      blade_mail: to(4000),
+      null: to(900),
+    };
+    scripted.players[5].damage_targets = {null: to(8100)};
+    return scripted;
+  };
+
+  test('is named with the damage of the whole game, and what stops it', () => {
+    expect(hurt(killedBy(AXE, AXE, LION, AXE)).review(CARRY).topKiller).toEqual(
+      {
+        heroId: 2,
+        deaths: 3,
+        text: 'Axe killed you in 3 of your 4 deaths, and over the whole game dealt 5,000 to you with Counter Helix and 4,000 with Blade Mail. Stop hitting Axe while Blade Mail is on.',
+      },
+    );
+  });
+
+  test('gives way to the spells that did the damage where no hero stands out', () => {
+    expect(
+      hurt(killedBy(5, 6, AXE, 8, LION)).review(CARRY).topKiller.text,
+    ).toContain(
+      "Over the whole game, Axe's Counter Helix and Blade Mail dealt 50% of the damage",
+    );
+  });
+
+  test('is absent where the deaths were shared and the replay holds no damage', () => {
+    expect(killedBy(5, 6, AXE, 8, LION).review(CARRY).topKiller).toBeNull();
+  });
+});

@@ -46,8 +46,17 @@ export function advise(
     if (typeof part !== 'string') {
       (part.isItem ? advice.items : advice.spells).push(part.key);
     }
-    advice.text +=
-      (typeof part === 'string' ? part : nameOf(part)) + words[index + 1];
+    const name = typeof part === 'string' ? part : nameOf(part);
+    const owner = parts[index - 1];
+    // "Doom's Doom" and "Viper's Viper Strike" need no owner.
+    if (
+      typeof owner === 'string' &&
+      words[index] === "'s " &&
+      name.startsWith(owner)
+    ) {
+      advice.text = advice.text.slice(0, -`${owner}'s `.length);
+    }
+    advice.text += name + words[index + 1];
   });
   return advice;
 }

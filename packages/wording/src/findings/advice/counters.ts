@@ -1,15 +1,19 @@
-import type {
-  AnswerReason,
-  Counter,
-  ItemAnswer,
-  SpellThreat,
+import {
+  at,
+  heroName,
+  type Viewpoint,
+  type AnswerReason,
+  type Counter,
+  type ItemAnswer,
+  type SpellThreat,
 } from '@gma/analysis';
+import {sayAnswer as sayEffect} from '../../builds/answers';
 import {advise, item, spell, type Advice, type Named} from './advice';
 
 /** Where the player died, which decides what they could have done. */
-export type Setting = 'fight' | 'alone';
+type Setting = 'fight' | 'alone';
 
-export function defenceOf({defence, isItem}: Counter): Named {
+function defenceOf({defence, isItem}: Counter): Named {
   return {key: defence, isItem};
 }
 
@@ -60,76 +64,47 @@ export function sayCounter(
 
 type SayAnswer = (yours: Named, theirs: Named, hero: string) => Advice;
 
-/** What an item does against one spell, for a player who has it or could buy it. */
-const ANSWERS: Record<AnswerReason, SayAnswer> = {
-  debuff_immunity: (yours, theirs, hero) =>
-    advise`${yours}, pressed first, protects you from ${hero}'s ${theirs}.`,
-  spell_block: (yours, theirs, hero) =>
-    advise`${yours} blocks ${hero}'s ${theirs}, unless another spell breaks it first.`,
+/** When to press each kind of item that keeps its holder alive. */
+const PRESSED: Partial<Record<AnswerReason, SayAnswer>> = {
   spell_reflect: (yours, theirs, hero) =>
     advise`${yours}, put on as ${hero} steps up, sends ${theirs} back.`,
   dispel: (yours, theirs, hero) =>
     advise`${yours} removes ${hero}'s ${theirs}, if you hold it until that lands.`,
   purge: (yours, theirs, hero) =>
     advise`${yours}, used on ${hero}, strips ${theirs}.`,
-  break: (yours, theirs, hero) =>
-    advise`A hit from ${yours} switches off ${hero}'s ${theirs}.`,
-  true_strike: (yours, theirs, hero) =>
-    advise`${yours} lets you hit ${hero} through ${theirs}.`,
-  anti_heal: (yours, theirs, hero) =>
-    advise`${yours} cuts the healing of ${hero}'s ${theirs}.`,
-  detection: (yours, theirs, hero) =>
-    advise`${yours} reveals ${hero} in ${theirs}.`,
-  area_damage: (yours, theirs, hero) =>
-    advise`${yours} helps to clear what ${hero}'s ${theirs} makes.`,
   interrupt: (yours, theirs, hero) =>
     advise`${yours}, used on ${hero}, interrupts ${theirs}.`,
-  lockdown: (yours, theirs, hero) =>
-    advise`${yours}, used on ${hero} first, holds back ${theirs}.`,
-  mana_burn: (yours, theirs, hero) =>
-    advise`${yours} burns the mana that ${hero} needs for ${theirs}.`,
-  physical_immunity: (yours, theirs, hero) =>
-    advise`${yours}, pressed as ${hero} reaches you, stops the physical damage of ${theirs}.`,
-  armor: (yours, theirs, hero) =>
-    advise`The armor of ${yours} softens ${hero}'s ${theirs}.`,
-  damage_block: (yours, theirs, hero) =>
-    advise`${yours}, pressed early, blocks part of each hit from ${hero}'s ${theirs}.`,
+  physical_immunity: (yours, _, hero) =>
+    advise`${yours}, pressed as ${hero} reaches you, stops all physical damage.`,
+  damage_block: (yours, _, hero) =>
+    advise`${yours}, pressed early, blocks part of each hit from ${hero}.`,
   disarm: (yours, theirs, hero) =>
     advise`${yours} disarms ${hero}, which wastes ${theirs}.`,
-  evasion: (yours, theirs, hero) =>
-    advise`${yours} makes some of ${hero}'s attacks miss, and ${theirs} with them.`,
   magic_barrier: (yours, theirs, hero) =>
     advise`${yours}, pressed before it lands, soaks up part of ${hero}'s ${theirs}.`,
-  hide: (yours, theirs, hero) =>
-    advise`${yours} hides you from what follows ${hero}'s ${theirs}, unless they have detection.`,
   reposition: (yours, theirs, hero) =>
     advise`${yours}, used as ${hero} closes in, takes you out of reach of ${theirs}.`,
   dodge: (yours, theirs, hero) =>
     advise`${yours}, used on yourself in time, dodges ${hero}'s ${theirs}.`,
-  status_resistance: (yours, theirs, hero) =>
-    advise`${yours} shortens ${hero}'s ${theirs}, which no immunity stops.`,
-  survive_burst: (yours, theirs, hero) =>
-    advise`${yours} keeps you alive through the burst that comes with ${hero}'s ${theirs}.`,
-  close_gap: (yours, theirs, hero) =>
-    advise`${yours} gets you onto ${hero} without walking through ${theirs}.`,
 };
 
-/** Of these, the ones that a player presses to stay alive. */
-const DEFENSIVE: readonly AnswerReason[] = [
-  'spell_reflect',
-  'dispel',
-  'purge',
-  'interrupt',
-  'physical_immunity',
-  'damage_block',
-  'disarm',
-  'magic_barrier',
-  'reposition',
-  'dodge',
-];
-
-export function sayAnswer(answer: ItemAnswer, hero: string): Advice {
-  return ANSWERS[answer.reason](item(answer.item), spell(answer.spell), hero);
+/** What an item does against one hero, for a player who has it or could buy it. */
+export function sayAnswer(
+  {item: key, reason, spell: theirs}: ItemAnswer,
+  enemy: number,
+  you: Viewpoint,
+): Advice {
+  const heroId = at(you.heroIds, enemy);
+  const effect = sayEffect({
+    reason,
+    dangers: [{enemy, heroId, key: theirs, isItem: false}],
+  });
+  return (
+    PRESSED[reason]?.(item(key), spell(theirs), heroName(heroId)) ?? {
+      ...advise`${item(key)} ${effect}.`,
+      pattern: reason,
+    }
+  );
 }
 
 /** An item that the player held. */
@@ -137,9 +112,8 @@ export function sayHeldAnswer(
   {answer}: SpellThreat,
   hero: string,
 ): Advice | null {
-  if (!answer || !DEFENSIVE.includes(answer.reason)) {
-    return null;
-  }
-  const advice = sayAnswer(answer, hero);
-  return {...advice, text: `Your ${advice.text}`};
+  const advice =
+    answer &&
+    PRESSED[answer.reason]?.(item(answer.item), spell(answer.spell), hero);
+  return advice ? {...advice, text: `Your ${advice.text}`} : null;
 }

@@ -56,8 +56,8 @@ export function survivingFight(
     () => (killer ? against(killer, own, 'fight', aimsOf(matchup, you)) : []),
     () => rest.flatMap(lines),
     () => rest.map(counter),
-    () => (you.support && !goesFirst(matchup) ? playing(own, 'safety') : []),
     () => killers.map(danger),
+    () => (you.support && !goesFirst(matchup) ? playing(own, 'safety') : []),
     () => rest.map(danger),
   ];
 }

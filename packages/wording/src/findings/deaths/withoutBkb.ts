@@ -19,14 +19,16 @@ export const deathWithoutBkb: FindingWords<'death_without_bkb'> = {
     const piercing = threats.find(
       ({counter, danger}) => danger === 'hold' && counter?.result === 'fails',
     );
-    return [
+    const goesThrough =
       piercing &&
-        sayCounter(
-          piercing,
-          heroAt(you, piercing.player),
-          'fight',
-          matchup !== null && goesFirst(matchup),
-        ),
+      sayCounter(
+        piercing,
+        heroAt(you, piercing.player),
+        'fight',
+        matchup !== null && goesFirst(matchup),
+      );
+    return [
+      piercing?.player === matchup?.killer?.player && goesThrough,
       first &&
         second &&
         advise`They cast ${spell(first.spell)} and ${spell(second.spell)}, and ${item(BKB)} stops both: press it before you are in their range.`,
@@ -34,6 +36,8 @@ export const deathWithoutBkb: FindingWords<'death_without_bkb'> = {
         (first.danger === 'hold'
           ? advise`Once ${heroAt(you, first.player)}'s ${spell(first.spell)} lands you cannot press ${item(BKB)}: have it on before you step in.`
           : advise`${item(BKB)} stops ${heroAt(you, first.player)}'s ${spell(first.spell)}: press it as that comes, not at low health.`),
+      piercing &&
+        advise`You cannot press ${item(BKB)} under ${heroAt(you, piercing.player)}'s ${spell(piercing.spell)}: have it on first, to blunt the spells that follow.`,
       advise`Press ${item(BKB)} as you commit; if it is on cooldown, sit the fight out.`,
       ...survivingFight(matchup, you),
       'If you are disabled from the start, stand where you cannot be jumped first.',
