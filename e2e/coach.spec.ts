@@ -105,7 +105,7 @@ test('a pattern becomes a goal, and the focus is ticked in a review and graded o
   await openTab(page, 'Coach');
   const pattern = group(page, 'Know your way out before you step up');
   await pattern.getByRole('button', {name: 'Add goal'}).click();
-  await expect(page.getByLabel('Target')).toHaveValue('12');
+  await expect(page.getByLabel('Target')).toHaveValue('11');
   await button(page, 'Save').click();
   await expect(pattern.getByText('In your goals')).toBeVisible();
 

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {Rate, Timestamp} from './common';
+import {fixed} from './format';
 import {MatchId, Result} from './game';
 import {visibleText} from './visibleText';
 
@@ -34,7 +35,14 @@ export const GoalRule = z.object({
 });
 export type GoalRule = z.infer<typeof GoalRule>;
 
+/** The lowest and highest figure that one game can have. */
+const FigureRange = z.object({lowest: z.number(), highest: z.number()});
+export type FigureRange = z.infer<typeof FigureRange>;
+/** Set for a habit's or a pattern's own figure. */
+const HabitRange = FigureRange.nullable().default(null);
+
 export const GoalSuggestion = GoalRule.extend({
+  habitRange: HabitRange,
   /** What the target is a figure of: `Pick-offs`. */
   measure: z.string(),
   /** How the player has done against it lately. */
@@ -51,8 +59,13 @@ export const Goal = GoalRule.extend({
   measure: z.string().nullable(),
   status: GoalStatus,
   progress: Rate,
-  /** The games in its window, oldest first. */
+  habitRange: HabitRange,
+  /** The start of the game that met it. */
+  metAt: Timestamp.nullable().default(null),
+  /** Oldest first: the run that met it, or until then its latest window. */
   games: z.array(GameCheck),
+  /** For a yes or no: the recent games that the player can answer for, newest first. */
+  answers: z.array(GameCheck).default([]),
   /** Where it stands, and what is left to do. */
   note: z.string(),
   createdAt: Timestamp,
@@ -64,11 +77,12 @@ export const GoalList = z.object({goals: z.array(Goal)});
 export type GoalList = z.infer<typeof GoalList>;
 
 const MAX_GOAL_LABEL = 80;
-const TARGET_RANGES: Record<GoalMetric, [number, number]> = {
-  deaths: [0, 50],
-  gpm: [0, 3000],
-  imp: [-100, 100],
-  custom: [0, 100_000],
+const METRIC_RANGES: Record<GoalMetric, FigureRange> = {
+  deaths: {lowest: 0, highest: 50},
+  // Every hero earns about this much without moving.
+  gpm: {lowest: 100, highest: 3000},
+  imp: {lowest: -100, highest: 100},
+  custom: {lowest: 0, highest: 100_000},
 };
 const NOT_A_NUMBER = 'Enter a number, such as 5 or 5.5.';
 const BAD_WINDOW = 'Enter a whole number of games, from 5 to 20.';
@@ -115,39 +129,94 @@ const GoalFields = z.object({
   habitKind: z.string().max(40).nullable(),
 });
 
-/** Body of `POST /goals`, and the goal form. A yes or no needs no comparator or target. */
-export const GoalInput = GoalFields.partial({
+/** A goal that the player answers for each game. It has no comparator or target. */
+export function isYesOrNo(goal: {
+  metric: GoalMetric;
+  habitKind?: string | null;
+}): boolean {
+  return goal.metric === 'custom' && (goal.habitKind ?? null) === null;
+}
+
+/** Why every game would pass the rule, or none. Null where games can do both. */
+export function emptyRuleReason(
+  {metric, comparator, target}: Omit<GoalRule, 'windowGames' | 'habitKind'>,
+  habitRange: FigureRange | null,
+): string | null {
+  const {lowest, highest} = habitRange ?? METRIC_RANGES[metric];
+  if (comparator === 'lte') {
+    return target >= highest
+      ? `No game could fail this. Enter less than ${highest}.`
+      : target < lowest
+        ? `No game could pass this. Enter ${lowest} or more.`
+        : null;
+  }
+  return target <= lowest
+    ? `No game could fail this. Enter more than ${lowest}.`
+    : target > highest
+      ? `No game could pass this. Enter ${highest} or less.`
+      : null;
+}
+
+const TypedGoal = GoalFields.partial({
   comparator: true,
   target: true,
   label: true,
   habitKind: true,
-}).transform((goal, ctx) => {
-  const {metric, comparator, target, label = '', habitKind = null} = goal;
-  const refuse = (field: string, message: string): void =>
-    ctx.addIssue({code: 'custom', path: [field], message});
-  const [low, high] = TARGET_RANGES[metric];
-  if (metric === 'custom' && habitKind === null) {
-    if (!label) {
-      refuse('label', 'Say what you will do in each game.');
-    }
-  } else if (comparator === undefined) {
-    refuse('comparator', 'Choose at most (lte) or at least (gte).');
-  } else if (target === undefined) {
-    refuse('target', NOT_A_NUMBER);
-  } else if (target < low || target > high) {
-    refuse('target', `Enter a number from ${low} to ${high}.`);
-  }
-  return {
-    ...goal,
-    comparator: comparator ?? 'gte',
-    target: target ?? 1,
-    label,
-    habitKind,
-  };
 });
-export type GoalInput = z.output<typeof GoalInput>;
 
-/** Body of `PATCH /goals/:id`. A new rule, or `active` on an archived goal, starts it afresh. */
+/** What is wrong with one field in the light of the others. */
+function faultOf(
+  goal: z.output<typeof TypedGoal>,
+  habitRange: FigureRange | null,
+): [field: string, message: string | null] {
+  const {metric, comparator, target, label} = goal;
+  if (isYesOrNo(goal)) {
+    return ['label', label ? null : 'Say what you will do in each game.'];
+  }
+  if (comparator === undefined) {
+    return ['comparator', 'Choose at most (lte) or at least (gte).'];
+  }
+  if (target === undefined) {
+    return ['target', NOT_A_NUMBER];
+  }
+  return [
+    'target',
+    Number(fixed(target, 2)) === target
+      ? emptyRuleReason({metric, comparator, target}, habitRange)
+      : 'Use at most two decimals.',
+  ];
+}
+
+/** The goal form's rules. Every field at fault is named at once. */
+export function goalInputWithin(
+  habitRange: FigureRange | null,
+): z.ZodType<GoalInput, z.input<typeof TypedGoal>> {
+  return TypedGoal.superRefine(
+    (goal, ctx) => {
+      const [field, message] = faultOf(goal, habitRange);
+      if (message && !ctx.issues.some(({path}) => path?.[0] === field)) {
+        ctx.addIssue({code: 'custom', path: [field], message});
+      }
+    },
+    // By default, a fault in any other field would skip this check.
+    {
+      when: ({value}) =>
+        GoalFields.pick({metric: true}).safeParse(value).success,
+    },
+  ).transform(goal => ({
+    ...goal,
+    comparator: goal.comparator ?? 'gte',
+    target: goal.target ?? 1,
+    label: goal.label ?? '',
+    habitKind: goal.habitKind ?? null,
+  }));
+}
+
+/** Body of `POST /goals`. Sending an open goal again returns that goal. */
+export const GoalInput = goalInputWithin(null);
+export type GoalInput = GoalRule & {label: string};
+
+/** Body of `PATCH /goals/:id`. A new rule starts it afresh. `active` restores an archived goal, met if it was met. */
 export const GoalChange = GoalFields.extend({status: GoalStatus}).partial();
 export type GoalChange = z.output<typeof GoalChange>;
 

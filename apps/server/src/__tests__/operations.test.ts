@@ -181,9 +181,11 @@ test('the log holds no token, sign-in code or query', async () => {
 
 test('open goals stop at 20, however many are sent at once', async () => {
   const player = await (await testServer({source})).signIn(1);
-  const goal = {metric: 'custom', label: 'Buy a ward', windowGames: 5};
+  const goal = {metric: 'custom', windowGames: 5};
   const replies = await Promise.all(
-    Array.from({length: 22}, () => player.send('POST', '/goals', goal)),
+    Array.from({length: 22}, (_, n) =>
+      player.send('POST', '/goals', {...goal, label: `Buy ${n} wards`}),
+    ),
   );
   expect(replies.flatMap(({body}) => body.error?.code ?? [])).toEqual([
     'too_many_goals',

@@ -1,32 +1,33 @@
-import type {GoalRule} from '@gma/contract';
+import type {FigureRange, GoalRule} from '@gma/contract';
 import type {Habit} from '../habits';
 import {asShown, stepAt} from '../habits/targets';
-import {at, clamp, roundTo} from '../numbers';
+import {clamp, roundTo} from '../numbers';
 import {
   isTurbo,
   isTurboPlayer,
+  meanBy,
   measuredIn,
   RECENT_GAMES,
   type CoachGame,
 } from './games';
+import {habitRangeOf} from './goalRanges';
 import {checksOf, goalMeasureOf, type GoalMeasure} from './goals';
 import {habitOrRoutineByKind} from './routines';
 
 export interface SuggestedGoal {
   rule: GoalRule;
   measure: GoalMeasure;
+  habitRange: FigureRange | null;
   /** Of the recent games that it can judge, how many passed. */
   passes: number;
   games: number;
 }
 
-/** Every game of the window must pass, so the target is one that most of the player's games already do. */
-const PASSING_SHARE = 0.7;
 const SHORTEST_WINDOW = 5;
 /** The window is this much longer than the player's current streak, so that it takes new games. */
 const NEW_GAMES_NEEDED = 3;
 
-/** A goal that cuts out the player's worst games. Null where none of their games shows the habit. */
+/** A goal of no game worse than the player's average. Null where none of their games shows the habit. */
 export function suggestGoal(
   kind: string,
   games: readonly CoachGame[],
@@ -50,6 +51,10 @@ export function suggestGoal(
     windowGames: SHORTEST_WINDOW,
     habitKind: kind,
   };
+  const habitRange = habitRangeOf(rule);
+  if (habitRange && rule.target > habitRange.highest) {
+    return null;
+  }
   const checks = checksOf({...rule, turbo, ticks: {}}, games).slice(
     0,
     RECENT_GAMES,
@@ -65,6 +70,7 @@ export function suggestGoal(
   return {
     rule: {...rule, windowGames},
     measure: goalMeasureOf(rule),
+    habitRange,
     passes,
     games: checks.length,
   };
@@ -74,23 +80,23 @@ function boundFor(
   habit: Habit,
   games: readonly CoachGame[],
 ): Pick<GoalRule, 'comparator' | 'target'> | null {
-  const isCount = habit.shape === 'count';
-  const bestFirst = measuredIn(games, habit)
+  const values = measuredIn(games, habit)
     .slice(0, RECENT_GAMES)
-    .map(({value}) => asShown(habit, value))
-    .sort((a, b) => (isCount ? a - b : b - a));
-  const worst = bestFirst.at(-1);
-  if (worst === undefined) {
+    .map(({value}) => asShown(habit, value));
+  if (values.length === 0) {
     return null;
   }
-  const usual = at(bestFirst, Math.ceil(PASSING_SHARE * bestFirst.length) - 1);
-  // Whatever the sample, the worst game must not pass.
-  if (isCount) {
-    return {comparator: 'lte', target: Math.max(0, Math.min(usual, worst - 1))};
+  const average = meanBy(values, value => value);
+  // Where every game is alike, the target is a step beyond them.
+  if (habit.shape === 'count') {
+    const target = Math.min(Math.floor(average), Math.max(...values) - 1);
+    return {comparator: 'lte', target: Math.max(0, target)};
   }
-  const step = stepAt(usual, habit.decimals);
-  const stepsIn = (value: number): number =>
-    Math.floor(roundTo(value / step, 6));
-  const steps = Math.max(stepsIn(usual), stepsIn(worst) + 1);
+  const step = stepAt(average, habit.decimals);
+  const stepsIn = (value: number): number => roundTo(value / step, 6);
+  const steps = Math.max(
+    Math.ceil(stepsIn(average)),
+    Math.floor(stepsIn(Math.min(...values))) + 1,
+  );
   return {comparator: 'gte', target: roundTo(steps * step, habit.decimals)};
 }

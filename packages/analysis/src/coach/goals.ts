@@ -17,6 +17,8 @@ export interface GoalLife {
   setAt: number;
   /** The start of the game that completed its window. */
   metAt: number | null;
+  /** The start of each game since then that completed a whole window again, newest first. */
+  heldAt?: readonly number[];
   archivedAt: number | null;
 }
 
@@ -25,6 +27,8 @@ export interface JudgedGoal extends GoalRule {
   turbo: boolean;
   /** The player's answers, by match ID. */
   ticks: Record<string, boolean | undefined>;
+  /** Every game passes the rule, or none. Releases up to 0.2.0 accepted such a rule. */
+  isEmptyRule?: boolean;
 }
 
 export interface GoalTally {
@@ -46,16 +50,52 @@ export type GoalMeasure = Exclude<GoalMetric, 'custom'> | PatternKind | null;
 
 export interface GoalProgress extends Pick<
   JudgedGoal,
-  'comparator' | 'target' | 'windowGames' | 'turbo'
+  'comparator' | 'target' | 'windowGames' | 'turbo' | 'isEmptyRule'
 > {
   measure: GoalMeasure;
   isMet: boolean;
   isArchived: boolean;
   /** The latest games in a row that passed. */
   streak: number;
+  /** See `AdvancedGoal`. Null until a goal stored by 0.2.0 is judged again. */
+  gamesLeft: number | null;
+  /** A met goal must hold within this many games. */
+  recentGames: number;
 }
 
-/** An active goal counts only once a whole window has been played since it was set. */
+export interface AdvancedGoal extends Pick<GoalLife, 'metAt'> {
+  heldAt: number[];
+  /** How many more games a met goal counts for without holding again. Negative once it has stopped. */
+  gamesLeft: number | null;
+  /** Oldest first: the run that met it, or until then its latest window. Empty if that run is no longer among the games. */
+  games: GoalCheck[];
+  /** For a yes or no: the recent games that are open to an answer, newest first. */
+  answers: GoalCheck[];
+}
+
+/** The games that may still follow a met goal's latest whole window, before it leaves the last twenty. */
+function gamesLeftAt(
+  {windowGames, metAt, heldAt = []}: GoalLife,
+  played: readonly CoachGame[],
+  until: number,
+): number | null {
+  if (metAt === null || metAt >= until) {
+    return null;
+  }
+  const latest = heldAt.find(time => time < until) ?? metAt;
+  const since = played.filter(({startedAt}) => startedAt > latest);
+  return RECENT_GAMES - windowGames - since.length;
+}
+
+/** An abandon cuts a game short or makes it uneven, so it says nothing about a goal. */
+function fairGames(played: readonly CoachGame[]): CoachGame[] {
+  return ordinaryGames(played).filter(game => !game.abandoned);
+}
+
+/**
+ * A met goal counts while it has held for a whole window within the last twenty games.
+ * An active one counts only once a whole window has been played since it was set.
+ */
 export function goalTallyAt(
   goals: readonly GoalLife[],
   played: readonly CoachGame[],
@@ -64,14 +104,20 @@ export function goalTallyAt(
   const open = goals.filter(
     ({setAt, archivedAt}) => setAt < until && (archivedAt ?? until) >= until,
   );
-  const met = open.filter(({metAt}) => (metAt ?? until) < until);
-  const overdue = open.filter(
-    goal =>
-      !met.includes(goal) &&
-      ordinaryGames(played).filter(({startedAt}) => startedAt >= goal.setAt)
-        .length >= goal.windowGames,
-  );
-  return {met: met.length, counted: met.length + overdue.length};
+  const tally = {met: 0, counted: 0};
+  for (const goal of open) {
+    const gamesLeft = gamesLeftAt(goal, played, until);
+    if (gamesLeft === null) {
+      const since = fairGames(played).filter(
+        ({startedAt}) => startedAt >= goal.setAt,
+      );
+      tally.counted += Number(since.length >= goal.windowGames);
+    } else if (gamesLeft >= 0) {
+      tally.met++;
+      tally.counted++;
+    }
+  }
+  return tally;
 }
 
 /** The games that the goal can judge. It skips the others, as if they had not been played. */
@@ -79,7 +125,7 @@ export function checksOf(
   goal: JudgedGoal,
   played: readonly CoachGame[],
 ): Check[] {
-  const games = ordinaryGames(played);
+  const games = fairGames(played);
   const {metric, comparator, target, habitKind} = goal;
   const check = (game: CoachGame, value: number): Check => ({
     game,
@@ -101,7 +147,7 @@ export function checksOf(
     }));
   }
   if ('shows' in detector) {
-    return sightingsOf(detector, games).map(({game, present}) =>
+    return sightingsOf(detector, ordinaryGames(played)).map(({game, present}) =>
       check(game, Number(present)),
     );
   }
@@ -117,30 +163,40 @@ export function checksOf(
 export function advanceGoal(
   goal: JudgedGoal & GoalLife,
   games: readonly CoachGame[],
-): Pick<GoalLife, 'metAt' | 'archivedAt'> & {games: GoalCheck[]} {
+): AdvancedGoal {
   const checks = checksOf(goal, games);
-  const completing = checks.findLast(({game}, index) => {
-    const window = checks.slice(index, index + goal.windowGames);
-    return (
-      (index === 0 || game.startedAt >= goal.setAt) &&
-      window.length === goal.windowGames &&
-      window.every(({passed}) => passed)
-    );
+  const windowFrom = (index: number): Check[] =>
+    checks.slice(index, index + goal.windowGames);
+  const runs = checks.flatMap(({game}, index) => {
+    const passes = windowFrom(index).filter(({passed}) => passed).length;
+    return passes === goal.windowGames ? {index, at: game.startedAt} : [];
   });
-  const metAt = goal.metAt ?? completing?.game.startedAt ?? null;
-  const retiring = games
-    .filter(
-      ({startedAt}) => startedAt > Math.max(metAt ?? Infinity, goal.setAt),
-    )
-    .at(-RECENT_GAMES);
+  const metAt =
+    goal.metAt ??
+    runs.findLast(({index, at}) => index === 0 || at >= goal.setAt)?.at ??
+    null;
+  const isSinceMet = (time: number): boolean => time > (metAt ?? Infinity);
+  const heldAt = goal.isEmptyRule
+    ? []
+    : runs.map(({at}) => at).filter(isSinceMet);
+  const shownFrom =
+    metAt === null ? 0 : runs.find(({at}) => at === metAt)?.index;
+  const open = checks.filter(
+    ({game}) => metAt === null || isSinceMet(game.startedAt),
+  );
   return {
     metAt,
-    archivedAt: goal.archivedAt ?? retiring?.startedAt ?? null,
-    games: checks
-      .slice(0, goal.windowGames)
-      .map(({game, ...check}) => ({...linkTo(game), ...check}))
-      .reverse(),
+    heldAt,
+    gamesLeft: gamesLeftAt({...goal, metAt, heldAt}, games, Infinity),
+    games:
+      shownFrom === undefined ? [] : linked(windowFrom(shownFrom)).reverse(),
+    answers:
+      goalMeasureOf(goal) === null ? linked(open.slice(0, RECENT_GAMES)) : [],
   };
+}
+
+function linked(checks: readonly Check[]): GoalCheck[] {
+  return checks.map(({game, ...check}) => ({...linkTo(game), ...check}));
 }
 
 export function goalMeasureOf({metric, habitKind}: GoalRule): GoalMeasure {
@@ -153,6 +209,7 @@ export function goalMeasureOf({metric, habitKind}: GoalRule): GoalMeasure {
 export function goalProgressOf(
   goal: JudgedGoal & GoalLife,
   games: readonly Pick<GoalCheck, 'passed'>[],
+  gamesLeft: number | null,
 ): GoalProgress {
   const {comparator, target, windowGames, turbo} = goal;
   return {
@@ -164,5 +221,8 @@ export function goalProgressOf(
     isMet: goal.metAt !== null,
     isArchived: goal.archivedAt !== null,
     streak: games.length - 1 - games.findLastIndex(({passed}) => !passed),
+    gamesLeft,
+    recentGames: RECENT_GAMES,
+    isEmptyRule: goal.isEmptyRule,
   };
 }

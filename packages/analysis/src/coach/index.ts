@@ -26,6 +26,7 @@ export {
   type GoalProgress,
   type JudgedGoal,
 } from './goals';
+export {habitRangeOf} from './goalRanges';
 export {suggestGoal, type SuggestedGoal} from './goalSuggestion';
 export {
   nextFocus,

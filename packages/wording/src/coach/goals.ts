@@ -6,7 +6,12 @@ import type {
   RoutineKind,
   SuggestedGoal,
 } from '@gma/analysis';
-import type {GameCheck, Goal, GoalSuggestion} from '@gma/contract';
+import {
+  plainNumber,
+  type GameCheck,
+  type Goal,
+  type GoalSuggestion,
+} from '@gma/contract';
 import {counted, sentences} from '../format';
 import {sayHabitFigure, sayHabitMeasure} from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
@@ -36,9 +41,10 @@ function sayMeasure(measure: GoalMeasure): string | null {
 export function sayGoal(
   goal: GoalProgress,
 ): Pick<Goal, 'label' | 'measure' | 'note'> {
-  const {comparator, target} = goal;
+  const {comparator} = goal;
+  const target = plainNumber(goal.target);
   const measure = sayMeasure(goal.measure);
-  const atMost = target === 0 ? 'none' : `at most ${target}`;
+  const atMost = goal.target === 0 ? 'none' : `at most ${target}`;
   return {
     label: `${measure ?? 'Goal'}: ${comparator === 'lte' ? atMost : `at least ${target}`}`,
     measure,
@@ -46,16 +52,38 @@ export function sayGoal(
   };
 }
 
-function sayNote({
-  measure,
+/** Whether a met goal earns its points, and for how long. */
+function sayPoints({
   windowGames,
-  turbo,
-  isMet,
-  isArchived,
-  streak,
-}: GoalProgress): string {
+  gamesLeft,
+  recentGames,
+  isEmptyRule,
+}: GoalProgress): string | null {
+  if (gamesLeft === null) {
+    return null;
+  }
+  const canFail = !isEmptyRule;
+  const renewal = canFail
+    ? `${windowGames} in a row again`
+    : 'a target that a game could fail';
+  if (gamesLeft < 0) {
+    return `It no longer counts in your score. To earn its points back, it needs ${renewal}.`;
+  }
+  const rule = canFail
+    ? `It counts in your score while ${windowGames} in a row are among your last ${recentGames} games`
+    : 'No game could fail it, so it counts in your score only this once';
+  return gamesLeft === 0
+    ? `${rule}: your next game can end that.`
+    : `${rule}: for at least ${counted(gamesLeft, 'more game')}.`;
+}
+
+function sayNote(goal: GoalProgress): string {
+  const {measure, windowGames, turbo, isMet, isArchived, streak} = goal;
   if (isMet) {
-    return `Held for ${windowGames} games in a row.`;
+    return sentences(
+      `Held for ${windowGames} games in a row.`,
+      !isArchived && sayPoints(goal),
+    );
   }
   if (isArchived) {
     return 'Archived before it was met.';
@@ -86,11 +114,13 @@ export function sayGoalCheck(
 export function saySuggestedGoal({
   rule,
   measure,
+  habitRange,
   passes,
   games,
 }: SuggestedGoal): GoalSuggestion {
   return {
     ...rule,
+    habitRange,
     measure: sayMeasure(measure) ?? '',
     note: `Lately you managed this in ${ofGames(passes, games)}. The goal is to manage it in several games in a row.`,
   };
@@ -101,6 +131,7 @@ export const GOAL_REFUSALS = {
   unknownHabit: 'habitKind: the coach knows no such habit.',
   metByHand: 'status: only your games can meet a goal.',
   notTickable: 'Only an open yes-or-no goal of your own is ticked by hand.',
+  inMetRun: 'That game is in the run that met the goal, so its answer stays.',
   tooManyOpen: (limit: number): string =>
     `You have ${limit} open goals. Archive one first.`,
   tooMany: (limit: number): string =>

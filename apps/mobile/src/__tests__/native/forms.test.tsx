@@ -48,3 +48,23 @@ it('does not carry a target over to another metric', () => {
   act(() => result.current.chooseMetric('gpm'));
   expect(result.current.values).toMatchObject({comparator: 'gte', target: ''});
 });
+
+it("shows every field's error at once, with a habit's own limits", () => {
+  const {result} = renderHook(() =>
+    useGoalForm({
+      metric: 'custom',
+      comparator: 'lte',
+      target: 500,
+      windowGames: 3,
+      habitKind: 'low_involvement',
+      habitRange: {lowest: 0, highest: 100},
+    }),
+  );
+  act(() => result.current.change({label: 'x'.repeat(81)}));
+  act(() => void result.current.submit());
+  expect(result.current.errors).toEqual({
+    target: 'No game could fail this. Enter less than 100.',
+    windowGames: expect.stringContaining('from 5 to 20'),
+    label: expect.stringContaining('at most 80'),
+  });
+});

@@ -10,6 +10,7 @@ const strings = {
   editNamed: 'Edit {{label}}',
   added: 'In your goals',
   status: {active: 'Active', met: 'Met', archived: 'Archived'},
+  metOn: 'On {{date}}',
   progress: '{{passed}} of {{windowGames}} games',
   archived_one: '{{count}} archived goal',
   archived_other: '{{count}} archived goals',
@@ -17,6 +18,9 @@ const strings = {
   checks_one: 'On target in {{passed}} of {{count}} game',
   checks_other: 'On target in {{passed}} of {{count}} games',
   answer: 'Did you do it in each game?',
+  answerSince: 'Have you done it since?',
+  older_one: '{{count}} older game',
+  older_other: '{{count}} older games',
   yes: 'Yes',
   no: 'No',
   field: {
@@ -45,7 +49,7 @@ const strings = {
   },
   confirmRestore: {
     title: 'Restore this goal?',
-    text: '“{{label}}” becomes active again, and is judged on your latest games.',
+    text: '“{{label}}” is judged on your latest games again. If it was met, it stays met.',
   },
   confirmDelete: {
     title: 'Delete this goal?',

@@ -1,10 +1,17 @@
 import {randomUUID} from 'node:crypto';
 import {
   habitOrRoutineByKind,
+  habitRangeOf,
   goalMeasureOf,
   isTurboPlayer,
 } from '@gma/analysis';
-import {GoalInput, GoalRule, type GoalChange} from '@gma/contract';
+import {
+  goalInputWithin,
+  GoalRule,
+  isYesOrNo,
+  type GoalChange,
+  type GoalInput,
+} from '@gma/contract';
 import {GOAL_REFUSALS} from '@gma/wording';
 import {eq} from 'drizzle-orm';
 import type {Context} from '../../core/context';
@@ -44,24 +51,45 @@ function tooMany(message: string): ApiError {
   return new ApiError(409, 'too_many_goals', message);
 }
 
+function checked(typed: GoalInput): GoalInput {
+  if (typed.habitKind !== null && !habitOrRoutineByKind(typed.habitKind)) {
+    throw badRequest(GOAL_REFUSALS.unknownHabit);
+  }
+  const {data, error} = goalInputWithin(habitRangeOf(typed)).safeParse(typed);
+  if (error) {
+    throw badRequest(
+      error.issues
+        .map(({path, message}) => `${path.join('.')}: ${message}`)
+        .join('; '),
+    );
+  }
+  return data;
+}
+
+function isSameRule(a: GoalRule, b: GoalRule): boolean {
+  return isYesOrNo(a) && isYesOrNo(b)
+    ? a.windowGames === b.windowGames
+    : GoalRule.keyof().options.every(field => a[field] === b[field]);
+}
+
+function requireRoom(open: GoalRow[]): void {
+  if (open.length >= MAX_OPEN_GOALS) {
+    throw tooMany(GOAL_REFUSALS.tooManyOpen(MAX_OPEN_GOALS));
+  }
+}
+
 /** Sets a goal going from now, and judges it on the games so far. */
 async function start(
   ctx: Context,
   tx: Tx,
   goal: GoalInput & Pick<GoalRow, 'id' | 'userId' | 'ticks' | 'createdAt'>,
 ): Promise<GoalRow> {
-  if (goal.habitKind !== null && !habitOrRoutineByKind(goal.habitKind)) {
-    throw badRequest(GOAL_REFUSALS.unknownHabit);
-  }
-  const open = await openGoalsOf(tx, goal.userId);
-  if (open.filter(({id}) => id !== goal.id).length >= MAX_OPEN_GOALS) {
-    throw tooMany(GOAL_REFUSALS.tooManyOpen(MAX_OPEN_GOALS));
-  }
   const played = await latestGames(tx, goal.userId);
   const fresh = {
     ...goal,
     turbo: isTurboPlayer(played),
     games: [],
+    judgement: null,
     setAt: ctx.clock.now(),
     metAt: null,
     archivedAt: null,
@@ -72,9 +100,19 @@ async function start(
 export function createGoal(
   ctx: Context,
   userId: string,
-  input: GoalInput,
+  typed: GoalInput,
 ): Promise<GoalRow> {
   return changing(ctx, userId, async tx => {
+    const input = checked(typed);
+    const open = await openGoalsOf(tx, userId);
+    // A save whose reply was lost is sent again.
+    const same = open.find(
+      goal => goal.label === input.label && isSameRule(goal, input),
+    );
+    if (same) {
+      return same;
+    }
+    requireRoom(open);
     if ((await tx.$count(goals, eq(goals.userId, userId))) >= MAX_GOALS) {
       throw tooMany(GOAL_REFUSALS.tooMany(MAX_GOALS));
     }
@@ -96,26 +134,29 @@ export function changeGoal(
       throw badRequest(GOAL_REFUSALS.metByHand);
     }
     const keepsMetric = (change.metric ?? stored.metric) === stored.metric;
-    const {data: input, error} = GoalInput.safeParse({
+    const edited = {
       ...stored,
       habitKind: keepsMetric ? stored.habitKind : null,
       ...change,
-    });
-    if (error) {
-      const [{path = [], message = ''} = {}] = error.issues;
-      throw badRequest(`${path.join('.')}: ${message}`);
+    };
+    const hasNewRule = !isSameRule(edited, stored);
+    // A rule that an earlier release accepted can still be renamed and archived.
+    if (hasNewRule || isYesOrNo(edited)) {
+      checked(edited);
     }
-    const edited = {...stored, ...input};
     const isRestored = status === 'active' && stored.archivedAt !== null;
-    const hasNewRule = GoalRule.keyof().options.some(
-      field => input[field] !== stored[field],
-    );
+    if (isRestored) {
+      requireRoom(await openGoalsOf(tx, userId));
+    }
     const row =
-      hasNewRule || isRestored ? await start(ctx, tx, edited) : edited;
-    const archivedAt =
-      status === 'archived' || (stored.archivedAt && !isRestored)
-        ? (stored.archivedAt ?? ctx.clock.now())
-        : row.archivedAt;
+      hasNewRule || (isRestored && !stored.metAt)
+        ? await start(ctx, tx, edited)
+        : isRestored
+          ? judged(edited, await latestGames(tx, userId))
+          : edited;
+    const archivedAt = isRestored
+      ? null
+      : (stored.archivedAt ?? (status === 'archived' ? ctx.clock.now() : null));
     return save(tx, {...row, archivedAt});
   });
 }
@@ -131,16 +172,20 @@ export function tickGoal(
     if (goalMeasureOf(stored) !== null || stored.archivedAt) {
       throw new ApiError(409, 'not_tickable', GOAL_REFUSALS.notTickable);
     }
-    if (!stored.games.some(game => game.matchId === matchId)) {
-      throw notFound("game in this goal's window");
+    const played = await latestGames(tx, userId);
+    const {games, judgement} = judged(stored, played);
+    const isThis = (game: {matchId: number}): boolean =>
+      game.matchId === matchId;
+    if (!judgement?.answers.some(isThis)) {
+      if (!games.some(isThis)) {
+        throw notFound("game among this goal's recent ones");
+      }
+      if (!passed) {
+        throw new ApiError(409, 'not_tickable', GOAL_REFUSALS.inMetRun);
+      }
     }
-    // Changing a yes to a no can undo the run that met the goal.
-    const ticked = {
-      ...stored,
-      ticks: {...stored.ticks, [matchId]: passed},
-      metAt: !passed && stored.ticks[matchId] ? null : stored.metAt,
-    };
-    return save(tx, judged(ticked, await latestGames(tx, userId)));
+    const ticks = {...stored.ticks, [matchId]: passed};
+    return save(tx, judged({...stored, ticks}, played));
   });
 }
 

@@ -10,7 +10,7 @@ import {desc, eq} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {changeGoal, createGoal, deleteGoal, tickGoal} from './changes';
-import {advanceOnImport, advanceOnTimeline} from './progress';
+import {advanceOnImport, advanceOnTimeline, completeOldGoals} from './progress';
 import {ownGoal, toGoal} from './queries';
 import {goals} from './tables';
 
@@ -18,7 +18,7 @@ const GoalParams = z.object({id: z.guid()});
 
 export const goalsFeature: Feature = {
   name: 'goals',
-  hooks: [advanceOnImport, advanceOnTimeline],
+  hooks: [advanceOnImport, advanceOnTimeline, completeOldGoals],
   routes(api, ctx) {
     api.get(
       '/goals',
@@ -40,7 +40,13 @@ export const goalsFeature: Feature = {
 
     api.post(
       '/goals',
-      {schema: {summary: 'Set a goal', body: GoalInput, response: {200: Goal}}},
+      {
+        schema: {
+          summary: 'Set a goal, or return the open one that is the same',
+          body: GoalInput,
+          response: {200: Goal},
+        },
+      },
       async ({caller, body}) => toGoal(await createGoal(ctx, caller.id, body)),
     );
 

@@ -1,18 +1,35 @@
-import {goalProgressOf, type GoalLife} from '@gma/analysis';
-import type {Goal} from '@gma/contract';
+import {
+  goalProgressOf,
+  habitRangeOf,
+  type GoalLife,
+  type JudgedGoal,
+} from '@gma/analysis';
+import {emptyRuleReason, isYesOrNo, type Goal} from '@gma/contract';
 import {sayGoal} from '@gma/wording';
 import {and, eq, inArray} from 'drizzle-orm';
 import type {Db} from '../../core/database';
 import {notFound} from '../../core/http';
 import {goals, type GoalRow} from './tables';
 
-export function lifeOf(row: Pick<GoalRow, keyof GoalLife>): GoalLife {
+function lifeOf(
+  row: Pick<
+    GoalRow,
+    'windowGames' | 'setAt' | 'metAt' | 'archivedAt' | 'judgement'
+  >,
+): GoalLife {
   return {
     windowGames: row.windowGames,
     setAt: row.setAt.getTime(),
     metAt: row.metAt?.getTime() ?? null,
+    heldAt: row.judgement?.heldAt,
     archivedAt: row.archivedAt?.getTime() ?? null,
   };
+}
+
+export function factsOf(row: GoalRow): JudgedGoal & GoalLife {
+  const isEmptyRule =
+    !isYesOrNo(row) && emptyRuleReason(row, habitRangeOf(row)) !== null;
+  return {...row, ...lifeOf(row), isEmptyRule};
 }
 
 /** Reads the goals of many users at once, and returns a look-up. */
@@ -20,9 +37,9 @@ export async function goalLivesOf(
   db: Db,
   userIds: string[],
 ): Promise<(userId: string) => GoalLife[]> {
-  const {userId, windowGames, setAt, metAt, archivedAt} = goals;
+  const {userId, windowGames, setAt, metAt, archivedAt, judgement} = goals;
   const rows = await db
-    .select({userId, windowGames, setAt, metAt, archivedAt})
+    .select({userId, windowGames, setAt, metAt, archivedAt, judgement})
     .from(goals)
     .where(inArray(userId, userIds));
   return owner => rows.filter(row => row.userId === owner).map(lifeOf);
@@ -43,9 +60,19 @@ export async function ownGoal(
   return row;
 }
 
+/** 0.2.0 kept a met goal's latest window, in place of the run that met it. */
+export function holdsMetRun({games, metAt}: GoalRow): boolean {
+  return (
+    games.every(({passed}) => passed) &&
+    games.at(-1)?.startedAt === metAt?.toISOString()
+  );
+}
+
 export function toGoal(row: GoalRow): Goal {
+  const {metAt, judgement} = row;
+  const passes = row.games.filter(({passed}) => passed).length;
   const {label, measure, note} = sayGoal(
-    goalProgressOf({...row, ...lifeOf(row)}, row.games),
+    goalProgressOf(factsOf(row), row.games, judgement?.gamesLeft ?? null),
   );
   return {
     ...row,
@@ -53,7 +80,11 @@ export function toGoal(row: GoalRow): Goal {
     isNamed: row.label !== '',
     measure,
     status: row.archivedAt ? 'archived' : row.metAt ? 'met' : 'active',
-    progress: row.games.filter(({passed}) => passed).length / row.windowGames,
+    progress: metAt ? 1 : passes / row.windowGames,
+    habitRange: habitRangeOf(row),
+    metAt: metAt?.toISOString() ?? null,
+    games: metAt && !holdsMetRun(row) ? [] : row.games,
+    answers: judgement?.answers ?? [],
     note,
     createdAt: row.createdAt.toISOString(),
   };

@@ -13,6 +13,13 @@ import {
 import {instant} from '../../core/database/columns';
 import {ownerId} from '../auth/tables';
 
+/** What judging a goal finds, besides its window. See `AdvancedGoal`. */
+interface Judgement {
+  heldAt: number[];
+  gamesLeft: number | null;
+  answers: GameCheck[];
+}
+
 export const goals = pgTable(
   'goals',
   {
@@ -27,8 +34,10 @@ export const goals = pgTable(
     habitKind: text(),
     turbo: boolean().notNull(),
     ticks: json().$type<JudgedGoal['ticks']>().notNull(),
-    /** Its window as last judged, oldest first. */
+    /** The run that met it, or until then its latest window; oldest first. */
     games: json().$type<GameCheck[]>().notNull(),
+    /** Null for a goal stored by 0.2.0, until it is judged again. */
+    judgement: json().$type<Judgement>(),
     createdAt: instant().notNull(),
     setAt: instant().notNull(),
     metAt: instant(),

@@ -44,7 +44,9 @@ describe('the score', () => {
             0.3 * unit((mean(game => game.imp) + 50) / 100) +
             0.2 * unit(1 - mean(game => game.deaths) / (2 * median)) +
             0.1 * Number(isMet));
-        const found = scoreOf(recordOf(games, isMet ? [goal({metAt: 0})] : []));
+        const found = scoreOf(
+          recordOf(games, isMet ? [goal({metAt: games[0].startedAt})] : []),
+        );
         expect(Math.abs(found.score - exact)).toBeLessThan(0.500001);
         expect(found.score).toBeGreaterThanOrEqual(0);
         expect(found.score).toBeLessThanOrEqual(100);

@@ -1,12 +1,11 @@
 import type {GameCheck} from '@gma/contract';
 import {useNavigation} from '@react-navigation/native';
-import moment from 'moment';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroImage, ItemRow} from '@shared/components';
 import {useHeroLookup} from '@shared/queries/heroes';
 import {COMMON} from '@shared/strings';
-import {dotted} from '@shared/utils/format';
+import {dayAndTime, dotted} from '@shared/utils/format';
 
 interface Props {
   game: Omit<GameCheck, 'passed'>;
@@ -20,10 +19,7 @@ export function GameLink({game, detail, trailing}: Props): ReactElement {
   const {t} = useTranslation(COMMON);
   const navigation = useNavigation();
   const {name} = useHeroLookup()(game.heroId);
-  const played = dotted(
-    t(`result.${game.result}`),
-    moment(game.startedAt).format('D MMM'),
-  );
+  const played = dotted(t(`result.${game.result}`), dayAndTime(game.startedAt));
   const figures = dotted(game.figure, detail ?? null);
   return (
     <ItemRow

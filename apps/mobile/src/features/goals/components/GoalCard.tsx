@@ -1,22 +1,20 @@
-import type {Goal} from '@gma/contract';
+import {plainNumber, type Goal} from '@gma/contract';
+import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Badge,
   Card,
-  Chip,
   Column,
-  ErrorNote,
   IconButton,
   ProgressBar,
   Row,
 } from '@shared/components';
 import {dotted} from '@shared/utils/format';
-import {goalCalls, useGoalChange} from '../queries/goals';
 import {GOALS} from '../strings';
 import {GameChecks} from './GameChecks';
-import {GameLink} from './GameLink';
+import {GoalAnswers} from './GoalAnswers';
 
 const ACCENTS = {active: 'primary', met: 'good', archived: 'neutral'} as const;
 
@@ -27,7 +25,8 @@ interface Props {
 
 export function GoalCard({goal, onEdit}: Props): ReactElement {
   const {t} = useTranslation(GOALS);
-  const {label, status, measure, windowGames} = goal;
+  const {label, status, measure, windowGames, metAt} = goal;
+  const isAnswered = measure === null && status !== 'archived';
   const passed = Math.round(goal.progress * windowGames);
   const progress = t('progress', {passed, windowGames});
   return (
@@ -41,8 +40,10 @@ export function GoalCard({goal, onEdit}: Props): ReactElement {
               {dotted(
                 goal.isNamed &&
                   measure !== null &&
-                  `${measure} ${goal.comparator === 'lte' ? '≤' : '≥'} ${goal.target}`,
-                progress,
+                  `${measure} ${goal.comparator === 'lte' ? '≤' : '≥'} ${plainNumber(goal.target)}`,
+                metAt
+                  ? t('metOn', {date: moment(metAt).format('D MMM YYYY')})
+                  : progress,
               )}
             </AppText>
           </Row>
@@ -59,42 +60,8 @@ export function GoalCard({goal, onEdit}: Props): ReactElement {
         accent={ACCENTS[status]}
       />
       <AppText color="textQuiet">{goal.note}</AppText>
-      {measure === null && status !== 'archived' ? (
-        <Answers goal={goal} />
-      ) : (
-        <GameChecks games={goal.games} />
-      )}
+      {(!isAnswered || status === 'met') && <GameChecks games={goal.games} />}
+      {isAnswered && <GoalAnswers goal={goal} />}
     </Card>
-  );
-}
-
-function Answers({goal}: {goal: Goal}): ReactElement | null {
-  const {t} = useTranslation(GOALS);
-  const {mutate, error} = useGoalChange();
-  if (goal.games.length === 0) {
-    return null;
-  }
-  return (
-    <Column gap="xs">
-      <AppText variant="label">{t('answer')}</AppText>
-      <ErrorNote error={error} />
-      {goal.games.map(game => (
-        <Row key={game.matchId} gap="xs">
-          <Column fill>
-            <GameLink game={game} trailing={false} />
-          </Column>
-          {[true, false].map(passed => (
-            <Chip
-              key={String(passed)}
-              label={t(passed ? 'yes' : 'no')}
-              chosen={game.passed === passed}
-              onPress={() =>
-                mutate(() => goalCalls.tick(goal.id, game.matchId, passed))
-              }
-            />
-          ))}
-        </Row>
-      ))}
-    </Column>
   );
 }

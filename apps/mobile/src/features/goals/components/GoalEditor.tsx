@@ -17,7 +17,7 @@ import {
   type QuestionProps,
 } from '@shared/components';
 import {useGoalForm} from '../hooks/useGoalForm';
-import {goalCalls, useGoalChange} from '../queries/goals';
+import {goalCalls, useGoalChange, useGoalCreation} from '../queries/goals';
 import {GOALS} from '../strings';
 import {PickerField} from './PickerField';
 
@@ -32,6 +32,7 @@ export function GoalEditor({start, onClose}: Props): ReactElement {
   const form = useGoalForm(start);
   const {values, errors, change, isYesOrNo} = form;
   const {mutate, isPending, error} = useGoalChange();
+  const create = useGoalCreation();
   const [question, setQuestion] = useState<'delete' | 'discard' | null>(null);
   const goal = start && 'id' in start ? start : undefined;
   const isArchived = goal?.status === 'archived';
@@ -41,12 +42,14 @@ export function GoalEditor({start, onClose}: Props): ReactElement {
   const run = (call: () => Promise<unknown>): void =>
     mutate(call, {onSuccess: onClose});
   const save = (status?: 'active' | 'archived'): void => {
+    if (goal && !form.isDirty) {
+      run(() => goalCalls.change(goal.id, {status}));
+      return;
+    }
     const input = form.submit();
     if (input) {
       run(() =>
-        goal
-          ? goalCalls.change(goal.id, {...input, status})
-          : goalCalls.create(input),
+        goal ? goalCalls.change(goal.id, {...input, status}) : create(input),
       );
     }
   };

@@ -18,7 +18,7 @@ const RESTORE = {
   question: 'confirmRestore',
 } as const;
 
-/** A swipe archives a goal or restores it, as the editor's button does. It asks first, since a restored goal starts again. */
+/** A swipe archives a goal or restores it, as the editor's button does. It asks first, since either can move the score. */
 export function GoalSwipe({
   goal,
   children,

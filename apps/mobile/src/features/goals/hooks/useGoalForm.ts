@@ -1,5 +1,8 @@
 import {
-  GoalInput,
+  goalInputWithin,
+  isYesOrNo,
+  plainNumber,
+  type GoalInput,
   type Comparator,
   type Goal,
   type GoalMetric,
@@ -34,7 +37,7 @@ function valuesOf(start: Goal | GoalSuggestion | undefined): Values {
   return {
     metric: start?.metric ?? 'deaths',
     comparator: start?.comparator ?? 'lte',
-    target: String(start?.target ?? ''),
+    target: start ? plainNumber(start.target) : '',
     windowGames: String(start?.windowGames ?? 5),
     label: start && 'id' in start && start.isNamed ? start.label : '',
     habitKind: start?.habitKind ?? null,
@@ -47,15 +50,15 @@ export function useGoalForm(
   const [initial] = useState(() => valuesOf(start));
   const [values, setValues] = useState(initial);
   const [hasTried, setHasTried] = useState(false);
-  const isYesOrNo = values.metric === 'custom' && values.habitKind === null;
-  const {data, error} = GoalInput.safeParse(
-    isYesOrNo ? {...values, comparator: 'gte', target: 1} : values,
+  const habitRange = values.metric === 'custom' ? start?.habitRange : null;
+  const {data, error} = goalInputWithin(habitRange ?? null).safeParse(
+    isYesOrNo(values) ? {...values, comparator: 'gte', target: 1} : values,
   );
   const change = (next: Partial<Values>): void =>
     setValues(current => ({...current, ...next}));
   return {
     values,
-    isYesOrNo,
+    isYesOrNo: isYesOrNo(values),
     change,
     errors: Object.fromEntries(
       (hasTried && error ? error.issues : []).map(({path, message}) => [
