@@ -56,7 +56,8 @@ export function thirdPerson(hero: string, isAlly: boolean): Person {
 export function sayFights(
   facts: ReviewFacts,
 ): Pick<ReviewContent, 'fights' | 'fightNotes'> {
-  const {story, you} = facts;
+  const {story, caveats, you} = facts;
+  const cutOff = caveats.find(caveat => caveat.kind === 'replay_stops_early');
   const fights = story.explanation.kind === 'walkover' ? null : facts.fights;
   return {
     fights: (fights ?? []).map(fight => {
@@ -72,7 +73,11 @@ export function sayFights(
       };
     }),
     fightNotes: fights
-      ? sentences(sayFightRecord(fights, YOU), ...sayKeyFights(facts))
+      ? sentences(
+          cutOff !== undefined && `Up to ${clock(cutOff.timeSec)} only.`,
+          sayFightRecord(fights, YOU),
+          ...sayKeyFights(facts),
+        )
       : sayScoreboardFights(story.scoreboardPlay, you),
   };
 }

@@ -199,6 +199,19 @@ describe('an unusual game', () => {
     });
   });
 
+  test('whose replay stops early is told from the scoreboard, and clears nobody', () => {
+    const game = script().fight(800, [HARD, SOFT, MID]);
+    game.players.forEach(player => {
+      for (const field of ['times', 'gold_t', 'xp_t', 'lh_t', 'dn_t']) {
+        player[field] = player[field].slice(0, 16);
+      }
+    });
+    game.players[CARRY].deaths = 6;
+    const review = game.review(CARRY);
+    expect(review.ownPart).toContain('You went 0/6/8');
+    expect(review.fightNotes).toMatch(/^Up to \d+:\d\d only\./);
+  });
+
   test('in Ability Draft has no peers, draft or advice on spells', () => {
     const game = lost().kill(300, MID, PUCK);
     game.payload.game_mode = 18;
