@@ -39,7 +39,7 @@ export const BUILD_RULES: Record<string, Rule> = {
           ),
     ),
   'an advised item was never owned': ofFindings((finding, match, player) =>
-    (finding.kind === 'missingAnswer'
+    (finding.kind === 'missingAnswer' || finding.kind === 'nextAnswer'
       ? [finding.item]
       : finding.kind === 'finalItems'
         ? finding.staplesLacking

@@ -1,4 +1,4 @@
-import type {Mistake, ReviewContent} from '@gma/contract';
+import type {Mistake, ReviewContent, ReviewItem} from '@gma/contract';
 import {chance, clock, sayCost} from '@gma/wording';
 import {chanceChart} from './chanceChart';
 import {colours, paragraph, WIDTH} from './style';
@@ -57,7 +57,10 @@ export function reviewText(review: ReviewContent): string {
     section('Lane', [paragraph(review.laneNotes)]),
     section('Fights', [paragraph(review.fightNotes)]),
     section('Wards', review.wardNotes ? [paragraph(review.wardNotes)] : []),
-    section('Build', [paragraph(review.buildNotes)]),
+    section('Build', [
+      paragraph(review.buildNotes),
+      ...review.items.map(item => paragraph(itemLine(item), BULLET)),
+    ]),
   ];
   return `${blocks.filter(Boolean).join('\n\n')}\n\n`;
 }
@@ -89,6 +92,23 @@ function section(title: string, lines: string[]): string {
   return lines.length === 0
     ? ''
     : [colours.bold(colours.blue(title)), ...lines].join('\n');
+}
+
+/** `Bloodstone, 24:10 (usual 21:30): wrong, in place of Black King Bar`. */
+function itemLine({
+  name,
+  timeSec,
+  usualSec,
+  verdict,
+  instead,
+}: ReviewItem): string {
+  return [
+    name,
+    timeSec === null ? '' : `, ${clock(timeSec)}`,
+    usualSec === null ? '' : ` (usual ${clock(usualSec)})`,
+    verdict ? `: ${verdict}` : '',
+    instead ? `, in place of ${instead}` : '',
+  ].join('');
 }
 
 function mistakeLines(mistake: Mistake): string[] {

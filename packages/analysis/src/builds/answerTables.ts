@@ -96,7 +96,16 @@ export const TEAM_THREATS: Partial<Record<AnswerReason, string>> = {
   break: 'passives',
 };
 
-/** These have done the same job in every patch, so they can be judged in one older than the tables. */
+/** These did another job in patches older than the tables, so they are not judged there. */
+export const REWORKED: readonly string[] = [
+  'skadi',
+  'angels_demise',
+  'sange_and_yasha',
+  'solar_crest',
+  'nullifier',
+];
+
+/** Only these can be advised in such a patch: the shop has always had them. */
 export const LONG_LIVED: readonly string[] = [
   BKB,
   'monkey_king_bar',
@@ -105,4 +114,8 @@ export const LONG_LIVED: readonly string[] = [
   'pipe',
   'assault',
   'sheepstick',
+  'orchid',
+  'sphere',
+  'manta',
+  'cyclone',
 ];

@@ -1,10 +1,12 @@
+import {resultOf} from '../match/sides';
 import {at} from '../numbers';
+import {PURPOSES} from './answerTables';
 import type {BuildFacts, BuildFinding, BuildStudy} from './findings';
 import {hasWholeLog, inventoryOf} from './inventory';
 import {isMadeFrom} from './itemKinds';
 import {usualItemOf} from './itemTimings';
 import {itemVerdictsOf, unjudgedItemsOf, type Verdict} from './itemVerdicts';
-import {getsBuildAdvice} from './missingAnswer';
+import {getsBuildAdvice, lackedAnswersOf} from './missingAnswer';
 import {keptPurchasesOf, type BigPurchase} from './purchases';
 import {skillCheck} from './skillOrder';
 import {rareTalentOf} from './talents';
@@ -17,6 +19,9 @@ const RARE_SHARE = 0.03;
 /** With fewer games, an item that none of them had may still be common. */
 const LEAST_GAMES_FOR_RARE = 60;
 const MOST_TIMES_LISTED = 3;
+const DEATHS = {leastToDefend: 4, tooManyToAttack: 8};
+/** Past this many big items, a rare one is a luxury of a long game. */
+const PLANNED_ITEMS = 4;
 
 /** A verdict for each big item, and the two or three findings that matter most. */
 export function buildFactsOf(study: BuildStudy, player: number): BuildFacts {
@@ -35,16 +40,21 @@ export function buildFactsOf(study: BuildStudy, player: number): BuildFacts {
     ? keptPurchasesOf(study.match, player)
     : [];
   // Later items are late or early for the same reason as the first.
-  const timing = first('itemEarly', 'itemOnTime', 'itemLate');
+  const timed = first('itemEarly', 'itemOnTime', 'itemLate');
+  // After two items out of turn it is another build, not a late one.
+  const timing =
+    timed?.kind === 'itemLate' && timed.delayedBy.length > 1 ? null : timed;
   const isOnTime = timing?.kind === 'itemOnTime';
+  const lateAnswer = first('lateAnswer');
   const skills = skillCheck(study, player);
   const usual = usualItemsOf(study, player, verdicts);
   const findings = [
     missing,
     first('itemCountered'),
-    first('lateAnswer'),
+    lateAnswer,
     !isOnTime && timing,
     best,
+    !missing && !lateAnswer && nextAnswerOf(study, player),
     !missing && usual?.tone === 'bad' && usual,
     skills?.tone === 'bad' && skills,
     rareTalentOf(study, player),
@@ -68,8 +78,40 @@ export function buildFactsOf(study: BuildStudy, player: number): BuildFacts {
       verdict,
       instead,
     })),
-    findings: shown.length === 0 && plain ? [plain] : shown,
+    findings: shown.length === 0 && plain ? [plain] : withoutRepeats(shown),
   };
+}
+
+/** Only for a loser: a defence if they died often, else what would have dealt with the enemy. */
+function nextAnswerOf(study: BuildStudy, player: number): BuildFinding | null {
+  if (resultOf(study.match, player) !== 'loss') {
+    return null;
+  }
+  const {deaths} = at(study.match.players, player);
+  const next = lackedAnswersOf(study, player).find(({found: {reason}}) =>
+    PURPOSES[reason] === 'attack'
+      ? reason !== 'detection' && deaths < DEATHS.tooManyToAttack
+      : deaths >= DEATHS.leastToDefend,
+  );
+  return next ? {kind: 'nextAnswer', tone: 'neutral', ...next.found} : null;
+}
+
+/** A figure that an earlier finding gave is left out of the later ones. */
+function withoutRepeats(findings: BuildFinding[]): BuildFinding[] {
+  const given = new Set<string>();
+  return findings.map(finding => {
+    if (
+      !('harm' in finding) ||
+      !finding.harm ||
+      finding.kind === 'lateAnswer'
+    ) {
+      return finding;
+    }
+    const figure = JSON.stringify(finding.harm);
+    const isRepeat = given.has(figure);
+    given.add(figure);
+    return isRepeat ? {...finding, harm: null} : finding;
+  });
 }
 
 function answersSameEnemy(
@@ -123,7 +165,8 @@ function usualItemsOf(
   const staplesLacking = staples.filter(key => !owned.has(key));
   const rare = verdicts
     .filter(
-      ({item, share, weight}) =>
+      ({item, timeSec, share, weight}, index) =>
+        (timeSec === null ? verdicts.length - 1 : index) < PLANNED_ITEMS &&
         (build?.games ?? 0) >= LEAST_GAMES_FOR_RARE &&
         weight === 0 &&
         (share ?? 1) < RARE_SHARE &&

@@ -28,6 +28,7 @@ export interface JudgedItem {
 
 export type BuildFinding = {tone: Tone} & (
   | MissingAnswer
+  | NextAnswer
   | LateAnswer
   | RightAnswer
   | CounteredItem
@@ -83,6 +84,11 @@ export interface MissingAnswer extends HeroRole, ItemCase {
     timeSec: number | null;
     deathsAfter: number | null;
   } | null;
+}
+
+/** What the line-up called for next, in a game that gives no ground to call it missing. */
+export interface NextAnswer extends ItemCase {
+  kind: 'nextAnswer';
 }
 
 export interface LateAnswer extends ItemCase {

@@ -1,4 +1,4 @@
-import {damageSourceOf} from '../heroes';
+import {damageSourceOf, heroKnowledgeOf, type DamageSource} from '../heroes';
 import {damageTaken} from '../match/damage';
 import {holds} from '../match/dataKinds';
 import {otherSide, sideOf, teamOf} from '../match/sides';
@@ -11,6 +11,8 @@ export interface EnemyHarm {
   heroId: number;
   /** The enemy's part in all that hurt the player. The five add up to 1, or less where nothing did. */
   weight: number;
+  /** Their part in their team's kills and damage, whoever suffered. */
+  strength: number;
   /** On this player. Null without a replay, as `damageShare` is without its damage figures. */
   kills: number | null;
   damageShare: number | null;
@@ -20,8 +22,10 @@ export interface EnemyHarm {
 export interface Harm {
   /** The worst first. */
   enemies: EnemyHarm[];
-  /** Shares of the damage from enemy heroes. Null where the match has no such figures. */
-  damage: {magical: number; physical: number} | null;
+  /** Shares of the damage from enemy heroes. Where that is not `isMeasured`, the weights of the heroes who deal each type. */
+  damage: {magical: number; physical: number; isMeasured: boolean};
+  /** The enemy's magical spells, the one that hurt most first. Empty unless measured. */
+  magicSpells: {enemy: number; key: string}[];
 }
 
 /** Less damage than this is a game in which nothing hurt. */
@@ -29,13 +33,13 @@ const LEAST_DAMAGE = 4000;
 /** Added to the deaths, so that a lone killing blow does not make its dealer the whole threat. */
 const SPARE_DEATHS = 1;
 
-const damageTypes = new Map<string, string | null>();
+const sources = new Map<string, DamageSource | undefined>();
 
-function damageTypeOf(source: string): string | null {
-  if (!damageTypes.has(source)) {
-    damageTypes.set(source, damageSourceOf(source)?.damageType ?? null);
+function sourceOf(key: string): DamageSource | undefined {
+  if (!sources.has(key)) {
+    sources.set(key, damageSourceOf(key));
   }
-  return damageTypes.get(source) ?? null;
+  return sources.get(key);
 }
 
 /** Null unless the replay covers the whole game. */
@@ -73,11 +77,16 @@ export const harmOf = perPlayer((study, player): Harm => {
       : [];
   const total = sumBy(taken, ({amount}) => amount);
   const hasDamage = total >= LEAST_DAMAGE;
-  const damage = {magical: 0, physical: 0};
+  const damage = {magical: 0, physical: 0, isMeasured: hasDamage};
+  const magicSpells: Harm['magicSpells'] = [];
   const byDealer = players.map(() => 0);
   for (const {dealer, source, amount} of hasDamage ? taken : []) {
     const share = amount / total;
-    const type = damageTypeOf(source);
+    const {damageType: type, heroId} = sourceOf(source) ?? {};
+    // A stolen spell is not named as its thief's.
+    if (type === 'magical' && heroId === at(players, dealer).heroId) {
+      magicSpells.push({enemy: dealer, key: source});
+    }
     if (type === 'magical' || type === 'physical') {
       damage[type] += share;
     }
@@ -91,16 +100,30 @@ export const harmOf = perPlayer((study, player): Harm => {
     const kills =
       deaths && deaths.filter(({killer}) => killer === enemy).length;
     const damageShare = hasDamage ? at(byDealer, enemy) : null;
-    const killShare =
-      (kills ?? line.kills) / ((deaths?.length ?? teamKills) + SPARE_DEATHS);
-    const dealt =
-      damageShare ??
-      (teamDamage > 0 ? (line.heroDamage ?? 0) / teamDamage : killShare);
-    const weight = (killShare + dealt) / 2;
-    return {enemy, heroId: line.heroId, weight, kills, damageShare};
+    const ofKills = line.kills / (teamKills + SPARE_DEATHS);
+    const ofDamage =
+      teamDamage > 0 ? (line.heroDamage ?? 0) / teamDamage : ofKills;
+    const killShare = deaths
+      ? (kills ?? 0) / (deaths.length + SPARE_DEATHS)
+      : ofKills;
+    return {
+      enemy,
+      heroId: line.heroId,
+      weight: (killShare + (damageShare ?? ofDamage)) / 2,
+      strength: (ofKills + ofDamage) / 2,
+      kills,
+      damageShare,
+    };
   });
+  for (const {heroId, weight} of hasDamage ? [] : enemies) {
+    const {magic, physical} = heroKnowledgeOf(heroId)?.traits ?? {};
+    const magicShare = magic ? (physical ? 0.5 : 1) : physical ? 0 : 0.5;
+    damage.magical += weight * magicShare;
+    damage.physical += weight * (1 - magicShare);
+  }
   return {
     enemies: enemies.sort((a, b) => b.weight - a.weight),
-    damage: hasDamage ? damage : null,
+    damage,
+    magicSpells,
   };
 });

@@ -14,7 +14,7 @@ import {hasWholeLog, inventoryOf} from './inventory';
 import {caseFor, type WeighedCase} from './itemCases';
 import {bigItem, finalItemsOf, isMadeFrom, partsOf} from './itemKinds';
 import {usualItemOf} from './itemTimings';
-import {missingAnswerOf, STRONG_CASE} from './missingAnswer';
+import {FAIR_CASE, missingAnswerOf, STRONG_CASE} from './missingAnswer';
 import {keptPurchasesOf} from './purchases';
 import {timingChecks, usualBuildOf, usualTimeOf} from './timingChecks';
 
@@ -29,7 +29,6 @@ export interface Verdict extends JudgedItem {
 
 /** An item bought later than this before the end answered nothing. */
 const TIME_TO_USE_SEC = 120;
-const FAIR_CASE = 0.22;
 /** An item in this share of the hero's games needs no case of its own. */
 const USUAL_SHARE = 0.35;
 /** Without the order of purchases, only an item this rare can be called the wrong one. */
@@ -125,7 +124,7 @@ export function itemVerdictsOf(
         boughtSec: timeSec,
       });
     }
-    const isUsual = (share ?? 0) >= USUAL_SHARE;
+    const isUsual = timing !== null || (share ?? 0) >= USUAL_SHARE;
     return judged(isUsual ? (isLate ? 'late' : 'right') : null, timing);
   });
   if (!answer) {
@@ -178,7 +177,9 @@ function caseOfOwned(
     [item, ...parts].flatMap(key => caseFor(study, player, key, timeSec) ?? []),
     ({weight}) => weight,
   );
-  return best && best.weight >= FAIR_CASE ? {...best, item} : undefined;
+  // Most heroes who buy a Blink Dagger would do so against anybody.
+  const least = best?.reason === 'close_gap' ? STRONG_CASE : FAIR_CASE;
+  return best && best.weight >= least ? {...best, item} : undefined;
 }
 
 /** Only a Butterfly is bought mainly for what its counter takes away, and only their main attacker's counter matters. */

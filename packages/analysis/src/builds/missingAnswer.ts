@@ -8,17 +8,27 @@ import {
 } from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {resultOf, sideOf, teamOf} from '../match/sides';
-import {at, maxBy} from '../numbers';
+import {at} from '../numbers';
 import {expectationOf} from '../peers/norm';
-import {BKB, PURPOSES, SERVES_AS_WELL, TEAM_THREATS} from './answerTables';
+import {
+  BKB,
+  LONG_LIVED,
+  PURPOSES,
+  SERVES_AS_WELL,
+  TEAM_THREATS,
+} from './answerTables';
 import type {BuildStudy, ItemCase} from './findings';
 import {hasWholeLog, inventoryOf, perPlayer} from './inventory';
-import {answersFor, caseFor, type WeighedCase} from './itemCases';
+import {answersFor} from './enemyAnswers';
+import {isBeforeTables} from './timingChecks';
+import {caseFor, type WeighedCase} from './itemCases';
 import {bigItem} from './itemKinds';
 import {storedBuildOf, usualItemOf, type UsualItem} from './itemTimings';
 
 /** The least weight of a case that is worth acting on. */
 export const STRONG_CASE = 0.3;
+/** And of one that is worth naming. */
+export const FAIR_CASE = 0.18;
 
 const SHORT_GAME_SEC = {normal: 25 * 60, turbo: 18 * 60};
 /** An item for one enemy is situational, so few games have it. Black King Bar is for any line-up, so it must be common. */
@@ -31,6 +41,11 @@ const LEAST_DEATHS = 5;
 const MANY_DEATHS = 8;
 /** Starting items, boots, wards and gold lost on death. */
 const UPKEEP_GOLD = 4000;
+
+interface LackedAnswer {
+  found: ItemCase;
+  isStrong: boolean;
+}
 
 /** False for Ability Draft, bots, walkovers and event modes, and for a player who did not play the game out. */
 export function getsBuildAdvice({match}: BuildStudy, player: number): boolean {
@@ -45,56 +60,76 @@ export function getsBuildAdvice({match}: BuildStudy, player: number): boolean {
 /** The item that this game plainly called for, that the hero's players buy, and that the player could afford but never had. */
 export const missingAnswerOf = perPlayer((study, player): ItemCase | null => {
   const {match, contexts} = study;
-  const context = at(contexts, player);
-  const owned = inventoryOf(study, player);
   const diedOften = diedTooOften(study, player);
   const lost = resultOf(match, player) === 'loss';
+  const {turbo} = at(contexts, player);
   if (
     !(diedOften || lost) ||
-    // An inventory that the source left out proves nothing.
-    owned.size === 0 ||
-    match.durationSec < SHORT_GAME_SEC[context.turbo ? 'turbo' : 'normal'] ||
-    !getsBuildAdvice(study, player)
+    match.durationSec < SHORT_GAME_SEC[turbo ? 'turbo' : 'normal']
   ) {
     return null;
   }
-  const build = storedBuildOf(study.benchmarks.itemTimings, context);
+  return (
+    lackedAnswersOf(study, player).find(
+      ({found, isStrong}) =>
+        isStrong &&
+        couldAfford(study, player, found.item) &&
+        (PURPOSES[found.reason] === 'attack'
+          ? lost && didWell(study, found)
+          : diedOften),
+    )?.found ?? null
+  );
+});
+
+/** The items with a fair case that suit the hero, and that nothing owned stood in for. The best first. */
+export const lackedAnswersOf = perPlayer((study, player): LackedAnswer[] => {
+  const {match, contexts} = study;
+  const owned = inventoryOf(study, player);
+  // An inventory that the source left out proves nothing.
+  if (owned.size === 0 || !getsBuildAdvice(study, player)) {
+    return [];
+  }
+  const build = storedBuildOf(
+    study.benchmarks.itemTimings,
+    at(contexts, player),
+  );
   const bySec = match.durationSec - TIME_TO_ANSWER_SEC;
-  const needed = [...answersFor(study, player).keys()].flatMap(item => {
-    const usual = usualItemOf(build, item, match.patch);
-    const found =
-      !owned.has(item) &&
-      suitsHero(study, player, item, usual) &&
-      couldAfford(study, player, item, usual) &&
-      caseFor(study, player, item, bySec);
-    if (!found) {
-      return [];
-    }
-    const share = usual?.share ?? 0;
-    const isNeeded =
-      PURPOSES[found.reason] === 'attack'
-        ? lost && didWell(study, found)
-        : diedOften;
-    const weight = found.reason === 'detection' ? STRONG_CASE : found.weight;
-    return isNeeded &&
-      weight >= STRONG_CASE / (item === BKB && share >= STAPLE_SHARE ? 2 : 1) &&
-      !isCovered(study, player, found)
-      ? // Of two items with a like case, the hero's players know which suits it.
-        {found, rank: weight + share / 2}
-      : [];
-  });
-  return maxBy(needed, ({rank}) => rank)?.found ?? null;
+  return [...answersFor(study, player).keys()]
+    .filter(item => !owned.has(item))
+    .flatMap(item => {
+      const usual = usualItemOf(build, item, match.patch);
+      const found =
+        suitsHero(study, player, item, usual) &&
+        caseFor(study, player, item, bySec);
+      if (!found) {
+        return [];
+      }
+      const share = usual?.share ?? 0;
+      const weight = found.reason === 'detection' ? STRONG_CASE : found.weight;
+      const least =
+        STRONG_CASE / (item === BKB && share >= STAPLE_SHARE ? 2 : 1);
+      // Of two items with a like case, the hero's players know which suits it.
+      return weight >= Math.min(least, FAIR_CASE) &&
+        !isCovered(study, player, found)
+        ? {found, isStrong: weight >= least, rank: weight + share / 2}
+        : [];
+    })
+    .sort((a, b) => b.rank - a.rank)
+    .map(({found: {item, reason, dangers, harm}, isStrong}) => ({
+      found: {item, reason, dangers, harm},
+      isStrong,
+    }));
 });
 
 function diedTooOften(
   {match, contexts, benchmarks}: BuildStudy,
   player: number,
 ): boolean {
-  const {deaths} = at(match.players, player);
+  const {kills, deaths} = at(match.players, player);
   const lost = resultOf(match, player) === 'loss';
   return (
     (lost && deaths >= MANY_DEATHS) ||
-    (deaths >= (lost ? LEAST_DEATHS : MANY_DEATHS) &&
+    (deaths >= (lost ? LEAST_DEATHS : Math.max(MANY_DEATHS, kills)) &&
       deaths >
         expectationOf(benchmarks.norms.deaths, at(contexts, player)).mean)
   );
@@ -115,6 +150,13 @@ function suitsHero(
   const {heroId, position} = context;
   if (item === 'dust') {
     return true;
+  }
+  // A carry or a mid buys it only as part of a Hurricane Pike, which has its own case.
+  if (item === 'force_staff' && position <= 2) {
+    return false;
+  }
+  if (isBeforeTables(study) && !LONG_LIVED.includes(item)) {
+    return false;
   }
   if (bigItem(item) && storedBuildOf(study.benchmarks.itemTimings, context)) {
     const hero = heroKnowledgeOf(heroId);
@@ -139,11 +181,14 @@ function suitsHero(
 
 /** Whether the gold earned reached the item's usual place in the build. */
 function couldAfford(
-  {match}: BuildStudy,
+  {match, contexts, benchmarks}: BuildStudy,
   player: number,
   item: string,
-  usual: UsualItem | undefined,
 ): boolean {
+  const usual = usualItemOf(
+    storedBuildOf(benchmarks.itemTimings, at(contexts, player)),
+    item,
+  );
   const earned = (at(match.players, player).gpm * match.durationSec) / 60;
   const cost = itemByKey(item)?.cost ?? 0;
   return earned >= UPKEEP_GOLD + (usual?.spentBefore ?? 0) + cost;

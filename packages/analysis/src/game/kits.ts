@@ -56,6 +56,7 @@ export function talentPairsOf(heroId: number): string[][] {
 export function talentName(key: string): string {
   return withoutPlaceholders(RECORDS[key]?.dname ?? '')
     .replace(/[+-]?\d[\d.]*[%sx]?\s*/g, '')
+    .replace(/^\/+/, '')
     .trim();
 }
 

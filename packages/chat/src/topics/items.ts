@@ -203,6 +203,7 @@ function concerns(finding: BuildFinding, item: string): boolean {
   switch (finding.kind) {
     case 'answered':
     case 'lateAnswer':
+    case 'nextAnswer':
     case 'missingAnswer':
       return (
         finding.item === item || finding.dangers.some(({key}) => key === item)

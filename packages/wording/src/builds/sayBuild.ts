@@ -16,6 +16,7 @@ import {
   sayCountered,
   sayLateAnswer,
   sayMissing,
+  sayNextAnswer,
   sayRightAnswer,
 } from './verdicts';
 
@@ -52,6 +53,8 @@ export function sayBuild(finding: BuildFinding): string {
   switch (finding.kind) {
     case 'missingAnswer':
       return sayMissing(finding);
+    case 'nextAnswer':
+      return sayNextAnswer(finding);
     case 'lateAnswer':
       return sayLateAnswer(finding);
     case 'answered':

@@ -47,8 +47,12 @@ function sayInPlaceOf({
     : `Buy it in place of ${itemName(item)} (${clock(timeSec)}): ${counted(deathsAfter, 'death')} came after that.`;
 }
 
+export function sayNextAnswer(next: ItemCase): string {
+  return `${itemName(next.item)} was the item to aim for: it ${sayCase(next)}.`;
+}
+
 export function sayLateAnswer(late: LateAnswer): string {
-  return `${itemName(late.item)} at ${clock(late.boughtSec)} was late for an item that ${sayAnswer(late)}: you died ${times(late.deaths)} between the usual ${clock(late.usualSec)} and then.`;
+  return `${itemName(late.item)} at ${clock(late.boughtSec)} was late: you died ${times(late.deaths)} between the usual ${clock(late.usualSec)} and then. It ${sayAnswer(late)}.`;
 }
 
 export function sayRightAnswer(right: RightAnswer): string {

@@ -67,7 +67,8 @@ describe('item timings', () => {
 
   it('miss no item that usually comes after the game had ended', () => {
     const lacking = durationSec =>
-      ofKind({...scoreboard(), durationSec}, 'finalItems').staplesLacking;
+      ofKind({...scoreboard(), winner: 'radiant', durationSec}, 'finalItems')
+        .staplesLacking;
     expect(lacking(2400)).toContain('manta');
     expect(lacking(1080)).not.toContain('manta');
   });
@@ -81,7 +82,12 @@ describe('item timings', () => {
   });
 
   it('judge Turbo only once Turbo games have been seen', () => {
-    const turbo = {...gameWith(['bfury', 420]), queue: 'turbo', gameMode: 23};
+    const turbo = {
+      ...gameWith(['bfury', 420]),
+      queue: 'turbo',
+      gameMode: 23,
+      winner: 'radiant',
+    };
     expect(checks(turbo).map(finding => finding.kind)).toEqual(['itemsBought']);
     const refreshed = refreshBenchmarks(
       FITTED_BENCHMARKS,

@@ -8,7 +8,7 @@ import {
 } from '../../peers/__tests__/support';
 
 /** Juggernaut, player 0, loses to Ursa, Invoker, Beastmaster, Bane and Warlock. */
-export const scoreboard = () => ({...plainMatch(), patch: '7.41'});
+export const scoreboard = () => ({...plainMatch(), patch: '7.42'});
 
 /** The same game with a replay, and these purchases as `[item, second]`. */
 export function gameWith(...purchases) {
