@@ -107,6 +107,8 @@ export function adviseAgainstKiller(
         : [],
     () => against(killer, own, 'lane').filter(isAboutWound),
     ...wounds.map(wound => sayResistance(wound, own)),
+    wounds[0]?.kind === 'attack' &&
+      advise`Against those attacks, buy armor and keep a teammate between you and ${hero}.`,
   ];
   return firstNew(choices, given);
 }
