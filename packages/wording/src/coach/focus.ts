@@ -13,6 +13,7 @@ import {
   sayHabitAverage,
   sayHabitFigure,
   sayHabitMeasure,
+  sayHabitRate,
   sayHabitTarget,
   sayHabitTargetLine,
 } from '../habits/figures';
@@ -111,7 +112,7 @@ export function sayFocusVerdict(
     text: sentences(
       grade === 'untested'
         ? `${checks.length === 0 ? 'No game' : `Only ${counted(checks.length, 'game')}`} could show it, and a grade needs ${minGames}.`
-        : `You hit the target in ${ofGames(hits, checks.length)}, and needed ${needed}. You averaged ${average(averages.own)}, and your peers ${average(averages.peers)}. Before the focus, you averaged ${average(plan.baseline)} and they ${average(plan.peers)}.`,
+        : `You hit the target in ${ofGames(hits, checks.length)}, and needed ${needed}. You averaged ${average(averages.own)}, and your peers ${sayHabitRate(plan.kind, averages.peers)}. Before the focus, you averaged ${average(plan.baseline)} and they ${sayHabitRate(plan.kind, plan.peers)}.`,
       carriedGames > 0 &&
         `That includes ${counted(carriedGames, 'game')} carried over from before this week.`,
     ),

@@ -1,11 +1,7 @@
 import type {PatternFacts, PatternTrend, WinRecord} from '@gma/analysis';
 import type {Pattern} from '@gma/contract';
 import {percent} from '../format';
-import {
-  sayAgainstPeers,
-  sayHabitAverage,
-  sayHabitFigure,
-} from '../habits/figures';
+import {sayAgainstPeers, sayHabitRate, sayHabitFigure} from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
 import {saySuggestedGoal} from './goals';
 import {ofGames} from './numbers';
@@ -62,7 +58,7 @@ function sayMatches(pattern: PatternFacts): Pattern['matches'] {
   return pattern.type === 'habit'
     ? pattern.matches.map(({value, expected, momentsSec, ...game}) => ({
         ...game,
-        figure: `${sayHabitFigure(pattern.kind, value)}, against a usual ${sayHabitAverage(pattern.kind, expected)}`,
+        figure: `${sayHabitFigure(pattern.kind, value)}, where ${sayHabitRate(pattern.kind, expected)} is usual`,
         momentsSec,
       }))
     : pattern.matches.map(game => ({...game, figure: null, momentsSec: []}));

@@ -1,7 +1,11 @@
 import type {Movement, WeekChange, WeekFacts} from '@gma/analysis';
 import type {FocusGrade, WeekInReview} from '@gma/contract';
 import {counted, percent, sentences} from '../format';
-import {sayHabitAverage, sayHabitMeasure} from '../habits/figures';
+import {
+  sayHabitAverage,
+  sayHabitMeasure,
+  sayHabitRate,
+} from '../habits/figures';
 import {sayFocusVerdict} from './focus';
 import {signed} from './numbers';
 import {sayScoreTrend} from './score';
@@ -51,11 +55,11 @@ function sayChange(change: WeekChange): string {
     case 'habit': {
       const average = (value: number): string =>
         sayHabitAverage(change.kind, value);
-      return `${sayHabitMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. Your peers average ${average(change.peers)}.`;
+      return `${sayHabitMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. Your peers average ${sayHabitRate(change.kind, change.peers)}.`;
     }
     case 'stillBehind': {
       const {kind, own, peers, games} = change;
-      return `${sayHabitMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind your peers' ${sayHabitAverage(kind, peers)}.`;
+      return `${sayHabitMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind your peers' ${sayHabitRate(kind, peers)}.`;
     }
   }
 }
