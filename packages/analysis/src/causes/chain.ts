@@ -10,6 +10,7 @@ import {chancesByMinute} from './chances';
 import {draftCauseOf} from './draft';
 import {buybackDeathsOf, stolenAegisesOf} from './gambles';
 import {brokenLaneOf, richHeroOf, unusedLeadOf} from './leads';
+import {perMatch} from './perMatch';
 import {scoreboardCausesOf} from './scoreboard';
 import {setbacksOf} from './setbacks';
 
@@ -28,17 +29,11 @@ const FIRST_LEAD_SEC = 1080;
 const BEHIND = 0.35;
 const MIN_SCARE = 0.15;
 
-const CHAINS = new WeakMap<MatchFacts, Cause[]>();
-
 /** Why the winners won: at most four causes, in time order. None where play did not decide the game. */
-export function causesOf(facts: MatchFacts): Cause[] {
-  let chain = CHAINS.get(facts);
-  if (!chain) {
-    chain = chainOf(facts);
-    CHAINS.set(facts, chain);
-  }
-  return chain;
-}
+export const causesOf = perMatch(chainOf);
+
+/** What came nearest to costing the winners the game. Null where nothing did. */
+export const scareOf = perMatch(worstScareOf);
 
 /** The replay has its deaths, and runs to the end or to an abandon. */
 export function tellsWholeGame({match, replay}: MatchFacts): boolean {
@@ -75,8 +70,7 @@ function chainOf(facts: MatchFacts): Cause[] {
   );
 }
 
-/** What came nearest to costing the winners the game. Null where nothing did. */
-export function scareOf(facts: MatchFacts): Cause | null {
+function worstScareOf(facts: MatchFacts): Cause | null {
   const {match, replay} = facts;
   if (!replay || match.winner === null || !tellsWholeGame(facts)) {
     return null;

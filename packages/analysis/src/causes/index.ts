@@ -2,5 +2,6 @@ export type * from './cause';
 export {causesOf, inTimeOrder, scareOf, tellsWholeGame} from './chain';
 export {draftEdgesOf} from './draft';
 export * from './fightDeciders';
+export {perMatch} from './perMatch';
 export {rivalOf, teamKillsOf, teamTotal} from './scoreboard';
 export * from './summary';

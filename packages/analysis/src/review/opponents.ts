@@ -1,7 +1,8 @@
 import type {Position} from '@gma/contract';
 import {teamKillsOf, teamTotal} from '../causes';
 import {abilityById} from '../game/abilities';
-import {heroInGameOf, type HeroInGame} from '../heroes';
+import {heroById} from '../game/heroes';
+import {heroInGameOf, kitKeysOf, wasInPatch, type HeroInGame} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {otherSide, teamOf} from '../match/sides';
 import type {Match} from '../match/types';
@@ -44,22 +45,22 @@ function opponentOf(match: Match, player: number | undefined): Opponent | null {
     : {player, hero: heroInGameOf(match, player)};
 }
 
-/** Without the spells that were first learnt after the lane. */
+/** With only the spells learnt in the lane, or innate, and no items. Without a skill list, the patch's whole kit. */
 export function lanerOf(
   match: Match,
   player: number | undefined,
 ): Opponent | null {
-  const opponent = opponentOf(match, player);
-  if (!opponent) {
+  if (player === undefined || gameKindOf(match) === 'ability_draft') {
     return null;
   }
-  const skills = at(match.players, opponent.player).skills.map(
-    id => abilityById(id).key,
+  const {heroId, skills} = at(match.players, player);
+  const learnt = skills.map(id => abilityById(id).key);
+  const spells = kitKeysOf(heroById(heroId)?.key ?? '').filter(spell =>
+    learnt.includes(spell)
+      ? learnt.indexOf(spell) < LANE_SKILL_POINTS
+      : wasInPatch(spell, match.patch),
   );
-  const spells = opponent.hero.spells.filter(
-    spell => skills.indexOf(spell) < LANE_SKILL_POINTS,
-  );
-  return {player: opponent.player, hero: {...opponent.hero, spells}};
+  return {player, hero: {heroId, spells, items: []}};
 }
 
 /** Null where the player hardly played. */

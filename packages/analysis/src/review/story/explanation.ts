@@ -3,6 +3,7 @@ import {
   causesOf,
   draftEdgesOf,
   inTimeOrder,
+  perMatch,
   scareOf,
   tellsWholeGame,
   type Cause,
@@ -87,7 +88,11 @@ export function explanationOf(
   return {
     kind: 'chain',
     causes,
-    earlyItem: earlyItemOf(causes, view),
+    earlyItem: causes.some(
+      cause => cause.kind === 'rich_hero' && cause.side === match.winner,
+    )
+      ? earlyItemOf(facts)
+      : null,
     ownPart: ownPartOf(causes, view, mistakeTimes),
     lowestChance: whole && won && !scare ? lowestChanceOf(whole) : null,
     peak: whole && !won ? peakOf(whole) : null,
@@ -102,14 +107,18 @@ export function explanationOf(
 
 /** The line-ups' edges, unless the story already has one of them as a cause. */
 export function draftOf(
-  {match, facts}: PlayerView,
+  {facts}: PlayerView,
   explanation: Explanation,
 ): DraftCause[] {
   return explanation.kind !== 'chain' ||
     explanation.causes.some(({kind}) => kind === 'draft')
     ? []
-    : draftEdgesOf(match, facts.positions);
+    : draftEdges(facts);
 }
+
+const draftEdges = perMatch(({match, positions}) =>
+  draftEdgesOf(match, positions),
+);
 
 function chanceAtAbandon(view: ReplayView): number | null {
   const {judgedUntilSec} = view.replay;
@@ -133,11 +142,9 @@ function peakOf(view: ReplayView): Chain['peak'] {
     : null;
 }
 
-function earlyItemOf(
-  causes: readonly Cause[],
-  {match, facts}: PlayerView,
-): EarlyItem | null {
-  const rich = causes.find(cause => cause.kind === 'rich_hero');
+const earlyItemOf = perMatch((facts): EarlyItem | null => {
+  const {match} = facts;
+  const rich = causesOf(facts).find(cause => cause.kind === 'rich_hero');
   const player = rich?.players[0];
   if (!rich || player === undefined || gameKindOf(match) !== 'normal') {
     return null;
@@ -157,7 +164,7 @@ function earlyItemOf(
   }
   const {item, boughtSec, usualSec} = soonest;
   return {player, item, boughtSec, usualSec};
-}
+});
 
 /** The worst setback where there was one that counted; else from the lanes to the last timed cause. */
 function stretchOf(
