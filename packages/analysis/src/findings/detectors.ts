@@ -4,6 +4,7 @@ import {idleAegis} from './alive/idleAegis';
 import {idleBuyback} from './alive/idleBuyback';
 import {missedFight} from './alive/missedFight';
 import {quietFight} from './alive/quietFight';
+import {stolenAegis} from './alive/stolenAegis';
 import {unconvertedFight} from './alive/unconvertedFight';
 import {unconvertedKill} from './alive/unconvertedKill';
 import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
@@ -45,6 +46,7 @@ export const DETECTORS = [
   deathPickedOff,
   deathBadTrade,
   idleBuyback,
+  stolenAegis,
   missedFight,
   unusedSpell,
   quietFight,

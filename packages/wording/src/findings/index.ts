@@ -13,6 +13,7 @@ import {idleAegis} from './alive/idleAegis';
 import {idleBuyback} from './alive/idleBuyback';
 import {missedFight} from './alive/missedFight';
 import {quietFight} from './alive/quietFight';
+import {stolenAegis} from './alive/stolenAegis';
 import {unconvertedFight} from './alive/unconvertedFight';
 import {unconvertedKill} from './alive/unconvertedKill';
 import {unconvertedPickOffs} from './alive/unconvertedPickOffs';
@@ -61,6 +62,7 @@ const WORDS: {[Kind in FindingKind]: FindingWords<Kind>} = {
   idle_buyback: idleBuyback,
   missed_fight: missedFight,
   quiet_fight: quietFight,
+  stolen_aegis: stolenAegis,
   unconverted_fight: unconvertedFight,
   unconverted_kill: unconvertedKill,
   unconverted_pick_offs: unconvertedPickOffs,

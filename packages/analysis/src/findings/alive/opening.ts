@@ -19,6 +19,8 @@ export interface Opening {
 }
 
 export const CONVERSION_SEC = 90;
+/** Earlier, heroes are back before a tower can fall. */
+export const OPENINGS_FROM_SEC = 900;
 /** As after a fight, an opening is timed from this long after the last kill. */
 export const SETTLE_SEC = 15;
 /** Roshan is certainly back this long after a kill. */

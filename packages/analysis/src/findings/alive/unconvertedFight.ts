@@ -7,13 +7,12 @@ import {
   hasTimeToConvert,
   lastOfEachRun,
   openingAt,
+  OPENINGS_FROM_SEC,
   tookNothing,
 } from './opening';
 
 export {CONVERSION_SEC} from './opening';
 
-/** Earlier, heroes are back before a tower can fall. */
-const FROM_SEC = 900;
 const MIN_EXTRA_HEROES = 2;
 
 const teamOpenings = perTeam(team => {
@@ -22,7 +21,7 @@ const teamOpenings = perTeam(team => {
   const won = replay.fights.filter(
     ({winner, lastDeathSec, endSec}) =>
       winner === side &&
-      lastDeathSec >= FROM_SEC &&
+      lastDeathSec >= OPENINGS_FROM_SEC &&
       aliveAt(replay, side, endSec) -
         aliveAt(replay, otherSide(side), endSec) >=
         MIN_EXTRA_HEROES,

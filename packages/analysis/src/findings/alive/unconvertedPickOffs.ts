@@ -5,12 +5,11 @@ import {
   hasTimeToConvert,
   lastOfEachRun,
   openingAt,
+  OPENINGS_FROM_SEC,
   SETTLE_SEC,
   tookNothing,
 } from './opening';
 
-/** Before this, two kills are not enough to take a building. */
-const FROM_SEC = 1200;
 /** Both must stay dead this long after the second kill. */
 const USABLE_SEC = 30;
 const MIN_EXTRA_HEROES = 2;
@@ -19,7 +18,7 @@ const unusedPickOffs = perTeam(team => {
   const {replay, side} = team;
   const kills = replay.deaths.filter(({player}) => sideOf(player) !== side);
   const openingKills = kills.filter(({timeSec}) => {
-    if (timeSec < FROM_SEC || fightAt(team, timeSec)) {
+    if (timeSec < OPENINGS_FROM_SEC || fightAt(team, timeSec)) {
       return false;
     }
     const dead = kills.filter(

@@ -166,6 +166,14 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'without using Scythe of Vyse',
     ],
     [
+      'stolen_aegis',
+      MID,
+      script()
+        .objective(1500, 'CHAT_MESSAGE_ROSHAN_KILL', {team: 2})
+        .objective(1501, 'CHAT_MESSAGE_AEGIS_STOLEN', {player_slot: 129}),
+      'but Puck took the Aegis',
+    ],
+    [
       'idle_buyback',
       CARRY,
       buyback(
