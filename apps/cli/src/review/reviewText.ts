@@ -25,12 +25,7 @@ export function reviewText(review: ReviewContent): string {
       review.result === 'win'
         ? 'What won it, and what nearly lost it'
         : 'What lost the game',
-      [
-        ...(review.causes.length > 0 && review.mainCause
-          ? [paragraph(review.mainCause, '  ', colours.bold)]
-          : []),
-        paragraph(review.whatLostTheGame),
-      ],
+      [paragraph(review.whatLostTheGame)],
     ),
     section(
       "Your team's win chance",

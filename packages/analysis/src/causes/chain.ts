@@ -17,6 +17,8 @@ import {setbacksOf} from './setbacks';
 /** The weight that the first to fourth cause each need: a longer chain has to earn its length. */
 const MIN_WEIGHTS = [0, 2, 6, 14];
 const MAX_SETBACKS = 2;
+/** A setback from a lower chance than this came after the game was lost. */
+const STILL_ALIVE = 0.2;
 /** A setback of this weight is where the game was decided. */
 const DECISIVE_WEIGHT = 20;
 /** A team that never again has this chance has lost. */
@@ -116,7 +118,9 @@ function searchOf(
 
 function candidatesOf(search: CauseSearch): Cause[] {
   const {match, positions, side, chances} = search;
-  const setbacks = setbacksOf(search);
+  const setbacks = setbacksOf(search).filter(
+    ({chance}) => chance.before >= STILL_ALIVE,
+  );
   const worst = maxBy(setbacks, setback => setback.weight);
   const decidedSec =
     worst && worst.weight >= DECISIVE_WEIGHT

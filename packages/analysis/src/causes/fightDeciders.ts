@@ -101,11 +101,7 @@ function castsOf(
   }
   const spells = decidingSpellsOf(at(match.players, player).heroId, 'fight');
   return (spells ?? []).flatMap((spell, rank) =>
-    cast[spell] &&
-    spellDoesAny(
-      spell,
-      spellDoesAny(spell, ['mobility']) ? HARD_DISABLES : FIGHT_EFFECTS,
-    )
+    cast[spell] && canDecide(spell, rank)
       ? {
           player,
           spell,
@@ -117,6 +113,15 @@ function castsOf(
         }
       : [],
   );
+}
+
+/** An ultimate that hits enemies, or the hero's main disable. Any other spell is cast in every fight. */
+function canDecide(spell: string, rank: number): boolean {
+  const disables = spellDoesAny(spell, HARD_DISABLES);
+  const moves = spellDoesAny(spell, ['mobility']);
+  return spellMechanicsOf(spell)?.isUltimate
+    ? disables || (!moves && spellDoesAny(spell, FIGHT_EFFECTS))
+    : disables && !moves && rank === 0;
 }
 
 /** Where most of its deaths were. Null where they were scattered, or have no places. */

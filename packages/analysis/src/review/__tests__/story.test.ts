@@ -33,7 +33,9 @@ describe('what lost the game', () => {
     expect(review.whatLostTheGame).toMatch(
       /At 30:00 your team lost a 0-4 fight at the Roshan pit.*Tidehunter cast Ravage and Pudge took 4 kills\. Mid barracks followed\..*died in the 30:00 fight/,
     );
-    expect(review.mainCause).toBe('A fight lost 0-4 at 30:00, to Pudge.');
+    expect(review.mainCause).toBe(
+      'Your team lost a 0-4 fight to Pudge at 30:00.',
+    );
     expect(review.turningPoint.fromSec).toBe(1799);
   });
 
@@ -77,6 +79,11 @@ describe('what lost the game', () => {
     expect(kindsOf(game.review(CARRY))).toContain('unused_lead');
     game.building(1500, 'badguys_melee_rax_mid');
     expect(kindsOf(game.review(CARRY))).not.toContain('unused_lead');
+  });
+
+  test('is no fight that came after the game was lost', () => {
+    const game = script().gold(SVEN, 12, 30_000).fight(1800, [HARD, SOFT, MID]);
+    expect(kindsOf(game.review(CARRY))).not.toContain('fight');
   });
 
   test('is no moment, where no hero or building was lost', () => {

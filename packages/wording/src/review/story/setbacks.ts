@@ -1,7 +1,6 @@
 import {
   at,
   sideOf,
-  spellNameOf,
   type Aftermath,
   type BuybackCause,
   type FightCause,
@@ -15,7 +14,7 @@ import type {Side} from '@gma/contract';
 import {capitalised, chance, clock, listed} from '../../format';
 import {sayMapArea} from '../../mapAreas';
 import {sayObjectives} from '../../objectives';
-import {isOwn, sayDeciders, team, who, whoAll, whose} from './people';
+import {isOwn, sayDeciders, team, who, whoAll} from './people';
 import type {CauseWords} from './words';
 
 /** A smaller swing is not worth its words. */
@@ -23,7 +22,7 @@ const TOLD_SWING = 0.08;
 const BASE_TIER = 3;
 
 export function sayFight(cause: FightCause, you: Viewpoint): CauseWords {
-  const {side, timeSec, area, aegisTaker, missing, star, keySpell} = cause;
+  const {side, timeSec, area, aegisTaker, missing, star} = cause;
   const won = isOwn(you, side);
   const verb = won ? 'won' : 'lost';
   const [own, theirs] = won
@@ -37,20 +36,17 @@ export function sayFight(cause: FightCause, you: Viewpoint): CauseWords {
         ? `, just after ${who(you, aegisTaker)} took the Aegis`
         : '';
   const deciders = sayDeciders(cause, you);
-  const spell =
-    keySpell?.player === star?.player && spellNameOf(keySpell?.spell ?? '');
-  const by =
-    star &&
-    (spell
-      ? `${won ? 'with' : 'to'} ${whose(you, star.player)} ${spell}`
-      : `${won ? 'led by' : 'to'} ${who(you, star.player)}`);
+  const lead = star && who(you, star.player);
+  const fight = `Your team ${verb} a ${own}-${theirs} fight`;
   // Equal on kills, it was the gold or the buildings that made it a win.
   const outcome =
     own === theirs ? `came off ${won ? 'better' : 'worse'} in` : verb;
   return {
     title: `Fight ${verb}${area?.name === 'roshan_pit' ? ' at Roshan' : ''}`,
     text: `${capitalised(when(timeSec))} your team ${outcome} a ${own}-${theirs} fight${place}${saySwing(cause, side, you)}${setting}${deciders && `: ${deciders}`}.`,
-    headline: `A fight ${verb} ${own}-${theirs} ${when(timeSec)}${by ? `, ${by}` : ''}.`,
+    headline: won
+      ? `${fight} ${when(timeSec)}${lead ? `, led by ${lead}` : ''}.`
+      : `${fight} ${lead ? `to ${lead} ` : ''}${when(timeSec)}.`,
   };
 }
 
