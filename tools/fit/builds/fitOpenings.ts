@@ -20,7 +20,7 @@ const MOST_GAMES = 60;
 const STARTING_GOLD = 600;
 /** Later purchases before the horn are made with the gold of a first blood or a rune. */
 const SHOPPING_ENDS_SEC = -30;
-const LEAST_SHARE = {start: 0.3, boots: 0.2};
+const LEAST_SHARE = {start: 0.3, upgrade: 0.5, boots: 0.2};
 
 /** The usual starting items and boots of each hero and position. */
 export function fitOpenings(newestFirst: RealLobby[]): OpeningTable {
@@ -57,22 +57,21 @@ function startOf(logs: Purchase[][]): number[] {
       counts.set(copy, {key, games: (counts.get(copy)?.games ?? 0) + 1});
     });
   }
+  const common = [...counts.values()]
+    .filter(({games}) => games >= LEAST_SHARE.start * logs.length)
+    .sort((a, b) => b.games - a.games);
   const start: string[] = [];
   let gold = STARTING_GOLD;
-  for (const {key, games} of [...counts.values()].sort(
-    (a, b) => b.games - a.games,
-  )) {
+  for (const {key} of common) {
     const cost = itemByKey(key)?.cost ?? 0;
     // The log lists a Magic Wand beside the parts that made it.
-    const overlaps = start.some(
-      own => isMadeFrom(own, key) || isMadeFrom(key, own),
+    const isPart = common.some(
+      other =>
+        other.games >= LEAST_SHARE.upgrade * logs.length &&
+        isMadeFrom(other.key, key),
     );
-    if (
-      games >= LEAST_SHARE.start * logs.length &&
-      cost > 0 &&
-      cost <= gold &&
-      !overlaps
-    ) {
+    const hasParts = start.some(own => isMadeFrom(key, own));
+    if (cost > 0 && cost <= gold && !isPart && !hasParts) {
       start.push(key);
       gold -= cost;
     }

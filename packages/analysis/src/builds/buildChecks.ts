@@ -2,12 +2,12 @@ import {resultOf} from '../match/sides';
 import {at} from '../numbers';
 import {PURPOSES} from './answerTables';
 import type {BuildFacts, BuildFinding, BuildStudy} from './findings';
-import {hasWholeLog, inventoryOf} from './inventory';
+import {inventoryOf, timedItemsOf} from './inventory';
 import {isMadeFrom} from './itemKinds';
 import {usualItemOf} from './itemTimings';
 import {itemVerdictsOf, unjudgedItemsOf, type Verdict} from './itemVerdicts';
 import {getsBuildAdvice, lackedAnswersOf} from './missingAnswer';
-import {keptPurchasesOf, type BigPurchase} from './purchases';
+import type {BigPurchase} from './purchases';
 import {skillCheck} from './skillOrder';
 import {rareTalentOf} from './talents';
 import {paceFor, usualBuildOf} from './timingChecks';
@@ -36,9 +36,7 @@ export function buildFactsOf(study: BuildStudy, player: number): BuildFacts {
     .filter(({finding}) => finding?.kind === 'answered')
     .sort((a, b) => b.weight - a.weight)
     .map(({finding}) => finding);
-  const bought = hasWholeLog(study.match, player)
-    ? keptPurchasesOf(study.match, player)
-    : [];
+  const bought = timedItemsOf(study, player);
   // Later items are late or early for the same reason as the first.
   const timed = first('itemEarly', 'itemOnTime', 'itemLate');
   // After two items out of turn it is another build, not a late one.
@@ -63,7 +61,6 @@ export function buildFactsOf(study: BuildStudy, player: number): BuildFacts {
   const fillers = [
     otherAnswers.find(other => !answersSameEnemy(other, best)),
     isOnTime && timing,
-    !missing && usual?.tone === 'good' && !timing && usual,
   ].filter(finding => !!finding);
   const shown = [
     ...findings,

@@ -1,3 +1,4 @@
+import {ability_ids} from 'dotaconstants';
 import {isSupport} from '../game/roles';
 import {
   HARD_DISABLES,
@@ -32,28 +33,29 @@ const LEAST_FIT = 0.7;
 /** For a dispel that only removes a slow or some damage, and a purge of an ordinary buff. */
 const SLIGHT_FIT = 0.5;
 
-const immunityAnswers = new Map<number, ItemAnswer | undefined>();
+/** Kits were last reworked all at once in 7.00. */
+const FIRST_MODERN_PATCH = 7;
+/** Spells that came with their hero have IDs in the five thousands. They are assumed where a match records no skills. */
+const ORIGINAL_SPELLS = new Set(
+  Object.entries<string>(ability_ids).flatMap(([id, key]) =>
+    /^5\d{3}$/.test(id) ? key : [],
+  ),
+);
 
 /** The hero's worst disable that Black King Bar stops, else the spell that its entry buys one for. */
 function immunityAnswerTo(heroId: number): ItemAnswer | undefined {
-  if (!immunityAnswers.has(heroId)) {
-    const hero = heroKnowledgeOf(heroId);
-    const stopped = Object.keys(hero?.spells ?? {}).filter(
-      key => itemAgainstSpell(BKB, key)?.result === 'stops',
-    );
-    const listed = hero?.answers.core.find(({item}) => item === BKB)?.spell;
-    const spell =
-      stopped.find(key => spellDoesAny(key, HARD_DISABLES)) ??
-      stopped.find(key => spellDoesAny(key, ['silence', 'root', 'leash'])) ??
-      stopped.find(key => key === listed);
-    immunityAnswers.set(
-      heroId,
-      spell === undefined
-        ? undefined
-        : {item: BKB, reason: 'debuff_immunity', spell},
-    );
-  }
-  return immunityAnswers.get(heroId);
+  const hero = heroKnowledgeOf(heroId);
+  const stopped = Object.keys(hero?.spells ?? {}).filter(
+    key => itemAgainstSpell(BKB, key)?.result === 'stops',
+  );
+  const listed = hero?.answers.core.find(({item}) => item === BKB)?.spell;
+  const spell =
+    stopped.find(key => spellDoesAny(key, HARD_DISABLES)) ??
+    stopped.find(key => spellDoesAny(key, ['silence', 'root', 'leash'])) ??
+    stopped.find(key => key === listed);
+  return spell === undefined
+    ? undefined
+    : {item: BKB, reason: 'debuff_immunity', spell};
 }
 
 const spellsShown = perPlayer(({match}, player) =>
@@ -61,16 +63,44 @@ const spellsShown = perPlayer(({match}, player) =>
 );
 
 function hadSpell(study: BuildStudy, enemy: number, key: string): boolean {
+  const {patch, players} = study.match;
   return (
-    wasInPatch(key, study.match.patch) || spellsShown(study, enemy).has(key)
+    wasInPatch(key, patch) ||
+    (at(players, enemy).skills.length > 0 || study.match.timeline
+      ? spellsShown(study, enemy).has(key)
+      : isBeforeTables(study) &&
+        Number(patch) >= FIRST_MODERN_PATCH &&
+        ORIGINAL_SPELLS.has(key))
   );
+}
+
+const spellAnswers = new Map<number, (ItemAnswer & {fit: number})[]>();
+
+/** All that answers a hero's present kit. */
+function spellAnswersTo(heroId: number): (ItemAnswer & {fit: number})[] {
+  let found = spellAnswers.get(heroId);
+  if (!found) {
+    const {answers, traits = {}} = heroKnowledgeOf(heroId) ?? {};
+    const immunity = immunityAnswerTo(heroId);
+    found = Object.values(answers ?? {})
+      .flatMap(listed =>
+        listed.map((each, place) => ({...each, fit: fitOf(each, place)})),
+      )
+      .filter(
+        ({item, reason, fit}) =>
+          item !== BKB &&
+          fit > 0 &&
+          (reason !== 'detection' || traits.invisibility === 'major'),
+      )
+      .concat(immunity ? {...immunity, fit: 1} : []);
+    spellAnswers.set(heroId, found);
+  }
+  return found;
 }
 
 /** The items that answer one player's spells and items. */
 const answersAgainst = perPlayer((study, enemy): Answer[] => {
   const {heroId, position} = at(study.contexts, enemy);
-  const {answers, traits = {}} = heroKnowledgeOf(heroId) ?? {};
-  const {core = [], support = []} = answers ?? {};
   const answerOf = (
     {item, reason, spell}: ItemAnswer,
     fit: number,
@@ -81,20 +111,14 @@ const answersAgainst = perPlayer((study, enemy): Answer[] => {
     fit,
     danger: {enemy, heroId, key: spell, isItem},
   });
-  const immunity = immunityAnswerTo(heroId);
-  const ofSpells = [core, support]
-    .flatMap(listed =>
-      listed.map((each, place) => answerOf(each, fitOf(each, place))),
-    )
-    .filter(({item, fit}) => item !== BKB && fit > 0)
-    .concat(immunity ? answerOf(immunity, 1) : [])
+  const ofSpells = spellAnswersTo(heroId)
     .filter(
-      ({reason, danger: {key}}) =>
-        (reason !== 'detection' || traits.invisibility === 'major') &&
+      ({reason, spell}) =>
         // Without a core's farm, a hero's attacks are no reason for an item.
         !(isSupport(position) && PURPOSES[reason] === 'physical') &&
-        hadSpell(study, enemy, key),
-    );
+        hadSpell(study, enemy, spell),
+    )
+    .map(each => answerOf(each, each.fit));
   const owned = inventoryOf(study, enemy);
   const ofItems = ANSWERS_TO_ITEMS.filter(({spell}) => owned.has(spell)).map(
     each => answerOf(each, 1, true),
@@ -118,7 +142,8 @@ export const answersFor = perPlayer((study, player) => {
     for (const answer of answersAgainst(study, enemy)) {
       const answers = byItem.get(answer.item) ?? [];
       if (answers.at(-1)?.danger.enemy !== enemy) {
-        byItem.set(answer.item, [...answers, answer]);
+        answers.push(answer);
+        byItem.set(answer.item, answers);
       }
     }
   }

@@ -1,7 +1,7 @@
 import type {Match} from '../match/types';
 import type {BuildStudy} from './findings';
 import {finalItemsOf, partsOf} from './itemKinds';
-import {purchaseLogOf} from './purchases';
+import {keptPurchasesOf, purchaseLogOf} from './purchases';
 
 /** By item key: when it was first bought. Null for one known only from the final inventory, or as a part. */
 export type Inventory = ReadonlyMap<string, number | null>;
@@ -28,6 +28,11 @@ export function hasWholeLog(match: Match, player: number): boolean {
     purchaseLogOf(match, player).length > 0
   );
 }
+
+/** The big items with their times. Empty without a whole log. */
+export const timedItemsOf = perPlayer(({match}, player) =>
+  hasWholeLog(match, player) ? keptPurchasesOf(match, player) : [],
+);
 
 /** All that a player bought or ended with. */
 export const inventoryOf = perPlayer(({match}, player): Inventory => {

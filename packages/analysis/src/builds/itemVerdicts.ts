@@ -10,12 +10,11 @@ import type {
   MissingAnswer,
 } from './findings';
 import {deathsBetween, harmOf} from './harm';
-import {hasWholeLog, inventoryOf} from './inventory';
+import {hasWholeLog, inventoryOf, timedItemsOf} from './inventory';
 import {caseFor, type WeighedCase} from './itemCases';
 import {bigItem, finalItemsOf, isMadeFrom, partsOf} from './itemKinds';
 import {usualItemOf} from './itemTimings';
 import {FAIR_CASE, missingAnswerOf, STRONG_CASE} from './missingAnswer';
-import {keptPurchasesOf} from './purchases';
 import {timingChecks, usualBuildOf, usualTimeOf} from './timingChecks';
 
 /** An item with its verdict, and the finding that explains it, if there is more to say than "usual". */
@@ -41,15 +40,16 @@ const TIME_TO_NOTICE_SEC = 240;
 
 /** The big items in the order bought; without a whole log, those held at the end. */
 export function unjudgedItemsOf(
-  {match}: BuildStudy,
+  study: BuildStudy,
   player: number,
 ): JudgedItem[] {
+  const {match} = study;
   const held = (): string[] =>
     finalItemsOf(match, player)
       .map(({key}) => key)
       .filter(bigItem);
   const bought = hasWholeLog(match, player)
-    ? keptPurchasesOf(match, player)
+    ? timedItemsOf(study, player)
     : [...new Set(held())].map(item => ({item, boughtSec: null}));
   return bought.map(({item, boughtSec}) => ({
     item,
@@ -67,9 +67,7 @@ export function itemVerdictsOf(
   const {match} = study;
   const items = unjudgedItemsOf(study, player);
   const build = usualBuildOf(study, player);
-  const timings = hasWholeLog(match, player)
-    ? timingChecks(study, player, keptPurchasesOf(match, player))
-    : [];
+  const timings = timingChecks(study, player, timedItemsOf(study, player));
   const answer = missingAnswerOf(study, player);
   const verdicts = items.map(({item, timeSec}): Verdict => {
     const found = caseOfOwned(study, player, items, item, timeSec);
