@@ -31,7 +31,10 @@ export function sayGameNames(
   ): string | null =>
     (about &&
       sayHeroLinesInGame(about.hero, topic).find(
-        ({text}) => !alreadySaid.some(said => said.includes(text)),
+        ({text}) =>
+          !alreadySaid.some(said =>
+            said.toLowerCase().includes(text.toLowerCase()),
+          ),
       )?.text) ??
     null;
   const otherName = other && heroAt(you, other.player);

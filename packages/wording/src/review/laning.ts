@@ -14,6 +14,7 @@ import {
   times,
   whole,
 } from '../format';
+import {against} from '../findings/advice/heroLines';
 import {sayHeroLinesInGame} from '../heroes';
 import {heroAt} from '../names';
 
@@ -35,6 +36,8 @@ const FIGURES_TOLD = 2;
 
 export function sayLaning({
   laning,
+  mistakes,
+  topKiller,
   story: {explanation, scoreboardPlay},
   you,
 }: ReviewFacts): Pick<ReviewContent, 'lane' | 'laneNotes'> {
@@ -56,7 +59,17 @@ export function sayLaning({
       : 'You had no fixed lane opponent, so the lane has no result.',
     hadAbandon && 'An abandon may have decided it.',
   );
-  const advice = threat && sayThreat(threat, you);
+  // A lane death to this hero, or the top killer, already carries the line.
+  const isAdvised =
+    (topKiller?.mostlyInLane && topKiller.killer.player === threat?.player) ||
+    mistakes.some(
+      ({finding, matchup}) =>
+        finding.kind === 'death_in_lane' &&
+        matchup?.killer &&
+        matchup.killer.player === threat?.player &&
+        against(matchup.killer, matchup.own, 'lane').length > 0,
+    );
+  const advice = threat && !isAdvised && sayThreat(threat, you);
   return {
     lane: {
       outcome: result?.outcome ?? null,

@@ -3,7 +3,7 @@ import {untimedDeaths} from '../../study/playerView';
 import {deathDetector} from './deathDetector';
 
 /** The first creep waves have met by then. */
-const LANES_BEGIN_SEC = 40;
+export const LANES_BEGIN_SEC = 40;
 
 export const deathBeforeLanes = deathDetector({
   kind: 'death_before_lanes',

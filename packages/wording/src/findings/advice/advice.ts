@@ -73,18 +73,20 @@ export function* applicable(choices: Choices): Generator<Advice> {
   }
 }
 
-/** The best that has not been given: neither the same sentence with other names, nor another about the same spells. */
+/** The best that has not been given: neither the same sentence with other names, nor another about the same spells and items. */
 export function firstNew(
   choices: Choices,
   given: readonly Advice[],
 ): Advice | undefined {
   for (const advice of applicable(choices)) {
-    const {pattern, spells} = advice;
+    const {pattern, spells, items} = advice;
     if (
       given.every(
         old =>
           old.pattern !== pattern &&
-          (spells.length === 0 || old.spells.join() !== spells.join()),
+          (spells.length === 0 ||
+            old.spells.join() !== spells.join() ||
+            old.items.join() !== items.join()),
       )
     ) {
       return advice;

@@ -14,7 +14,9 @@ export const missedFight: FindingWords<'missed_fight'> = {
     const global = missed.find(({does}) => does === 'global');
     // A core's small spells and its own defences are not what its team missed.
     const best = missed.find(
-      ({does, isUltimate}) => support || isUltimate || does !== 'damage',
+      ({spell: key, does, isUltimate}) =>
+        does !== 'damage' ||
+        ((support || isUltimate) && !matchup?.defences.includes(key)),
     );
     const yours = best && spell(best.spell);
     return [
