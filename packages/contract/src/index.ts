@@ -16,6 +16,7 @@ export * from './pro';
 export * from './reports';
 export * from './reviewBuild';
 export * from './reviewContent';
+export * from './reviewPictures';
 export * from './reviews';
 export * from './reviewStory';
 export * from './session';

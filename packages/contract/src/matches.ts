@@ -39,6 +39,14 @@ export const MatchRow = PlayerLine.extend({
 });
 export type MatchRow = z.infer<typeof MatchRow>;
 
+/** A row of the player's own list. The defaults are for what an app has cached from 0.2.0. */
+export const ListedMatch = MatchRow.extend({
+  /** `awaited` while its replay is being parsed, or may still be. */
+  replay: z.enum(['parsed', 'awaited', 'none']).nullable().default(null),
+  reviewed: z.boolean().default(false),
+});
+export type ListedMatch = z.infer<typeof ListedMatch>;
+
 export const MAX_MATCH_PAGE = 200;
 
 export const MatchPageQuery = z.object({
@@ -48,7 +56,7 @@ export const MatchPageQuery = z.object({
 
 /** Reply of `GET /matches`, newest first. */
 export const MatchPage = z.object({
-  matches: z.array(MatchRow),
+  matches: z.array(ListedMatch),
   nextCursor: z.string().nullable(),
   private: z.boolean(),
 });

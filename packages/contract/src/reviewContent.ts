@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {Rate, Tone} from './common';
 import {Depth, MatchId, Position, Result} from './game';
 import {ReviewBuild} from './reviewBuild';
+import {ReviewPictures} from './reviewPictures';
 import {ReviewStory} from './reviewStory';
 
 /** The team's chance just before a moment and 30 s after it; for a won fight, after the whole fight. */
@@ -153,5 +154,6 @@ export const ReviewContent = z.object({
   fights: z.array(FightReport),
   /** The fights taken together, or why there are none. */
   fightNotes: z.string(),
+  ...ReviewPictures.shape,
 });
 export type ReviewContent = z.infer<typeof ReviewContent>;

@@ -5,6 +5,7 @@ import type {RealMatch} from '../../data/realMatches';
 import {adviceIn, percent, printAdvice, type GivenAdvice} from './advice';
 import {checksOf} from './faults';
 import {lengthOf, printLength} from './length';
+import {evaluatePictures} from './pictures';
 
 const MAX_HABIT_SHARE = 0.25;
 const MAX_SCOREBOARD_HABIT_SHARE = 0.2;
@@ -120,7 +121,15 @@ export function evaluateReview(real: RealMatch[]): boolean {
   const isVaried = [...(habits.scoreboard?.values() ?? [])].every(
     share => share <= MAX_SCOREBOARD_HABIT_SHARE,
   );
-  return isSound && isVaried && isSpecific && isShort && met.every(Boolean);
+  const isDrawnTrue = evaluatePictures(real);
+  return (
+    isSound &&
+    isDrawnTrue &&
+    isVaried &&
+    isSpecific &&
+    isShort &&
+    met.every(Boolean)
+  );
 }
 
 function printShares(

@@ -18,6 +18,7 @@ import {ProSceneScreen} from '@features/pro/screens/ProSceneScreen';
 import {MatchDetailScreen} from '@features/matches/screens/MatchDetailScreen';
 import {PaywallScreen} from '@features/paywall/screens/PaywallScreen';
 import {ReviewScreen} from '@features/review/screens/ReviewScreen';
+import {WalkthroughScreen} from '@features/review/screens/WalkthroughScreen';
 import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
 import {Spinner} from '@shared/components';
 import {colors} from '@shared/constants';
@@ -78,6 +79,12 @@ function SignedInStack(): ReactElement {
         )}
         <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} />
+        {/* A swipe to the right shows the earlier moment here, so only the edge leads back. */}
+        <Stack.Screen
+          name="Walkthrough"
+          component={WalkthroughScreen}
+          options={{fullScreenGestureEnabled: false}}
+        />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />
         <Stack.Screen name="ReportDetail" component={ReportDetailScreen} />

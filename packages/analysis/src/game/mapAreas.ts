@@ -47,7 +47,12 @@ const LANDMARKS: {point: Point; area: MapArea}[] = [
   ),
 ];
 
-/** The area of the nearest landmark. A null patch is one newer than our tables. */
+/** A null patch is one newer than our tables. */
+export function hasRiverPits(patch: string | null): boolean {
+  return patch === null || Number(patch) >= RIVER_PITS_FROM;
+}
+
+/** The area of the nearest landmark. */
 export function mapAreaOf(
   place: {x: number; y: number},
   patch: string | null,
@@ -55,7 +60,7 @@ export function mapAreaOf(
   const distance = ([x, y]: Point): number =>
     (x - place.x) ** 2 + (y - place.y) ** 2;
   if (
-    (patch === null || Number(patch) >= RIVER_PITS_FROM) &&
+    hasRiverPits(patch) &&
     ROSHAN_PITS.some(pit => distance(pit) <= PIT_RADIUS ** 2)
   ) {
     return {name: 'roshan_pit', owner: null};

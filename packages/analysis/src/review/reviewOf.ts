@@ -1,7 +1,7 @@
-import type {Depth, Result} from '@gma/contract';
+import type {Depth, Result, ReviewPictures} from '@gma/contract';
 import {buildFactsOf, type BuildFacts} from '../builds';
 import {topKillerOf, type TopKiller} from '../findings';
-import {resultOf} from '../match/sides';
+import {isWalkover, resultOf} from '../match/sides';
 import {ANALYSIS_VERSION} from '../match/versions';
 import {at} from '../numbers';
 import type {Curve} from '../study/curve';
@@ -12,6 +12,7 @@ import {fightsOf, type FightFacts} from './fights';
 import {criticisedKinds, habitFactsOf, type HabitFacts} from './habitFacts';
 import {laningOf, type LaningFacts} from './laning';
 import {mistakesOf, type MistakeFacts} from './mistakes';
+import {ownPlacesOf, picturesOf, type PictureFacts} from './pictures';
 import {recordOf, type PastGame, type RecordFacts} from './record';
 import {storyOf, type Story} from './story';
 import {strengthsOf, type StrengthFacts} from './strengths';
@@ -44,6 +45,8 @@ export interface ReviewFacts {
   /** Null without a replay, as `fights` is. */
   laning: LaningFacts | null;
   fights: FightFacts[] | null;
+  map: ReviewPictures['map'];
+  pictures: PictureFacts | null;
 }
 
 /** `earlierGames` are the player's last few before this one, newest first; `pastGames` go further back, for their record. */
@@ -81,5 +84,7 @@ export function reviewOf(
     build: buildFactsOf(study, player),
     laning: view.replay && laningOf(view),
     fights: view.replay && fightsOf(view),
+    map: view.replay && ownPlacesOf(view),
+    pictures: view.replay && !isWalkover(match) ? picturesOf(view) : null,
   };
 }

@@ -6,6 +6,7 @@ import {sayFights} from './fights';
 import {sayHabitAndLeaks} from './habit';
 import {sayLaning} from './laning';
 import {sayMistakes} from './mistakes';
+import {sayPictures} from './pictures';
 import {sayStory} from './story';
 import {sayStrengths} from './strengths';
 import {sayVerdict} from './verdict';
@@ -44,5 +45,7 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
     }),
     ...sayLaning(facts),
     ...sayFights(facts),
+    map: facts.map,
+    pictures: facts.pictures && sayPictures(facts.pictures),
   };
 }

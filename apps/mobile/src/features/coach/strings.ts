@@ -53,7 +53,6 @@ const strings = {
     games: 'The {{count}} games',
     moments: 'at {{times}}',
   },
-  followUp: {title: 'Against your weekly focus', sameHabit: 'The same habit'},
   reports: {
     title: 'Weekly reports',
     caption: 'A new one every Monday at 06:00',

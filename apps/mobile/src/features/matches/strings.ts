@@ -9,6 +9,20 @@ const strings = {
   yesterday: 'Yesterday',
   rowLabel:
     '{{hero}}, {{result}}, {{kills}} kills, {{deaths}} deaths, {{assists}} assists, {{facts}}',
+  tag: {reviewed: 'Reviewed', parsed: 'Replay', awaited: 'Parsing replay'},
+  first: {
+    title: 'Start with this game',
+    why: {
+      loss: 'Your newest loss with a replay. See what lost it, moment by moment.',
+      win: 'Your newest game with a replay. See what decided it, moment by moment.',
+    },
+    open: 'Get my first review',
+    dismiss: 'Not now',
+    parsing_one:
+      'The replay of 1 game is being parsed. A replay adds the map, the fights and timed mistakes to its review.',
+    parsing_other:
+      'The replays of {{count}} games are being parsed. A replay adds the map, the fights and timed mistakes to its review.',
+  },
   filter: {
     queue: 'Queue',
     result: 'Result',

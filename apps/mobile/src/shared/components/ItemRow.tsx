@@ -17,6 +17,8 @@ const STACKED_FONT_SCALE = 1.5;
 export interface ItemRowProps extends ViewProps {
   title: string;
   titleColor?: ColorName;
+  /** Beside the title, or under it where there is no room. */
+  tag?: ReactNode;
   caption?: string;
   /** A HeroImage, ArtTile or IconTile. */
   leading?: ReactNode;
@@ -29,6 +31,7 @@ export interface ItemRowProps extends ViewProps {
 export function ItemRow({
   title,
   titleColor,
+  tag,
   caption,
   leading,
   trailing,
@@ -41,9 +44,12 @@ export function ItemRow({
     <Surface {...rest} style={[styles.row, style]}>
       {leading}
       <Column fill style={styles.wording}>
-        <AppText variant="row" color={titleColor}>
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="row" color={titleColor}>
+            {title}
+          </AppText>
+          {tag}
+        </View>
         {caption ? (
           <AppText variant="caption" color="textSecondary">
             {caption}
@@ -61,6 +67,12 @@ export function ItemRow({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   wording: {gap: 2},
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
   stacked: {
     flexDirection: 'row',
     flexWrap: 'wrap',

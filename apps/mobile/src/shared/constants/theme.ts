@@ -48,6 +48,30 @@ export const tileColors = [
   '#78350F',
 ] as const;
 
+/** The map is dark, like the game's minimap, so that its marks stand out. */
+export const mapColors = {
+  radiantGround: '#3F6B45',
+  radiantWoods: '#335A3A',
+  radiantBase: '#587F58',
+  direGround: '#453F4A',
+  direWoods: '#37323C',
+  direBase: '#5C515B',
+  lane: '#8C8672',
+  river: '#2F6F8F',
+  outline: '#111827',
+  ally: '#93C5FD',
+  enemy: '#FB8B7B',
+  you: '#FDE047',
+} as const;
+
+/** As the game colours them. */
+export const damageColors = {
+  physical: '#C2410C',
+  magical: '#6D28D9',
+  pure: '#CA8A04',
+  other: '#9CA3AF',
+} as const;
+
 export const space = {
   xs: 4,
   sm: 8,

@@ -1,5 +1,8 @@
 // Keys that one feature reads under and another marks as outdated.
 
+export const MATCH_LIST_KEY = ['matches', 'list'];
+export const MATCH_HISTORY_KEY = ['matches', 'history'];
+
 export const matchDetailKey = (matchId: number): unknown[] => [
   'matches',
   'detail',

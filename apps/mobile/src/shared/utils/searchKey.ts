@@ -6,3 +6,12 @@ export function searchKey(text: string): string {
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
+
+/** Tests whether a text holds the search. Every text holds a blank one, and none holds one of signs alone, such as "???". */
+export function searchFor(search: string): (text: string) => boolean {
+  const key = searchKey(search);
+  if (key === '') {
+    return () => search.trim() === '';
+  }
+  return text => searchKey(text).includes(key);
+}

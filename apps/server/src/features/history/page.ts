@@ -1,10 +1,11 @@
 import type {MatchRow} from '@gma/contract';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, exists, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import {badRequest} from '../../core/http';
 import {imports} from '../import/tables';
 import {isBefore, NEWEST_FIRST, ROW_COLUMNS} from '../matches/queries';
-import {games} from '../matches/tables';
+import {games, matches} from '../matches/tables';
+import {reviews} from '../reviews/tables';
 
 const CURSOR = /^(\d{1,13})-(\d{1,16})$/;
 const BEFORE_ALL = {startedAt: 'infinity', matchId: 0};
@@ -14,9 +15,28 @@ const pageQuery = perServer(({db}) => {
   const userId = sql.placeholder('userId');
   const limit = sql`${sql.placeholder('limit')}::int`;
   const {id, durationSec, startedAt, ...sameNames} = ROW_COLUMNS;
+  // Subqueries rather than joins, so that they are read for the page's rows alone.
+  const replay = db
+    .select({
+      state: sql`case when ${matches.hasTimeline} then 'parsed' when ${matches.replayCheckAt} is null then 'none' else 'awaited' end`,
+    })
+    .from(matches)
+    .where(eq(matches.id, id));
+  const readyReview = db
+    .select({id: reviews.id})
+    .from(reviews)
+    .where(
+      and(
+        eq(reviews.userId, games.userId),
+        eq(reviews.matchId, id),
+        eq(reviews.status, 'ready'),
+      ),
+    );
   const page = db
     .select({
       ...sameNames,
+      replay: sql`${replay}`.as('replay'),
+      reviewed: sql`${exists(readyReview)}`.as('reviewed'),
       id: sql`${id}`.as('id'),
       durationSec: sql`${durationSec}`.as('durationSec'),
       startedAt:

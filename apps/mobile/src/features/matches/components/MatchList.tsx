@@ -1,4 +1,4 @@
-import type {MatchRow} from '@gma/contract';
+import type {ListedMatch} from '@gma/contract';
 import {useScrollToTop} from '@react-navigation/native';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,6 +21,7 @@ import {useMatchList} from '../hooks/useMatchList';
 import type {Refresh} from '../hooks/useRefresh';
 import {MATCHES} from '../strings';
 import {FilterChips} from './FilterChips';
+import {FirstReviewCard} from './FirstReviewCard';
 import {ImportNotices} from './ImportNotices';
 import {ImportProgress} from './ImportProgress';
 import {MatchListRow} from './MatchListRow';
@@ -31,7 +32,7 @@ const LONG_IMPORT_GAMES = 5;
 export function MatchList({refresh}: {refresh: Refresh}): ReactElement {
   const {t} = useTranslation(MATCHES);
   const list = useMatchList();
-  const scroller = useRef<FlatList<MatchRow>>(null);
+  const scroller = useRef<FlatList<ListedMatch>>(null);
   useScrollToTop(scroller);
   useEffect(
     () => scroller.current?.scrollToOffset({offset: 0, animated: false}),
@@ -120,6 +121,9 @@ export function MatchList({refresh}: {refresh: Refresh}): ReactElement {
             <ErrorNote error={refresh.error} />
             <ImportNotices />
             {showsProgress && <ImportProgress status={status} />}
+            {!list.narrowed && !showsProgress && (
+              <FirstReviewCard matches={list.known} />
+            )}
           </Column>
         }
         ListFooterComponent={renderFooter()}

@@ -1,10 +1,17 @@
-import type {MatchRow} from '@gma/contract';
+import type {ListedMatch} from '@gma/contract';
 import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, ArtTile, Column, ListRow} from '@shared/components';
+import {
+  AppText,
+  ArtTile,
+  Column,
+  Glyph,
+  ListRow,
+  Row,
+} from '@shared/components';
 import {space} from '@shared/constants';
 import {useHeroLookup} from '@shared/queries/heroes';
 import {COMMON} from '@shared/strings';
@@ -12,8 +19,14 @@ import {dotted, gameClock} from '@shared/utils/format';
 import {countsOf, modeLabelOf} from '../services/gameKind';
 import {MATCHES} from '../strings';
 
+const TAGS = {
+  reviewed: {icon: 'check-circle', color: 'primary'},
+  parsed: {icon: 'play-circle-outline', color: 'textSecondary'},
+  awaited: {icon: 'timer-sand', color: 'warning'},
+} as const;
+
 interface Props {
-  match: MatchRow;
+  match: ListedMatch;
   /** When the game in the row above began: the first game of each day gets the date. */
   previousStart?: string;
 }
@@ -37,6 +50,8 @@ export const MatchListRow = memo(function MatchListRowView({
   });
   const result = t(`common:result.${match.result ?? 'none'}`);
   const resultColor = match.result === 'win' ? 'good' : 'bad';
+  const state = match.reviewed ? 'reviewed' : match.replay;
+  const tag = state !== null && state !== 'none' && state;
   const facts = dotted(
     t('shortPosition', {position: match.position}),
     t(modeLabelOf(match)),
@@ -62,10 +77,20 @@ export const MatchListRow = memo(function MatchListRowView({
           kills,
           deaths,
           assists,
-          facts: dotted(facts, day),
+          facts: dotted(facts, day, tag && t(`tag.${tag}`)),
         })}
         leading={<ArtTile name={hero} imageUrl={imageUrl} />}
         title={hero}
+        tag={
+          tag && (
+            <Row style={styles.tag}>
+              <Glyph name={TAGS[tag].icon} size={13} color={TAGS[tag].color} />
+              <AppText variant="tag" color={TAGS[tag].color}>
+                {t(`tag.${tag}`)}
+              </AppText>
+            </Row>
+          )
+        }
         caption={facts}
         trailing={
           <Column gap="xs" style={styles.outcome}>
@@ -90,5 +115,6 @@ export const MatchListRow = memo(function MatchListRowView({
 const styles = StyleSheet.create({
   item: {paddingBottom: space.sm},
   day: {marginTop: space.sm},
+  tag: {gap: 2},
   outcome: {alignItems: 'flex-end'},
 });

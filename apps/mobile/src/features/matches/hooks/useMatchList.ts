@@ -1,4 +1,4 @@
-import type {MatchRow} from '@gma/contract';
+import type {ListedMatch} from '@gma/contract';
 import unionBy from 'lodash/unionBy';
 import {useMemo, useState} from 'react';
 import {useStoredState} from '@core/storage';
@@ -11,8 +11,8 @@ const NO_FILTERS: MatchFilters = {};
 
 interface MatchList {
   /** Every game that has been read. */
-  known: MatchRow[];
-  shown: MatchRow[];
+  known: ListedMatch[];
+  shown: ListedMatch[];
   /** Where the games after those shown come from. */
   older: MatchPages;
   search: string;

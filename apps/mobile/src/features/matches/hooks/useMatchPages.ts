@@ -1,11 +1,11 @@
-import type {MatchRow} from '@gma/contract';
+import type {ListedMatch} from '@gma/contract';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useEffect, useMemo} from 'react';
 import {useOffline} from '@core/connectivity';
 import type {matchListQuery} from '../queries/matchList';
 
 export interface MatchPages {
-  matches: MatchRow[];
+  matches: ListedMatch[];
   pageCount: number;
   /** The oldest game has been read. */
   complete: boolean;

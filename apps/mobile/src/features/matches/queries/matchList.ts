@@ -1,10 +1,11 @@
 import {MatchPage, MAX_MATCH_PAGE} from '@gma/contract';
 import {infiniteQueryOptions} from '@tanstack/react-query';
 import {request} from '@core/api';
+import {MATCH_HISTORY_KEY, MATCH_LIST_KEY} from '@shared/queries/keys';
 
 /** The newest games, as far back as the player has scrolled. */
 export const matchListQuery = infiniteQueryOptions({
-  queryKey: ['matches', 'list'],
+  queryKey: MATCH_LIST_KEY,
   queryFn: ({pageParam: cursor}) =>
     request(
       MatchPage,
@@ -21,6 +22,6 @@ export const matchListQuery = infiniteQueryOptions({
  */
 export const matchHistoryQuery = infiniteQueryOptions({
   ...matchListQuery,
-  queryKey: ['matches', 'history'],
+  queryKey: MATCH_HISTORY_KEY,
   staleTime: Infinity,
 });

@@ -1,11 +1,11 @@
-import {MatchRow} from '@gma/contract';
+import {MatchRow, type ListedMatch} from '@gma/contract';
 import filter from 'lodash/filter';
 import isUndefined from 'lodash/isUndefined';
 import memoize from 'lodash/memoize';
 import omitBy from 'lodash/omitBy';
 import type {z} from 'zod';
 import {asksForHero} from '@features/meta/services/heroSearch';
-import {searchKey} from '@shared/utils/searchKey';
+import {searchFor} from '@shared/utils/searchKey';
 
 export const MatchFilters = MatchRow.pick({
   queue: true,
@@ -17,15 +17,15 @@ export type MatchFilters = z.infer<typeof MatchFilters>;
 
 /** The games that pass every filter, and whose hero or ID holds the search. */
 export function filterMatches(
-  matches: MatchRow[],
+  matches: ListedMatch[],
   filters: MatchFilters,
   search: string,
   heroName: (id: number) => string,
-): MatchRow[] {
-  const key = searchKey(search);
+): ListedMatch[] {
+  const holdsSearch = searchFor(search);
   const heroFits = memoize((id: number) => asksForHero(search, heroName(id)));
   const wanted: MatchFilters = omitBy(filters, isUndefined);
-  return filter<MatchRow>(matches, wanted).filter(
-    match => heroFits(match.hero) || String(match.id).includes(key),
+  return filter<ListedMatch>(matches, wanted).filter(
+    match => heroFits(match.hero) || holdsSearch(String(match.id)),
   );
 }

@@ -1,8 +1,8 @@
-import {searchKey} from '@shared/utils/searchKey';
+import {searchFor, searchKey} from '@shared/utils/searchKey';
 
 /** Whether a search asks for this hero: by a part of its name, or by its initials, as in "qop". */
 export function asksForHero(search: string, name: string): boolean {
   const key = searchKey(search);
   const initials = name.split(/[\s-]+/).map(word => word[0]);
-  return searchKey(name).includes(key) || searchKey(initials.join('')) === key;
+  return searchFor(search)(name) || searchKey(initials.join('')) === key;
 }

@@ -5,6 +5,7 @@ import {push} from '@core/push';
 import {openSocket} from '@core/socket';
 import {inboxQuery} from '@shared/queries/inbox';
 import {matchDetailKey, reviewKey} from '@shared/queries/keys';
+import {markReviewed} from '@shared/queries/markReviewed';
 import {meQuery} from '@shared/queries/me';
 import {setSocketConnected} from './socketStatus';
 
@@ -38,6 +39,8 @@ export function watchUpdates(
       case 'review':
         if (frame.status === 'failed') {
           onReviewFailed(frame.reviewId);
+        } else if (frame.status === 'ready') {
+          markReviewed(frame.matchId);
         }
         readAgain(meQuery.queryKey);
         readAgain(matchDetailKey(frame.matchId));

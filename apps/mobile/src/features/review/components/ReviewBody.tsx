@@ -1,61 +1,56 @@
 import type {ReadyReview} from '@gma/contract';
-import {useCallback, useRef, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {FocusCheck} from '@features/coach/components/ReviewFollowUp';
 import {PageScroll} from '@shared/components';
-import {useChartCursor} from '../hooks/useChartCursor';
+import {useAfterFirstFrame} from '../hooks/useAfterFirstFrame';
 import {usePageJumps} from '../hooks/usePageJumps';
-import {BuildSection} from './BuildSection';
-import {ChartCard} from './ChartCard';
-import {FightSection} from './FightSection';
-import {HabitCard} from './HabitCard';
-import {Highlights} from './Highlights';
-import {LaneSection} from './LaneSection';
-import {LeakSection} from './LeakSection';
-import {MistakeSection} from './MistakeSection';
-import {StrengthSection} from './StrengthSection';
-import {TurningPointCard} from './TurningPointCard';
-import {VerdictCard} from './VerdictCard';
+import {BuildCard} from './evidence/BuildCard';
+import {DamageCard} from './evidence/DamageCard';
+import {FightCard} from './evidence/FightCard';
+import {LaneCard} from './evidence/LaneCard';
+import {MapCard} from './evidence/MapCard';
+import {MistakeCard} from './evidence/MistakeCard';
+import {StoryCard} from './evidence/StoryCard';
+import {StrengthCard} from './evidence/StrengthCard';
+import {HabitCard} from './summary/HabitCard';
+import {SummaryCard} from './summary/SummaryCard';
 
 export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
   const {page, jumpTo} = usePageJumps();
-  const chart = useRef<View>(null);
-  const mistakes = useRef<View>(null);
+  const story = useRef<View>(null);
   const strengths = useRef<View>(null);
-  const revealChart = useCallback(() => jumpTo(chart), [jumpTo]);
-  const cursor = useChartCursor(review, revealChart);
+  const showsEvidence = useAfterFirstFrame();
+  // Nobody played a position in a walkover, so there is nothing to coach.
+  const wasPlayed = review.position !== null;
 
   return (
     <PageScroll ref={page}>
-      <VerdictCard review={review}>
-        <Highlights
-          review={review}
-          onMistake={() => jumpTo(mistakes)}
-          onStrength={() => jumpTo(strengths)}
-        />
-      </VerdictCard>
-      <HabitCard review={review} />
-      <FocusCheck review={review} />
-      <TurningPointCard review={review} />
-      {review.depth === 'full' && (
+      <SummaryCard
+        review={review}
+        onStrength={() => jumpTo(strengths)}
+        onCause={() => jumpTo(story)}
+      />
+      {wasPlayed && <HabitCard review={review} />}
+      {wasPlayed && showsEvidence && (
         <>
-          <View ref={chart} collapsable={false}>
-            <ChartCard review={review} cursor={cursor} />
+          <View ref={story} collapsable={false}>
+            <StoryCard review={review} />
           </View>
-          <View ref={mistakes} collapsable={false}>
-            <MistakeSection mistakes={review.mistakes} cursor={cursor} />
-          </View>
+          <MistakeCard review={review} />
+          {review.strengths.length > 0 && (
+            <View ref={strengths} collapsable={false}>
+              <StrengthCard review={review} />
+            </View>
+          )}
+          {review.pictures && (
+            <MapCard review={review} pictures={review.pictures} />
+          )}
+          <DamageCard review={review} />
+          <BuildCard review={review} />
+          <LaneCard review={review} />
+          <FightCard review={review} />
         </>
       )}
-      {review.strengths.length > 0 && (
-        <View ref={strengths} collapsable={false}>
-          <StrengthSection strengths={review.strengths} cursor={cursor} />
-        </View>
-      )}
-      <LeakSection leaks={review.leaks} />
-      <BuildSection review={review} />
-      <LaneSection review={review} />
-      <FightSection review={review} />
     </PageScroll>
   );
 }

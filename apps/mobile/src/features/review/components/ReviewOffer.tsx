@@ -1,31 +1,23 @@
-import {
-  COUNTED_KINDS,
-  FREE_REVIEWS_PER_MONTH,
-  type MatchDetail,
-} from '@gma/contract';
-import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import moment from 'moment';
+import type {MatchDetail} from '@gma/contract';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useOffline} from '@core/connectivity';
 import {AppText, Button, ErrorNote, OfflineReason} from '@shared/components';
-import {meQuery} from '@shared/queries/me';
+import {useOpenOrReturn} from '../hooks/useOpenOrReturn';
 import {useReviewRequest} from '../queries/review';
 import {REVIEW} from '../strings';
+import {QuotaLine} from './QuotaLine';
 
 /** The Review button, with all that the player should know before they spend one. */
 export function ReviewOffer({match}: {match: MatchDetail}): ReactElement {
   const {t} = useTranslation(REVIEW);
-  const navigation = useNavigation();
-  const {data: me} = useQuery(meQuery);
+  const openOrReturn = useOpenOrReturn();
   const {mutate, isPending, error} = useReviewRequest();
   const isOffline = useOffline();
   const open = ({id}: {id: string}): void =>
-    navigation.navigate('Review', {reviewId: id});
+    openOrReturn('Review', {reviewId: id});
 
   const {review, kind} = match;
-  const isFree = !COUNTED_KINDS.includes(kind);
   if (review && review.status !== 'failed') {
     return (
       <Button
@@ -59,19 +51,7 @@ export function ReviewOffer({match}: {match: MatchDetail}): ReactElement {
         onPress={() => mutate(match.id, {onSuccess: open})}
       />
       <OfflineReason text={t('offer.offline')} />
-      {me?.plan === 'free' && !isOffline && (
-        <AppText variant="caption" color="textSecondary" centered>
-          {isFree
-            ? t('offer.free')
-            : t('offer.left', {
-                count: Math.max(
-                  0,
-                  FREE_REVIEWS_PER_MONTH - me.reviewsUsedThisMonth,
-                ),
-                date: moment.utc(me.quotaResetAt).format('D MMMM'),
-              })}
-        </AppText>
-      )}
+      {!isOffline && <QuotaLine kind={kind} />}
     </>
   );
 }

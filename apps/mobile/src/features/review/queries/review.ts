@@ -8,6 +8,7 @@ import {
 import {queryClient, request} from '@core/api';
 import {useSocketConnected} from '@features/notifications/services/socketStatus';
 import {matchDetailKey, REVIEW_REQUEST, reviewKey} from '@shared/queries/keys';
+import {markReviewed} from '@shared/queries/markReviewed';
 import {meQuery} from '@shared/queries/me';
 
 const ANALYSIS_POLL_MS = 700;
@@ -54,6 +55,9 @@ function noteStatus(review: Review): Review {
     void queryClient.invalidateQueries({
       queryKey: matchDetailKey(review.matchId),
     });
+  }
+  if (review.status === 'ready' && before?.status !== 'ready') {
+    markReviewed(review.matchId);
   }
   return review;
 }

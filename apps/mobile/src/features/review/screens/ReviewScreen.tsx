@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AskCoachButton} from '@features/chat/components/AskCoachButton';
@@ -7,13 +6,14 @@ import type {ScreenProps} from '@shared/routes';
 import {IconButton, PageFrame, QueryState} from '@shared/components';
 import {ReviewBody} from '../components/ReviewBody';
 import {UnfinishedBody} from '../components/UnfinishedBody';
+import {useOpenOrReturn} from '../hooks/useOpenOrReturn';
 import {useReview} from '../queries/review';
 import {REVIEW} from '../strings';
 
 export function ReviewScreen({route}: ScreenProps<'Review'>): ReactElement {
   const {t} = useTranslation(REVIEW);
   const query = useReview(route.params.reviewId);
-  const navigation = useNavigation();
+  const openOrReturn = useOpenOrReturn();
   const {data} = query;
   return (
     <PageFrame
@@ -23,9 +23,7 @@ export function ReviewScreen({route}: ScreenProps<'Review'>): ReactElement {
           <IconButton
             icon="scoreboard-outline"
             label={t('scoreboard')}
-            onPress={() =>
-              navigation.navigate('MatchDetail', {matchId: data.matchId})
-            }
+            onPress={() => openOrReturn('MatchDetail', {matchId: data.matchId})}
           />
         )
       }

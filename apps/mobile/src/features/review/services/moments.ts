@@ -1,20 +1,26 @@
-import type {Mistake, ReviewContent, Strength} from '@gma/contract';
-import findLast from 'lodash/findLast';
+import type {
+  CauseReport,
+  Mistake,
+  ReviewContent,
+  Strength,
+} from '@gma/contract';
 import sortBy from 'lodash/sortBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
+import type {GlyphName} from '@shared/components';
 import type {Accent} from '@shared/constants';
 
-/** A mistake or a best moment: whatever has a marker on the chart. */
+/** A step of the walk-through: a mistake, a best moment, or one of the causes of the result. */
 export interface Moment {
   id: string;
+  kind: 'mistake' | 'best' | 'cause';
   timeSec: number;
   title: string;
   text: string;
   accent: Accent;
-  /** Percentage points of win chance, negative for a loss. */
-  points: number;
-  wpBefore: number;
-  wpAfter: number;
+  /** A mistake's rank, or an icon. */
+  mark: number | GlyphName;
+  /** `points` are percentage points of win chance, negative for a loss. A cause has no price. */
+  price: {points: number; wpBefore: number; wpAfter: number} | null;
   mistake: Mistake | null;
 }
 
@@ -25,18 +31,22 @@ const SEVERITY_ACCENTS = {
   mistake: 'warning',
   minor: 'neutral',
 } as const;
+/** More markers than these cover each other on a narrow phone. */
+const MOST_MOMENTS = 10;
+/** A cause this near to one of the player's own moments is told by that one. */
+const SAME_MOMENT_SEC = 45;
 
 export function momentOfMistake(mistake: Mistake): Moment {
-  const {timeSec, title, wpBefore, wpAfter} = mistake;
+  const {rank, timeSec, title, wpBefore, wpAfter} = mistake;
   return {
-    id: `mistake-${mistake.rank}`,
+    id: `mistake-${rank}`,
+    kind: 'mistake',
     timeSec,
     title,
     text: mistake.happened,
     accent: SEVERITY_ACCENTS[mistake.severity],
-    points: -mistake.wpDelta,
-    wpBefore,
-    wpAfter,
+    mark: rank,
+    price: {points: -mistake.wpDelta, wpBefore, wpAfter},
     mistake,
   };
 }
@@ -50,42 +60,65 @@ export function momentOfStrength({
   if (!moment) {
     return null;
   }
-  const {wpGain, ...priced} = moment;
+  const {timeSec, wpGain, wpBefore, wpAfter} = moment;
   return {
-    ...priced,
-    id: `best-${kind}-${moment.timeSec}`,
+    id: `best-${kind}-${timeSec}`,
+    kind: 'best',
+    timeSec,
     title,
     text,
     accent: 'good',
-    points: wpGain,
+    mark: 'star',
+    price: {points: wpGain, wpBefore, wpAfter},
     mistake: null,
   };
 }
 
-export function momentsOf({mistakes, strengths}: ReviewContent): Moment[] {
-  return sortBy(
-    [
-      ...mistakes.map(momentOfMistake),
-      ...strengths.flatMap(strength => momentOfStrength(strength) ?? []),
-    ],
-    'timeSec',
-  );
+function momentOfCause({
+  kind,
+  timeSec,
+  tone,
+  title,
+  text,
+}: CauseReport): Moment | null {
+  return timeSec === null
+    ? null
+    : {
+        id: `cause-${kind}-${timeSec}`,
+        kind: 'cause',
+        timeSec,
+        title,
+        text,
+        accent: tone,
+        mark: tone === 'good' ? 'trending-up' : 'trending-down',
+        price: null,
+        mistake: null,
+      };
 }
 
-/** The moments on either side of one of them, or of a second. */
-export function neighboursOf(
-  moments: Moment[],
-  place: Moment | number,
-): [earlier: Moment | undefined, later: Moment | undefined] {
-  if (typeof place === 'number') {
-    return [
-      findLast(moments, ({timeSec}) => timeSec < place),
-      moments.find(({timeSec}) => timeSec >= place),
-    ];
+/** In time order. None without a chart to put them on. */
+export function momentsOf(review: ReviewContent): Moment[] {
+  if (review.winProbability.length === 0) {
+    return [];
   }
-  // By index, since two can share a second.
-  const index = moments.indexOf(place);
-  return [moments[index - 1], moments[index + 1]];
+  const own = [
+    ...review.mistakes.map(momentOfMistake),
+    ...review.strengths.flatMap(strength => momentOfStrength(strength) ?? []),
+  ];
+  const causes = review.causes
+    .flatMap(cause => momentOfCause(cause) ?? [])
+    .filter(cause =>
+      own.every(
+        ({timeSec}) => Math.abs(timeSec - cause.timeSec) > SAME_MOMENT_SEC,
+      ),
+    );
+  return sortBy([...own, ...causes].slice(0, MOST_MOMENTS), 'timeSec');
+}
+
+/** The index of the moment nearest to a second; 0 with none. */
+export function nearestTo(moments: Moment[], timeSec: number): number {
+  const distances = moments.map(each => Math.abs(each.timeSec - timeSec));
+  return Math.max(0, distances.indexOf(Math.min(...distances)));
 }
 
 /** The height of the drawn line at any second. */

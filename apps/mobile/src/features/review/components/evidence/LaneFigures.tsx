@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText, Column, Row} from '@shared/components';
 import {grouped} from '@shared/utils/format';
-import {REVIEW} from '../strings';
+import {REVIEW} from '../../strings';
 
 export function LaneFigures({
   figures,

@@ -1,0 +1,97 @@
+import type {ReviewContent} from '@gma/contract';
+import clamp from 'lodash/clamp';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import {Column} from '@shared/components';
+import {colors, space} from '@shared/constants';
+import {chanceAt, momentsOf, nearestTo} from '../../services/moments';
+import {ChosenIndex, CursorReading} from './cursor';
+import {MapPanel} from './MapPanel';
+import {MomentPager} from './MomentPager';
+import {StepBar} from './StepBar';
+import {WinChanceChart} from './WinChanceChart';
+
+interface Props {
+  review: ReviewContent;
+  momentId: string | undefined;
+}
+
+interface Position {
+  index: number;
+  /** Where a drag along the chart has left the cursor. Without it, the cursor is on the moment. */
+  draggedSec?: number;
+}
+
+/** The chart and the map stay in view over the cards, and all three show the same moment. */
+export function Walkthrough({review, momentId}: Props): ReactElement {
+  const moments = useMemo(() => momentsOf(review), [review]);
+  const [position, setPosition] = useState<Position>(() => ({
+    index: moments.findIndex(({id}) => id === momentId),
+  }));
+  const index = clamp(position.index, 0, Math.max(0, moments.length - 1));
+  const moment = position.draggedSec === undefined ? moments[index] : undefined;
+  const timeSec = position.draggedSec ?? moment?.timeSec ?? 0;
+  const p = moment?.price?.wpBefore ?? chanceAt(review.winProbability, timeSec);
+  const reading = useMemo(() => ({timeSec, p}), [timeSec, p]);
+
+  const choose = useCallback((next: number) => setPosition({index: next}), []);
+  const scrub = useCallback(
+    (sec: number) =>
+      setPosition({
+        index: nearestTo(moments, sec),
+        draggedSec: clamp(Math.round(sec), 0, review.durationSec),
+      }),
+    [moments, review.durationSec],
+  );
+  const chooseNear = useCallback(
+    (sec: number) =>
+      moments.length > 0 ? choose(nearestTo(moments, sec)) : scrub(sec),
+    [moments, choose, scrub],
+  );
+
+  // A short phone, or large text, leaves more of the screen to the card.
+  const {width, height, fontScale} = useWindowDimensions();
+  const room = height / Math.sqrt(Math.max(1, fontScale));
+  const chartHeight = clamp(Math.round(room * 0.13 - 24), 52, 110);
+  const mapSize = Math.round(clamp(room * 0.28 - 52, 104, width * 0.52));
+
+  return (
+    <ChosenIndex value={index}>
+      <CursorReading value={reading}>
+        <Column gap="sm" style={styles.board}>
+          <WinChanceChart
+            review={review}
+            moments={moments}
+            height={chartHeight}
+            onChoose={choose}
+            onScrub={scrub}
+            onTap={chooseNear}
+          />
+          <MapPanel
+            pictures={review.pictures}
+            size={mapSize}
+            moment={moment}
+            onScrub={scrub}
+          />
+        </Column>
+      </CursorReading>
+      <MomentPager
+        review={review}
+        moments={moments}
+        index={index}
+        onChoose={choose}
+      />
+      <StepBar index={index} count={moments.length} onChoose={choose} />
+    </ChosenIndex>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: {
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});
