@@ -9,6 +9,7 @@ import {
   PLAYERS,
   test,
 } from '../support';
+import {region} from '../support/review';
 
 const IMAGES = join(import.meta.dirname, '../../docs/images');
 const GAP = 24;
@@ -44,7 +45,10 @@ test("the manual's screenshots, from sample matches", async ({
   await player.importGames();
   await player.setPlan('pro');
   const loss = (await player.matches()).find(
-    game => game.result === 'loss' && game.queue === 'ranked',
+    game =>
+      game.result === 'loss' &&
+      game.queue === 'ranked' &&
+      game.replay === 'parsed',
   );
   await player.review(loss.id);
   const shot = async () => {
@@ -72,14 +76,17 @@ test("the manual's screenshots, from sample matches", async ({
   await tab('Matches');
   await openMatch(page, loss.id);
   await button(page, 'Open review').click();
-  await expect(page.getByRole('region', {name: 'Win chance'})).toBeAttached();
-  const verdict = await shot();
-  await page.getByRole('region', {name: 'Win chance'}).evaluate(element => {
+  await button(page, 'Not now').click();
+  const summary = await shot();
+  await region(page, 'On the map').evaluate(element => {
     element.style.scrollMarginTop = '12px';
     element.scrollIntoView();
   });
-  const chart = await shot();
+  const map = await shot();
+  await region(page, 'Costliest mistakes').getByRole('button').first().click();
+  await expect(page.getByTestId('moment-map')).toBeVisible();
+  const walkthrough = await shot();
 
-  await sideBySide('review', [verdict, chart, coach]);
+  await sideBySide('review', [summary, walkthrough, map, coach]);
   await sideBySide('tabs', [matches, stats, meta]);
 });

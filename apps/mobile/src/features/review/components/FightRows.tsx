@@ -10,8 +10,7 @@ import {grouped} from '@shared/utils/format';
 import {isAlly, TEAM_SIZE} from '../services/mapScene';
 import {REVIEW} from '../strings';
 
-const TILE = 34;
-const CAPPED = {maxFontSizeMultiplier: 1.2} as const;
+const TILE = 30;
 
 interface Props {
   pictures: Pictures;
@@ -31,7 +30,10 @@ export function FightRows({pictures, fight}: Props): ReactElement {
     damage: fight.damage?.[player],
   }));
   return (
-    <Column gap="sm">
+    <Column gap="xs">
+      <AppText aria-hidden variant="caption" color="textSecondary">
+        {t(fight.damage ? 'fights.hint' : 'fights.plainHint')}
+      </AppText>
       {(['own', 'enemy'] as const).map(team => {
         const ink = team === 'own' ? 'primary' : 'bad';
         const five = heroes.filter(
@@ -48,61 +50,58 @@ export function FightRows({pictures, fight}: Props): ReactElement {
             .join(', '),
         );
         return (
-          <Column
+          <Row
+            top
             key={team}
             accessible
             role="img"
             aria-label={`${t(`fights.${team}`)}: ${told.join('; ')}`}
             gap="xs">
-            <Row spread>
-              <AppText {...CAPPED} variant="tag" bold color={ink}>
-                {t(`fights.${team}`)}
-              </AppText>
-              {team === 'own' && fight.damage && (
-                <AppText {...CAPPED} variant="tag" color="textSecondary">
-                  {t('fights.hint')}
-                </AppText>
-              )}
-            </Row>
-            <Row>
-              {five.map(({player, name, imageUrl, isYou, fell, damage}) => (
-                <View key={player} style={styles.hero}>
-                  <View style={[styles.frame, isYou && styles.you]}>
-                    <View style={fell && styles.fallen}>
-                      <ArtTile name={name} imageUrl={imageUrl} size={TILE} />
-                    </View>
-                    {fell && (
-                      <View style={styles.skull}>
-                        <Glyph name="skull" size={12} color="onFill" />
-                      </View>
-                    )}
+            <AppText
+              allowFontScaling={false}
+              variant="tag"
+              bold
+              color={ink}
+              style={styles.team}>
+              {t(`fights.short.${team}`)}
+            </AppText>
+            {five.map(({player, name, imageUrl, isYou, fell, damage}) => (
+              <View key={player} style={styles.hero}>
+                <View style={[styles.frame, isYou && styles.you]}>
+                  <View style={fell && styles.fallen}>
+                    <ArtTile name={name} imageUrl={imageUrl} size={TILE} />
                   </View>
-                  {damage !== undefined && (
-                    <>
-                      <View style={styles.track}>
-                        <View
-                          style={[
-                            styles.bar,
-                            {
-                              width: `${(100 * damage) / most}%`,
-                              backgroundColor: colors[ink],
-                            },
-                          ]}
-                        />
-                      </View>
-                      <AppText
-                        {...CAPPED}
-                        variant="tag"
-                        bold={isYou}
-                        color="textQuiet">
-                        {grouped(damage)}
-                      </AppText>
-                    </>
+                  {fell && (
+                    <View style={styles.skull}>
+                      <Glyph name="skull" size={11} color="onFill" />
+                    </View>
                   )}
                 </View>
-              ))}
-            </Row>
-          </Column>
+                {damage !== undefined && (
+                  <>
+                    <View style={styles.track}>
+                      <View
+                        style={[
+                          styles.bar,
+                          {
+                            width: `${(100 * damage) / most}%`,
+                            backgroundColor: colors[ink],
+                          },
+                        ]}
+                      />
+                    </View>
+                    <AppText
+                      maxFontSizeMultiplier={1.1}
+                      variant="tag"
+                      bold={isYou}
+                      color="textQuiet">
+                      {grouped(damage)}
+                    </AppText>
+                  </>
+                )}
+              </View>
+            ))}
+          </Row>
         );
       })}
     </Column>
@@ -110,6 +109,7 @@ export function FightRows({pictures, fight}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  team: {width: 38, flexShrink: 0, marginTop: space.md},
   hero: {flex: 1, alignItems: 'center', gap: 2},
   frame: {
     padding: 1,
@@ -118,20 +118,20 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   you: {borderColor: colors.primary},
-  fallen: {opacity: 0.45},
+  fallen: {opacity: 0.6},
   skull: {
     position: 'absolute',
-    right: -space.sm,
-    top: -space.xs,
-    width: 18,
-    height: 18,
+    right: -6,
+    top: -2,
+    width: 16,
+    height: 16,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.text,
   },
   track: {
-    width: TILE + space.sm,
+    width: TILE,
     height: 4,
     borderRadius: radius.pill,
     backgroundColor: colors.border,

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {AppText, Column, Row, Touchable} from '@shared/components';
+import {AppText, Column, Disclosure, Row, Touchable} from '@shared/components';
 import {accents, colors, radius, space} from '@shared/constants';
 import {dotted, gameClock, signed} from '@shared/utils/format';
 import {OUTCOME_ACCENTS} from '../../services/outcomes';
@@ -42,9 +42,9 @@ export function FightCard({
         losses,
       }),
     );
+  const notes = <AppText color="textQuiet">{fightNotes}</AppText>;
   return (
     <EvidenceCard title={t('fights.title')}>
-      <AppText color="textQuiet">{fightNotes}</AppText>
       {shown && (
         <>
           <Row wrap gap="xs">
@@ -85,13 +85,18 @@ export function FightCard({
         </>
       )}
       {pictures && picture && <FightRows pictures={pictures} fight={picture} />}
+      {shown ? (
+        <Disclosure label={t('fights.notes')}>{notes}</Disclosure>
+      ) : (
+        notes
+      )}
     </EvidenceCard>
   );
 }
 
 const styles = StyleSheet.create({
   fight: {
-    minWidth: 50,
+    minWidth: 51,
     alignItems: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.tile,

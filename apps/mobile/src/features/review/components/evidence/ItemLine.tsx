@@ -42,7 +42,7 @@ export function ItemLine({items}: {items: ReviewItem[]}): ReactElement {
               gap="md">
               <ArtTile name={name} imageUrl={imageUrl} size={32} />
               <Column fill gap="xs">
-                <Row spread top>
+                <Row spread top wrap gap="xs">
                   <AppText variant="chip" bold>
                     {name}
                     {judged && (
@@ -56,6 +56,12 @@ export function ItemLine({items}: {items: ReviewItem[]}): ReactElement {
                   </AppText>
                   {time && (
                     <AppText variant="chip" bold style={styles.time}>
+                      {usual && (
+                        <AppText
+                          variant="caption"
+                          color="textSecondary"
+                          style={styles.verdict}>{`${usual}  `}</AppText>
+                      )}
                       {time}
                     </AppText>
                   )}

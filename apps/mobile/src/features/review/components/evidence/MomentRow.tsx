@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Glyph, ItemRow, Row} from '@shared/components';
+import {StyleSheet} from 'react-native';
+import {AppText, Column, Glyph, ItemRow, Row} from '@shared/components';
 import {accents} from '@shared/constants';
 import {dotted, gameClock, signed} from '@shared/utils/format';
 import {useWalkthrough} from '../../hooks/useWalkthrough';
@@ -29,9 +30,18 @@ export function MomentRow({reviewId, moment}: Props): ReactElement {
       trailing={
         <Row gap="xs">
           {price && (
-            <AppText testID="points" bold color={accents[moment.accent].strong}>
-              {t('points', {points: signed(price.points, 1)})}
-            </AppText>
+            <Column style={styles.points}>
+              <AppText
+                testID="points"
+                variant="row"
+                bold
+                color={accents[moment.accent].strong}>
+                {signed(price.points, 1)}
+              </AppText>
+              <AppText variant="tag" color="textSecondary">
+                {t('pointsUnit')}
+              </AppText>
+            </Column>
           )}
           <Glyph name="chevron-right" size={20} />
         </Row>
@@ -41,3 +51,5 @@ export function MomentRow({reviewId, moment}: Props): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({points: {alignItems: 'flex-end'}});

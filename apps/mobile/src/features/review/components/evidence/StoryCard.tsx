@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText, Callout, HeroImage, Row, Timeline} from '@shared/components';
 import {dotted, gameClock} from '@shared/utils/format';
+import {storyKindOf} from '../../services/outcomes';
 import {REVIEW} from '../../strings';
 import {EvidenceCard} from './EvidenceCard';
 
@@ -26,15 +27,13 @@ export function StoryCard({review}: {review: ReviewContent}): ReactElement {
   }));
   const notes = [review.draftNote, review.recordNote].filter(Boolean).join(' ');
   return (
-    <EvidenceCard title={t(`story.title.${review.result ?? 'unscored'}`)}>
+    <EvidenceCard title={t(`story.title.${storyKindOf(review)}`)}>
       {causes.length === 0 ? (
         <AppText color="textQuiet">{review.whatLostTheGame}</AppText>
       ) : (
         <>
           <Timeline entries={entries} />
-          {ownPart !== null && (
-            <Callout title={t('story.ownPart')} text={ownPart} />
-          )}
+          {ownPart !== null && <Callout icon="account-circle" text={ownPart} />}
         </>
       )}
       {notes !== '' && (

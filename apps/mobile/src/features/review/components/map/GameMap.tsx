@@ -1,4 +1,5 @@
 import type {Pictures} from '@gma/contract';
+import clamp from 'lodash/clamp';
 import isEqual from 'lodash/isEqual';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -9,8 +10,9 @@ import {flipped, viewBoxOf} from '../../services/mapShapes';
 import {BuildingMarks, DeathMarks, WardMarks} from './marks';
 import {Terrain} from './Terrain';
 
-/** Marks keep about their size in points down to a map this wide, and then shrink with it. */
-const SMALL_MAP = 190;
+/** Marks are as large, in points, as on a map of the usual size. Beyond this range they scale with the map. */
+const USUAL_SIZE = 190;
+const MARK_SIZE_RANGE = [140, 280] as const;
 
 interface Props {
   pictures: Pictures;
@@ -29,7 +31,7 @@ export const GameMap = memo(function GameMapView({
   size,
   isCrowded,
 }: Props): ReactElement {
-  const unit = SMALL_MAP / Math.max(SMALL_MAP, size);
+  const unit = USUAL_SIZE / clamp(size, ...MARK_SIZE_RANGE);
   const {player, terrain} = pictures;
   const teams = [false, true].map(own => ({
     own,

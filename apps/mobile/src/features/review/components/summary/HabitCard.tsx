@@ -19,9 +19,7 @@ export function HabitCard({review}: {review: ReadyReview}): ReactElement {
   const openFocus = coach.data?.focus;
   // One habit never has two targets, so none shows until the focus is known.
   const target =
-    openFocus?.kind === review.habitKind
-      ? `${openFocus.target}.`
-      : !coach.isLoading && plan.target;
+    openFocus?.kind === review.habitKind ? `${openFocus.target}.` : plan.target;
   return (
     <Card
       chosen
@@ -31,16 +29,9 @@ export function HabitCard({review}: {review: ReadyReview}): ReactElement {
       <CardHeading overline={t('habit.title')} title={plan.title} />
       <Drill
         label={t('habit.drill')}
-        text={[plan.drill, target].filter(Boolean).join(' ')}
+        text={plan.drill}
+        target={coach.isLoading ? null : target}
       />
-      <AppText variant="chip" color="textQuiet">
-        {plan.evidence}
-        {plan.recurrence !== null && (
-          <AppText variant="chip" bold color="warning">
-            {` ${plan.recurrence}`}
-          </AppText>
-        )}
-      </AppText>
       {focus && (
         <Row role="region" aria-label={t('habit.focus')}>
           <CheckMark passed={focus.passed} />
@@ -51,6 +42,14 @@ export function HabitCard({review}: {review: ReadyReview}): ReactElement {
           </AppText>
         </Row>
       )}
+      <AppText variant="chip" color="textQuiet">
+        {plan.evidence}
+        {plan.recurrence !== null && (
+          <AppText variant="chip" bold color="warning">
+            {` ${plan.recurrence}`}
+          </AppText>
+        )}
+      </AppText>
       {goal && <AddGoalButton suggestion={goal} />}
     </Card>
   );

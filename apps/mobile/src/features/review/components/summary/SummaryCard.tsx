@@ -15,9 +15,10 @@ import {
   Touchable,
   type GlyphName,
 } from '@shared/components';
-import {accents, space, type Accent} from '@shared/constants';
+import {accents, space, TOUCH_TARGET, type Accent} from '@shared/constants';
 import {COMMON} from '@shared/strings';
 import {dotted, gameClock, signed} from '@shared/utils/format';
+import {storyKindOf} from '../../services/outcomes';
 import {REVIEW} from '../../strings';
 import {WalkthroughLink} from './WalkthroughLink';
 
@@ -69,13 +70,20 @@ export function SummaryCard({
           <Divider />
           <Answer
             question={t('summary.strength')}
-            answer={strength?.title ?? review.positives.join(' ')}
+            answer={
+              strength
+                ? dotted(
+                    strength.title,
+                    strength.moment && gameClock(strength.moment.timeSec),
+                  )
+                : review.positives.join(' ')
+            }
             mark="star"
             accent={strength ? 'good' : 'neutral'}
             onPress={strength && onStrength}
           />
           <Answer
-            question={t(`lost.${result ?? 'unscored'}`)}
+            question={t(`lost.${storyKindOf(review)}`)}
             answer={cause}
             mark={result === 'loss' ? 'trending-down' : 'flag-variant'}
             accent={result === 'loss' ? 'bad' : 'neutral'}
@@ -112,7 +120,7 @@ function Answer({
   onPress,
 }: AnswerProps): ReactElement {
   const line = (
-    <Row gap="md">
+    <Row gap="md" style={styles.answer}>
       <Disc mark={mark} accent={accent} />
       <Column fill>
         <AppText variant="overline" color={accents[accent].strong}>
@@ -128,4 +136,7 @@ function Answer({
   return onPress ? <Touchable onPress={onPress}>{line}</Touchable> : line;
 }
 
-const styles = StyleSheet.create({card: {gap: space.sm}});
+const styles = StyleSheet.create({
+  card: {gap: space.sm},
+  answer: {minHeight: TOUCH_TARGET},
+});

@@ -1,23 +1,22 @@
-import type {Pictures} from '@gma/contract';
+import type {Pictures, ReviewContent} from '@gma/contract';
 import isEqual from 'lodash/isEqual';
-import {memo, useContext, useState, type ReactElement} from 'react';
+import {memo, useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import {AppText, Column, Row, Sheet, Touchable} from '@shared/components';
-import {space} from '@shared/constants';
+import {StyleSheet} from 'react-native';
+import {AppText, Column, Row} from '@shared/components';
+import {colors, radius, space} from '@shared/constants';
 import {gameClock, winChance} from '@shared/utils/format';
 import {
   countsOf,
   fightAt,
   sceneAt,
-  sideOf,
   type MapScene,
 } from '../../services/mapScene';
 import type {Moment} from '../../services/moments';
 import {REVIEW} from '../../strings';
-import {GameMap} from '../map/GameMap';
-import {MapKey, MapSign} from '../map/MapKey';
+import {MapSign} from '../map/MapKey';
 import {CursorReading} from './cursor';
+import {MapButton, type Count} from './MapButton';
 
 const STEP_SEC = 60;
 /** The panel cannot grow, and the enlarged map repeats its words at any size. */
@@ -26,7 +25,7 @@ const CAPPED = {maxFontSizeMultiplier: 1.15} as const;
 const ROOMY_MAP = 150;
 
 interface Props {
-  pictures: Pictures | null;
+  review: ReviewContent;
   size: number;
   /** The one under the cursor. */
   moment: Moment | undefined;
@@ -35,7 +34,7 @@ interface Props {
 
 /** The map under the cursor, beside its clock and win chance. */
 export function MapPanel({
-  pictures,
+  review: {pictures, turningPoint},
   size,
   moment,
   onScrub,
@@ -74,6 +73,10 @@ export function MapPanel({
         death.player === pictures.player &&
         (death.timeSec ?? timeSec) === timeSec,
     );
+  const isTurning =
+    turningPoint !== null &&
+    timeSec >= turningPoint.fromSec &&
+    timeSec <= turningPoint.toSec;
   const counts = countsIn(pictures, scene, timeSec);
   return (
     <Row gap="md" top>
@@ -86,6 +89,11 @@ export function MapPanel({
       <Column fill gap={isRoomy ? 'sm' : 'xs'}>
         {clock}
         {(isRoomy || !lacksPlace) && <Counts counts={counts} />}
+        {isRoomy && isTurning && !lacksPlace && (
+          <AppText {...CAPPED} variant="caption" centered style={styles.band}>
+            {t('walk.band')}
+          </AppText>
+        )}
         {lacksPlace && (
           <AppText {...CAPPED} variant="caption" color="textSecondary">
             {t('map.noPlace')}
@@ -94,12 +102,6 @@ export function MapPanel({
       </Column>
     </Row>
   );
-}
-
-interface Count {
-  sign: 'tower' | 'observer' | 'ally';
-  own: number;
-  enemy: number;
 }
 
 function countsIn(
@@ -160,69 +162,14 @@ const Counts = memo(function CountsView({
   );
 }, isEqual);
 
-interface MapButtonProps {
-  pictures: Pictures;
-  scene: MapScene;
-  counts: Count[];
-  size: number;
-}
-
-const MapButton = memo(function MapButtonView({
-  pictures,
-  scene,
-  counts,
-  size,
-}: MapButtonProps): ReactElement {
-  const {t} = useTranslation(REVIEW);
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  const label = [
-    t(`map.side.${sideOf(pictures.player)}`),
-    ...counts.map(({sign, own, enemy}) =>
-      t('map.counted', {name: t(`map.count.${sign}`), own, enemy}),
-    ),
-  ].join(' ');
-  const map = {pictures, scene, label};
-  return (
-    <>
-      <Touchable
-        testID="moment-map"
-        aria-label={`${t('map.enlarge')}. ${label}`}
-        onPress={() => setIsEnlarged(true)}>
-        <GameMap {...map} size={size} />
-      </Touchable>
-      {isEnlarged && (
-        <EnlargedMap {...map} onClose={() => setIsEnlarged(false)} />
-      )}
-    </>
-  );
-}, isEqual);
-
-function EnlargedMap({
-  onClose,
-  ...map
-}: Pick<MapButtonProps, 'pictures' | 'scene'> & {
-  label: string;
-  onClose: () => void;
-}): ReactElement {
-  const {t} = useTranslation(REVIEW);
-  const time = gameClock(useContext(CursorReading).timeSec);
-  const {width, height} = useWindowDimensions();
-  return (
-    <Sheet visible title={t('map.at', {time})} onClose={onClose}>
-      <GameMap {...map} size={Math.min(width, height) - 2 * space.xxl} />
-      <MapKey
-        signs={['you', 'ally', 'enemy', 'tower', 'observer', 'dewarded']}
-      />
-      <AppText aria-hidden variant="chip" color="textSecondary">
-        {map.label}
-      </AppText>
-    </Sheet>
-  );
-}
-
 const styles = StyleSheet.create({
   inLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
+  band: {
+    padding: space.xs,
+    borderRadius: radius.input,
+    backgroundColor: colors.band,
+  },
   heads: {justifyContent: 'flex-end'},
   name: {flex: 1},
-  number: {width: 32, flexShrink: 0, textAlign: 'center'},
+  number: {width: 29, flexShrink: 0, textAlign: 'center'},
 });

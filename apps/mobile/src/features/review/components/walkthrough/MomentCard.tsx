@@ -2,14 +2,7 @@ import type {Mistake, ReviewContent} from '@gma/contract';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {
-  AppText,
-  Card,
-  Column,
-  Glyph,
-  ProgressBar,
-  Row,
-} from '@shared/components';
+import {AppText, Card, Column, ProgressBar, Row} from '@shared/components';
 import {accents, colors, radius, space} from '@shared/constants';
 import {
   dotted,
@@ -23,9 +16,6 @@ import type {Moment} from '../../services/moments';
 import {REVIEW} from '../../strings';
 import {FightRows} from '../FightRows';
 import {MomentDisc} from '../MomentDisc';
-
-/** How long before a moment its replay is worth watching. */
-const BUILD_UP_SEC = 20;
 
 interface Props {
   moment: Moment;
@@ -74,12 +64,6 @@ export const MomentCard = memo(function MomentCardView({
       {mistake && <OwnShare mistake={mistake} moment={moment} />}
       {mistake && <BetterMove mistake={mistake} />}
       {fight && <FightRows pictures={pictures} fight={fight} />}
-      <Row gap="xs">
-        <Glyph name="play-circle-outline" size={16} />
-        <AppText variant="caption" color="textSecondary">
-          {t('walk.replay', {time: gameClock(timeSec - BUILD_UP_SEC)})}
-        </AppText>
-      </Row>
     </Card>
   );
 });
@@ -138,7 +122,7 @@ function BetterMove({
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, gap: space.sm, padding: space.md - 2},
+  card: {gap: space.sm, padding: space.md - 2},
   // With large text the points drop under the title, rather than squeeze it.
   title: {flex: 1, minWidth: '55%'},
   share: {minWidth: 40},

@@ -122,5 +122,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   // Only the chosen card sets the height that scrolls.
-  aside: {position: 'absolute', top: 0, minHeight: '100%'},
+  aside: {position: 'absolute', top: 0},
 });

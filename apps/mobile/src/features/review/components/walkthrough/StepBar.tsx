@@ -5,21 +5,28 @@ import {StyleSheet} from 'react-native';
 import {AppText, Button, Column, IconButton, Row} from '@shared/components';
 import {colors, space} from '@shared/constants';
 import {useBottomInset} from '@shared/hooks/useBottomInset';
+import {gameClock} from '@shared/utils/format';
+import type {Moment} from '../../services/moments';
 import {REVIEW} from '../../strings';
 
+/** How long before a moment Dota's replay is worth watching. */
+const BUILD_UP_SEC = 20;
+
 interface Props {
+  moments: Moment[];
   index: number;
-  count: number;
   onChoose: (index: number) => void;
 }
 
 export const StepBar = memo(function StepBarView({
   index,
-  count,
+  moments,
   onChoose,
 }: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
   const navigation = useNavigation();
+  const count = moments.length;
+  const moment = moments[index];
   const isLast = index >= count - 1;
   return (
     <Row style={[styles.bar, {paddingBottom: useBottomInset() + space.sm}]}>
@@ -30,14 +37,23 @@ export const StepBar = memo(function StepBarView({
         onPress={() => onChoose(index - 1)}
       />
       <Column fill>
-        <AppText
-          variant="label"
-          color="textSecondary"
-          maxFontSizeMultiplier={1.4}>
-          {count > 0 && t('walk.place', {place: index + 1, count})}
-        </AppText>
+        {moment && (
+          <>
+            <AppText variant="label" maxFontSizeMultiplier={1.2}>
+              {t('walk.place', {place: index + 1, count})}
+            </AppText>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.2}>
+              {t('walk.replay', {
+                time: gameClock(moment.timeSec - BUILD_UP_SEC),
+              })}
+            </AppText>
+          </>
+        )}
       </Column>
-      <Column fill>
+      <Column style={styles.next}>
         <Button
           label={t(isLast ? 'walk.done' : 'walk.next')}
           onPress={isLast ? navigation.goBack : () => onChoose(index + 1)}
@@ -48,6 +64,7 @@ export const StepBar = memo(function StepBarView({
 });
 
 const styles = StyleSheet.create({
+  next: {minWidth: '36%'},
   bar: {
     paddingTop: space.sm,
     paddingLeft: space.xs,

@@ -68,7 +68,7 @@ export function Walkthrough({review, momentId}: Props): ReactElement {
             onTap={chooseNear}
           />
           <MapPanel
-            pictures={review.pictures}
+            review={review}
             size={mapSize}
             moment={moment}
             onScrub={scrub}
@@ -81,7 +81,7 @@ export function Walkthrough({review, momentId}: Props): ReactElement {
         index={index}
         onChoose={choose}
       />
-      <StepBar index={index} count={moments.length} onChoose={choose} />
+      <StepBar index={index} moments={moments} onChoose={choose} />
     </ChosenIndex>
   );
 }
