@@ -1,5 +1,6 @@
 import type {Match, ReviewFacts} from '@gma/analysis';
 import {sayReview} from '@gma/wording';
+import {BUILD_RULES} from './buildRules';
 import {FACT_RULES} from './factRules';
 import {HABIT_RULES} from './habitRules';
 import {MISTAKE_RULES} from './mistakeRules';
@@ -14,12 +15,15 @@ export interface Check {
 export function checksOf(facts: ReviewFacts, match: Match): Check[] {
   const review = sayReview(facts);
   return [
-    ...Object.entries({...FACT_RULES, ...HABIT_RULES, ...MISTAKE_RULES}).map(
-      ([rule, check]) => ({
-        rule,
-        results: check(facts, match),
-      }),
-    ),
+    ...Object.entries({
+      ...FACT_RULES,
+      ...BUILD_RULES,
+      ...HABIT_RULES,
+      ...MISTAKE_RULES,
+    }).map(([rule, check]) => ({
+      rule,
+      results: check(facts, match),
+    })),
     ...Object.entries(TEXT_RULES).map(([rule, check]) => ({
       rule,
       results: check(review),

@@ -1,7 +1,12 @@
 import {render, screen} from '@testing-library/react-native';
 import {SkillOrder} from '@features/matches/components/SkillOrder';
 
-const ability = (id, name, isTalent = false) => ({id, name, imageUrl: null, isTalent});
+const ability = (id, name, isTalent = false) => ({
+  id,
+  name,
+  imageUrl: null,
+  isTalent,
+});
 
 test('a skill tile shows letters only, and an attribute point is no talent', async () => {
   const abilities = [
