@@ -112,8 +112,10 @@ test('a pattern becomes a goal, and the focus is ticked in a review and graded o
   const [best] = play(91, WEDNESDAY + HOUR_MS, [1, 4, 5]);
   await backend.setClock('2026-03-16T06:00:00Z');
   await expect
-    .poll(async () => (await player.call('GET', '/reports')).reports.length)
-    .toBe(1);
+    .poll(
+      async () => (await player.call('GET', '/reports')).reports[0].weekStart,
+    )
+    .toBe('2026-03-09');
   await page.getByText('Weekly reports').click();
   await page.getByText('9 Mar – 15 Mar 2026').click();
   await expect(

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {Rate, Timestamp} from './common';
-import {MatchId, Result} from './game';
+import {MatchId, Position, Result} from './game';
 import {GameCheck, GoalSuggestion} from './goals';
 
 /** The Monday that begins a week, in the player's time zone. */
@@ -46,6 +46,12 @@ export const Focus = z.object({
   kind: z.string(),
   title: z.string(),
   why: z.string(),
+  /** Who, when and on which hero. */
+  cause: z.string().nullable().default(null),
+  /** What last week's misses shared. */
+  misses: z.string().nullable().default(null),
+  /** Only games in this role are judged. */
+  role: z.enum(['core', 'support']).nullable().default(null),
   /** 1 in its first week. */
   week: z.int(),
   measure: z.string(),
@@ -53,9 +59,23 @@ export const Focus = z.object({
   baseline: z.string(),
   target: z.string(),
   peers: z.string(),
+  /** The first row that fits a game's hero or position judges it. Empty when `target` serves every game. */
+  targets: z
+    .array(
+      z.object({
+        heroId: z.int().nullable(),
+        position: Position.nullable(),
+        label: z.string(),
+        target: z.string(),
+      }),
+    )
+    .default([]),
   /** How often the target must be hit for the week to count. */
   aim: z.string(),
   drill: z.string(),
+  /** Where the drill stands on its ladder. */
+  drillLabel: z.string().nullable().default(null),
+  heroAdvice: z.string().nullable().default(null),
   steps: z.array(z.string()),
   /** The games judged so far, oldest first. */
   games: z.array(GameCheck),
@@ -92,6 +112,24 @@ export const Pattern = z.object({
 });
 export type Pattern = z.infer<typeof Pattern>;
 
+const HeroNote = z.object({
+  heroId: z.int(),
+  record: z.string(),
+  advice: z.string().nullable(),
+});
+
+export const HeroPool = z.object({
+  /** The record that each hero's is held against. */
+  basis: z.string(),
+  /** The most played first. */
+  pool: z.array(HeroNote.extend({verdict: z.enum(['keep', 'rest', 'even'])})),
+  /** Those that keep beating the player. */
+  enemies: z.array(HeroNote),
+  /** What there is too little to tell. */
+  note: z.string().nullable(),
+});
+export type HeroPool = z.infer<typeof HeroPool>;
+
 /** Reply of `GET /coach`. */
 export const Coach = z.object({
   /** Null under five games. */
@@ -108,6 +146,25 @@ export const Coach = z.object({
   focus: Focus.nullable(),
   /** Costliest first. */
   patterns: z.array(Pattern),
+  /** Retired focuses, the latest first. */
+  pastFocuses: z
+    .array(
+      z.object({
+        title: z.string(),
+        status: z.enum(['tooEarly', 'held', 'slipped', 'better', 'unchanged']),
+        text: z.string(),
+      }),
+    )
+    .default([]),
+  /** Null with too few games. `rest` speaks for all that has not moved. */
+  trends: z
+    .object({
+      moved: z.array(z.object({isBetter: z.boolean(), text: z.string()})),
+      rest: z.string(),
+    })
+    .nullable()
+    .default(null),
+  heroes: HeroPool.nullable().default(null),
 });
 export type Coach = z.infer<typeof Coach>;
 
@@ -116,7 +173,7 @@ export const GameFollowUp = z.object({
   focus: z
     .object({
       title: z.string(),
-      /** Null where the game cannot show it. */
+      /** Null where the game does not count. */
       passed: z.boolean().nullable(),
       text: z.string(),
     })

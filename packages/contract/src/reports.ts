@@ -13,8 +13,20 @@ export const NextFocus = z.object({
   /** The measure and its target. */
   target: z.string(),
   reason: z.string(),
+  /** Why the old focus ended, with its before and after. */
+  retired: z.string().nullable().default(null),
+  drill: z.string().nullable().default(null),
 });
 export type NextFocus = z.infer<typeof NextFocus>;
+
+/** Something that the week's losses, or its wins, had in common, and where to see it. */
+export const WeekCause = z.object({
+  text: z.string(),
+  games: z.array(
+    GameCheck.omit({passed: true}).extend({timeSec: z.number().nullable()}),
+  ),
+});
+export type WeekCause = z.infer<typeof WeekCause>;
 
 /** What a week's games say. A game that arrives late rewrites it. */
 export const WeekInReview = z.object({
@@ -29,6 +41,8 @@ export const WeekInReview = z.object({
     .nullable(),
   improved: z.array(z.string()),
   needsWork: z.array(z.string()),
+  lossCauses: z.array(WeekCause).default([]),
+  winCauses: z.array(WeekCause).default([]),
   /** At the week's end. */
   score: z.int().nullable(),
   scoreChange: z.int().nullable(),

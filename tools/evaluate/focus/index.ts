@@ -3,8 +3,10 @@ import type {RealMatch} from '../../data/realMatches';
 import {historiesOf} from '../../fit/habits/histories';
 import {trialsOf, type Trial} from './trials';
 
-const LEAST_STILL_WORSE = 0.6;
-const MOST_FOR_ONE_FOCUS = 0.3;
+const LEAST_STILL_WORSE = 0.72;
+const LEAST_FOR_AMATEURS = 0.62;
+const MOST_FOR_DEATHS = 0.1;
+const MOST_FOR_ONE_FOCUS = 0.2;
 
 function share(
   trials: Trial[],
@@ -17,6 +19,11 @@ function summaryOf(trials: Trial[]): Record<string, string | number> {
   return {
     trials: trials.length,
     'still worse': share(trials, trial => trial.isStillWorse),
+    'of gaps': share(
+      trials.filter(trial => trial.isGap),
+      trial => trial.isStillWorse,
+    ),
+    'no gap': share(trials, trial => !trial.isGap),
     'any habit': share(trials, trial => trial.chance),
     'points a game': meanBy(trials, trial => trial.costAfter).toFixed(2),
     'goal met': share(trials, trial => trial.isGoalMet),
@@ -25,7 +32,10 @@ function summaryOf(trials: Trial[]): Record<string, string | number> {
 }
 
 export function evaluateFocus(real: RealMatch[]): boolean {
-  const trials = trialsOf(historiesOf(real));
+  return reportTrials(trialsOf(historiesOf(real)));
+}
+
+export function reportTrials(trials: Trial[]): boolean {
   const first = trials.filter(trial => trial.isFirst);
   const amateurs = (some: Trial[]): Trial[] =>
     some.filter(trial => trial.isAmateur);
@@ -43,8 +53,18 @@ export function evaluateFocus(real: RealMatch[]): boolean {
   console.log(
     `Share of players: ${kinds.map(({kind}) => `${kind} ${share(first, trial => trial.kind === kind)}`).join(', ')}`,
   );
+  const withReplays = first.filter(trial => trial.hasReplays);
+  const isDeaths = (trial: Trial): boolean => trial.kind === 'dying_often';
+  console.log(
+    `Plain deaths, of the ${withReplays.length} players with replays: ${share(withReplays, isDeaths)}`,
+  );
+  const stillWorse = (some: Trial[]): number =>
+    meanBy(some, trial => Number(trial.isStillWorse));
   return (
-    meanBy(first, trial => Number(trial.isStillWorse)) >= LEAST_STILL_WORSE &&
+    stillWorse(first) >= LEAST_STILL_WORSE &&
+    stillWorse(amateurs(trials)) >= LEAST_FOR_AMATEURS &&
+    withReplays.filter(isDeaths).length <
+      MOST_FOR_DEATHS * withReplays.length &&
     kinds.every(({count}) => count <= MOST_FOR_ONE_FOCUS * first.length)
   );
 }

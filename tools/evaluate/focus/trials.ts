@@ -2,8 +2,10 @@ import {
   advanceGoal,
   at,
   firstFocus,
+  focusGapsOf,
   gapsOf,
   gradeFocus,
+  isFeltGap,
   isTurboPlayer,
   measuredIn,
   pickFocus,
@@ -21,7 +23,10 @@ const WEEK_GAMES = 7;
 export interface Trial {
   isFirst: boolean;
   isAmateur: boolean;
+  hasReplays: boolean;
   kind: string;
+  /** False where the coach found no gap, and built on a strength. */
+  isGap: boolean;
   isStillWorse: boolean;
   /** Of all the player's habits, the share that were worse than their peers' in the next twenty. */
   chance: number;
@@ -40,19 +45,25 @@ export function trialsOf(histories: readonly History[]): Trial[] {
     const {games, isAmateur} = history;
     const trials: Trial[] = [];
     for (let end = games.length; end >= 2 * RECENT_GAMES; end -= RECENT_GAMES) {
-      const before = games.slice(end - RECENT_GAMES, end);
+      const before = games.slice(end - RECENT_GAMES);
       const after = games.slice(end - 2 * RECENT_GAMES, end - RECENT_GAMES);
       const gaps = gapsOf(before, at(spreads, halfOf(history)));
       const costs = gaps.map(({habit}) =>
         sumBy(measuredIn(after, habit), ({cost}) => cost),
       );
-      const focus = pickFocus(gaps, before);
+      const focus = pickFocus(
+        focusGapsOf(before, at(spreads, halfOf(history))),
+        before,
+      );
       const kind = focus?.habit.kind ?? 'none';
       const cost = costs[gaps.findIndex(gap => gap.habit.kind === kind)] ?? 0;
       trials.push({
         isFirst: end === games.length,
         isAmateur,
+        hasReplays:
+          before.filter(game => game.killedBy).length >= RECENT_GAMES / 2,
         kind,
+        isGap: !!focus && isFeltGap(focus),
         isStillWorse: cost > 0,
         chance: costs.filter(each => each > 0).length / costs.length,
         costAfter: cost / RECENT_GAMES,
@@ -84,5 +95,8 @@ function isGoalMet(
 function isWeekMet(before: CoachGame[], after: CoachGame[]): boolean {
   const plan = firstFocus(before, 0);
   const week = after.slice(-WEEK_GAMES);
-  return !!plan && gradeFocus(plan, week, Infinity)?.grade === 'met';
+  return (
+    !!plan &&
+    gradeFocus(plan, week, {from: 0, until: Infinity})?.grade === 'met'
+  );
 }

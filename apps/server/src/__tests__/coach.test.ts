@@ -116,7 +116,10 @@ describe('the weekly report', () => {
     await Promise.all([player.refresh().then(build), build(), build()]);
     await server.setClock(TEST_NOW);
     await server.setClock('2026-03-16T06:00:00Z');
-    expect(await player.reports()).toHaveLength(1);
+    expect(await player.reports()).toMatchObject([
+      {weekStart: '2026-03-09'},
+      {weekStart: '2026-03-02', nextFocus: null},
+    ]);
     expect(await player.notices()).toHaveLength(1);
   });
 

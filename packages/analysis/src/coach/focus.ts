@@ -1,20 +1,17 @@
 import type {FocusGrade} from '@gma/contract';
-import {habitByKind, type Habit, type HabitKind} from '../habits';
-import {asShown, shortfallOf} from '../habits/targets';
+import {habitByKind, type Habit} from '../habits';
+import {asShown} from '../habits/targets';
 import {clamp} from '../numbers';
-import {
-  targetInGame,
-  isScaled,
-  pickFocus,
-  planFor,
-  reaches,
-  type FocusPlan,
-} from './focusPlan';
+import {focusGapsOf, pickFocus} from './focusChoice';
+import {planFor, type FocusPlan} from './focusPlan';
+import {isScaled, reaches, targetInGame} from './focusTargets';
 import {
   averagesOf,
   isTurbo,
+  largestGroups,
   linkTo,
-  measuredIn,
+  judgedIn,
+  roleIn,
   MIN_WEEK_GAMES,
   playedBetween,
   type Averages,
@@ -22,7 +19,7 @@ import {
   type GameLink,
   type Measured,
 } from './games';
-import {gapsOf} from './weaknesses';
+import {hasImproved} from './pastFocus';
 
 /** One game against the focus's target for that game. */
 export interface FocusCheck extends GameLink {
@@ -38,11 +35,15 @@ interface FocusTally {
   hits: number;
   /** The hits that meet the focus, out of these games. */
   needed: number;
+  /** Of the `checks`, those from earlier weeks that had too few games to grade. */
+  carriedGames: number;
 }
 
 export interface FocusProgress extends FocusTally {
-  /** The target is adjusted to each game. */
-  isScaled: boolean;
+  /** A plan of 0.2.0, whose target is scaled after each game. */
+  isScaledAfter: boolean;
+  /** What meets the focus in a short, a middling and a long week. */
+  examples: {hits: number; games: number}[];
   /** Games still to play before the week can be graded. */
   gamesShort: number;
 }
@@ -52,34 +53,33 @@ export interface FocusVerdict extends FocusTally {
   averages: Averages;
   /** The fewest games that get a grade. */
   minGames: number;
+  /** The week's games that it did not judge, by the reason. */
+  skipped: [SkipReason, number][];
 }
 
-export type GameAgainstFocus = {kind: HabitKind} & (
-  | {check: FocusCheck; isInFocusWeek: boolean}
-  | {check: null; reason: 'abandoned' | 'notShown' | 'turboOnly' | 'notTurbo'}
-);
+export type SkipReason =
+  | 'beforeFocus'
+  | 'abandoned'
+  | 'turboOnly'
+  | 'notTurbo'
+  | 'otherRole'
+  | 'notShown';
 
-/** A missed week is `closer` when it closed this much of the gap to the peers. */
-const CLOSER_SHARE = 0.25;
+export type GameAgainstFocus = Pick<FocusPlan, 'kind' | 'role'> &
+  (
+    | {check: FocusCheck; isInFocusWeek: boolean}
+    | {check: null; reason: SkipReason}
+  );
+
+const EXAMPLE_WEEKS = [MIN_WEEK_GAMES, 5, 10];
 
 /** Null until some game shows a habit. */
 export function firstFocus(
   games: readonly CoachGame[],
   from: number,
 ): FocusPlan | null {
-  const gap = pickFocus(gapsOf(games), games);
+  const gap = pickFocus(focusGapsOf(games), games);
   return gap ? planFor(gap, games, from) : null;
-}
-
-/** A Turbo game and a normal one are never held to the same target. */
-function judgedIn(
-  plan: FocusPlan,
-  habit: Habit,
-  games: readonly CoachGame[],
-): Measured[] {
-  return measuredIn(games, habit).filter(
-    ({game}) => isTurbo(game) === plan.turbo,
-  );
 }
 
 function checkOf(plan: FocusPlan, habit: Habit, reading: Measured): FocusCheck {
@@ -105,6 +105,7 @@ function tallyOf(
   plan: FocusPlan,
   habit: Habit,
   judged: Measured[],
+  weekFrom: number,
 ): FocusTally {
   const checks = judged.map(each => checkOf(plan, habit, each)).reverse();
   return {
@@ -112,6 +113,7 @@ function tallyOf(
     checks,
     hits: checks.filter(({passed}) => passed).length,
     needed: neededOf(plan, judged.length),
+    carriedGames: judged.filter(({game}) => game.startedAt < weekFrom).length,
   };
 }
 
@@ -120,20 +122,28 @@ function habitOfPlan({kind}: {kind: string}): Habit | undefined {
   return habitByKind(kind);
 }
 
-/** How the focus is going so far this week. */
+/** How the focus is going in the week that began at `weekFrom`. It judges every game until the next one is set. */
 export function focusOf(
   plan: FocusPlan,
   games: readonly CoachGame[],
-  until: number,
+  weekFrom: number,
 ): FocusProgress | null {
   const habit = habitOfPlan(plan);
   if (!habit) {
     return null;
   }
-  const judged = judgedIn(plan, habit, playedBetween(games, plan.from, until));
+  const judged = judgedIn(
+    plan,
+    habit,
+    playedBetween(games, plan.from, Infinity),
+  );
   return {
-    ...tallyOf(plan, habit, judged),
-    isScaled: isScaled(habit),
+    ...tallyOf(plan, habit, judged, weekFrom),
+    isScaledAfter: !plan.ownTargets && isScaled(habit),
+    examples: EXAMPLE_WEEKS.map(count => ({
+      hits: neededOf(plan, count),
+      games: count,
+    })),
     gamesShort: Math.max(0, MIN_WEEK_GAMES - judged.length),
   };
 }
@@ -142,26 +152,47 @@ export function focusOf(
 export function gradeFocus(
   plan: FocusPlan,
   games: readonly CoachGame[],
-  until: number,
+  week: {from: number; until: number},
 ): FocusVerdict | null {
   const habit = habitOfPlan(plan);
   if (!habit) {
     return null;
   }
-  const judged = judgedIn(plan, habit, playedBetween(games, plan.from, until));
-  const tally = tallyOf(plan, habit, judged);
+  const judged = judgedIn(
+    plan,
+    habit,
+    playedBetween(games, plan.from, plan.until ?? week.until),
+  );
+  const tally = tallyOf(plan, habit, judged, week.from);
   const averages = averagesOf(judged);
-  const gapBefore = shortfallOf(habit, plan.baseline, plan.peers);
-  const gain = gapBefore - shortfallOf(habit, averages.own, averages.peers);
   let grade: FocusGrade = 'missed';
   if (judged.length < MIN_WEEK_GAMES) {
     grade = 'untested';
   } else if (tally.hits >= tally.needed) {
     grade = 'met';
-  } else if (gain > CLOSER_SHARE * Math.abs(gapBefore)) {
+  } else if (
+    hasImproved(habit, {own: plan.baseline, peers: plan.peers}, averages)
+  ) {
     grade = 'closer';
   }
-  return {...tally, grade, averages, minGames: MIN_WEEK_GAMES};
+  const skipped = largestGroups(
+    playedBetween(games, week.from, week.until).filter(one =>
+      judged.every(({game}) => game !== one),
+    ),
+    game =>
+      game.startedAt < plan.from ? 'beforeFocus' : skipReasonOf(plan, game),
+  ).map(([reason, group]): [SkipReason, number] => [reason, group.length]);
+  return {...tally, grade, averages, skipped, minGames: MIN_WEEK_GAMES};
+}
+
+function skipReasonOf({turbo, role}: FocusPlan, game: CoachGame): SkipReason {
+  if (game.abandoned) {
+    return 'abandoned';
+  }
+  if (isTurbo(game) !== turbo) {
+    return turbo ? 'turboOnly' : 'notTurbo';
+  }
+  return role && roleIn(game) !== role ? 'otherRole' : 'notShown';
 }
 
 export function gameAgainstFocus(
@@ -173,17 +204,9 @@ export function gameAgainstFocus(
   if (!habit) {
     return null;
   }
-  const {kind} = habit;
+  const {kind, role} = plan;
   const [reading] = judgedIn(plan, habit, [game]);
-  if (reading) {
-    return {kind, check: checkOf(plan, habit, reading), isInFocusWeek};
-  }
-  if (game.abandoned || isTurbo(game) === plan.turbo) {
-    return {
-      kind,
-      check: null,
-      reason: game.abandoned ? 'abandoned' : 'notShown',
-    };
-  }
-  return {kind, check: null, reason: plan.turbo ? 'turboOnly' : 'notTurbo'};
+  return reading
+    ? {kind, role, check: checkOf(plan, habit, reading), isInFocusWeek}
+    : {kind, role, check: null, reason: skipReasonOf(plan, game)};
 }

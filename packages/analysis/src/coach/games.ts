@@ -1,4 +1,5 @@
 import type {Result} from '@gma/contract';
+import {isSupport} from '../game/roles';
 import type {Habit, HabitReading} from '../habits';
 import {averageAsShown, shortfallOf} from '../habits/targets';
 import {sumBy} from '../numbers';
@@ -24,8 +25,9 @@ export const RECENT_GAMES = 20;
 /** A week with fewer games that show a figure gets no verdict on it. */
 export const MIN_WEEK_GAMES = 3;
 
-/** A smaller gap to the peers leaves no room for a target between the two. */
-const VISIBLE_SHARE = 0.03;
+/** A player cannot feel a smaller gap to their peers: as a share of the peers' figure, and for mistakes also in mistakes a game. */
+const FELT_SHARE = {amount: 0.04, count: 0.1};
+const FELT_MISTAKES = 0.2;
 
 /** A habit's reading, with the game that it came from. */
 export interface Measured extends HabitReading {
@@ -101,16 +103,57 @@ export function averagesOf(measured: readonly Measured[]): Averages {
   };
 }
 
-/** Whether the plain averages, rounded as the player sees them, show the player behind their peers. */
+/** Whether the plain averages put the player far enough behind their peers to feel it. */
 export function isVisiblyBehind(
   habit: Habit,
   measured: readonly Measured[],
 ): boolean {
   const {own, peers} = averagesOf(inMainMode(measured));
+  const least = Math.max(
+    FELT_SHARE[habit.shape] * peers,
+    habit.shape === 'count' ? FELT_MISTAKES : 0,
+  );
   return (
-    shortfallOf(habit, own, peers) > VISIBLE_SHARE * peers &&
+    shortfallOf(habit, own, peers) > least &&
     averageAsShown(habit, own) !== averageAsShown(habit, peers)
   );
+}
+
+export type FocusRole = 'core' | 'support';
+
+export function roleIn({position}: CoachGame): FocusRole {
+  return isSupport(position) ? 'support' : 'core';
+}
+
+/** The games that a focus judges. Plans stored by 0.1.0 and 0.2.0 have no role, and judge both. */
+export interface FocusScope {
+  turbo: boolean;
+  role?: FocusRole;
+}
+
+export function judgedIn(
+  {turbo, role}: FocusScope,
+  habit: Habit,
+  games: readonly CoachGame[],
+): Measured[] {
+  return measuredIn(games, habit).filter(
+    ({game}) => isTurbo(game) === turbo && (!role || roleIn(game) === role),
+  );
+}
+
+/** The entries under each key, the largest group first; on a tie, the one met first. */
+export function largestGroups<T, Key>(
+  list: readonly T[],
+  keyOf: (entry: T) => Key,
+): [Key, T[]][] {
+  const groups = new Map<Key, T[]>();
+  for (const entry of list) {
+    const key = keyOf(entry);
+    const group = groups.get(key) ?? [];
+    group.push(entry);
+    groups.set(key, group);
+  }
+  return [...groups].sort(([, a], [, b]) => b.length - a.length);
 }
 
 export function winsIn(games: readonly CoachGame[]): number {

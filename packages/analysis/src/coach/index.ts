@@ -6,8 +6,15 @@ export {
   type FocusProgress,
   type FocusVerdict,
   type GameAgainstFocus,
+  type SkipReason,
 } from './focus';
-export {pickFocus, type FocusPlan, type FocusReason} from './focusPlan';
+export type {FocusCause, Phase} from './focusCause';
+export {focusGapsOf, pickFocus} from './focusChoice';
+export type {FocusPlan, FocusReason} from './focusPlan';
+export type {HeroPool, PoolHero, ToughEnemy} from './heroPool';
+export type {FollowedFocus, PastFocus} from './pastFocus';
+export type {Trends} from './trends';
+export type {SharedCause, SharedCauses} from './weekCauses';
 export {
   isTurboPlayer,
   meanBy,
@@ -15,6 +22,7 @@ export {
   playedBetween,
   RECENT_GAMES,
   type CoachGame,
+  type FocusRole,
 } from './games';
 export {
   advanceGoal,
@@ -50,5 +58,5 @@ export type {
   ScoreStoryFacts,
   ScoreTrend,
 } from './scoreStory';
-export {gapsOf} from './weaknesses';
+export {gapsOf, isFeltGap} from './weaknesses';
 export type {Movement, WeekChange} from './weekChanges';

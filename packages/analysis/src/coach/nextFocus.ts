@@ -1,118 +1,153 @@
-import type {FocusGrade} from '@gma/contract';
 import {isCauseOf, overlaps} from '../habits/habits';
+import {focusGapsOf, gapOfPlan, latestShareOf, pickFocus} from './focusChoice';
+import {planFor, raisedTarget, type FocusPlan} from './focusPlan';
 import {
-  latestShareOf,
-  pickFocus,
-  planFor,
-  raisedTarget,
-  reaches,
-  reasonFor,
-  type FocusPlan,
-} from './focusPlan';
+  continueFocus,
+  FIRST_DRILL,
+  startOf,
+  type Continuation,
+  type EndedWeek,
+} from './focusProgression';
 import {isTurboPlayer, type CoachGame} from './games';
-import {gapsOf, isWeakness, type Gap} from './weaknesses';
+import {followPastFocus, retire, type PastFocus} from './pastFocus';
+import {isFeltGap, isWeakness, type Gap} from './weaknesses';
 
-/** After this many graded weeks the focus moves to another habit. */
-const MOST_WEEKS = 3;
-/** A costly weakness is never given up for one that costs less than this share of it. */
+/** After this many graded weeks the focus moves to another costly habit, and after the second to any other. */
+const USUAL_WEEKS = 3;
+const MOST_WEEKS = 5;
+/** Until then, a costly weakness is not given up for one that costs less than this share of it. */
 const MIN_COST_SHARE = 0.4;
-
 /** A habit for a role that the player has left cannot be practised. */
-const SHARE_TO_KEEP = 0.3;
+const SHARE_TO_KEEP = 0.2;
+const PAST_FOCUSES = 3;
+/** A retired focus does not return sooner unless it slips back, or the plan would swing between two habits. */
+const REST_MS = 20 * 24 * 3_600_000;
 
 /** Why a focus is replaced. */
 export type ReplacementReason =
-  'rarelyShown' | 'moreGames' | 'targetMet' | 'noLongerWeak' | 'timeForAnother';
+  'rarelyShown' | 'moreGames' | 'targetMet' | 'newWeakness' | 'timeForAnother';
 
-/** `previous` is the focus of the week that ended. A focus that is kept as it was has that week's grade as its reason. */
-export type FocusDecision = {plan: FocusPlan} & (
-  | {step: 'first'}
-  | {step: 'replaced'; previous: FocusPlan; reason: ReplacementReason}
-  | {step: 'raised'; previous: FocusPlan}
-  | {step: 'kept'; reason: FocusGrade | 'newTarget'}
-);
+export type FocusDecision =
+  | Continuation
+  | {step: 'first'; plan: FocusPlan}
+  | {
+      step: 'replaced';
+      plan: FocusPlan;
+      previous: FocusPlan;
+      reason: ReplacementReason;
+      retired: PastFocus | null;
+    };
 
 /** Monday's decision: keep the focus, raise it or replace it. `games` are those before `from`. */
 export function nextFocus(
-  last: {plan: FocusPlan; grade: FocusGrade} | null,
+  last: EndedWeek | null,
   games: readonly CoachGame[],
   from: number,
 ): FocusDecision | null {
-  const gaps = gapsOf(games);
-  const best = pickFocus(gaps, games);
-  const current = gaps.find(({habit}) => habit.kind === last?.plan.kind);
+  const gaps = focusGapsOf(games);
+  const isResting = ({habit}: Gap): boolean =>
+    last?.plan.past?.some(
+      past =>
+        past.kind === habit.kind &&
+        from - past.endedAt < REST_MS &&
+        followPastFocus(past, games)?.status !== 'slipped',
+    ) ?? false;
+  const others = gaps.filter(gap => !isResting(gap));
+  const rested = others.some(isFeltGap) ? others : gaps;
+  const best = pickFocus(rested, games);
   if (!best || !last) {
     return best ? {step: 'first', plan: planFor(best, games, from)} : null;
   }
   const {plan, grade} = last;
-  const replaceWith = (gap: Gap, reason: ReplacementReason): FocusDecision => ({
-    step: 'replaced',
-    plan: planFor(gap, games, from),
-    previous: plan,
-    reason,
-  });
+  const current = gapOfPlan(plan, gaps);
+  const replace = (gap: Gap, reason: ReplacementReason): FocusDecision =>
+    replaced(plan, current, planFor(gap, games, from), games, reason);
   if (
     !current ||
     latestShareOf(current, games) < SHARE_TO_KEEP ||
     (plan.turbo !== isTurboPlayer(games) &&
       plan.turbo !== planFor(current, games, from).turbo)
   ) {
-    return replaceWith(best, 'rarelyShown');
+    return replace(best, grade === 'met' ? 'targetMet' : 'rarelyShown');
   }
-  if (plan.isProvisional && best.habit !== current.habit) {
-    return replaceWith(best, 'moreGames');
+  if (plan.isProvisional && best !== current) {
+    return replace(best, 'moreGames');
   }
   if (grade === 'untested') {
-    return {step: 'kept', plan, reason: grade};
+    return continueFocus(last, current, games, from);
   }
-
-  const {habit} = current;
-  const week = plan.week + 1;
-  const isBehind = isWeakness(current);
-  const isMet = grade === 'met';
-  const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
   const other = pickFocus(
     // A habit that is not improving may be replaced by its cause or its symptom.
-    gaps.filter(gap => (isMet ? !overlaps(gap.habit, habit) : gap !== current)),
+    rested.filter(({habit}) =>
+      grade === 'met'
+        ? !overlaps(habit, current.habit)
+        : habit !== current.habit,
+    ),
     games,
   );
+  const reason = other && reasonToSwitch(last, current, other);
+  return reason
+    ? replace(other, reason)
+    : continueFocus(last, current, games, from);
+}
+
+function reasonToSwitch(
+  {plan, grade}: EndedWeek,
+  current: Gap,
+  other: Gap,
+): ReplacementReason | null {
+  const isBehind = isWeakness(current);
   const isWorthSwitching =
-    other &&
     isWeakness(other) &&
-    (isCauseOf(other.habit, habit) ||
+    (isCauseOf(other.habit, current.habit) ||
       other.cost >= MIN_COST_SHARE * current.cost);
-  const hasRunLongEnough = week > MOST_WEEKS;
+  const hasRunLong = plan.week >= USUAL_WEEKS;
+  const wasGap =
+    typeof plan.why === 'string' ||
+    (plan.why.kind !== 'strength' && plan.why.kind !== 'noClearWeakness');
+  // One good week is not a habit yet.
+  if (grade === 'met' && plan.week === 1 && wasGap) {
+    return null;
+  }
   if (
-    other &&
-    isMet &&
-    ((!isBehind && other.cost > current.cost) ||
-      (isWorthSwitching && (raised === null || hasRunLongEnough)))
+    grade === 'met' &&
+    (isWorthSwitching || (!isBehind && isFeltGap(other))) &&
+    (!isBehind || hasRunLong || raisedTarget(plan, current) === null)
   ) {
-    return replaceWith(other, 'targetMet');
+    return 'targetMet';
   }
-  if (isWorthSwitching && !isBehind) {
-    return replaceWith(other, 'noLongerWeak');
+  // A gap that has only just dipped under the bar is not dropped for one of the same size.
+  if (isWorthSwitching && !isBehind && other.priority > 2 * current.priority) {
+    return 'newWeakness';
   }
-  if (other && hasRunLongEnough && (isWorthSwitching || !isBehind)) {
-    return replaceWith(other, 'timeForAnother');
-  }
-  if (raised !== null) {
-    return {
-      step: 'raised',
-      plan: {...planFor(current, games, from, raised), week},
-      previous: plan,
-    };
-  }
-  // A target above the peers is no use to a player who has since fallen behind them.
-  const isOutOfReach =
-    !isMet && isBehind && !reaches(habit, plan.peers, plan.target);
-  const kept =
-    plan.isProvisional || isOutOfReach
-      ? planFor(current, games, from)
-      : {...plan, why: reasonFor(current, games.length)};
+  return plan.week >= MOST_WEEKS ||
+    (hasRunLong && (isWorthSwitching || !isBehind))
+    ? 'timeForAnother'
+    : null;
+}
+
+function replaced(
+  previous: FocusPlan,
+  previousGap: Gap | undefined,
+  next: FocusPlan,
+  games: readonly CoachGame[],
+  reason: ReplacementReason,
+): FocusDecision {
+  const retired = previousGap
+    ? retire(previousGap.habit, previous, startOf(previous), games, next.from)
+    : null;
+  const earlier = previous.past ?? [];
+  // A habit that returns has had its first drill.
+  const hasReturned = earlier.some(({kind}) => kind === next.kind);
+  const past = [...(retired ? [retired] : []), ...earlier]
+    .filter(({kind}) => kind !== next.kind)
+    .slice(0, PAST_FOCUSES);
+  const drill = {...FIRST_DRILL, step: Number(hasReturned)};
   return {
-    step: 'kept',
-    plan: {...kept, from, week},
-    reason: kept.target === plan.target ? grade : 'newTarget',
+    step: 'replaced',
+    plan: {...next, past, drill},
+    previous,
+    reason,
+    retired,
   };
 }

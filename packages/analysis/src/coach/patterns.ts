@@ -21,6 +21,8 @@ import {
   type RoutineKind,
   type Sighting,
 } from './routines';
+import type {Trends} from './trends';
+import type {Movement} from './weekChanges';
 import {gapsOf, weaknessesIn, type Gap} from './weaknesses';
 
 /** In how many of the newer `games` the pattern showed, and in how many of the `games` before those. */
@@ -40,6 +42,8 @@ interface HabitPattern {
   type: 'habit';
   kind: HabitKind;
   averages: Averages;
+  /** Set when the longer history shows it moving. */
+  moved: (Movement & {isBetter: boolean}) | null;
   /** The affected games, newest first. */
   matches: (GameLink & {
     value: number;
@@ -76,12 +80,13 @@ const TREND_DEVIATIONS = 1.5;
 export function patternsOf(
   games: readonly CoachGame[],
   focus: Habit | undefined,
+  trends: Trends | null,
 ): PatternFacts[] {
   const gaps = gapsOf(games).filter(
     ({habit}) => !focus || habit === focus || !overlaps(habit, focus),
   );
   return [
-    ...weaknessesIn(gaps).map(habitPattern),
+    ...weaknessesIn(gaps).map(gap => habitPattern(gap, trends)),
     ...ROUTINES.flatMap(routine => routinePattern(routine, games) ?? []),
   ]
     .sort((a, b) => b.costPerGame - a.costPerGame)
@@ -89,8 +94,15 @@ export function patternsOf(
     .map(found => ({...found, goal: suggestGoal(found.kind, games)}));
 }
 
-function habitPattern({habit, measured, affected, peerRate, cost}: Gap): Found {
+function habitPattern(
+  {habit, measured, affected, peerRate, cost}: Gap,
+  trends: Trends | null,
+): Found {
+  const moved = trends?.moved.find(
+    ({line}) => line.type === 'habit' && line.kind === habit.kind,
+  );
   return {
+    moved: moved ? {...moved.line, isBetter: moved.isBetter} : null,
     type: 'habit',
     kind: habit.kind,
     averages: averagesOf(inMainMode(measured)),

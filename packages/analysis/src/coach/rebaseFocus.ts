@@ -1,7 +1,7 @@
 import {firstFocus} from './focus';
+import {focusGapsOf, gapOfPlan} from './focusChoice';
 import {planFor, type FocusPlan} from './focusPlan';
 import {playedBetween, type CoachGame} from './games';
-import {gapsOf} from './weaknesses';
 
 /**
  * The open focus after the games were studied again under new definitions, so that its target and
@@ -15,7 +15,7 @@ export function rebaseFocus(
 ): FocusPlan | null {
   // The week's own games must not move the target that judges them, unless there are no others.
   for (const basis of [playedBetween(games, -Infinity, plan.from), games]) {
-    const gap = gapsOf(basis).find(({habit}) => habit.kind === plan.kind);
+    const gap = gapOfPlan(plan, focusGapsOf(basis));
     if (gap) {
       const {baseline, peers} = planFor(gap, basis, plan.from);
       // With the same figures, a target that the player has earned by meeting the last one stands.
@@ -28,6 +28,8 @@ export function rebaseFocus(
           isUnchanged ? plan.target : undefined,
         ),
         week: plan.week,
+        drill: plan.drill,
+        past: plan.past,
       };
     }
   }

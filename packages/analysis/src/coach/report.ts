@@ -3,9 +3,11 @@ import {maxBy} from '../numbers';
 import {gradeFocus, type FocusVerdict} from './focus';
 import type {FocusPlan} from './focusPlan';
 import {playedBetween, RECENT_GAMES, winsIn, type CoachGame} from './games';
+import {followPastFocus, type FollowedFocus} from './pastFocus';
 import {scoreOf, type PlayerRecord} from './score';
 import {trendBetween, type ScoreTrend} from './scoreStory';
 import {gapsOf, weaknessesIn} from './weaknesses';
+import {sharedCausesOf, type SharedCauses} from './weekCauses';
 import {changesIn, type WeekChange} from './weekChanges';
 
 export interface WeekFacts {
@@ -20,8 +22,10 @@ export interface WeekFacts {
   score: number | null;
   scoreTrend: ScoreTrend | null;
   focusVerdict: FocusVerdict | null;
-  /** Games of earlier, ungraded weeks that the focus's grade includes. */
-  carriedGames: number;
+  lossCauses: SharedCauses;
+  winCauses: SharedCauses;
+  /** Earlier focuses that had improved, and slipped back in this week. */
+  slipped: FollowedFocus[];
 }
 
 /** The record must reach at least twenty games back from `from`. */
@@ -41,11 +45,23 @@ export function reviewWeek(
     game =>
       game.imp + (game.result === 'win' ? 0.5 : 0) - (game.abandoned ? 200 : 0),
   );
-  const focusVerdict =
-    played && plan ? gradeFocus(plan, record.games, until) : null;
-  const carriedGames =
-    focusVerdict?.checks.filter(game => Date.parse(game.startedAt) < from)
-      .length ?? 0;
+  const verdict = plan && gradeFocus(plan, record.games, {from, until});
+  // The focus's own grade says where it stands.
+  const weaknesses = weaknessesIn(gapsOf(score.games)).filter(
+    ({habit}) => habit.kind !== plan?.kind,
+  );
+  const {improved, needsWork} = changesIn(
+    week,
+    earlier.slice(0, RECENT_GAMES),
+    weaknesses,
+  );
+  const slipped = (plan?.past ?? [])
+    .filter(past => followPastFocus(past, earlier)?.status !== 'slipped')
+    .flatMap(past => followPastFocus(past, [...week, ...earlier]) ?? [])
+    .filter(
+      ({status, kind}) =>
+        status === 'slipped' && !improved.some(line => isAbout(line, kind)),
+    );
   return {
     games: week.length,
     wins,
@@ -60,16 +76,20 @@ export function reviewWeek(
           imp: best.imp,
         }
       : null,
-    ...(played
-      ? changesIn(
-          week,
-          earlier.slice(0, RECENT_GAMES),
-          weaknessesIn(gapsOf(score.games)),
-        )
-      : {improved: [], needsWork: []}),
+    improved,
+    needsWork: needsWork.filter(line =>
+      slipped.every(({kind}) => !isAbout(line, kind)),
+    ),
     score: score.score,
     scoreTrend: trend,
-    focusVerdict,
-    carriedGames,
+    focusVerdict:
+      verdict && (played || verdict.grade !== 'untested') ? verdict : null,
+    lossCauses: sharedCausesOf(week, 'loss'),
+    winCauses: sharedCausesOf(week, 'win'),
+    slipped,
   };
+}
+
+function isAbout(change: WeekChange, kind: string): boolean {
+  return 'kind' in change && change.kind === kind;
 }

@@ -7,6 +7,8 @@ import {
   meanBy,
   measuredIn,
   RECENT_GAMES,
+  roleIn,
+  type FocusRole,
   type CoachGame,
   type Measured,
 } from './games';
@@ -14,6 +16,8 @@ import {
 /** How a player stands on one habit over their recent games. */
 export interface Gap {
   habit: Habit;
+  /** Set where only the games in that role are `measured`. */
+  role?: FocusRole;
   measured: Measured[];
   affected: number;
   /** The share of games in which it shows for others of the same positions. */
@@ -35,6 +39,10 @@ const MIN_COST = 0.25;
 const MIN_CERTAINTY = 0.15;
 /** A cause takes the place of its symptom when it accounts for this much of the cost. */
 const EXPLAINED_SHARE = 0.75;
+/** Older games steady the estimate. These are as many as Monday's run has at hand: a week's worth. */
+const OLDER_GAMES = 7;
+/** What an older game, or one in the other role, counts for. */
+const OTHER_GAME_WEIGHT = 0.75;
 
 export function meanCost(measured: readonly Measured[], {cap}: Spread): number {
   return meanBy(measured, ({cost}) => clamp(cost, -cap, cap));
@@ -44,8 +52,10 @@ export function meanCost(measured: readonly Measured[], {cap}: Spread): number {
 export function gapsOf(
   games: readonly CoachGame[],
   spreads = FITTED_SPREADS,
+  role?: FocusRole,
 ): Gap[] {
   const recent = games.slice(0, RECENT_GAMES);
+  const older = games.slice(RECENT_GAMES, RECENT_GAMES + OLDER_GAMES);
   const readings = HABITS.map(habit => ({
     habit,
     measured: measuredIn(recent, habit),
@@ -57,21 +67,30 @@ export function gapsOf(
       ),
     );
   const [scoreboards, replays] = [mostGames(true), mostGames(false)];
-  return readings.flatMap(({habit, measured}) => {
+  return readings.flatMap(({habit, measured: all}) => {
     const spread = spreads[habit.kind];
+    const isInRole = ({game}: Measured): boolean =>
+      !role || roleIn(game) === role;
+    const measured = all.filter(isInRole);
     const count = measured.length;
     if (!spread || count === 0) {
       return [];
     }
-    const weight = count + spread.evenTrustGames;
+    const others = [
+      ...all.filter(reading => !isInRole(reading)),
+      ...measuredIn(older, habit),
+    ];
+    const otherCount = OTHER_GAME_WEIGHT * others.length;
+    const weight = count + otherCount + spread.evenTrustGames;
     const mean = meanCost(measured, spread);
-    const gap = (mean * count) / weight;
+    const gap = (mean * count + meanCost(others, spread) * otherCount) / weight;
     // A support's habit costs nothing in their games as a core; a missing replay only hides it.
     const share = count / (habit.tier === 'scoreboard' ? scoreboards : replays);
     const cost = gap * share;
     const certainty = gap / (spread.noise * Math.sqrt(1 / weight + 1 / count));
     return {
       habit,
+      role,
       measured,
       affected: measured.filter(({present}) => present).length,
       peerRate: meanBy(
@@ -86,14 +105,22 @@ export function gapsOf(
   });
 }
 
-export function isWeakness(gap: Gap): boolean {
+/** Repeated, and wide enough to feel, though it may be cheap or down to luck. */
+export function isFeltGap(gap: Gap): boolean {
   return (
     gap.measured.length >= MIN_MEASURED &&
     gap.affected >= MIN_AFFECTED &&
+    gap.cost > 0 &&
+    isVisiblyBehind(gap.habit, gap.measured)
+  );
+}
+
+export function isWeakness(gap: Gap): boolean {
+  return (
     gap.affected / gap.measured.length > gap.peerRate &&
     gap.cost >= MIN_COST &&
     gap.certainty >= MIN_CERTAINTY &&
-    isVisiblyBehind(gap.habit, gap.measured)
+    isFeltGap(gap)
   );
 }
 
@@ -102,7 +129,10 @@ export function weaknessesIn(gaps: readonly Gap[]): Gap[] {
   const all = gaps.filter(isWeakness);
   let kept = all;
   for (const symptom of all) {
-    const causes = all.filter(({habit}) => isCauseOf(habit, symptom.habit));
+    const causes = all.filter(
+      ({habit, role}) =>
+        role === symptom.role && isCauseOf(habit, symptom.habit),
+    );
     const main = maxBy(causes, ({cost}) => cost);
     if (main && main.seenCost >= EXPLAINED_SHARE * symptom.seenCost) {
       const priority = Math.max(main.priority, symptom.priority);

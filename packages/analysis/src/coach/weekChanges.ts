@@ -28,23 +28,31 @@ export interface Movement {
   earlierGames: number;
 }
 
+export type Move =
+  | ({type: 'winRate' | 'imp'} & Movement)
+  | ({type: 'habit'; kind: HabitKind; peers: number} & Movement);
+
 /** One line of a report's "improved" or "needs work". */
 export type WeekChange =
-  | ({type: 'winRate' | 'imp'} & Movement)
-  | ({type: 'habit'; kind: HabitKind; peers: number} & Movement)
-  | ({type: 'stillBehind'; kind: HabitKind; games: number} & Averages);
+  Move | ({type: 'stillBehind'; kind: HabitKind; games: number} & Averages);
 
-interface Change {
+export interface Change {
   /** In standard deviations of luck; positive for the better. */
   size: number;
-  line: WeekChange;
+  line: Move;
   habit?: Habit;
 }
 
+/** The least that a change must be: in standard deviations of luck, and in points of win chance a game. */
+interface Thresholds {
+  deviations: number;
+  worth: number;
+  /** For a count, in mistakes a game: one rare event in a short week is no change. */
+  mistakes: number;
+}
+
 const MIN_EARLIER_GAMES = 5;
-const MIN_DEVIATIONS = 1.5;
-/** Points of win chance a game. A smaller change is not worth a line. */
-const MIN_WORTH = 1;
+const IN_A_WEEK: Thresholds = {deviations: 1.5, worth: 1, mistakes: 0.5};
 /** The plain figure must show this much of a change against the peers, or it was mostly the heroes that changed. */
 const PLAIN_SHARE = 0.5;
 const MAX_LINES = 3;
@@ -58,28 +66,45 @@ export function changesIn(
   earlier: readonly CoachGame[],
   weaknesses: readonly Gap[],
 ): {improved: WeekChange[]; needsWork: WeekChange[]} {
-  const reported: Change[] = [];
-  const isNew = (habit: Habit | undefined): boolean =>
-    !habit || !reported.some(line => line.habit && overlaps(line.habit, habit));
-  const changes = [
-    ...overallChanges(week, earlier),
-    ...HABITS.flatMap(habit => habitChange(habit, week, earlier) ?? []),
-  ].sort((a, b) => Math.abs(b.size) - Math.abs(a.size));
-  for (const change of changes) {
-    if (Math.abs(change.size) >= MIN_DEVIATIONS && isNew(change.habit)) {
-      reported.push(change);
-    }
-  }
+  const reported = changesBetween(week, earlier, IN_A_WEEK);
   const lines = (sign: number): WeekChange[] =>
     reported.filter(({size}) => sign * size > 0).map(({line}) => line);
   const lasting = weaknesses
-    .filter(({habit}) => isNew(habit))
+    .filter(({habit}) => isNew(habit, reported))
     .toSorted((a, b) => b.cost - a.cost)
     .flatMap(({habit}) => stillBehind(habit, week) ?? []);
   return {
     improved: lines(1).slice(0, MAX_LINES),
     needsWork: [...lines(-1), ...lasting.slice(0, 1)].slice(0, MAX_LINES),
   };
+}
+
+/** The clearest first. A habit is never listed beside its cause or symptom. */
+export function changesBetween(
+  newer: readonly CoachGame[],
+  earlier: readonly CoachGame[],
+  least: Thresholds,
+): Change[] {
+  const reported: Change[] = [];
+  const changes = [
+    ...overallChanges(newer, earlier),
+    ...HABITS.flatMap(habit => habitChange(habit, newer, earlier, least) ?? []),
+  ].sort((a, b) => Math.abs(b.size) - Math.abs(a.size));
+  for (const change of changes) {
+    if (
+      Math.abs(change.size) >= least.deviations &&
+      isNew(change.habit, reported)
+    ) {
+      reported.push(change);
+    }
+  }
+  return reported;
+}
+
+function isNew(habit: Habit | undefined, reported: readonly Change[]): boolean {
+  return (
+    !habit || !reported.some(line => line.habit && overlaps(line.habit, habit))
+  );
 }
 
 /** Null when either side has too few games. */
@@ -130,6 +155,7 @@ function habitChange(
   habit: Habit,
   week: readonly CoachGame[],
   earlier: readonly CoachGame[],
+  least: Thresholds,
 ): Change | null {
   const spread = FITTED_SPREADS[habit.kind];
   const now = inMainMode(measuredIn(week, habit));
@@ -151,11 +177,12 @@ function habitChange(
   const plainGain = shortfallOf(habit, was, own);
   const gainOnPeers = plainGain - shortfallOf(habit, peersWere, peers);
   if (
-    Math.abs(gain) < MIN_WORTH ||
+    Math.abs(gain) < least.worth ||
+    (habit.shape === 'count' && Math.abs(plainGain) < least.mistakes) ||
     Math.sign(gain) * plainGain <= PLAIN_SHARE * Math.abs(gainOnPeers) ||
     averageAsShown(habit, own) === averageAsShown(habit, was) ||
     // Level with the peers needs no work.
-    (gain < 0 && (cost < MIN_WORTH || !isVisiblyBehind(habit, now)))
+    (gain < 0 && (cost < least.worth || !isVisiblyBehind(habit, now)))
   ) {
     return null;
   }

@@ -52,7 +52,7 @@ function coached(habit, change = {}) {
   };
   const week = reviewWeek(record, {from: FROM, until: Infinity}, plan);
   return {
-    tab: sayOverview(overviewOf(record, plan, Infinity)),
+    tab: sayOverview(overviewOf(record, plan, FROM)),
     report: sayWeek(week),
     next: sayNextFocus(
       nextFocus({plan, grade: week.focusVerdict.grade}, record.games, 2 * FROM),
@@ -65,13 +65,26 @@ describe('the coach', () => {
 
   test.each(HABITS)('has whole sentences for $kind', habit => {
     const said = coached(habit);
-    expect(said.tab.focus.drill).toContain(said.tab.focus.target);
+    const drills = [
+      ...[0, 1, 2].map(step => ({step})),
+      ...[1, 2].map(retries => ({retries, isRetry: true})),
+    ].map(
+      drill =>
+        coached(habit, {drill: {step: 0, retries: 0, mondays: 0, ...drill}}).tab
+          .focus.drill,
+    );
+    expect(new Set(drills).size).toBe(5);
     expect(JSON.stringify(said)).not.toMatch(BROKEN);
   });
 
   test('gives the figures behind the focus and its grade', () => {
     const {tab, report} = coached(lastHits);
-    expect(tab.weeklyFocus).toContain('Last hits at 10:00: at least 34.');
+    expect(tab.weeklyFocus).toContain(
+      'Last hits at 10:00, in core games: at least 34.',
+    );
+    expect(tab.focus.aim).toContain(
+      'on target in 2 of 3, 3 of 5 or 5 of 10 games',
+    );
     expect(tab.focus.games[0].figure).toBe('24 (target: at least 34)');
     expect(tab.patterns[0].evidence).toContain(
       'you average 24, and your peers 44',
@@ -80,6 +93,20 @@ describe('the coach', () => {
       '2 wins in 4 games. Your focus needs more work.',
     );
     expect(report.focusVerdict.text).toContain('in 0 of 4 games');
+  });
+
+  test('does not say "No change" and then name one', () => {
+    const games = gamesWith(lastHits, 21);
+    games[0] = {...games[0], result: 'win', imp: -100};
+    const span = {from: games[0].startedAt, until: Infinity};
+    const notes = [8, 9, 10, 11, 12, 13].map(deaths => {
+      games[0].deaths = deaths;
+      return sayWeek(reviewWeek({games, goals: [], bracket: 4}, span, null));
+    });
+    const level = notes.find(({scoreChange}) => scoreChange === 0);
+    expect(level.scoreNote).toMatch(
+      /^Gains and losses cancelled out this week. Win rate/,
+    );
   });
 
   test('shows the sentence that an earlier release stored as the reason', () => {

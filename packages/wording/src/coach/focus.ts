@@ -1,31 +1,80 @@
-import type {
-  FocusCheck,
-  FocusPlan,
-  FocusProgress,
-  FocusVerdict,
-  GameAgainstFocus,
-  HabitKind,
+import {
+  heroName,
+  type FocusCheck,
+  type FocusPlan,
+  type FocusProgress,
+  type FocusVerdict,
+  type GameAgainstFocus,
+  type HabitKind,
+  type SkipReason,
 } from '@gma/analysis';
 import type {Focus, GameCheck, GameFollowUp, WeekInReview} from '@gma/contract';
-import {counted, sentences} from '../format';
+import {counted, listed, sentences} from '../format';
 import {
   sayAgainstPeers,
   sayHabitAverage,
   sayHabitFigure,
   sayHabitMeasure,
-  sayHabitRate,
   sayHabitTarget,
-  sayHabitTargetLine,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
+import {roleName} from '../names';
+import {sayDrill, sayHeroAdvice} from './drills';
+import {sayBesidePeers, sayFocusCause, sayMisses} from './focusCause';
 import {ofGames, points} from './numbers';
 
-/** `Pick-offs: at most 1`. */
-export function sayFocusTarget({kind, target}: FocusPlan): string {
-  return `${sayHabitMeasure(kind)}: ${sayHabitTarget(kind, target)}`;
+/** `core games`, `Turbo support games`. */
+function sayScope({turbo, role}: FocusPlan): string {
+  return [turbo && 'Turbo', role, 'games'].filter(Boolean).join(' ');
 }
 
-export function sayFocusReason({kind, why}: FocusPlan): string {
+/** `at least 47`, or `at least 42 to 63, by hero`: never one number that some games are not held to. */
+export function sayTargetRange({
+  kind,
+  target,
+  ownTargets = [],
+}: FocusPlan): string {
+  const all = [target, ...ownTargets.map(own => own.target)];
+  const [low, high] = [Math.min(...all), Math.max(...all)];
+  if (low === high) {
+    return sayHabitTarget(kind, target);
+  }
+  return low === 0
+    ? `up to ${sayHabitFigure(kind, high)}, by hero`
+    : `${sayHabitTarget(kind, low)} to ${sayHabitFigure(kind, high)}, by hero`;
+}
+
+/** `Pick-offs in core games: at most 1`. */
+export function sayFocusTarget(plan: FocusPlan): string {
+  const scope = plan.role ? `, in ${sayScope(plan)}` : '';
+  return `${sayHabitMeasure(plan.kind)}${scope}: ${sayTargetRange(plan)}`;
+}
+
+function sayTargets({
+  kind,
+  target,
+  ownTargets = [],
+}: FocusPlan): Focus['targets'] {
+  const rows = ownTargets.map(own => ({
+    heroId: 'heroId' in own ? own.heroId : null,
+    position: 'position' in own ? own.position : null,
+    label:
+      'heroId' in own
+        ? heroName(own.heroId)
+        : `Others as ${roleName(own.position)}`,
+    target: sayHabitTarget(kind, own.target),
+  }));
+  const rest = {
+    heroId: null,
+    position: null,
+    label: 'Any other game',
+    target: sayHabitTarget(kind, target),
+  };
+  return rows.length > 0 ? [...rows, rest] : [];
+}
+
+export function sayFocusReason(plan: FocusPlan): string {
+  const {kind, why} = plan;
   if (typeof why === 'string') {
     return why;
   }
@@ -33,13 +82,24 @@ export function sayFocusReason({kind, why}: FocusPlan): string {
     case 'firstReading':
       return `A first reading from ${counted(why.games, 'game')}, to be checked on Monday. ${sayAgainstPeers(kind, why)}`;
     case 'weakness':
-      return sentences(
-        `You were clearly behind your peers here in ${ofGames(why.gamesAffected, why.gamesMeasured)}.`,
-        `Allowing for luck, it costs you about ${points(why.costPerGame)} of win chance a game.`,
-      );
+      return `You were clearly behind your peers in ${why.gamesAffected} of your last ${why.gamesMeasured} ${sayScope(plan)}, which costs about ${points(why.costPerGame)} of win chance a game.`;
+    case 'closing':
+      return `Over your last ${why.games} ${sayScope(plan)} you average ${sayBesidePeers(kind, why)}, so it no longer costs you much. This week is for making that last.`;
+    case 'smallGap':
+      return 'No clear weakness stands out, so this is the surest of your smaller gaps to your peers.';
+    case 'strength':
+      return 'No weakness stands out in your recent games, so this week builds on a strength: you are already ahead of your peers here.';
     case 'noClearWeakness':
-      return 'This is not a clear weakness of yours, so the aim is to get a little better at it.';
+      return 'No weakness stands out in your recent games, so the aim is to get a little better at this.';
   }
+}
+
+/** Nothing for a strength or a closed gap, which has no fault to trace. */
+export function sayCauseOf({kind, why, cause}: FocusPlan): string | null {
+  const isGap =
+    typeof why === 'string' ||
+    ['firstReading', 'weakness', 'smallGap'].includes(why.kind);
+  return cause && isGap ? sayFocusCause(kind, cause) : null;
 }
 
 function sayCheck(
@@ -60,71 +120,112 @@ export function sayAgainstTarget(
   return `${sayHabitFigure(kind, value)} (target: ${sayHabitTarget(kind, target)})`;
 }
 
-export function sayFocus({
+function sayCarried(carriedGames: number, games: number): string | null {
+  if (carriedGames === 0) {
+    return null;
+  }
+  const which =
+    carriedGames === games
+      ? (['It was', 'Both were'][games - 1] ?? 'All were')
+      : `${carriedGames} of them ${carriedGames === 1 ? 'was' : 'were'}`;
+  return `${which} carried over from before this week.`;
+}
+
+function sayStanding({
   plan,
   checks,
   hits,
   needed,
-  isScaled,
   gamesShort,
-}: FocusProgress): Focus {
+  carriedGames,
+}: FocusProgress): string {
+  if (checks.length === 0) {
+    return `No game has counted yet. Your next ${sayScope(plan)} each get a tick or a cross.`;
+  }
+  return sentences(
+    `On target in ${ofGames(hits, checks.length)}.`,
+    sayCarried(carriedGames, checks.length),
+    gamesShort > 0
+      ? `Monday's grade needs ${counted(gamesShort, 'more game')}.`
+      : hits >= needed
+        ? 'As it stands, you meet the focus.'
+        : `That is ${needed - hits} short of meeting the focus.`,
+  );
+}
+
+export function sayFocus(progress: FocusProgress): Focus {
+  const {plan, checks, examples, isScaledAfter} = progress;
   const {kind} = plan;
   const words = HABIT_WORDS[kind];
-  const target = sayHabitTarget(kind, plan.target);
+  const drill = sayDrill(plan);
+  const weeks = examples.map(({hits, games}) => `${hits} of ${games}`);
   return {
     kind,
     title: words.title,
     why: sayFocusReason(plan),
+    cause: sayCauseOf(plan),
+    misses: plan.misses ? sayMisses(plan.misses) : null,
+    role: plan.role ?? null,
     week: plan.week,
     measure: sayHabitMeasure(kind),
     baseline: sayHabitAverage(kind, plan.baseline),
-    target,
+    target: sayTargetRange(plan),
+    targets: sayTargets(plan),
     peers: sayHabitAverage(kind, plan.peers),
     aim: sentences(
-      `Aim to hit the target in ${plan.aim} of every 10 ${plan.turbo ? 'Turbo ' : ''}games. When it was set, you were hitting it in ${plan.hitBefore} of 10.`,
-      isScaled &&
+      (plan.role !== undefined || plan.turbo) &&
+        `Only ${sayScope(plan)} count.`,
+      `To meet the focus, be on target in ${listed(weeks, 'or')} games.`,
+      isScaledAfter &&
         'The target is adjusted to the hero, position and length of each game.',
     ),
-    drill: `${words.drill(plan.position)} ${sayHabitTargetLine(kind, plan.target)}`,
+    drill: drill.text,
+    drillLabel: drill.label,
+    heroAdvice: sayHeroAdvice(plan),
     steps: [...words.steps],
     games: checks.map(check => sayCheck(kind, check)),
-    standing:
-      checks.length === 0
-        ? 'No game has counted yet. Each game where this can be measured gets a tick or a cross.'
-        : sentences(
-            `On target in ${ofGames(hits, checks.length)}${hits >= needed ? ': on course' : ''}.`,
-            gamesShort > 0 &&
-              `Monday's grade needs ${counted(gamesShort, 'more game')}.`,
-          ),
+    standing: sayStanding(progress),
   };
+}
+
+/** Finishes "2 games were …". */
+function saySkipReason(reason: SkipReason, role: FocusPlan['role']): string {
+  return {
+    beforeFocus: 'played before this focus was set',
+    abandoned: 'spoilt by an abandon',
+    turboOnly: 'not in Turbo',
+    notTurbo: 'in Turbo',
+    otherRole: `played as a ${role === 'core' ? 'support' : 'core'}`,
+    notShown: 'unable to show it',
+  }[reason];
 }
 
 export function sayFocusVerdict(
-  {plan, grade, checks, hits, needed, averages, minGames}: FocusVerdict,
-  carriedGames: number,
+  verdict: FocusVerdict,
 ): WeekInReview['focusVerdict'] {
-  const average = (value: number): string => sayHabitAverage(plan.kind, value);
+  const {plan, grade, checks, hits, needed, averages, minGames, skipped} =
+    verdict;
+  const {kind} = plan;
+  const reasons = skipped.map(
+    ([reason, games]) =>
+      `${counted(games, 'game')} ${games === 1 ? 'was' : 'were'} ${saySkipReason(reason, plan.role)}`,
+  );
   return {
-    title: HABIT_WORDS[plan.kind].title,
+    title: HABIT_WORDS[kind].title,
     target: sayFocusTarget(plan),
     grade,
-    games: checks.map(check => sayCheck(plan.kind, check)),
+    games: checks.map(check => sayCheck(kind, check)),
     text: sentences(
       grade === 'untested'
-        ? `${checks.length === 0 ? 'No game' : `Only ${counted(checks.length, 'game')}`} could show it, and a grade needs ${minGames}.`
-        : `You hit the target in ${ofGames(hits, checks.length)}, and needed ${needed}. You averaged ${average(averages.own)}, and your peers ${sayHabitRate(plan.kind, averages.peers)}. Before the focus, you averaged ${average(plan.baseline)} and they ${sayHabitRate(plan.kind, plan.peers)}.`,
-      carriedGames > 0 &&
-        `That includes ${counted(carriedGames, 'game')} carried over from before this week.`,
+        ? `A grade needs ${minGames} games, and ${checks.length === 0 ? 'none' : `only ${checks.length}`} counted.`
+        : `You hit the target in ${ofGames(hits, checks.length)}, and needed ${needed}.`,
+      sayCarried(verdict.carriedGames, checks.length),
+      grade !== 'untested' &&
+        `You averaged ${sayBesidePeers(kind, averages)}; before, it was ${sayHabitAverage(kind, plan.baseline)} against ${sayHabitAverage(kind, plan.peers)}.`,
+      reasons.length > 0 && `${listed(reasons)}.`,
     ),
   };
 }
-
-const NOT_JUDGED = {
-  abandoned: 'Somebody abandoned this game',
-  notShown: 'It cannot be measured in this game',
-  turboOnly: 'The target is for Turbo',
-  notTurbo: 'The target is for games outside Turbo',
-};
 
 export function sayGameAgainstFocus(
   game: GameAgainstFocus,
@@ -134,17 +235,17 @@ export function sayGameAgainstFocus(
     return {
       title,
       passed: null,
-      text: `${NOT_JUDGED[game.reason]}, so it counts neither way.`,
+      text: `This game was ${saySkipReason(game.reason, game.role)}, so it counts neither way.`,
     };
   }
   const {passed, figure} = sayCheck(game.kind, game.check);
   return {
     title,
-    passed,
+    passed: game.isInFocusWeek ? passed : null,
     text: sentences(
       `${sayHabitMeasure(game.kind)}: ${figure}.`,
       !game.isInFocusWeek &&
-        'This game is from outside the week of that focus.',
+        'You played it before this focus was set, so it counts neither way.',
     ),
   };
 }

@@ -1,5 +1,5 @@
 export {sayFocus, sayGameAgainstFocus} from './focus';
 export {GOAL_REFUSALS, sayGoal, sayGoalCheck, saySuggestedGoal} from './goals';
-export {sayNextFocus} from './nextFocus';
+export {sayFocusStands, sayNextFocus} from './nextFocus';
 export {sayOverview} from './overview';
 export {sayWeek} from './report';

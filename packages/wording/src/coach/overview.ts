@@ -1,6 +1,10 @@
 import type {CoachOverview} from '@gma/analysis';
 import type {Coach, Pattern} from '@gma/contract';
-import {sayFocus} from './focus';
+import {HABIT_WORDS} from '../habits/habits';
+import {sayTrends} from './changes';
+import {sayFocus, sayFocusTarget} from './focus';
+import {sayHeroPool} from './heroPool';
+import {sayPastFocus} from './pastFocus';
 import {sayPattern} from './patterns';
 import {sayScoreStory} from './score';
 
@@ -10,17 +14,20 @@ type Overview = Omit<Coach, 'computedAt' | 'weekStart' | 'patterns'> & {
 
 /** All that the Coach tab says. */
 export function sayOverview(overview: CoachOverview): Overview {
-  const {score, parts, gamesNeeded, story, patterns} = overview;
-  const focus = overview.focus && sayFocus(overview.focus);
+  const {score, parts, gamesNeeded, story, focus, patterns, trends, heroes} =
+    overview;
   return {
     score,
     parts,
     gamesNeeded,
     story: story && sayScoreStory(story),
     weeklyFocus: focus
-      ? `${focus.title}. ${focus.measure}: ${focus.target}.`
+      ? `${HABIT_WORDS[focus.plan.kind].title}. ${sayFocusTarget(focus.plan)}.`
       : 'Play a full game, and the coach will set your first focus.',
-    focus,
+    focus: focus && sayFocus(focus),
+    pastFocuses: overview.pastFocuses.map(sayPastFocus),
     patterns: patterns.map(sayPattern),
+    trends: trends && sayTrends(trends),
+    heroes: heroes && sayHeroPool(heroes),
   };
 }

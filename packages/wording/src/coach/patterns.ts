@@ -1,22 +1,21 @@
 import type {PatternFacts, PatternTrend, WinRecord} from '@gma/analysis';
 import type {Pattern} from '@gma/contract';
 import {percent} from '../format';
-import {sayAgainstPeers, sayHabitRate, sayHabitFigure} from '../habits/figures';
+import {
+  sayAgainstPeers,
+  sayHabitAverage,
+  sayHabitRate,
+  sayHabitFigure,
+} from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
+import {sayMovement} from './changes';
 import {saySuggestedGoal} from './goals';
 import {ofGames} from './numbers';
 import {ROUTINE_WORDS} from './routines';
 
 export function sayPattern(pattern: PatternFacts): Omit<Pattern, 'id'> {
-  const {
-    kind,
-    gamesAffected,
-    gamesMeasured,
-    peerRate,
-    costPerGame,
-    trend,
-    goal,
-  } = pattern;
+  const {kind, gamesAffected, gamesMeasured, peerRate, costPerGame, goal} =
+    pattern;
   const {title, steps} =
     pattern.type === 'habit'
       ? HABIT_WORDS[pattern.kind]
@@ -30,8 +29,7 @@ export function sayPattern(pattern: PatternFacts): Omit<Pattern, 'id'> {
     gamesMeasured,
     peerRate,
     costPerGame,
-    course: trend?.direction ?? 'steady',
-    courseText: sayTrend(trend),
+    ...sayCourse(pattern),
     matches: sayMatches(pattern),
     goal: goal && saySuggestedGoal(goal),
   };
@@ -46,6 +44,21 @@ function sayEvidence(pattern: PatternFacts): string {
 
 function sayRecord({wins, games}: WinRecord): string {
   return `${ofGames(wins, games)} (${percent(wins / games)})`;
+}
+
+function sayCourse(
+  pattern: PatternFacts,
+): Pick<Pattern, 'course' | 'courseText'> {
+  if (pattern.type === 'habit' && pattern.moved) {
+    return {
+      course: pattern.moved.isBetter ? 'improving' : 'worsening',
+      courseText: `${sayMovement(pattern.moved, value => sayHabitAverage(pattern.kind, value))}.`,
+    };
+  }
+  return {
+    course: pattern.trend?.direction ?? 'steady',
+    courseText: sayTrend(pattern.trend),
+  };
 }
 
 function sayTrend(trend: PatternTrend | null): string {

@@ -1,14 +1,12 @@
-import type {Movement, WeekChange, WeekFacts} from '@gma/analysis';
+import type {WeekFacts} from '@gma/analysis';
 import type {FocusGrade, WeekInReview} from '@gma/contract';
-import {counted, percent, sentences} from '../format';
-import {
-  sayHabitAverage,
-  sayHabitMeasure,
-  sayHabitRate,
-} from '../habits/figures';
+import {counted, sentences} from '../format';
+import {sayChange} from './changes';
 import {sayFocusVerdict} from './focus';
 import {signed} from './numbers';
+import {saySlip} from './pastFocus';
 import {sayScoreTrend} from './score';
+import {sayWeekCauses} from './weekCauses';
 
 const FOCUS_NEWS: Record<FocusGrade, string | null> = {
   met: 'You met your focus.',
@@ -26,7 +24,7 @@ export function sayWeek(week: WeekFacts): WeekInReview {
     headline:
       games > 0
         ? sentences(
-            `${wins === 0 ? 'No wins' : counted(wins, 'win')} in ${counted(games, 'game')}.`,
+            sayRecord(wins, games),
             focusVerdict && FOCUS_NEWS[focusVerdict.grade],
           )
         : 'No games this week.',
@@ -37,36 +35,18 @@ export function sayWeek(week: WeekFacts): WeekInReview {
       text: `${best.kills}/${best.deaths}/${best.assists}, IMP ${signed(best.imp)}`,
     },
     improved: week.improved.map(sayChange),
-    needsWork: week.needsWork.map(sayChange),
+    needsWork: [...week.slipped.map(saySlip), ...week.needsWork.map(sayChange)],
+    lossCauses: sayWeekCauses(week.lossCauses, 'loss'),
+    winCauses: sayWeekCauses(week.winCauses, 'win'),
     score: week.score,
     scoreChange: scoreTrend?.change ?? null,
     scoreNote: scoreTrend && sayScoreTrend(scoreTrend, 'this week'),
-    focusVerdict:
-      focusVerdict && sayFocusVerdict(focusVerdict, week.carriedGames),
+    focusVerdict: focusVerdict && sayFocusVerdict(focusVerdict),
   };
 }
 
-function sayChange(change: WeekChange): string {
-  switch (change.type) {
-    case 'winRate':
-      return `Win rate: ${sayMovement(change, percent)}.`;
-    case 'imp':
-      return `IMP: you averaged ${sayMovement(change, signed)}.`;
-    case 'habit': {
-      const average = (value: number): string =>
-        sayHabitAverage(change.kind, value);
-      return `${sayHabitMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. Your peers average ${sayHabitRate(change.kind, change.peers)}.`;
-    }
-    case 'stillBehind': {
-      const {kind, own, peers, games} = change;
-      return `${sayHabitMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind your peers' ${sayHabitRate(kind, peers)}.`;
-    }
-  }
-}
-
-function sayMovement(
-  {now, games, before, earlierGames}: Movement,
-  figure: (value: number) => string,
-): string {
-  return `${figure(now)} over ${games} games, ${now > before ? 'up' : 'down'} from ${figure(before)} over the ${earlierGames} before`;
+function sayRecord(wins: number, games: number): string {
+  return games === 1
+    ? `One game, a ${wins === 1 ? 'win' : 'loss'}.`
+    : `${wins === 0 ? 'No wins' : counted(wins, 'win')} in ${games} games.`;
 }

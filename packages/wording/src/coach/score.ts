@@ -80,11 +80,13 @@ export function sayScoreTrend(trend: ScoreTrend, period: string): string {
 }
 
 function sayChange(
-  {change, direction, mainPart}: ScoreTrend,
+  {change, direction, mainPart, mainPartChange}: ScoreTrend,
   period: string,
 ): string {
   if (change === 0) {
-    return `No change ${period}.`;
+    return mainPartChange === null
+      ? `No change ${period}.`
+      : `Gains and losses cancelled out ${period}.`;
   }
   const size = `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} ${period}`;
   if (direction !== 'steady') {

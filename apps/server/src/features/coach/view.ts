@@ -11,7 +11,7 @@ import {goalLivesOf} from '../goals/queries';
 import {currentBenchmarks} from '../matches/benchmarks';
 import {latestGames} from '../matches/coachGames';
 import {coachings, type CoachingRow} from './tables';
-import {endOfWeek, openWeekAt} from './weeks';
+import {openWeekAt} from './weeks';
 
 const storedView = perServer(({db}) =>
   db
@@ -75,8 +75,8 @@ export async function outdateViews(
 export async function writeView(
   ctx: Context,
   tx: Tx,
-  {id: userId, bracket, timeZone}: UserRow,
-  {weekStart, focus: storedFocus}: CoachingRow,
+  {id: userId, bracket}: UserRow,
+  {weekStart, weekFrom, focus: storedFocus}: CoachingRow,
 ): Promise<string> {
   const now = ctx.clock.now();
   const games = await latestGames(tx, userId);
@@ -86,7 +86,7 @@ export async function writeView(
     overviewOf(
       {games, goals, bracket, benchmarks: currentBenchmarks(ctx).tables},
       focus,
-      endOfWeek(weekStart, timeZone).getTime(),
+      weekFrom.getTime(),
     ),
   );
   const coach: Coach = {

@@ -13,6 +13,10 @@ export function weeksAfter(weekStart: string, count: number): string {
   return moment.utc(weekStart).add(count, 'weeks').format(DATE);
 }
 
+export function mondayOf(time: Date, timeZone: string): string {
+  return moment(time).tz(timeZone).isoWeekday(1).format(DATE);
+}
+
 export function endOfWeek(weekStart: string, timeZone: string): Date {
   return moment.tz(weeksAfter(weekStart, 1), timeZone).toDate();
 }
@@ -25,7 +29,7 @@ export function reportDueAt(weekStart: string, timeZone: string): Date {
 
 /** The week whose report comes next. Until 06:00 on a Monday, that is still the week before. */
 export function openWeekAt(now: Date, timeZone: string): OpenWeek {
-  const monday = moment(now).tz(timeZone).isoWeekday(1).format(DATE);
+  const monday = mondayOf(now, timeZone);
   const lastWeek = weeksAfter(monday, -1);
   const weekStart = now < reportDueAt(lastWeek, timeZone) ? lastWeek : monday;
   const before = weeksAfter(weekStart, -1);

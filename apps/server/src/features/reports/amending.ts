@@ -1,6 +1,6 @@
 import {at, reviewWeek} from '@gma/analysis';
 import {sayWeek} from '@gma/wording';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, or} from 'drizzle-orm';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import type {Job} from '../../core/jobs';
@@ -11,10 +11,11 @@ import {gamesImported, timelineArrived} from '../import/hooks';
 import {currentBenchmarks} from '../matches/benchmarks';
 import type {GameRow} from '../matches/tables';
 import {spanOf} from './closeWeeks';
+import {followGrade} from './changedGrade';
 import {reportAmended} from './hooks';
-import {coversSome, reports} from './tables';
+import {coversSome, handsOverAfterSome, reports} from './tables';
 
-/** Rewrites a report whose week gained a game or a replay. The focus that followed from it stands. */
+/** Rewrites a report whose week gained a game or a replay. */
 export const amendReport: Job<{userId: string; reportId: string}> = {
   name: 'reports.amend',
   concurrency: 2,
@@ -28,7 +29,11 @@ export const amendReport: Job<{userId: string; reportId: string}> = {
         return;
       }
       const games = await gamesAround(tx, [
-        {userId, from: report.weekFrom, until: report.weekUntil},
+        {
+          userId,
+          from: report.weekFrom,
+          until: new Date(report.focus?.until ?? report.weekUntil),
+        },
       ]);
       const record = {
         games: at(games, 0),
@@ -37,8 +42,15 @@ export const amendReport: Job<{userId: string; reportId: string}> = {
         benchmarks: currentBenchmarks(ctx).tables,
       };
       const content = sayWeek(reviewWeek(record, spanOf(report), report.focus));
-      await tx.update(reports).set({content}).where(isReport);
-      await reportAmended.run(ctx, tx, {...report, content});
+      const nextFocus = await followGrade(
+        ctx,
+        tx,
+        report,
+        content,
+        record.games,
+      );
+      await tx.update(reports).set({content, nextFocus}).where(isReport);
+      await reportAmended.run(ctx, tx, {...report, content, nextFocus});
     }),
 };
 
@@ -48,13 +60,14 @@ async function amendFor(
   userId: string,
   games: GameRow[],
 ): Promise<void> {
+  const times = games.map(game => game.startedAt);
   const outdated = await tx
     .select({userId: reports.userId, reportId: reports.id})
     .from(reports)
     .where(
       and(
         eq(reports.userId, userId),
-        coversSome(games.map(game => game.startedAt)),
+        or(coversSome(times), handsOverAfterSome(times)),
       ),
     );
   await ctx.jobs.enqueue(tx, amendReport, outdated);

@@ -13,7 +13,7 @@ import {openWeekAt, reportDueAt} from '../coach/weeks';
 import {goalLivesOf} from '../goals/queries';
 import {imports, type ImportRow} from '../import/tables';
 import {currentBenchmarks} from '../matches/benchmarks';
-import {closeWeeks, weeksDue, type DueWeek} from './closeWeeks';
+import {closeWeeks, handoverAt, weeksDue, type DueWeek} from './closeWeeks';
 import {reportsBuilt} from './hooks';
 import {reports, type ReportRow} from './tables';
 
@@ -49,6 +49,7 @@ export const buildReports: Job<{userIds: string[]}> = {
         ctx,
         tx,
         plans.filter(({weeks}) => weeks.length > 0),
+        now,
       );
       await storeSchedules(
         tx,
@@ -132,6 +133,7 @@ async function storeReports(
   ctx: Context,
   tx: Tx,
   due: DueReports[],
+  now: Date,
 ): Promise<void> {
   if (due.length === 0) {
     return;
@@ -141,7 +143,7 @@ async function storeReports(
     due.map(({user, weeks}) => ({
       userId: user.id,
       from: at(weeks, 0).weekFrom,
-      until: at(weeks, weeks.length - 1).weekUntil,
+      until: handoverAt(at(weeks, weeks.length - 1), user.timeZone, now),
     })),
   );
   const goalsOf = await goalLivesOf(
@@ -155,7 +157,7 @@ async function storeReports(
       bracket: user.bracket,
       benchmarks: currentBenchmarks(ctx).tables,
     };
-    const {rows, focus} = closeWeeks(user, weeks, record, schedule.focus);
+    const {rows, focus} = closeWeeks(user, weeks, record, schedule.focus, now);
     schedule.focus = focus;
     return rows;
   });
@@ -168,14 +170,24 @@ async function storeReports(
   );
 }
 
-/** A week already has its report when the clock has been set back over it. */
+/** A week already has its report when the clock has been set back over it. Only one that was never coached is replaced. */
 async function insertNew(tx: Tx, rows: ReportRow[]): Promise<Set<string>> {
   const added = new Set<string>();
   for (const some of chunk(rows, ROWS_PER_INSERT)) {
     const inserted = await tx
       .insert(reports)
       .values(some)
-      .onConflictDoNothing()
+      .onConflictDoUpdate({
+        target: [reports.userId, reports.weekStart],
+        set: {
+          id: sql`excluded.id`,
+          focus: sql`excluded.focus`,
+          content: sql`excluded.content`,
+          nextFocus: sql`excluded.next_focus`,
+          isFromHistory: false,
+        },
+        setWhere: eq(reports.isFromHistory, true),
+      })
       .returning({id: reports.id});
     inserted.forEach(({id}) => added.add(id));
   }

@@ -6,10 +6,10 @@ import {
 } from '@gma/analysis';
 import type {GameFollowUp} from '@gma/contract';
 import {sayGameAgainstFocus, saySuggestedGoal} from '@gma/wording';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, or} from 'drizzle-orm';
 import type {Db} from '../../core/database';
 import {notFound} from '../../core/http';
-import {coversSome, reports} from './tables';
+import {coversSome, handsOverAfterSome, reports} from './tables';
 import {latestGames, oneGame} from '../matches/coachGames';
 import {coachings} from '../coach/tables';
 
@@ -33,23 +33,30 @@ export async function followUpOn(
   };
 }
 
-/** A game is judged against the focus of its week. One from before any focus is judged against today's. */
+/** A game is judged by the focus that was on screen as it began. One from before any focus is only compared with today's. */
 export async function gameAgainstItsFocus(
   db: Db,
   userId: string,
   game: CoachGame,
 ): Promise<GameAgainstFocus | null> {
   const startedAt = new Date(game.startedAt);
-  const [past] = await db
+  const past = await db
     .select({focus: reports.focus})
     .from(reports)
-    .where(and(eq(reports.userId, userId), coversSome([startedAt])));
+    .where(
+      and(
+        eq(reports.userId, userId),
+        or(coversSome([startedAt]), handsOverAfterSome([startedAt])),
+      ),
+    )
+    .orderBy(reports.weekStart);
   const [open] = await db
     .select({focus: coachings.focus})
     .from(coachings)
     .where(eq(coachings.userId, userId));
-  const ownWeek = (past ?? open)?.focus;
-  const isInFocusWeek = !!ownWeek && game.startedAt >= ownWeek.from;
-  const plan = isInFocusWeek ? ownWeek : open?.focus;
-  return plan ? gameAgainstFocus(plan, game, isInFocusWeek) : null;
+  const onScreen = [...past, open].find(
+    row => row?.focus && game.startedAt >= row.focus.from,
+  )?.focus;
+  const plan = onScreen ?? open?.focus;
+  return plan ? gameAgainstFocus(plan, game, !!onScreen) : null;
 }

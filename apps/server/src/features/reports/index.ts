@@ -12,6 +12,7 @@ import {notFound} from '../../core/http';
 import {amendForLateGames, amendForLateReplay, amendReport} from './amending';
 import {buildReports} from './building';
 import {followUpOn} from './followUp';
+import {buildPastReports} from './pastWeeks';
 import {buildOnceImported, moveWithTimeZone, startDueReports} from './schedule';
 import {reports, type ReportRow} from './tables';
 
@@ -23,7 +24,8 @@ function toReport({
   content,
   nextFocus,
 }: ReportRow): WeeklyReport {
-  return {id, weekStart, ...content, nextFocus};
+  // Fills in the fields that an earlier release did not store.
+  return WeeklyReport.parse({id, weekStart, ...content, nextFocus});
 }
 
 export const reportsFeature: Feature = {
@@ -32,6 +34,7 @@ export const reportsFeature: Feature = {
   sweeps: [startDueReports],
   hooks: [
     buildOnceImported,
+    buildPastReports,
     moveWithTimeZone,
     amendForLateGames,
     amendForLateReplay,

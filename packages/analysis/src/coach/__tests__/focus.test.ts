@@ -13,7 +13,7 @@ const game = (pickOffs, lastHits = 44) => ({
     lane_last_hits: amount(lastHits, 44),
   },
 });
-const kinds = games => patternsOf(games, undefined).map(({kind}) => kind);
+const kinds = games => patternsOf(games, undefined, null).map(({kind}) => kind);
 
 describe('patterns', () => {
   it('need repeated evidence, and count only the games that can show them', () => {
@@ -23,7 +23,7 @@ describe('patterns', () => {
       ...times(7, game(0)),
       ...times(4, {}),
     ]);
-    const [pattern] = patternsOf(games, undefined);
+    const [pattern] = patternsOf(games, undefined, null);
     expect(pattern).toMatchObject({gamesAffected: 9, gamesMeasured: 16});
     expect(pattern.trend.direction).toBe('improving');
     expect(pattern.matches[0].momentsSec).toHaveLength(3);
@@ -68,7 +68,7 @@ describe('the focus', () => {
   const plan = firstFocus(before, FROM);
   const turnAfter = (week, last = plan) => {
     const games = [...played(week, MONDAY), ...before];
-    const {grade} = gradeFocus(last, games, Infinity);
+    const {grade} = gradeFocus(last, games, {from: FROM, until: Infinity});
     return {grade, ...nextFocus({plan: last, grade}, games, 2 * FROM)};
   };
 
@@ -102,7 +102,7 @@ describe('the focus', () => {
     expect(firstFocus(played(games), FROM).kind).toBe('caught_alone');
   });
 
-  it('fits its target to each game, and passes over Turbo', () => {
+  it("scales a stored plan's target to each game, as 0.2.0 did, and passes over Turbo", () => {
     const week = played(
       [
         {habits: {lane_last_hits: amount(20, 22)}},
@@ -111,10 +111,12 @@ describe('the focus', () => {
       ],
       MONDAY,
     );
-    expect(focusOf(plan, [...week, ...before], Infinity).checks).toMatchObject([
-      {passed: true, value: 20, target: 17},
-      {passed: false, value: 40, target: 51},
-    ]);
+    const targetsUnder = some =>
+      focusOf(some, [...week, ...before], FROM).checks.map(
+        ({target}) => target,
+      );
+    expect(targetsUnder({...plan, ownTargets: undefined})).toEqual([17, 51]);
+    expect(targetsUnder(plan)).toEqual([34, 34]);
   });
 
   it('is raised when met, kept when missed, and carried over when untested', () => {
@@ -129,7 +131,10 @@ describe('the focus', () => {
       plan: {target: 34, from: 2 * FROM},
     });
     expect(turnAfter(times(4, game(1, 31))).grade).toBe('closer');
-    expect(turnAfter([game(1, 50)])).toMatchObject({grade: 'untested', plan});
+    expect(turnAfter([game(1, 50)])).toMatchObject({
+      grade: 'untested',
+      plan: {from: FROM, week: 1, target: 34},
+    });
   });
 
   it('is never raised past the peers', () => {
@@ -151,7 +156,11 @@ describe('the focus', () => {
     const stretch = {...plan, baseline: 50, target: 53, why: 'Ahead.'};
     const {step, plan: kept} = turnAfter(times(4, game(1, 24)), stretch);
     expect(step).toBe('kept');
-    expect(kept).toMatchObject({baseline: 24, target: 34, why: plan.why});
+    expect(kept).toMatchObject({
+      baseline: 24,
+      target: 34,
+      why: {kind: 'weakness'},
+    });
   });
 
   it('takes 7 games in 10 to mean 2 of 3', () => {
@@ -172,7 +181,7 @@ describe('the focus', () => {
   it('is replaced once the weakness is gone, or the role has changed', () => {
     const support = {position: 5, habits: {caught_alone: count(3, 1)}};
     for (const week of [times(20, game(3, 46)), times(10, support)]) {
-      expect(turnAfter(week)).toMatchObject({
+      expect(turnAfter(week, {...plan, week: 2})).toMatchObject({
         step: 'replaced',
         plan: {kind: 'caught_alone'},
       });

@@ -16,8 +16,11 @@ import {
 } from '@shared/components';
 import {COACH} from '../strings';
 import {FocusCard} from './FocusCard';
+import {HeroSection} from './HeroSection';
+import {PastFocusCard} from './PastFocusCard';
 import {PatternCard} from './PatternCard';
 import {ScoreCard} from './ScoreCard';
+import {TrendCard} from './TrendCard';
 
 export function CoachBody({coach}: {coach: Coach}): ReactElement {
   const {t} = useTranslation(COACH);
@@ -39,10 +42,7 @@ export function CoachBody({coach}: {coach: Coach}): ReactElement {
         </Card>
       )}
       {focus ? (
-        <FocusCard
-          focus={focus}
-          showsSteps={patterns.every(({kind}) => kind !== focus.kind)}
-        />
+        <FocusCard focus={focus} />
       ) : (
         <Callout title={t('focus.title')} text={coach.weeklyFocus} />
       )}
@@ -52,7 +52,12 @@ export function CoachBody({coach}: {coach: Coach}): ReactElement {
         leading={<IconTile icon="calendar-check-outline" />}
         onPress={() => navigation.navigate('Reports')}
       />
+      {coach.pastFocuses.length > 0 && (
+        <PastFocusCard past={coach.pastFocuses} />
+      )}
+      {coach.trends && <TrendCard trends={coach.trends} />}
       <GoalSection />
+      {coach.heroes && <HeroSection heroes={coach.heroes} />}
       <Section title={t('patterns.title')} hint={t('patterns.hint')}>
         {patterns.map(pattern => (
           <PatternCard

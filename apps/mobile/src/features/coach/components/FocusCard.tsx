@@ -12,19 +12,14 @@ import {
   Column,
   Drill,
   Figure,
-  NumberedSteps,
+  HeroImage,
   Row,
 } from '@shared/components';
+import {dotted} from '@shared/utils/format';
 import {colors, radius, space} from '@shared/constants';
 import {COACH} from '../strings';
 
-interface Props {
-  focus: Focus;
-  /** Off when a pattern card on the page has the same steps. */
-  showsSteps: boolean;
-}
-
-export function FocusCard({focus, showsSteps}: Props): ReactElement {
+export function FocusCard({focus}: {focus: Focus}): ReactElement {
   const {t} = useTranslation(COACH);
   return (
     <Card chosen role="region" aria-label={t('focus.title')}>
@@ -37,30 +32,63 @@ export function FocusCard({focus, showsSteps}: Props): ReactElement {
           )
         }
       />
-      <Drill label={t('focus.drill')} text={focus.drill} />
+      <AppText color="textQuiet">
+        {[focus.why, focus.cause].filter(Boolean).join(' ')}
+      </AppText>
+      {focus.misses !== null && (
+        <AppText color="textQuiet">{focus.misses}</AppText>
+      )}
+      <Drill
+        label={dotted(t('focus.drill'), focus.drillLabel)}
+        text={focus.drill}
+      />
+      {focus.heroAdvice !== null && <AppText>{focus.heroAdvice}</AppText>}
+      <Targets focus={focus} />
       <Column gap="xs" style={styles.panel}>
-        <AppText variant="row">{t('focus.thisWeek')}</AppText>
+        <AppText variant="row">{t('focus.soFar')}</AppText>
         <AppText color="textQuiet">{focus.standing}</AppText>
         <GameChecks games={focus.games} />
       </Column>
-      <Column gap="sm" style={styles.panel}>
-        <AppText variant="row">{focus.measure}</AppText>
-        <Row top wrap>
-          <Figure label={t('focus.baseline')} value={focus.baseline} />
-          <Figure label={t('focus.peers')} value={focus.peers} />
+    </Card>
+  );
+}
+
+function Targets({focus}: {focus: Focus}): ReactElement {
+  const {t} = useTranslation(COACH);
+  return (
+    <Column gap="sm" style={styles.panel}>
+      <AppText variant="row">{focus.measure}</AppText>
+      <Row top wrap>
+        <Figure label={t('focus.baseline')} value={focus.baseline} />
+        <Figure label={t('focus.peers')} value={focus.peers} />
+        {focus.targets.length === 0 && (
           <Figure
             label={t('focus.target')}
             value={upperFirst(focus.target)}
             accent="primary"
           />
-        </Row>
-        <AppText variant="caption" color="textSecondary">
-          {focus.aim}
+        )}
+      </Row>
+      {focus.targets.length > 0 && (
+        <AppText variant="overline" color="textSecondary">
+          {t('focus.target')}
         </AppText>
-      </Column>
-      <AppText color="textQuiet">{focus.why}</AppText>
-      {showsSteps && <NumberedSteps steps={focus.steps} />}
-    </Card>
+      )}
+      {focus.targets.map(({heroId, label, target}) => (
+        <Row key={label} accessible aria-label={`${label}: ${target}`}>
+          {heroId !== null && <HeroImage heroId={heroId} size={28} />}
+          <Column fill>
+            <AppText>{label}</AppText>
+          </Column>
+          <AppText variant="row" color="primary">
+            {target}
+          </AppText>
+        </Row>
+      ))}
+      <AppText variant="caption" color="textSecondary">
+        {focus.aim}
+      </AppText>
+    </Column>
   );
 }
 

@@ -17,7 +17,6 @@ import {COACH} from '../strings';
 
 const COURSES = {
   improving: {accent: 'good', icon: 'trending-up'},
-  steady: {accent: 'neutral', icon: 'trending-neutral'},
   worsening: {accent: 'warning', icon: 'trending-down'},
 } as const;
 
@@ -54,16 +53,18 @@ export function PatternCard({pattern, isFocus}: Props): ReactElement {
         />
       </Row>
       <AppText color="textQuiet">{pattern.evidence}</AppText>
-      <Row wrap>
-        <Badge
-          {...COURSES[pattern.course]}
-          label={t(`patterns.course.${pattern.course}`)}
-        />
-        <AppText variant="caption" color="textSecondary">
-          {pattern.courseText}
-        </AppText>
-      </Row>
-      <NumberedSteps steps={pattern.steps} />
+      {pattern.course !== 'steady' && (
+        <Row wrap>
+          <Badge
+            {...COURSES[pattern.course]}
+            label={t(`patterns.course.${pattern.course}`)}
+          />
+          <AppText variant="caption" color="textSecondary">
+            {pattern.courseText}
+          </AppText>
+        </Row>
+      )}
+      {!isFocus && <NumberedSteps steps={pattern.steps} />}
       {pattern.goal && <AddGoalButton suggestion={pattern.goal} />}
       <Disclosure label={t('patterns.games', {count: affected})}>
         {pattern.matches.map(game => (

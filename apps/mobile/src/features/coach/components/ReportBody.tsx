@@ -9,7 +9,7 @@ import {
   Card,
   CardHeading,
   Column,
-  Disc,
+  Drill,
   Figure,
   HeroImage,
   ItemRow,
@@ -21,6 +21,8 @@ import {COMMON} from '@shared/strings';
 import {dotted, percent, signed} from '@shared/utils/format';
 import {weekInWords} from '../services/wording';
 import {COACH} from '../strings';
+import {CauseCard} from './CauseCard';
+import {MarkedLine} from './MarkedLine';
 
 const GRADES = {
   met: 'good',
@@ -54,8 +56,13 @@ export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
             <AppText color="textQuiet">{verdict.text}</AppText>
           </Column>
           <GameChecks games={verdict.games} />
+          {nextFocus?.retired && (
+            <AppText color="textQuiet">{nextFocus.retired}</AppText>
+          )}
         </Card>
       )}
+      <CauseCard title={t('report.losses')} causes={report.lossCauses} />
+      <CauseCard title={t('report.wins')} causes={report.winCauses} />
       {nextFocus && (
         <Card chosen role="region" aria-label={t('report.next')}>
           <CardHeading
@@ -67,6 +74,9 @@ export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
             <AppText variant="row">{nextFocus.target}</AppText>
             <AppText color="textQuiet">{nextFocus.reason}</AppText>
           </Column>
+          {nextFocus.drill !== null && (
+            <Drill label={t('focus.drill')} text={nextFocus.drill} />
+          )}
         </Card>
       )}
       {report.games > 0 && (
@@ -75,13 +85,13 @@ export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
             title={t('report.improved')}
             lines={report.improved}
             empty={t('report.nothingImproved')}
-            mark={<Disc mark="check" accent="good" />}
+            isBetter
           />
           <Changes
             title={t('report.needsWork')}
             lines={report.needsWork}
             empty={t('report.nothingWorse')}
-            mark={<Disc mark="exclamation-thick" accent="warning" />}
+            isBetter={false}
           />
         </>
       )}
@@ -142,19 +152,14 @@ interface ChangesProps {
   title: string;
   lines: string[];
   empty: string;
-  mark: ReactElement;
+  isBetter: boolean;
 }
 
-function Changes({title, lines, empty, mark}: ChangesProps): ReactElement {
+function Changes({title, lines, empty, isBetter}: ChangesProps): ReactElement {
   return (
     <Card title={title}>
       {lines.map(line => (
-        <Row key={line} top gap="md">
-          {mark}
-          <Column fill>
-            <AppText>{line}</AppText>
-          </Column>
-        </Row>
+        <MarkedLine key={line} text={line} isBetter={isBetter} />
       ))}
       {lines.length === 0 && <AppText color="textSecondary">{empty}</AppText>}
     </Card>

@@ -1,0 +1,1 @@
+ALTER TABLE "reports" ADD COLUMN "is_from_history" boolean DEFAULT false NOT NULL;

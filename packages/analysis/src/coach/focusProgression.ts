@@ -1,0 +1,98 @@
+import type {FocusGrade} from '@gma/contract';
+import {focusCauseOf} from './focusCause';
+import {
+  planFor,
+  raisedTarget,
+  reasonToStay,
+  type Drill,
+  type FocusPlan,
+} from './focusPlan';
+import {hitsTarget, reaches} from './focusTargets';
+import {judgedIn, playedBetween, type CoachGame} from './games';
+import {isWeakness, type Gap} from './weaknesses';
+
+export interface EndedWeek {
+  plan: FocusPlan;
+  grade: FocusGrade;
+}
+
+/** A focus that is kept as it was has the week's grade as its reason. */
+export type Continuation = {plan: FocusPlan} & (
+  | {step: 'raised'}
+  | {step: 'kept'; reason: FocusGrade | 'newTarget'; hasNewDrill: boolean}
+);
+
+export const FIRST_DRILL: Drill = {
+  step: 0,
+  retries: 0,
+  isRetry: false,
+  mondays: 0,
+};
+const WEEK_MS = 7 * 24 * 3_600_000;
+
+export function startOf(plan: FocusPlan): NonNullable<FocusPlan['start']> {
+  return plan.start ?? {own: plan.baseline, peers: plan.peers, at: plan.from};
+}
+
+/** The next step after a good week, another approach after a bad one, and the same drill after none. */
+function nextDrill(drill: Drill, wentWell: boolean | null): Drill {
+  return {
+    step: drill.step + Number(wentWell === true),
+    retries: drill.retries + Number(wentWell === false),
+    isRetry: wentWell === null ? drill.isRetry : !wentWell,
+    mondays: drill.mondays + 1,
+  };
+}
+
+/** Another week on the same habit. */
+export function continueFocus(
+  {plan, grade}: EndedWeek,
+  current: Gap,
+  games: readonly CoachGame[],
+  from: number,
+): Continuation {
+  const {habit} = current;
+  const isMet = grade === 'met';
+  const isGraded = grade !== 'untested';
+  const isBehind = isWeakness(current);
+  const since = isGraded ? plan.from : Math.max(plan.from, from - WEEK_MS);
+  const judged = judgedIn(plan, habit, playedBetween(games, since, from));
+  const missed = judged.filter(reading => !hitsTarget(habit, plan, reading));
+  // A week too short to grade still says whether the drill was working.
+  const wentWell = isGraded
+    ? isMet
+    : judged.length > 0
+      ? missed.length === 0
+      : null;
+  const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
+  const fresh = planFor(current, games, from, raised ?? undefined);
+  const news = {
+    why: reasonToStay(current, games.length, plan.why),
+    cause: fresh.cause,
+    misses: wentWell === false ? focusCauseOf(habit, missed) : undefined,
+    drill: nextDrill(plan.drill ?? FIRST_DRILL, wentWell),
+    week: plan.week + Number(isGraded),
+    start: startOf(plan),
+    past: plan.past,
+    until: undefined,
+  };
+  const kept = {step: 'kept', hasNewDrill: wentWell !== null} as const;
+  if (!isGraded) {
+    // Its games carry over, so its start and targets must not move.
+    return {...kept, plan: {...plan, ...news}, reason: grade};
+  }
+  if (raised !== null) {
+    return {step: 'raised', plan: {...fresh, ...news}};
+  }
+  // A target above the peers is no use to a player who has since fallen behind them.
+  const isOutOfReach =
+    !isMet && isBehind && !reaches(habit, plan.peers, plan.target);
+  if (plan.isProvisional || isOutOfReach || !plan.ownTargets) {
+    return {
+      ...kept,
+      plan: {...fresh, ...news},
+      reason: fresh.target === plan.target ? grade : 'newTarget',
+    };
+  }
+  return {...kept, plan: {...plan, ...news, from}, reason: grade};
+}

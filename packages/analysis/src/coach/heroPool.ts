@@ -1,0 +1,187 @@
+import type {HabitKind} from '../habits';
+import {ordinaryGames} from '../match/gameKind';
+import {maxBy} from '../numbers';
+import {RESULT_SPREAD} from '../stats/statsOf';
+import {phaseAt} from './focusCause';
+import {
+  averagesOf,
+  inMainMode,
+  largestGroups,
+  meanBy,
+  measuredIn,
+  winsIn,
+  type Averages,
+  type CoachGame,
+} from './games';
+import {WEIGHTS} from './score';
+import {gapsOf, weaknessesIn} from './weaknesses';
+
+export interface PoolHero {
+  heroId: number;
+  games: number;
+  wins: number;
+  imp: number;
+  /** `keep` is clearly above an even record or the player's other heroes, and `rest` clearly below the others. */
+  verdict: 'keep' | 'rest' | 'even';
+  /** The costliest habit that is worse on this hero than on the others. */
+  weakness: (Averages & {kind: HabitKind}) | null;
+}
+
+export interface ToughEnemy {
+  heroId: number;
+  games: number;
+  wins: number;
+  /** Of the player, over the games with a replay. */
+  kills: number;
+  laneKills: number;
+  replays: number;
+}
+
+export interface HeroPool {
+  games: number;
+  wins: number;
+  imp: number;
+  heroes: PoolHero[];
+  /** The most played of the heroes with too few games for a verdict. */
+  tooFew: {heroId: number; games: number}[];
+  minGames: number;
+  enemies: ToughEnemy[];
+}
+
+const MIN_GAMES = 5;
+const MOST_HEROES = 5;
+const MOST_OTHERS = 3;
+/** A hero that none of the latest games had is no longer in the pool. */
+const POOL_GAMES = 50;
+/** An assumption: after this many games, half of a hero's edge over the player's others is real. */
+const EVEN_TRUST_GAMES = 10;
+/** In points of the coach score. */
+const CLEAR_EDGE = 4;
+/** Half of the games won, with IMP 0. */
+const EVEN_FORM = WEIGHTS.winRate / 2;
+/** Dozens of enemies are tried, so some fall short by luck: one in twenty passes this. */
+const ENEMY_DEVIATIONS = 1.645;
+
+/** Null under five games. */
+export function heroPoolOf(all: readonly CoachGame[]): HeroPool | null {
+  const games = ordinaryGames(all).filter(game => !game.abandoned);
+  if (games.length < MIN_GAMES) {
+    return null;
+  }
+  const lately = new Set(games.slice(0, POOL_GAMES).map(game => game.hero));
+  const pool = largestGroups(games, game => game.hero).filter(([heroId]) =>
+    lately.has(heroId),
+  );
+  return {
+    games: games.length,
+    wins: winsIn(games),
+    imp: meanBy(games, game => game.imp),
+    heroes: pool
+      .filter(([, own]) => own.length >= MIN_GAMES)
+      .slice(0, MOST_HEROES)
+      .map(([heroId, own]) =>
+        poolHero(
+          heroId,
+          own,
+          games.filter(game => game.hero !== heroId),
+        ),
+      ),
+    tooFew: pool
+      .filter(([, own]) => own.length < MIN_GAMES)
+      .slice(0, MOST_OTHERS)
+      .map(([heroId, own]) => ({heroId, games: own.length})),
+    minGames: MIN_GAMES,
+    enemies: toughEnemiesIn(games),
+  };
+}
+
+/** The points of the coach score that results and IMP earn, less a constant. */
+function formOf(games: readonly CoachGame[]): number {
+  return meanBy(
+    games,
+    ({result, imp}) =>
+      (result === 'win' ? WEIGHTS.winRate : 0) + (WEIGHTS.imp * imp) / 100,
+  );
+}
+
+function poolHero(
+  heroId: number,
+  own: readonly CoachGame[],
+  others: readonly CoachGame[],
+): PoolHero {
+  const wins = winsIn(own);
+  // The smaller side limits what the comparison can show.
+  const compared = Math.min(own.length, others.length);
+  const edge =
+    ((formOf(own) - formOf(others)) * compared) / (compared + EVEN_TRUST_GAMES);
+  const overEven =
+    ((formOf(own) - EVEN_FORM) * own.length) / (own.length + EVEN_TRUST_GAMES);
+  let verdict: PoolHero['verdict'] = 'even';
+  if (Math.max(edge, overEven) >= CLEAR_EDGE && 2 * wins > own.length) {
+    verdict = 'keep';
+  } else if (edge <= -CLEAR_EDGE && 2 * wins < own.length) {
+    verdict = 'rest';
+  }
+  const weakness = maxBy(
+    weaknessesIn(
+      gapsOf(own).filter(
+        ({habit, measured}) =>
+          meanBy(measured, ({cost}) => cost) >
+          meanBy(measuredIn(others, habit), ({cost}) => cost),
+      ),
+    ),
+    ({priority}) => priority,
+  );
+  return {
+    heroId,
+    games: own.length,
+    wins,
+    imp: meanBy(own, game => game.imp),
+    verdict,
+    weakness: weakness
+      ? {
+          kind: weakness.habit.kind,
+          ...averagesOf(inMainMode(weakness.measured)),
+        }
+      : null,
+  };
+}
+
+function toughEnemiesIn(games: readonly CoachGame[]): ToughEnemy[] {
+  const winRate = winsIn(games) / games.length;
+  const meetings = games.flatMap(game =>
+    (game.enemyHeroIds ?? []).map(heroId => ({heroId, game})),
+  );
+  return largestGroups(meetings, ({heroId}) => heroId)
+    .map(([heroId, group]) => {
+      const met = group.map(({game}) => game);
+      const shortfall = winRate * met.length - winsIn(met);
+      return {
+        heroId,
+        met,
+        deviations: shortfall / (RESULT_SPREAD * Math.sqrt(met.length)),
+      };
+    })
+    .filter(
+      ({met, deviations}) =>
+        met.length >= MIN_GAMES &&
+        2 * winsIn(met) < met.length &&
+        deviations >= ENEMY_DEVIATIONS,
+    )
+    .sort((a, b) => b.deviations - a.deviations)
+    .slice(0, MOST_OTHERS)
+    .map(({heroId, met}) => {
+      const kills = met
+        .flatMap(game => game.killedBy ?? [])
+        .filter(([killer]) => killer === heroId);
+      return {
+        heroId,
+        games: met.length,
+        wins: winsIn(met),
+        kills: kills.length,
+        laneKills: kills.filter(([, timeSec]) => phaseAt(timeSec) === 'lane')
+          .length,
+        replays: met.filter(game => game.killedBy).length,
+      };
+    });
+}

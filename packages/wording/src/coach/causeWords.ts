@@ -1,0 +1,125 @@
+import type {CauseKind} from '@gma/analysis';
+
+interface CauseWords {
+  /** Each finishes "In 3 of the 5 losses, …". The second is for a cause that names the player. */
+  loss: [team: string, own?: string];
+  win: [team: string, own?: string];
+  /** What to do about it after several such losses. */
+  lesson: string;
+  /** Takes its place when they came before 30:00. */
+  earlyLesson?: string;
+  /** The lines about the enemy hero that say it better, where there are any. */
+  against?: 'lane' | 'safety' | 'fight';
+  /** The hero that it names in one game. */
+  hero(name: string): string;
+}
+
+export const CAUSES: Record<CauseKind, CauseWords> = {
+  draft: {
+    loss: ['their line-up was the stronger one when the game was decided'],
+    win: ['your line-up was the stronger one when the game was decided'],
+    lesson:
+      'Decide in the loading screen whether your team must end early or hold out.',
+    hero: name => `${name} was the key pick`,
+  },
+  lane: {
+    loss: [
+      'they won a lane heavily by 10:00',
+      'your own lane was lost by 10:00',
+    ],
+    win: ['your team won a lane heavily by 10:00', 'you won your own lane'],
+    lesson:
+      'When a lane is going badly, stop fighting in it, and make the first move in the lane that is winning.',
+    against: 'lane',
+    hero: name => `${name} won the lane`,
+  },
+  rich_hero: {
+    loss: [
+      'one of their cores got far ahead in gold',
+      'the enemy in your position got far ahead of you in gold',
+    ],
+    win: [
+      'one of your cores got far ahead in gold',
+      'you got far ahead of the enemy in your position',
+    ],
+    lesson:
+      'Ward the jungle of their richest hero, and spend your first smoke there.',
+    against: 'fight',
+    hero: name => `${name} got ahead`,
+  },
+  unused_lead: {
+    loss: ['your team held a clear lead and took no barracks with it'],
+    win: ['your team came back from well behind'],
+    lesson:
+      'With a lead, take Roshan and go to a building while the Aegis lasts.',
+    hero: name => `${name} was richest on the leading team`,
+  },
+  fight: {
+    loss: ['a single lost fight did the most damage'],
+    win: ['a single won fight did the most for you'],
+    lesson:
+      'Before a fight late in the game, check numbers, buybacks and ultimates.',
+    earlyLesson:
+      'Before 30:00, give up an outer tower rather than defend it a hero or a key item short.',
+    hero: name => `${name} stood out`,
+  },
+  pick_off: {
+    loss: [
+      'a pick-off on your team opened the map for them',
+      'you were picked off at a costly time',
+    ],
+    win: [
+      'a pick-off opened the map for your team',
+      'you were in on a pick-off that opened the map',
+    ],
+    lesson: 'Once death timers pass a minute, nobody shows alone.',
+    against: 'safety',
+    hero: name => `${name} made the kill`,
+  },
+  push: {
+    loss: ['they broke your base without winning a fight first'],
+    win: ['your team broke their base without needing a fight'],
+    lesson:
+      'Keep the side waves pushed, and a teleport ready, before you leave your half.',
+    hero: name => `${name} took the buildings`,
+  },
+  stolen_aegis: {
+    loss: ['they stole the Aegis'],
+    win: ['your team stole the Aegis', 'you stole the Aegis'],
+    lesson: 'Guard the pit while Roshan is low.',
+    hero: name => `${name} took it`,
+  },
+  buyback_death: {
+    loss: [
+      'somebody on your team bought back and died again',
+      'you bought back and died again',
+    ],
+    win: ['your team killed a hero who had just bought back'],
+    lesson: 'After a buyback, hold the high ground. Do not chase.',
+    hero: name => `${name} died twice`,
+  },
+  carry: {
+    loss: ['one enemy hero ran away with the game'],
+    win: ['one of your heroes ran away with the game', 'you carried the game'],
+    lesson: 'Buy an item against their strongest hero.',
+    hero: name => `${name} carried`,
+  },
+  outfarmed: {
+    loss: [
+      'their cores out-farmed yours',
+      'the enemy in your position out-farmed you',
+    ],
+    win: [
+      'your cores out-farmed theirs',
+      'you out-farmed the enemy in your position',
+    ],
+    lesson: 'Keep all three waves being farmed between fights.',
+    hero: name => `${name} had the widest lead`,
+  },
+  building_damage: {
+    loss: ['your team had the kills, but they hit the buildings'],
+    win: ['your team hit the buildings while they chased kills'],
+    lesson: 'Follow each kill with a tower.',
+    hero: name => `${name} hit the buildings`,
+  },
+};

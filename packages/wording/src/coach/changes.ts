@@ -1,0 +1,45 @@
+import type {Movement, Trends, WeekChange} from '@gma/analysis';
+import type {Coach} from '@gma/contract';
+import {percent} from '../format';
+import {
+  sayHabitAverage,
+  sayHabitMeasure,
+  sayHabitRate,
+} from '../habits/figures';
+import {signed} from './numbers';
+
+export function sayTrends({
+  games,
+  earlierGames,
+  moved,
+}: Trends): NonNullable<Coach['trends']> {
+  return {
+    moved: moved.map(({line, isBetter}) => ({isBetter, text: sayChange(line)})),
+    rest: `Nothing ${moved.length > 0 ? 'else ' : ''}has clearly moved between your last ${games} games and the ${earlierGames} before.`,
+  };
+}
+
+export function sayChange(change: WeekChange): string {
+  switch (change.type) {
+    case 'winRate':
+      return `Win rate: ${sayMovement(change, percent)}.`;
+    case 'imp':
+      return `IMP: you averaged ${sayMovement(change, signed)}.`;
+    case 'habit': {
+      const average = (value: number): string =>
+        sayHabitAverage(change.kind, value);
+      return `${sayHabitMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. For your peers it is ${sayHabitRate(change.kind, change.peers)}.`;
+    }
+    case 'stillBehind': {
+      const {kind, own, peers, games} = change;
+      return `${sayHabitMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind your peers' ${sayHabitRate(kind, peers)}.`;
+    }
+  }
+}
+
+export function sayMovement(
+  {now, games, before, earlierGames}: Movement,
+  figure: (value: number) => string,
+): string {
+  return `${figure(now)} over ${games} games, ${now > before ? 'up' : 'down'} from ${figure(before)} over the ${earlierGames} before`;
+}

@@ -1,0 +1,60 @@
+import {at, heroName, type FocusPlan, type HabitKind} from '@gma/analysis';
+import {sayHeroLines, type HeroTopic} from '../heroes';
+import {LADDERS} from './ladders';
+
+/** `label` says where the drill stands on its ladder. */
+export function sayDrill({kind, drill}: FocusPlan): {
+  label: string;
+  text: string;
+} {
+  const {steps, otherWays} = LADDERS[kind];
+  if (drill?.isRetry) {
+    return {
+      label: 'Another approach',
+      text: inTurn(otherWays, drill.retries - 1),
+    };
+  }
+  const step = drill?.step ?? 0;
+  return step < steps.length
+    ? {label: `Step ${step + 1} of ${steps.length}`, text: at(steps, step)}
+    : {
+        label: 'Make it stick',
+        text: inTurn(otherWays, (drill?.retries ?? 0) + step - steps.length),
+      };
+}
+
+function inTurn(lines: readonly string[], turn: number): string {
+  return at(lines, turn % lines.length);
+}
+
+/** Each opens with the hero's name. */
+export function sayLinesOn(heroId: number, topic: HeroTopic): string[] {
+  const opening = `${topic[0] === 'against' ? 'Against' : 'On'} ${heroName(heroId)}`;
+  return (sayHeroLines(heroId, topic) ?? []).map(
+    ({text}) => `${opening}: ${text}`,
+  );
+}
+
+/** One line about the enemies or the hero behind the focus. Each Monday brings the next. */
+export function sayHeroAdvice({kind, cause, drill}: FocusPlan): string | null {
+  const {against, playing} = LADDERS[kind];
+  if (!cause) {
+    return null;
+  }
+  const enemies = [...cause.killers, ...cause.laneOpponents];
+  const heroId = cause.worstHero?.heroId ?? cause.usualHeroId;
+  const lines = [
+    ...(against
+      ? enemies.flatMap(enemy => sayLinesOn(enemy.heroId, ['against', against]))
+      : []),
+    ...(playing && heroId ? sayLinesOn(heroId, ['playing', playing]) : []),
+  ];
+  return lines.length > 0 ? inTurn(lines, drill?.mondays ?? 0) : null;
+}
+
+/** What to do about a habit on one hero: that hero's own line, or else the habit's first drill. */
+export function sayRemedy(kind: HabitKind, heroId: number): string {
+  const {playing, steps} = LADDERS[kind];
+  const own = playing && sayHeroLines(heroId, ['playing', playing]);
+  return own?.[0]?.text ?? steps[0];
+}

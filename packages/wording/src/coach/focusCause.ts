@@ -1,0 +1,115 @@
+import {
+  heroName,
+  type FocusCause,
+  type HabitKind,
+  type Phase,
+} from '@gma/analysis';
+import {listed, sentences, times, uncapitalised} from '../format';
+import {sayHabitAverage, sayHabitMeasure} from '../habits/figures';
+
+const PHASES: Record<Phase, string> = {
+  lane: 'before 10:00',
+  mid: 'between 10:00 and 30:00',
+  late: 'after 30:00',
+};
+
+/** `38 against your peers' 47`. */
+export function sayBesidePeers(
+  kind: HabitKind,
+  {own, peers}: {own: number; peers: number},
+): string {
+  return `${sayHabitAverage(kind, own)} against your peers' ${sayHabitAverage(kind, peers)}`;
+}
+
+function sayKillers({killers, deaths}: FocusCause): string | null {
+  const names = killers.map(
+    ({heroId, kills}) => `${heroName(heroId)} (${kills})`,
+  );
+  return names.length > 0
+    ? `You died this way ${times(deaths)}, most often to ${listed(names)}.`
+    : null;
+}
+
+function sayPhase({phase}: FocusCause): string | null {
+  return (
+    phase &&
+    `${phase.moments === phase.of ? 'All' : `${phase.moments} of the`} ${phase.of} came ${PHASES[phase.name]}.`
+  );
+}
+
+function sayLanes({laneOpponents}: FocusCause): string | null {
+  const names = laneOpponents.map(
+    ({heroId, games}) => `${heroName(heroId)} (${times(games)})`,
+  );
+  return names.length > 0
+    ? `You fell behind in lanes against ${listed(names)}.`
+    : null;
+}
+
+function sayParts({source, soundPart}: FocusCause): string | null {
+  return (
+    source &&
+    sentences(
+      `The gap is in ${sayPart(source)}.`,
+      soundPart && `You keep up in ${sayPart(soundPart)}.`,
+    )
+  );
+}
+
+function sayPart(part: NonNullable<FocusCause['source']>): string {
+  return `${uncapitalised(sayHabitMeasure(part.kind))}: ${sayBesidePeers(part.kind, part)}`;
+}
+
+function sayHeroes(
+  kind: HabitKind,
+  {worstHero: worst, bestHero: best}: FocusCause,
+): string {
+  return sentences(
+    worst &&
+      `It shows most on ${heroName(worst.heroId)}: ${sayBesidePeers(kind, worst)}, over ${worst.games} games.`,
+    best && `On ${heroName(best.heroId)} it is no problem.`,
+  );
+}
+
+/** Who, when and on which hero. Null when the games agree on none of them. */
+export function sayFocusCause(
+  kind: HabitKind,
+  cause: FocusCause,
+): string | null {
+  const {inWins, killers, source} = cause;
+  return (
+    sentences(
+      sayKillers(cause),
+      sayPhase(cause),
+      sayParts(cause),
+      sayHeroes(kind, cause),
+      sayLanes(cause),
+      killers.length === 0 &&
+        !source &&
+        !cause.worstHero &&
+        inWins &&
+        `It is not only the losses: in ${inWins.games} wins it was ${sayBesidePeers(kind, inWins)}.`,
+    ) || null
+  );
+}
+
+/** What the games that missed the target had in common. */
+export function sayMisses(misses: FocusCause): string | null {
+  const {games, worstHero, source} = misses;
+  if (games < 2) {
+    return null;
+  }
+  const shared = sentences(
+    worstHero &&
+      `${worstHero.games === games ? 'All' : worstHero.games} of them were on ${heroName(worstHero.heroId)}.`,
+    sayKillers(misses),
+    sayPhase(misses),
+    sayLanes(misses),
+    source && `In those, the gap was in ${sayPart(source)}.`,
+    misses.losses === games &&
+      `You lost ${games === 2 ? 'both' : 'all'} of them, so use the drill above all when you are behind.`,
+    misses.losses === 0 &&
+      `You won ${games === 2 ? 'both' : 'all'} of them, so the result is hiding it.`,
+  );
+  return `Last week ${games} games missed the target. ${shared || 'They shared no hero, enemy or result.'}`;
+}
