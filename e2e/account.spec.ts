@@ -13,25 +13,10 @@ import {
   tab,
   test,
 } from './support';
+import {airplaneSwitch, storedCache} from './support/offline';
 
 const banner = (page: Page) =>
   page.getByRole('status').filter({hasText: 'Offline', visible: true});
-const storedCache = (page: Page) =>
-  page.evaluate(() => localStorage.getItem('gma.account.cache') ?? '');
-
-/** A phone has the app's own files with it, so only the backend's routes and sockets fail. */
-async function airplaneSwitch(page: Page) {
-  const airplane = {isOn: false};
-  await page.route('/**', route =>
-    airplane.isOn && ['fetch', 'xhr'].includes(route.request().resourceType())
-      ? route.abort('internetdisconnected')
-      : route.fallback(),
-  );
-  await page.routeWebSocket(/socket/, socket =>
-    airplane.isOn ? socket.close() : void socket.connectToServer(),
-  );
-  return airplane;
-}
 
 test('acceptance 11: after a restart in airplane mode, a cached review renders and Ask is disabled under the Offline banner', async ({
   page,

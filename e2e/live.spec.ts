@@ -98,9 +98,19 @@ test('acceptance 10: suggestions within 2 s of a draft event, and a banner after
   await expect(page.getByTestId('game-clock')).toHaveText('10:00');
   await expect(page.getByTestId('timer-tormentor')).toContainText('15:005:00');
 
+  await page.getByRole('switch', {name: 'Turbo game'}).click();
+  await expect(page.getByText('Turbo', {exact: true})).toBeVisible();
+  const events = [{event_type: 'roshan_killed', game_time: 700}];
+  await post(gamePost('GAME_IN_PROGRESS', {hero: {id: 8}, events}));
+  await expect(page.getByTestId('timer-roshan')).toContainText(
+    'about 14:00 to 15:30',
+  );
+
   await post(gamePost('POST_GAME', {}, {win_team: 'dire'}));
   await expect(heading(page, 'You won')).toBeVisible();
   await button(page, 'Unpair').click();
+  await expect(heading(page, 'Unpair this computer?')).toBeVisible();
+  await button(page, 'Unpair').last().click();
   await expect(button(page, 'Pair the companion')).toBeVisible();
   await post({});
   await second.says('no longer paired');

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {button, expect, heading, openAs, PLAYERS, tab, test} from './support';
+import {airplaneSwitch, storedCache} from './support/offline';
 
 const heroRows = (page: Page) => page.getByTestId(/^hero-\d+$/);
 const openMeta = (page: Page) => tab(page, 'Meta').click();
@@ -48,9 +49,11 @@ test('a subscriber gets every hero, builds, and live games that refresh only whi
   await page.clock.install();
   await openAs(page, player);
   await openMeta(page);
-  await button(page, 'Guardian').click();
-  await button(page, 'Divine').click();
   await page.getByRole('searchbox', {name: 'Search heroes'}).fill('anti mage');
+  await button(page, 'Guardian').click();
+  const divine = page.waitForResponse('/meta?bracket=7');
+  await button(page, 'Divine').click();
+  await divine;
   await expect(heroRows(page)).toHaveCount(1);
   await heroRows(page).click();
   await expect(page.getByRole('region', {name: 'Builds'})).toContainText(
@@ -59,7 +62,12 @@ test('a subscriber gets every hero, builds, and live games that refresh only whi
   await expect(
     page.getByRole('region', {name: 'Worst matchups'}),
   ).toContainText(/\d+ games/);
+  await expect(
+    page.getByText(/^From the kits, not from games/).first(),
+  ).toBeVisible();
+  const readAgain = page.waitForResponse('/meta?bracket=7');
   await button(page, 'Back').click();
+  await readAgain;
 
   await button(page, 'Pro Scene').click();
   await expect(page.getByText('Sample Major')).toBeVisible();
@@ -76,4 +84,70 @@ test('a subscriber gets every hero, builds, and live games that refresh only whi
   await page.clock.fastForward(61_000);
   await expect(page.getByText('Rating 1580')).toBeVisible();
   expect(polls).toBe(2);
+});
+
+test("offline after a restart, the player's own bracket opens from the picker, and the pro lists can be searched", async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.newcomer);
+  await player.setPlan('pro');
+  const airplane = await airplaneSwitch(page);
+  await openAs(page, player);
+  await openMeta(page);
+  await expect(heroRows(page).first()).toBeVisible();
+  await button(page, 'Pro Scene').click();
+  await button(page, 'Teams').click();
+  await expect(page.getByText('Rating 1580')).toBeVisible();
+  await button(page, 'Players').click();
+  await expect.poll(() => storedCache(page)).toContain('["pro","player"]');
+
+  airplane.isOn = true;
+  await page.goto('/');
+  await openMeta(page);
+  await button(page, 'Guardian').click();
+  await button(page, 'Guardian').last().click();
+  await expect(heading(page, 'Rank bracket')).toBeHidden();
+  await expect(heroRows(page).first()).toBeVisible();
+  await button(page, 'Pro Scene').click();
+  await button(page, 'Teams').click();
+  await expect(page.getByText('Rating 1580')).toBeVisible();
+  await button(page, 'Players').click();
+  const search = page.getByRole('searchbox', {name: 'Search players or teams'});
+  await search.fill('TEAM b');
+  await expect(page.getByText('Sample Team B')).toHaveCount(5);
+  await expect(page.getByText('Sample Team A')).toHaveCount(0);
+  await search.fill('nobody');
+  await expect(page.getByText('No player found')).toBeVisible();
+});
+
+test('figures grow older on screen while the source gives nothing new, and Meta says why it shows no changes', async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.newcomer);
+  await player.setPlan('pro');
+  const status = {source: 'server', updatedAt: new Date().toISOString()};
+  for (const path of ['/meta', '/pro/liveGame']) {
+    const json = {
+      ...(await player.call('GET', path)),
+      ...status,
+      previousPatch: null,
+    };
+    await page.route(path, route => route.fulfill({json}));
+  }
+  const age = page.getByText(/^Updated /).filter({visible: true});
+  await page.clock.install();
+  await openAs(page, player);
+  await openMeta(page);
+  await expect(
+    page.getByText('Changes show from the next patch'),
+  ).toBeVisible();
+  await page.clock.fastForward('10:00');
+  await expect(age).toHaveText(/1[01] minutes ago/);
+  await button(page, 'Pro Scene').click();
+  await button(page, 'Live').click();
+  await expect(page.getByTestId('live-game')).toHaveCount(3);
+  await page.clock.fastForward('10:00');
+  await expect(age.last()).toHaveText(/2[01] minutes ago/);
 });

@@ -33,6 +33,7 @@ const Post = z.object({
       game_time: z.number().default(0),
       clock_time: z.number().default(0),
       paused: Flag,
+      customgamename: z.string().catch(''),
       win_team: Side.nullable().catch(null),
     })
     .optional(),
@@ -81,7 +82,7 @@ export function digestOf(body: unknown): FeedDigest {
   const post = Post.parse(body);
   const {map, player, hero} = post;
   const phase = map?.win_team ? 'ended' : PHASES[map?.game_state ?? ''];
-  if (!map || !player || !phase) {
+  if (!map || !player || !phase || isArcade(map.customgamename)) {
     return {game: null};
   }
   const events = post.events.flatMap(event =>
@@ -117,6 +118,11 @@ export function digestOf(body: unknown): FeedDigest {
     ),
   };
   return FeedDigest.parse({game});
+}
+
+/** An Arcade game has rules of its own, so no advice fits it. Demo Hero is built as one, but plays by Dota's. */
+function isArcade(customGame: string): boolean {
+  return customGame !== '' && !customGame.endsWith('hero_demo');
 }
 
 /** A generic event holds its real type in a JSON string. */

@@ -6,6 +6,8 @@ import {SocketHello} from './notifications';
 export const LIVE_SOCKET_PATH = '/live/socket';
 /** With no event for this long, a session shows as disconnected. */
 export const LIVE_SILENCE_MS = 20_000;
+/** With none for this long, its game is no longer shown as going on. */
+export const LIVE_ABANDONED_MS = 30 * 60_000;
 export const LINEUP_LIMITS = {allies: 4, enemies: 5, bans: 40} as const;
 
 const HeroId = z.int().min(1).max(9999);
@@ -60,7 +62,7 @@ export const GameDigest = Lineup.extend({
 });
 export type GameDigest = z.infer<typeof GameDigest>;
 
-/** Body of `POST /live/feed`: all that leaves the player's computer. No game means a menu, or spectating. */
+/** Body of `POST /live/feed`: all that leaves the player's computer. No game means a menu, spectating or an Arcade game. */
 export const FeedDigest = z.object({game: GameDigest.nullable()});
 export type FeedDigest = z.infer<typeof FeedDigest>;
 
@@ -133,6 +135,8 @@ export const LiveTimer = z.object({
   atSec: z.int(),
   /** Set where the moment is only known to lie between the two. */
   latestSec: z.int().nullable(),
+  /** Valve publishes no figure for it, so it comes from players' timings. */
+  approximate: z.boolean().optional(),
 });
 export type LiveTimer = z.infer<typeof LiveTimer>;
 

@@ -91,6 +91,8 @@ const HeroInfoBuild = z.object({
   firstSkill: z.string().nullable(),
 });
 
+const KitMatchups = z.array(z.object({heroId: z.int(), reason: z.string()}));
+
 /** Reply of `GET /heroes/:id`. */
 export const HeroInfo = z.object({
   heroId: z.int(),
@@ -107,6 +109,10 @@ export const HeroInfo = z.object({
   matchups: z.array(
     z.object({heroId: z.int(), advantage: z.number(), games: z.int()}),
   ),
+  /** Where `matchups` has few on a side: more that follow from the two kits, with a reason and no figure. */
+  kitMatchups: z
+    .object({best: KitMatchups, worst: KitMatchups})
+    .default({best: [], worst: []}),
   /** The games behind builds and matchups. */
   source: z.string(),
 });

@@ -170,3 +170,11 @@ test('the demo is valid, labelled, and names no match to import', () => {
     'ended',
   ]);
 });
+
+test('an Arcade game is no game, but Demo Hero is', () => {
+  const gameIn = customgamename =>
+    digestOf(gamePost('GAME_IN_PROGRESS', {}, {customgamename})).game;
+  expect(gameIn('1613886175')).toBeNull();
+  expect(gameIn('')).not.toBeNull();
+  expect(gameIn('game/dota_addons/hero_demo')).not.toBeNull();
+});

@@ -1,6 +1,8 @@
+import {eq} from 'drizzle-orm';
 import {expect, test, vi} from 'vitest';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/clock';
 import {setAsideGames} from '../features/import/tables';
+import {games, matches} from '../features/matches/tables';
 import {NOW, sourcedServer} from './support/sourcedServer';
 import {DATA_KEY} from './support/upstreams';
 import {HUGE_REPLIES} from './support/upstreams/hugeReplies';
@@ -144,3 +146,27 @@ test.each([
     });
   },
 );
+
+test('a game dated 2099 that an earlier release stored is dropped, with its review', async () => {
+  const server = await sourcedServer('server');
+  const [real, misdated] = [1, 2].map(() => server.world.play([1], LAST_MONTH));
+  const player = await server.player(1);
+  await player.post('/reviews', {matchId: misdated.id});
+  await server.settle();
+  await player.get('/stats');
+  const {db} = server.ctx();
+  const at = new Date('2099-01-01');
+  await db
+    .update(matches)
+    .set({endedAt: at})
+    .where(eq(matches.id, misdated.id));
+  await db
+    .update(games)
+    .set({startedAt: at})
+    .where(eq(games.matchId, misdated.id));
+
+  await server.advance(60_000);
+  expect(idsOf(await player.allMatches())).toEqual([real.id]);
+  expect((await player.get('/stats')).games).toBe(1);
+  expect((await player.get('/import')).imported).toBe(1);
+});

@@ -113,6 +113,29 @@ test('a game reaches the phone, and again after a reconnect', async () => {
   await app.hears('draft', {heroId: null, choices: {enemies: []}});
 });
 
+test('Turbo is for one game', async () => {
+  const {player, code, feed} = await paired();
+  const app = await phone(player.token, code);
+  await feed(playing());
+  const {choices} = await app.hears('draft');
+  await player.ok('PUT', '/live/choices', {...choices, turbo: true});
+  await app.hears('draft', {choices: {turbo: true}});
+  await feed(playing({}, {matchid: '9'}));
+  await app.hears('draft', {choices: {turbo: false}});
+});
+
+test('after 31 silent minutes an open phone is told that the game is off, and the feed can resume it', async () => {
+  const {player, code, feed} = await paired();
+  const app = await phone(player.token, code);
+  await feed(playing());
+  await server.advance(29 * MINUTE_MS);
+  await app.hears('state', {session: {state: 'in_game'}});
+  await server.advance(2 * MINUTE_MS);
+  await app.hears('state', {session: {state: 'waiting'}, silentMs: null});
+  await feed(playing());
+  await app.hears('state', {session: {state: 'in_game'}});
+});
+
 test("neither a code nor the companion's token reads a session", async () => {
   const {player, code, token, companion} = await paired();
   const other = await paired();

@@ -15,7 +15,10 @@ export interface MatchupLean {
   enemyEdges: MatchupEdge[];
 }
 
-const EFFECTS_AGAINST: readonly (readonly [Trait, readonly SpellEffect[]])[] = [
+export const EFFECTS_AGAINST: readonly (readonly [
+  Trait,
+  readonly SpellEffect[],
+])[] = [
   ['passives', ['break']],
   ['healing', ['anti_heal']],
   ['invisibility', ['detection']],

@@ -16,6 +16,8 @@ const SCHEDULES: Schedule[] = [
   {kind: 'lotus', firstSec: 180, everySec: 180},
 ];
 const ROSHAN = {baseSec: 480, cutSec: 60, floorSec: 300, spreadSec: 180};
+/** As players timed it in patch 7.38. */
+const TURBO_ROSHAN = {earliestSec: 240, latestSec: 330};
 const BY_MODE = {
   normal: {aegisSec: 300, tormentorFirstSec: 900, tormentorBackSec: 600},
   turbo: {aegisSec: 240, tormentorFirstSec: 450, tormentorBackSec: 300},
@@ -49,7 +51,7 @@ export function timersOf(
     ),
     // The feed does not say when an Aegis is used, so this is when it is gone at the latest.
     ...timesOf('aegisTaken').map(sec => exactly('aegis', sec + mode.aegisSec)),
-    ...roshanWindow(timesOf('roshanKilled')),
+    ...roshanWindow(timesOf('roshanKilled'), turbo),
   ]
     .filter(({atSec, latestSec}) => (latestSec ?? atSec) >= since)
     .sort((a, b) => a.atSec - b.atSec);
@@ -60,13 +62,23 @@ function exactly(kind: LiveTimer['kind'], atSec: number): LiveTimer {
 }
 
 /** The patch notes leave open whether the first kill already shortens the wait, so the window covers both readings. */
-function roshanWindow(kills: number[]): LiveTimer[] {
+function roshanWindow(kills: number[], turbo: boolean): LiveTimer[] {
   if (kills.length === 0) {
     return [];
   }
+  const killedAt = Math.max(...kills);
+  if (turbo) {
+    return [
+      {
+        kind: 'roshan',
+        atSec: killedAt + TURBO_ROSHAN.earliestSec,
+        latestSec: killedAt + TURBO_ROSHAN.latestSec,
+        approximate: true,
+      },
+    ];
+  }
   const baseAfter = (cuts: number): number =>
-    Math.max(...kills) +
-    Math.max(ROSHAN.floorSec, ROSHAN.baseSec - cuts * ROSHAN.cutSec);
+    killedAt + Math.max(ROSHAN.floorSec, ROSHAN.baseSec - cuts * ROSHAN.cutSec);
   return [
     {
       kind: 'roshan',

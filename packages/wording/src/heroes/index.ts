@@ -1,2 +1,4 @@
 export type {ItemMention, LineAim} from './line';
 export * from './sayHeroLines';
+export {sayHeroKit} from './sayHeroKit';
+export {sayKitMatchup} from './sayKitMatchup';

@@ -8,6 +8,7 @@ import {
   MatchDetail,
   MatchPage,
   Meta,
+  ProList,
   Review,
   Stats,
   User,
@@ -53,6 +54,10 @@ const KINDS: Kind[] = [
   {prefix: ['stats'], schema: Stats},
   {prefix: ['meta', 'bracket'], schema: Meta},
   {prefix: ['meta', 'hero'], schema: HeroInfo, isDetail: true},
+  // Live games are left out: an old score would mislead.
+  {prefix: ['pro', 'league'], schema: ProList},
+  {prefix: ['pro', 'team'], schema: ProList},
+  {prefix: ['pro', 'player'], schema: ProList},
   {prefix: ['coach', 'game'], schema: GameFollowUp, isDetail: true},
   {prefix: ['coach'], schema: Coach},
   {prefix: ['goals'], schema: z.array(Goal)},

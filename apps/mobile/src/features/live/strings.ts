@@ -33,7 +33,8 @@ const strings = {
   },
   waiting: {
     title: 'Waiting for a game',
-    ready: 'Dota 2 is connected. Help starts with your next draft.',
+    ready:
+      'Dota 2 is connected. Help starts with your next draft. Arcade games get none.',
     silent:
       'Keep the companion open, and start Dota 2 with this launch option:\n-gamestateintegration',
   },
@@ -51,7 +52,8 @@ const strings = {
   },
   setup: 'Your position',
   turbo: 'Turbo game',
-  turboCaption: 'Dota does not tell us the mode, and some timers differ.',
+  turboCaption: 'Some timers differ. Switch it on in each Turbo game.',
+  turboMark: 'Turbo',
   timers: {
     title: 'Timers',
     bounty: 'Bounty runes',
@@ -63,6 +65,7 @@ const strings = {
     roshan: 'Roshan returns',
     aegis: 'Aegis expires',
     between: '{{from}} to {{to}}',
+    about: 'about {{from}} to {{to}}',
     now: 'Now',
     anyTime: 'Any time',
   },
@@ -82,11 +85,20 @@ const strings = {
     unknown: 'The game is over',
     importing:
       'We are fetching the match, and will tell you when its review is ready.',
+    imported: 'The match is in. Its review is on the way.',
+    reviewed: 'Your review is ready.',
+    unreviewed: 'The match is in. Open it to ask for its review.',
+    openReview: 'Open review',
+    openMatch: 'Open match',
     noMatch: 'This was not a public match, so there is nothing to review.',
     seeMatches: 'See matches',
   },
   pairAnother: 'Pair another computer',
   unpair: 'Unpair',
+  confirmUnpair: {
+    title: 'Unpair this computer?',
+    text: 'Live help stops until you pair it again with a new code.',
+  },
 } as const;
 
 declare module '@core/i18n' {

@@ -17,6 +17,8 @@ const strings = {
   search: 'Search heroes',
   patch: 'Patch {{patch}}',
   changes: 'Changes are in points, since patch {{patch}}.',
+  noChanges:
+    'Changes show from the next patch on: there are no saved figures from the last one to compare with.',
   newPatch:
     'This patch is under a week old, so the rates still include games from before it.',
   standIn: 'There are no figures for {{asked}}, so these are from {{shown}}.',
@@ -56,6 +58,9 @@ const strings = {
     worst: 'Worst matchups',
     matchupsHint:
       "Win-rate points, beyond both heroes' own strength. {{source}}.",
+    byKitHint: 'Too few games for a figure, so these follow from the two kits.',
+    byKit: 'From the kits, not from games. {{reason}}',
+    noDescription: "The game's data has no description of it.",
     noMatchups: 'Too few games to tell.',
     talents: 'Talents',
     level: 'Level {{level}}',

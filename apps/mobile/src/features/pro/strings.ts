@@ -12,6 +12,8 @@ const strings = {
   gameTime: 'Game time {{time}}',
   notStarted: 'Not started',
   empty: {title: 'Nothing to list', hint: 'Look again later.'},
+  search: 'Search players or teams',
+  noneFound: {title: 'No player found', hint: 'Try another name, or a team.'},
   noLiveGames: {
     title: 'No pro game is live',
     hint: 'Games show here as they start.',

@@ -16,7 +16,13 @@ const FilledIn = z.object({
 /** An upstream's reply as `MatchSource.match` returns it: null if it is only an outline, or is dated in the future. */
 export function deliveredMatch(payload: unknown, clock: Clock): Match | null {
   const startedAt = FilledIn.safeParse(payload).data?.start_time ?? Infinity;
+  return startedAt * SECOND_MS > latestRealStart(clock).getTime()
+    ? null
+    : readPayload(payload);
+}
+
+/** A game that is dated later than this has a wrong date. */
+export function latestRealStart(clock: Clock): Date {
   // Local mode can set the server's clock back, which makes no real game false.
-  const now = Math.max(clock.now().getTime(), Date.now());
-  return startedAt * SECOND_MS > now + DAY_MS ? null : readPayload(payload);
+  return new Date(Math.max(clock.now().getTime(), Date.now()) + DAY_MS);
 }

@@ -8,6 +8,7 @@ import {steamSource} from './steamSource';
 import type {MatchSource, SourceContext} from './types';
 
 export {chargedPlayer} from './chargedPlayer';
+export {latestRealStart} from './deliveredMatch';
 export type * from './types';
 
 /** Whose accounts a server holds. No database may serve two of these. */

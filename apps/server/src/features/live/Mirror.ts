@@ -48,7 +48,7 @@ export class Mirror {
   private async catchUp(): Promise<void> {
     const row = await this.readSession();
     const {game, gameNumber, choices, codeExpiresAt} = row;
-    const session = describeSession(this.ctx, row);
+    const session = describeSession(row);
     const {state} = session;
     const shown = state === 'unpaired' || state === 'waiting' ? null : game;
 

@@ -59,7 +59,7 @@ export async function takeDigest(
 
 async function changeInGame(
   ctx: Context,
-  {userId, game: before, gameNumber, choices}: LiveSessionRow,
+  {userId, game: before, gameNumber}: LiveSessionRow,
   digest: NonNullable<FeedDigest['game']>,
 ): Promise<Partial<LiveSessionRow>> {
   if (before && !isAnotherGame(before, digest)) {
@@ -70,7 +70,7 @@ async function changeInGame(
     game: followGame(null, digest, await currentFocusKind(ctx.db, userId)),
     state: digest.phase,
     gameNumber: gameNumber + 1,
-    choices: {...NO_CHOICES, turbo: choices.turbo},
+    choices: NO_CHOICES,
   };
 }
 

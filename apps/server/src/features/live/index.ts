@@ -3,11 +3,16 @@ import {lookForAwaitedMatches} from './awaitedMatches';
 import {companionRoutes} from './companionRoutes';
 import {forgetOldGuesses} from './guesses';
 import {phoneRoutes, phoneSocket} from './phoneRoutes';
-import {unpairLapsedPlans, unpairOnSignOut} from './sessions';
+import {endSilentGames, unpairLapsedPlans, unpairOnSignOut} from './sessions';
 
 export const liveFeature: Feature = {
   name: 'live',
-  sweeps: [lookForAwaitedMatches, unpairLapsedPlans, forgetOldGuesses],
+  sweeps: [
+    lookForAwaitedMatches,
+    endSilentGames,
+    unpairLapsedPlans,
+    forgetOldGuesses,
+  ],
   hooks: [unpairOnSignOut],
   routes(api, ctx) {
     phoneRoutes(api, ctx);

@@ -34,9 +34,7 @@ export function phoneRoutes(api: Api, ctx: Context): void {
       const found = await findSession(ctx).byUser(caller.id);
       return {
         session:
-          found?.plan === 'ultimate'
-            ? describeSession(ctx, found.session)
-            : null,
+          found?.plan === 'ultimate' ? describeSession(found.session) : null,
       };
     },
   );
@@ -49,7 +47,7 @@ export function phoneRoutes(api: Api, ctx: Context): void {
         response: {200: LiveSession},
       },
     },
-    async ({caller}) => describeSession(ctx, await issueCode(ctx, caller.id)),
+    async ({caller}) => describeSession(await issueCode(ctx, caller.id)),
   );
 
   api.delete(

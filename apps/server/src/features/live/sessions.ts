@@ -1,7 +1,12 @@
-import type {LiveChoices, LivePulse, LiveSession, Plan} from '@gma/contract';
+import {
+  LIVE_ABANDONED_MS,
+  type LiveChoices,
+  type LivePulse,
+  type LiveSession,
+  type Plan,
+} from '@gma/contract';
 import {LIVE_REFUSALS} from '@gma/wording';
-import {eq, ne, sql} from 'drizzle-orm';
-import {MINUTE_MS} from '../../core/clock';
+import {eq, lt, ne, sql} from 'drizzle-orm';
 import {perServer, type Context} from '../../core/context';
 import type {Db} from '../../core/database';
 import {ApiError, notFound} from '../../core/http';
@@ -10,9 +15,6 @@ import {users} from '../auth/tables';
 import {batched} from './batched';
 import {announceChange} from './news';
 import {liveSessions, type LiveSessionRow} from './tables';
-
-/** After this long without a post, a game is no longer shown as going on. */
-const ABANDONED_MS = 30 * MINUTE_MS;
 
 export const NO_CHOICES: LiveChoices = {
   position: null,
@@ -53,18 +55,32 @@ export function requireUltimate(plan: Plan): void {
   }
 }
 
-export function describeSession(
-  {clock}: Context,
-  {id, pairCode, codeExpiresAt, state, lastEventAt}: LiveSessionRow,
-): LiveSession {
-  const isAbandoned = lastEventAt && lastEventAt < clock.after(-ABANDONED_MS);
+export function describeSession({
+  id,
+  pairCode,
+  codeExpiresAt,
+  state,
+  lastEventAt,
+}: LiveSessionRow): LiveSession {
   return {
     id,
     pairCode,
-    state: isAbandoned ? 'waiting' : state,
+    state,
     codeExpiresAt: codeExpiresAt?.toISOString() ?? null,
-    lastEventAt: isAbandoned ? null : (lastEventAt?.toISOString() ?? null),
+    lastEventAt: lastEventAt?.toISOString() ?? null,
   };
+}
+
+/** A session whose feed has long been silent goes back to waiting. Its game is kept, as the player can still reconnect. */
+export async function endSilentGames(ctx: Context): Promise<void> {
+  const silent = await ctx.db
+    .update(liveSessions)
+    .set({state: 'waiting', lastEventAt: null})
+    .where(lt(liveSessions.lastEventAt, ctx.clock.after(-LIVE_ABANDONED_MS)))
+    .returning({userId: liveSessions.userId});
+  for (const {userId} of silent) {
+    await announceChange(ctx, ctx.db, userId);
+  }
 }
 
 export function pulseOf({clockSec, paused, gold}: LivePulse): LivePulse {

@@ -3,12 +3,18 @@ import {
   buildsWithSkillOf,
   heroById,
   heroTablesPatches,
+  kitMatchupsOf,
   kitOf,
   matchupsOf,
   patchAt,
 } from '@gma/analysis';
 import {FREE_META_HEROES, HeroInfo, Meta, MetaQuery} from '@gma/contract';
-import {sayHeroBuild, sayHeroTablesSource} from '@gma/wording';
+import {
+  sayHeroBuild,
+  sayHeroKit,
+  sayHeroTablesSource,
+  sayKitMatchup,
+} from '@gma/wording';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {notFound} from '../../core/http';
@@ -65,15 +71,21 @@ export const metaFeature: Feature = {
           throw notFound('hero');
         }
         const locked = caller.plan === 'free';
+        const matchups = locked ? [] : matchupsOf(hero.id);
+        const byKit = kitMatchupsOf(hero.id, matchups);
         return {
           heroId: hero.id,
           name: hero.name,
           imageUrl: hero.imageUrl,
           roles: [...hero.roles],
-          ...kitOf(hero),
+          ...sayHeroKit(kitOf(hero)),
           locked,
           builds: locked ? [] : buildsWithSkillOf(hero.id).map(sayHeroBuild),
-          matchups: locked ? [] : matchupsOf(hero.id),
+          matchups,
+          kitMatchups: {
+            best: locked ? [] : byKit.best.map(sayKitMatchup),
+            worst: locked ? [] : byKit.worst.map(sayKitMatchup),
+          },
           source: sayHeroTablesSource(heroTablesPatches()),
         };
       },

@@ -6,8 +6,8 @@ import {UpstreamName} from '../../core/upstream';
 import {UpstreamCache, goodRows} from '../meta/UpstreamCache';
 import {sampleLiveGames} from './samples';
 
-/** The server renews its list every minute; this is just under two of the app's polls. */
-const WATCHED_MS = 55 * SECOND_MS;
+/** The app asks every 30 s, and each of its polls must bring a fetch, even after a slow one. */
+const WATCHED_MS = 20 * SECOND_MS;
 /** While nobody looks, a call a minute would take half of a keyless day's budget. */
 const UNWATCHED_MS = 10 * MINUTE_MS;
 /** The server keeps a game for hours after its last sign of life. */

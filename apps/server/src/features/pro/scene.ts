@@ -124,8 +124,11 @@ async function activeTeams(
 ): Promise<z.output<typeof TeamRow>[]> {
   const teams = await list(upstream, '/teams', TeamRow);
   const newest = Math.max(...teams.map(team => team.last_match_time));
-  return teams
+  const latestFirst = teams
     .filter(team => team.last_match_time > newest - ACTIVE_SEC)
+    .sort((a, b) => b.last_match_time - a.last_match_time);
+  // A team that registers again keeps its name under a new ID.
+  return uniqBy(latestFirst, team => team.name.toLowerCase())
     .sort((a, b) => b.rating - a.rating)
     .slice(0, MOST_TEAMS);
 }

@@ -1,4 +1,5 @@
 import type {Feature} from '../../core/feature';
+import {dropFutureGames} from './futureGames';
 import {refetchMatch, startRefetching} from './refetch';
 import {restudyGames, startRestudying} from './restudy';
 
@@ -6,5 +7,5 @@ import {restudyGames, startRestudying} from './restudy';
 export const upgradeFeature: Feature = {
   name: 'upgrade',
   jobs: [restudyGames, refetchMatch],
-  sweeps: [startRestudying, startRefetching],
+  sweeps: [dropFutureGames, startRestudying, startRefetching],
 };

@@ -175,6 +175,18 @@ describe('timers', () => {
     expect(timers(1900, events)).not.toHaveProperty('roshan');
   });
 
+  test('bring Roshan back sooner in Turbo, and call that approximate', () => {
+    const game = {clockSec: 610, events: [event('roshanKilled', 600)]};
+    const roshan = turbo =>
+      timersOf(game, turbo).find(({kind}) => kind === 'roshan');
+    expect(roshan(true)).toMatchObject({
+      atSec: 840,
+      latestSec: 930,
+      approximate: true,
+    });
+    expect(roshan(false).approximate).toBeUndefined();
+  });
+
   test('count an event once, though a pause shifts its repeats', () => {
     const kill = {kind: 'roshanKilled', stamp: 1300, clockSec: 1200};
     const game = follow([

@@ -46,7 +46,7 @@ export function GoalAnswers({goal}: {goal: Goal}): ReactElement | null {
     </Row>
   );
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <AppText variant="label">
         {t(status === 'met' ? 'answerSince' : 'answer')}
       </AppText>

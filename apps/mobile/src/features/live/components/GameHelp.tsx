@@ -41,6 +41,14 @@ export function GameHelp({
         <Callout icon="lightbulb-on-outline" text={newest.text} />
       )}
       <TimerCard timers={timers} clockSec={clockSec} />
+      <RowGroup>
+        <SwitchRow
+          label={t('turbo')}
+          caption={t('turboCaption')}
+          value={choosing.choices.turbo}
+          onChange={turbo => choosing.choose({turbo})}
+        />
+      </RowGroup>
       <NextItems items={items} gold={pulse?.gold ?? 0} />
       <Card title={t('tips.title')}>
         {newest ? (
@@ -62,14 +70,6 @@ export function GameHelp({
       <Section title={t('setup')}>
         <PositionChips guess={draft.position} choosing={choosing} />
       </Section>
-      <RowGroup>
-        <SwitchRow
-          label={t('turbo')}
-          caption={t('turboCaption')}
-          value={choosing.choices.turbo}
-          onChange={turbo => choosing.choose({turbo})}
-        />
-      </RowGroup>
       <ErrorNote error={choosing.error} />
     </>
   );

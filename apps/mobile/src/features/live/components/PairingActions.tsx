@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorNote, GroupRow, RowGroup} from '@shared/components';
+import {ConfirmDialog, ErrorNote, GroupRow, RowGroup} from '@shared/components';
 import {useNewCode, useUnpair} from '../queries/session';
 import {LIVE} from '../strings';
 
@@ -12,6 +12,7 @@ export function PairingActions({
   const {t} = useTranslation(LIVE);
   const newCode = useNewCode();
   const unpair = useUnpair();
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <>
       <RowGroup>
@@ -19,9 +20,29 @@ export function PairingActions({
           label={t('pairAnother')}
           onPress={() => newCode.mutate(undefined, {onSuccess: onNewCode})}
         />
-        <GroupRow danger label={t('unpair')} onPress={() => unpair.mutate()} />
+        <GroupRow
+          danger
+          label={t('unpair')}
+          onPress={() => {
+            unpair.reset();
+            setIsAsking(true);
+          }}
+        />
       </RowGroup>
-      <ErrorNote error={newCode.error ?? unpair.error} />
+      <ErrorNote error={newCode.error} />
+      {isAsking && (
+        <ConfirmDialog
+          visible
+          danger
+          title={t('confirmUnpair.title')}
+          text={t('confirmUnpair.text')}
+          confirmLabel={t('unpair')}
+          busy={unpair.isPending}
+          error={unpair.error}
+          onConfirm={() => unpair.mutate()}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
     </>
   );
 }

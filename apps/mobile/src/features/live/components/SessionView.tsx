@@ -11,7 +11,7 @@ import {
 import {space} from '@shared/constants';
 import {useBoard} from '../hooks/useBoard';
 import {useScreenAwake} from '../hooks/useScreenAwake';
-import {gameClockOf, type Board} from '../services/board';
+import {gameClockOf, isHeard, isPlaying, type Board} from '../services/board';
 import {LIVE} from '../strings';
 import {CodeCard} from './CodeCard';
 import {DraftHelp} from './DraftHelp';
@@ -24,8 +24,7 @@ export function SessionView({code}: {code: string}): ReactElement {
   const {t} = useTranslation(LIVE);
   const {board, now, isDisconnected} = useBoard(code);
   const scroller = useRef<ScrollView>(null);
-  const isPlaying = board?.state === 'draft' || board?.state === 'in_game';
-  useScreenAwake(isPlaying && !isDisconnected);
+  useScreenAwake(board !== null && isPlaying(board) && !isDisconnected);
   // A spare code that ran out unused leaves the pairing as it was.
   const shownCode =
     board?.code && (board.state === 'unpaired' || board.code.expiresAt > now)
@@ -53,7 +52,7 @@ export function SessionView({code}: {code: string}): ReactElement {
               leftMs={shownCode.expiresAt - now}
             />
           )}
-          <Stage board={board} now={now} isDisconnected={isDisconnected} />
+          <Stage board={board} now={now} />
           {board.state !== 'unpaired' && (
             <PairingActions
               onNewCode={() => scroller.current?.scrollTo({y: 0})}
@@ -67,22 +66,15 @@ export function SessionView({code}: {code: string}): ReactElement {
   );
 }
 
-function Stage({
-  board,
-  now,
-  isDisconnected,
-}: {
-  board: Board;
-  now: number;
-  isDisconnected: boolean;
-}): ReactElement | null {
+function Stage({board, now}: {board: Board; now: number}): ReactElement | null {
   const {t} = useTranslation(LIVE);
   const {state, draft, end} = board;
   if (state === 'waiting') {
-    const isHeard = board.heardAt !== null && !isDisconnected;
     return (
       <ProgressCard title={t('waiting.title')}>
-        <AppText>{t(isHeard ? 'waiting.ready' : 'waiting.silent')}</AppText>
+        <AppText>
+          {t(isHeard(board, now) ? 'waiting.ready' : 'waiting.silent')}
+        </AppText>
       </ProgressCard>
     );
   }

@@ -14,7 +14,7 @@ const LOOKS = {
 } as const;
 
 export function StatusLine({
-  board: {state, simulated, pulse},
+  board: {state, simulated, pulse, draft},
   clockSec,
 }: {
   board: Board;
@@ -27,6 +27,13 @@ export function StatusLine({
         <Badge label={t(`state.${state}`)} {...LOOKS[state]} />
         {pulse?.paused && (
           <Badge label={t('paused')} icon="pause" accent="warning" />
+        )}
+        {state === 'in_game' && draft?.choices.turbo && (
+          <Badge
+            label={t('turboMark')}
+            icon="lightning-bolt"
+            accent="warning"
+          />
         )}
         {simulated && <Badge label={t('simulated')} accent="neutral" />}
       </Row>

@@ -17,7 +17,7 @@ export function TimerCard({
   const {t} = useTranslation(LIVE);
   return (
     <Card title={t('timers.title')}>
-      {timers.map(({kind, atSec, latestSec}) => {
+      {timers.map(({kind, atSec, latestSec, approximate}) => {
         const leftSec = atSec - clockSec;
         const from = gameClock(atSec);
         return (
@@ -27,7 +27,10 @@ export function TimerCard({
               <AppText variant="caption" color="textSecondary">
                 {latestSec === null
                   ? from
-                  : t('timers.between', {from, to: gameClock(latestSec)})}
+                  : t(approximate ? 'timers.about' : 'timers.between', {
+                      from,
+                      to: gameClock(latestSec),
+                    })}
               </AppText>
             </Row>
             <AppText

@@ -5,7 +5,12 @@ import {queryClient} from '@core/api';
 import {openSocket} from '@core/socket';
 import {meQuery} from '@shared/queries/me';
 import {liveSessionQuery} from '../queries/session';
-import {applyEvent, isSilent, type Board} from '../services/board';
+import {
+  applyEvent,
+  hasLostFeed,
+  withoutAbandonedGame,
+  type Board,
+} from '../services/board';
 
 const TICK_MS = 1000;
 
@@ -17,7 +22,7 @@ interface Following {
 
 /** Follows the session for as long as the screen is in view. */
 export function useBoard(code: string): Following {
-  const [board, setBoard] = useState<Board | null>(null);
+  const [heard, setBoard] = useState<Board | null>(null);
   const [downAt, setDownAt] = useState<number | null>(null);
   const [now, setNow] = useState(Date.now);
 
@@ -49,10 +54,11 @@ export function useBoard(code: string): Following {
     }, [code]),
   );
 
+  const board = heard && withoutAbandonedGame(heard, now);
   const isDown = downAt !== null && (!board || now - downAt >= LIVE_SILENCE_MS);
   return {
     board,
     now,
-    isDisconnected: isDown || (board !== null && isSilent(board, now)),
+    isDisconnected: isDown || (board !== null && hasLostFeed(board, now)),
   };
 }

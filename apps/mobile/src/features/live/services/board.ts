@@ -1,4 +1,5 @@
 import {
+  LIVE_ABANDONED_MS,
   LIVE_SILENCE_MS,
   type LiveDraft,
   type LiveEnd,
@@ -69,11 +70,24 @@ export function applyEvent(
   }
 }
 
-/** Not after a game has ended, when closing Dota 2 is no fault. */
-export function isSilent({state, heardAt}: Board, now: number): boolean {
-  return (
-    state !== 'ended' && heardAt !== null && now - heardAt >= LIVE_SILENCE_MS
-  );
+export function isPlaying({state}: Board): boolean {
+  return state === 'draft' || state === 'in_game';
+}
+
+export function isHeard({heardAt}: Board, now: number): boolean {
+  return heardAt !== null && now - heardAt < LIVE_SILENCE_MS;
+}
+
+/** Between games, closing Dota 2 is no fault. */
+export function hasLostFeed(board: Board, now: number): boolean {
+  return isPlaying(board) && !isHeard(board, now);
+}
+
+/** The backend ends a long-silent game too, but the phone may not be able to hear that. */
+export function withoutAbandonedGame(board: Board, now: number): Board {
+  return isPlaying(board) && now - (board.heardAt ?? now) >= LIVE_ABANDONED_MS
+    ? {...board, state: 'waiting', pulse: null}
+    : board;
 }
 
 /** The clock runs on between posts, but not in a pause, and not once the feed is lost. */

@@ -46,7 +46,9 @@ export function HeroKit({
                   </AppText>
                 </Column>
               </Row>
-              {description ? <AppText>{description}</AppText> : null}
+              <AppText color={description ? 'text' : 'textSecondary'}>
+                {description ?? t('hero.noDescription')}
+              </AppText>
             </Card>
           ),
         )}

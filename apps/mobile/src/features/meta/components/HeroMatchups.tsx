@@ -8,7 +8,7 @@ import {HeroRow} from './HeroRow';
 const SHOWN = 5;
 
 export function HeroMatchups({
-  hero: {matchups, source},
+  hero: {matchups, kitMatchups, source},
 }: {
   hero: HeroInfo;
 }): ReactElement {
@@ -26,7 +26,11 @@ export function HeroMatchups({
           hint={
             sides[side].length > 0
               ? t('hero.matchupsHint', {source})
-              : t('hero.noMatchups')
+              : t(
+                  kitMatchups[side].length > 0
+                    ? 'hero.byKitHint'
+                    : 'hero.noMatchups',
+                )
           }>
           {sides[side].slice(0, SHOWN).map(({heroId, advantage, games}) => (
             <HeroRow
@@ -34,6 +38,15 @@ export function HeroMatchups({
               heroId={heroId}
               caption={t('hero.games', {count: games})}
               change={advantage}
+            />
+          ))}
+          {kitMatchups[side].map(({heroId, reason}) => (
+            <HeroRow
+              key={heroId}
+              heroId={heroId}
+              caption={
+                sides[side].length > 0 ? t('hero.byKit', {reason}) : reason
+              }
             />
           ))}
         </Section>

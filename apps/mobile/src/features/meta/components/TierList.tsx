@@ -1,6 +1,6 @@
 import type {HeroStat, Meta} from '@gma/contract';
 import {useScrollToTop} from '@react-navigation/native';
-import {useRef, useState, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {
@@ -21,11 +21,16 @@ import {DataNote} from './DataNote';
 import {HeroRow} from './HeroRow';
 import {LockedNote} from './LockedNote';
 
-export function TierList({meta}: {meta: Meta}): ReactElement {
+interface Props {
+  meta: Meta;
+  search: string;
+  onSearch: (search: string) => void;
+}
+
+export function TierList({meta, search, onSearch}: Props): ReactElement {
   const {t} = useTranslation(META);
   const heroOf = useHeroLookup();
   const bracketName = useBracketName();
-  const [search, setSearch] = useState('');
   const scroller = useRef<FlatList<HeroStat>>(null);
   useScrollToTop(scroller);
   const isWhole = meta.lockedHeroes === 0;
@@ -64,11 +69,11 @@ export function TierList({meta}: {meta: Meta}): ReactElement {
             </AppText>
             <DataNote status={meta} />
           </Row>
-          {meta.previousPatch !== null && (
-            <AppText variant="chip" color="textSecondary">
-              {t('changes', {patch: meta.previousPatch})}
-            </AppText>
-          )}
+          <AppText variant="chip" color="textSecondary">
+            {meta.previousPatch === null
+              ? t('noChanges')
+              : t('changes', {patch: meta.previousPatch})}
+          </AppText>
           {meta.patchIsNew && <Callout text={t('newPatch')} />}
           {shownBracket !== meta.bracket && (
             <Callout
@@ -82,7 +87,7 @@ export function TierList({meta}: {meta: Meta}): ReactElement {
             <SearchField
               label={t('search')}
               value={search}
-              onChange={setSearch}
+              onChange={onSearch}
             />
           )}
         </Column>

@@ -1,17 +1,16 @@
-import {Bracket, Meta} from '@gma/contract';
+import {Bracket} from '@gma/contract';
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {request} from '@core/api';
 import {useStoredState} from '@core/storage';
 import {Button, PageFrame, QueryState, Row} from '@shared/components';
 import {space} from '@shared/constants';
 import {BracketPicker} from '../components/BracketPicker';
-import {hasFigures, PENDING_POLL_MS} from '../components/DataNote';
+import {hasFigures} from '../components/DataNote';
 import {HeroIndex} from '../components/HeroIndex';
 import {TierList} from '../components/TierList';
+import {useMeta} from '../hooks/useMeta';
 import {META} from '../strings';
 
 /** Null follows the player's own rank. */
@@ -25,14 +24,8 @@ export function MetaScreen(): ReactElement {
     ChosenBracket,
     null,
   );
-  const query = useQuery({
-    queryKey: ['meta', 'bracket', bracket],
-    queryFn: () =>
-      request(Meta, 'GET', bracket ? `/meta?bracket=${bracket}` : '/meta'),
-    enabled: bracket !== undefined,
-    refetchInterval: ({state}) =>
-      state.data?.source === 'pending' && PENDING_POLL_MS,
-  });
+  const [search, setSearch] = useState('');
+  const query = useMeta(bracket);
   return (
     <PageFrame title={t('title')}>
       <Row spread wrap style={styles.controls}>
@@ -50,7 +43,7 @@ export function MetaScreen(): ReactElement {
       <QueryState query={query}>
         {meta =>
           hasFigures(meta) ? (
-            <TierList meta={meta} />
+            <TierList meta={meta} search={search} onSearch={setSearch} />
           ) : (
             <HeroIndex status={meta} />
           )

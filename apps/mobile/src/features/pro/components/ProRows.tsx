@@ -1,7 +1,7 @@
-import {ProList, type ProKind} from '@gma/contract';
+import {ProList, type ProEntity, type ProKind} from '@gma/contract';
 import {useIsFocused} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {request} from '@core/api';
 import {
@@ -9,15 +9,31 @@ import {
   hasFigures,
   PENDING_POLL_MS,
 } from '@features/meta/components/DataNote';
-import {EmptyState, ErrorNote, PageList, QueryState} from '@shared/components';
+import {
+  Column,
+  EmptyState,
+  ErrorNote,
+  PageList,
+  QueryState,
+  SearchField,
+} from '@shared/components';
+import {searchKey} from '@shared/utils/searchKey';
 import {PRO} from '../strings';
 import {ProRow} from './ProRow';
 
 const LIVE_POLL_MS = 30_000;
 
+/** A player is also found by their team. */
+function isFound(search: string, {kind, name, data}: ProEntity): boolean {
+  return [name, kind === 'player' ? data.team : ''].some(text =>
+    searchKey(text).includes(searchKey(search)),
+  );
+}
+
 export function ProRows({kind}: {kind: ProKind}): ReactElement {
   const {t} = useTranslation(PRO);
   const isLive = kind === 'liveGame';
+  const [search, setSearch] = useState('');
   const query = useQuery({
     queryKey: ['pro', kind],
     queryFn: () => request(ProList, 'GET', `/pro/${kind}`),
@@ -27,20 +43,29 @@ export function ProRows({kind}: {kind: ProKind}): ReactElement {
         ? PENDING_POLL_MS
         : isLive && LIVE_POLL_MS,
   });
-  const empty = isLive ? 'noLiveGames' : 'empty';
+  const empty = search ? 'noneFound' : isLive ? 'noLiveGames' : 'empty';
   return (
     <QueryState query={query}>
       {list =>
         hasFigures(list) ? (
           <PageList
-            data={list.entities}
+            data={list.entities.filter(entity => isFound(search, entity))}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
             keyExtractor={entity => entity.id}
             renderItem={({item}) => <ProRow entity={item} />}
             ListHeaderComponent={
-              <>
-                <ErrorNote error={query.error} />
+              <Column gap="sm">
+                {isLive && <ErrorNote error={query.error} />}
                 <DataNote status={list} />
-              </>
+                {kind === 'player' && (
+                  <SearchField
+                    label={t('search')}
+                    value={search}
+                    onChange={setSearch}
+                  />
+                )}
+              </Column>
             }
             ListEmptyComponent={
               <EmptyState
