@@ -73,7 +73,7 @@ test('an answer streams in, the thread and a draft are kept, and the sixth quest
     await expect(page.getByText(left)).toBeVisible();
   }
   await expect(conversation).toContainText(/You had \d+ last hits/);
-  await expect(conversation.getByText(/IMP [+-]?\d+/)).toBeInViewport();
+  await expect(conversation.getByText(/IMP [+-]?\d+/).last()).toBeInViewport();
 
   // With little room, as over a keyboard, an answer is read from its start.
   await page.setViewportSize({width: 320, height: 330});
@@ -96,4 +96,41 @@ test('an answer streams in, the thread and a draft are kept, and the sixth quest
   await button(page, 'Ask the coach').click();
   await expect(conversation).toContainText('Here is your drill.');
   await expect(field).toHaveValue('x'.repeat(500));
+});
+
+test('readings and follow-ups can be tapped, and a reply lost on the way is shown and charged once', async ({
+  page,
+  backend,
+  model,
+}) => {
+  model.reply = ({response}) => response.writeHead(503).end();
+  await openChat(page, backend);
+  const conversation = page.getByTestId('conversation');
+  const followUps = page.getByTestId('follow-ups').getByRole('button');
+  const field = page.getByLabel('Your question');
+  const ask = async (text: string) => {
+    await field.fill(text);
+    await button(page, 'Send').click();
+  };
+
+  await ask('zzyzx my qwfp');
+  await expect(followUps).toHaveCount(3);
+  await expect(page.getByText('5 free questions left')).toBeVisible();
+  await followUps.first().click();
+  await expect(page.getByText('4 free questions left')).toBeVisible();
+  await expect(followUps).toHaveCount(2);
+
+  // The server answers, and the reply never arrives.
+  await page.route('**/chat', async route => {
+    if (route.request().method() !== 'POST') {
+      return route.continue();
+    }
+    await route.fetch();
+    await route.abort();
+  });
+  await ask('how was my cs');
+  await expect(conversation.getByText(/You had \d+ last hits/)).toHaveCount(1);
+  await expect(conversation.getByText('how was my cs')).toHaveCount(1);
+  await expect(page.getByText('3 free questions left')).toBeVisible();
+  await expect(field).toHaveValue('');
 });

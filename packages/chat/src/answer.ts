@@ -1,33 +1,44 @@
-import {at, heroName, otherSide, type MatchStudy} from '@gma/analysis';
-import type {ReviewContent, Side} from '@gma/contract';
-import {listed, sentences} from '@gma/wording';
-import {clausesIn} from './reading/clauses';
-import type {Cue} from './reading/cues';
-import {followedUp} from './reading/followUp';
-import {readQuestion, type Question, type Subject} from './reading/question';
-import type {Asking, Reply} from './topic';
-import {TOPICS} from './topics';
-
-/** One player's game, as their review tells it. */
-export interface ChatGame {
-  study: MatchStudy;
-  player: number;
-  review: ReviewContent;
-}
+import {at, viewpointOf} from '@gma/analysis';
+import {
+  isChoice,
+  sayChatAnswer,
+  sayReadings,
+  saySuggestion,
+  type AnswerFacts,
+  type ChatFact,
+  type Note,
+  type Suggestion,
+} from '@gma/wording';
+import {evaluate, type ChatGame, type Evaluation} from './evaluating';
+import {mentions, type Context, type Query} from './query';
+import {questionsIn, type Question} from './reading/message';
+import type {Slots} from './reading/slots';
+import {subjectsOf} from './reading/topics';
+import {contextOf, type StoredSubject, type Subject} from './subject';
+import {followUpsTo, readingsOf} from './suggestions';
 
 export interface CoachAnswer {
   text: string;
-  /** False when the coach declines or asks back. */
+  /** False when the coach declines, or offers readings. */
   answered: boolean;
-  topic: string;
-  /** To pass with the next question. A declined question leaves it as it was. */
-  subject: Subject | null;
+  /** How each question was understood, and the facts behind `text`. */
+  parts: Part[];
+  /** To pass with the next question. */
+  subject: Subject;
 }
 
-const INVITATION =
-  'Ask me about a death, a fight, an item, a hero or a time, such as "what was my biggest mistake?"';
+export type Part = Evaluation & {query: Query};
 
+const ADVICE: ChatFact['kind'][] = [
+  'finding',
+  'heroLines',
+  'itemAnswer',
+  'itemCase',
+  'defences',
+  'note',
+];
 const MOST_QUESTIONS = 3;
+const FOLLOW_UPS = 2;
 /** Half of a stored message, which leaves a model room to reword it. */
 const LONGEST_ANSWER = 2000;
 
@@ -35,141 +46,160 @@ const LONGEST_ANSWER = 2000;
 export function answerQuestion(
   game: ChatGame,
   message: string,
-  previous: Subject | null,
+  previous: StoredSubject | null,
 ): CoachAnswer {
-  const clauses = clausesIn(message);
-  const replies: CoachAnswer[] = [];
-  let subject = previous;
-  if (clauses.length > 1) {
-    for (const {text, asks} of clauses) {
-      const reply = answerOne(game, text, subject);
-      subject = reply.subject;
-      const isUnclear = reply.topic === 'unclear';
-      if (asks && !isUnclear) {
-        replies.push(reply);
-      } else if (!asks && isUnclear) {
-        // A remark with no answer can still name the "he" of the question.
-        subject = readQuestion(text, at(game.study.views, game.player)).subject;
-      }
+  const me = at(game.study.views, game.player);
+  const say = (facts: AnswerFacts): string =>
+    sayChatAnswer(facts, {you: viewpointOf(me), review: game.review});
+  const before = contextOf(previous, me);
+  const asked = previous && 'asked' in previous ? previous.asked : '';
+  const questions = questionsIn(message, me);
+  const {slots} = at(questions, 0);
+  const decline = (
+    reason: Note | null,
+    readings: Suggestion[] = readingsOf(slots, game),
+  ): CoachAnswer => ({
+    text: reason
+      ? say({verdict: null, facts: [{kind: 'note', note: reason}]})
+      : sayReadings(readings),
+    answered: false,
+    parts: [],
+    subject: {context: before, asked, followUps: readings.map(saySuggestion)},
+  });
+  const parts: Part[] = [];
+  let context = before;
+  for (const question of questions.slice(0, MOST_QUESTIONS + 1)) {
+    const isAgain = parts.length === 0 && message === asked;
+    for (const part of partsFor(question, context, isAgain, game) ?? []) {
+      parts.push(part);
+      context = {query: part.query, focus: part.focus};
     }
   }
-  // Its parts may make sense only together: "Their carry. How did he do?"
-  const last = replies.at(-1) ?? answerOne(game, message, previous);
-  const texts = new Set([...replies, last].map(({text}) => text));
-  const text = sentences(...texts);
-  if (texts.size > MOST_QUESTIONS || text.length > LONGEST_ANSWER) {
-    return unclear(
-      'That is too much for one answer. Ask me fewer things at a time.',
-      previous,
-    );
+  const told = withoutRepeats(parts);
+  const last = told.at(-1);
+  if (!last) {
+    return parts.length > 0 && before
+      ? decline(
+          'nothingMore',
+          followUpsTo(before.query, before.focus, game).slice(0, FOLLOW_UPS),
+        )
+      : decline(reasonFor(slots));
   }
-  const answered = [...replies, last].some(reply => reply.answered);
-  return {...last, text, answered, subject: answered ? last.subject : previous};
-}
-
-function unclear(text: string, subject: Subject | null): CoachAnswer {
-  return {text, answered: false, topic: 'unclear', subject};
-}
-
-function answerOne(
-  game: ChatGame,
-  text: string,
-  previous: Subject | null,
-): CoachAnswer {
-  const question = readQuestion(text, at(game.study.views, game.player));
-  const refusal = refusalOf(question);
-  if (refusal !== null) {
-    return {
-      text: refusal,
-      answered: false,
-      topic: 'refusal',
-      subject: previous,
-    };
+  const text = told.map(say).join('\n\n');
+  if (text === '') {
+    return decline(null);
   }
-  const subject = followedUp(question.subject, previous);
-  const asking = askingOf(game, subject, question);
-  const isPronounLost = asking.has('pronoun') && subject.players.length === 0;
-  const topic = isPronounLost
-    ? undefined
-    : TOPICS.find(entry => entry.fits(asking));
-  if (!topic) {
-    return unclear(
-      isPronounLost ? 'Which hero do you mean?' : askBack(asking),
-      previous,
-    );
-  }
-  const said = topic.answer(asking);
-  const {
-    text: answer,
-    declined,
-    ...mentioned
-  }: Reply = typeof said === 'string' ? {text: said} : said;
-  // "And the second one?" of something that is no list would only repeat the last answer.
-  const isRepeat =
-    subject.wording !== question.subject.wording &&
-    subject.place !== null &&
-    mentioned.place === undefined;
-  if (isRepeat && !declined) {
-    return unclear(
-      'Which do you mean: a mistake, a death, a fight or an item?',
-      previous,
-    );
+  if (text.length > LONGEST_ANSWER || told.length > MOST_QUESTIONS) {
+    return decline('tooMuch');
   }
   return {
-    text: answer,
-    answered: !declined,
-    topic: topic.name,
-    subject: declined ? previous : {...subject, mentioned},
+    text,
+    answered: told.some(({isUnknown}) => !isUnknown),
+    parts: told,
+    subject: {
+      context,
+      asked: message,
+      followUps: followUpsTo(last.query, last.focus, game)
+        .map(saySuggestion)
+        .filter(next => next !== message)
+        .slice(0, FOLLOW_UPS),
+    },
   };
 }
 
-function refusalOf({
-  isForeign,
-  absentHero,
-  unclearHeroes,
-}: Question): string | null {
-  if (isForeign) {
-    return `I can only talk about this game, in English, and I did not find it in that question. ${INVITATION}`;
+/** Null where readings are offered. */
+function reasonFor(slots: Slots): Note | null {
+  const isOfGame =
+    subjectsOf(slots).length > 0 ||
+    slots.heroes.length > 0 ||
+    slots.span !== null;
+  if (!isOfGame && mentions(slots, 'thanks', 'greeting')) {
+    return mentions(slots, 'thanks') ? 'thanks' : 'greeting';
   }
-  if (absentHero !== null) {
-    return `${'typed' in absentHero ? `No hero called "${absentHero.typed}" was` : `${heroName(absentHero.heroId)} was not`} in this game. Ask me about one of the ten who were.`;
-  }
-  return unclearHeroes.length > 0
-    ? `Do you mean ${listed(unclearHeroes, 'or')}?`
+  return !isOfGame && slots.unknownWords > 0 && !mentions(slots, 'me', 'us')
+    ? 'offTopic'
     : null;
 }
 
-function askBack({has}: Asking): string {
-  if (has('thanks')) {
-    return 'Any time. Good luck in the next one.';
+function partsFor(
+  question: Question,
+  context: Context | null,
+  isAgain: boolean,
+  game: ChatGame,
+): Part[] | null {
+  const parts = question.queries(context).flatMap(query => {
+    const found = evaluate(query, game);
+    return found ? {...found, query} : [];
+  });
+  const [first, second] = parts;
+  if (first && second) {
+    return mentions(question.slots, 'or', 'advice')
+      ? withChoice(first, second, question.slots)
+      : parts;
   }
-  return `${has('greeting') ? 'I am your coach for this game.' : 'I am not sure what you want to know about this game.'} ${INVITATION}`;
+  return first && context && !isAgain ? [beyond(first, context, game)] : parts;
 }
 
-function askingOf(
-  {study, player, review}: ChatGame,
-  subject: Subject,
-  {hasUnknownWord}: Question,
-): Asking {
-  const me = at(study.views, player);
-  const has = (...anyOf: Cue[]): boolean =>
-    anyOf.some(cue => subject.cues.includes(cue));
-  const others = subject.players.filter(other => other !== player);
-  const teams: [Cue, Side][] = [
-    ['radiant', 'radiant'],
-    ['dire', 'dire'],
-    ['them', otherSide(me.side)],
-    ['us', me.side],
+/** A choice between two subjects gets its verdict first. */
+function withChoice(first: Part, second: Part, {want}: Slots): Part[] {
+  const verdict = want === 'advice' ? 'should' : 'fault';
+  const options = [first, second].flatMap(({query, truths}) => {
+    const name = query.topic === 'figure' ? (query.measure ?? '') : query.topic;
+    const holds = truths[verdict];
+    return isChoice(name) && holds !== undefined ? {name, holds} : [];
+  });
+  return options.length < 2
+    ? [first, second]
+    : [
+        {...first, facts: [{kind: 'choice', verdict, options}, ...first.facts]},
+        second,
+      ];
+}
+
+/** An answer that would only repeat the last one goes on to the reasons, or to what to do. It has no facts if nothing is left. */
+function beyond(part: Part, context: Context, game: ChatGame): Part {
+  const last = evaluate(context.query, game);
+  const said = new Set(last?.facts.map(fact => JSON.stringify(fact)));
+  const isNew = (fact: unknown): boolean => !said.has(JSON.stringify(fact));
+  if (part.facts.some(isNew) || part.isUnknown) {
+    return part;
+  }
+  if (part.verdict !== null) {
+    return {...part, facts: part.facts.slice(0, 2)};
+  }
+  const {query} = part;
+  const deeper: Query[] = [
+    {...query, claim: null, want: 'why'},
+    {...query, claim: null, want: 'advice'},
+    ...(['habit', 'mistakes', 'result', 'blame'].includes(query.topic)
+      ? [{...query, topic: 'habit' as const, terms: ['next' as const]}]
+      : []),
   ];
-  return {
-    ...subject,
-    study,
-    review,
-    me,
-    view: at(study.views, others[0] ?? player),
-    others,
-    team: teams.find(([cue]) => has(cue))?.[1] ?? null,
-    hasUnknownWord,
-    has,
-  };
+  const [further] = deeper.flatMap(each => {
+    const found = evaluate(each, game);
+    return found?.facts.some(isNew)
+      ? {
+          ...found,
+          query: each,
+          facts: found.facts.filter(isNew),
+        }
+      : [];
+  });
+  // With nothing new, the part of it that was asked for now is still an answer.
+  const asked = part.facts
+    .filter(({kind}) => ADVICE.includes(kind) === (query.want === 'advice'))
+    .slice(0, 2);
+  return further ?? {...part, facts: asked.length < said.size ? asked : []};
+}
+
+function withoutRepeats(parts: Part[]): Part[] {
+  const said = new Set<string>();
+  return parts
+    .map(part => ({
+      ...part,
+      facts: part.facts.filter(
+        fact => said.size < said.add(JSON.stringify(fact)).size,
+      ),
+    }))
+    .filter(({facts}) => facts.length > 0);
 }

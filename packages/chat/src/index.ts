@@ -1,3 +1,5 @@
-export {answerQuestion, type ChatGame, type CoachAnswer} from './answer';
-export type {Subject as ChatSubject} from './reading/question';
-export {startersOf} from './starters';
+export {answerQuestion, type CoachAnswer} from './answer';
+export type {ChatGame} from './evaluating';
+export type {Query} from './query';
+export {followUpsOf, type StoredSubject as ChatSubject} from './subject';
+export {startersOf} from './suggestions';

@@ -35,5 +35,7 @@ export const ChatThread = z.object({
   questionsLeft: z.int().nullable(),
   /** Questions drawn from this review, and not yet asked. */
   starters: z.array(z.string()),
+  /** To tap after the newest answer: two that follow it, or up to three readings of a question that was not understood. */
+  followUps: z.array(z.string()).default([]),
 });
 export type ChatThread = z.infer<typeof ChatThread>;

@@ -1,4 +1,5 @@
 export * from './builds';
+export * from './chat';
 export * from './coach';
 export * from './findings';
 export * from './format';

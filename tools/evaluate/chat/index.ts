@@ -1,138 +1,92 @@
-import {at, reviewOf, studyMatch} from '@gma/analysis';
-import {answerQuestion, type CoachAnswer} from '@gma/chat';
-import type {Result} from '@gma/contract';
-import {sayReview} from '@gma/wording';
+import {
+  at,
+  heroName,
+  reviewOf,
+  studyMatch,
+  wasContested,
+  type Match,
+} from '@gma/analysis';
+import {answerQuestion, type ChatGame, type CoachAnswer} from '@gma/chat';
+import {sayReview, type ChatFact} from '@gma/wording';
 import type {RealMatch} from '../../data/realMatches';
-import {castOf, filled, type Cast} from './cast';
-import {OF_ANY_GAME} from './expectations';
-import {QUESTIONS, type Expectation} from './questions';
-import {OF_A_REPLAY} from './replayExpectations';
-import {unsupportedIn} from './supportedNumbers';
+import {FACT_RULES} from './factRules';
+import {QUESTIONS} from './questions';
 
-const GAMES_A_GROUP = 12;
-const TARGET = 0.9;
+const GAMES_A_GROUP = 40;
+const FAULTS_SHOWN = 10;
 
-const isScoreboard = ({match, kind}: RealMatch): boolean =>
-  kind === 'pub' && !match.timeline;
-
-const GROUPS: [
-  name: string,
-  suits: (real: RealMatch) => boolean,
-  results: Result[],
-][] = [
-  ['Losses with a replay', ({match}) => match.timeline !== null, ['loss']],
-  ['Wins with a replay', ({match}) => match.timeline !== null, ['win']],
-  [
-    'Scoreboards',
-    real => isScoreboard(real) && real.match.queue !== 'turbo',
-    ['win', 'loss'],
-  ],
-  [
-    'Turbo scoreboards',
-    real => isScoreboard(real) && real.match.queue === 'turbo',
-    ['win', 'loss'],
-  ],
-];
-
-type Grade = 'right' | 'declined' | 'amiss';
-
-/** One player from each of the newest matches that suit the questions, in varied positions. */
-function castsIn(real: RealMatch[], results: Result[]): Cast[] {
-  const casts: Cast[] = [];
-  for (const {match} of real.toSorted((a, b) => b.match.id - a.match.id)) {
-    const study = studyMatch(match);
-    const position = [1, 2, 4, 5][
-      Math.floor(casts.length / results.length) % 4
-    ];
-    const result = results[casts.length % results.length];
-    const cast = match.players
-      .map((_, player) =>
-        castOf({study, player, review: sayReview(reviewOf(study, player, []))}),
-      )
-      .find(
-        each =>
-          each &&
-          each.review.position === position &&
-          each.review.result === result,
-      );
-    if (cast && casts.push(cast) === GAMES_A_GROUP) {
-      break;
-    }
-  }
-  return casts;
+export function gameOf(match: Match, player: number): ChatGame {
+  const study = studyMatch(match);
+  return {study, player, review: sayReview(reviewOf(study, player, []))};
 }
 
-function gradeOf(
-  topic: Expectation,
-  cast: Cast,
-  {text, answered}: CoachAnswer,
-): Grade {
-  if (topic === 'declined') {
-    return answered ? 'amiss' : 'right';
-  }
-  const facts = isOfAnyGame(topic)
-    ? OF_ANY_GAME[topic](cast)
-    : cast.logs && OF_A_REPLAY[topic]({...cast, ...cast.logs});
-  const isRight = facts
-    ? answered &&
-      facts.every(fact =>
-        typeof fact === 'string' ? text.includes(fact) : fact.test(text),
-      )
-    : text.includes('only a scoreboard');
-  return isRight ? 'right' : answered ? 'amiss' : 'declined';
-}
-
-function isOfAnyGame(topic: Expectation): topic is keyof typeof OF_ANY_GAME {
-  return topic in OF_ANY_GAME;
-}
-
-function lastReply(cast: Cast, [first = '', ...later]: string[]): CoachAnswer {
+/** The answer to the last question of a conversation. */
+export function converse(game: ChatGame, conversation: string): CoachAnswer {
+  const nameAt = (step: number): string =>
+    heroName(at(game.study.match.players, (game.player + step) % 10).heroId);
+  const [first = '', ...later] = conversation
+    .replaceAll('{enemy}', nameAt(5))
+    .replaceAll('{ally}', nameAt(game.player % 5 === 4 ? 9 : 1))
+    .split(' | ');
   return later.reduce(
-    (reply, question) => answerQuestion(cast, question, reply.subject),
-    answerQuestion(cast, first, null),
+    (last, question) => answerQuestion(game, question, last.subject),
+    answerQuestion(game, first, null),
   );
 }
 
-export function evaluateChat(real: RealMatch[]): boolean {
-  const rows = GROUPS.flatMap(([group, suits, results]) =>
-    castsIn(real.filter(suits), results).flatMap(cast => {
-      const unsupported = unsupportedIn(cast);
-      return QUESTIONS.map(([topic, ...conversation]) => {
-        const questions = conversation.map(question => filled(question, cast));
-        const reply = lastReply(cast, questions);
-        return {
-          group,
-          asked: conversation.join(' / '),
-          example: `${cast.match.id}, ${reply.topic}: ${reply.text}`,
-          grade: gradeOf(topic, cast, reply),
-          numbers: unsupported(reply.text, questions.join(' ')),
-        };
+/** What is wrong with the answers in one game. `checked` gains the kind of each fact that a rule could check. */
+export function faultsIn(game: ChatGame, checked: Set<string>): string[] {
+  const {match} = game.study;
+  return Object.entries(QUESTIONS).flatMap(([conversation, expected]) => {
+    const {parts} = converse(game, conversation);
+    const read = parts
+      .map(({query}) =>
+        [query.topic, query.want, query.claim].filter(Boolean).join(' '),
+      )
+      .join(', ');
+    const untrue = parts
+      .flatMap(({facts}) => facts)
+      .filter(fact => {
+        const rule = FACT_RULES[fact.kind] as
+          ((of: ChatFact, match: Match, asker: number) => boolean) | undefined;
+        return (
+          rule && checked.add(fact.kind) && !rule(fact, match, game.player)
+        );
       });
-    }),
-  );
-  const misses = rows.filter(({grade}) => grade !== 'right');
-  for (const asked of new Set(misses.map(row => row.asked))) {
-    const own = misses.filter(row => row.asked === asked);
-    console.log(
-      `Missed in ${own.length} games: "${asked}" (${at(own, 0).example.slice(0, 130)})`,
+    return [
+      ...(read === expected ? [] : [`read as "${read}"`]),
+      ...untrue.map(({kind}) => `untrue ${kind}`),
+    ].map(
+      fault => `${match.id}:${game.review.slot} "${conversation}": ${fault}`,
     );
-  }
-  const unsupported = rows.filter(({numbers}) => numbers.length > 0);
-  for (const {numbers, example} of unsupported) {
-    console.log(`Unsupported ${numbers.join(' ')} in ${example}`);
-  }
-  for (const name of [...GROUPS.map(([group]) => group), 'All']) {
-    const own = rows.filter(({group}) => name === 'All' || group === name);
-    const share = (grade: Grade): string =>
-      `${((100 * own.filter(row => row.grade === grade).length) / own.length).toFixed(1)}%`;
-    console.log(
-      `${name}, ${own.length / QUESTIONS.length} games: ${share('right')} right, ${share('declined')} declined in error, ${share('amiss')} answered amiss.`,
-    );
-  }
+  });
+}
+
+/** A guard against regressions, not a measure of the coach: the engine was built on these questions. */
+export function evaluateChat(real: RealMatch[]): boolean {
+  const played = real
+    .map(({match}) => match)
+    .filter(
+      match =>
+        wasContested(match) && match.players.every(({heroId}) => heroId > 0),
+    )
+    .sort((a, b) => b.id - a.id);
+  const games = [true, false]
+    .flatMap(hasReplay =>
+      played
+        .filter(({timeline}) => (timeline !== null) === hasReplay)
+        .slice(0, GAMES_A_GROUP),
+    )
+    .map((match, index) => gameOf(match, index % 10));
+  const checked = new Set<string>();
+  const faults = games.flatMap(game => faultsIn(game, checked));
+  const unchecked = Object.keys(FACT_RULES).filter(kind => !checked.has(kind));
   console.log(
-    `${QUESTIONS.length} model-written questions; ${unsupported.length} answers with unsupported numbers.`,
+    `${Object.keys(QUESTIONS).length} conversations in each of ${games.length} games: ${faults.length} faults.`,
   );
-  return (
-    misses.length <= (1 - TARGET) * rows.length && unsupported.length === 0
-  );
+  faults.slice(0, FAULTS_SHOWN).forEach(fault => console.log(fault));
+  if (unchecked.length > 0) {
+    console.log(`Nothing to check for: ${unchecked.join(', ')}`);
+  }
+  return faults.length === 0 && unchecked.length === 0;
 }

@@ -14,6 +14,10 @@ export {
   type HeroBuild,
   type Matchup,
 } from './heroTables';
+export {harmOf} from './harm';
+export {hasWholeLog, inventoryOf} from './inventory';
+export {answersFor} from './enemyAnswers';
+export {caseFor} from './itemCases';
 export {finalItemsOf, isMadeFrom, itemName, ownsOrUpgraded} from './itemKinds';
 export {usualItemOf} from './itemTimings';
 export {
@@ -22,7 +26,7 @@ export {
   purchaseLogOf,
   shownPurchases,
 } from './purchases';
-export {missingAnswerOf} from './missingAnswer';
+export {missingAnswerOf, STRONG_CASE} from './missingAnswer';
 export {
   firstMaxedSkillOf,
   maxedFirstCountsOf,
@@ -30,4 +34,9 @@ export {
   skillName,
 } from './skillOrder';
 export {rareTalentOf} from './talents';
-export {itemDelayOf, timingChecks, usualBuildOf} from './timingChecks';
+export {
+  itemDelayOf,
+  timingChecks,
+  usualBuildOf,
+  usualTimeOf,
+} from './timingChecks';

@@ -9,5 +9,6 @@ export {
 } from './detectors';
 export type {Kit} from './kits';
 export {matchupOf, type HeroMatchup, type OwnSpell} from './matchup';
+export {ownCostOf} from './ownCost';
 export type {Counter, Danger, SpellThreat} from './threats';
 export {topKillerOf, type TopKiller, type Wound} from './topKiller';

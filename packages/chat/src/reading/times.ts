@@ -1,17 +1,10 @@
 import {LANING_ENDS_SEC} from '@gma/analysis';
+import type {Span} from '@gma/wording';
+import {is, type Token} from './tokens';
 
-/** A moment when its ends are equal. */
-export interface Span {
-  fromSec: number;
-  toSec: number;
-}
+export const LANING: Span = {fromSec: 0, toSec: LANING_ENDS_SEC};
+export const LATE_GAME_SEC = 1500;
 
-/** A stretch from 0:00 takes in what came before the horn. */
-export function isWithin({fromSec, toSec}: Span, timeSec: number): boolean {
-  return (timeSec >= fromSec || fromSec === 0) && timeSec <= toSec;
-}
-
-const LATE_GAME_SEC = 1500;
 const SPELLED: Record<string, number | undefined> = {
   five: 5,
   ten: 10,
@@ -20,73 +13,104 @@ const SPELLED: Record<string, number | undefined> = {
   thirty: 30,
   forty: 40,
   fifty: 50,
+  sixty: 60,
 };
-const UNIT = String.raw`(?:(?:st|nd|rd|th)?[ -]?(?:minutes?|mins?|m)\b)`;
-const TIME = String.raw`(\d{1,3}(?:[:.][0-5]\d){0,2})(?![\d%k])`;
+const UNIT = /^(m|mins?|minutes?|ish)$/;
+const BEFORE_A_TIME =
+  /^(at|around|near|about|min|minute|before|after|by|until|till|past|between|from|pre|post|like)$/;
 
-type Reading = [
-  pattern: string,
-  span: (first: number, second: number, endSec: number) => [number, number],
-];
-
-const READINGS: Reading[] = [
-  [
-    `(?:between|from) (?:minutes? )?${TIME}${UNIT}? ?(?:and|to|-) ?${TIME}${UNIT}?`,
-    (a, b) => [Math.min(a, b), Math.max(a, b)],
-  ],
-  [`(?:first|opening) ${TIME}${UNIT}`, a => [0, a]],
-  [`(?:last|final) ${TIME}${UNIT}`, (a, _, end) => [Math.max(0, end - a), end]],
-  [`(?:before|by|until) (?:the |minute |min )?${TIME}${UNIT}?`, a => [0, a]],
-  [`(?:after|past) (?:the |minute )?${TIME}${UNIT}?`, (a, _, end) => [a, end]],
-  [String.raw`(\d{1,3}(?::[0-5]\d){1,2})`, a => [a, a]],
-  [`${TIME}${UNIT}(?: mark)?`, a => [a, a]],
-  [`(?:minute|min|at|around|near) ${TIME}`, a => [a, a]],
-  [
-    'mid[ -]?game',
-    (_a, _b, end) => [
-      Math.min(LANING_ENDS_SEC, end),
-      Math.min(LATE_GAME_SEC, end),
-    ],
-  ],
-  ['late[ -]?game', (_a, _b, end) => [LATE_GAME_SEC, end]],
-];
-
-/** The time or stretch that a lower-case question names, and the question without it. */
-export function spanIn(
-  typed: string,
-  endSec: number,
-): {span: Span | null; rest: string} {
-  const text = typed
-    .replace('@', ' at ')
-    .replace(/\s+/g, ' ')
-    .replace(
-      /\b(an|\d) ?(hours?|hrs?)\b/,
-      (_, hours: string) => `${60 * (hours === 'an' ? 1 : Number(hours))} min`,
-    )
-    .replace(
-      /\b(twenty|thirty|forty|fifty)[ -]five\b|\b(five(?= min)|ten|fifteen|twenty|thirty|forty|fifty)\b/g,
-      (_, tens?: string, word?: string) =>
-        String((SPELLED[tens ?? word ?? ''] ?? 0) + (tens ? 5 : 0)),
-    );
-  for (const [pattern, spanOf] of READINGS) {
-    const found = new RegExp(String.raw`\b${pattern}`).exec(text);
-    if (found) {
-      const [fromSec, toSec] = spanOf(
-        secondsOf(found[1]),
-        secondsOf(found[2]),
-        endSec,
-      );
-      return {span: {fromSec, toSec}, rest: text.replace(found[0], ' ')};
-    }
-  }
-  return {span: null, rest: text};
+export function momentAt(timeSec: number): Span {
+  return {fromSec: timeSec, toSec: timeSec};
 }
 
-/** `20` is minutes; `23:40` and `1:02:10` are the game clock. */
-function secondsOf(time = '0'): number {
-  const parts = time.split(/[:.]/).map(Number);
-  return (
-    parts.reduce((total, part) => total * 60 + part) *
-    (parts.length === 1 ? 60 : 1)
-  );
+function secondsOf(text: string): number | null {
+  const parts = /^\d{1,3}([:.][0-5]\d){0,2}$/.test(text)
+    ? text.split(/[:.]/).map(Number)
+    : [SPELLED[text] ?? NaN];
+  const seconds =
+    parts.length === 1
+      ? 60 * (parts[0] ?? 0)
+      : parts.reduce((sum, part) => 60 * sum + part);
+  return Number.isNaN(seconds) ? null : seconds;
+}
+
+/** The time that a clause names, and its other tokens. A bare number is a time only beside a word that makes it one. */
+export function spanIn(
+  tokens: Token[],
+  endSec: number,
+): {span: Span | null; rest: Token[]} {
+  const textAt = (index: number): string => tokens[index]?.text ?? '';
+  const index = tokens.findIndex(({text}, each) => {
+    const next = tokens[each + 1];
+    const isAmount =
+      is(next, 'lastHits', 'gpm', 'xpm', 'kill', 'assists', 'ward') ||
+      /^(times|deaths|of|man|heroes|hp|sec.*|s)$/.test(textAt(each + 1));
+    return (
+      secondsOf(text) !== null &&
+      !is(tokens[each - 1], 'level') &&
+      (text.includes(':') ||
+        UNIT.test(textAt(each + 1)) ||
+        (/^(th|st|nd|rd)$/.test(textAt(each + 1)) &&
+          UNIT.test(textAt(each + 2))) ||
+        (textAt(each - 1) === 'the' && is(next, 'fight', 'die') && !isAmount) ||
+        (BEFORE_A_TIME.test(
+          textAt(each - 1)
+            .split(' ')
+            .at(-1) ?? '',
+        ) &&
+          !isAmount))
+    );
+  });
+  const timeSec = secondsOf(textAt(index));
+  if (timeSec === null) {
+    return {span: phaseIn(tokens, endSec), rest: tokens};
+  }
+  let lead = index - 1;
+  while (/^(the|min|minute|like|about|around)$/.test(textAt(lead))) {
+    lead--;
+  }
+  const second = [1, 2, 3]
+    .map(step => index + step)
+    .find(
+      each =>
+        secondsOf(textAt(each)) !== null &&
+        /^(and|to|until|\d+)$/.test(textAt(each - 1)),
+    );
+  const otherSec = secondsOf(textAt(second ?? -1));
+  const word = textAt(lead);
+  const [fromSec, toSec] =
+    otherSec !== null
+      ? [Math.min(timeSec, otherSec), Math.max(timeSec, otherSec)]
+      : /^(before|by|until|till|pre|first|opening)$/.test(word)
+        ? [0, timeSec]
+        : /^(after|past|post|from|since)$/.test(word)
+          ? [timeSec, Math.max(timeSec, endSec)]
+          : /^(last|final)$/.test(word)
+            ? [Math.max(0, endSec - timeSec), endSec]
+            : [timeSec, timeSec];
+  const first = fromSec === toSec || otherSec !== null ? index : lead;
+  return {
+    span: {fromSec, toSec},
+    rest: tokens.filter((_, each) => each < first || each > (second ?? index)),
+  };
+}
+
+function phaseIn(tokens: Token[], endSec: number): Span | null {
+  const has = (term: 'earlyGame' | 'midGame' | 'lateGame'): boolean =>
+    tokens.some(token => is(token, term));
+  if (has('earlyGame')) {
+    return LANING;
+  }
+  if (has('midGame')) {
+    return {fromSec: LANING_ENDS_SEC, toSec: Math.min(LATE_GAME_SEC, endSec)};
+  }
+  return has('lateGame') ? lateGameOf(endSec) : null;
+}
+
+/** In a short game, its last third. */
+export function lateGameOf(endSec: number): Span {
+  return {
+    fromSec: Math.min(LATE_GAME_SEC, 60 * Math.floor(endSec / 90)),
+    toSec: endSec,
+  };
 }

@@ -26,7 +26,7 @@ export const chatMessages = pgTable(
     text: text().notNull(),
     /** On an answer: it spent one of a free player's questions. */
     isCounted: boolean().notNull().default(false),
-    /** On an answer: what the next question may follow up on. */
+    /** On an answer: what the next question may follow up on, and the questions to offer. */
     subject: json().$type<ChatSubject>(),
     createdAt: instant().notNull(),
   },

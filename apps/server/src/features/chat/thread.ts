@@ -1,5 +1,6 @@
 import {
   answerQuestion,
+  followUpsOf,
   startersOf,
   type ChatGame,
   type CoachAnswer,
@@ -29,7 +30,7 @@ const MESSAGES_KEPT = 400;
 const IS_COUNTED = eq(chatMessages.isCounted, true);
 
 const threadQueries = perServer(({db}) => {
-  const {id, reviewId, role, text, createdAt, sequence} = chatMessages;
+  const {id, reviewId, role, text, createdAt, sequence, subject} = chatMessages;
   const inThread = eq(reviewId, sql.placeholder('reviewId'));
   return {
     spent: db
@@ -38,7 +39,7 @@ const threadQueries = perServer(({db}) => {
       .where(and(inThread, IS_COUNTED))
       .prepare('chat_spent'),
     newestFirst: db
-      .select({id, reviewId, role, text, createdAt})
+      .select({id, reviewId, role, text, createdAt, subject})
       .from(chatMessages)
       .where(inThread)
       .orderBy(desc(sequence))
@@ -57,12 +58,16 @@ export async function threadOf(
   const starters = startersOf(readyContent(review));
   const [spent] = await queries.spent.execute({reviewId});
   const rows = await queries.newestFirst.execute({reviewId});
+  const isUnasked = (text: string): boolean =>
+    rows.every(row => row.text !== text);
   return {
-    messages: rows
-      .reverse()
-      .map(row => ({...row, createdAt: row.createdAt.toISOString()})),
+    messages: rows.toReversed().map(({subject: _, ...row}) => ({
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+    })),
     questionsLeft: questionsLeft(plan, spent?.questions ?? 0),
-    starters: starters.filter(text => rows.every(row => row.text !== text)),
+    starters: starters.filter(isUnasked),
+    followUps: followUpsOf(rows[0]?.subject ?? null),
   };
 }
 

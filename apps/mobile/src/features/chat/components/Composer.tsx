@@ -3,7 +3,7 @@ import {
   QuestionText,
   type ChatThread,
 } from '@gma/contract';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
 import {useOffline} from '@core/connectivity';
@@ -31,14 +31,16 @@ interface Props {
   thread: ChatThread;
   isBusy: boolean;
   error: Error | null;
+  arrived: string | null;
   ask(question: string, onFailure: () => void): void;
 }
 
 export function Composer({
   reviewId,
-  thread: {starters, questionsLeft},
+  thread: {starters, followUps, questionsLeft},
   isBusy,
   error,
+  arrived,
   ask,
 }: Props): ReactElement {
   const {t} = useTranslation(CHAT);
@@ -46,6 +48,16 @@ export function Composer({
   const canChat = !useOffline();
   const isReady = canChat && !isBusy;
   const {data: question} = QuestionText.safeParse(draft);
+
+  useEffect(() => {
+    if (arrived !== null) {
+      setDraft(typed =>
+        typed.startsWith(arrived)
+          ? typed.slice(arrived.length).trimStart()
+          : typed,
+      );
+    }
+  }, [arrived, setDraft]);
 
   function submit(): void {
     if (isReady && question !== undefined) {
@@ -64,18 +76,22 @@ export function Composer({
   return (
     <>
       <ErrorNote error={error} />
-      {canChat && draft === '' && starters.length > 0 && (
-        // The key scrolls a new set back to its start.
-        <ChipBar key={starters.join()}>
-          {starters.map(starter => (
-            <Chip
-              key={starter}
-              label={starter}
-              onPress={() => isReady && ask(starter, () => undefined)}
-            />
-          ))}
-        </ChipBar>
-      )}
+      {canChat &&
+        draft === '' &&
+        !isBusy &&
+        followUps.length === 0 &&
+        starters.length > 0 && (
+          // The key scrolls a new set back to its start.
+          <ChipBar key={starters.join()}>
+            {starters.map(starter => (
+              <Chip
+                key={starter}
+                label={starter}
+                onPress={() => isReady && ask(starter, () => undefined)}
+              />
+            ))}
+          </ChipBar>
+        )}
       <Row>
         <TextInput
           aria-label={t('question')}

@@ -9,7 +9,7 @@ import {
   View,
   type ScrollView,
 } from 'react-native';
-import {Bubble, Column, EmptyState, PageScroll} from '@shared/components';
+import {Bubble, Chip, Column, EmptyState, PageScroll} from '@shared/components';
 import {colors, space} from '@shared/constants';
 import type {Exchange} from '../queries/thread';
 import {CHAT} from '../strings';
@@ -17,10 +17,17 @@ import {CHAT} from '../strings';
 interface Props {
   messages: ChatMessage[];
   exchange: Exchange | null;
+  followUps: string[];
+  onFollowUp(question: string): void;
 }
 
 /** The thread, kept at its end, or at the newest question once the answer outgrows the screen. */
-export function Conversation({messages, exchange}: Props): ReactElement {
+export function Conversation({
+  messages,
+  exchange,
+  followUps,
+  onFollowUp,
+}: Props): ReactElement {
   const {t} = useTranslation(CHAT);
   const scroll = useRef<ScrollView>(null);
   const question = useRef<View>(null);
@@ -67,10 +74,20 @@ export function Conversation({messages, exchange}: Props): ReactElement {
           />
         )}
       </Column>
+      <View testID="follow-ups" style={styles.followUps}>
+        {followUps.map(followUp => (
+          <Chip
+            key={followUp}
+            label={followUp}
+            onPress={() => onFollowUp(followUp)}
+          />
+        ))}
+      </View>
     </PageScroll>
   );
 }
 
 const styles = StyleSheet.create({
+  followUps: {alignItems: 'flex-start'},
   waiting: {alignSelf: 'flex-start', padding: space.md},
 });

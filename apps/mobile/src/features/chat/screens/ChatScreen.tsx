@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useOffline} from '@core/connectivity';
 import type {ScreenProps} from '@shared/routes';
 import {PageFrame, QueryState} from '@shared/components';
 import {Composer} from '../components/Composer';
@@ -11,7 +12,8 @@ export function ChatScreen({route}: ScreenProps<'Chat'>): ReactElement {
   const {t} = useTranslation(CHAT);
   const {reviewId} = route.params;
   const thread = useThread(reviewId);
-  const {exchange, ...asker} = useAsker(reviewId);
+  const {exchange, ...asker} = useAsker(reviewId, thread.data);
+  const isOffline = useOffline();
   return (
     <PageFrame
       title={t('title')}
@@ -21,8 +23,13 @@ export function ChatScreen({route}: ScreenProps<'Chat'>): ReactElement {
         )
       }>
       <QueryState query={thread}>
-        {({messages}) => (
-          <Conversation messages={messages} exchange={exchange} />
+        {({messages, followUps}) => (
+          <Conversation
+            messages={messages}
+            exchange={exchange}
+            followUps={exchange || isOffline ? [] : followUps}
+            onFollowUp={question => asker.ask(question, () => undefined)}
+          />
         )}
       </QueryState>
     </PageFrame>

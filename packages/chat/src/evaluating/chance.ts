@@ -1,0 +1,142 @@
+import {outlookAt} from '@gma/analysis';
+import type {ChatFact} from '@gma/wording';
+import {
+  heroLines,
+  note,
+  section,
+  unseen,
+  wantsReasons,
+  type Answer,
+  type Asking,
+  type Facts,
+} from './answer';
+import {moment} from './moments';
+import {conversionsOf} from './objectives';
+import {result} from './review';
+import {extremesOf, standingAt, WINNABLE} from './standing';
+
+export function chance(asking: Asking): Answer {
+  const {me, review, has, span, want, who} = asking;
+  const range = extremesOf(asking);
+  if (!me.replay || !range) {
+    return want === 'why'
+      ? {facts: [note('scoreboardOnly'), ...result(asking).facts]}
+      : unseen(
+          asking,
+          {kind: 'outcome'},
+          section('story'),
+          want === 'advice' &&
+            note(
+              has('comeback', 'behind') ? 'playFromBehind' : 'takeObjectives',
+            ),
+        );
+  }
+  const wantsLead = has('behind', 'lost') === (who === 'them');
+  if (span) {
+    const now = standingAt(
+      me,
+      span.fromSec > 0 && span.toSec >= review.durationSec
+        ? span.fromSec
+        : span.toSec,
+    );
+    const holds = wantsLead ? now.goldLead > 0 : now.goldLead < 0;
+    return {
+      truths: has('throw')
+        ? {}
+        : {
+            happened: has('ahead', 'behind') ? holds : undefined,
+            won: holds,
+            lost: holds,
+            possible: now.chance >= WINNABLE,
+          },
+      focus: {timeSec: now.timeSec},
+      facts: [
+        {kind: 'standing', ...now},
+        ...(wantsReasons(asking) || has('throw')
+          ? moment({
+              ...asking,
+              span:
+                span.fromSec === span.toSec && !has('throw')
+                  ? {fromSec: 0, toSec: span.toSec}
+                  : span,
+            }).facts
+          : []),
+      ],
+    };
+  }
+  const {high, low} = range;
+  const isWon = review.result === 'win';
+  const [wasAhead, wasBehind] = [
+    outlookAt(high.chance) === 'ahead',
+    outlookAt(low.chance) === 'behind',
+  ];
+  const turn = review.turningPoint;
+  const wasTurned = isWon ? wasBehind : wasAhead;
+  const happened = has('nearly')
+    ? isWon
+      ? turn !== null
+      : wasAhead
+    : has('throw')
+      ? wasTurned && isWon === (who === 'them')
+      : has('comeback')
+        ? wasTurned && isWon !== (who === 'them')
+        : has('ahead', 'behind')
+          ? wantsLead
+            ? high.chance > 0.5
+            : low.chance < 0.5
+          : has('stomp')
+            ? isWon
+              ? low.chance > 0.5
+              : high.chance < 0.5
+            : isWon
+              ? low.chance < 1 - WINNABLE
+              : high.chance >= WINNABLE;
+  const index = review.causes.findIndex(
+    ({timeSec}) =>
+      turn !== null &&
+      timeSec !== null &&
+      timeSec >= turn.fromSec &&
+      timeSec <= turn.toSec,
+  );
+  const swing: Facts = turn
+    ? [
+        {
+          kind: 'swing',
+          span: turn,
+          before: standingAt(me, turn.fromSec).chance,
+          after: standingAt(me, turn.toSec).chance,
+        },
+      ]
+    : [];
+  const extremes: ChatFact = {kind: 'extremes', high, low: isWon ? low : null};
+  const isAboutTurn = has('throw', 'lost', 'wentWrong') && !isWon;
+  return {
+    truths: {
+      happened,
+      lost: happened,
+      possible: isWon || high.chance >= WINNABLE,
+    },
+    focus: {timeSec: review.causes[index]?.timeSec ?? turn?.fromSec},
+    facts: [
+      ...(isAboutTurn ? [...swing, extremes] : [extremes, ...swing]),
+      ...(want === 'advice'
+        ? has('comeback', 'behind')
+          ? [
+              note('playFromBehind'),
+              heroLines(asking, me.player, ['playing', 'safety']),
+            ]
+          : [
+              ...conversionsOf(me, null),
+              heroLines(asking, me.player, ['playing', 'lead']),
+              note('takeObjectives'),
+            ]
+        : [
+            want === 'why' || (isWon && has('comeback', 'won'))
+              ? section('story')
+              : index >= 0
+                ? ({kind: 'quote', list: 'causes', index} as const)
+                : section('mainCause'),
+          ]),
+    ],
+  };
+}
