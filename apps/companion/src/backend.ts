@@ -1,4 +1,10 @@
-import {ErrorReply, PairingGrant, type FeedDigest} from '@gma/contract';
+import {
+  DemoGame,
+  ErrorReply,
+  PairingGrant,
+  type FeedDigest,
+  type Recording,
+} from '@gma/contract';
 import getStream from 'get-stream';
 
 const TIMEOUT_MS = 5000;
@@ -57,6 +63,18 @@ export class Backend {
 
   async send(token: string, digest: FeedDigest): Promise<void> {
     await this.call('POST', '/live/feed', token, digest);
+  }
+
+  async sendRecording(token: string, recording: Recording): Promise<void> {
+    await this.call('POST', '/recordings', token, recording);
+  }
+
+  /** One of the user's own simulated games. Null where they have none, or the backend cannot say. */
+  demoGame(token: string): Promise<DemoGame['game']> {
+    return this.call('GET', '/recordings/demo', token).then(
+      reply => DemoGame.parse(reply).game,
+      () => null,
+    );
   }
 
   private async call(

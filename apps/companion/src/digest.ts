@@ -1,4 +1,4 @@
-import {HERO_UNIT_PREFIX, HEROES} from '@gma/analysis';
+import {feedBlock, heroIdOfUnit} from '@gma/analysis';
 import {
   FeedDigest,
   LINEUP_LIMITS,
@@ -11,11 +11,6 @@ import {z} from 'zod';
 
 const Amount = z.number().nonnegative().transform(Math.round).catch(0);
 const Flag = z.boolean().catch(false);
-/** A spectator's blocks have another shape, and an empty block can be a list. */
-const block = <Entry extends z.ZodType>(
-  entry: Entry,
-): z.ZodType<Record<string, z.output<Entry> | null>> =>
-  z.record(z.string(), entry.nullable().catch(null)).catch({});
 
 const GameEvent = z.object({
   event_type: z.string(),
@@ -52,9 +47,9 @@ const Post = z.object({
     })
     .nullable()
     .catch(null),
-  items: block(z.object({name: z.string().regex(/^item_\w{1,60}$/)})),
-  draft: block(block(z.int().positive())),
-  minimap: block(z.object({image: z.string(), unitname: z.string()})),
+  items: feedBlock(z.object({name: z.string().regex(/^item_\w{1,60}$/)})),
+  draft: feedBlock(feedBlock(z.int().positive())),
+  minimap: feedBlock(z.object({image: z.string(), unitname: z.string()})),
   events: z.array(GameEvent.nullable().catch(null)).catch([]),
 });
 type Post = z.infer<typeof Post>;
@@ -73,9 +68,6 @@ const EVENT_KINDS = new Map<string, FeedEvent['kind']>([
   ['aegis_picked_up', 'aegisTaken'],
   ['CHAT_MESSAGE_MINIBOSS_KILL', 'tormentorKilled'],
 ]);
-const HERO_IDS = new Map(
-  HEROES.map(hero => [HERO_UNIT_PREFIX + hero.key, hero.id]),
-);
 
 /** The little that the backend needs of one post of the game's feed. Throws a `ZodError` if it is malformed. */
 export function digestOf(body: unknown): FeedDigest {
@@ -166,7 +158,7 @@ function lineupOf(
   // Before the game every hero is a plain circle on the Radiant side, so only these two icons tell sides.
   const onMap = (image: string): number[] =>
     Object.values(minimap).flatMap(unit =>
-      unit?.image === image ? (HERO_IDS.get(unit.unitname) ?? []) : [],
+      unit?.image === image ? (heroIdOfUnit(unit.unitname) ?? []) : [],
     );
   const others = (list: keyof Lineup, ...ids: number[][]): number[] =>
     [...new Set(ids.flat())]

@@ -3,7 +3,8 @@ import {join} from 'node:path';
 import {writeFileSync} from 'atomically';
 import {stringify} from 'vdf-parser';
 
-const BLOCKS = 'provider map player hero items events minimap draft'.split(' ');
+const BLOCKS =
+  'provider map player hero abilities items events minimap draft'.split(' ');
 
 /** Asks the game for its feed. The game reads this only as it starts, so a change needs a restart. */
 export function writeFeedConfig(

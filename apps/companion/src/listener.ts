@@ -16,7 +16,7 @@ export interface Listener {
 export async function listenToGame(
   port: number,
   token: string,
-  onDigest: (digest: FeedDigest) => void,
+  onPost: (digest: FeedDigest, post: unknown) => void,
 ): Promise<Listener> {
   const Signed = z.object({auth: z.object({token: z.literal(token)})});
   const app = fastify({
@@ -28,7 +28,7 @@ export async function listenToGame(
       return reply.status(401).send('The token is not the one in the config.');
     }
     try {
-      onDigest(digestOf(body));
+      onPost(digestOf(body), body);
       return reply.send();
     } catch (error) {
       if (error instanceof z.ZodError) {

@@ -1,10 +1,11 @@
 import {existsSync} from 'node:fs';
 import {Backend, backendAddress} from './backend';
-import {demoDigests} from './demo';
+import {demoOf, type Demo} from './demo';
 import {writeFeedConfig} from './feedConfig';
 import {findGameFolder, gameFolderIn, usualSteamRoots} from './gameFolder';
 import {listenToGame} from './listener';
 import {askToPair, isStillPaired} from './pairing';
+import {RecordingStore} from './RecordingStore';
 import {Relay} from './Relay';
 import {SettingsFile} from './settings';
 
@@ -22,59 +23,87 @@ export interface CompanionOptions {
 
 type Say = (line: string) => void;
 
-/** Relays the game's feed until the process is stopped, or the demo ends. */
+/** Relays and records the game's feed until the process is stopped. Only the demo ends, and returns its game. */
 export async function runCompanion(
   options: CompanionOptions,
   say: Say,
-): Promise<void> {
+): Promise<Demo> {
   const settings = new SettingsFile(options.configDir);
   const backend = new Backend(
     backendAddress(
       options.server ?? settings.current.pairing?.server ?? LOCAL_BACKEND,
     ),
   );
+  const recordings = new RecordingStore(settings.recordingsPath, say);
   const relay = new Relay();
-  let stop = options.demo
+  const stopListening = options.demo
     ? undefined
-    : await followRealGame(options, settings, relay, say);
+    : await followRealGame(options, settings, relay, recordings, say);
   try {
     for (;;) {
-      const token = await pairedToken(backend, settings, say);
+      const token = await pairedToken(backend, settings, recordings, say);
       say(`Paired with ${backend.address}. Keep this window open.`);
-      stop ??= playDemo(relay, say);
-      const refusal = await relay.run(
-        digest => backend.send(token, digest),
-        say,
-        ({game}) => game?.simulated === true && game.phase === 'ended',
-      );
-      if (refusal === null) {
-        say('The demo is over.');
-        return;
+      const outcome = options.demo
+        ? await playDemo(backend, token, say)
+        : await relayGames(backend, token, relay, recordings, say);
+      if (typeof outcome !== 'string') {
+        return outcome;
       }
-      say(refusal);
+      say(outcome);
       settings.change({pairing: {server: backend.address, token: null}});
+      await recordings.discard();
     }
   } finally {
-    await stop?.();
+    await stopListening?.();
   }
 }
 
 async function pairedToken(
   backend: Backend,
   settings: SettingsFile,
+  recordings: RecordingStore,
   say: Say,
 ): Promise<string> {
   const {pairing} = settings.current;
-  if (
-    pairing?.token &&
-    pairing.server === backend.address &&
-    (await isStillPaired(backend, pairing.token))
-  ) {
-    return pairing.token;
+  if (pairing?.token) {
+    const isSameBackend = pairing.server === backend.address;
+    if (isSameBackend && (await isStillPaired(backend, pairing.token))) {
+      return pairing.token;
+    }
+    if (isSameBackend) {
+      await recordings.discard();
+    }
   }
   const token = await askToPair(backend, say);
+  if (pairing && pairing.server !== backend.address) {
+    await recordings.discard();
+  }
   settings.change({pairing: {server: backend.address, token}});
   return token;
+}
+
+/** Returns why the pairing ended. */
+async function relayGames(
+  backend: Backend,
+  token: string,
+  relay: Relay,
+  recordings: RecordingStore,
+  say: Say,
+): Promise<string> {
+  const pairing = new AbortController();
+  const [refusal] = await Promise.all([
+    relay
+      .run(
+        digest => backend.send(token, digest),
+        say,
+        () => false,
+      )
+      .finally(() => pairing.abort()),
+    recordings.sendUntil(pairing.signal, recording =>
+      backend.sendRecording(token, recording),
+    ),
+  ]);
+  return refusal ?? '';
 }
 
 /** Returns how to stop. */
@@ -82,6 +111,7 @@ async function followRealGame(
   options: CompanionOptions,
   settings: SettingsFile,
   relay: Relay,
+  recordings: RecordingStore,
   say: Say,
 ): Promise<() => unknown> {
   const {feedToken, ...remembered} = settings.current;
@@ -96,12 +126,14 @@ async function followRealGame(
   const port = options.port ?? remembered.port ?? DEFAULT_PORT;
 
   let hasHeard = false;
-  const listener = await listenToGame(port, feedToken, digest => {
+  const listener = await listenToGame(port, feedToken, (digest, post) => {
     if (!hasHeard) {
       say('Dota 2 is sending its feed.');
     }
     hasHeard = true;
     relay.offer(digest);
+    // After the digest has left, so that Live is no later for it.
+    setImmediate(() => recordings.add(post));
   });
   try {
     settings.change({gameFolder: chosenFolder, port});
@@ -119,15 +151,40 @@ async function followRealGame(
   return listener.close;
 }
 
-/** Returns how to stop. */
-function playDemo(relay: Relay, say: Say): () => unknown {
+/** Returns the game once it has been played, or why the pairing ended. */
+async function playDemo(
+  backend: Backend,
+  token: string,
+  say: Say,
+): Promise<Demo | string> {
   say('Playing a simulated draft and game, in about two minutes.');
-  const digests = demoDigests();
+  const own = await backend.demoGame(token);
+  const demo = demoOf(own);
+  const relay = new Relay();
+  const digests = demo.digests.values();
   const timer = setInterval(() => {
     const step = digests.next();
     if (!step.done) {
       relay.offer(step.value);
     }
   }, DEMO_STEP_MS);
-  return () => clearInterval(timer);
+  const refusal = await relay
+    .run(
+      async digest => {
+        // First, so that the review has its recaps when the phone offers it.
+        if (own && digest.game?.phase === 'ended') {
+          await backend.sendRecording(token, demo.recording);
+        }
+        await backend.send(token, digest);
+      },
+      say,
+      ({game}) => game?.phase === 'ended',
+    )
+    .finally(() => clearInterval(timer));
+  if (refusal === null) {
+    say(
+      `The demo is over. Its review follows${own ? ', and is on your phone too' : ''}.`,
+    );
+  }
+  return refusal ?? demo;
 }

@@ -20,10 +20,13 @@ type Settings = z.infer<typeof Settings>;
 /** What the companion remembers, in a file that only its user can read. */
 export class SettingsFile {
   private readonly path: string;
+  /** Holds the games that have not been sent yet. */
+  readonly recordingsPath: string;
   current: Settings;
 
   constructor(folder = envPaths('gma', {suffix: ''}).config) {
     this.path = join(folder, 'companion.json');
+    this.recordingsPath = join(folder, 'recordings.json');
     this.current = existsSync(this.path)
       ? this.read()
       : {feedToken: randomBytes(24).toString('hex')};

@@ -3,6 +3,7 @@ import {Rate, Tone} from './common';
 import {Depth, MatchId, Position, Result} from './game';
 import {ReviewBuild} from './reviewBuild';
 import {ReviewPictures} from './reviewPictures';
+import {ReviewRecaps} from './reviewRecaps';
 import {ReviewStory} from './reviewStory';
 
 /** The team's chance just before a moment and 30 s after it; for a won fight, after the whole fight. */
@@ -155,5 +156,6 @@ export const ReviewContent = z.object({
   /** The fights taken together, or why there are none. */
   fightNotes: z.string(),
   ...ReviewPictures.shape,
+  ...ReviewRecaps.shape,
 });
 export type ReviewContent = z.infer<typeof ReviewContent>;

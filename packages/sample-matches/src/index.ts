@@ -17,3 +17,4 @@ export function sampleMatch(matchId: number): Match | null {
   const payload = samplePayload(matchId);
   return payload && readMatch(payload);
 }
+export {postOf, samplePosts, type Seat} from './feed';

@@ -1,11 +1,13 @@
 import type {CompanionOptions} from '@gma/companion';
 import {Command, Option} from 'commander';
-import {printable, write} from '../terminal';
+import {print, printable, write} from '../terminal';
 import {parsePort} from './options';
 
 export function companionCommand(): Command {
   return new Command('companion')
-    .description("relay Dota 2's own game feed to Live on your phone")
+    .description(
+      "relay Dota 2's own game feed to Live, and record your deaths for the review",
+    )
     .option(
       '--server <URL>',
       'the backend (default: the last one paired with, or http://127.0.0.1:3000)',
@@ -21,9 +23,13 @@ export function companionCommand(): Command {
         'GMA_CONFIG_DIR',
       ),
     )
-    .option('--demo', 'play a simulated draft and game, without Dota')
+    .option('--demo', 'play and review a simulated game, without Dota')
     .action(async (options: CompanionOptions) => {
       const {runCompanion} = await import('@gma/companion');
-      await runCompanion(options, line => write(`${printable(line)}\n`));
+      const demo = await runCompanion(options, line =>
+        write(`${printable(line)}\n`),
+      );
+      const {demoReview} = await import('../review/demoReview');
+      await print(demoReview(demo));
     });
 }

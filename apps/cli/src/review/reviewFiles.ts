@@ -1,11 +1,12 @@
 import {existsSync, statSync} from 'node:fs';
-import {reviewOf, studyMatch} from '@gma/analysis';
-import type {ReviewContent} from '@gma/contract';
+import {reviewOf, studyMatch, withRecording} from '@gma/analysis';
+import type {Recording, ReviewContent} from '@gma/contract';
 import {listMatchFiles, MatchFileError} from '@gma/match-files';
 import {sayReview} from '@gma/wording';
 import {print, reportFailure} from '../terminal';
 import {loadMatch} from './loadMatch';
 import {startProgress} from './progress';
+import {readFeed, recordingFor, sayUnusedFeed} from './readFeed';
 import {reviewText} from './reviewText';
 import {
   absenceFrom,
@@ -17,6 +18,7 @@ import {
 
 export interface ReviewOptions extends SelectionOptions {
   json?: boolean;
+  feed?: string;
 }
 
 interface MatchFile {
@@ -33,13 +35,16 @@ export async function reviewFiles(
 ): Promise<void> {
   const selection = selectionOf(options, '--slot, --player, --hero or --all');
   const render = options.json ? jsonLine : reviewText;
+  const recordings =
+    options.feed === undefined ? [] : await readFeed(options.feed);
+  const used = new Set<Recording>();
   const files = paths.flatMap(filesAt);
   const progress = await startProgress(files.length);
   let reviewed = 0;
   let passedOver = 0;
   for (const file of files) {
     try {
-      const reviews = await reviewsIn(file, selection);
+      const reviews = await reviewsIn(file, selection, recordings, used);
       reviewed += reviews.length;
       if (reviews.length === 0) {
         passedOver++;
@@ -63,6 +68,9 @@ export async function reviewFiles(
   if (reviewed === 0 && passedOver > 0) {
     reportFailure(`no match in ${paths.join(', ')} has ${selection.sought}`);
   }
+  if (options.feed !== undefined && reviewed > 0 && used.size === 0) {
+    reportFailure(sayUnusedFeed(options.feed, recordings));
+  }
 }
 
 function filesAt(path: string): MatchFile[] {
@@ -84,12 +92,22 @@ function filesAt(path: string): MatchFile[] {
 async function reviewsIn(
   file: MatchFile,
   selection: Selection,
+  recordings: Recording[],
+  used: Set<Recording>,
 ): Promise<ReviewContent[]> {
   const match = await loadMatch(file.path);
   const players = selectedIn(match, selection);
   if (players.length > 0) {
     const study = studyMatch(match);
-    return players.map(player => sayReview(reviewOf(study, player, [])));
+    return players.map(player => {
+      const recording = recordingFor(recordings, match, player);
+      if (recording) {
+        used.add(recording);
+      }
+      return sayReview(
+        reviewOf(withRecording(study, player, recording), player, []),
+      );
+    });
   }
   if (file.isListed && selection.searchesFolders) {
     return [];

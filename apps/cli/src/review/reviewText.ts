@@ -1,4 +1,4 @@
-import type {Mistake, ReviewContent, ReviewItem} from '@gma/contract';
+import type {Mistake, Recap, ReviewContent, ReviewItem} from '@gma/contract';
 import {chance, clock, sayCost} from '@gma/wording';
 import {chanceChart} from './chanceChart';
 import {colours, paragraph, WIDTH} from './style';
@@ -32,6 +32,10 @@ export function reviewText(review: ReviewContent): string {
       winProbability.length > 0 ? chanceChart(review, WIDTH) : [],
     ),
     section('Mistakes, costliest first', mistakes.flatMap(mistakeLines)),
+    section('Each death, from your seat', [
+      ...review.recaps.flatMap(recapLines),
+      ...(review.recapNote ? [paragraph(review.recapNote)] : []),
+    ]),
     section(
       'What kept killing you',
       review.topKiller ? [paragraph(review.topKiller.text)] : [],
@@ -104,6 +108,13 @@ function itemLine({
     verdict ? `: ${verdict}` : '',
     instead ? `, in place of ${instead}` : '',
   ].join('');
+}
+
+function recapLines({timeSec, where, text}: Recap): string[] {
+  return [
+    paragraph(`${clock(timeSec)}, ${where}`, BULLET, colours.yellow),
+    paragraph(text, '    '),
+  ];
 }
 
 function mistakeLines(mistake: Mistake): string[] {

@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {REAL_DATA_DIR} from '../../../../tools/data/realMatches';
 import {BackendError} from '../backend';
-import {demoDigests} from '../demo';
+import {demoOf} from '../demo';
 import {digestOf} from '../digest';
 import {listenToGame} from '../listener';
 import {Relay} from '../Relay';
@@ -162,7 +162,7 @@ test("an outage loses neither a Roshan kill nor the game's end", async () => {
 });
 
 test('the demo is valid, labelled, and names no match to import', () => {
-  const games = [...demoDigests()].map(each => FeedDigest.parse(each).game);
+  const games = demoOf(null).digests.map(each => FeedDigest.parse(each).game);
   expect(games.every(game => game.simulated && !game.matchId)).toBe(true);
   expect([...new Set(games.map(game => game.phase))]).toEqual([
     'draft',

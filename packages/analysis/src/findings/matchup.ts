@@ -104,7 +104,7 @@ export function matchupOf(
   const fight =
     found?.parts && holds(view.replay.timeline, 'fightDetails') ? found : null;
   const own = ownKitAt(view, timeSec);
-  const standoff = {view, own, fight};
+  const standoff = {view, own, fight, deathSec: isDeath ? timeSec : undefined};
   const killer =
     isDeath && evidence.killer !== null
       ? kitAt(view, evidence.killer, timeSec)

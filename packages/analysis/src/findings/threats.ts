@@ -14,6 +14,7 @@ import {
 } from '../heroes';
 import type {StudiedFight} from '../study/fights';
 import type {ReplayView} from '../study/playerView';
+import {wasLeftUnused} from '../study/recorded';
 import {hasCast, type Kit} from './kits';
 
 /** The worst that a spell does to its victim. `hold` is any disable under which nothing can be pressed. */
@@ -53,6 +54,8 @@ export interface Standoff {
   view: ReplayView;
   own: Kit;
   fight: StudiedFight | null;
+  /** Where the moment is the player's death. */
+  deathSec?: number;
 }
 
 const DANGERS: [Danger, readonly SpellEffect[]][] = [
@@ -131,7 +134,7 @@ export function threatOf(
 
 /** What the player most needs to know: a defence that works and went unused, else one that fails, else one that works. */
 function counterTo(
-  {own, fight}: Standoff,
+  {view, own, fight, deathSec}: Standoff,
   spell: string,
   danger: Danger,
 ): Counter | null {
@@ -158,7 +161,16 @@ function counterTo(
           ? part.itemsUsed.includes(result.defence)
           : null,
     }));
-  const counters = [...spells, ...items];
+  // The log shows only that it was not pressed. A recording shows whether it could have been.
+  const counters = [...spells, ...items].map(counter => {
+    const wasLeft =
+      deathSec === undefined
+        ? null
+        : wasLeftUnused(view.recorded, deathSec, counter.defence);
+    return wasLeft === null
+      ? counter
+      : {...counter, wasUsed: wasLeft ? false : counter.wasUsed || null};
+  });
   // Dispelling the slow that comes with a nuke saves nobody.
   const isWorthDispelling = danger === 'silence' || danger === 'root';
   const working = counters.filter(

@@ -5,7 +5,7 @@ export {gameKindOf, isOrdinary, ordinaryGames} from './gameKind';
 export {readMatch, UnusableMatchError} from './readMatch';
 export {LANE_SQUARE} from './readTotals';
 export {WARD_LIFE_SEC} from './readWards';
-export {sampleIndexAt} from './samples';
+export {sampleIndexAt, totalAt} from './samples';
 export {otherSide, resultOf, sideOf, SLOTS, teamOf} from './sides';
 export type * from './types';
 export {upgradeMatch, type FirstFormatMatch} from './upgradeMatch';

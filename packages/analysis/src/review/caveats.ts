@@ -16,7 +16,7 @@ export interface Leaver {
 
 /** Something that limits a review. */
 export type Caveat =
-  | {kind: 'no_replay'}
+  | {kind: 'no_replay' | 'recording_only'}
   | {kind: 'bad_replay'; fault: ReplayFault}
   | {kind: 'not_scored'}
   | {kind: 'bots' | 'event' | 'ability_draft'}
@@ -54,11 +54,15 @@ export function caveatsOf(view: PlayerView): Caveat[] {
   const abandoned = hasAbandon(match);
   const stopsEarly =
     hasReplay && !abandoned && replay.judgedUntilSec < match.durationSec;
-  const untimed = view.replay && !stopsEarly ? untimedDeaths(view) : 0;
+  const recaps = view.recorded?.recaps.length ?? 0;
+  const untimed =
+    view.replay && !stopsEarly && recaps < line.deaths
+      ? untimedDeaths(view)
+      : 0;
   const caveats: (Caveat | false)[] = [
     match.replayFault
       ? {kind: 'bad_replay', fault: match.replayFault}
-      : !hasReplay && {kind: 'no_replay'},
+      : !hasReplay && {kind: recaps > 0 ? 'recording_only' : 'no_replay'},
     gameKind === 'unscored' && {kind: 'not_scored'},
     (gameKind === 'bots' ||
       gameKind === 'event' ||

@@ -5,6 +5,7 @@ export type * from './laning';
 export {mistakesOf, type MistakeFacts} from './mistakes';
 export type * from './opponents';
 export type {DamageFacts, PictureFacts} from './pictures';
+export type {RecapFacts} from './recaps';
 export {RECORD_GAMES, type PastGame, type RecordFacts} from './record';
 export {reviewOf, type ReviewFacts} from './reviewOf';
 export type * from './story';

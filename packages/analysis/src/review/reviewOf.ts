@@ -13,6 +13,7 @@ import {criticisedKinds, habitFactsOf, type HabitFacts} from './habitFacts';
 import {laningOf, type LaningFacts} from './laning';
 import {mistakesOf, type MistakeFacts} from './mistakes';
 import {ownPlacesOf, picturesOf, type PictureFacts} from './pictures';
+import {recapFactsOf, withRecordedPlaces, type RecapFacts} from './recaps';
 import {recordOf, type PastGame, type RecordFacts} from './record';
 import {storyOf, type Story} from './story';
 import {strengthsOf, type StrengthFacts} from './strengths';
@@ -47,6 +48,8 @@ export interface ReviewFacts {
   fights: FightFacts[] | null;
   map: ReviewPictures['map'];
   pictures: PictureFacts | null;
+  /** Null without a recording. */
+  recaps: RecapFacts | null;
 }
 
 /** `earlierGames` are the player's last few before this one, newest first; `pastGames` go further back, for their record. */
@@ -84,7 +87,8 @@ export function reviewOf(
     build: buildFactsOf(study, player),
     laning: view.replay && laningOf(view),
     fights: view.replay && fightsOf(view),
-    map: view.replay && ownPlacesOf(view),
+    map: withRecordedPlaces(view.replay && ownPlacesOf(view), view),
+    recaps: recapFactsOf(view),
     pictures: view.replay && !isWalkover(match) ? picturesOf(view) : null,
   };
 }

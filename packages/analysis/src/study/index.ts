@@ -6,6 +6,7 @@ export * from './objectives';
 export * from './outlook';
 export * from './playerView';
 export * from './price';
+export type * from './recorded';
 export * from './replay';
 
 export * from './viewpoint';

@@ -6,6 +6,7 @@ import {at} from '../numbers';
 import type {Benchmarks, MetricName, PeerContext, Standing} from '../peers';
 import {deathScenesOf, type DeathScene} from './deathScenes';
 import {laneResultOf, type LaneResult} from './lanes';
+import type {RecordedGame} from './recorded';
 import type {Replay} from './replay';
 
 /** What holds for the whole match. Every list has ten entries. */
@@ -30,6 +31,8 @@ interface CommonView extends Role {
   player: number;
   side: Side;
   line: MatchPlayer;
+  /** Only in a study that `withRecording` has made for this player. */
+  recorded?: RecordedGame;
   standings: Record<MetricName, Standing | null>;
 }
 

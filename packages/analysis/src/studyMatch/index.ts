@@ -1,4 +1,4 @@
-import type {Position, Side} from '@gma/contract';
+import type {Position, Recording, Side} from '@gma/contract';
 import {causeSummariesOf, type CauseSummary} from '../causes';
 import {
   observeHabits,
@@ -23,6 +23,7 @@ import {
   type Benchmarks,
 } from '../peers';
 import {positionsOf} from '../position';
+import {recapOf} from '../recaps';
 import {curveOf, type Curve} from '../study/curve';
 import {
   viewOf,
@@ -93,6 +94,37 @@ export function studyMatch(
       : views.map(() => []),
     curveOf: side =>
       replay && !isWalkover(match) ? curveOf({match, replay, side}) : [],
+  };
+}
+
+/**
+ * A copy of the study for one player, with what their own game showed them. The shared study is left as it is.
+ * A recording of another match or hero changes nothing.
+ */
+export function withRecording(
+  study: MatchStudy,
+  player: number,
+  recording: Recording | null | undefined,
+): MatchStudy {
+  const shared = at(study.views, player);
+  if (
+    recording?.matchId !== study.match.id ||
+    recording.heroId !== shared.line.heroId
+  ) {
+    return study;
+  }
+  const recorded = {
+    recaps: recording.deaths.map(death => recapOf(shared, death)),
+    path: recording.path,
+  };
+  const withOwn = (views: PlayerView[]): PlayerView[] =>
+    views.with(player, {...at(views, player), recorded});
+  return {
+    ...study,
+    views: withOwn(study.views),
+    habits: wasContested(study.match)
+      ? observeHabits(study, withOwn(viewsForHabits(study, study.views)))
+      : study.habits,
   };
 }
 

@@ -48,6 +48,8 @@ export function sayCaveat(caveat: Caveat, you: Viewpoint): string {
   switch (caveat.kind) {
     case 'no_replay':
       return 'Scoreboard review: with no usable replay, there are no times and no win chance.';
+    case 'recording_only':
+      return 'With no usable replay there is no win chance. The times of your deaths come from your recording.';
     case 'bad_replay':
       return `Scoreboard review: ${REPLAY_FAULTS[caveat.fault]}. It was set aside, so there are no timed mistakes and no win chance.`;
     case 'bots':

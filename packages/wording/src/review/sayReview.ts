@@ -7,6 +7,7 @@ import {sayHabitAndLeaks} from './habit';
 import {sayLaning} from './laning';
 import {sayMistakes} from './mistakes';
 import {sayPictures} from './pictures';
+import {sayRecaps} from './recaps';
 import {sayStory} from './story';
 import {sayStrengths} from './strengths';
 import {sayVerdict} from './verdict';
@@ -45,6 +46,7 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
     }),
     ...sayLaning(facts),
     ...sayFights(facts),
+    ...sayRecaps(facts.recaps, you),
     map: facts.map,
     pictures: facts.pictures && sayPictures(facts.pictures),
   };

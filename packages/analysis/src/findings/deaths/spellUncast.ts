@@ -1,4 +1,5 @@
 import {LANING_ENDS_SEC} from '../../study/lanes';
+import {seenDeathAt} from '../../study/recorded';
 import {uncastSpellIn} from '../uncastSpell';
 import {deathDetector} from './deathDetector';
 
@@ -11,6 +12,9 @@ export const deathSpellUncast = deathDetector({
       wholeFight && timeSec >= LANING_ENDS_SEC
         ? uncastSpellIn(wholeFight, view, 'died')
         : null;
-    return fight && uncast ? {fight, ...uncast} : null;
+    const seen = seenDeathAt(view.recorded, timeSec);
+    return fight && uncast && (!seen || seen.pressable.includes(uncast.spell))
+      ? {fight, ...uncast}
+      : null;
   },
 });

@@ -1,4 +1,5 @@
 import type {StudiedFight} from '../../study/fights';
+import {wasLeftUnused} from '../../study/recorded';
 import {heldSince} from '../ownedItems';
 import {deathDetector} from './deathDetector';
 
@@ -12,7 +13,11 @@ export const deathWithoutBkb = deathDetector({
     const boughtSec = wholeFight?.parts
       ? heldSince(view, BKB, wholeFight.startSec)
       : null;
-    if (!fight || boughtSec === null) {
+    if (
+      !fight ||
+      boughtSec === null ||
+      wasLeftUnused(view.recorded, timeSec, BKB) === false
+    ) {
       return null;
     }
     // A fight that the parse left out may have put it on cooldown.
