@@ -92,7 +92,7 @@ test('games played before signing up get no tick, and the report says why', asyn
   await server.setClock(REPORT_DUE);
   const [{focusVerdict}] = await player.reports();
   expect(focusVerdict.text).toContain(
-    '12 games were played before this focus was set',
+    '12 games played before this focus was set',
   );
 });
 

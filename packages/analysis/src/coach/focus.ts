@@ -1,6 +1,6 @@
 import type {FocusGrade} from '@gma/contract';
 import {habitByKind, type Habit} from '../habits';
-import {asShown} from '../habits/targets';
+import {asShown, shortfallOf} from '../habits/targets';
 import {clamp} from '../numbers';
 import {focusGapsOf, pickFocus} from './focusChoice';
 import {planFor, type FocusPlan} from './focusPlan';
@@ -51,6 +51,8 @@ export interface FocusProgress extends FocusTally {
 export interface FocusVerdict extends FocusTally {
   grade: FocusGrade;
   averages: Averages;
+  /** Than before the focus, against the peers. */
+  isAverageWorse: boolean;
   /** The fewest games that get a grade. */
   minGames: number;
   /** The week's games that it did not judge, by the reason. */
@@ -182,7 +184,16 @@ export function gradeFocus(
     game =>
       game.startedAt < plan.from ? 'beforeFocus' : skipReasonOf(plan, game),
   ).map(([reason, group]): [SkipReason, number] => [reason, group.length]);
-  return {...tally, grade, averages, skipped, minGames: MIN_WEEK_GAMES};
+  return {
+    ...tally,
+    grade,
+    averages,
+    isAverageWorse:
+      shortfallOf(habit, averages.own, averages.peers) >
+      shortfallOf(habit, plan.baseline, plan.peers),
+    skipped,
+    minGames: MIN_WEEK_GAMES,
+  };
 }
 
 function skipReasonOf({turbo, role}: FocusPlan, game: CoachGame): SkipReason {

@@ -23,7 +23,7 @@ import {
   type CoachGame,
   type FocusScope,
 } from './games';
-import type {PastFocus} from './pastFocus';
+import {hasImproved, type PastFocus} from './pastFocus';
 import {isFeltGap, isWeakness, type Gap} from './weaknesses';
 
 /** Why a habit is the focus. */
@@ -148,20 +148,32 @@ export function planFor(
   };
 }
 
-/** Why the focus stays, given why it was chosen. A gap that has closed under it is not called a strength. */
+export function isForGap({why}: FocusPlan): boolean {
+  return (
+    typeof why === 'string' ||
+    (why.kind !== 'strength' && why.kind !== 'noClearWeakness')
+  );
+}
+
+export function startOf(plan: FocusPlan): NonNullable<FocusPlan['start']> {
+  return plan.start ?? {own: plan.baseline, peers: plan.peers, at: plan.from};
+}
+
+/** Why the focus stays. A gap that has closed under it is not called a strength. */
 export function reasonToStay(
+  plan: FocusPlan,
   gap: Gap,
   games: number,
-  before: FocusPlan['why'],
 ): FocusReason {
   const reason = reasonFor(gap, games);
-  const wasGap =
-    typeof before === 'string' ||
-    ['weakness', 'smallGap', 'closing'].includes(before.kind);
   const measured = inMainMode(gap.measured);
-  return wasGap && reason.kind !== 'weakness' && reason.kind !== 'firstReading'
-    ? {kind: 'closing', games: measured.length, ...averagesOf(measured)}
-    : reason;
+  const now = averagesOf(measured);
+  const isClosing =
+    isForGap(plan) &&
+    reason.kind !== 'weakness' &&
+    reason.kind !== 'firstReading' &&
+    hasImproved(gap.habit, startOf(plan), now);
+  return isClosing ? {kind: 'closing', games: measured.length, ...now} : reason;
 }
 
 function reasonFor(gap: Gap, games: number): FocusReason {

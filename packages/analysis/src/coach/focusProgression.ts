@@ -4,11 +4,12 @@ import {
   planFor,
   raisedTarget,
   reasonToStay,
+  startOf,
   type Drill,
   type FocusPlan,
 } from './focusPlan';
 import {hitsTarget, reaches} from './focusTargets';
-import {judgedIn, playedBetween, type CoachGame} from './games';
+import {judgedIn, playedBetween, WEEK_MS, type CoachGame} from './games';
 import {isWeakness, type Gap} from './weaknesses';
 
 export interface EndedWeek {
@@ -28,11 +29,6 @@ export const FIRST_DRILL: Drill = {
   isRetry: false,
   mondays: 0,
 };
-const WEEK_MS = 7 * 24 * 3_600_000;
-
-export function startOf(plan: FocusPlan): NonNullable<FocusPlan['start']> {
-  return plan.start ?? {own: plan.baseline, peers: plan.peers, at: plan.from};
-}
 
 /** The next step after a good week, another approach after a bad one, and the same drill after none. */
 function nextDrill(drill: Drill, wentWell: boolean | null): Drill {
@@ -67,7 +63,7 @@ export function continueFocus(
   const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
   const fresh = planFor(current, games, from, raised ?? undefined);
   const news = {
-    why: reasonToStay(current, games.length, plan.why),
+    why: reasonToStay(plan, current, games.length),
     cause: fresh.cause,
     misses: wentWell === false ? focusCauseOf(habit, missed) : undefined,
     drill: nextDrill(plan.drill ?? FIRST_DRILL, wentWell),

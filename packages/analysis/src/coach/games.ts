@@ -24,6 +24,7 @@ export interface CoachGame
 export const RECENT_GAMES = 20;
 /** A week with fewer games that show a figure gets no verdict on it. */
 export const MIN_WEEK_GAMES = 3;
+export const WEEK_MS = 7 * 24 * 3_600_000;
 
 /** A player cannot feel a smaller gap to their peers: as a share of the peers' figure, and for mistakes also in mistakes a game. */
 const FELT_SHARE = {amount: 0.04, count: 0.1};

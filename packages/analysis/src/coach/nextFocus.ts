@@ -1,14 +1,19 @@
 import {isCauseOf, overlaps} from '../habits/habits';
 import {focusGapsOf, gapOfPlan, latestShareOf, pickFocus} from './focusChoice';
-import {planFor, raisedTarget, type FocusPlan} from './focusPlan';
+import {
+  isForGap,
+  planFor,
+  raisedTarget,
+  startOf,
+  type FocusPlan,
+} from './focusPlan';
 import {
   continueFocus,
   FIRST_DRILL,
-  startOf,
   type Continuation,
   type EndedWeek,
 } from './focusProgression';
-import {isTurboPlayer, type CoachGame} from './games';
+import {isTurboPlayer, WEEK_MS, type CoachGame} from './games';
 import {followPastFocus, retire, type PastFocus} from './pastFocus';
 import {isFeltGap, isWeakness, type Gap} from './weaknesses';
 
@@ -21,7 +26,7 @@ const MIN_COST_SHARE = 0.4;
 const SHARE_TO_KEEP = 0.2;
 const PAST_FOCUSES = 3;
 /** A retired focus does not return sooner unless it slips back, or the plan would swing between two habits. */
-const REST_MS = 20 * 24 * 3_600_000;
+const REST_MS = 2.5 * WEEK_MS;
 
 /** Why a focus is replaced. */
 export type ReplacementReason =
@@ -102,11 +107,8 @@ function reasonToSwitch(
     (isCauseOf(other.habit, current.habit) ||
       other.cost >= MIN_COST_SHARE * current.cost);
   const hasRunLong = plan.week >= USUAL_WEEKS;
-  const wasGap =
-    typeof plan.why === 'string' ||
-    (plan.why.kind !== 'strength' && plan.why.kind !== 'noClearWeakness');
   // One good week is not a habit yet.
-  if (grade === 'met' && plan.week === 1 && wasGap) {
+  if (grade === 'met' && plan.week === 1 && isForGap(plan)) {
     return null;
   }
   if (
@@ -114,6 +116,9 @@ function reasonToSwitch(
     (isWorthSwitching || (!isBehind && isFeltGap(other))) &&
     (!isBehind || hasRunLong || raisedTarget(plan, current) === null)
   ) {
+    return 'targetMet';
+  }
+  if (grade === 'met' && hasRunLong && raisedTarget(plan, current) === null) {
     return 'targetMet';
   }
   // A gap that has only just dipped under the bar is not dropped for one of the same size.

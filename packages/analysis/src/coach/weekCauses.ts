@@ -7,6 +7,7 @@ import {
   largestGroups,
   linkTo,
   measuredIn,
+  WEEK_MS,
   type CoachGame,
   type GameLink,
 } from './games';
@@ -22,6 +23,8 @@ export type SharedCause =
       mainHeroId: number | null;
       /** Every one came before 30:00. */
       isEarly: boolean;
+      /** A number that rises by one each week, so that advice can take turns. */
+      week: number;
       games: (GameLink & {
         timeSec: number | null;
         causeHeroId: number | null;
@@ -47,6 +50,7 @@ export interface SharedCauses {
   shared: SharedCause[];
 }
 
+const FIRST_MONDAY = Date.UTC(1969, 11, 29);
 const MOST_CAUSES = 2;
 const MIN_SHARED = 2;
 const MIN_SHARE = 0.25;
@@ -127,6 +131,7 @@ function causeOf(group: readonly Occurrence[]): SharedCause[] {
     mainHeroId:
       largestGroups(group.toReversed(), ({cause}) => cause.heroId)[0]?.[0] ??
       null,
+    week: Math.floor((first.game.startedAt - FIRST_MONDAY) / WEEK_MS),
     isEarly: group.every(
       ({cause}) => phaseAt(cause.timeSec ?? Infinity) !== 'late',
     ),

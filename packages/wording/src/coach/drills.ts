@@ -23,7 +23,7 @@ export function sayDrill({kind, drill}: FocusPlan): {
       };
 }
 
-function inTurn(lines: readonly string[], turn: number): string {
+export function inTurn(lines: readonly string[], turn: number): string {
   return at(lines, turn % lines.length);
 }
 
@@ -49,7 +49,8 @@ export function sayHeroAdvice({kind, cause, drill}: FocusPlan): string | null {
       : []),
     ...(playing && heroId ? sayLinesOn(heroId, ['playing', playing]) : []),
   ];
-  return lines.length > 0 ? inTurn(lines, drill?.mondays ?? 0) : null;
+  // A single line is left out every other week, rather than repeated.
+  return lines[(drill?.mondays ?? 0) % Math.max(2, lines.length)] ?? null;
 }
 
 /** What to do about a habit on one hero: that hero's own line, or else the habit's first drill. */

@@ -84,13 +84,13 @@ export function sayFocusReason(plan: FocusPlan): string {
     case 'weakness':
       return `You were clearly behind your peers in ${why.gamesAffected} of your last ${why.gamesMeasured} ${sayScope(plan)}, which costs about ${points(why.costPerGame)} of win chance a game.`;
     case 'closing':
-      return `Over your last ${why.games} ${sayScope(plan)} you average ${sayBesidePeers(kind, why)}, so it no longer costs you much. This week is for making that last.`;
+      return `The gap is closing: over your last ${why.games} ${sayScope(plan)} you average ${sayBesidePeers(kind, why)}. This week is for making that last.`;
     case 'smallGap':
-      return 'No clear weakness stands out, so this is the surest of your smaller gaps to your peers.';
+      return 'No costly weakness stands out, so the focus is on a smaller gap to your peers that keeps showing.';
     case 'strength':
-      return 'No weakness stands out in your recent games, so this week builds on a strength: you are already ahead of your peers here.';
+      return `No weakness stands out in your recent ${sayScope(plan)}, so this week builds on a strength: you are already ahead of your peers here.`;
     case 'noClearWeakness':
-      return 'No weakness stands out in your recent games, so the aim is to get a little better at this.';
+      return `No weakness stands out in your recent ${sayScope(plan)}, so the aim is to get a little better at this.`;
   }
 }
 
@@ -188,15 +188,15 @@ export function sayFocus(progress: FocusProgress): Focus {
   };
 }
 
-/** Finishes "2 games were …". */
+/** Follows "2 games". */
 function saySkipReason(reason: SkipReason, role: FocusPlan['role']): string {
   return {
     beforeFocus: 'played before this focus was set',
-    abandoned: 'spoilt by an abandon',
-    turboOnly: 'not in Turbo',
+    abandoned: 'with an abandon',
+    turboOnly: 'outside Turbo',
     notTurbo: 'in Turbo',
     otherRole: `played as a ${role === 'core' ? 'support' : 'core'}`,
-    notShown: 'unable to show it',
+    notShown: 'where it could not be measured',
   }[reason];
 }
 
@@ -208,7 +208,7 @@ export function sayFocusVerdict(
   const {kind} = plan;
   const reasons = skipped.map(
     ([reason, games]) =>
-      `${counted(games, 'game')} ${games === 1 ? 'was' : 'were'} ${saySkipReason(reason, plan.role)}`,
+      `${counted(games, 'game')} ${saySkipReason(reason, plan.role)}`,
   );
   return {
     title: HABIT_WORDS[kind].title,
@@ -222,7 +222,10 @@ export function sayFocusVerdict(
       sayCarried(verdict.carriedGames, checks.length),
       grade !== 'untested' &&
         `You averaged ${sayBesidePeers(kind, averages)}; before, it was ${sayHabitAverage(kind, plan.baseline)} against ${sayHabitAverage(kind, plan.peers)}.`,
-      reasons.length > 0 && `${listed(reasons)}.`,
+      grade === 'met' &&
+        verdict.isAverageWorse &&
+        'The grade counts games on target, so the average can lag behind it.',
+      reasons.length > 0 && `Not counted: ${listed(reasons)}.`,
     ),
   };
 }
@@ -235,7 +238,7 @@ export function sayGameAgainstFocus(
     return {
       title,
       passed: null,
-      text: `This game was ${saySkipReason(game.reason, game.role)}, so it counts neither way.`,
+      text: `A game ${saySkipReason(game.reason, game.role)} counts neither way.`,
     };
   }
   const {passed, figure} = sayCheck(game.kind, game.check);

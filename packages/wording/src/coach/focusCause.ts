@@ -7,6 +7,7 @@ import {
 import {listed, sentences, times, uncapitalised} from '../format';
 import {sayHabitAverage, sayHabitMeasure} from '../habits/figures';
 
+const MANY_DEATHS = 6;
 const PHASES: Record<Phase, string> = {
   lane: 'before 10:00',
   mid: 'between 10:00 and 30:00',
@@ -67,7 +68,7 @@ function sayHeroes(
   return sentences(
     worst &&
       `It shows most on ${heroName(worst.heroId)}: ${sayBesidePeers(kind, worst)}, over ${worst.games} games.`,
-    best && `On ${heroName(best.heroId)} it is no problem.`,
+    worst && best && `On ${heroName(best.heroId)} it is no problem.`,
   );
 }
 
@@ -76,15 +77,17 @@ export function sayFocusCause(
   kind: HabitKind,
   cause: FocusCause,
 ): string | null {
-  const {inWins, killers, source} = cause;
+  const {inWins, source} = cause;
   return (
     sentences(
-      sayKillers(cause),
+      sayKillers(cause) ??
+        (cause.deaths >= MANY_DEATHS &&
+          `You died this way ${times(cause.deaths)}, to many different heroes, so it is the habit and not one matchup.`),
       sayPhase(cause),
       sayParts(cause),
       sayHeroes(kind, cause),
       sayLanes(cause),
-      killers.length === 0 &&
+      cause.deaths === 0 &&
         !source &&
         !cause.worstHero &&
         inWins &&
@@ -109,7 +112,7 @@ export function sayMisses(misses: FocusCause): string | null {
     misses.losses === games &&
       `You lost ${games === 2 ? 'both' : 'all'} of them, so use the drill above all when you are behind.`,
     misses.losses === 0 &&
-      `You won ${games === 2 ? 'both' : 'all'} of them, so the result is hiding it.`,
+      `You won ${games === 2 ? 'both' : 'all'} of them, but a closer game will punish it.`,
   );
   return `Last week ${games} games missed the target. ${shared || 'They shared no hero, enemy or result.'}`;
 }

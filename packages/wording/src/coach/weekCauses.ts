@@ -12,7 +12,7 @@ import {
   sayHabitMeasure,
 } from '../habits/figures';
 import {CAUSES} from './causeWords';
-import {sayLinesOn} from './drills';
+import {inTurn, sayLinesOn} from './drills';
 
 type GameCause = Extract<SharedCause, {type: 'cause'}>;
 
@@ -81,17 +81,22 @@ function sayWhoOrWhen({kind, own, games}: GameCause, result: Result): string {
   const namesHeroes =
     kind === 'rich_hero' ||
     kind === 'carry' ||
-    (kind === 'lane' && result === 'loss');
+    ((kind === 'lane' || kind === 'pick_off') && result === 'loss');
   return namesHeroes && names.size > 0 && !(own && result === 'win')
-    ? ` (${[...names].join(', ')})`
+    ? ` (${kind === 'pick_off' ? 'killed by ' : ''}${[...names].join(', ')})`
     : '';
 }
 
-function sayLesson({kind, mainHeroId: heroId, isEarly}: GameCause): string {
-  const {lesson, earlyLesson, against} = CAUSES[kind];
+function sayLesson({
+  kind,
+  mainHeroId: heroId,
+  isEarly,
+  week,
+}: GameCause): string {
+  const {lessons, earlyLesson, against} = CAUSES[kind];
   const [line] =
     against && heroId ? sayLinesOn(heroId, ['against', against]) : [];
-  return line ?? (isEarly ? earlyLesson : null) ?? lesson;
+  return line ?? (isEarly ? earlyLesson : null) ?? inTurn(lessons, week);
 }
 
 function sayHabit(

@@ -28,7 +28,6 @@ export const DYING_LADDERS = {
   },
   first_in: {
     against: 'fight',
-    playing: 'safety',
     steps: [
       'As the teams gather, stay out of sight until their opening spell has gone on somebody else.',
       'Come in from the side or the trees, so that one spell cannot catch both you and your front line.',
