@@ -66,8 +66,12 @@ test('a pattern becomes a goal, and the focus is ticked in a review and graded o
   const player = await backend.player(91);
   await openAs(page, player);
   await openTab(page, 'Coach');
-  await expect(page.getByRole('region', {name: 'Weekly focus'})).toContainText(/Step 1 of 3.*Only core games count/);
-  await expect(page.getByRole('region', {name: 'Your heroes'})).toContainText('Won 5 of 10 games');
+  await expect(page.getByRole('region', {name: 'Weekly focus'})).toContainText(
+    /Step 1 of 3.*Only core games count/,
+  );
+  await expect(page.getByRole('region', {name: 'Your heroes'})).toContainText(
+    'Won 5 of 10 games',
+  );
   const pattern = group(page, 'Know your way out before you step up');
   await pattern.getByRole('button', {name: 'Add goal'}).click();
   await expect(page.getByLabel('Target')).toHaveValue('11');
@@ -91,7 +95,9 @@ test('a pattern becomes a goal, and the focus is ticked in a review and graded o
   await expect(
     page.getByText(/^Deaths: you averaged 3.3 over 3 games, down/),
   ).toBeVisible();
-  await expect(page.getByRole('region', {name: 'Next focus'})).toContainText('Your drill');
+  await expect(page.getByRole('region', {name: 'Next focus'})).toContainText(
+    'Your drill',
+  );
   await page.getByRole('button', {name: /Win · .*IMP/}).click();
   await expect(page.getByText(String(best)).last()).toBeVisible();
 

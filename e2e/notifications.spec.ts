@@ -185,7 +185,9 @@ test('each toggle stops its kind, while another player gets all three and opens 
   ]);
 
   await expect
-    .poll(async () => (await quiet.call('GET', '/reports')).reports[0]?.weekStart)
+    .poll(
+      async () => (await quiet.call('GET', '/reports')).reports[0]?.weekStart,
+    )
     .toBe('2026-03-02');
   expect((await quiet.inbox()).notifications).toEqual([]);
   expect(await banner(quietPage).count()).toBe(0);

@@ -17,7 +17,7 @@ export type StackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   MatchDetail: {matchId: number};
   Review: {reviewId: string};
-  Walkthrough: {reviewId: string; momentId?: string};
+  Walkthrough: {reviewId: string; momentId?: string; startSec?: number};
   Chat: {reviewId: string};
   Reports: undefined;
   ReportDetail: {reportId: string};

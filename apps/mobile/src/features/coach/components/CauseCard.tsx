@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {GameLink} from '@features/goals/components/GameLink';
 import {AppText, Card, Column, Disclosure} from '@shared/components';
 import {gameClock} from '@shared/utils/format';
+import {useOpenMoment} from '../hooks/useOpenMoment';
 import {COACH} from '../strings';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 /** What the week's losses or wins shared. Each opens out into its games. */
 export function CauseCard({title, causes}: Props): ReactElement | null {
   const {t} = useTranslation(COACH);
+  const openMoment = useOpenMoment();
   if (causes.length === 0) {
     return null;
   }
@@ -27,6 +29,7 @@ export function CauseCard({title, causes}: Props): ReactElement | null {
               <GameLink
                 key={game.matchId}
                 game={game}
+                onPress={() => void openMoment(game.matchId, game.timeSec)}
                 detail={
                   game.timeSec === null
                     ? undefined

@@ -12,10 +12,17 @@ interface Props {
   /** Follows the game's figure. */
   detail?: string;
   trailing?: ReactNode;
+  /** In place of opening the match. */
+  onPress?: () => void;
 }
 
 /** One game inside a card. It opens the match. */
-export function GameLink({game, detail, trailing}: Props): ReactElement {
+export function GameLink({
+  game,
+  detail,
+  trailing,
+  onPress,
+}: Props): ReactElement {
   const {t} = useTranslation(COMMON);
   const navigation = useNavigation();
   const {name} = useHeroLookup()(game.heroId);
@@ -27,8 +34,9 @@ export function GameLink({game, detail, trailing}: Props): ReactElement {
       title={name}
       caption={figures ? `${played}\n${figures}` : played}
       trailing={trailing}
-      onPress={() =>
-        navigation.navigate('MatchDetail', {matchId: game.matchId})
+      onPress={
+        onPress ??
+        (() => navigation.navigate('MatchDetail', {matchId: game.matchId}))
       }
     />
   );

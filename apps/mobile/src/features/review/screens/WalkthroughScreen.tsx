@@ -9,7 +9,7 @@ import {REVIEW} from '../strings';
 
 export function WalkthroughScreen({
   route: {
-    params: {reviewId, momentId},
+    params: {reviewId, momentId, startSec},
   },
 }: ScreenProps<'Walkthrough'>): ReactElement {
   const {t} = useTranslation(REVIEW);
@@ -18,7 +18,11 @@ export function WalkthroughScreen({
       <QueryState query={useReview(reviewId)}>
         {review =>
           review.status === 'ready' ? (
-            <Walkthrough review={review} momentId={momentId} />
+            <Walkthrough
+              review={review}
+              momentId={momentId}
+              startSec={startSec}
+            />
           ) : (
             <UnfinishedBody review={review} />
           )

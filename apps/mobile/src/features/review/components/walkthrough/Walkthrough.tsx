@@ -14,6 +14,8 @@ import {WinChanceChart} from './WinChanceChart';
 interface Props {
   review: ReviewContent;
   momentId: string | undefined;
+  /** Opens at this time instead, on its moment if it has one. */
+  startSec?: number;
 }
 
 interface Position {
@@ -22,12 +24,22 @@ interface Position {
   draggedSec?: number;
 }
 
+const SAME_MOMENT_SEC = 45;
+
 /** The chart and the map stay in view over the cards, and all three show the same moment. */
-export function Walkthrough({review, momentId}: Props): ReactElement {
+export function Walkthrough({review, momentId, startSec}: Props): ReactElement {
   const moments = useMemo(() => momentsOf(review), [review]);
-  const [position, setPosition] = useState<Position>(() => ({
-    index: moments.findIndex(({id}) => id === momentId),
-  }));
+  const [position, setPosition] = useState<Position>(() => {
+    if (startSec === undefined) {
+      return {index: moments.findIndex(({id}) => id === momentId)};
+    }
+    const nearest = nearestTo(moments, startSec);
+    const offSec = Math.abs((moments[nearest]?.timeSec ?? Infinity) - startSec);
+    return {
+      index: nearest,
+      draggedSec: offSec > SAME_MOMENT_SEC ? startSec : undefined,
+    };
+  });
   const index = clamp(position.index, 0, Math.max(0, moments.length - 1));
   const moment = position.draggedSec === undefined ? moments[index] : undefined;
   const timeSec = position.draggedSec ?? moment?.timeSec ?? 0;
