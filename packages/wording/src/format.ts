@@ -15,15 +15,9 @@ export function percent(share: number): string {
   return `${Math.round(100 * share)}%`;
 }
 
-const PLURAL_RULES = new Intl.PluralRules('en-GB');
-const LISTS = {
-  and: new Intl.ListFormat('en-GB'),
-  or: new Intl.ListFormat('en-GB', {type: 'disjunction'}),
-};
-
 /** The form of a noun that goes with a count. */
 export function plural(count: number, one: string, many = `${one}s`): string {
-  return PLURAL_RULES.select(count) === 'one' ? one : many;
+  return Math.abs(count) === 1 ? one : many;
 }
 
 /** `1 death`, `3 deaths`. */
@@ -31,12 +25,14 @@ export function counted(count: number, one: string, many?: string): string {
   return `${whole(count)} ${plural(Math.round(count), one, many)}`;
 }
 
-/** `a`, `a and b`, `a, b and c`. */
+/** `a`, `a and b`, `a, b and c`. `Intl.ListFormat` is slow both to load and to call. */
 export function listed(
   parts: readonly string[],
-  joiner: keyof typeof LISTS = 'and',
+  joiner: 'and' | 'or' = 'and',
 ): string {
-  return LISTS[joiner].format(parts);
+  return parts.length > 1
+    ? `${parts.slice(0, -1).join(', ')} ${joiner} ${parts.at(-1)}`
+    : (parts[0] ?? '');
 }
 
 export function capitalised(text: string): string {

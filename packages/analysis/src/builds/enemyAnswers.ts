@@ -11,6 +11,7 @@ import {
   type AnswerReason,
   type ItemAnswer,
 } from '../heroes';
+import {memoised} from '../memo';
 import {at} from '../numbers';
 import {ANSWERS_TO_ITEMS, BKB, PURPOSES, REWORKED} from './answerTables';
 import type {BuildStudy, EnemyDanger} from './findings';
@@ -58,31 +59,24 @@ function immunityAnswerTo(heroId: number): ItemAnswer | undefined {
     : {item: BKB, reason: 'debuff_immunity', spell};
 }
 
-const spellsShown = perPlayer(({match}, player) =>
-  spellsShownBy(match, player),
-);
-
 function hadSpell(study: BuildStudy, enemy: number, key: string): boolean {
   const {patch, players} = study.match;
   return (
     wasInPatch(key, patch) ||
     (at(players, enemy).skills.length > 0 || study.match.timeline
-      ? spellsShown(study, enemy).has(key)
+      ? spellsShownBy(study.match, enemy).has(key)
       : isBeforeTables(study) &&
         Number(patch) >= FIRST_MODERN_PATCH &&
         ORIGINAL_SPELLS.has(key))
   );
 }
 
-const spellAnswers = new Map<number, (ItemAnswer & {fit: number})[]>();
-
 /** All that answers a hero's present kit. */
-function spellAnswersTo(heroId: number): (ItemAnswer & {fit: number})[] {
-  let found = spellAnswers.get(heroId);
-  if (!found) {
+const spellAnswersTo = memoised(
+  (heroId: number): (ItemAnswer & {fit: number})[] => {
     const {answers, traits = {}} = heroKnowledgeOf(heroId) ?? {};
     const immunity = immunityAnswerTo(heroId);
-    found = Object.values(answers ?? {})
+    return Object.values(answers ?? {})
       .flatMap(listed =>
         listed.map((each, place) => ({...each, fit: fitOf(each, place)})),
       )
@@ -93,10 +87,8 @@ function spellAnswersTo(heroId: number): (ItemAnswer & {fit: number})[] {
           (reason !== 'detection' || traits.invisibility === 'major'),
       )
       .concat(immunity ? {...immunity, fit: 1} : []);
-    spellAnswers.set(heroId, found);
-  }
-  return found;
-}
+  },
+);
 
 /** The items that answer one player's spells and items. */
 const answersAgainst = perPlayer((study, enemy): Answer[] => {

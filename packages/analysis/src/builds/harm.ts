@@ -1,4 +1,4 @@
-import {damageSourceOf, heroKnowledgeOf, type DamageSource} from '../heroes';
+import {damageSourceOf, heroKnowledgeOf} from '../heroes';
 import {damageTaken} from '../match/damage';
 import {holds} from '../match/dataKinds';
 import {otherSide, sideOf, teamOf} from '../match/sides';
@@ -32,15 +32,6 @@ export interface Harm {
 const LEAST_DAMAGE = 4000;
 /** Added to the deaths, so that a lone killing blow does not make its dealer the whole threat. */
 const SPARE_DEATHS = 1;
-
-const sources = new Map<string, DamageSource | undefined>();
-
-function sourceOf(key: string): DamageSource | undefined {
-  if (!sources.has(key)) {
-    sources.set(key, damageSourceOf(key));
-  }
-  return sources.get(key);
-}
 
 /** Null unless the replay covers the whole game. */
 export function deathsOf(
@@ -82,7 +73,7 @@ export const harmOf = perPlayer((study, player): Harm => {
   const byDealer = players.map(() => 0);
   for (const {dealer, source, amount} of hasDamage ? taken : []) {
     const share = amount / total;
-    const {damageType: type, heroId} = sourceOf(source) ?? {};
+    const {damageType: type, heroId} = damageSourceOf(source) ?? {};
     // A stolen spell is not named as its thief's.
     if (type === 'magical' && heroId === at(players, dealer).heroId) {
       magicSpells.push({enemy: dealer, key: source});

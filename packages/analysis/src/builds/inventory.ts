@@ -1,4 +1,5 @@
 import type {Match} from '../match/types';
+import {memoisedWeakly, remembered} from '../memo';
 import type {BuildStudy} from './findings';
 import {finalItemsOf, partsOf} from './itemKinds';
 import {keptPurchasesOf, purchaseLogOf} from './purchases';
@@ -11,14 +12,11 @@ export function perPlayer<T>(
   work: (study: BuildStudy, player: number) => T,
 ): (study: BuildStudy, player: number) => T {
   // A study is copied as it grows, but its contexts are not.
-  const cache = new WeakMap<BuildStudy['contexts'], Map<number, T>>();
-  return (study, player) => {
-    const results = cache.get(study.contexts) ?? new Map<number, T>();
-    if (!results.has(player)) {
-      cache.set(study.contexts, results.set(player, work(study, player)));
-    }
-    return results.get(player) as T;
-  };
+  const resultsOf = memoisedWeakly<BuildStudy['contexts'], Map<number, T>>(
+    () => new Map(),
+  );
+  return (study, player) =>
+    remembered(resultsOf(study.contexts), player, () => work(study, player));
 }
 
 /** False where the replay is missing or stops early: only the final inventory is then complete. */

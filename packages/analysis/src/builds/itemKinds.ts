@@ -1,5 +1,6 @@
 import {itemById, itemByKey, ITEMS, type Item} from '../game/items';
 import type {Match} from '../match/types';
+import {memoised} from '../memo';
 import {at} from '../numbers';
 
 /** Upgrades that the item table does not list as made from the lesser item. */
@@ -43,12 +44,10 @@ function allPartsOf(key: string): string[] {
   return partsOf(key).flatMap(part => [part, ...allPartsOf(part)]);
 }
 
-const ALL_PARTS = new Map(
-  ITEMS.map(({key}) => [key, new Set(allPartsOf(key))]),
-);
+const partSetOf = memoised((key: string) => new Set(allPartsOf(key)));
 
 export function isMadeFrom(key: string, part: string): boolean {
-  return ALL_PARTS.get(key)?.has(part) ?? false;
+  return partSetOf(key).has(part);
 }
 
 export function ownsOrUpgraded(
@@ -71,7 +70,7 @@ export function isSteppingStone(key: string): boolean {
 export function isFinished(item: Item): boolean {
   return (
     STAND_ALONE.has(item.key) ||
-    (!item.isConsumable && allPartsOf(item.key).length > 0)
+    (!item.isConsumable && partsOf(item.key).length > 0)
   );
 }
 

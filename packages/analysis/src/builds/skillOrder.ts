@@ -3,6 +3,7 @@ import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
 import {kitKeysOf, spellNameOf, spellOwnerOf} from '../heroes';
 import type {MatchPlayer} from '../match/types';
+import {memoised} from '../memo';
 import {at, maxBy, sumBy} from '../numbers';
 import {
   choiceKey,
@@ -20,23 +21,16 @@ const RARE_SHARE = 0.08;
 /** A rare choice is only a fault where nearly everybody agrees on another. */
 const AGREED_SHARE = 0.7;
 
-const keys = new Map<number, string | null>();
-
 /** One name for all the forms of a skill, such as the three Shadowrazes. */
-export function skillName(key: string): string {
-  return (spellNameOf(key) ?? key).replace(/ \(.*\)$/, '');
-}
+export const skillName = memoised((key: string): string =>
+  (spellNameOf(key) ?? key).replace(/ \(.*\)$/, ''),
+);
 
 /** One key for all the forms of a skill. Null for a talent or an unknown skill. */
-export function skillKeyOf(id: number): string | null {
-  let found = keys.get(id);
-  if (found === undefined) {
-    const {key, name, isTalent} = abilityById(id);
-    found = isTalent || name === UNKNOWN_SKILL ? null : firstFormOf(key);
-    keys.set(id, found);
-  }
-  return found;
-}
+export const skillKeyOf = memoised((id: number): string | null => {
+  const {key, name, isTalent} = abilityById(id);
+  return isTalent || name === UNKNOWN_SKILL ? null : firstFormOf(key);
+});
 
 function firstFormOf(key: string): string {
   const name = skillName(key);

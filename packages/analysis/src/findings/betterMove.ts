@@ -1,5 +1,6 @@
 import {otherSide, sideOf} from '../match/sides';
 import type {Timeline} from '../match/types';
+import {remembered} from '../memo';
 import {roundTo} from '../numbers';
 import type {ReplayView} from '../study/playerView';
 import {chanceFor} from '../study/price';
@@ -91,9 +92,9 @@ function taking(
   if (!target) {
     return null;
   }
-  const known = worthOfOpenings(view);
-  const points = known.get(timeSec) ?? worthOf(view, target, timeSec);
-  known.set(timeSec, points);
+  const points = remembered(worthOfOpenings(view), timeSec, () =>
+    worthOf(view, target, timeSec),
+  );
   return {kind: 'take', target, points};
 }
 

@@ -13,6 +13,7 @@ import {gameKindOf} from '../match';
 
 import {sideOf} from '../match/sides';
 import type {Purchase} from '../match/types';
+import {memoised} from '../memo';
 import {at} from '../numbers';
 import type {StudiedFight} from '../study/fights';
 import {perTeam, type TeamView} from '../study/replay';
@@ -38,9 +39,6 @@ interface Progress {
 const ULTIMATE_LEVEL = 6;
 /** No advice turns on anything cheaper. */
 const LEAST_ITEM_COST = 800;
-
-const kitsByHero = new Map<number, KitSpell[]>();
-const progressByPlayer = perTeam(() => new Map<number, Progress>());
 
 /** In Ability Draft a hero's name says nothing of its spells. */
 export function heroesHaveOwnKits({match}: TeamView): boolean {
@@ -78,20 +76,17 @@ export function hasCast(
 }
 
 function progressOf({match, replay}: TeamView, player: number): Progress {
-  const team = {match, replay, side: sideOf(player)};
-  const known = progressByPlayer(team);
-  let progress = known.get(player);
-  if (!progress) {
-    progress = {
-      unlocks: unlocksOf(team, player),
-      purchases: at(replay.timeline.players, player).purchases.filter(
-        ({item}) => (itemByKey(item)?.cost ?? 0) >= LEAST_ITEM_COST,
-      ),
-    };
-    known.set(player, progress);
-  }
-  return progress;
+  return progressIn({match, replay, side: sideOf(player)})(player);
 }
+
+const progressIn = perTeam(team =>
+  memoised((player: number): Progress => ({
+    unlocks: unlocksOf(team, player),
+    purchases: at(team.replay.timeline.players, player).purchases.filter(
+      ({item}) => (itemByKey(item)?.cost ?? 0) >= LEAST_ITEM_COST,
+    ),
+  })),
+);
 
 function unlocksOf(
   {match, replay}: TeamView,
@@ -121,17 +116,12 @@ function unlocksOf(
   });
 }
 
-function kitSpellsOf(heroId: number): KitSpell[] {
-  let spells = kitsByHero.get(heroId);
-  if (!spells) {
-    const keys = kitKeysOf(heroById(heroId)?.key ?? '').filter(spellNameOf);
-    spells = keys.map(key => ({
-      key,
-      taughtBy: keys.filter(other => spellNameOf(other) === spellNameOf(key)),
-      isInnate: spellMechanicsOf(key)?.isInnate ?? false,
-      leastLevel: spellMechanicsOf(key)?.isUltimate ? ULTIMATE_LEVEL : 1,
-    }));
-    kitsByHero.set(heroId, spells);
-  }
-  return spells;
-}
+const kitSpellsOf = memoised((heroId: number): KitSpell[] => {
+  const keys = kitKeysOf(heroById(heroId)?.key ?? '').filter(spellNameOf);
+  return keys.map(key => ({
+    key,
+    taughtBy: keys.filter(other => spellNameOf(other) === spellNameOf(key)),
+    isInnate: spellMechanicsOf(key)?.isInnate ?? false,
+    leastLevel: spellMechanicsOf(key)?.isUltimate ? ULTIMATE_LEVEL : 1,
+  }));
+});

@@ -5,6 +5,7 @@ import {
   spellDoesAny,
   spellOwnerOf,
 } from '../heroes';
+import {memoised} from '../memo';
 import {sumBy} from '../numbers';
 import type {StudiedFight} from '../study/fights';
 import type {ReplayView} from '../study/playerView';
@@ -22,8 +23,6 @@ const ALMOST_ALWAYS = 0.8;
 const LEAST_OTHER_CASTS = 2;
 /** A cast in a fight this recent may have left it on cooldown. */
 const RECENT_SEC = 30;
-
-const spellsByHero = new Map<number, string[]>();
 
 /** A save, defence or disable that the player had learnt and had time for, and that the hero's players almost always cast. */
 export function uncastSpellIn(
@@ -67,17 +66,12 @@ function helpsTeam(spell: string): boolean {
   return spellDoesAny(spell, [...DISABLES, 'save']);
 }
 
-function decidingCastsOf(heroId: number): string[] {
-  let spells = spellsByHero.get(heroId);
-  if (!spells) {
-    const {defences = {}, spells: known = {}} = heroKnowledgeOf(heroId) ?? {};
-    spells = [
-      ...Object.keys(defences),
-      ...Object.keys(known).filter(
-        spell => known[spell]?.uses.includes('fight') && helpsTeam(spell),
-      ),
-    ];
-    spellsByHero.set(heroId, spells);
-  }
-  return spells;
-}
+const decidingCastsOf = memoised((heroId: number): string[] => {
+  const {defences = {}, spells: known = {}} = heroKnowledgeOf(heroId) ?? {};
+  return [
+    ...Object.keys(defences),
+    ...Object.keys(known).filter(
+      spell => known[spell]?.uses.includes('fight') && helpsTeam(spell),
+    ),
+  ];
+});

@@ -1,4 +1,5 @@
 import {abilities, ability_ids} from 'dotaconstants';
+import {memoised} from '../memo';
 import {imageUrlOf} from './images';
 
 export interface Ability {
@@ -22,7 +23,7 @@ export function withoutPlaceholders(text: string): string {
   return text.replace(PLACEHOLDER, '').trim();
 }
 
-export function abilityById(id: number): Ability {
+export const abilityById = memoised((id: number): Ability => {
   const key = KEYS[id] ?? '';
   const record = RECORDS[key];
   const isTalent = key.startsWith('special_bonus');
@@ -37,4 +38,4 @@ export function abilityById(id: number): Ability {
     isTalent,
     imageUrl: imageUrlOf(record?.img),
   };
-}
+});

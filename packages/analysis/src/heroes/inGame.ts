@@ -2,6 +2,7 @@ import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
 import {itemById, itemByKey} from '../game/items';
 import type {Match} from '../match/types';
+import {memoised, memoisedWeakly} from '../memo';
 import {at} from '../numbers';
 import {HERO_TABLE} from './heroTable';
 import {kitKeysOf} from './inflictors';
@@ -16,34 +17,52 @@ export interface HeroInGame {
 }
 
 export function heroInGameOf(match: Match, player: number): HeroInGame {
-  const {heroId, items} = at(match.players, player);
-  const shown = spellsShownBy(match, player);
-  const purchases = match.timeline?.players[player]?.purchases ?? [];
-  const owned = [
-    ...items.flatMap(id => itemById(id)?.key ?? []).flatMap(withParts),
-    ...purchases.map(({item}) => item),
-  ];
-  return {
-    heroId,
-    spells: kitKeysOf(heroById(heroId)?.key ?? '').filter(
-      spell => shown.has(spell) || wasInPatch(spell, match.patch),
-    ),
-    items: [...new Set(owned)],
-  };
+  return heroesIn(match)(player);
 }
 
+const heroesIn = memoisedWeakly((match: Match) =>
+  memoised((player: number): HeroInGame => {
+    const {heroId, items} = at(match.players, player);
+    const owned = new Set<string>();
+    for (const id of items) {
+      itemAndPartsOf(id).forEach(key => owned.add(key));
+    }
+    for (const {item} of match.timeline?.players[player]?.purchases ?? []) {
+      owned.add(item);
+    }
+    return {
+      heroId,
+      spells: kitKeysOf(heroById(heroId)?.key ?? '').filter(
+        spell =>
+          wasInPatch(spell, match.patch) ||
+          spellsShownBy(match, player).has(spell),
+      ),
+      items: [...owned],
+    };
+  }),
+);
+
 /** Every key that the player learnt, cast or dealt damage with. */
-export function spellsShownBy(match: Match, player: number): Set<string> {
-  const replay = match.timeline?.players[player];
-  return new Set([
-    ...at(match.players, player).skills.map(id => abilityById(id).key),
-    ...Object.keys(replay?.spellsCast ?? {}),
-    ...Object.keys(replay?.damageDealt ?? {}),
-    ...(match.timeline?.fights ?? []).flatMap(fight =>
-      Object.keys(fight.players[player]?.spellsCast ?? {}),
-    ),
-  ]);
+export function spellsShownBy(
+  match: Match,
+  player: number,
+): ReadonlySet<string> {
+  return spellsShownIn(match)(player);
 }
+
+const spellsShownIn = memoisedWeakly((match: Match) =>
+  memoised((player: number) => {
+    const replay = match.timeline?.players[player];
+    return new Set([
+      ...at(match.players, player).skills.map(id => abilityById(id).key),
+      ...Object.keys(replay?.spellsCast ?? {}),
+      ...Object.keys(replay?.damageDealt ?? {}),
+      ...(match.timeline?.fights ?? []).flatMap(fight =>
+        Object.keys(fight.players[player]?.spellsCast ?? {}),
+      ),
+    ]);
+  }),
+);
 
 /** For a spell of the present kit. A patch newer than the fitted matches is taken to have it. */
 export function wasInPatch(spell: string, patch: string | null): boolean {
@@ -53,6 +72,11 @@ export function wasInPatch(spell: string, patch: string | null): boolean {
     (HERO_TABLE.spellPatches[spell]?.includes(patch) ?? false)
   );
 }
+
+const itemAndPartsOf = memoised((id: number): string[] => {
+  const item = itemById(id);
+  return item ? withParts(item.key) : [];
+});
 
 function withParts(key: string): string[] {
   return [key, ...(itemByKey(key)?.parts ?? []).flatMap(withParts)];

@@ -1,6 +1,7 @@
 import {hero_abilities, items} from 'dotaconstants';
 import {HERO_UNIT_PREFIX, HEROES} from '../game/heroes';
 import {ATTACKS} from '../match/damage';
+import {memoised} from '../memo';
 import {
   damageTypeNamed,
   spellMechanicsOf,
@@ -51,11 +52,11 @@ const SUMMONS: readonly (readonly [string, string])[] = [
 let owners: Map<string, number | undefined> | undefined;
 
 /** Ability keys of the hero's present kit. */
-export function kitKeysOf(heroKey: string): string[] {
-  return (KITS[HERO_UNIT_PREFIX + heroKey]?.abilities ?? [])
+export const kitKeysOf = memoised((heroKey: string): readonly string[] =>
+  (KITS[HERO_UNIT_PREFIX + heroKey]?.abilities ?? [])
     .flat()
-    .filter(key => key !== 'generic_hidden');
-}
+    .filter(key => key !== 'generic_hidden'),
+);
 
 /** The ID of the hero whose spell this is, or was in an earlier patch. */
 export function spellOwnerOf(spell: string): number | undefined {
@@ -68,26 +69,33 @@ export function spellOwnerOf(spell: string): number | undefined {
 }
 
 /** From an ability key, an item key, `ATTACKS` or a summoned unit's name. Undefined for creeps, buildings and unknown keys. */
-export function damageSourceOf(key: string): DamageSource | undefined {
-  if (key === ATTACKS) {
-    return {kind: 'attack', heroId: null, damageType: 'physical', spell: null};
-  }
-  if (key.startsWith('npc_dota_')) {
-    return summonNamed(key);
-  }
-  const item = ITEM_RECORDS[key];
-  if (item) {
-    const damageType = MAGICAL_ITEMS.test(key)
-      ? 'magical'
-      : damageTypeNamed(item.dmg_type);
-    return {kind: 'item', heroId: null, damageType, spell: null};
-  }
-  const heroId = spellOwnerOf(key);
-  const damageType = spellMechanicsOf(key)?.damageType ?? null;
-  return heroId === undefined
-    ? undefined
-    : {kind: 'spell', heroId, damageType, spell: key};
-}
+export const damageSourceOf = memoised(
+  (key: string): DamageSource | undefined => {
+    if (key === ATTACKS) {
+      return {
+        kind: 'attack',
+        heroId: null,
+        damageType: 'physical',
+        spell: null,
+      };
+    }
+    if (key.startsWith('npc_dota_')) {
+      return summonNamed(key);
+    }
+    const item = ITEM_RECORDS[key];
+    if (item) {
+      const damageType = MAGICAL_ITEMS.test(key)
+        ? 'magical'
+        : damageTypeNamed(item.dmg_type);
+      return {kind: 'item', heroId: null, damageType, spell: null};
+    }
+    const heroId = spellOwnerOf(key);
+    const damageType = spellMechanicsOf(key)?.damageType ?? null;
+    return heroId === undefined
+      ? undefined
+      : {kind: 'spell', heroId, damageType, spell: key};
+  },
+);
 
 function summonNamed(unit: string): DamageSource | undefined {
   const spell = SUMMONS.find(([name]) => unit.includes(name))?.[1];

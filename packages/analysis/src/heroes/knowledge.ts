@@ -1,5 +1,6 @@
 import type {Position} from '@gma/contract';
 import {heroById} from '../game/heroes';
+import {memoised} from '../memo';
 import {HERO_ENTRIES} from './entries';
 import {spellMechanicsOf} from './spellMechanics';
 import type {
@@ -13,9 +14,10 @@ import type {
 let spellsByKey: Map<string, KnownSpell> | undefined;
 
 /** Undefined for a hero newer than the entries. */
-export function heroKnowledgeOf(heroId: number): HeroKnowledge | undefined {
-  return HERO_ENTRIES[heroById(heroId)?.key ?? ''];
-}
+export const heroKnowledgeOf = memoised(
+  (heroId: number): HeroKnowledge | undefined =>
+    HERO_ENTRIES[heroById(heroId)?.key ?? ''],
+);
 
 export function coreOrSupport(position: Position): 'core' | 'support' {
   return position <= 3 ? 'core' : 'support';

@@ -1,4 +1,5 @@
 import {abilities, hero_abilities} from 'dotaconstants';
+import {memoised} from '../memo';
 
 export type DamageType = 'physical' | 'magical' | 'pure';
 
@@ -82,7 +83,6 @@ const PARTLY_BLOCKED = new Set([
   'witch_doctor_paralyzing_cask',
 ]);
 
-const mechanicsByKey = new Map<string, SpellMechanics>();
 let ultimates: Set<unknown> | undefined;
 
 /** Undefined for a key that our tables lack. */
@@ -91,13 +91,12 @@ export function spellNameOf(spell: string): string | undefined {
 }
 
 /** As of the tables' patch. Undefined for a key that they lack. */
-export function spellMechanicsOf(spell: string): SpellMechanics | undefined {
-  const record = RECORDS[spell];
-  if (record && !mechanicsByKey.has(spell)) {
-    mechanicsByKey.set(spell, readMechanics(spell, record));
-  }
-  return mechanicsByKey.get(spell);
-}
+export const spellMechanicsOf = memoised(
+  (spell: string): SpellMechanics | undefined => {
+    const record = RECORDS[spell];
+    return record && readMechanics(spell, record);
+  },
+);
 
 export function damageTypeNamed(name: unknown): DamageType | null {
   return DAMAGE_TYPES[String(name)] ?? null;

@@ -1,3 +1,5 @@
+import {memoisedWeakly} from '../memo';
+import {at} from '../numbers';
 import type {Timeline} from './types';
 
 /** Stands for plain attacks where damage is listed by spell. */
@@ -12,15 +14,23 @@ export interface DamageTaken {
 }
 
 /** All the damage that other heroes dealt to a player in the whole game, largest first. */
-export function damageTaken(timeline: Timeline, player: number): DamageTaken[] {
-  const taken: DamageTaken[] = [];
-  timeline.players.forEach(({damageDealt}, dealer) => {
+export function damageTaken(
+  timeline: Timeline,
+  player: number,
+): readonly DamageTaken[] {
+  return at(damageByVictim(timeline), player);
+}
+
+const damageByVictim = memoisedWeakly(({players}: Timeline) => {
+  const taken = players.map((): DamageTaken[] => []);
+  players.forEach(({damageDealt}, dealer) => {
     for (const [source, amounts] of Object.entries(damageDealt)) {
-      const amount = amounts[player];
-      if (amount) {
-        taken.push({dealer, source, amount});
-      }
+      amounts.forEach((amount, victim) => {
+        if (amount) {
+          taken[victim]?.push({dealer, source, amount});
+        }
+      });
     }
   });
-  return taken.sort((a, b) => b.amount - a.amount);
-}
+  return taken.map(list => list.sort((a, b) => b.amount - a.amount));
+});

@@ -68,7 +68,6 @@ export function hasAbandon(match: Match): boolean {
 
 /** A whole team stayed away, as when a league enters a default as a game. */
 export function isWalkover({players}: Match): boolean {
-  return Object.values(TEAMS).some(team =>
-    team.every(player => players[player]?.xpm === 0),
-  );
+  const stayedAway = (player: number): boolean => players[player]?.xpm === 0;
+  return TEAMS.radiant.every(stayedAway) || TEAMS.dire.every(stayedAway);
 }

@@ -5,6 +5,7 @@ import {holds} from '../match/dataKinds';
 import {totalAt} from '../match/samples';
 import {sideOf, teamOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
+import {memoisedWeakly} from '../memo';
 import {at, sumBy} from '../numbers';
 import type {Shape} from './fitNorm';
 
@@ -76,7 +77,13 @@ function killShare(match: Match, player: number): number | null {
 }
 
 /** Confirming deaths costs as much as all other metrics together, so the ten players share one pass. */
-const earlyVictims = new WeakMap<Match, number[]>();
+const earlyDeathsOf = memoisedWeakly((match: Match) =>
+  match.timeline
+    ? confirmedDeaths(match, match.timeline).filter(
+        death => death.timeSec <= LANING_ENDS_SEC,
+      )
+    : [],
+);
 
 function deathsAt10(match: Match, player: number): number | null {
   if (
@@ -86,13 +93,7 @@ function deathsAt10(match: Match, player: number): number | null {
   ) {
     return null;
   }
-  const victims =
-    earlyVictims.get(match) ??
-    confirmedDeaths(match, match.timeline)
-      .filter(death => death.timeSec <= LANING_ENDS_SEC)
-      .map(death => death.player);
-  earlyVictims.set(match, victims);
-  return sumBy(victims, victim => Number(victim === player));
+  return sumBy(earlyDeathsOf(match), death => Number(death.player === player));
 }
 
 const TABLE = {

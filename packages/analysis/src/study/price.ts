@@ -1,4 +1,5 @@
 import type {Side} from '@gma/contract';
+import {memoised} from '../memo';
 import {roundTo} from '../numbers';
 import {PRICE_WINDOW_SEC, type ChanceChange} from '../winProbability';
 import {perTeam, type TeamView, type Replay} from './replay';
@@ -29,17 +30,13 @@ export function priceOf(replay: Replay, side: Side, timeSec: number): Price {
   );
 }
 
-const pricesBySecond = perTeam(() => new Map<number, Price>());
+const pricesOf = perTeam(({replay, side}) =>
+  memoised((timeSec: number) => priceOf(replay, side, timeSec)),
+);
 
 /** `priceOf`, worked out once for all the teammates and habits that ask about a second. */
 export function teamPriceOf(team: TeamView, timeSec: number): Price {
-  const known = pricesBySecond(team);
-  let price = known.get(timeSec);
-  if (!price) {
-    price = priceOf(team.replay, team.side, timeSec);
-    known.set(timeSec, price);
-  }
-  return price;
+  return pricesOf(team)(timeSec);
 }
 
 /** Percentage points of win chance lost; negative for a gain. */

@@ -2,6 +2,7 @@ import type {Side} from '@gma/contract';
 import {confirmedDeaths, type ConfirmedDeath} from '../match/confirmedDeaths';
 import {leftForGood, otherSide, teamOf} from '../match/sides';
 import type {Match, Timeline} from '../match/types';
+import {remembered} from '../memo';
 import {at, sumBy} from '../numbers';
 import {winProbabilityOf, type WinProbability} from '../winProbability';
 import {studyFights, type StudiedFight} from './fights';
@@ -64,15 +65,10 @@ export function studyReplay(match: Match, timeline: Timeline): Replay {
 export function perTeam<T extends object>(
   work: (team: TeamView) => T,
 ): (team: TeamView) => T {
-  return ({match, replay, side}) => {
-    const cache = replay.cache[side];
-    let result = cache.get(work) as T | undefined;
-    if (result === undefined) {
-      result = work({match, replay, side});
-      cache.set(work, result);
-    }
-    return result;
-  };
+  return ({match, replay, side}) =>
+    remembered(replay.cache[side], work, () =>
+      work({match, replay, side}),
+    ) as T;
 }
 
 export function isDeadAt(
