@@ -13,7 +13,7 @@ it.each([
   ['2', 'Axe'],
   ['jugg', 'Juggernaut'],
   ['maiden', 'Crystal Maiden'],
-  ['ringmaster', 'Ring Master'],
+  ['ringmaster', 'Ringmaster'],
 ])('takes "%s" for %s', (typed, name) => {
   expect(heroNamed(typed).name).toBe(name);
 });

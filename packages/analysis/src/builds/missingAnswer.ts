@@ -155,6 +155,10 @@ function suitsHero(
   if (item === 'force_staff' && position <= 2) {
     return false;
   }
+  // A core who is dying needs more than a support's item.
+  if (item === 'glimmer_cape' && !isSupport(position)) {
+    return false;
+  }
   if (isBeforeTables(study) && !LONG_LIVED.includes(item)) {
     return false;
   }

@@ -2,6 +2,7 @@ import type {Side} from '@gma/contract';
 import {LANING_ENDS_SEC} from '../game/mechanics';
 import {holds} from '../match/dataKinds';
 import {hasAbandon, otherSide} from '../match/sides';
+import type {Match} from '../match/types';
 import {at, maxBy} from '../numbers';
 import {wasContested, type MatchFacts} from '../study/playerView';
 import type {Replay} from '../study/replay';
@@ -9,9 +10,9 @@ import type {Cause, CauseSearch} from './cause';
 import {chancesByMinute} from './chances';
 import {draftCauseOf} from './draft';
 import {buybackDeathsOf, stolenAegisesOf} from './gambles';
-import {brokenLaneOf, richHeroOf, unusedLeadOf} from './leads';
+import {brokenLaneOf, MANY_KILLS, richHeroOf, unusedLeadOf} from './leads';
 import {perMatch} from './perMatch';
-import {scoreboardCausesOf} from './scoreboard';
+import {scoreboardCausesOf, starOf} from './scoreboard';
 import {setbacksOf} from './setbacks';
 
 /** The weight that the first to fourth cause each need: a longer chain has to earn its length. */
@@ -60,16 +61,35 @@ function chainOf(facts: MatchFacts): Cause[] {
     return [];
   }
   const timed = tellsWholeGame(facts)
-    ? candidatesOf(search)
+    ? withStar(candidatesOf(search), match, side)
     : [brokenLaneOf(search)].filter(cause => cause !== null);
   const chain = weightiest(timed);
   return inTimeOrder(
     chain.length >= 2
       ? chain
-      : [...chain, ...scoreboardCausesOf(match, positions, side)]
-          .filter(cause => cause.kind !== 'draft' || chain.includes(cause))
-          .slice(0, chain.length + 2),
+      : [
+          ...chain,
+          ...scoreboardCausesOf(match, positions, side).filter(
+            ({kind}) => kind !== 'draft' && kind !== chain[0]?.kind,
+          ),
+        ].slice(0, chain.length + 2),
   );
+}
+
+/** The hero who was ahead as the game turned is not always the one who then won it. */
+function withStar(candidates: Cause[], match: Match, side: Side): Cause[] {
+  const star = starOf(match, side);
+  const rich = candidates.find(cause => cause.kind === 'rich_hero');
+  if (!star || rich?.players[0] === star.players[0]) {
+    return candidates;
+  }
+  // Beside the star, a teammate's lead is worth telling only if kills made it.
+  return [
+    ...candidates.filter(
+      cause => cause !== rich || cause.victims.length >= MANY_KILLS,
+    ),
+    star,
+  ];
 }
 
 function worstScareOf(facts: MatchFacts): Cause | null {

@@ -48,9 +48,7 @@ export function draftEdgesOf(
     const isKnownFor = (player: number): boolean => {
       const peak = heroKnowledgeOf(at(match.players, player).heroId)?.peak;
       return (
-        peak !== undefined &&
-        (peak === 'late') === (stage === 'late') &&
-        at(edges, player) > Math.max(0, at(otherwise, player))
+        peak === stage && at(edges, player) > Math.max(0, at(otherwise, player))
       );
     };
     const players = teamOf(side)

@@ -3,5 +3,5 @@ export {causesOf, inTimeOrder, scareOf, tellsWholeGame} from './chain';
 export {draftEdgesOf} from './draft';
 export * from './fightDeciders';
 export {perMatch} from './perMatch';
-export {rivalOf, teamKillsOf, teamTotal} from './scoreboard';
+export {hadFullTeam, rivalOf, teamKillsOf, teamTotal} from './scoreboard';
 export * from './summary';

@@ -25,7 +25,7 @@ const RICH_HERO_SHARE = 0.8;
 const LEAD_CHECKS_SEC = [20, 25, 30, 35, 40, 50].map(minute => 60 * minute);
 const NEARLY_ALL = 0.75;
 const RICH_GOLD = 1500;
-const MANY_KILLS = 5;
+export const MANY_KILLS = 5;
 const WELL_AHEAD = 0.75;
 const UNUSED_MINUTES = 6;
 /** Nobody is expected to take barracks before this. */

@@ -19,6 +19,8 @@ const OUTFARMED_GPM = 100;
 const GAPS_NAMED = 2;
 /** A scoreboard has no win chance, so these only order the causes. */
 const WEIGHTS = {carry: 30, building_damage: 25, outfarmed: 20};
+/** The weight is enough for a place in a replay's chain, and less than a fight that decided the game. */
+const STAR = {kills: 10, killsPerDeath: 3, weight: 15};
 
 /** What the final scoreboard shows of why `side` won. Nothing in it has a time. */
 export function scoreboardCausesOf(
@@ -50,6 +52,18 @@ export function teamKillsOf(match: Match, side: Side): number {
   );
 }
 
+/** A hero who ends with less than this share of the teammates' mean experience was hardly in the game. */
+const PLAYED_XP_SHARE = 0.25;
+
+/** Positions are guessed from farm, so one who left or stood idle shifts those of the whole team. */
+export function hadFullTeam({players}: Match, side: Side): boolean {
+  const lines = teamOf(side).map(player => at(players, player));
+  const total = sumBy(lines, ({xpm}) => xpm);
+  return lines.every(
+    ({xpm}) => xpm >= (PLAYED_XP_SHARE * (total - xpm)) / (lines.length - 1),
+  );
+}
+
 /** The enemy of the same position, if they picked a hero. */
 export function rivalOf(
   {players}: Match,
@@ -60,6 +74,16 @@ export function rivalOf(
     enemy =>
       positions[enemy] === positions[player] && at(players, enemy).heroId !== 0,
   );
+}
+
+/** The winners' best line, where it was so good that no account of the game can leave it out. */
+export function starOf(match: Match, side: Side): CarryCause | null {
+  const carry = carryOf(match, side);
+  return carry &&
+    carry.kills >= STAR.kills &&
+    carry.kills >= STAR.killsPerDeath * carry.deaths
+    ? {...carry, weight: STAR.weight}
+    : null;
 }
 
 function carryOf(match: Match, side: Side): CarryCause | null {
@@ -105,10 +129,13 @@ function outfarmedOf(
   positions: readonly Position[],
   side: Side,
 ): OutfarmedCause | null {
+  if (!hadFullTeam(match, side) || !hadFullTeam(match, otherSide(side))) {
+    return null;
+  }
   const gaps = teamOf(side)
     .flatMap(player => {
       const rival = rivalOf(match, positions, player);
-      return rival === undefined
+      return rival === undefined || at(match.players, rival).abandoned
         ? []
         : {
             position: at(positions, player),

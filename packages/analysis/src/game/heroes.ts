@@ -24,11 +24,16 @@ interface HeroRecord {
 
 export const HERO_UNIT_PREFIX = 'npc_dota_hero_';
 
+/** Where dotaconstants spells a name otherwise than the game does. */
+const NAMES_IN_GAME: Partial<Record<string, string>> = {
+  'Ring Master': 'Ringmaster',
+};
+
 export const HEROES: readonly Hero[] = Object.values<HeroRecord>(heroes).map(
   hero => ({
     id: hero.id,
     key: hero.name.slice(HERO_UNIT_PREFIX.length),
-    name: hero.localized_name,
+    name: NAMES_IN_GAME[hero.localized_name] ?? hero.localized_name,
     aliases: hero.aliases ?? [],
     roles: hero.roles,
     isMelee: hero.attack_type === 'Melee',

@@ -1,3 +1,4 @@
+import {heroById} from '../game/heroes';
 import {itemById} from '../game/items';
 import {fightJobsOf, type FightJob} from '../heroes';
 import {at} from '../numbers';
@@ -32,6 +33,15 @@ export function goesInFirst(view: PlayerView): boolean {
     mainJob === 'frontliner' ||
     (hasJob(view, 'initiator', 'controller') &&
       view.line.items.some(id => itemById(id)?.key.endsWith('blink')))
+  );
+}
+
+/** A scoreboard's position is a guess from the farm itself, so a support hero with little farm may well have supported. */
+export function mayHaveSupported({support, replay, line}: PlayerView): boolean {
+  const roles = heroById(line.heroId)?.roles ?? [];
+  return (
+    support ||
+    (!replay && roles.includes('Support') && !roles.includes('Carry'))
   );
 }
 

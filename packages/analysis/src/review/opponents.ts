@@ -1,12 +1,12 @@
-import type {Position} from '@gma/contract';
+import type {Position, Side} from '@gma/contract';
 import {teamKillsOf, teamTotal} from '../causes';
 import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
 import {heroInGameOf, kitKeysOf, wasInPatch, type HeroInGame} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {otherSide, teamOf} from '../match/sides';
-import type {Match} from '../match/types';
-import {at, maxBy} from '../numbers';
+import type {Match, MatchPlayer} from '../match/types';
+import {at, maxBy, sumBy} from '../numbers';
 import {hasPlayed, type PlayerView} from '../study/playerView';
 
 /** An enemy to give advice against. */
@@ -21,6 +21,13 @@ export interface ScoreboardPlay {
   likelyLaner: Opponent | null;
   /** The enemy who dealt the most hero damage, or without that figure had the most kills. */
   mainThreat: Opponent | null;
+  /** The two enemies who took most of their team's kills. Null where the kills were spread. */
+  topKillers: {
+    players: number[];
+    kills: number;
+    deaths: number;
+    teamKills: number;
+  } | null;
   killsJoined: number;
   teamKills: number;
   /** Of the team's hero damage. Null where the scoreboard has none. */
@@ -37,6 +44,8 @@ const LANES_AGAINST: Record<Position, Position> = {
 };
 /** About as many skill points as a hero has by 10:00. */
 const LANE_SKILL_POINTS = 6;
+const TELLING_KILLS = 15;
+const MOST_KILLS = 0.6;
 
 /** Null in Ability Draft, where nothing that we know of a hero holds. */
 function opponentOf(match: Match, player: number | undefined): Opponent | null {
@@ -63,6 +72,19 @@ export function lanerOf(
   return {player, hero: {heroId, spells, items: []}};
 }
 
+function topKillersOf(match: Match, side: Side): ScoreboardPlay['topKillers'] {
+  const lineOf = (player: number): MatchPlayer => at(match.players, player);
+  const teamKills = teamKillsOf(match, side);
+  const players = teamOf(side)
+    .toSorted((a, b) => lineOf(b).kills - lineOf(a).kills)
+    .slice(0, 2);
+  const kills = sumBy(players, player => lineOf(player).kills);
+  const deaths = sumBy(players, player => lineOf(player).deaths);
+  return teamKills >= TELLING_KILLS && kills >= MOST_KILLS * teamKills
+    ? {players, kills, deaths, teamKills}
+    : null;
+}
+
 /** Null where the player hardly played. */
 export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
   const {match, facts, side, position, line} = view;
@@ -86,6 +108,7 @@ export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
         return heroDamage ?? kills;
       }),
     ),
+    topKillers: topKillersOf(match, otherSide(side)),
     killsJoined: Math.min(teamKills, line.kills + line.assists),
     teamKills,
     damageShare:

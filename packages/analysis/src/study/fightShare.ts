@@ -31,7 +31,15 @@ export function shareIn(
   const damageOf = (ally: number): number =>
     parts ? at(parts, ally).damage : 0;
   let presence: FightShare['presence'] = parts ? 'absent' : 'unknown';
-  if (died || kills > 0 || (parts && tookPart(at(parts, player)))) {
+  // Poison and summons go on dealing damage after their owner has died.
+  const wasDeadThroughout = [fight.firstDeathSec, fight.lastDeathSec].every(
+    timeSec => isDeadAt(replay, player, timeSec),
+  );
+  if (
+    died ||
+    kills > 0 ||
+    (parts && tookPart(at(parts, player)) && !wasDeadThroughout)
+  ) {
     presence = 'present';
   } else if (
     isDeadAt(replay, player, fight.startSec) ||

@@ -14,7 +14,8 @@ const EFFECTS: Record<
   AnswerReason,
   (spells: string, heroes: string) => string
 > = {
-  debuff_immunity: spells => `stops ${spells}`,
+  // It stops a disable, but only reduces magic damage.
+  debuff_immunity: spells => `protects you from ${spells}`,
   spell_block: spells => `can block ${spells}`,
   spell_reflect: spells => `sends back ${spells}`,
   dispel: spells => `dispels ${spells}`,
@@ -47,7 +48,7 @@ export function sayDanger({heroId, key, isItem}: EnemyDanger): string {
   return `${heroName(heroId)}'s ${name}`;
 }
 
-/** What the item does in this game, as a predicate: `stops Lion's Hex and Puck's Dream Coil`. */
+/** What the item does in this game, as a predicate: `protects you from Lion's Hex and Puck's Dream Coil`. */
 export function sayAnswer({
   reason,
   dangers,

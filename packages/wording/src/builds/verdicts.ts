@@ -13,7 +13,7 @@ import {sayHeroRole} from './role';
 /** Below this, the share of games that have an item is no argument for it. */
 const COMMON_SHARE = 0.3;
 
-/** `stops Lion's Hex, and 58% of their damage to you was magical`. */
+/** `protects you from Lion's Hex, and 58% of their damage to you was magical`. */
 function sayCase(found: ItemCase): string {
   return `${sayAnswer(found)}${found.harm ? `, and ${sayHarm(found.harm)}` : ''}`;
 }
@@ -57,7 +57,10 @@ export function sayLateAnswer(late: LateAnswer): string {
 
 export function sayRightAnswer(right: RightAnswer): string {
   const when = right.boughtSec === null ? '' : ` at ${clock(right.boughtSec)}`;
-  return `${itemName(right.item)}${when} was right: it ${sayCase(right)}.`;
+  // The deaths may have come after the item, and then they are no case for it.
+  const effect =
+    right.harm?.kind === 'kills' ? sayAnswer(right) : sayCase(right);
+  return `${itemName(right.item)}${when} was right: it ${effect}.`;
 }
 
 export function sayCountered(wrong: CounteredItem): string {

@@ -47,12 +47,13 @@ export function sayMissedSpell({
 }: GameNames): string | null {
   return (
     ownSpell &&
-    `Without you they have no ${ownSpell}${otherSpell ? ` to set against ${otherSpell}` : ''}.`
+    `Without you they have no ${ownSpell}${otherSpell ? `, and face ${otherSpell} a hero short` : ''}.`
   );
 }
 
 export function sayDefender({otherSpell}: GameNames): string | null {
   return (
-    otherSpell && `Here, push hardest while ${otherSpell} cannot punish it.`
+    otherSpell &&
+    `Here, go as soon as ${otherSpell} has been used, and stand apart until then.`
   );
 }

@@ -21,7 +21,7 @@ import {
 } from '../format';
 import {sayHeroLinesInGame} from '../heroes';
 import {sayMapArea} from '../mapAreas';
-import {heroAt} from '../names';
+import {heroAt, heroList} from '../names';
 import {sayObjectives} from '../objectives';
 import {sayDeciders} from './story/people';
 
@@ -134,7 +134,7 @@ function sayScoreboardFights(
   if (!play) {
     return 'Too little was played to judge the fights.';
   }
-  const {killsJoined, teamKills, damageShare, mainThreat} = play;
+  const {killsJoined, teamKills, damageShare, mainThreat, topKillers} = play;
   const [line] = mainThreat
     ? sayHeroLinesInGame(mainThreat.hero, ['against', 'fight'])
     : [];
@@ -142,6 +142,8 @@ function sayScoreboardFights(
     teamKills === 0
       ? 'Your team took no kills.'
       : `You were in on ${killsJoined || 'none'} of your team's ${counted(teamKills, 'kill')}${damageShare === null ? '' : `, with ${percent(damageShare)} of its hero damage`}.`,
+    topKillers &&
+      `${heroList(you, topKillers.players)} took ${topKillers.kills} of their team's ${topKillers.teamKills} kills, for ${counted(topKillers.deaths, 'death')} between them.`,
     mainThreat && line
       ? `Their main threat was ${heroAt(you, mainThreat.player)}. ${line.text}`
       : null,

@@ -33,7 +33,8 @@ export function sayGameNames(
       sayHeroLinesInGame(about.hero, topic).find(
         ({text}) =>
           !alreadySaid.some(said =>
-            said.toLowerCase().includes(text.toLowerCase()),
+            // The first word may have given way to the hero's name.
+            said.includes(text.slice(text.indexOf(' '))),
           ),
       )?.text) ??
     null;

@@ -1,4 +1,5 @@
 import type {
+  HabitKind,
   LaneFigure,
   LaneResult,
   Opponent,
@@ -33,23 +34,30 @@ const SINGULARS: Partial<typeof LABELS> = {
 
 /** The figures that are told beside the result. The rest are in the lane's table. */
 const FIGURES_TOLD = 2;
+const LANE_DRILLS: readonly HabitKind[] = [
+  'risky_laning',
+  'lane_last_hits',
+  'few_denies',
+];
 
 export function sayLaning({
   laning,
   mistakes,
   topKiller,
+  habits,
   story: {explanation, scoreboardPlay},
   you,
 }: ReviewFacts): Pick<ReviewContent, 'lane' | 'laneNotes'> {
   if (explanation.kind === 'walkover') {
     return {lane: null, laneNotes: 'No lane was played.'};
   }
+  const inDrill = lanerInDrill(habits);
   if (!laning?.figures.length) {
     return {
       lane: null,
       laneNotes: laning
         ? 'The replay has no figures at 10:00, so laning is not judged.'
-        : sayLikelyLane(scoreboardPlay?.likelyLaner ?? null, you),
+        : sayLikelyLane(scoreboardPlay?.likelyLaner ?? null, inDrill, you),
     };
   }
   const {result, figures, threat, hadAbandon} = laning;
@@ -59,8 +67,9 @@ export function sayLaning({
       : 'You had no fixed lane opponent, so the lane has no result.',
     hadAbandon && 'An abandon may have decided it.',
   );
-  // A lane death to this hero, or the top killer, already carries the line.
+  // The habit, a lane death to this hero, or the top killer already carries the line.
   const isAdvised =
+    inDrill === threat?.player ||
     (topKiller?.mostlyInLane && topKiller.killer.player === threat?.player) ||
     mistakes.some(
       ({finding, matchup}) =>
@@ -85,6 +94,13 @@ export function sayLaning({
   };
 }
 
+/** The opponent whose lane line is part of the habit's drill. */
+function lanerInDrill({chosen}: ReviewFacts['habits']): number | null {
+  return 'heroes' in chosen && LANE_DRILLS.includes(chosen.kind)
+    ? (chosen.heroes.other?.player ?? null)
+    : null;
+}
+
 function laneAdviceOn({hero}: Opponent): string | null {
   return sayHeroLinesInGame(hero, ['against', 'lane'])[0]?.text ?? null;
 }
@@ -97,10 +113,17 @@ function sayThreat(threat: Opponent & {kills: number}, you: Viewpoint): string {
     : sentences(advice && `Against ${hero}: ${advice}`);
 }
 
-function sayLikelyLane(laner: Opponent | null, you: Viewpoint): string {
+function sayLikelyLane(
+  laner: Opponent | null,
+  inDrill: number | null,
+  you: Viewpoint,
+): string {
   const advice = laner && laneAdviceOn(laner);
   return advice
-    ? `By position, you probably laned against ${heroAt(you, laner.player)}. ${advice}`
+    ? sentences(
+        `By position, you probably laned against ${heroAt(you, laner.player)}.`,
+        laner.player !== inDrill && advice,
+      )
     : 'The scoreboard does not show how the lanes went.';
 }
 

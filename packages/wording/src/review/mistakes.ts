@@ -23,15 +23,27 @@ export interface AdvisedMistake extends Omit<WordedFinding, 'choices'> {
 export function sayMistakes({
   mistakes,
   topKiller,
+  build,
   you,
 }: ReviewFacts): Pick<ReviewContent, 'mistakes' | 'topKiller'> {
   const advised = adviseOn(mistakes, you);
+  // The build notes make the case for these, which leaves room here for how to play against the killer.
+  const urged = (build.findings ?? []).flatMap(finding =>
+    finding.kind === 'missingAnswer' || finding.kind === 'nextAnswer'
+      ? finding.item
+      : [],
+  );
   return {
     mistakes: advised.map(sayMistake),
     topKiller:
       topKiller &&
       sayTopKiller(
-        topKiller,
+        {
+          ...topKiller,
+          unbought: topKiller.unbought.filter(
+            ({item}) => !urged.includes(item),
+          ),
+        },
         you,
         advised.map(({advice}) => advice),
       ),

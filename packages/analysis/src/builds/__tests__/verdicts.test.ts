@@ -41,7 +41,7 @@ describe('a carry who keeps dying to disables', () => {
   it('is told of Black King Bar, the spells it stops, and what to give up', () => {
     const match = luna(['octarine_core', 1600]);
     expect(notes(match)).toMatch(
-      /^You died 9 times and never bought Black King Bar\. It stops Lina's Light Strike Array and Lion's Hex, and Lina killed you 9 times\. Buy it in place of Octarine Core \(26:40\): 5 deaths came after that\./,
+      /^You died 9 times and never bought Black King Bar\. It protects you from Lina's Light Strike Array and Lion's Hex, and Lina killed you 9 times\. Buy it in place of Octarine Core \(26:40\): 5 deaths came after that\./,
     );
     expect(buildOf(match).items.at(-1)).toMatchObject({
       verdict: 'wrong',

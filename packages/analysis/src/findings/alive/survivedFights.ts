@@ -1,6 +1,7 @@
 import {wentAgainst, type StudiedFight} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import type {ReplayView} from '../../study/playerView';
+import {isDeadAt} from '../../study/replay';
 import {heldSince} from '../ownedItems';
 import {teamFights} from './missedFight';
 
@@ -13,7 +14,13 @@ export function lostFightsSurvived(view: ReplayView): StudiedFight[] {
     known.get(view) ??
     teamFights(view).filter(fight => {
       const share = wentAgainst(fight, view.side) ? shareIn(fight, view) : null;
-      return share?.presence === 'present' && !share.died;
+      return (
+        share?.presence === 'present' &&
+        !share.died &&
+        ![fight.startSec, fight.firstDeathSec, fight.endSec].some(timeSec =>
+          isDeadAt(view.replay, view.player, timeSec),
+        )
+      );
     });
   known.set(view, fights);
   return fights;

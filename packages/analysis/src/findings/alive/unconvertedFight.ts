@@ -1,13 +1,15 @@
 import {otherSide} from '../../match/sides';
+import {at} from '../../numbers';
 import type {StudiedFight} from '../../study/fights';
 import type {ReplayView} from '../../study/playerView';
-import {aliveAt, isDeadAt, perTeam} from '../../study/replay';
+import {aliveAt, perTeam} from '../../study/replay';
 import {detector} from '../detector';
 import {
   hasTimeToConvert,
   lastOfEachRun,
   openingAt,
   OPENINGS_FROM_SEC,
+  SETTLE_SEC,
   tookNothing,
 } from './opening';
 
@@ -34,7 +36,12 @@ const teamOpenings = perTeam(team => {
 /** Won fights that left the player alive, the team two heroes up, and time to use it. */
 export function openings(view: ReplayView): StudiedFight[] {
   return teamOpenings(view).filter(
-    ({endSec}) => !isDeadAt(view.replay, view.player, endSec),
+    ({firstDeathSec, endSec}) =>
+      !at(view.replay.deathsOf, view.player).some(
+        ({timeSec, backAtSec}) =>
+          timeSec <= endSec + SETTLE_SEC &&
+          (timeSec >= firstDeathSec || backAtSec > endSec),
+      ),
   );
 }
 

@@ -3,7 +3,7 @@ import {NOTABLE_Z, type MetricName} from '../../peers';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
-import {hasJob, mayHaveJob, playsApart} from '../jobs';
+import {hasJob, mayHaveJob, mayHaveSupported, playsApart} from '../jobs';
 import {
   readMetric,
   LAST_HIT_GOLD,
@@ -38,7 +38,7 @@ export const slowFarm: Habit = {
   tier: 'scoreboard',
   metric: 'lastHits',
   observe: view =>
-    view.support
+    mayHaveSupported(view)
       ? null
       : readMetric(view, 'lastHits', worthOfGold(view, LAST_HIT_GOLD), 60),
 };
@@ -50,7 +50,7 @@ export const fewDenies: Habit = {
   tier: 'scoreboard',
   metric: 'denies',
   observe: view =>
-    view.support ||
+    mayHaveSupported(view) ||
     (view.standings.denies?.expected ?? 0) < LEAST_USUAL_DENIES ||
     (view.replay && view.lane?.outcome === 'won')
       ? null

@@ -27,7 +27,7 @@ describe('each kind of mistake is found, and told with its facts', () => {
       'death_in_lane',
       MID,
       script().kill(200, MID, 6).kill(400, MID, 8),
-      'Puck killed you.',
+      'Puck killed you with no kill in return.',
     ],
     [
       'death_first_in_fight',

@@ -117,3 +117,70 @@ test('a loss is played from behind only if it was behind when laning ended', () 
   expect(verdictWithGapFrom(2)).toContain('played from behind');
   expect(verdictWithGapFrom(16)).toMatch(/still even at 1\d:\d\d/);
 });
+
+describe('a player who was dead', () => {
+  test('did not survive a fight in which their poison still ticked', () => {
+    const game = script()
+      .kill(1497, SOFT)
+      .fight(1500 + 20, [MID, HARD, OFFLANE], {[SOFT]: {damage: 200}}, 2);
+    game.payload.teamfights[0].start = 1505;
+    const {mistakes, fights} = game.review(SOFT);
+    expect(mistakes.map(({kind}) => kind)).not.toContain('quiet_fight');
+    expect(fights.at(-1).part).not.toContain('no death');
+  });
+
+  test('is not told to push after a fight that they died in', () => {
+    const unused = game =>
+      game
+        .study()
+        .habits[HARD].find(({habit}) => habit.kind === 'not_converting')
+        ?.reading.value ?? 0;
+    const won = () => script().fight(1500, [5, 6, 7, 8]);
+    expect(unused(won())).toBe(1);
+    expect(unused(won().kill(1538, HARD, 9))).toBe(0);
+  });
+});
+
+describe('a scoreboard', () => {
+  const scoreboard = heroes => {
+    const game = script({heroes});
+    game.players.forEach(line => {
+      ['times', 'gold_t', 'xp_t', 'lh_t', 'dn_t', 'kills_log'].forEach(
+        key => delete line[key],
+      );
+      Object.assign(line, {kills: 4, deaths: 4});
+    });
+    return game;
+  };
+
+  test('names no roles in a team that was a player short', () => {
+    const game = scoreboard();
+    expect(game.review(OFFLANE).whatLostTheGame).toContain('their offlaner');
+    Object.assign(game.players[6], {xp_per_min: 20, last_hits: 1});
+    expect(game.review(OFFLANE).whatLostTheGame).not.toMatch(
+      /their offlaner|GPM at/,
+    );
+  });
+
+  test('says that nobody carried with as many deaths as kills', () => {
+    expect(scoreboard().review(CARRY).whatLostTheGame).not.toContain('carried');
+  });
+
+  test("holds no support hero to a core's farm", () => {
+    const CHEN_THIRD = [8, 25, 66, 86, 26, 18, 13, 29, 14, 31];
+    const kinds = heroes =>
+      scoreboard(heroes)
+        .study()
+        .habits[OFFLANE].map(({habit}) => habit.kind);
+    expect(kinds()).toContain('slow_farm');
+    expect(kinds(CHEN_THIRD)).not.toContain('slow_farm');
+  });
+});
+
+test('the hero who took the game over late is named beside the one who led early', () => {
+  const game = script().gold(6, 11, 9000);
+  for (let kill = 0; kill < 12; kill++) {
+    game.kill(1900 + 40 * kill, kill % 5, 5);
+  }
+  expect(game.review(CARRY).whatLostTheGame).toContain('Sven');
+});

@@ -1,11 +1,13 @@
 import type {Outcome} from '@gma/contract';
 import {
+  hadFullTeam,
   rivalOf,
   teamTotal,
   tellsWholeGame,
   type Cause,
   type FightCause,
 } from '../../causes';
+import {otherSide} from '../../match/sides';
 import type {MatchPlayer} from '../../match/types';
 import {at} from '../../numbers';
 import type {PlayerView, ReplayView} from '../../study/playerView';
@@ -62,7 +64,9 @@ export function ownPartOf(
       kind: 'scoreboard',
       own: isCarry(player) ? null : scoreLineOf(line),
       rival:
-        rival === undefined || isCarry(rival)
+        rival === undefined ||
+        isCarry(rival) ||
+        !hadFullTeam(match, otherSide(side))
           ? null
           : {player: rival, ...scoreLineOf(at(match.players, rival))},
     };

@@ -59,7 +59,7 @@ export function sayCounter(
   }
   return danger === 'hold'
     ? advise`${yours} stops ${hero}'s ${theirs} only while it lasts: have it on before that lands, and leave as it ends.`
-    : advise`Time ${yours} for ${hero}'s ${theirs}, which it stops, and do not go back in without it.`;
+    : advise`${yours} stops ${hero}'s ${theirs} while it lasts: press it as ${hero} commits, not at low health.`;
 }
 
 type SayAnswer = (yours: Named, theirs: Named, hero: string) => Advice;

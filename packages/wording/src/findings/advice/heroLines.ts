@@ -28,14 +28,20 @@ export function against(
   const hero = heroName(enemy.heroId);
   return sayHeroLinesInGame(enemy, ['against', topic])
     .filter(line => aims.includes(line.aim) && namesOnlyItemsOf(own, line))
-    .map(line =>
-      adviceOf(
-        line,
-        line.opensWithSpell
-          ? `${hero}'s ${line.text}`
-          : `Against ${hero}, ${uncapitalised(line.text)}`,
-      ),
-    );
+    .map(line => adviceOf(line, aboutHero(hero, line)));
+}
+
+/** A line is written without its hero's name, which goes in where it reads best. */
+function aboutHero(hero: string, {text, opensWithSpell}: SaidHeroLine): string {
+  if (opensWithSpell) {
+    return text.startsWith(hero) ? text : `${hero}'s ${text}`;
+  }
+  const named = text
+    .replace(/^(He|She) /, `${hero} `)
+    .replace(/^(His|Her) /, `${hero}'s `);
+  return named.includes(hero)
+    ? named
+    : `Against ${hero}, ${uncapitalised(text)}`;
 }
 
 function namesOnlyItemsOf(own: Kit, {items}: SaidHeroLine): boolean {

@@ -8,13 +8,14 @@ import {killedYou, sayOtherDeaths} from './phrases';
 export const deathInLane: FindingWords<'death_in_lane'> = {
   title: 'Died during laning',
   happened(death, you) {
-    const {killer, nth, fromAnotherLane} = death;
+    const {killer, nth, fromAnotherLane, fight, enemiesLost} = death;
+    const untraded = !fight && enemiesLost.length === 0;
     const opening =
       fromAnotherLane && killer !== null
         ? `${heroAt(you, killer)}, from another lane, killed you`
         : killedYou(death, you);
     return sentences(
-      `${opening}${nth !== null && nth > 2 ? `: your ${ordinal(nth)} death` : ''}.`,
+      `${opening}${untraded ? ' with no kill in return' : ''}${nth !== null && nth > 2 ? `: your ${ordinal(nth)} death` : ''}.`,
       sayOtherDeaths(death, you),
     );
   },

@@ -124,11 +124,12 @@ function sayChain(
     mainCause: (depth === 'scoreboard' && abandon) || (main?.headline ?? null),
     ownPart,
     whatLostTheGame: sentences(
+      depth === 'scoreboard' && abandon,
       ...told.map(({text}) => text),
       ownPart,
       chain.lowestChance !== null &&
         `After laning your chance never fell below ${chance(chain.lowestChance)}.`,
-      abandon,
+      depth !== 'scoreboard' && abandon,
     ),
     turningPoint: chain.turningPoint,
   };

@@ -24,10 +24,12 @@ export function sayCarry(cause: CarryCause, you: Viewpoint): CauseWords {
   const {side, players, damageShare, items} = cause;
   const hero = capitalised(whoAll(you, players));
   const own = isOwn(you, side);
-  const carried = `${hero} carried ${own ? 'your team' : 'them'}`;
+  // The best line of a team is not always a good one.
+  const deed = cause.kills > cause.deaths ? 'carried' : 'did most for';
+  const carried = `${hero} ${deed} ${own ? 'your team' : 'them'}`;
   const held = listed(items.flatMap(item => itemByKey(item)?.name ?? []));
   return {
-    title: `${hero} carried`,
+    title: `${hero} ${deed === 'carried' ? deed : 'did most'}`,
     text: `${carried}: ${kda(cause)}${damageShare === null ? '' : ` and ${percent(damageShare)} of ${own ? 'its' : 'their'} hero damage`}${held && `, ending with ${held}`}.`,
     headline: `${carried}, going ${kda(cause)}.`,
   };
