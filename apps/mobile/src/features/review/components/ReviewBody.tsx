@@ -1,5 +1,11 @@
 import type {ReadyReview} from '@gma/contract';
-import {useRef, type ReactElement} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import {View} from 'react-native';
 import {PageScroll} from '@shared/components';
 import {useAfterFirstFrame} from '../hooks/useAfterFirstFrame';
@@ -19,7 +25,14 @@ export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
   const {page, jumpTo} = usePageJumps();
   const story = useRef<View>(null);
   const strengths = useRef<View>(null);
-  const showsEvidence = useAfterFirstFrame();
+  // A tap can come before the evidence is drawn, so the jump waits for it. An object, so that each tap is a new one.
+  const [jump, setJump] = useState<{to: RefObject<View | null>}>();
+  const showsEvidence = useAfterFirstFrame() || jump !== undefined;
+  useEffect(() => {
+    if (jump) {
+      jumpTo(jump.to);
+    }
+  }, [jump, jumpTo]);
   // Nobody played a position in a walkover, so there is nothing to coach.
   const wasPlayed = review.position !== null;
 
@@ -27,8 +40,8 @@ export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
     <PageScroll ref={page}>
       <SummaryCard
         review={review}
-        onStrength={() => jumpTo(strengths)}
-        onCause={() => jumpTo(story)}
+        onStrength={() => setJump({to: strengths})}
+        onCause={() => setJump({to: story})}
       />
       {wasPlayed && <HabitCard review={review} />}
       {wasPlayed && showsEvidence && (
