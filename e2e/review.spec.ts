@@ -87,7 +87,8 @@ test("a habit that is also the weekly focus has only the focus's target", async 
     const focus = {
       ...coach.focus,
       kind: review.habitKind,
-      target: 'Slips: at most 9',
+      measure: 'Slips',
+      target: 'at most 9',
     };
     await route.fulfill({json: {...coach, focus}});
   });

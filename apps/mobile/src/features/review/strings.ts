@@ -42,6 +42,7 @@ const strings = {
     drill: 'Next game',
     focus: 'Against your weekly focus',
     sameFocus: 'This is your weekly focus',
+    target: '{{measure}}: {{target}}.',
     otherFocus: 'Weekly focus: {{title}}',
   },
   lost: {

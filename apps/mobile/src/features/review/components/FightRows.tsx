@@ -15,10 +15,12 @@ const TILE = 30;
 interface Props {
   pictures: Pictures;
   fight: FightPicture;
+  /** Where there is room: two heroes can share their initials. */
+  showsNames?: boolean;
 }
 
 /** A fight as two rows of five heroes, with who fell and the damage that each dealt. */
-export function FightRows({pictures, fight}: Props): ReactElement {
+export function FightRows({pictures, fight, showsNames}: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
   const heroOf = useHeroLookup();
   const most = Math.max(1, ...(fight.damage ?? []));
@@ -77,6 +79,16 @@ export function FightRows({pictures, fight}: Props): ReactElement {
                     </View>
                   )}
                 </View>
+                {showsNames && (
+                  <AppText
+                    variant="tag"
+                    color="textSecondary"
+                    numberOfLines={1}
+                    allowFontScaling={false}
+                    style={styles.name}>
+                    {name}
+                  </AppText>
+                )}
                 {damage !== undefined && (
                   <>
                     <View style={styles.track}>
@@ -111,6 +123,7 @@ export function FightRows({pictures, fight}: Props): ReactElement {
 const styles = StyleSheet.create({
   team: {width: 38, flexShrink: 0, marginTop: space.md},
   hero: {flex: 1, alignItems: 'center', gap: 2},
+  name: {maxWidth: '100%'},
   frame: {
     padding: 1,
     borderWidth: 2,

@@ -84,7 +84,9 @@ export function FightCard({
           </Column>
         </>
       )}
-      {pictures && picture && <FightRows pictures={pictures} fight={picture} />}
+      {pictures && picture && (
+        <FightRows pictures={pictures} fight={picture} showsNames />
+      )}
       {shown ? (
         <Disclosure label={t('fights.notes')}>{notes}</Disclosure>
       ) : (

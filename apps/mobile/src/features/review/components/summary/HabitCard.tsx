@@ -19,7 +19,12 @@ export function HabitCard({review}: {review: ReadyReview}): ReactElement {
   const openFocus = coach.data?.focus;
   // One habit never has two targets, so none shows until the focus is known.
   const target =
-    openFocus?.kind === review.habitKind ? `${openFocus.target}.` : plan.target;
+    openFocus?.kind === review.habitKind
+      ? t('habit.target', {
+          measure: openFocus.measure,
+          target: openFocus.target,
+        })
+      : plan.target;
   return (
     <Card
       chosen
