@@ -15,6 +15,19 @@ import {DIST, ROOT} from './npm.js';
 const DEFINE_REQUIRE =
   "import{createRequire as __createRequire}from'node:module';const require=__createRequire(import.meta.url);";
 
+/**
+ * `import {z}` brings in zod's sixty translations, which every command would load at its start.
+ * @type {import('esbuild').Plugin}
+ */
+const zodInEnglish = {
+  name: 'zod-in-english',
+  setup(bundler) {
+    bundler.onLoad({filter: /zod[\\/]v4[\\/]locales[\\/]index\.js$/}, () => ({
+      contents: "export {default as en} from './en.js';",
+    }));
+  },
+};
+
 /** Writes dist/gma.js. Each command's code is a chunk of its own, loaded when it runs. */
 export async function bundleCli() {
   for (const stale of ['chunks', 'migrations', 'node_modules']) {
@@ -34,7 +47,7 @@ export async function bundleCli() {
     banner: {js: DEFINE_REQUIRE},
     // Names stay, for readable stack traces.
     minifySyntax: true,
-    plugins: [tablesAsJson],
+    plugins: [tablesAsJson, zodInEnglish],
     metafile: true,
     logLevel: 'warning',
   });

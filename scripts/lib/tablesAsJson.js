@@ -3,7 +3,14 @@ import {readFileSync} from 'node:fs';
 const TABLE = /[\\/](dotaconstants[\\/]build|fitted)[\\/]\w+\.json$/;
 
 /** Most of dotaconstants' bulk, and nothing that the coach reads. To use one, take it off this list. */
-const TOOLTIP_FIELDS = ['attrib', 'description', 'hint', 'lore', 'notes'];
+const TOOLTIP_FIELDS = [
+  'attrib',
+  'description',
+  'facets',
+  'hint',
+  'lore',
+  'notes',
+];
 
 /**
  * V8 reads a large table several times faster as JSON than as code. Marked pure, an unused table is left out.

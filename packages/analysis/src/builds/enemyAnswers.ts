@@ -78,7 +78,7 @@ const spellAnswersTo = memoised(
     const immunity = immunityAnswerTo(heroId);
     return Object.values(answers ?? {})
       .flatMap(listed =>
-        listed.map((each, place) => ({...each, fit: fitOf(each, place)})),
+        listed.map((each, place) => ({fit: fitOf(each, place), ...each})),
       )
       .filter(
         ({item, reason, fit}) =>
@@ -86,7 +86,7 @@ const spellAnswersTo = memoised(
           fit > 0 &&
           (reason !== 'detection' || traits.invisibility === 'major'),
       )
-      .concat(immunity ? {...immunity, fit: 1} : []);
+      .concat(immunity ? {fit: 1, ...immunity} : []);
   },
 );
 

@@ -172,7 +172,9 @@ function caseOfOwned(
     part => bigItem(part) && !items.some(own => own.item === part),
   );
   const best = maxBy(
-    [item, ...parts].flatMap(key => caseFor(study, player, key, timeSec) ?? []),
+    [item, ...parts]
+      .map(key => caseFor(study, player, key, timeSec))
+      .filter(found => !!found),
     ({weight}) => weight,
   );
   // Most heroes who buy a Blink Dagger would do so against anybody.

@@ -92,15 +92,15 @@ export function skillCheck(
     ownGames === null ||
     !line.skills.some(id => skillKeyOf(id) === key)
   ) {
-    return {...about, tone: 'neutral', usual: null};
+    return {tone: 'neutral', usual: null, ...about};
   }
   const games = sumBy(Object.values(counts), count => count ?? 0);
   const usualGames = counts[key] ?? 0;
   const ownShare = ownGames / games;
   const isFault = ownShare < RARE_SHARE && usualGames / games >= AGREED_SHARE;
   return {
-    ...about,
     tone: ownShare >= COMMON_SHARE ? 'good' : isFault ? 'bad' : 'neutral',
     usual: {key, games, usualGames, ownGames},
+    ...about,
   };
 }

@@ -26,14 +26,12 @@ export function isBeforeTables({match, benchmarks}: BuildStudy): boolean {
 }
 
 /** Undefined for a hero, position or patch that the table lacks. */
-export function usualBuildOf(
-  study: BuildStudy,
-  player: number,
-): StoredBuild | undefined {
-  return isBeforeTables(study)
-    ? undefined
-    : storedBuildOf(study.benchmarks.itemTimings, at(study.contexts, player));
-}
+export const usualBuildOf = perPlayer(
+  (study, player): StoredBuild | undefined =>
+    isBeforeTables(study)
+      ? undefined
+      : storedBuildOf(study.benchmarks.itemTimings, at(study.contexts, player)),
+);
 
 /** At the pace of the player's rank, with the time from which it is late. Null without a fair benchmark. */
 export function usualTimeOf(
@@ -59,7 +57,7 @@ export function usualTimeOf(
   }
   const usualSec = Math.round(usual.baseSec * pace.factor);
   const slackSec = Math.max(LEAST_GAP_SEC, pace.slack * usualSec);
-  return {...usual, usualSec, lateSec: usualSec + slackSec};
+  return {usualSec, lateSec: usualSec + slackSec, ...usual};
 }
 
 export const paceFor = perPlayer(({benchmarks, contexts}, player) =>

@@ -3,6 +3,7 @@ import {LANING_ENDS_SEC} from '../game/mechanics';
 import {holds} from '../match/dataKinds';
 import {hasAbandon, otherSide} from '../match/sides';
 import type {Match} from '../match/types';
+import {memoisedWeakly} from '../memo';
 import {at, maxBy} from '../numbers';
 import {wasContested, type MatchFacts} from '../study/playerView';
 import type {Replay} from '../study/replay';
@@ -11,7 +12,6 @@ import {chancesByMinute} from './chances';
 import {draftCauseOf} from './draft';
 import {buybackDeathsOf, stolenAegisesOf} from './gambles';
 import {brokenLaneOf, MANY_KILLS, richHeroOf, unusedLeadOf} from './leads';
-import {perMatch} from './perMatch';
 import {scoreboardCausesOf, starOf} from './scoreboard';
 import {setbacksOf} from './setbacks';
 
@@ -33,10 +33,10 @@ const BEHIND = 0.35;
 const MIN_SCARE = 0.15;
 
 /** Why the winners won: at most four causes, in time order. None where play did not decide the game. */
-export const causesOf = perMatch(chainOf);
+export const causesOf = memoisedWeakly(chainOf);
 
 /** What came nearest to costing the winners the game. Null where nothing did. */
-export const scareOf = perMatch(worstScareOf);
+export const scareOf = memoisedWeakly(worstScareOf);
 
 /** The replay has its deaths, and runs to the end or to an abandon. */
 export function tellsWholeGame({match, replay}: MatchFacts): boolean {

@@ -129,7 +129,8 @@ export function fightAreaOf(
   {parts}: StudiedFight,
   {patch}: Match,
 ): MapArea | null {
-  const places = (parts ?? []).flatMap(part => part.deathPlaces);
+  const places: Place[] = [];
+  parts?.forEach(part => places.push(...part.deathPlaces));
   const distance = (a: Place, b: Place): number =>
     Math.hypot(a.x - b.x, a.y - b.y);
   const centre = maxBy(places, a => -sumBy(places, b => distance(a, b)));

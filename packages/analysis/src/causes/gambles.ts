@@ -41,7 +41,7 @@ export function buybackDeathsOf(
         const before = deaths[index - 1];
         const afterSec = death.timeSec - (before?.backAtSec ?? 0);
         return before?.boughtBack && afterSec <= DIED_AGAIN_SEC
-          ? {...death, afterSec}
+          ? {afterSec, ...death}
           : [];
       }),
     )

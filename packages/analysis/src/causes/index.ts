@@ -2,6 +2,5 @@ export type * from './cause';
 export {causesOf, inTimeOrder, scareOf, tellsWholeGame} from './chain';
 export {draftEdgesOf} from './draft';
 export * from './fightDeciders';
-export {perMatch} from './perMatch';
 export {hadFullTeam, rivalOf, teamKillsOf, teamTotal} from './scoreboard';
 export * from './summary';

@@ -56,7 +56,7 @@ export function brokenLaneOf(search: CauseSearch): LaneCause | null {
     const result =
       !seen.has(lane) && laneResultOf(match, replay.timeline, player);
     seen.add(lane);
-    return result && result.outcome === 'won' ? {...result, player} : [];
+    return result && result.outcome === 'won' ? {player, ...result} : [];
   });
   const best = maxBy(won, ({goldLead}) => goldLead);
   if (

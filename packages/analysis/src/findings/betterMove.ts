@@ -124,10 +124,10 @@ function worthOf(
         }
       : {
           buildings: plus(timeline.buildings, {
-            ...target,
             timeSec,
             owner: otherSide(side),
             killer: null,
+            ...target,
           }),
         };
   const had = winProbabilityOf(match, {...timeline, ...taken}).at(timeSec);

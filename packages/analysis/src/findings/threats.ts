@@ -12,6 +12,7 @@ import {
   type SpellEffect,
   type SpellUse,
 } from '../heroes';
+import {memoised} from '../memo';
 import type {StudiedFight} from '../study/fights';
 import type {ReplayView} from '../study/playerView';
 import {wasLeftUnused} from '../study/recorded';
@@ -70,22 +71,14 @@ const DANGERS: [Danger, readonly SpellEffect[]][] = [
 ];
 const DISABLING: readonly Danger[] = ['hold', 'silence', 'root', 'displace'];
 
-const dangers = new Map<string, Danger | undefined>();
-
-export function dangerOf(spell: string): Danger | undefined {
-  if (!dangers.has(spell)) {
-    // Nobody dies to an invisibility, whatever comes with it.
-    const onlyHides =
-      spellDoesAny(spell, ['invisibility']) && !spellDoesAny(spell, ['burst']);
-    dangers.set(
-      spell,
-      onlyHides
-        ? undefined
-        : DANGERS.find(([, effects]) => spellDoesAny(spell, effects))?.[0],
-    );
-  }
-  return dangers.get(spell);
-}
+export const dangerOf = memoised((spell: string): Danger | undefined => {
+  // Nobody dies to an invisibility, whatever comes with it.
+  const onlyHides =
+    spellDoesAny(spell, ['invisibility']) && !spellDoesAny(spell, ['burst']);
+  return onlyHides
+    ? undefined
+    : DANGERS.find(([, effects]) => spellDoesAny(spell, effects))?.[0];
+});
 
 /** The enemy's learnt spells that hurt or hold, most decisive first. Where a fight logged the casts, only those cast, and passives. */
 export function dangerousSpellsOf(
@@ -145,21 +138,21 @@ function counterTo(
         own.spells.includes(defence) && !spellMechanicsOf(defence)?.isPassive,
     )
     .map(result => ({
-      ...result,
       isItem: false,
       wasUsed: part ? result.defence in part.spellsCast : null,
+      ...result,
     }));
   const items = own.items
     .filter(item => item in ITEM_PROTECTIONS)
     .flatMap(item => itemAgainstSpell(item, spell) ?? [])
     .map(result => ({
-      ...result,
       isItem: true,
       // Linken's Sphere works without being pressed.
       wasUsed:
         part && result.protection !== 'spell_block'
           ? part.itemsUsed.includes(result.defence)
           : null,
+      ...result,
     }));
   // The log shows only that it was not pressed. A recording shows whether it could have been.
   const counters = [...spells, ...items].map(counter => {

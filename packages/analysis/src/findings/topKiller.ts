@@ -160,7 +160,7 @@ function worstWounds(largestFirst: DamageTaken[]): Wound[] {
     if (!hasName || wound.amount < SECOND_WOUND_SHARE * (worst?.amount ?? 0)) {
       break;
     }
-    wounds.push({...wound, kind, damageType});
+    wounds.push({kind, damageType, ...wound});
   }
   return wounds;
 }

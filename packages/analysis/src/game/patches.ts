@@ -19,5 +19,5 @@ export function patchAt(
     0,
     patches.findLastIndex(({date}) => new Date(date) <= moment),
   );
-  return {...at(patches, index), previous: patches[index - 1]?.name ?? null};
+  return {previous: patches[index - 1]?.name ?? null, ...at(patches, index)};
 }

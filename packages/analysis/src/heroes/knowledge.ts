@@ -38,12 +38,19 @@ export function fightJobsOf(
 export function decidingSpellsOf(
   heroId: number,
   use: SpellUse,
-): string[] | undefined {
-  const spells = heroKnowledgeOf(heroId)?.spells;
-  return (
-    spells && Object.keys(spells).filter(key => spells[key]?.uses.includes(use))
-  );
+): readonly string[] | undefined {
+  return spellsFor(use)(heroId);
 }
+
+const spellsFor = memoised((use: SpellUse) =>
+  memoised((heroId: number) => {
+    const spells = heroKnowledgeOf(heroId)?.spells;
+    return (
+      spells &&
+      Object.keys(spells).filter(key => spells[key]?.uses.includes(use))
+    );
+  }),
+);
 
 /** Empty for a spell that no entry describes. */
 export function spellEffectsOf(spell: string): readonly SpellEffect[] {

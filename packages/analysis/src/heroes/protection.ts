@@ -125,10 +125,10 @@ export function ownDefencesAgainst(
   return (
     defences &&
     Object.entries(defences)
-      .flatMap(
-        ([defence, protections]) =>
-          bestResult(defence, protections.filter(usable), spell) ?? [],
+      .map(([defence, protections]) =>
+        bestResult(defence, protections.filter(usable), spell),
       )
+      .filter(result => result !== undefined)
       .sort(byResult)
   );
 }
@@ -142,10 +142,12 @@ function bestResult(
   protections: readonly Protection[],
   spell: string,
 ): DefenceResult | undefined {
-  const results = protections.flatMap(protection => {
-    const result = protectionAgainst(protection, spell);
-    return result ? {defence, protection, result} : [];
-  });
+  const results = protections
+    .map(protection => {
+      const result = protectionAgainst(protection, spell);
+      return result && {defence, protection, result};
+    })
+    .filter(result => result !== undefined);
   const best = results.sort(byResult)[0];
   // A defence has failed only if its main protection has: one that cannot dispel may still stop.
   return best?.result === 'fails' && best.protection !== protections[0]

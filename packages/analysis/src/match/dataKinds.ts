@@ -1,4 +1,9 @@
-import type {MatchPayload, PlayerPayload, WardPayload} from './payload';
+import type {
+  FightPartPayload,
+  MatchPayload,
+  PlayerPayload,
+  WardPayload,
+} from './payload';
 import type {DataKind, Timeline} from './types';
 
 /** Whether the match has a timeline with every one of these kinds of data. */
@@ -15,7 +20,10 @@ export function holds(
 export function dataKindsOf({players, teamfights}: MatchPayload): DataKind[] {
   const all = (has: (player: PlayerPayload) => unknown): boolean =>
     players.every(has);
-  const parts = teamfights?.flatMap(fight => fight.players);
+  const allParts = (
+    has: (part: FightPartPayload) => unknown,
+  ): boolean | undefined =>
+    teamfights?.every(fight => fight.players.every(has));
   const hasWards = all(player => player.obs_log && player.sen_log);
   const allWards = (has: (ward: WardPayload) => boolean): boolean =>
     hasWards && all(player => player.obs_log?.every(has));
@@ -27,9 +35,9 @@ export function dataKindsOf({players, teamfights}: MatchPayload): DataKind[] {
     wardEnds:
       allWards(ward => ward.ehandle != null) &&
       all(player => player.obs_left_log && player.sen_left_log),
-    fights: parts !== undefined,
-    fightDetails: parts?.every(part => part.ability_uses && part.killed),
-    deathPlaces: parts?.every(part => part.deaths_pos),
+    fights: teamfights != null,
+    fightDetails: allParts(part => part.ability_uses && part.killed),
+    deathPlaces: allParts(part => part.deaths_pos),
     casts: all(player => player.ability_uses && player.item_uses),
     spellTargets: all(player => player.ability_targets),
     damage: all(player => player.damage_targets),

@@ -66,7 +66,6 @@ export function chooseHabit(
   }
   const before = timesBefore(habit.kind);
   return {
-    ...evidenceOf(chosen),
     isClear: reading.present,
     recurrence:
       reading.present && before > 0
@@ -74,6 +73,7 @@ export function chooseHabit(
         : null,
     target: nextTarget(habit, reading.value, reading.expected),
     heroes: habitHeroesOf(view, chosen),
+    ...evidenceOf(chosen),
   };
 }
 

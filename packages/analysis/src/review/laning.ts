@@ -61,7 +61,7 @@ function threatOf(
   );
   const kills = enemy === undefined ? 0 : killsOf(enemy);
   const laner = outcome === 'won' && kills === 0 ? null : lanerOf(match, enemy);
-  return laner && {...laner, kills};
+  return laner && {kills, ...laner};
 }
 
 function figureOf(

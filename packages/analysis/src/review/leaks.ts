@@ -38,8 +38,8 @@ export function leaksOf(
   return leak
     ? [
         {
-          ...evidenceOf(leak),
           estimatedPoints: view.replay && Math.round(leak.reading.cost),
+          ...evidenceOf(leak),
         },
       ]
     : [];

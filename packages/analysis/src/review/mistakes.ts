@@ -51,9 +51,9 @@ export function mistakesOf(view: ReplayView): MistakeFacts[] {
     }
   }
   return chosen.map(mistake => ({
-    ...mistake,
     matchup: matchupOf(mistake.finding, view),
     betterMove: betterMoveOf(mistake.finding, mistake.ownDelta, view),
+    ...mistake,
   }));
 }
 

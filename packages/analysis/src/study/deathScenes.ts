@@ -218,9 +218,9 @@ function fightScene(fight: StudiedFight, death: ConfirmedDeath): FightScene {
   const allies = earlier.filter(other => sideOf(other.player) === side);
   const lastAlly = allies.at(-1);
   return {
-    ...scoreFor(fight, side),
     alliesDeadBefore: allies.length,
     enemiesDeadBefore: earlier.length - allies.length,
     secAfterAlly: lastAlly ? death.timeSec - lastAlly.timeSec : null,
+    ...scoreFor(fight, side),
   };
 }

@@ -87,13 +87,13 @@ export function studyMatch(
   };
   const views = match.players.map((_, player) => viewOf(facts, player));
   return {
-    ...facts,
     views,
     habits: wasContested(match)
       ? observeHabits(facts, viewsForHabits(facts, views))
       : views.map(() => []),
     curveOf: side =>
       replay && !isWalkover(match) ? curveOf({match, replay, side}) : [],
+    ...facts,
   };
 }
 

@@ -16,21 +16,34 @@ export interface SaidHeroLine {
   opensWithSpell: boolean;
 }
 
-const saidLines = new Map<string, SaidHeroLine[] | undefined>();
+type SaidTopics = Record<string, SaidHeroLine[] | undefined>;
+
+const saidByHero = new Map<number, Record<HeroTopic[0], SaidTopics>>();
 
 /** Every line on a topic, for the present patch. Undefined for an unknown hero. */
 export function sayHeroLines(
   heroId: number,
   [side, topic]: HeroTopic,
 ): SaidHeroLine[] | undefined {
-  const key = `${heroId} ${side} ${topic}`;
-  if (!saidLines.has(key)) {
+  if (!saidByHero.has(heroId)) {
     const entry = HERO_LINE_ENTRIES[heroById(heroId)?.key ?? '']?.();
-    const lines =
-      side === 'playing' ? entry?.playing[topic] : entry?.against[topic];
-    saidLines.set(key, lines && [lines].flat().map(sayLine));
+    saidByHero.set(heroId, {
+      playing: sayTopics(entry?.playing),
+      against: sayTopics(entry?.against),
+    });
   }
-  return saidLines.get(key);
+  return saidByHero.get(heroId)?.[side][topic];
+}
+
+function sayTopics(
+  topics: Record<string, HeroLine | readonly HeroLine[]> = {},
+): SaidTopics {
+  return Object.fromEntries(
+    Object.entries(topics).map(([topic, lines]) => [
+      topic,
+      [lines].flat().map(sayLine),
+    ]),
+  );
 }
 
 /** Only the lines whose spells and held items the hero had in that game. */

@@ -20,7 +20,7 @@ export const freeBuilding = detector({
           wasTheirsToHold(building, view) &&
           teamPriceOf(view, building.timeSec).wpBefore >= CAN_DEFEND,
       )
-      .map(building => ({...building, ownLane: isLaneTower(building)})),
+      .map(building => ({ownLane: isLaneTower(building), ...building})),
 });
 
 function isLaneTower({tier, timeSec}: Objective): boolean {

@@ -1,3 +1,4 @@
+import {memoisedWeakly} from '../../memo';
 import {wentAgainst, type StudiedFight} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import type {ReplayView} from '../../study/playerView';
@@ -5,13 +6,9 @@ import {isDeadAt} from '../../study/replay';
 import {heldSince} from '../ownedItems';
 import {teamFights} from './missedFight';
 
-/** Four detectors ask. */
-const known = new WeakMap<ReplayView, StudiedFight[]>();
-
 /** Teamfights that went badly, which the player was in and lived through: they had all of it to act in. */
-export function lostFightsSurvived(view: ReplayView): StudiedFight[] {
-  const fights =
-    known.get(view) ??
+export const lostFightsSurvived = memoisedWeakly(
+  (view: ReplayView): StudiedFight[] =>
     teamFights(view).filter(fight => {
       const share = wentAgainst(fight, view.side) ? shareIn(fight, view) : null;
       return (
@@ -21,10 +18,8 @@ export function lostFightsSurvived(view: ReplayView): StudiedFight[] {
           isDeadAt(view.replay, view.player, timeSec),
         )
       );
-    });
-  known.set(view, fights);
-  return fights;
-}
+    }),
+);
 
 /** The first of these items that the player certainly held, and did not use in the fight. */
 export function unusedOf(

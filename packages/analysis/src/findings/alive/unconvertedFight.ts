@@ -53,7 +53,7 @@ export const unconvertedFight = detector({
       .filter(({startSec, endSec}) => tookNothing(view, startSec, endSec))
       // The chance falls as the enemy's respawn timers run down, so it is priced from the fight's end.
       .map(fight => ({
-        ...openingAt(view, fight.endSec),
         fightSec: fight.firstDeathSec,
+        ...openingAt(view, fight.endSec),
       })),
 });

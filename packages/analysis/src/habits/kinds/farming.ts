@@ -1,5 +1,5 @@
 import {totalAt} from '../../match/samples';
-import {maxBy, sumBy} from '../../numbers';
+import {at, maxBy, sumBy} from '../../numbers';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {ReplayView} from '../../study/playerView';
 import type {Habit, Observation} from '../habit';
@@ -35,13 +35,11 @@ function secondsAlive(
   fromSec: number,
   toSec: number,
 ): number {
-  const deadSec = sumBy(replay.deaths, death =>
-    death.player === player
-      ? Math.max(
-          0,
-          Math.min(death.backAtSec, toSec) - Math.max(death.timeSec, fromSec),
-        )
-      : 0,
+  const deadSec = sumBy(at(replay.deathsOf, player), death =>
+    Math.max(
+      0,
+      Math.min(death.backAtSec, toSec) - Math.max(death.timeSec, fromSec),
+    ),
   );
   return Math.max(60, toSec - fromSec - deadSec);
 }

@@ -3,7 +3,6 @@ import {
   causesOf,
   draftEdgesOf,
   inTimeOrder,
-  perMatch,
   scareOf,
   tellsWholeGame,
   type Cause,
@@ -12,10 +11,12 @@ import {
 import {LANING_ENDS_SEC} from '../../game/mechanics';
 import {gameKindOf} from '../../match/gameKind';
 import {hasAbandon, isWalkover} from '../../match/sides';
+import {memoisedWeakly} from '../../memo';
 import {maxBy} from '../../numbers';
 import {curveOf} from '../../study/curve';
 import {outlookAt} from '../../study/outlook';
 import type {PlayerView, ReplayView} from '../../study/playerView';
+import {type MatchFacts} from '../../study/playerView';
 import {ownPartOf, type OwnPart} from './ownPart';
 
 /** Why the game went as it did, for one player. */
@@ -116,7 +117,7 @@ export function draftOf(
     : draftEdges(facts);
 }
 
-const draftEdges = perMatch(({match, positions}) =>
+const draftEdges = memoisedWeakly(({match, positions}: MatchFacts) =>
   draftEdgesOf(match, positions),
 );
 
@@ -142,7 +143,7 @@ function peakOf(view: ReplayView): Chain['peak'] {
     : null;
 }
 
-const earlyItemOf = perMatch((facts): EarlyItem | null => {
+const earlyItemOf = memoisedWeakly((facts: MatchFacts): EarlyItem | null => {
   const {match} = facts;
   const rich = causesOf(facts).find(cause => cause.kind === 'rich_hero');
   const player = rich?.players[0];

@@ -49,15 +49,17 @@ export function bestFigures(
       figure => figure.theme,
     ),
   );
-  const ranked = PRAISED_FIGURES.flatMap(figure => {
+  const ranked = PRAISED_FIGURES.map(figure => {
     const z = leadOf(view, figure);
     const rank = Math.min(z, MAX_Z) * figure.weight[view.support ? 1 : 0];
     return z >= AHEAD_Z && rank > 0
       ? {figure, isNotable: z >= NOTABLE_Z, rank}
-      : [];
-  }).sort(
-    (a, b) => Number(b.isNotable) - Number(a.isNotable) || b.rank - a.rank,
-  );
+      : null;
+  })
+    .filter(ahead => ahead !== null)
+    .sort(
+      (a, b) => Number(b.isNotable) - Number(a.isNotable) || b.rank - a.rank,
+    );
   const best: FigureStrength[] = [];
   for (const {figure, isNotable} of ranked) {
     const {metric, theme} = figure;
