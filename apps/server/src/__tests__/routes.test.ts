@@ -15,6 +15,7 @@ const OPEN = [
   /^GET \/(live|notifications)\/socket$/,
   /^POST \/billing\/(apple|google)\/notifications$/,
   /^\w+ \/live\/(companion|feed)$/,
+  /^\w+ \/recordings(\/demo)?$/,
 ];
 /** What their parameters name belongs to nobody. */
 const COMMON = ['GET /heroes/:id', 'GET /pro/:kind'];

@@ -15,6 +15,7 @@ import {metaFeature} from './meta';
 import {notificationsFeature} from './notifications';
 import {operationsFeature} from './operations';
 import {proFeature} from './pro';
+import {recordingsFeature} from './recordings';
 import {reportsFeature} from './reports';
 import {reviewsFeature} from './reviews';
 import {statsFeature} from './stats';
@@ -27,6 +28,7 @@ export const FEATURES: readonly Feature[] = [
   steamFeature,
   importFeature,
   matchesFeature,
+  recordingsFeature,
   historyFeature,
   statsFeature,
   reviewsFeature,

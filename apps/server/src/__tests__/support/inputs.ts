@@ -45,6 +45,9 @@ function ofKind(schema, part) {
   if (choices) {
     return fc.oneof(...choices.map(part));
   }
+  if (schema.prefixItems) {
+    return fc.tuple(...schema.prefixItems.map(part));
+  }
   if (schema.enum || 'const' in schema) {
     return fc.constantFrom(...(schema.enum ?? [schema.const]));
   }

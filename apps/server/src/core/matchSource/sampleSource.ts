@@ -1,4 +1,9 @@
-import {SAMPLE_PLAYERS, sampleHistory, sampleMatch} from '@gma/sample-matches';
+import {
+  SAMPLE_PLAYERS,
+  sampleHistory,
+  sampleMatch,
+  samplePosts,
+} from '@gma/sample-matches';
 import {SECOND_MS} from '../clock';
 import {pageOf} from './pageOf';
 import type {HistoryEntry, MatchSource, SourceContext} from './types';
@@ -31,6 +36,10 @@ export function sampleSource({clock}: SourceContext): MatchSource {
         : pageOf(gamesOf(accountId), cursor);
     },
     match: async ({matchId}) => sampleMatch(matchId),
+    simulatedFeed: (match, player) =>
+      match.players[player]?.accountId === SAMPLE_PLAYERS[0]?.accountId
+        ? samplePosts(match, player)
+        : null,
     players: async () =>
       SAMPLE_PLAYERS.map(player => ({
         accountId: player.accountId,

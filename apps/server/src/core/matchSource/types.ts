@@ -98,6 +98,8 @@ export interface MatchSource {
     urgency: Urgency,
     forAccount?: number,
   ): Promise<void>;
+  /** Only from the simulator: the game's state posts to a player who has a companion. Null for one who has none. */
+  simulatedFeed?(match: Match, player: number): Iterable<unknown> | null;
   /** For the local sign-in page, in the order to show. */
   players?(): Promise<KnownPlayer[]>;
 }

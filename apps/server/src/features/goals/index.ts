@@ -10,7 +10,12 @@ import {desc, eq} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {changeGoal, createGoal, deleteGoal, tickGoal} from './changes';
-import {advanceOnImport, advanceOnTimeline, completeOldGoals} from './progress';
+import {
+  advanceOnImport,
+  advanceOnRecording,
+  advanceOnTimeline,
+  completeOldGoals,
+} from './progress';
 import {ownGoal, toGoal} from './queries';
 import {goals} from './tables';
 
@@ -18,7 +23,12 @@ const GoalParams = z.object({id: z.guid()});
 
 export const goalsFeature: Feature = {
   name: 'goals',
-  hooks: [advanceOnImport, advanceOnTimeline, completeOldGoals],
+  hooks: [
+    advanceOnImport,
+    advanceOnRecording,
+    advanceOnTimeline,
+    completeOldGoals,
+  ],
   routes(api, ctx) {
     api.get(
       '/goals',

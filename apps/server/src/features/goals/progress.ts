@@ -10,7 +10,7 @@ import {and, eq, isNotNull, isNull, or} from 'drizzle-orm';
 import type {Tx} from '../../core/database';
 import {latestGames} from '../matches/coachGames';
 import {gamesImported, timelineArrived} from '../import/hooks';
-import {gamesRestudied} from '../matches/hooks';
+import {gameRecorded, gamesRestudied} from '../matches/hooks';
 import {factsOf, holdsMetRun} from './queries';
 import {goals, type GoalRow} from './tables';
 
@@ -72,6 +72,10 @@ export const advanceOnImport = gamesImported.subscribe(
       await advanceGoals(tx, user.id);
     }
   },
+);
+
+export const advanceOnRecording = gameRecorded.subscribe((_ctx, tx, {user}) =>
+  advanceGoals(tx, user.id),
 );
 
 export const advanceOnTimeline = timelineArrived.subscribe(

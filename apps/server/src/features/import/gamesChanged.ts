@@ -1,6 +1,6 @@
 import type {Subscription} from '../../core/context';
 import type {Tx} from '../../core/database';
-import {gamesRestudied, matchRefetched} from '../matches/hooks';
+import {gameRecorded, gamesRestudied, matchRefetched} from '../matches/hooks';
 import {gamesImported, timelineArrived} from './hooks';
 
 /** For a feature that stores a reply made from a user's games: `outdate` runs whenever those games change. The users are locked. */
@@ -10,6 +10,7 @@ export function onGamesChanged(
   return [
     gamesImported.subscribe((_ctx, tx, {user}) => outdate(tx, [user.id])),
     gamesRestudied.subscribe((_ctx, tx, {user}) => outdate(tx, [user.id])),
+    gameRecorded.subscribe((_ctx, tx, {user}) => outdate(tx, [user.id])),
     ...[timelineArrived, matchRefetched].map(hook =>
       hook.subscribe((_ctx, tx, {games}) =>
         outdate(

@@ -10,3 +10,6 @@ export const matchRefetched = new Hook<{matchId: number; games: GameRow[]}>();
 
 /** The user's games and matches are about to be deleted: what refers to them must go first. The user is locked. */
 export const gamesBeingDeleted = new Hook<{user: UserRow}>();
+
+/** A recording has come for a game that was already imported. `game` is its updated row. The user is locked. */
+export const gameRecorded = new Hook<{user: UserRow; game: GameRow}>();

@@ -9,6 +9,7 @@ import {gamesAround} from '../matches/coachGames';
 import {goalLivesOf} from '../goals/queries';
 import {gamesImported, timelineArrived} from '../import/hooks';
 import {currentBenchmarks} from '../matches/benchmarks';
+import {gameRecorded} from '../matches/hooks';
 import type {GameRow} from '../matches/tables';
 import {spanOf} from './closeWeeks';
 import {followGrade} from './changedGrade';
@@ -75,6 +76,10 @@ async function amendFor(
 
 export const amendForLateGames = gamesImported.subscribe(
   (ctx, tx, {user, games}) => amendFor(ctx, tx, user.id, games),
+);
+
+export const amendForLateRecording = gameRecorded.subscribe(
+  (ctx, tx, {user, game}) => amendFor(ctx, tx, user.id, [game]),
 );
 
 export const amendForLateReplay = timelineArrived.subscribe(

@@ -9,7 +9,12 @@ import {and, desc, eq, lt} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Feature} from '../../core/feature';
 import {notFound} from '../../core/http';
-import {amendForLateGames, amendForLateReplay, amendReport} from './amending';
+import {
+  amendForLateGames,
+  amendForLateRecording,
+  amendForLateReplay,
+  amendReport,
+} from './amending';
 import {buildReports} from './building';
 import {followUpOn} from './followUp';
 import {buildPastReports} from './pastWeeks';
@@ -37,6 +42,7 @@ export const reportsFeature: Feature = {
     buildPastReports,
     moveWithTimeZone,
     amendForLateGames,
+    amendForLateRecording,
     amendForLateReplay,
   ],
   routes(api, ctx) {

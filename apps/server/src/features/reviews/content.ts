@@ -16,6 +16,7 @@ import {COUNTS, isBefore, isGame, NEWEST_FIRST} from '../matches/queries';
 import {STORED_MATCH} from '../matches/storedMatch';
 import {prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
+import {ownStudy} from '../recordings/queries';
 import {pastGamesOf} from './pastGames';
 import {reviews, type ReviewRow} from './tables';
 
@@ -56,12 +57,12 @@ export async function storeContent(
   changes: Partial<ReviewRow> = {},
 ): Promise<ReviewRow & {content: ReviewContent}> {
   const game = await storedGame(tx, review);
-  const study = await prepareStudies(ctx, tx, [game.match]);
+  const study = await ownStudy(ctx, tx, review.userId, game);
   const earlier = await summariesBefore(ctx, tx, review, game.startedAt);
   const past = await pastGamesOf(tx, review, game.startedAt);
   // What the app could not show must fail here, where it costs no quota.
   const content = ReviewContent.parse(
-    sayReview(reviewOf(study(game.match), game.player, earlier, past)),
+    sayReview(reviewOf(study, game.player, earlier, past)),
   );
   const written = {...changes, content, analysisVersion: ANALYSIS_VERSION};
   await tx.update(reviews).set(written).where(eq(reviews.id, review.id));

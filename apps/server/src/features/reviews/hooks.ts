@@ -9,7 +9,7 @@ interface ReviewEvent {
   matchId: number;
 }
 
-/** `isUpgrade`: it was ready before, as a scoreboard review, and now has its timeline. */
+/** `isUpgrade`: it was ready before, and now has its timeline or a recording. */
 export const reviewReady = new Hook<
   ReviewEvent & {content: ReviewContent; isUpgrade: boolean}
 >();

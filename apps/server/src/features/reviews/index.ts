@@ -5,7 +5,11 @@ import {sendJson} from '../../core/http';
 import {outdateOnRefetch} from './content';
 import {deleteReviews} from './deleteReviews';
 import {readReview, toReview} from './queries';
-import {requestReview, reviewSubscribersNewGames} from './requests';
+import {
+  requestReview,
+  reviewRecordedGame,
+  reviewSubscribersNewGames,
+} from './requests';
 import {rewriteWithTimeline, startDueReviews, writeReview} from './writing';
 
 export const reviewsFeature: Feature = {
@@ -14,6 +18,7 @@ export const reviewsFeature: Feature = {
   sweeps: [startDueReviews],
   hooks: [
     reviewSubscribersNewGames,
+    reviewRecordedGame,
     rewriteWithTimeline,
     outdateOnRefetch,
     deleteReviews,

@@ -9,6 +9,7 @@ import type {UserRow} from '../auth/tables';
 import {lockCaller} from '../auth/userLocks';
 import {gamesImported} from '../import/hooks';
 import {checkReplay} from '../import/replays';
+import {gameRecorded} from '../matches/hooks';
 import {isGame} from '../matches/queries';
 import {isReplayAwaited} from '../matches/replayLife';
 import {STORED_MATCH} from '../matches/storedMatch';
@@ -42,6 +43,27 @@ export const reviewSubscribersNewGames = gamesImported.subscribe(
       if (user.plan !== 'free' && game.arrival === 'new') {
         await openReview(ctx, tx, user, game.matchId, false);
       }
+    }
+  },
+);
+
+/** The review is rewritten free. Only a subscriber can record, so a game without one gets one. */
+export const reviewRecordedGame = gameRecorded.subscribe(
+  async (ctx, tx, {user, game: {matchId}}) => {
+    const outdated = await tx
+      .update(reviews)
+      .set({analysisVersion: null})
+      .where(and(eq(reviews.userId, user.id), eq(reviews.matchId, matchId)))
+      .returning({reviewId: reviews.id, status: reviews.status});
+    await ctx.jobs.enqueue(
+      tx,
+      writeReview,
+      outdated.flatMap(({reviewId, status}) =>
+        status === 'ready' ? {reviewId} : [],
+      ),
+    );
+    if (outdated.length === 0 && user.plan !== 'free') {
+      await openReview(ctx, tx, user, matchId, false);
     }
   },
 );

@@ -7,7 +7,7 @@ import type {UserRow} from '../auth/tables';
 import {lockUsers} from '../auth/userLocks';
 import {timelineArrived} from '../import/hooks';
 import {matches} from '../matches/tables';
-import {storeContent} from './content';
+import {isOutdated, storeContent} from './content';
 import {reviewFailed, reviewReady} from './hooks';
 import {reviews} from './tables';
 
@@ -16,7 +16,7 @@ const SETTLED = {dueAt: null, waitingForReplay: false};
 const FAILURE =
   'The coach could not finish this review. It does not count against your free reviews.';
 
-/** Writes a pending review, or rewrites a scoreboard review whose timeline has come. */
+/** Writes a pending review, or rewrites one whose timeline or recording has come. */
 export const writeReview: Job<{reviewId: string}> = {
   name: 'reviews.write',
   concurrency: 4,
@@ -92,7 +92,9 @@ async function write(
     return;
   }
   const {review, hasTimeline} = found;
-  const isUpgrade = review.content?.depth === 'scoreboard' && hasTimeline;
+  const isUpgrade =
+    isOutdated(review) ||
+    (review.content?.depth === 'scoreboard' && hasTimeline);
   if (review.status !== 'pending' && !isUpgrade) {
     return;
   }
