@@ -18,8 +18,8 @@ import {ApiError, notFound, type Caller} from '../../core/http';
 import {lockCaller} from '../auth/userLocks';
 import {isGame} from '../matches/queries';
 import {STORED_MATCH} from '../matches/storedMatch';
-import {prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
+import {ownStudy} from '../recordings/queries';
 import {ownReview, readReview} from '../reviews/queries';
 import type {ReviewRow} from '../reviews/tables';
 import {chatMessages} from './tables';
@@ -178,6 +178,6 @@ async function gameOf(
   if (!found) {
     throw notFound('match');
   }
-  const study = await prepareStudies(ctx, tx, [found.match]);
-  return {study: study(found.match), player: found.player, review};
+  const study = await ownStudy(ctx, tx, userId, found);
+  return {study, player: found.player, review};
 }
