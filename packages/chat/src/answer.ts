@@ -162,15 +162,33 @@ function beyond(part: Part, context: Context, game: ChatGame): Part {
   const said = new Set(last?.facts.map(fact => JSON.stringify(fact)));
   const isNew = (fact: unknown): boolean => !said.has(JSON.stringify(fact));
   if (part.facts.some(isNew) || part.isUnknown) {
-    return part;
+    // What to do about something just told needs no second telling of it.
+    const advice = part.facts.filter(
+      fact =>
+        isNew(fact) || ADVICE.includes(fact.kind) || fact.kind === 'mistake',
+    );
+    return part.query.want === 'advice' &&
+      part.verdict === null &&
+      advice.length > 0
+      ? {...part, facts: advice}
+      : part;
   }
-  if (part.verdict !== null) {
+  if (
+    part.verdict !== null ||
+    (!['why', 'advice'].includes(part.query.want) &&
+      part.facts.length < said.size)
+  ) {
     return {...part, facts: part.facts.slice(0, 2)};
   }
   const {query} = part;
   const deeper: Query[] = [
-    {...query, claim: null, want: 'why'},
-    {...query, claim: null, want: 'advice'},
+    ...(['who', 'when', 'where', 'count'].includes(query.want)
+      ? []
+      : (['why', 'advice'] as const).map(want => ({
+          ...query,
+          claim: null,
+          want,
+        }))),
     ...(['habit', 'mistakes', 'result', 'blame'].includes(query.topic)
       ? [{...query, topic: 'habit' as const, terms: ['next' as const]}]
       : []),
@@ -188,8 +206,8 @@ function beyond(part: Part, context: Context, game: ChatGame): Part {
   // With nothing new, the part of it that was asked for now is still an answer.
   const asked = part.facts
     .filter(({kind}) => ADVICE.includes(kind) === (query.want === 'advice'))
-    .slice(0, 2);
-  return further ?? {...part, facts: asked.length < said.size ? asked : []};
+    .slice(0, Math.min(2, said.size - 1));
+  return further ?? {...part, facts: asked};
 }
 
 function withoutRepeats(parts: Part[]): Part[] {

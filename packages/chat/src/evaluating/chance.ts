@@ -15,21 +15,26 @@ import {conversionsOf} from './objectives';
 import {result} from './review';
 import {extremesOf, standingAt, WINNABLE} from './standing';
 
+const HOPELESS = 0.1;
+
 export function chance(asking: Asking): Answer {
   const {me, review, has, span, want, who} = asking;
+  const isBehind = has('comeback', 'behind');
   const range = extremesOf(asking);
   if (!me.replay || !range) {
     return want === 'why'
       ? {facts: [note('scoreboardOnly'), ...result(asking).facts]}
-      : unseen(
-          asking,
-          {kind: 'outcome'},
-          section('story'),
-          want === 'advice' &&
-            note(
-              has('comeback', 'behind') ? 'playFromBehind' : 'takeObjectives',
-            ),
-        );
+      : want === 'advice'
+        ? {
+            facts: [
+              note(isBehind ? 'playFromBehind' : 'takeObjectives'),
+              heroLines(asking, me.player, [
+                'playing',
+                isBehind ? 'safety' : 'lead',
+              ]),
+            ],
+          }
+        : unseen(asking, {kind: 'outcome'}, section('story'));
   }
   const wantsLead = has('behind', 'lost') === (who === 'them');
   if (span) {
@@ -41,14 +46,16 @@ export function chance(asking: Asking): Answer {
     );
     const holds = wantsLead ? now.goldLead > 0 : now.goldLead < 0;
     return {
-      truths: has('throw')
-        ? {}
-        : {
-            happened: has('ahead', 'behind') ? holds : undefined,
-            won: holds,
-            lost: holds,
-            possible: now.chance >= WINNABLE,
-          },
+      truths: has('hopeless')
+        ? {happened: now.chance < HOPELESS, lost: now.chance < HOPELESS}
+        : has('throw')
+          ? {}
+          : {
+              happened: has('ahead', 'behind') ? holds : undefined,
+              won: holds,
+              lost: holds,
+              possible: now.chance >= WINNABLE,
+            },
       focus: {timeSec: now.timeSec},
       facts: [
         {kind: 'standing', ...now},
@@ -98,17 +105,22 @@ export function chance(asking: Asking): Answer {
       timeSec >= turn.fromSec &&
       timeSec <= turn.toSec,
   );
-  const swing: Facts = turn
-    ? [
-        {
-          kind: 'swing',
-          span: turn,
-          before: standingAt(me, turn.fromSec).chance,
-          after: standingAt(me, turn.toSec).chance,
-        },
-      ]
-    : [];
-  const extremes: ChatFact = {kind: 'extremes', high, low: isWon ? low : null};
+  const swing: Facts =
+    turn && !isWon
+      ? [
+          {
+            kind: 'swing',
+            span: turn,
+            before: standingAt(me, turn.fromSec).chance,
+            after: standingAt(me, turn.toSec).chance,
+          },
+        ]
+      : [];
+  const extremes: ChatFact = {
+    kind: 'extremes',
+    high: isWon && !has('most', 'biggest', 'ahead') ? null : high,
+    low: isWon || has('least', 'behind') ? low : null,
+  };
   const isAboutTurn = has('throw', 'lost', 'wentWrong') && !isWon;
   return {
     truths: {
@@ -120,7 +132,7 @@ export function chance(asking: Asking): Answer {
     facts: [
       ...(isAboutTurn ? [...swing, extremes] : [extremes, ...swing]),
       ...(want === 'advice'
-        ? has('comeback', 'behind')
+        ? has('comeback', 'behind') || (!wasAhead && !has('ahead'))
           ? [
               note('playFromBehind'),
               heroLines(asking, me.player, ['playing', 'safety']),
@@ -131,7 +143,7 @@ export function chance(asking: Asking): Answer {
               note('takeObjectives'),
             ]
         : [
-            want === 'why' || (isWon && has('comeback', 'won'))
+            want === 'why' || (isWon && !has('nearly', 'least'))
               ? section('story')
               : index >= 0
                 ? ({kind: 'quote', list: 'causes', index} as const)

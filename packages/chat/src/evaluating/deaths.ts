@@ -1,19 +1,15 @@
 import {
   at,
   holds,
-  LANING_ENDS_SEC,
-  mapAreaOf,
   maxBy,
   pointsLost,
   priceOf,
+  sideOf,
   untimedDeaths,
   type DeathScene,
-  type ReplayView,
 } from '@gma/analysis';
 import type {ChatFact} from '@gma/wording';
 import {
-  habitsOn,
-  heroLines,
   isWithin,
   momentOf,
   NEAR_SEC,
@@ -29,29 +25,38 @@ import {
   type Asking,
   type Facts,
 } from './answer';
-import {worstEnemyOf} from './enemies';
-import {figure} from './figures';
+import {
+  patternOf,
+  placesOf,
+  remediesFor,
+  scoreboardAdvice,
+} from './deathCauses';
+import {figure, ranked} from './figures';
 import {figureOf, timeDeadOf, truthsOf} from './measures';
-import {adviceOn, oneDeath} from './oneDeath';
-
-const DYING = [
-  'caught_alone',
-  'risky_laning',
-  'first_in',
-  'going_in_alone',
-  'overstaying',
-  'rushing_back',
-  'dying_often',
-];
+import {oneDeath} from './oneDeath';
 
 export function deaths(asking: Asking): Answer {
   const {view, me, party, heroes, span, place, rank, want, has, isMine} =
     asking;
+  const ally = heroes.find(
+    hero => hero !== party && sideOf(hero) === view.side,
+  );
+  if (isMine && ally !== undefined) {
+    return deaths({
+      ...asking,
+      party: ally,
+      view: at(asking.study.views, ally),
+      isMine: false,
+      heroes: [ally],
+    });
+  }
   const total = figureOf(asking, party, 'deaths');
   if (typeof party !== 'number') {
-    return want === 'where' && me.replay
-      ? {facts: [placesOf(asking, me, [...playersOf(party, me)])]}
-      : figure({...asking, measure: 'deaths', rank: 'most'});
+    return party === 'us' &&
+      !has('mates') &&
+      (momentOf(asking) !== null || want === 'advice')
+      ? deaths({...asking, party: me.player, isMine: true})
+      : teamDeaths(asking, party);
   }
   if (!view.replay || !holds(view.replay.timeline, 'kills')) {
     const isOfTotal =
@@ -72,9 +77,10 @@ export function deaths(asking: Asking): Answer {
       : unseen(asking, ...rest);
   }
   const killer =
-    heroes.find(hero => hero !== party) ??
+    heroes.find(hero => sideOf(hero) !== view.side) ??
     (!isMine && has('me') && has('kill') ? me.player : null);
-  const setting = has('alone') ? 'alone' : has('fight') ? 'fight' : null;
+  const setting =
+    has('alone') === has('fight') ? null : has('alone') ? 'alone' : 'fight';
   const timeSec = momentOf(asking);
   const isCount = timeSec !== null && want === 'count';
   const scenes = view.scenes.filter(
@@ -171,7 +177,9 @@ export function deaths(asking: Asking): Answer {
       facts: [
         asking.claim && inSpan?.usual && inSpan,
         (!asking.claim || !inSpan?.usual || !isWhole || !worst) && list,
-        asking.claim && isWhole && worst ? patternOf(view, scenes) : untimed,
+        (asking.claim || has('alone', 'how')) && isWhole && worst
+          ? patternOf(view, scenes)
+          : untimed,
       ],
     };
   }
@@ -184,18 +192,51 @@ export function deaths(asking: Asking): Answer {
         ? section('topKiller')
         : isWhole &&
           killers.length > 0 && {kind: 'killers', party, rows: killers},
-      ...(isMine
-        ? isWhole && habitsOn(asking, DYING).length > 0
-          ? [
-              section(
-                DYING.includes(asking.review.habitKind) ? 'drill' : 'topKiller',
-              ),
-              ...(DYING.includes(asking.review.habitKind)
-                ? []
-                : adviceOn(view, worst, 'all')),
-            ]
-          : adviceOn(view, worst, 'all')
-        : []),
+      ...(isMine ? remediesFor(asking, view, worst, isWhole) : []),
+    ],
+  };
+}
+
+function teamDeaths(asking: Asking, team: 'us' | 'them'): Answer {
+  const {me, want, span} = asking;
+  const players = playersOf(team, me);
+  if (want === 'where' && me.replay) {
+    return {facts: [placesOf(asking, me, [...players])]};
+  }
+  const totals = figure({
+    ...asking,
+    measure: 'deaths',
+    rank: null,
+    want: 'fact',
+  });
+  const killers = tally(
+    me.replay?.deaths.flatMap(({player, killer, timeSec}) =>
+      players.includes(player) && isWithin(span, timeSec) ? (killer ?? []) : [],
+    ) ?? [],
+  );
+  const isExplained = wantsReasons(asking) || want === 'whatIf';
+  return {
+    ...totals,
+    truths: {
+      ...totals.truths,
+      happened: asking.has('conduct') ? totals.truths?.more : undefined,
+      fault: totals.truths?.more,
+      won: undefined,
+      lost: undefined,
+    },
+    facts: [
+      want === 'whatIf' && note('cannotReplay'),
+      ...totals.facts,
+      ...(totals.isUnknown
+        ? []
+        : ranked({...asking, rank: 'most'}, 'deaths').facts),
+      isExplained &&
+        killers.length > 0 && {
+          kind: 'killers',
+          party: team,
+          rows: killers.slice(0, 3),
+        },
+      isExplained && section('mainCause'),
     ],
   };
 }
@@ -206,58 +247,4 @@ function deathTruths(
 ): Answer['truths'] {
   const truths = truthsOf(total);
   return {...truths, ...(has('conduct') && {happened: truths?.bad})};
-}
-
-function scoreboardAdvice(asking: Asking): Facts {
-  const enemy = worstEnemyOf(asking);
-  return [
-    {kind: 'worstEnemy', player: enemy, by: 'damage'},
-    heroLines(asking, enemy, ['against', 'safety']),
-    heroLines(asking, asking.me.player, ['playing', 'safety']),
-  ];
-}
-
-function patternOf({player}: ReplayView, scenes: DeathScene[]): ChatFact {
-  const inFights = scenes.filter(({fight}) => fight);
-  const inLane = scenes.filter(
-    ({fight, timeSec}) => !fight && timeSec <= LANING_ENDS_SEC,
-  ).length;
-  return {
-    kind: 'deathPattern',
-    player,
-    total: scenes.length,
-    inFights: inFights.length,
-    first: inFights.filter(({fight}) => fight?.alliesDeadBefore === 0).length,
-    inLane,
-    alone: scenes.length - inFights.length - inLane,
-  };
-}
-
-function placesOf(
-  {party, study, span}: Asking,
-  {replay, match}: ReplayView,
-  players: number[],
-): ChatFact {
-  // A fight's places count revivals too, so each player keeps only as many as they had deaths in it.
-  const places = replay.fights.flatMap(
-    ({parts, deaths: died, firstDeathSec}) =>
-      isWithin(span, firstDeathSec)
-        ? players.flatMap(
-            player =>
-              parts?.[player]?.deathPlaces.slice(
-                0,
-                died.filter(death => death.player === player).length,
-              ) ?? [],
-          )
-        : [],
-  );
-  return {
-    kind: 'places',
-    party,
-    rows: tally(places.map(place => mapAreaOf(place, match.patch))),
-    total: players.reduce(
-      (sum, player) => sum + at(study.match.players, player).deaths,
-      0,
-    ),
-  };
 }

@@ -66,7 +66,7 @@ function lineUpOf({study, me}: Asking, team: 'us' | 'them'): ChatFact {
 
 export function draft(asking: Asking): Answer {
   const {study, me, view, has, enemies, party, want, absentHero} = asking;
-  if (has('ban') && want !== 'advice') {
+  if (has('ban') && (want === 'fact' || want === 'who')) {
     return {
       facts: [
         {
@@ -135,6 +135,7 @@ export function draft(asking: Asking): Answer {
       [party === 'them' ? 'better' : 'worse']: isBad,
     },
     facts: [
+      want === 'whatIf' && note('cannotReplay'),
       ...(isOfPick
         ? [pick, ...(enemies.length > 0 ? [] : lineUps)]
         : [...lineUps, pick]),

@@ -155,7 +155,14 @@ export function enemy(asking: Asking): Answer {
       ? (['fight'] as const)
       : (['fight', 'safety'] as const);
   return {
-    focus: {player: players[0] ?? undefined},
+    focus: {
+      player: players[0] ?? undefined,
+      item: itemAnswersTo(
+        heroIdOf(asking, players[0] ?? first),
+        me.line.heroId,
+        me.position,
+      )?.[0]?.item,
+    },
     truths:
       enemies.length === 1
         ? {

@@ -43,6 +43,7 @@ export function fights(asking: Asking): Answer {
     return unseen(
       asking,
       ...rest,
+      has('lost', 'won') && section('mainCause'),
       wantsReasons(asking) &&
         heroLines(asking, me.player, ['playing', 'fight']),
     );
@@ -123,9 +124,12 @@ export function fights(asking: Asking): Answer {
               kind: 'finding',
               finding,
               matchup: matchupOf(finding, me),
-              part: 'advice',
+              part: asking.want === 'advice' ? 'advice' : 'tip',
             }
           : heroLines(asking, me.player, ['playing', 'fight'])),
+      isAdvised &&
+        asking.want === 'advice' &&
+        heroLines(asking, me.player, ['playing', 'fight']),
     ],
   };
 }

@@ -3,6 +3,7 @@ import type {Figure, Measure, Note, Party} from '@gma/wording';
 import {
   habitsOn,
   heroLines,
+  judged,
   note,
   playersOf,
   teamOfPlayer,
@@ -35,6 +36,8 @@ const REMEDIES: Partial<Record<Measure, [Note, habits: string[]]>> = {
   stunSec: ['stunSec', []],
 };
 
+/** These have no usual figure, so their rate is judged. */
+const PACE: Partial<Record<Measure, Measure>> = {level: 'xpm', netWorth: 'gpm'};
 const MOST_RANKED = 3;
 
 export function figure(asking: Asking): Answer {
@@ -67,6 +70,24 @@ export function figure(asking: Asking): Answer {
       ...(want === 'advice' ? remediesFor(asking, measure) : []),
     );
   }
+  if (
+    asking.who === 'hero' &&
+    heroes.length > 1 &&
+    !has('than', 'or', 'against', 'more', 'less', 'who')
+  ) {
+    const each = heroes.flatMap(
+      hero => figureOf(asking, hero, measure, span) ?? [],
+    );
+    const isBad = each.every(one => truthsOf(one)?.bad);
+    return {
+      truths: {
+        ...judged(!isBad),
+        low: isBad,
+        happened: each.some(({value}) => value > 0),
+      },
+      facts: each,
+    };
+  }
   const rival = rivalOf(asking);
   if (rival !== null) {
     return compared(asking, own, [
@@ -96,7 +117,10 @@ export function figure(asking: Asking): Answer {
           should: own.usual?.band === 'below',
           fault: own.usual?.band === 'below',
         }
-      : truthsOf(own),
+      : truthsOf(
+          (!span && PACE[measure] && figureOf(asking, party, PACE[measure])) ||
+            own,
+        ),
     facts: [
       own,
       fought,
@@ -109,9 +133,7 @@ export function figure(asking: Asking): Answer {
           fromSec: 0,
           toSec: LANING_ENDS_SEC,
         }),
-      (measure === 'level' || measure === 'netWorth') &&
-        !span &&
-        figureOf(asking, party, measure === 'level' ? 'xpm' : 'gpm'),
+      !span && PACE[measure] && figureOf(asking, party, PACE[measure]),
       ...(measure === 'kda'
         ? (['kills', 'deaths', 'assists'] as const).map(part =>
             figureOf(asking, party, part),

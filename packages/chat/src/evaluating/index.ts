@@ -39,7 +39,7 @@ type Part = 'time' | 'hero' | 'absentHero' | 'item' | 'spell' | 'comparison';
 
 /** Each topic's evaluator, and the parts of a query that it can use. */
 const TOPICS: Record<Topic, [(asking: Asking) => Answer | null, Part[]]> = {
-  result: [result, []],
+  result: [result, ['hero']],
   chance: [chance, ['time']],
   blame: [blame, ['hero', 'comparison']],
   performance: [performance, ['hero', 'absentHero', 'comparison']],

@@ -46,7 +46,8 @@ export function fitOf(
     (weight >= STRONG_CASE && (share ?? FAIR) >= FAIR) ||
     (share === null && known !== undefined);
   return {
-    fit: weight + (share ?? 0) + Number(isRight),
+    fit:
+      ((share ?? FAIR) >= FAIR ? weight : 0) + (share ?? 0) + Number(isRight),
     isRight,
     facts: [
       'item' in found && view === asking.me

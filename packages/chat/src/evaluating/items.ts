@@ -1,17 +1,14 @@
 import {
   at,
   hasWholeLog,
-  heroInGameOf,
-  heroKnowledgeOf,
   inventoryOf,
-  itemAgainstSpell,
+  purchaseLogOf,
   usualTimeOf,
   type PlayerView,
 } from '@gma/analysis';
 import type {ChatFact} from '@gma/wording';
+import {LANING} from '../reading/times';
 import {
-  heroIdOf,
-  heroLines,
   isWithin,
   judged,
   momentOf,
@@ -21,12 +18,23 @@ import {
   wantsReasons,
   type Answer,
   type Asking,
+  type Facts,
 } from './answer';
 import {itemsAgainst} from './counters';
-import {woundFrom} from './damage';
+import {enemyItem, piercingOf} from './enemyItems';
 import {FAIR, fitOf, shareOf} from './itemFit';
+import {figureOf} from './measures';
 import {purchasesOf} from './purchases';
 import {usesOf} from './uses';
+
+const BOUGHT_OFTEN = [
+  'dust',
+  'smoke_of_deceit',
+  'clarity',
+  'flask',
+  'tango',
+  'enchanted_mango',
+];
 
 function purchaseOf(
   {study}: Asking,
@@ -105,7 +113,25 @@ export function item(asking: Asking): Answer {
         }
       : itemsAgainst(asking, key);
   }
-  if (typeof party !== 'number' || want === 'who' || has('everyone')) {
+  if (
+    BOUGHT_OFTEN.includes(key) &&
+    hasWholeLog(me.match, me.player) &&
+    want !== 'who'
+  ) {
+    const count = playersOf(party, me)
+      .flatMap(player => purchaseLogOf(me.match, player))
+      .filter(each => each.item === key).length;
+    return {
+      truths: {happened: count > 0},
+      facts: [
+        {kind: 'boughtOften', party, item: key, count},
+        ...(key === 'dust' && claim !== 'happened' && want !== 'count'
+          ? fitOf(asking, me, key).facts.slice(0, 1)
+          : []),
+      ],
+    };
+  }
+  if (typeof party !== 'number' || has('who', 'everyone')) {
     const team = typeof party === 'number' ? null : party;
     const found = owners(
       team ? playersOf(team, me) : study.views.map(({player}) => player),
@@ -123,7 +149,7 @@ export function item(asking: Asking): Answer {
             timeSec: inventoryOf(study, player).get(key) ?? null,
           })),
         },
-        ...(team === 'us' && wantsReasons(asking)
+        ...(team !== 'them' && wantsReasons(asking)
           ? fitOf(asking, me, key).facts
           : []),
       ],
@@ -153,8 +179,9 @@ export function item(asking: Asking): Answer {
         ...(isChoice
           ? [
               {kind: 'betterItem', item: best.key, over: next.key} as const,
-              ...best.facts,
-              ...next.facts,
+              ...[...best.facts, ...next.facts].filter(
+                fact => fact && fact.kind !== 'noCase',
+              ),
             ]
           : []),
         ...items.map(each => purchaseOf(asking, view, each)),
@@ -183,7 +210,7 @@ export function item(asking: Asking): Answer {
     view === me ? review.items.find(each => each.key === key)?.verdict : null;
   const isGood = verdict
     ? verdict !== 'wrong'
-    : isRight || (owned && (shareOf(asking, view, key) ?? 0) >= FAIR);
+    : isRight || (owned && (shareOf(asking, view, key) ?? 1) >= FAIR / 2);
   const isLate = usual ? usual.pace === 'late' : undefined;
   const usualSec =
     !owned || timeSec === null
@@ -202,7 +229,7 @@ export function item(asking: Asking): Answer {
             ...(usual && judged(!isLate)),
           }
         : {
-            ...judged(isGood),
+            ...((owned || has('would', 'if', 'against')) && judged(isGood)),
             should: owned && has('would') ? undefined : isGood,
             shouldNot: !isGood,
             better: isGood,
@@ -219,12 +246,17 @@ export function item(asking: Asking): Answer {
       purchase,
       isTimed &&
         usualSec !== undefined && {kind: 'usualTime', item: key, usualSec},
-      isTimed &&
-        timeSec !== null &&
-        (isLate || want === 'why') && {...purchasesOf(view, timeSec - 1)},
+      ...(isTimed && timeSec !== null && (isLate || wantsReasons(asking))
+        ? delaysOf(asking, view, timeSec)
+        : []),
       ...(isPlain || (isTimed && (owned || want === 'when'))
         ? []
-        : [verdict === 'wrong' && section('build'), ...facts]),
+        : [
+            verdict === 'wrong' && section('build'),
+            ...facts.filter(
+              fact => !(isGood && fact && fact.kind === 'noCase'),
+            ),
+          ]),
       view === me &&
         (has('die', 'pierce') || want === 'why') &&
         piercingOf(asking, key),
@@ -244,48 +276,13 @@ export function item(asking: Asking): Answer {
   };
 }
 
-function piercingOf(asking: Asking, key: string): ChatFact | false {
-  const spells = playersOf('them', asking.me).flatMap(player =>
-    heroInGameOf(asking.me.match, player)
-      .spells.filter(
-        spell =>
-          spell in (heroKnowledgeOf(heroIdOf(asking, player))?.spells ?? {}) &&
-          itemAgainstSpell(key, spell)?.result === 'fails',
-      )
-      .map(spell => ({player, spell})),
-  );
-  return (
-    spells.length > 0 &&
-    key === 'black_king_bar' && {kind: 'pierces', item: key, spells}
-  );
-}
-
-/** An item in the other team's hands: what it did to the player, and what to do about it. */
-function enemyItem(asking: Asking, key: string, holders: number[]): Answer {
-  const {study} = asking;
-  const owners: ChatFact = {
-    kind: 'owners',
-    item: key,
-    team: 'them',
-    owners: holders.map(player => ({
-      player,
-      timeSec: inventoryOf(study, player).get(key) ?? null,
-    })),
-  };
-  const wound =
-    holders.length > 0
-      ? woundFrom(asking, holders, {key, kind: 'item'})
-      : {facts: [], truths: {happened: false, fault: false}};
-  const tip =
-    key === 'blade_mail'
-      ? note('bladeMail')
-      : key === 'black_king_bar'
-        ? note('enemyBkb')
-        : holders[0] !== undefined &&
-          heroLines(asking, holders[0], ['against', 'fight']);
-  return {
-    ...wound,
-    focus: {player: holders[0]},
-    facts: [...wound.facts, owners, holders.length > 0 && tip],
-  };
+/** What came before a purchase, and so held it up. */
+function delaysOf(asking: Asking, view: PlayerView, boughtSec: number): Facts {
+  const earlier = purchasesOf(view, boughtSec - 1);
+  return [
+    earlier.items.length > 0 && earlier,
+    figureOf(asking, view.player, 'deaths', {fromSec: 0, toSec: boughtSec}),
+    !view.support && figureOf(asking, view.player, 'lastHits', LANING),
+    asking.want === 'advice' && note(view.support ? 'supportFarm' : 'gpm'),
+  ];
 }

@@ -35,6 +35,17 @@ export function lane(asking: Asking): Answer {
             heroLines(asking, me.player, ['playing', 'lane']),
         ]
       : [];
+  if (want === 'advice' && has('after', 'won') && !has('could', 'how')) {
+    return {
+      facts: [
+        heroLines(asking, me.player, [
+          'playing',
+          has('lost') ? 'safety' : 'lead',
+        ]),
+        note(has('lost') ? 'playFromBehind' : 'takeObjectives'),
+      ],
+    };
+  }
   if (!me.replay) {
     return unseen(
       asking,
@@ -76,7 +87,14 @@ export function lane(asking: Asking): Answer {
   return {
     truths:
       results.length > 0
-        ? {...judged(!lost), won, lost, better: won, worse: lost}
+        ? {
+            ...judged(!lost),
+            won,
+            lost,
+            possible: !won,
+            better: won,
+            worse: lost,
+          }
         : {},
     focus: {player: isOwnLane ? faced[0] : asking.view.player},
     facts: [

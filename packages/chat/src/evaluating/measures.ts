@@ -152,6 +152,7 @@ export function truthsOf({measure, value, usual}: Figure): Answer['truths'] {
     should: isBad,
     possible: isBad,
     late: isBad,
+    early: !isBad,
     worse: isBad,
     better: !isBad && usual.band !== 'usual',
     high,

@@ -37,6 +37,7 @@ const UNCONVERTED = [
 
 const FOLLOW_UP_SEC = 150;
 const DIEBACK_SEC = 90;
+const ALL_BARRACKS = 6;
 const KINDS = ['roshan', 'tormentor', 'barracks', 'tower'] as const;
 
 /** The openings that the team left unused. */
@@ -151,12 +152,14 @@ export function objectives(asking: Asking): Answer {
   const hasMissed = missed.length > 0;
   return {
     truths: {
-      happened:
-        has('aegis') && typeof asking.party === 'number'
+      happened: has('megas')
+        ? (isDefence ? theirs : ours).length === ALL_BARRACKS
+        : has('aegis') && typeof asking.party === 'number'
           ? pickups.some(({player}) => player === asking.party)
           : (isDefence ? theirs : ours).length > 0,
       lost: theirs.length > 0,
-      ...judged(!hasMissed && ours.length >= theirs.length),
+      ...(asking.who !== 'hero' &&
+        judged(!hasMissed && ours.length >= theirs.length)),
       should: hasMissed,
       possible: hasMissed,
       late: hasMissed,

@@ -113,7 +113,8 @@ export function performance(asking: Asking): Answer {
         : scope === 'all'
           ? [...playersOf('us', me), ...playersOf('them', me)]
           : playersOf(scope, me);
-    const worstFirst = rank === 'worst' || has('bad', 'worse', 'fault');
+    const worstFirst =
+      rank === 'worst' || rank === 'least' || has('bad', 'worse', 'fault');
     const lines = bestFirst(asking, players);
     const judgedLines = lines.filter(line => line.player !== me.player);
     const isBad =
@@ -143,10 +144,13 @@ export function performance(asking: Asking): Answer {
   return {
     truths: {
       ...judged(!isBad),
-      ...(has('strong') && {
-        happened: imp >= NOTABLE_IMP,
-        high: imp >= NOTABLE_IMP,
-      }),
+      happened: has('strong')
+        ? imp >= NOTABLE_IMP
+        : has('perform', 'strength')
+          ? !isBad
+          : undefined,
+      high: imp >= NOTABLE_IMP,
+      possible: has('better', 'more') ? true : undefined,
       low: isBad,
       worse: isBad,
       better: imp >= NOTABLE_IMP,

@@ -11,6 +11,7 @@ import {
   type Facts,
 } from './answer';
 import {moment} from './moments';
+import {scoreLineOf} from './players';
 import {missingItemOf} from './purchases';
 import {extremesOf, WINNABLE} from './standing';
 
@@ -62,8 +63,11 @@ export function result(asking: Asking): Answer {
       {kind: 'outcome'},
       has('hopeless') &&
         range && {kind: 'extremes', high: range.high, low: null},
+      (has('biggest') || (isWon && review.causes[0]?.tone === 'bad')) &&
+        section('mainCause'),
       section(isLookup ? 'mainCause' : 'story'),
       has('summary') && section('habit'),
+      ...asking.heroes.map(hero => scoreLineOf(asking, hero)),
     ],
   };
 }
@@ -104,7 +108,8 @@ export function mistakes(asking: Asking): Answer {
   };
 }
 
-export function strengths({review, has}: Asking): Answer {
+export function strengths(asking: Asking): Answer {
+  const {review, has, me} = asking;
   const index = review.strengths.findIndex(
     strength => strength.moment !== null,
   );
@@ -118,7 +123,10 @@ export function strengths({review, has}: Asking): Answer {
           happened: review.strengths.length > 0,
           ...judged(review.strengths.length > 0),
         },
-        facts: [section('strengths')],
+        facts: [
+          section('strengths'),
+          review.strengths.length === 0 && scoreLineOf(asking, me.player),
+        ],
       };
 }
 
@@ -133,6 +141,12 @@ export function habit(asking: Asking): Answer {
     heroLines(asking, asking.me.player, ['playing', 'safety']),
   ];
   return {
-    facts: has('next') && others.some(Boolean) ? others : [section('habit')],
+    facts:
+      has('next') && others.some(Boolean)
+        ? others
+        : [
+            section('habit'),
+            ...(has('several') ? others.filter(Boolean).slice(0, 2) : []),
+          ],
   };
 }

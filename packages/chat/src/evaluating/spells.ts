@@ -138,10 +138,14 @@ export function spell(asking: Asking): Answer {
       rows: [{key: me.player, count: aimed}],
     },
     ...(hasDamage || has('heroDamage') ? wound.facts : []),
+    hasDamage &&
+      (has('die') || asking.span !== null) &&
+      note('wholeGameDamage'),
   ];
   const isCounted = want === 'count' && !has('heroDamage') && aimed === 0;
   return {
-    truths: hasDamage && !has('pierce', 'counter', 'help') ? wound.truths : {},
+    truths:
+      hasDamage && !has('pierce', 'counter', 'help', 'die') ? wound.truths : {},
     focus: {player: owner.player},
     facts:
       want === 'count'

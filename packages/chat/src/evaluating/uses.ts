@@ -45,7 +45,9 @@ export function usesOf(
   const {player, match} = view;
   const isItem = source.kind === 'item';
   const lines: Facts =
-    view === asking.me && wantsReasons(asking)
+    view === asking.me &&
+    (wantsReasons(asking) ||
+      asking.has('early', 'late', 'timing', 'sooner', 'how', 'bad', 'good'))
       ? (['fight', 'lane', 'safety'] as const).map(topic =>
           heroLines(
             asking,
@@ -136,33 +138,45 @@ export function usesOf(
     .map((casts, target) => ({key: target, count: casts}))
     .filter(row => row.count > 0)
     .sort((a, b) => b.count - a.count);
+  const isOfAim = asking.has('aim');
   const dealt = sumBy(view.own.damageDealt[key] ?? [], amount => amount);
   return {
     truths: {
-      happened: (count ?? joined.length - unused.length) > 0,
-      ...judged(!isHeld),
+      happened: isOfAim
+        ? undefined
+        : (count ?? joined.length - unused.length) > 0,
+      ...(count !== 0 && !isOfAim && judged(!isHeld)),
       should: isHeld,
       low: isHeld,
       shouldNot: isHeld,
     },
     facts: [
       ...(asking.want === 'advice' && !asking.claim ? lines : []),
+      asking.has('early', 'late', 'timing') && note('castTimes'),
+      isOfAim && note('aim'),
+      targets.length > 0 &&
+        (asking.want === 'who' ||
+          asking.heroes.some(hero => hero !== player)) && {
+          kind: 'targets',
+          spell: key,
+          rows: targets,
+        },
+      asking.want === 'who' && targets.length === 0 && note('hitsUnknown'),
       {
         kind: 'uses',
         player,
         source,
         count,
         fights:
-          joined.length > 0 && key !== 'tpscroll'
+          joined.length > 0 && count !== 0 && key !== 'tpscroll'
             ? {used: joined.length - unused.length, unused}
             : null,
       },
       norm !== undefined &&
         asking.want !== 'count' && {kind: 'castNorm', spell: key, rate: norm},
-      targets.length > 0 &&
-        asking.want === 'who' && {kind: 'targets', spell: key, rows: targets},
+
       dealt > 0 &&
-        asking.has('heroDamage') && {
+        asking.has('heroDamage', 'aim', 'good', 'bad') && {
           kind: 'wound',
           dealer: player,
           victim: null,

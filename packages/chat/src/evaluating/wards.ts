@@ -1,7 +1,8 @@
-import {holds, mapAreaOf, sideOf} from '@gma/analysis';
+import {holds, mapAreaOf, sideOf, WARD_LIFE_SEC} from '@gma/analysis';
 import {
   habitsOn,
   isWithin,
+  momentOf,
   note,
   playersOf,
   section,
@@ -12,6 +13,7 @@ import {
   type Asking,
   type Facts,
 } from './answer';
+import {fightMeant} from './fightMeant';
 import {figure, ranked} from './figures';
 import {figureOf, truthsOf} from './measures';
 
@@ -45,7 +47,34 @@ export function wards(asking: Asking): Answer {
     has('wardsLost') ||
     (has('deward', 'kill', 'hurt', 'die') &&
       (asking.who === 'them' || has('ownWards')));
-  if (isLoss || want === 'where') {
+  const fight = has('fight', 'roshan')
+    ? fightMeant({...asking, topic: 'fights'}, me)
+    : null;
+  const timeSec =
+    fight?.firstDeathSec ?? (want === 'count' ? null : momentOf(asking));
+  if (timeSec !== null && !isLoss && holds(timeline, 'wardPlaces')) {
+    const team = party === 'them' ? party : 'us';
+    const standing = timeline.wards.filter(
+      ({kind, player, end, timeSec: placedSec}) =>
+        kind === 'observer' &&
+        playersOf(team, me).includes(player) &&
+        placedSec <= timeSec &&
+        timeSec < (end?.timeSec ?? placedSec + WARD_LIFE_SEC.observer),
+    );
+    return {
+      truths: standing.length === 0 ? {happened: false, good: false} : {},
+      focus: {timeSec},
+      facts: [
+        {
+          kind: 'wardsStanding',
+          party: team,
+          timeSec,
+          areas: standing.map(each => mapAreaOf(each, me.match.patch)),
+        },
+      ],
+    };
+  }
+  if (isLoss || want === 'where' || has('spots')) {
     const owner =
       isLoss &&
       (party === 'them' ||
@@ -73,9 +102,14 @@ export function wards(asking: Asking): Answer {
     return !holds(timeline, isLoss ? 'wardEnds' : 'wardPlaces')
       ? unseen(asking, figureOf(asking, owner, 'observers'))
       : {
-          truths: {happened: lost.length > 0, high: isMany, bad: isMany},
+          truths: {
+            happened: lost.length > 0,
+            high: isMany,
+            bad: isMany,
+            good: !isMany,
+          },
           facts: [
-            isLoss
+            isLoss || (has('spots') && holds(timeline, 'wardEnds'))
               ? {
                   kind: 'wardsLost',
                   party: owner,
@@ -102,15 +136,19 @@ export function wards(asking: Asking): Answer {
   // A core who asks about "the wards" means the team's.
   const whose = isMine && !has('me') && !me.support ? 'us' : party;
   const own = figureOf(asking, whose, measure, span);
-  if (typeof whose !== 'number' || heroes.some(hero => hero !== whose)) {
+  if (
+    typeof whose !== 'number' ||
+    has('them') ||
+    heroes.some(hero => hero !== whose)
+  ) {
     const answer = figure({...asking, party: whose, measure, want: 'fact'});
+    const truths =
+      typeof whose === 'number'
+        ? answer.truths
+        : {...answer.truths, happened: (own?.value ?? 0) > 0};
     return {
       ...answer,
-      truths: {
-        ...answer.truths,
-        fault: answer.truths?.bad,
-        should: answer.truths?.bad,
-      },
+      truths: {...truths, fault: truths?.bad, should: truths?.bad},
       facts: [...answer.facts, ...remedies],
     };
   }

@@ -92,6 +92,7 @@ export function clausesIn(tokens: Token[]): Clause[] {
       clause.asks &&
       said.length > 1 &&
       (is(token, 'but') ||
+        (isConjunction && isPerson(next)) ||
         (SUBJECT.test(token.text) &&
           said.some(isPerson) &&
           !isAuxiliary(before) &&

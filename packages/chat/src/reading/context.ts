@@ -40,13 +40,35 @@ export function resolve(
   if (
     ['blame', 'mistakes'].includes(own.topic) &&
     has('it') &&
-    own.claim &&
-    own.who === 'me' &&
+    ((own.claim && own.who === 'me') || own.want === 'count') &&
     (['item', 'lane', 'buybacks'].includes(last.topic) ||
-      (['deaths', 'fights'].includes(last.topic) &&
+      (['deaths', 'fights', 'mistakes', 'moment'].includes(last.topic) &&
         focus.timeSec !== undefined))
   ) {
     return continued({...slots, claim: own.claim}, context, view);
+  }
+  if (
+    own.topic === 'result' &&
+    slots.words.some(({text}) => text === 'it' || text === 'that') &&
+    ['fights', 'lane'].includes(last.topic) &&
+    !mentions(slots, 'if') &&
+    !slots.words.some(({text}) => text === 'game')
+  ) {
+    return continued(slots, context, view);
+  }
+  if (
+    own.topic === 'deaths' &&
+    own.want === 'advice' &&
+    has('it') &&
+    ['damageTaken', 'spell', 'enemy'].includes(last.topic) &&
+    (focus.player !== undefined || last.heroes.length + last.spells.length > 0)
+  ) {
+    return {
+      ...own,
+      topic: 'enemy',
+      heroes: focus.player === undefined ? last.heroes : [focus.player],
+      spells: last.spells,
+    };
   }
   // "And in lane?", "and manta?": one part changes, and the rest stays.
   if (
@@ -161,10 +183,17 @@ function withPronouns(slots: Slots, {query: last, focus}: Context): Slots {
       /^(it|that|one)$/.test(text) && !is(words[index + 1], 'fight', 'die'),
   );
   if (isThing && slots.items.length + slots.spells.length === 0) {
-    const item = last.items[0] ?? focus.item;
+    const item = mentions(slots, 'what', 'who')
+      ? undefined
+      : (last.items[0] ?? focus.item);
     if (
       item &&
-      mentions(slots, 'buy', 'use', 'timing') &&
+      (mentions(slots, 'buy', 'use', 'timing', 'sooner') ||
+        words.some(
+          ({text}, index) =>
+            /^(have|get|got|need)$/.test(text) &&
+            /^(it|one)$/.test(words[index + 1]?.text ?? ''),
+        )) &&
       !mentions(slots, 'ultimate', 'spell')
     ) {
       return {...filled, items: [item]};

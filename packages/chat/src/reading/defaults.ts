@@ -25,6 +25,9 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
   ) {
     return as('enemy');
   }
+  if (want === 'advice' && who === 'me' && heroes.length > 0) {
+    return {...as('figure'), measure: 'killShare', heroes: []};
+  }
   if (want === 'who' && heroes.length > 0 && !has('better', 'worse')) {
     return as('lobby');
   }
@@ -44,7 +47,8 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
   if (
     slots.unknownWords >
     Number(
-      (rank !== null && who !== null) ||
+      has('advice') ||
+        (rank !== null && who !== null) ||
         (!!words.at(-1)?.isKnown && words.length > 5 && who !== null),
     )
   ) {
@@ -64,7 +68,15 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
     );
     return as(looksBack ? (who === 'us' ? 'result' : 'mistakes') : 'habit');
   }
-  if (has('happen') || (want === 'why' && who === null && !has('it'))) {
+  if (want === 'why' && who !== null) {
+    return as(who === 'me' || has('mates') ? 'performance' : 'result');
+  }
+  if (
+    has('happen') ||
+    (has('what') &&
+      words.some(({text}) => text === 'game' || text === 'match')) ||
+    (want === 'why' && who === null && !has('it'))
+  ) {
     return as('result');
   }
   if (

@@ -32,6 +32,59 @@ export function directedTopicOf(
     slots.rank !== null ||
     has('than') ||
     (want === 'who' && has('more', 'less'));
+  if (
+    narrowest === 'figure' &&
+    has('ahead', 'behind') &&
+    has('gpm', 'netWorth') &&
+    who !== 'me' &&
+    who !== 'hero'
+  ) {
+    return 'chance';
+  }
+  if (
+    (narrowest === 'mistakes' || narrowest === 'habit') &&
+    hasEnemy &&
+    who === 'me'
+  ) {
+    return 'enemy';
+  }
+  const feeds = words.findIndex(({text}) => /^(feed|fed|feeding)$/.test(text));
+  if (narrowest === 'deaths' && want === 'who' && feeds >= 0 && hasEnemy) {
+    return 'kills';
+  }
+  if (
+    narrowest === 'kills' &&
+    want === 'why' &&
+    who === 'hero' &&
+    !has('me', 'not')
+  ) {
+    return 'performance';
+  }
+  if (
+    narrowest === 'result' &&
+    has('won') &&
+    has('what') &&
+    who === 'me' &&
+    want === 'fact'
+  ) {
+    return 'strengths';
+  }
+  if (
+    narrowest === 'unrecorded' &&
+    has('aim') &&
+    (slots.spells.length > 0 || has('ultimate', 'spell', 'disables'))
+  ) {
+    return 'spell';
+  }
+  if (
+    slots.span &&
+    ['lobby', 'performance', 'strengths', 'blame', 'habit'].includes(
+      narrowest ?? '',
+    ) &&
+    (narrowest !== 'performance' || !hasEnemy)
+  ) {
+    return 'moment';
+  }
   if (narrowest === 'unrecorded') {
     return has('teleport') && has('fight')
       ? 'fights'
@@ -89,7 +142,7 @@ export function directedTopicOf(
     return 'damageTaken';
   }
   if (
-    has('lane') &&
+    (has('lane') || (has('early', 'earlyGame') && hasEnemy)) &&
     (want === 'advice' || has('hurt')) &&
     !has('die') &&
     measure === null
@@ -205,6 +258,7 @@ export function directedTopicOf(
     (want === 'who'
       ? has('throw') || (has('lost', 'won') && has('us'))
       : slots.claim !== null &&
+        !has('nearly') &&
         has('throw', 'lost') &&
         want !== 'whatIf' &&
         (who === 'me' || who === 'hero' || has('mates')) &&

@@ -97,6 +97,19 @@ export function continued(
         : momentAt(timeSec);
     return withTopic({...slots, span: around}, 'moment', view);
   }
+  if (
+    want === 'advice' &&
+    isAboutMoment &&
+    has('it') &&
+    ['chance', 'result'].includes(last.topic) &&
+    words.some(({text}) => text === 'there' || text === 'then')
+  ) {
+    return withTopic(
+      {...slots, span: momentAt(focus.timeSec ?? 0)},
+      'moment',
+      view,
+    );
+  }
   const next: Query = {
     ...last,
     want: isFragment && want === 'fact' ? last.want : want,

@@ -81,6 +81,7 @@ const CLEAR_INITIALS =
 
 let general: Phrases | undefined;
 
+/** Where two spells share a word, it goes to the hero listed first. */
 export function lexiconFor(heroIds: readonly number[]): Lexicon {
   general ??= generalPhrases();
   return {general, inGame: phrasesOfGame(heroIds, general)};
@@ -171,7 +172,7 @@ function phrasesOfGame(heroIds: readonly number[], known: Phrases): Phrases {
       !!(meaning.item ?? meaning.spell)
     );
   };
-  const heroes = heroIds.flatMap(id => heroById(id) ?? []);
+  const heroes = [...new Set(heroIds)].flatMap(id => heroById(id) ?? []);
   for (const hero of heroes) {
     const parts = wordsIn(hero.name).filter(word => word.length > 2);
     const initials =
@@ -195,7 +196,7 @@ function phrasesOfGame(heroIds: readonly number[], known: Phrases): Phrases {
         ...parts,
         ...(SPELL_NICKNAMES[spell]?.split(', ') ?? []),
       ]) {
-        if (name.length > 1 && isFree(name)) {
+        if (name.length > 1 && (isFree(name) || name === words.join(' '))) {
           phrases.entry(name).spell ??= spell;
         }
       }

@@ -21,7 +21,7 @@ const WIDE: Topic[] = ['result', 'performance', 'chance'];
 export function questionsIn(text: string, view: PlayerView): Question[] {
   const tokens = tokensIn(
     text,
-    lexiconFor(view.match.players.map(line => line.heroId)),
+    lexiconFor([view.line, ...view.match.players].map(line => line.heroId)),
   );
   const clauses = clausesIn(tokens);
   const whole = clauses.flatMap(clause => clause.tokens);
@@ -65,15 +65,24 @@ function withRemarks(
   const own = queryOf(slots, view);
   const enemies = remark.heroes.filter(hero => sideOf(hero) !== view.side);
   const topicOfRemark = resolve(remark, null, view);
-  if (!topicOfRemark) {
+  if (
+    !topicOfRemark ||
+    (topicOfRemark.topic === 'result' &&
+      slots.want === 'advice' &&
+      slots.who === 'me')
+  ) {
     return resolve(slots, context, view);
   }
   if (!own && slots.heroes.length === 0 && slots.span === null) {
     const joined = slotsOf([...remarks.flat(), ...tokens], view);
+    // "I was useless, was I?" asks about the remark; "is that fair?" asks something that no topic knows.
+    const stated = slotsOf([...tokens, ...remarks.flat()], view).claim;
     const claim =
-      slots.claim === 'happened'
-        ? slotsOf([...tokens, ...remarks.flat()], view).claim
-        : slots.claim;
+      slots.claim !== 'happened'
+        ? slots.claim
+        : stated === 'happened' && mentions(slots, 'it')
+          ? null
+          : stated;
     return resolve(
       {...joined, want: mentions(slots, 'happen') ? 'why' : slots.want, claim},
       context,
@@ -102,6 +111,14 @@ function withRemarks(
           ? [...query.terms, ...remark.terms]
           : query.terms,
     };
+  }
+  if (
+    query?.topic === 'deaths' &&
+    query.want === 'advice' &&
+    ['enemy', 'spell'].includes(topicOfRemark.topic) &&
+    topicOfRemark.who !== 'me'
+  ) {
+    return {...topicOfRemark, want: 'advice', claim: null};
   }
   // "I keep dying, what am I doing wrong" is about the deaths.
   if (

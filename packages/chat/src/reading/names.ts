@@ -108,6 +108,9 @@ function playersByRole(
   }
   const players = holding(POSITIONS[role], isTheirs);
   const others = players.filter(other => other !== player);
+  if (others.length === 0 && is(token, 'middle', 'offLane')) {
+    return null;
+  }
   if (role === 'supports' && !token.text.endsWith('s')) {
     const partner = others.filter(other => lane?.partners.includes(other));
     return (partner.length > 0 ? partner : others).slice(0, 1);
@@ -180,6 +183,9 @@ function named(
     return isSpell
       ? {...plain, spell: token.spell}
       : {...plain, item: token.item};
+  }
+  if (token.spell && token.terms.length > 0) {
+    return followsOwner ? {...plain, terms: [], spell: token.spell} : plain;
   }
   // "The right call" is nobody's spell.
   const isFigurative =

@@ -1,10 +1,11 @@
 import {at, sideOf, type Lane, type PlayerView} from '@gma/analysis';
-import {mentions, type Claim, type Query, type Want} from '../query';
+import {mentions, type Query, type Want} from '../query';
 import {MEASURES, termsOf, type Term} from '../vocabulary';
 import {isAuxiliary, isQuestionWord} from './clauses';
 import {wordsOf, type Word} from './names';
 import {spanIn} from './times';
 import {is, type Token} from './tokens';
+import {claimOf, wantOf, type Has} from './wants';
 
 /** All that one clause says by itself: a query that has no topic yet. */
 export interface Slots extends Omit<Query, 'topic' | 'who'> {
@@ -15,27 +16,6 @@ export interface Slots extends Omit<Query, 'topic' | 'who'> {
   unknownWords: number;
 }
 
-/** The first that a question has is its claim. */
-const CLAIMS = [
-  'fault',
-  'most',
-  'least',
-  'best',
-  'worst',
-  'more',
-  'less',
-  'better',
-  'worse',
-  'late',
-  'early',
-  'bad',
-  'low',
-  'good',
-  'high',
-  'won',
-  'lost',
-] satisfies (Claim & Term)[];
-
 export function slotsOf(tokens: Token[], view: PlayerView): Slots {
   const {span, rest} = spanIn(tokens, view.match.durationSec);
   const words = wordsOf(rest, view);
@@ -45,10 +25,19 @@ export function slotsOf(tokens: Token[], view: PlayerView): Slots {
     ),
   ];
   const players = [...new Set(words.flatMap(word => word.players))];
+  if (players.includes(view.player)) {
+    terms.push('me');
+  }
   const has = (...anyOf: Term[]): boolean => mentions({terms}, ...anyOf);
   const want = wantOf(words, has);
   const level = Number(
-    words[words.findIndex(word => is(word, 'level')) + 1]?.text,
+    words.find(
+      ({text}, index) =>
+        /^\d+$/.test(text) &&
+        (is(words[index - 1], 'level') ||
+          (index === words.length - 1 &&
+            /^(hit|reach|get|got|my)/.test(words[index - 1]?.text ?? ''))),
+    )?.text,
   );
   const isOneOf = (term: Term): boolean => has(term);
   const measures = termsOf(MEASURES).filter(isOneOf);
@@ -60,11 +49,11 @@ export function slotsOf(tokens: Token[], view: PlayerView): Slots {
     absentHero:
       words.find(word => word.players.length === 0 && word.heroIds.length > 0)
         ?.heroIds[0] ?? null,
-    measure: measures[0] ?? null,
+    measure: measures[0] ?? (level ? 'level' : null),
     rank: rankOf(want, has),
     span,
     place: words.find(word => word.place)?.place ?? (has('last') ? -1 : null),
-    level: has('level') && level >= 2 && level <= 30 ? level : null,
+    level: level >= 2 && level <= 30 ? level : null,
     lane: laneOf(has, (sideOf(view.player) === 'radiant') !== has('them')),
     items: [...new Set(words.flatMap(word => word.item ?? []))],
     spells: [...new Set(words.flatMap(word => word.spell ?? []))],
@@ -97,6 +86,13 @@ function termsInPlace(word: Word, index: number, words: Word[]): Term[] {
         before?.text !== 'this'
         ? ['bad']
         : [];
+    case 'right':
+      // "He was feeding, right?"
+      return next === undefined &&
+        !isAuxiliary(words[0]) &&
+        !words.some(isQuestionWord)
+        ? []
+        : word.terms;
     case 'top':
       return is(next, 'heroDamage', 'netWorth', 'gpm', 'lastHits', 'kill') ||
         /^\d/.test(next?.text ?? '')
@@ -128,119 +124,6 @@ function termsInPlace(word: Word, index: number, words: Word[]): Term[] {
     default:
       return word.terms;
   }
-}
-
-type Has = (...anyOf: Term[]) => boolean;
-
-function wantOf(words: Word[], has: Has): Want {
-  const opening = words.findIndex(isQuestionWord);
-  const verb = words.slice(opening + 1).find(isAuxiliary);
-  const isOfSelf =
-    has('me', 'us') || words.some(({text}) => text === 'you' || text === 'u');
-  if (
-    (has('if') && !has('request')) ||
-    (has('would') && has('won', 'lost') && opening < 0)
-  ) {
-    return has('should') ||
-      (has('what', 'how') && /^(do|can)$/.test(verb?.text ?? ''))
-      ? 'advice'
-      : 'whatIf';
-  }
-  if (has('why')) {
-    return 'why';
-  }
-  const asksWhatToDo =
-    opening >= 0 &&
-    ((has('could') && !has('not')) ||
-      has('would') ||
-      (/^(do|am)$/.test(verb?.text ?? '') &&
-        isOfSelf &&
-        !has('than', 'howMany')) ||
-      words[opening + 1]?.text === 'to' ||
-      (words[opening + 1]?.text === 'do' && !words[opening + 2]));
-  if (
-    has('should', 'advice') ||
-    asksWhatToDo ||
-    (has('counter') && !has('verb')) ||
-    (has('could') && has('better'))
-  ) {
-    return 'advice';
-  }
-  if (has('howMany')) {
-    return 'count';
-  }
-  const asked = (['who', 'when', 'where'] as const).find(term => has(term));
-  // "How did we lose" asks why; "how did I do" does not.
-  const asksCause =
-    has('wentWrong') ||
-    (has('how') &&
-      /^(did|does|could|is|was)/.test(verb?.text ?? 'did') &&
-      has('won', 'lost', 'die', 'kill', 'throw', 'comeback', 'strong') &&
-      !has('conduct'));
-  // A complaint asks why: "lesh kept killing me".
-  const complains =
-    opening < 0 &&
-    !isAuxiliary(words[0]) &&
-    has('me', 'us') &&
-    words.some(({text}) =>
-      /^(keep|keeps|kept|always|cant|couldnt)$/.test(text),
-    );
-  return asked ?? (asksCause || complains ? 'why' : 'fact');
-}
-
-function claimOf(words: Word[], want: Want, has: Has): Claim | null {
-  if (words.some(isQuestionWord) || has('request', 'or')) {
-    return null;
-  }
-  const opening = words.find(
-    word =>
-      isAuxiliary(word) ||
-      word.terms.some(term => !['and', 'but', 'greeting'].includes(term)) ||
-      word.players.length > 0 ||
-      word.item,
-  );
-  const stated = CLAIMS.find(term => has(term));
-  if (want === 'whatIf') {
-    return has('won') ? 'won' : has('lost') ? 'lost' : null;
-  }
-  if (!words.some(isAuxiliary) && !stated) {
-    return null;
-  }
-  if (
-    !isAuxiliary(opening) &&
-    (!stated ||
-      (!words.some(
-        word =>
-          word.text === 'right' || word.text === 'too' || word.text === 'so',
-      ) &&
-        words.some(isAuxiliary))) &&
-    !has('should')
-  ) {
-    return null;
-  }
-  if (has('should') || (has('would') && has('help', 'good', 'better'))) {
-    // "Shouldn't I have" asks the same as "should I have"; "should I not have" asks the opposite.
-    return words.some(word => is(word, 'not') && word !== opening) !==
-      has('avoid')
-      ? 'shouldNot'
-      : 'should';
-  }
-  if (
-    has('could') ||
-    words.some(({text}) => text === 'winnable' || text === 'avoidable')
-  ) {
-    return 'possible';
-  }
-  const claim = stated ?? (has('mistake') ? 'bad' : 'happened');
-  // "Was it bad to skip BKB" asks whether to have bought it.
-  if (
-    (claim === 'bad' || claim === 'good') &&
-    (has('avoid') ||
-      words.some(word => is(word, 'not') && word !== opening && !has('good')))
-  ) {
-    return claim === 'bad' ? 'should' : 'shouldNot';
-  }
-  return claim === 'good' && has('high') && !has('not') ? 'good' : claim;
 }
 
 function rankOf(want: Want, has: Has): Query['rank'] {

@@ -48,6 +48,10 @@ export function spanIn(
     return (
       secondsOf(text) !== null &&
       !is(tokens[each - 1], 'level') &&
+      !(
+        textAt(each - 1) === 'in' &&
+        tokens.some(token => is(token, 'won', 'lost'))
+      ) &&
       (text.includes(':') ||
         UNIT.test(textAt(each + 1)) ||
         (/^(th|st|nd|rd)$/.test(textAt(each + 1)) &&

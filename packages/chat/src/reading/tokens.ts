@@ -11,8 +11,9 @@ export interface Token extends Meaning {
 const LONGEST_PHRASE = 5;
 /** Correcting is the slow part, and a message with more typos than this is no question. */
 const MOST_CORRECTIONS = 10;
-const SWEARING =
-  /^(tf|fuck|fucking|fuckin|fkn|fking|fckin|freaking|hell|heck|damn|goddamn|actually|literally|really|honestly|exactly)$/;
+/** Dropped first, since they turn up in the middle of phrases. */
+const EMPHASIS =
+  /^(tf|fuck|fucking|fuckin|fkn|fking|fckin|freaking|hell|heck|damn|goddamn|actually|literally|really|honestly|ever|just|still|exactly)$/;
 
 export function is(token: Token | undefined, ...anyOf: Term[]): boolean {
   return anyOf.some(term => token?.terms.includes(term));
@@ -22,7 +23,7 @@ export function tokensIn(text: string, lexicon: Lexicon): Token[] {
   let corrections = 0;
   const words = wordsIn(text)
     .filter(
-      (word, index, all) => !SWEARING.test(word) || all[index + 1] === 'up',
+      (word, index, all) => !EMPHASIS.test(word) || all[index + 1] === 'up',
     )
     .flatMap(word =>
       isKnown(word, lexicon) ||

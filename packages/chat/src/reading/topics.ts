@@ -79,7 +79,8 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
     slots.heroes.length > 0 &&
     words.findIndex(word => word.players.length > 0) >
       words.findIndex(word => is(word, 'kill')) &&
-    slots.want === 'who'
+    slots.want === 'who' &&
+    has('kill')
   ) {
     return {...query, topic: 'deaths', who: 'hero'};
   }
@@ -87,7 +88,16 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
   if (topic === 'blame' && query.who === 'us' && !has('mates')) {
     query.who = slots.heroes.length > 0 ? 'hero' : has('me') ? 'me' : 'us';
   }
+  if (topic === 'moment' && has('duration') && query.span) {
+    query.span = {fromSec: 0, toSec: query.span.toSec};
+  }
   if (topic === 'figure') {
+    query.claim =
+      query.claim === 'happened' && has('ahead', 'behind')
+        ? has('ahead')
+          ? 'more'
+          : 'less'
+        : query.claim;
     query.measure ??= has('die') ? 'deaths' : has('kill') ? 'kills' : 'stunSec';
   }
   if (topic === 'item' && query.items.length === 0 && has('teleport')) {
@@ -114,7 +124,7 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
   }
   const kind = has('ultimate')
     ? 'ultimate'
-    : words.some(({text}) => text.startsWith('silenc'))
+    : words.some(word => is(word, 'disables') && word.text.startsWith('silenc'))
       ? 'silence'
       : words.some(({text}) => text.startsWith('stun'))
         ? 'stun'

@@ -4,7 +4,7 @@ export const GRAMMAR = {
   how: 'how, hows, howd, hw',
   what: 'what, whats, wat, wut, wht, whatd, wats, which, wich',
   who: 'who, whos, whose, whom, whod, which hero, what hero, which enemy, which player, which teammate, which of them, which one of them',
-  when: 'when, wen, whens, whend, what time, what minute, what min, what point, which minute, how fast, how early, how soon, how late',
+  when: 'the point where, the point when, the moment where, the moment when, when, wen, whens, whend, what time, what minute, what min, what point, which minute, how fast, how early, how soon, how late',
   where:
     'where, wheres, whered, wher, what part of the map, what area, which area, which spot',
   howMany: 'how many, how much, how often, hw many, number of, how long',
@@ -53,6 +53,8 @@ real honest straight truth quick question wait alright anyway maybe probably poi
 every each around during through throughout already only mostly else other another same both two three sure total min minute
 second mark ish been being sense hard bro cmon actual specifically possible possibly happen use back away long far
 player people person job role position round spot situation decision choice idea plan move moment stage phase map side
+mostly fair sentence word ugh man easy free fun wrongly obviously apparently especially otherwise
+herald guardian crusader archon legend divine immortal trench
 somehow somewhere anywhere everything nothing everywhere constantly repeatedly super insane crazy absolute absolutely
 completely totally straight lowkey highkey kind simple simply short brutal brutally blunt like sure guess
  stay start bring set find felt feeling sit stand walk wanted trying tired sick hate annoying pissed mad sad

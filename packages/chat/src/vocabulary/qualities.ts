@@ -1,17 +1,17 @@
 /** What a question claims of its subject, or how it narrows it. */
 export const QUALITIES = {
-  good: 'good, fine, decent, enough, great, solid, acceptable, correct, right, worth, worth it, useful, on time, alright, reasonable, smart, proper, properly, correctly, effective, nice, optimal, on point, legit, on par, normal, justified, necessary, make sense, pay off, paid off, pull my weight, pulled my weight, my job, his job, their job, do anything, doing anything',
-  bad: 'bad, badly, poorly, trash, garbage, terrible, awful, horrible, suck, sucked, useless, wrong, dogshit, shitty, weak, waste, wasted, noob, bait, troll, pointless, mediocre, did nothing, grief, throw pick, unlucky, rough',
-  high: 'high, too much, too many, a lot, alot, so much, so many, too often, much, lots, above average, above',
+  good: 'anything right, right place, right spot, good spot, good place, fair enough, good, fine, decent, enough, great, solid, acceptable, correct, right, worth, worth it, useful, on time, alright, reasonable, smart, proper, properly, correctly, effective, nice, optimal, on point, legit, on par, normal, justified, necessary, make sense, pay off, paid off, pull my weight, pulled my weight, my job, his job, their job, do anything, doing anything',
+  bad: 'nothing right, weird, bad spot, wrong spot, wrong place, bad, badly, poorly, trash, garbage, terrible, awful, horrible, suck, sucked, useless, wrong, dogshit, shitty, weak, waste, wasted, noob, bait, troll, pointless, mediocre, did nothing, grief, throw pick, unlucky, rough',
+  high: 'steal, ks, ksing, hog, high, too much, too many, a lot, alot, so much, so many, too often, much, lots, above average, above',
   low: 'low, too little, too few, few, little, lacking, lack, below average, below, underfarm, underlevel, under level, passive, poor, broke',
   late: 'late, slow, delayed, delay, too long, so long, slowly',
   early: 'early, fast, quick, too soon',
-  sooner: 'earlier, sooner, faster, quicker',
+  sooner: 'rush, earlier, sooner, faster, quicker',
   more: 'more, higher, bigger, richer, outfarm, out farm, outdamage, out damage, outlevel, out level, gank more, ganked more',
-  less: 'less, fewer, lower, poorer',
+  less: 'get outfarmed, got outfarmed, getting outfarmed, get out farmed, got out farmed, outfarmed by, less, fewer, lower, poorer',
   better: 'better, stronger, outplay, out play, outperform',
-  worse: 'worse, weaker',
-  most: 'most, highest, richest, hardest, mostly',
+  worse: 'get outplayed, got outplayed, outplayed by, worse, weaker',
+  most: 'most, highest, richest, hardest',
   least: 'least, lowest, fewest, poorest',
   best: 'best play, best moment, best, mvp, strongest',
   worst:
@@ -23,22 +23,26 @@ export const QUALITIES = {
   usual:
     'average, avg, usual, typical, benchmark, my rank, my bracket, my mmr, peers, other players, pros, most people, normally, usually',
   advice:
-    'tip, advice, advise, improve, fix, avoid, prevent, differently, different, instead, how to, recommend, suggest, suggestion, next time, better play, best way, right play, the play, correct play, right move, better move, alternative, guide, change',
+    'avoidable, tip, advice, advise, improve, fix, avoid, prevent, differently, different, instead, how to, recommend, suggest, suggestion, next time, better play, best way, right play, the play, correct play, right move, better move, alternative, guide, change',
   help: 'help, helped, save me, saved me, work, worked, make a difference, made a difference, block, dispel, remove, protect, purge',
   pierce: 'through, thru, pierce, ignore',
   avoid:
     'avoid, skip, back off, backed off, backed, retreat, run, ran, run away, leave, left, bail, disengage, walk away, stay out, stayed out, sell, hold, held, save buyback, save for buyback, wait, waited, give up, given up',
-  use: 'use, used, usage, press, pop, cast, casted, activate, land, ulted, ulting, hit',
+  use: 'use, used, usage, press, pop, cast, casted, activate, ulted, ulting, hit',
   happen: 'happen, going on, went on, went down',
   missed:
     'miss, absent, show up, showed up, join, attend, present, was i in, was i at, was i there, was i even',
   absent: 'miss, absent',
   one: 'the fight, that fight, this fight, the teamfight, that teamfight, the team fight, that team fight, that engage, that wipe',
   several:
-    'fights, teamfights, team fights, the fights, the teamfights, the team fights',
+    'things, fights, teamfights, team fights, the fights, the teamfights, the team fights',
   passive: 'passive, afk farm, afk, afk jungle',
+  megas: 'mega, mega creep',
+  spots:
+    'right place, right spot, good spot, good place, bad spot, wrong spot, wrong place, placement, ward spot, ward placement',
   nearly: 'nearly, almost',
-  hopeless: 'unwinnable, doomed, hopeless, lost cause',
+  hopeless:
+    'already over, was over, game over, already lost, game already over, unwinnable, doomed, hopeless, lost cause',
   stomp: 'a stomp, one sided',
   gotCarried: 'get carried, got carried, was i carried',
   howLong: 'how long, time dead, time spent dead',

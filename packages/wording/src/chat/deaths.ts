@@ -16,7 +16,6 @@ import {
   heroTally,
   place,
   who,
-  whose,
   type Asker,
   type Party,
   type Span,
@@ -84,7 +83,7 @@ export const DEATH_WORDS = {
     },
     {you}: Asker,
   ) =>
-    `Of ${whose(facts.player, you)} ${counted(facts.total, 'timed death')}, ${listed(
+    `Of the ${counted(facts.total, 'death')} that I can judge for ${who(facts.player, you)}, ${listed(
       [
         facts.inFights > 0 &&
           `${facts.inFights} came in teamfights${facts.first > 0 ? ` (${facts.first} as the team's first loss)` : ''}`,

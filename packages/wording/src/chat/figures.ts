@@ -33,7 +33,7 @@ const MEASURES = {
   netWorth: ['net worth', named('net worth')],
   xpm: ['XPM', named('XPM')],
   xp: ['XP', named('XP')],
-  level: ['level', value => `level ${whole(value)}`],
+  level: ['level', value => `reached level ${whole(value)}`],
   kda: ['KDA', value => `a KDA of ${fixed(value, 1)}`],
   kills: ['kills', of('kill')],
   deaths: ['deaths', of('death')],
@@ -156,7 +156,7 @@ export const FIGURE_WORDS = {
     const lead =
       verdict === 'fault'
         ? 'Of the two, the problem was'
-        : 'Of the two, the game asked for more of';
+        : 'Of the two, the one that needed more from you was';
     return held.length === 0
       ? `Neither ${names.join(' nor ')} stands out as the problem.`
       : `${lead} ${held.length > 1 ? 'both' : held[0]}.`;

@@ -67,7 +67,7 @@ const imp = (value: number): string => `IMP ${value > 0 ? '+' : ''}${value}`;
 const kda = ({kills, deaths, assists}: PlayerLine): string =>
   `${kills}/${deaths}/${assists}`;
 const standing = (point: Standing): string =>
-  `${chance(point.chance)} at ${clock(point.timeSec)} (${lead(point.goldLead)} in gold)`;
+  `at ${clock(point.timeSec)} (${chance(point.chance)}, ${lead(point.goldLead)} in gold)`;
 
 const BANDS = {
   above: 'better than usual',
@@ -134,8 +134,8 @@ export const GAME_WORDS = {
     `After it: ${listed(review.mistakes.slice(from).map(({timeSec, title, wpDelta}) => `${clock(timeSec)} (${uncapitalised(title)}, -${counted(wpDelta, 'point')})`))}.`,
   standing: (point: Standing) =>
     `At ${clock(point.timeSec)} your team was ${lead(point.goldLead)} in gold earned, with a ${chance(point.chance)} chance to win.`,
-  extremes: ({high, low}: {high: Standing; low: Standing | null}) =>
-    `After the lanes, your team's chance was highest at ${standing(high)}${low ? `, and lowest at ${standing(low)}` : ''}.`,
+  extremes: ({high, low}: {high: Standing | null; low: Standing | null}) =>
+    `After the lanes, your team's chance was ${listed([high && `at its highest ${standing(high)}`, low && `at its lowest ${standing(low)}`].filter(part => part !== null))}.`,
   swing: ({span, before, after}: {span: Span; before: number; after: number}) =>
     `The game turned between ${clock(span.fromSec)} and ${clock(span.toSec)}, when your chance went from ${chance(before)} to ${chance(after)}.`,
   stretch: (
@@ -193,8 +193,8 @@ export const GAME_WORDS = {
     const where = {
       us: 'in your team',
       them: 'in their team',
-      all: 'in the game',
-      named: 'of them',
+      all: 'of all ten',
+      named: 'between them',
     }[scope];
     return `Against what is usual for each hero and position, the ${worstFirst ? 'weakest' : 'strongest'} game ${where} came from ${first}${rest.length > 0 ? `, then ${listed(rest)}` : ''}.`;
   },

@@ -79,7 +79,9 @@ export const HERO_WORDS = {
   ) =>
     sentences(
       count !== null &&
-        `${who(player, you)} ${count === 0 ? `never used ${nameOf(source)}` : `used ${nameOf(source)} ${times(count)}`}.`,
+        (count === 0
+          ? `The replay shows no use of ${nameOf(source)} by ${who(player, you)}.`
+          : `${who(player, you)} used ${nameOf(source)} ${times(count)}.`),
       fights &&
         `${count === null ? nameOf(source) : 'It'} was used in ${fights.used} of the ${counted(fights.used + fights.unused.length, 'logged teamfight')} that ${who(player, you)} took part in with it${fights.used > 0 && fights.unused.length > 0 && fights.unused.length <= 4 ? `, but not at ${listed(fights.unused.map(clock), 'or')} (the replay does not show cooldowns)` : ''}.`,
     ),

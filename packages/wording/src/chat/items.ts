@@ -7,9 +7,9 @@ import {
 } from '@gma/analysis';
 import {sayBuild} from '../builds';
 import {sayAnswer, sayHarm} from '../builds/answers';
-import {clock, listed, percent} from '../format';
+import {clock, listed, percent, times} from '../format';
 import {heroAt} from '../names';
-import {who, type Asker} from './people';
+import {who, type Asker, type Party} from './people';
 
 export const ITEM_WORDS = {
   items: (
@@ -61,6 +61,11 @@ export const ITEM_WORDS = {
     `${itemName(item)} usually comes at about ${clock(usualSec)}.`,
   had: ({item, owned}: {item: string; owned: boolean}) =>
     `You ${owned ? 'had' : 'did not have'} ${itemName(item)}.`,
+  boughtOften: (
+    {party, item, count}: {party: Party; item: string; count: number},
+    {you}: Asker,
+  ) =>
+    `${who(party, you)} ${count === 0 ? `never bought ${itemName(item)}` : `bought ${itemName(item)} ${times(count)}`}.`,
   owners: (
     {
       item,
@@ -87,7 +92,7 @@ export const ITEM_WORDS = {
     share: number;
     heroId: number;
   }) =>
-    `${share < 0.05 ? 'Hardly any' : percent(share)} of ${heroName(heroId)} players in that position buy ${itemName(item)}.`,
+    `${share < 0.05 ? 'Hardly any' : `${percent(share)} of`} ${heroName(heroId)} players in that position buy ${itemName(item)}.`,
   betterItem: ({item, over}: {item: string; over: string}) =>
     `${itemName(item)} fits this game better than ${itemName(over)}.`,
   usualBuild: ({heroId, items}: {heroId: number; items: string[]}) =>

@@ -149,9 +149,11 @@ export const MAP_WORDS = {
     const [first] = taken;
     const list =
       taken.length <= 4
-        ? listed(
+        ? (objective && taken.length > 1 ? `${sayObjectives(taken)}: ` : '') +
+          listed(
             taken.map(
-              each => `${sayObjective(each)} at ${clock(each.timeSec)}`,
+              each =>
+                `${objective === 'roshan' && taken.length > 1 ? '' : `${sayObjective(each)} `}at ${clock(each.timeSec)}`,
             ),
           )
         : `${sayObjectives(taken)}, starting at ${clock(first?.timeSec ?? 0)}`;
@@ -194,6 +196,11 @@ export const MAP_WORDS = {
     {you}: Asker,
   ) =>
     `${whole(destroyed)} of ${whose(party, you)} ${counted(placed, `${ward} ward`)} got dewarded${by.length > 0 ? `, by ${heroTally(by, you)}` : ''}.`,
+  wardsStanding: (
+    {party, timeSec, areas}: {party: Party; timeSec: number; areas: MapArea[]},
+    {you}: Asker,
+  ) =>
+    `At ${clock(timeSec)} ${who(party, you)} had ${areas.length === 0 ? 'no observer up' : `${counted(areas.length, 'observer')} up: ${listed(areas.map(area => place(area, you).trim()))}`}.`,
   wardPlaces: (
     {
       party,

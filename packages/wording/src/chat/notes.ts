@@ -29,6 +29,8 @@ export const NOTES = {
   bladeMail: 'Stop attacking, or change target, while Blade Mail is on.',
   enemyBkb: 'Back off while it is on, and keep your disables for when it ends.',
   noInteraction: 'My tables do not say how those two interact.',
+  castTimes:
+    'The replay shows what was used in each fight, but not at which second.',
   noLeaver: 'Nobody abandoned this game.',
   evenDraft:
     'By the line-ups alone, neither team had a clear edge, early or late.',
