@@ -93,7 +93,7 @@ function section(title: string, lines: string[]): string {
     : [colours.bold(colours.blue(title)), ...lines].join('\n');
 }
 
-/** `Bloodstone, 24:10 (usual 21:30): wrong, in place of Black King Bar`. */
+/** `Bloodstone, 24:10 (usual 21:30): wrong; Black King Bar was the better buy`. */
 function itemLine({
   name,
   timeSec,
@@ -106,7 +106,7 @@ function itemLine({
     timeSec === null ? '' : `, ${clock(timeSec)}`,
     usualSec === null ? '' : ` (usual ${clock(usualSec)})`,
     verdict ? `: ${verdict}` : '',
-    instead ? `, in place of ${instead}` : '',
+    instead ? `; ${instead} was the better buy` : '',
   ].join('');
 }
 

@@ -1,4 +1,5 @@
 import type {ObservedHabit} from '../habits/readings';
+import {cameBackAtSec} from '../match/sides';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../studyMatch';
 import {chooseHabit, type ChosenHabit} from './habitPlan';
@@ -15,14 +16,34 @@ export interface HabitFacts {
 
 export function habitFactsOf(
   view: PlayerView,
-  observed: ObservedHabit[],
+  all: ObservedHabit[],
   earlierGames: readonly GameSummary[],
 ): HabitFacts {
+  const observed = whilePlaying(view, all);
   const chosen = chooseHabit(view, observed, earlierGames);
   return {
     chosen,
     leaks: 'heroes' in chosen ? leaksOf(view, observed, chosen.kind) : [],
   };
+}
+
+/** Time away lowers every total and looks like missed fights, so a leaver who came back is judged on events outside it. */
+function whilePlaying(
+  {match, player}: PlayerView,
+  observed: ObservedHabit[],
+): ObservedHabit[] {
+  const backSec = cameBackAtSec(match, player);
+  const leftSec = match.timeline?.players[player]?.leftAtSec ?? 0;
+  return backSec === null
+    ? observed
+    : observed.filter(
+        ({habit, reading}) =>
+          habit.shape === 'count' &&
+          habit.kind !== 'missing_fights' &&
+          reading.moments.every(
+            timeSec => timeSec < leftSec || timeSec > backSec,
+          ),
+      );
 }
 
 /** The kinds of habit that the review criticises, so that it praises nothing like them. */

@@ -19,7 +19,6 @@ export interface Opponent {
 export interface ScoreboardPlay {
   /** The enemy whose position usually lanes against the player's. */
   likelyLaner: Opponent | null;
-  /** The enemy who dealt the most hero damage, or without that figure had the most kills. */
   mainThreat: Opponent | null;
   /** The two enemies who took most of their team's kills. Null where the kills were spread. */
   topKillers: {
@@ -72,6 +71,22 @@ export function lanerOf(
   return {player, hero: {heroId, spells, items: []}};
 }
 
+/** The enemy who dealt the most hero damage, or without that figure had the most kills. */
+export function mainThreatOf({match, side}: PlayerView): Opponent | null {
+  return opponentOf(
+    match,
+    maxBy(
+      teamOf(otherSide(side)).filter(
+        enemy => at(match.players, enemy).heroId !== 0,
+      ),
+      enemy => {
+        const {heroDamage, kills} = at(match.players, enemy);
+        return heroDamage ?? kills;
+      },
+    ),
+  );
+}
+
 function topKillersOf(match: Match, side: Side): ScoreboardPlay['topKillers'] {
   const lineOf = (player: number): MatchPlayer => at(match.players, player);
   const teamKills = teamKillsOf(match, side);
@@ -101,13 +116,7 @@ export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
       match,
       enemies.find(enemy => facts.positions[enemy] === LANES_AGAINST[position]),
     ),
-    mainThreat: opponentOf(
-      match,
-      maxBy(enemies, enemy => {
-        const {heroDamage, kills} = at(match.players, enemy);
-        return heroDamage ?? kills;
-      }),
-    ),
+    mainThreat: mainThreatOf(view),
     topKillers: topKillersOf(match, otherSide(side)),
     killsJoined: Math.min(teamKills, line.kills + line.assists),
     teamKills,

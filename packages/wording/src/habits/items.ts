@@ -22,10 +22,11 @@ export const ITEM_HABITS = {
     title: 'Build against their heroes',
     unit: 'answers left unbought',
     evidence: () => 'Their line-up called for an item that you went without.',
-    involved: ({culprits}) => culprits && `You needed it against ${culprits}.`,
+    involved: ({culprits, item}) =>
+      item && `It was ${item}${culprits ? `, against ${culprits}` : ''}.`,
     drill: () =>
       'After your first big item, name the enemy who hurts you most, and buy the next one against them.',
-    inThisGame: ({item}) => item && `Here, that meant ${item}.`,
+    inThisGame: () => null,
     steps: [
       'In the loading screen, name one item that answers their line-up.',
       'After each death, open the damage summary and see what did it.',

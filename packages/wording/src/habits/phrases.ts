@@ -54,6 +54,6 @@ export function sayMissedSpell({
 export function sayDefender({otherSpell}: GameNames): string | null {
   return (
     otherSpell &&
-    `Here, go as soon as ${otherSpell} has been used, and stand apart until then.`
+    `Here, keep apart as you push: they defend with ${otherSpell}.`
   );
 }

@@ -3,6 +3,7 @@ import {
   sumBy,
   sideOf,
   type FightFacts,
+  type Opponent,
   type ReviewFacts,
   type ScoreboardPlay,
   type Viewpoint,
@@ -77,6 +78,7 @@ export function sayFights(
           cutOff !== undefined && `Up to ${clock(cutOff.timeSec)} only.`,
           sayFightRecord(fights, YOU),
           ...sayKeyFights(facts),
+          isThreatUntold(facts) && sayMainThreat(story.mainThreat, you),
         )
       : sayScoreboardFights(story.scoreboardPlay, you),
   };
@@ -127,6 +129,26 @@ function sayKeyFights({
     });
 }
 
+/** No mistake, and not the top killer, can have given advice against this hero. */
+function isThreatUntold({story, mistakes, topKiller}: ReviewFacts): boolean {
+  return [
+    topKiller?.killer,
+    ...mistakes.flatMap(({matchup}) => [
+      matchup?.killer,
+      ...(matchup?.threats ?? []).filter(({wasCast}) => wasCast),
+    ]),
+  ].every(enemy => enemy?.player !== story.mainThreat?.player);
+}
+
+function sayMainThreat(threat: Opponent | null, you: Viewpoint): string | null {
+  const [line] = threat
+    ? sayHeroLinesInGame(threat.hero, ['against', 'fight'])
+    : [];
+  return threat && line
+    ? `Their main threat was ${heroAt(you, threat.player)}. ${line.text}`
+    : null;
+}
+
 function sayScoreboardFights(
   play: ScoreboardPlay | null,
   you: Viewpoint,
@@ -135,18 +157,13 @@ function sayScoreboardFights(
     return 'Too little was played to judge the fights.';
   }
   const {killsJoined, teamKills, damageShare, mainThreat, topKillers} = play;
-  const [line] = mainThreat
-    ? sayHeroLinesInGame(mainThreat.hero, ['against', 'fight'])
-    : [];
   return sentences(
     teamKills === 0
       ? 'Your team took no kills.'
       : `You were in on ${killsJoined || 'none'} of your team's ${counted(teamKills, 'kill')}${damageShare === null ? '' : `, with ${percent(damageShare)} of its hero damage`}.`,
     topKillers &&
       `${heroList(you, topKillers.players)} took ${topKillers.kills} of their team's ${topKillers.teamKills} kills, for ${counted(topKillers.deaths, 'death')} between them.`,
-    mainThreat && line
-      ? `Their main threat was ${heroAt(you, mainThreat.player)}. ${line.text}`
-      : null,
+    sayMainThreat(mainThreat, you),
   );
 }
 

@@ -184,3 +184,12 @@ test('the hero who took the game over late is named beside the one who led early
   }
   expect(game.review(CARRY).whatLostTheGame).toContain('Sven');
 });
+
+test('the fight notes advise against their main threat, unless a mistake does', () => {
+  const game = script();
+  game.players[5].ability_upgrades_arr = [5094, 5095, 5096, 5097];
+  expect(game.review(CARRY).fightNotes).toContain('main threat was Sven');
+  expect(game.kill(1500, CARRY, 5).review(CARRY).fightNotes).not.toContain(
+    'Sven',
+  );
+});

@@ -2,7 +2,12 @@ import type {DraftCause} from '../../causes';
 import {isWalkover, otherSide} from '../../match/sides';
 import type {PlayerView} from '../../study/playerView';
 import {keyFightsOf, type KeyFight} from '../fights';
-import {scoreboardPlayOf, type ScoreboardPlay} from '../opponents';
+import {
+  mainThreatOf,
+  scoreboardPlayOf,
+  type Opponent,
+  type ScoreboardPlay,
+} from '../opponents';
 import {wardsOf, type WardFacts} from '../wards';
 import {draftOf, explanationOf, type Explanation} from './explanation';
 
@@ -16,7 +21,8 @@ export interface Story {
   explanation: Explanation;
   draft: DraftCause[];
   keyFights: KeyFight[];
-  /** Null without a replay. */
+  /** Null without a replay, as `wards` is. */
+  mainThreat: Opponent | null;
   wards: WardFacts | null;
   /** Null with a replay. */
   scoreboardPlay: ScoreboardPlay | null;
@@ -37,6 +43,7 @@ export function storyOf(
     explanation,
     draft: draftOf(view, explanation),
     keyFights: timed ? keyFightsOf(timed) : [],
+    mainThreat: timed && mainThreatOf(timed),
     wards: timed && wardsOf(timed),
     scoreboardPlay: timed ? null : scoreboardPlayOf(view),
   };

@@ -23,6 +23,8 @@ export type OwnPart =
       /** Null where the story has told it already. */
       own: ScoreLine | null;
       rival: (ScoreLine & {player: number}) | null;
+      /** A cause has the gap in gold between the two. */
+      isGapTold: boolean;
     }
   | {
       kind: 'replay';
@@ -62,6 +64,11 @@ export function ownPartOf(
     const rival = rivalOf(match, facts.positions, player);
     return {
       kind: 'scoreboard',
+      isGapTold: causes.some(
+        cause =>
+          cause.kind === 'outfarmed' &&
+          cause.gaps.some(gap => gap.position === view.position),
+      ),
       own: isCarry(player) ? null : scoreLineOf(line),
       rival:
         rival === undefined ||

@@ -42,7 +42,15 @@ export function sayStory(facts: ReviewFacts): ReviewStory {
       ? sayChain(explanation, facts)
       : sayNoChain(facts)),
     draftNote: sayDraftNote(draft, you),
-    wardNotes: wards && sayWards(wards, you),
+    wardNotes:
+      wards &&
+      sayWards(
+        // The habit has told it.
+        facts.habits.chosen.kind === 'predictable_wards'
+          ? {...wards, spot: null}
+          : wards,
+        you,
+      ),
   };
 }
 

@@ -27,11 +27,13 @@ export function sayOwnPart(
   you: Viewpoint,
 ): string | null {
   if (part.kind === 'scoreboard') {
-    const {own, rival} = part;
+    const {own, rival, isGapTold} = part;
+    const income = (gpm: number): string =>
+      isGapTold ? '' : ` at ${whole(gpm)} GPM`;
     const lines = [
-      own && `you went ${kda(own)} at ${whole(own.gpm)} GPM`,
+      own && `you went ${kda(own)}${income(own.gpm)}`,
       rival &&
-        `their ${roleName(you.position)}, ${heroAt(you, rival.player)}, went ${kda(rival)} at ${whole(rival.gpm)} GPM`,
+        `their ${roleName(you.position)}, ${heroAt(you, rival.player)}, went ${kda(rival)}${income(rival.gpm)}`,
     ].filter(line => line !== null);
     return lines.length > 0 ? `${capitalised(lines.join('; '))}.` : null;
   }
