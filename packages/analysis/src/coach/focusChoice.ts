@@ -25,10 +25,7 @@ export function focusGapsOf(
   games: readonly CoachGame[],
   spreads = FITTED_SPREADS,
 ): Gap[] {
-  return [
-    ...gapsOf(games, spreads, 'core'),
-    ...gapsOf(games, spreads, 'support'),
-  ];
+  return gapsOf(games, spreads, ['core', 'support']);
 }
 
 /** A plan without a role takes the one that more games show. */

@@ -9,7 +9,13 @@ import {
   type FocusPlan,
 } from './focusPlan';
 import {hitsTarget, reaches} from './focusTargets';
-import {judgedIn, playedBetween, WEEK_MS, type CoachGame} from './games';
+import {
+  inMainMode,
+  judgedIn,
+  playedBetween,
+  WEEK_MS,
+  type CoachGame,
+} from './games';
 import {isWeakness, type Gap} from './weaknesses';
 
 export interface EndedWeek {
@@ -61,10 +67,9 @@ export function continueFocus(
       ? missed.length === 0
       : null;
   const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
-  const fresh = planFor(current, games, from, raised ?? undefined);
   const news = {
     why: reasonToStay(plan, current, games.length),
-    cause: fresh.cause,
+    cause: focusCauseOf(habit, inMainMode(current.measured)),
     misses: wentWell === false ? focusCauseOf(habit, missed) : undefined,
     drill: nextDrill(plan.drill ?? FIRST_DRILL, wentWell),
     week: plan.week + Number(isGraded),
@@ -78,12 +83,16 @@ export function continueFocus(
     return {...kept, plan: {...plan, ...news}, reason: grade};
   }
   if (raised !== null) {
-    return {step: 'raised', plan: {...fresh, ...news}};
+    return {
+      step: 'raised',
+      plan: {...planFor(current, games, from, raised), ...news},
+    };
   }
   // A target above the peers is no use to a player who has since fallen behind them.
   const isOutOfReach =
     !isMet && isBehind && !reaches(habit, plan.peers, plan.target);
   if (plan.isProvisional || isOutOfReach || !plan.ownTargets) {
+    const fresh = planFor(current, games, from);
     return {
       ...kept,
       plan: {...fresh, ...news},

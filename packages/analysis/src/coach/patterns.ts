@@ -23,7 +23,7 @@ import {
 } from './routines';
 import type {Trends} from './trends';
 import type {Movement} from './weekChanges';
-import {gapsOf, weaknessesIn, type Gap} from './weaknesses';
+import {gapsOf, peerRateIn, weaknessesIn, type Gap} from './weaknesses';
 
 /** In how many of the newer `games` the pattern showed, and in how many of the `games` before those. */
 export interface PatternTrend {
@@ -94,10 +94,8 @@ export function patternsOf(
     .map(found => ({...found, goal: suggestGoal(found.kind, games)}));
 }
 
-function habitPattern(
-  {habit, measured, affected, peerRate, cost}: Gap,
-  trends: Trends | null,
-): Found {
+function habitPattern(gap: Gap, trends: Trends | null): Found {
+  const {habit, measured, affected, cost} = gap;
   const moved = trends?.moved.find(
     ({line}) => line.type === 'habit' && line.kind === habit.kind,
   );
@@ -108,7 +106,7 @@ function habitPattern(
     averages: averagesOf(inMainMode(measured)),
     gamesAffected: affected,
     gamesMeasured: measured.length,
-    peerRate: roundTo(peerRate, 3),
+    peerRate: roundTo(peerRateIn(gap), 3),
     costPerGame: roundTo(cost, 2),
     trend: trendOf(measured),
     matches: measured

@@ -1,7 +1,7 @@
 import {HABITS, peerRateOf, type Habit} from '../habits';
 import {isCauseOf} from '../habits/habits';
 import {FITTED_SPREADS, type Spread} from '../habits/readings';
-import {clamp, maxBy} from '../numbers';
+import {clamp, maxBy, sumBy} from '../numbers';
 import {
   isVisiblyBehind,
   meanBy,
@@ -20,8 +20,6 @@ export interface Gap {
   role?: FocusRole;
   measured: Measured[];
   affected: number;
-  /** The share of games in which it shows for others of the same positions. */
-  peerRate: number;
   /** Points of win chance lost in an average game beyond the peers. */
   seenCost: number;
   /** The same, less the share that is likely luck. */
@@ -48,61 +46,79 @@ export function meanCost(measured: readonly Measured[], {cap}: Spread): number {
   return meanBy(measured, ({cost}) => clamp(cost, -cap, cap));
 }
 
-/** Every habit that the recent games can show, whether the player is behind on it or not. */
+/**
+ * Every habit that the recent games can show, whether the player is behind on it or not.
+ * With `roles`, once for each of those that shows it.
+ */
 export function gapsOf(
   games: readonly CoachGame[],
   spreads = FITTED_SPREADS,
-  role?: FocusRole,
+  roles?: readonly FocusRole[],
 ): Gap[] {
   const recent = games.slice(0, RECENT_GAMES);
   const older = games.slice(RECENT_GAMES, RECENT_GAMES + OLDER_GAMES);
   const readings = HABITS.map(habit => ({
     habit,
-    measured: measuredIn(recent, habit),
+    all: measuredIn(recent, habit),
   }));
   const mostGames = (isScoreboard: boolean): number =>
     Math.max(
-      ...readings.map(({habit, measured}) =>
-        (habit.tier === 'scoreboard') === isScoreboard ? measured.length : 0,
+      ...readings.map(({habit, all}) =>
+        (habit.tier === 'scoreboard') === isScoreboard ? all.length : 0,
       ),
     );
   const [scoreboards, replays] = [mostGames(true), mostGames(false)];
-  return readings.flatMap(({habit, measured: all}) => {
+  const gaps: Gap[] = [];
+  for (const {habit, all} of readings) {
     const spread = spreads[habit.kind];
-    const isInRole = ({game}: Measured): boolean =>
-      !role || roleIn(game) === role;
-    const measured = all.filter(isInRole);
-    const count = measured.length;
-    if (!spread || count === 0) {
-      return [];
+    if (!spread || all.length === 0) {
+      continue;
     }
-    const others = [
-      ...all.filter(reading => !isInRole(reading)),
-      ...measuredIn(older, habit),
-    ];
-    const otherCount = OTHER_GAME_WEIGHT * others.length;
-    const weight = count + otherCount + spread.evenTrustGames;
-    const mean = meanCost(measured, spread);
-    const gap = (mean * count + meanCost(others, spread) * otherCount) / weight;
-    // A support's habit costs nothing in their games as a core; a missing replay only hides it.
-    const share = count / (habit.tier === 'scoreboard' ? scoreboards : replays);
-    const cost = gap * share;
-    const certainty = gap / (spread.noise * Math.sqrt(1 / weight + 1 / count));
-    return {
-      habit,
-      role,
-      measured,
-      affected: measured.filter(({present}) => present).length,
-      peerRate: meanBy(
+    const known = all.concat(measuredIn(older, habit));
+    const knownCost = meanCost(known, spread) * known.length;
+    for (const role of roles ?? [undefined]) {
+      const measured = role
+        ? all.filter(({game}) => roleIn(game) === role)
+        : all;
+      const count = measured.length;
+      if (count === 0) {
+        continue;
+      }
+      const mean = meanCost(measured, spread);
+      const weight =
+        count +
+        OTHER_GAME_WEIGHT * (known.length - count) +
+        spread.evenTrustGames;
+      const gap =
+        (mean * count + OTHER_GAME_WEIGHT * (knownCost - mean * count)) /
+        weight;
+      // A support's habit costs nothing in their games as a core; a missing replay only hides it.
+      const share =
+        count / (habit.tier === 'scoreboard' ? scoreboards : replays);
+      const cost = gap * share;
+      const certainty =
+        gap / (spread.noise * Math.sqrt(1 / weight + 1 / count));
+      gaps.push({
+        habit,
+        role,
         measured,
-        ({game}) => peerRateOf(habit.kind, game.position) ?? 0,
-      ),
-      seenCost: mean * share,
-      cost,
-      certainty,
-      priority: cost * Math.abs(certainty),
-    };
-  });
+        affected: sumBy(measured, ({present}) => Number(present)),
+        seenCost: mean * share,
+        cost,
+        certainty,
+        priority: cost * Math.abs(certainty),
+      });
+    }
+  }
+  return gaps;
+}
+
+/** The share of games in which the habit shows for others of the same positions. */
+export function peerRateIn({habit, measured}: Gap): number {
+  return meanBy(
+    measured,
+    ({game}) => peerRateOf(habit.kind, game.position) ?? 0,
+  );
 }
 
 /** Repeated, and wide enough to feel, though it may be cheap or down to luck. */
@@ -117,9 +133,9 @@ export function isFeltGap(gap: Gap): boolean {
 
 export function isWeakness(gap: Gap): boolean {
   return (
-    gap.affected / gap.measured.length > gap.peerRate &&
     gap.cost >= MIN_COST &&
     gap.certainty >= MIN_CERTAINTY &&
+    gap.affected / gap.measured.length > peerRateIn(gap) &&
     isFeltGap(gap)
   );
 }
