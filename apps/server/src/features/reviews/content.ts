@@ -8,6 +8,7 @@ import {
 import {ReviewContent} from '@gma/contract';
 import {sayReview} from '@gma/wording';
 import {and, eq} from 'drizzle-orm';
+import {z} from 'zod';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {notFound} from '../../core/http';
@@ -21,13 +22,15 @@ import {pastGamesOf} from './pastGames';
 import {reviews, type ReviewRow} from './tables';
 
 const EARLIER_GAMES = 4;
+/** Compiled, since every read of a review checks it. */
+const StoredContent = z.compile(ReviewContent);
 
 /** Whether its text is from another analysis or an earlier copy of its match, or lacks what the contract now asks for. */
 export function isOutdated({content, analysisVersion}: ReviewRow): boolean {
   return (
     content !== null &&
     (analysisVersion !== ANALYSIS_VERSION ||
-      !ReviewContent.safeParse(content).success)
+      !z.validate(StoredContent, content))
   );
 }
 
