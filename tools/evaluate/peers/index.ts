@@ -3,7 +3,7 @@ import {
   fitMetricNorms,
   isRepresentative,
   POSITIONS,
-  standingsOf,
+  peerComparisonsOf,
   unroundedImps,
   type MetricName,
 } from '@gma/analysis/fitting';
@@ -61,7 +61,7 @@ export function evaluatePeers(real: RealMatch[]): boolean {
       inSet('amateur').filter(player => player.bracket === bracket),
     ]),
   ];
-  console.log('Standings on unseen matches: mean z (sd)');
+  console.log('Peer comparisons on unseen matches: mean z (sd)');
   console.table(
     Object.fromEntries(
       groups.map(([name, group]) => [
@@ -114,14 +114,14 @@ function judge(seen: RealLobby[], unseen: RealLobby[]): Judged[] {
   const model = fitImp(recent, benchmarks);
   return unseen.flatMap(lobby => {
     const {match, contexts} = lobby;
-    const standings = standingsOf(match, contexts, benchmarks);
-    return unroundedImps(contexts, standings, model).map((imp, player) => ({
+    const comparisons = peerComparisonsOf(match, contexts, benchmarks);
+    return unroundedImps(contexts, comparisons, model).map((imp, player) => ({
       set: setOf(lobby),
       position: at(contexts, player).position,
       bracket: at(contexts, player).bracket,
       won: resultOf(match, player) === 'win',
       imp,
-      z: SHOWN_METRICS.map(metric => at(standings, player)[metric]?.z),
+      z: SHOWN_METRICS.map(metric => at(comparisons, player)[metric]?.z),
     }));
   });
 }

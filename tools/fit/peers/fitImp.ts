@@ -5,7 +5,7 @@ import {
   IMP_SPREAD,
   meritOf,
   POSITIONS,
-  standingsOf,
+  peerComparisonsOf,
   unroundedImps,
   type Benchmarks,
   type ImpModel,
@@ -17,22 +17,22 @@ const RIDGE = 1;
 /** The rest is split evenly: kills, damage and healing are a player's own work, while the result is the team's. */
 const FITTED_SHARE = 0.5;
 
-/** Weights are each position's ridge regression of the result on its standings. */
+/** Weights are each position's ridge regression of the result on its comparisons. */
 export function fitImp(
   lobbies: RealLobby[],
   benchmarks: Pick<Benchmarks, 'norms'>,
 ): ImpModel {
   const games = lobbies.map(lobby => ({
     ...lobby,
-    standings: standingsOf(lobby.match, lobby.contexts, benchmarks),
+    comparisons: peerComparisonsOf(lobby.match, lobby.contexts, benchmarks),
   }));
   const unscaled = POSITIONS.map(position => {
-    const players = games.flatMap(({match, contexts, standings}) =>
+    const players = games.flatMap(({match, contexts, comparisons}) =>
       contexts.flatMap((context, player) =>
         context.position === position
           ? {
               merits: IMP_METRICS.map(
-                name => meritOf(at(standings, player), name) ?? 0,
+                name => meritOf(at(comparisons, player), name) ?? 0,
               ),
               result: resultOf(match, player) === 'win' ? 1 : -1,
             }
@@ -58,8 +58,8 @@ export function fitImp(
     );
     return {weights, centre: 0, scale: 1};
   });
-  const scores = games.flatMap(({contexts, standings}) =>
-    unroundedImps(contexts, standings, unscaled).map((score, player) => ({
+  const scores = games.flatMap(({contexts, comparisons}) =>
+    unroundedImps(contexts, comparisons, unscaled).map((score, player) => ({
       score,
       position: at(contexts, player).position,
     })),

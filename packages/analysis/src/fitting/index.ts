@@ -65,7 +65,7 @@ export {
 } from '../winProbability/model';
 export {SHOP_ITEMS} from '../winProbability/purchases';
 export {GameState, type Bounties} from '../winProbability/gameState';
-export {isRepresentative, standingsOf, type Benchmarks} from '../peers';
+export {isRepresentative, peerComparisonsOf, type Benchmarks} from '../peers';
 export {POSITIONS, positionsOf} from '../position';
 export {type WinProbability} from '../winProbability';
 export {refreshBenchmarks} from './refreshBenchmarks';

@@ -76,11 +76,11 @@ export function readMetric(
   worth: number,
   perSec?: number,
 ): Observation | null {
-  const standing = view.standings[metric];
+  const comparison = view.comparisons[metric];
   const scale = perSec === undefined ? 1 : perSec / view.match.durationSec;
   return (
-    standing && {
-      value: standing.value * scale,
+    comparison && {
+      value: comparison.value * scale,
       scale,
       moments: [],
       unitCost: worth / scale,

@@ -1,7 +1,7 @@
 import type {Position} from '@gma/contract';
 import fitted from '../fitted/habits.json';
 import {at, roundTo} from '../numbers';
-import {comparisonsOf, type Norm, type Standing} from '../peers';
+import {comparisonsOf, type Norm, type PeerComparison} from '../peers';
 import type {MatchFacts, PlayerView} from '../study/playerView';
 import type {Habit, Observation} from './habit';
 import {HABITS} from './habits';
@@ -63,20 +63,20 @@ export function observeHabits(
     const observations = views.map(view =>
       view.line.xpm === 0 ? null : habit.observe(view),
     );
-    const standings = standingsFor(
+    const comparisons = comparisonsFor(
       habit,
       observations,
       facts,
       norms[habit.kind],
     );
     observations.forEach((observation, player) => {
-      const standing = standings[player];
-      if (observation && standing) {
+      const comparison = comparisons[player];
+      if (observation && comparison) {
         at(observed, player).push({
           habit,
           observation,
-          reading: readingOf(habit, observation, standing),
-          shortfallZ: shortfallOf(habit, standing.z, 0),
+          reading: readingOf(habit, observation, comparison),
+          shortfallZ: shortfallOf(habit, comparison.z, 0),
         });
       }
     });
@@ -89,14 +89,14 @@ export function peerRateOf(kind: string, position: Position): number | null {
   return FITTED.rates[kind]?.[position - 1] ?? null;
 }
 
-function standingsFor(
+function comparisonsFor(
   {metric, hasOwnPeers}: Habit,
   observations: (Observation | null)[],
   facts: MatchFacts,
   norm: Norm | undefined,
-): (Standing | null)[] {
+): (PeerComparison | null)[] {
   if (metric && !hasOwnPeers) {
-    return facts.standings.map(standings => standings[metric]);
+    return facts.comparisons.map(comparisons => comparisons[metric]);
   }
   return norm && observations.some(Boolean)
     ? comparisonsOf(
@@ -110,9 +110,9 @@ function standingsFor(
 function readingOf(
   habit: Habit,
   {value, scale, unitCost, moments}: Observation,
-  standing: Standing,
+  comparison: PeerComparison,
 ): HabitReading {
-  const expected = standing.expected * scale;
+  const expected = comparison.expected * scale;
   const shortfall = shortfallOf(habit, value, expected);
   // Scoreboard counts, such as deaths, are large enough to be judged in standard deviations.
   const isRareEvent = habit.shape === 'count' && !habit.metric;
@@ -121,7 +121,7 @@ function readingOf(
     expected: roundTo(expected, 2),
     present: isRareEvent
       ? shortfall >= CLEARLY_MORE
-      : shortfallOf(habit, standing.z, 0) >= CLEARLY_WORSE_Z,
+      : shortfallOf(habit, comparison.z, 0) >= CLEARLY_WORSE_Z,
     cost: roundTo(100 * shortfall * unitCost, 2),
     moments,
   };

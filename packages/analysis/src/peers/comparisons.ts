@@ -5,7 +5,7 @@ import {expectationOf, raised, type Norm} from './norm';
 /** From this many standard deviations, a figure is called better or worse than the peers'. */
 export const NOTABLE_Z = 0.6;
 
-export interface Standing {
+export interface PeerComparison {
   value: number;
   /** The peers' mean. */
   expected: number;
@@ -32,7 +32,7 @@ export function comparisonsOf(
   norm: Norm,
   contexts: readonly PeerContext[],
   values: readonly (number | null)[],
-): (Standing | null)[] {
+): (PeerComparison | null)[] {
   const expectations = contexts.map(context => expectationOf(norm, context));
   // Each player's value over their mean estimates the lobby's scale, with precision (mean / spread)^2.
   let precision = 0;

@@ -4,7 +4,7 @@ import type {Match} from '../match/types';
 import {at, clamp, roundTo, sumBy} from '../numbers';
 import type {PeerContext} from './context';
 import {METRICS, type MetricName} from './metrics';
-import type {Standings} from './standings';
+import type {PeerComparisons} from './peerComparisons';
 
 /** Scoreboard metrics only, so that a replay changes the IMP only through the position. */
 export const IMP_METRICS: readonly MetricName[] = [
@@ -34,10 +34,10 @@ const MOST_Z = 3;
 export function impsOf(
   match: Match,
   contexts: readonly PeerContext[],
-  standings: readonly Standings[],
+  comparisons: readonly PeerComparisons[],
 ): number[] {
   const hasNoPlay = isWalkover(match);
-  return unroundedImps(contexts, standings, fitted).map((imp, player) =>
+  return unroundedImps(contexts, comparisons, fitted).map((imp, player) =>
     hasNoPlay || at(match.players, player).heroId === 0
       ? 0
       : roundTo(clamp(imp, -100, 100), 0),
@@ -46,11 +46,11 @@ export function impsOf(
 
 export function unroundedImps(
   contexts: readonly PeerContext[],
-  standings: readonly Standings[],
+  comparisons: readonly PeerComparisons[],
   model: ImpModel,
 ): number[] {
   const scores = contexts.map(({position}, player) =>
-    scoreOf(at(standings, player), at(model, position - 1).weights),
+    scoreOf(at(comparisons, player), at(model, position - 1).weights),
   );
   return contexts.map(({position}, player) => {
     const {centre, scale} = at(model, position - 1);
@@ -61,18 +61,21 @@ export function unroundedImps(
 }
 
 /** Standard deviations in the metric's good direction. */
-export function meritOf(standings: Standings, name: MetricName): number | null {
-  const z = standings[name]?.z;
+export function meritOf(
+  comparisons: PeerComparisons,
+  name: MetricName,
+): number | null {
+  const z = comparisons[name]?.z;
   return z === undefined
     ? null
     : clamp(METRICS[name].higherIsBetter ? z : -z, -MOST_Z, MOST_Z);
 }
 
-function scoreOf(standings: Standings, weights: number[]): number {
+function scoreOf(comparisons: PeerComparisons, weights: number[]): number {
   let score = 0;
   let total = 0;
   IMP_METRICS.forEach((name, index) => {
-    const merit = meritOf(standings, name);
+    const merit = meritOf(comparisons, name);
     if (merit !== null) {
       score += at(weights, index) * merit;
       total += at(weights, index);

@@ -4,10 +4,10 @@ export {
   isRepresentative,
   type Benchmarks,
 } from './benchmarks';
-export {comparisonsOf, NOTABLE_Z, type Standing} from './comparisons';
+export {comparisonsOf, NOTABLE_Z, type PeerComparison} from './comparisons';
 export {ARCHON, peerContextsOf, type PeerContext} from './context';
 export {fitNorm, type Observation} from './fitNorm';
 export {impsOf} from './imp';
 export {kdaOf, killsOf, METRICS, type MetricName} from './metrics';
 export {expectationOf, type Expectation, type Norm} from './norm';
-export {standingsOf, type Standings} from './standings';
+export {peerComparisonsOf, type PeerComparisons} from './peerComparisons';

@@ -9,7 +9,7 @@ const LEAST_GAP = 3;
 
 /** The figure of the enemy who played the same position, where it was clearly better, or clearly worse, than the player's. */
 export function counterpartOf(
-  {facts, match, side, position, standings}: PlayerView,
+  {facts, match, side, position, comparisons}: PlayerView,
   metric: MetricName,
   did: 'better' | 'worse',
 ): {player: number; value: number} | null {
@@ -19,8 +19,8 @@ export function counterpartOf(
   if (player === undefined || at(match.players, player).abandoned) {
     return null;
   }
-  const own = standings[metric];
-  const value = at(facts.standings, player)[metric]?.value;
+  const own = comparisons[metric];
+  const value = at(facts.comparisons, player)[metric]?.value;
   if (!own || value === undefined) {
     return null;
   }

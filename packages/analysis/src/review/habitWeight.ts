@@ -38,7 +38,7 @@ const SCOREBOARD_WORTH: Partial<Record<HabitKind, number>> = {
 export function weightOf(view: PlayerView, seen: ObservedHabit): number {
   const earnedAnyway =
     FARMING_HABITS.includes(seen.habit.kind) &&
-    (view.standings.gpm?.z ?? 0) > 0;
+    (view.comparisons.gpm?.z ?? 0) > 0;
   return (
     (view.replay ? replayWeight(view, seen) : scoreboardWeight(view, seen)) *
     (earnedAnyway ? RICH_ANYWAY_WEIGHT : 1)
@@ -95,7 +95,7 @@ function scoreboardWeight(
   const shared =
     metric && !habit.hasOwnPeers
       ? sumBy(teammates, ally =>
-          shortfallOf(habit, at(facts.standings, ally)[metric]?.z ?? 0, 0),
+          shortfallOf(habit, at(facts.comparisons, ally)[metric]?.z ?? 0, 0),
         ) / teammates.length
       : 0;
   return (

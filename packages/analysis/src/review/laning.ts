@@ -66,22 +66,22 @@ function threatOf(
 
 function figureOf(
   metric: LaneFigure['metric'],
-  {match, standings, support}: ReplayView,
+  {match, comparisons, support}: ReplayView,
 ): LaneFigure | null {
-  const standing = standings[metric];
-  if (!standing) {
+  const comparison = comparisons[metric];
+  if (!comparison) {
     return null;
   }
   if (!hasPeers(match)) {
-    return {metric, value: standing.value, usual: null, tone: 'neutral'};
+    return {metric, value: comparison.value, usual: null, tone: 'neutral'};
   }
   // Last hits are not a support's job.
   const judged = !(support && metric === 'lastHitsAt10');
-  const z = METRICS[metric].higherIsBetter ? standing.z : -standing.z;
+  const z = METRICS[metric].higherIsBetter ? comparison.z : -comparison.z;
   return {
     metric,
-    value: standing.value,
-    usual: roundTo(standing.expected, metric === 'deathsAt10' ? 1 : 0),
+    value: comparison.value,
+    usual: roundTo(comparison.expected, metric === 'deathsAt10' ? 1 : 0),
     tone:
       !judged || Math.abs(z) < NOTABLE_Z ? 'neutral' : z > 0 ? 'good' : 'bad',
   };

@@ -3,7 +3,7 @@ import {isSupport} from '../game/roles';
 import {isWalkover, sideOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
 import {at} from '../numbers';
-import type {Benchmarks, MetricName, PeerContext, Standing} from '../peers';
+import type {Benchmarks, PeerComparisons, PeerContext} from '../peers';
 import {deathScenesOf, type DeathScene} from './deathScenes';
 import {laneResultOf, type LaneResult} from './lanes';
 import type {RecordedGame} from './recorded';
@@ -15,7 +15,7 @@ export interface MatchFacts {
   benchmarks: Benchmarks;
   positions: Position[];
   contexts: PeerContext[];
-  standings: Record<MetricName, Standing | null>[];
+  comparisons: PeerComparisons[];
   imps: number[];
   replay: Replay | null;
 }
@@ -33,7 +33,7 @@ interface CommonView extends Role {
   line: MatchPlayer;
   /** Only in a study that `withRecording` has made for this player. */
   recorded?: RecordedGame;
-  standings: Record<MetricName, Standing | null>;
+  comparisons: PeerComparisons;
 }
 
 export interface ScoreboardView extends CommonView {
@@ -63,7 +63,7 @@ export function viewOf(facts: MatchFacts, player: number): PlayerView {
     line: at(match.players, player),
     position,
     support: isSupport(position),
-    standings: at(facts.standings, player),
+    comparisons: at(facts.comparisons, player),
   };
   if (replay === null) {
     return Object.assign(common, {replay});

@@ -31,8 +31,12 @@ export function viewpointOf(view: PlayerView): Viewpoint {
   };
 }
 
-export function peerGroupOf({facts, player, standings}: PlayerView): PeerGroup {
+export function peerGroupOf({
+  facts,
+  player,
+  comparisons,
+}: PlayerView): PeerGroup {
   const {heroId, bracket, ranked} = at(facts.contexts, player);
-  const byRank = ranked && standings.gpm?.basis !== 'lobby';
+  const byRank = ranked && comparisons.gpm?.basis !== 'lobby';
   return {heroId, bracket: byRank ? bracket : null};
 }

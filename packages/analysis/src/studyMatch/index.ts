@@ -19,7 +19,7 @@ import {
   FITTED_BENCHMARKS,
   impsOf,
   peerContextsOf,
-  standingsOf,
+  peerComparisonsOf,
   type Benchmarks,
 } from '../peers';
 import {positionsOf} from '../position';
@@ -74,15 +74,15 @@ export function studyMatch(
     positions,
     match.players.map(line => knownBrackets?.get(line.accountId ?? -1)),
   );
-  const standings = standingsOf(match, contexts, benchmarks);
+  const comparisons = peerComparisonsOf(match, contexts, benchmarks);
   const replay = match.timeline && studyReplay(match, match.timeline);
   const facts: MatchFacts = {
     match,
     benchmarks,
     positions,
     contexts,
-    standings,
-    imps: impsOf(match, contexts, standings),
+    comparisons,
+    imps: impsOf(match, contexts, comparisons),
     replay,
   };
   const views = match.players.map((_, player) => viewOf(facts, player));

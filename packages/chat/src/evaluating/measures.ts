@@ -119,7 +119,7 @@ export function figureOf(
     : isMetric(measure) && measure;
   const peers =
     typeof party === 'number' && metric
-      ? at(study.standings, party)[metric]
+      ? at(study.comparisons, party)[metric]
       : null;
   const isMean = ['kda', 'killShare', 'level'].includes(measure);
   return values.length === 0

@@ -64,13 +64,13 @@ export function scoreLineOf(asking: Asking, player: number): ChatFact {
 /** The figures furthest from the usual, on the side that explains the player's game. */
 export function tellingFigures(
   asking: Asking,
-  {player, standings}: PlayerView,
+  {player, comparisons}: PlayerView,
 ): Facts {
   const sign = at(asking.study.imps, player) < 0 ? -1 : 1;
   const weight = (metric: (typeof TELLING)[number]): number =>
     sign *
     (METRICS[metric].higherIsBetter ? 1 : -1) *
-    (standings[metric]?.z ?? 0);
+    (comparisons[metric]?.z ?? 0);
   return TELLING.filter(metric => bandOf(weight(metric)) === 'above')
     .sort((a, b) => weight(b) - weight(a))
     .slice(0, 2)

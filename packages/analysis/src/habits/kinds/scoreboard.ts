@@ -51,7 +51,7 @@ export const fewDenies: Habit = {
   metric: 'denies',
   observe: view =>
     mayHaveSupported(view) ||
-    (view.standings.denies?.expected ?? 0) < LEAST_USUAL_DENIES ||
+    (view.comparisons.denies?.expected ?? 0) < LEAST_USUAL_DENIES ||
     (view.replay && view.lane?.outcome === 'won')
       ? null
       : readMetric(
@@ -75,8 +75,8 @@ export const lowLevels: Habit = {
 
 /** Whether something other than staying away from the team explains a small part in its kills. */
 function isExcusedFromKills(view: PlayerView): boolean {
-  const {support, match, side, position, standings} = view;
-  const z = (metric: MetricName): number => standings[metric]?.z ?? 0;
+  const {support, match, side, position, comparisons} = view;
+  const z = (metric: MetricName): number => comparisons[metric]?.z ?? 0;
   const snowballed =
     !support &&
     match.winner === side &&
@@ -94,7 +94,7 @@ export const lowInvolvement: Habit = {
   tier: 'scoreboard',
   metric: 'killShare',
   observe(view) {
-    const share = view.standings.killShare?.value;
+    const share = view.comparisons.killShare?.value;
     if (share === undefined || isExcusedFromKills(view)) {
       return null;
     }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {HEROES, sideOf, SLOTS} from '../..';
 import {positionsOf} from '../../position';
-import {FITTED_BENCHMARKS, impsOf, peerContextsOf, standingsOf} from '..';
+import {FITTED_BENCHMARKS, impsOf, peerContextsOf, peerComparisonsOf} from '..';
 
 export const SEEDED = {seed: 7, numRuns: 200};
 
@@ -133,12 +133,12 @@ export function studied(
   benchmarks = FITTED_BENCHMARKS,
 ) {
   const contexts = peerContextsOf(match, positions);
-  const standings = standingsOf(match, contexts, benchmarks);
+  const comparisons = peerComparisonsOf(match, contexts, benchmarks);
   return {
     match,
     contexts,
     benchmarks,
-    standings,
-    imps: impsOf(match, contexts, standings),
+    comparisons,
+    imps: impsOf(match, contexts, comparisons),
   };
 }

@@ -63,9 +63,9 @@ export function bestFigures(
   const best: FigureStrength[] = [];
   for (const {figure, isNotable} of ranked) {
     const {metric, theme} = figure;
-    const standing = view.standings[metric];
+    const comparison = view.comparisons[metric];
     if (
-      standing &&
+      comparison &&
       !themes.has(theme) &&
       best.length < (isNotable ? most : least)
     ) {
@@ -73,10 +73,10 @@ export function bestFigures(
       best.push({
         kind: 'figure',
         metric,
-        value: standing.value,
-        usual: standing.expected,
+        value: comparison.value,
+        usual: comparison.expected,
         isNotable,
-        isBestInGame: isBestInGame(view, metric, standing.value),
+        isBestInGame: isBestInGame(view, metric, comparison.value),
         counterpart: counterpartOf(view, metric, 'worse'),
         spell: metric === 'heroDamage' ? topDamageSpell(view) : null,
       });
@@ -87,24 +87,24 @@ export function bestFigures(
 
 /** Standard deviations better than the peers; 0 for a figure that deserves no praise. */
 function leadOf(
-  {standings}: PlayerView,
+  {comparisons}: PlayerView,
   {metric, least}: (typeof PRAISED_FIGURES)[number],
 ): number {
-  const standing = standings[metric];
+  const comparison = comparisons[metric];
   if (
-    !standing ||
-    standing.value < least ||
-    Math.abs(standing.value - standing.expected) <
+    !comparison ||
+    comparison.value < least ||
+    Math.abs(comparison.value - comparison.expected) <
       LEAST_GAP[metric === 'killShare' ? 'share' : 'count'] ||
     (metric === 'deaths' &&
-      (standings.killShare?.z ?? 0) < PASSIVE_Z &&
-      (standings.gpm?.z ?? 0) < 0)
+      (comparisons.killShare?.z ?? 0) < PASSIVE_Z &&
+      (comparisons.gpm?.z ?? 0) < 0)
   ) {
     return 0;
   }
-  const z = METRICS[metric].higherIsBetter ? standing.z : -standing.z;
+  const z = METRICS[metric].higherIsBetter ? comparison.z : -comparison.z;
   // Nine other players are a less certain benchmark than a table, so praise needs a wider margin there.
-  return standing.basis === 'lobby' ? z * LOBBY_TRUST : z;
+  return comparison.basis === 'lobby' ? z * LOBBY_TRUST : z;
 }
 
 function isBestInGame(
@@ -113,8 +113,8 @@ function isBestInGame(
   value: number,
 ): boolean {
   const sign = METRICS[metric].higherIsBetter ? 1 : -1;
-  return facts.standings.every((standings, other) => {
-    const theirs = standings[metric]?.value;
+  return facts.comparisons.every((comparisons, other) => {
+    const theirs = comparisons[metric]?.value;
     return (
       other === player || (theirs !== undefined && sign * value > sign * theirs)
     );

@@ -65,7 +65,7 @@ export function shutDown(view: ReplayView): MatchupStrength | null {
     return null;
   }
   const victims = teamOf(otherSide(view.side)).flatMap(enemy => {
-    const gpm = at(facts.standings, enemy).gpm;
+    const gpm = at(facts.comparisons, enemy).gpm;
     const {deaths} = at(match.players, enemy);
     const kills = killsOn(view, enemy);
     return gpm &&
@@ -93,9 +93,9 @@ export function rightItem({
   position,
   side,
   line,
-  standings,
+  comparisons,
 }: PlayerView): MatchupStrength | null {
-  if ((standings.deaths?.z ?? 0) >= 0) {
+  if ((comparisons.deaths?.z ?? 0) >= 0) {
     return null;
   }
   const heroOf = (index: number): number => at(facts.contexts, index).heroId;

@@ -1,18 +1,18 @@
 import {hasAbandon} from '../match/sides';
 import type {Match} from '../match/types';
 import type {Benchmarks} from './benchmarks';
-import {comparisonsOf, type Standing} from './comparisons';
+import {comparisonsOf, type PeerComparison} from './comparisons';
 import type {PeerContext} from './context';
 import {mapMetrics, METRICS, type MetricName} from './metrics';
 
-export type Standings = Record<MetricName, Standing | null>;
+export type PeerComparisons = Record<MetricName, PeerComparison | null>;
 
 /** Ten entries: each player against their peers, on every metric. */
-export function standingsOf(
+export function peerComparisonsOf(
   match: Match,
   contexts: readonly PeerContext[],
   {norms}: Pick<Benchmarks, 'norms'>,
-): Standings[] {
+): PeerComparisons[] {
   const {players} = match;
   const hasLeaver = hasAbandon(match);
   const columns = mapMetrics(name => {
@@ -31,7 +31,7 @@ export function standingsOf(
       values.map((value, player) =>
         players[player]?.abandoned ? null : value,
       ),
-    ).map((standing, player) => standing ?? everyone[player]);
+    ).map((comparison, player) => comparison ?? everyone[player]);
   });
   return players.map((_, player) =>
     mapMetrics(name => columns[name][player] ?? null),

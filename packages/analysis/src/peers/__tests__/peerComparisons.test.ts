@@ -24,13 +24,13 @@ describe('peer contexts', () => {
   });
 });
 
-describe('standings', () => {
+describe('peer comparisons', () => {
   it('use the KDA formula, and are null for what the match cannot show', () => {
     expect(kdaOf({kills: 3, deaths: 0, assists: 4})).toBe(7);
-    expect(studied(plainMatch()).standings[0].lastHitsAt10).toBeNull();
+    expect(studied(plainMatch()).comparisons[0].lastHitsAt10).toBeNull();
     const stripped = withTimeline(plainMatch());
     stripped.timeline.dataKinds = ['fights'];
-    expect(studied(stripped).standings[0]).toMatchObject({
+    expect(studied(stripped).comparisons[0]).toMatchObject({
       lastHitsAt10: {value: 83},
       observers: null,
       deathsAt10: null,
@@ -46,7 +46,7 @@ describe('standings', () => {
   it('give no praise for Turbo gold alone', () => {
     const match = {...plainMatch(), queue: 'turbo'};
     match.players.forEach(line => (line.gpm *= 2.35));
-    const {gpm} = studied(match).standings[0];
+    const {gpm} = studied(match).comparisons[0];
     expect(gpm.value).toBe(1410);
     expect(Math.abs(gpm.z)).toBeLessThan(0.75);
   });
@@ -55,7 +55,7 @@ describe('standings', () => {
     const barAt = bracket => {
       const match = withTimeline(plainMatch());
       match.players[0].bracket = bracket;
-      return studied(match).standings[0].lastHitsAt10.expected;
+      return studied(match).comparisons[0].lastHitsAt10.expected;
     };
     expect(barAt(3)).toBeLessThan(0.85 * barAt(8));
   });
@@ -64,7 +64,7 @@ describe('standings', () => {
     const barWith = gpm => {
       const match = plainMatch();
       Object.assign(match.players[9], {abandoned: true, gpm});
-      return studied(match, IN_ORDER).standings[0].gpm.expected;
+      return studied(match, IN_ORDER).comparisons[0].gpm.expected;
     };
     expect(barWith(20)).toBe(barWith(300));
   });
@@ -76,7 +76,7 @@ describe('habits', () => {
   it('hold building damage in a win against other wins', () => {
     const match = {...plainMatch(), winner: 'radiant'};
     expect(readings(match).ignoring_towers.expected).toBeGreaterThan(
-      1.3 * studied(match).standings[0].towerDamage.expected,
+      1.3 * studied(match).comparisons[0].towerDamage.expected,
     );
   });
 
@@ -91,17 +91,17 @@ describe('habits', () => {
 });
 
 describe('IMP', () => {
-  it('is a whole number within its range, from finite standings', () => {
+  it('is a whole number within its range, from finite comparisons', () => {
     fc.assert(
       fc.property(anyMatch, match => {
-        const {imps, standings} = studied(match);
+        const {imps, comparisons} = studied(match);
         expect(
           imps.every(imp => Number.isInteger(imp) && Math.abs(imp) <= 100),
         ).toBe(true);
         expect(
-          standings
+          comparisons
             .flatMap(Object.values)
-            .every(standing => !standing || Number.isFinite(standing.z)),
+            .every(comparison => !comparison || Number.isFinite(comparison.z)),
         ).toBe(true);
       }),
       SEEDED,
@@ -157,7 +157,7 @@ describe('refreshBenchmarks', () => {
 
   it('counts the new players and leaves the prior alone', () => {
     const samplesWith = benchmarks =>
-      studied(plainMatch(), IN_ORDER, benchmarks).standings[0].gpm.samples;
+      studied(plainMatch(), IN_ORDER, benchmarks).comparisons[0].gpm.samples;
     const before = structuredClone(FITTED_BENCHMARKS);
     const refreshed = refreshBenchmarks(
       FITTED_BENCHMARKS,
