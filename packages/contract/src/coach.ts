@@ -59,6 +59,8 @@ export const Focus = z.object({
   baseline: z.string(),
   target: z.string(),
   peers: z.string(),
+  /** Only recorded games are judged, and `peers` is the figure of the better half of them. */
+  isRecorded: z.boolean().default(false),
   /** The first row that fits a game's hero or position judges it. Empty when `target` serves every game. */
   targets: z
     .array(

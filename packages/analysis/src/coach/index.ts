@@ -60,3 +60,4 @@ export type {
 } from './scoreStory';
 export {gapsOf, isFeltGap} from './weaknesses';
 export type {Movement, WeekChange} from './weekChanges';
+export {setOwnBaselines} from './ownBaselines';

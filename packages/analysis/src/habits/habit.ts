@@ -28,7 +28,11 @@ export type HabitKind =
   | 'low_involvement'
   | 'low_damage'
   | 'low_healing'
-  | 'ignoring_towers';
+  | 'ignoring_towers'
+  | 'dying_with_save'
+  | 'no_scroll'
+  | 'unspent_gold'
+  | 'showing_alone';
 
 /** What one game shows of one habit. */
 export interface Observation {
@@ -59,6 +63,8 @@ export interface Habit {
   metric?: MetricName;
   /** Uses its own table despite `metric`, whose benchmark includes games that cannot show the habit. */
   hasOwnPeers?: true;
+  /** Only a recording shows it, so it has no peers. Up to `allowed` in a game is no fault. */
+  recorded?: {allowed: number};
   /** Null when this game cannot show it, or the hero's job asks for something else. */
   observe(view: PlayerView): Observation | null;
 }

@@ -10,6 +10,12 @@ import {
   rushingBack,
 } from './kinds/positioning';
 import {
+  dyingWithSave,
+  noScroll,
+  showingAlone,
+  unspentGold,
+} from './kinds/recorded';
+import {
   dyingOften,
   fewDenies,
   ignoringTowers,
@@ -63,8 +69,16 @@ export const HABITS: readonly Habit[] = [
   ignoringTowers,
 ];
 
+/** Only the player's own recordings show these, so they are not fitted, nor compared with peers. */
+export const RECORDED_HABITS: readonly Habit[] = [
+  dyingWithSave,
+  noScroll,
+  unspentGold,
+  showingAlone,
+];
+
 const BY_KIND = new Map<string, Habit>(
-  HABITS.map(habit => [habit.kind, habit]),
+  [...HABITS, ...RECORDED_HABITS].map(habit => [habit.kind, habit]),
 );
 
 /** A stored or user-given kind may name a habit that no longer exists. */

@@ -1,6 +1,6 @@
 export {CONVERSION_SEC} from '../findings/alive/unconvertedFight';
 export type {Habit, HabitEvidence, HabitKind} from './habit';
-export {habitByKind, HABITS} from './habits';
+export {habitByKind, HABITS, RECORDED_HABITS} from './habits';
 export {
   observeHabits,
   peerRateOf,

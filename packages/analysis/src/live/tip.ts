@@ -27,6 +27,9 @@ export type ReminderKind =
   | 'first_spell'
   | 'heal_early'
   | 'keep_hitting'
+  | 'press_save'
+  | 'check_scroll'
+  | 'spend_gold'
   | 'no_teleport';
 
 export type LastHitTipKind = 'next_wave' | 'creeps_first' | 'lane_total';

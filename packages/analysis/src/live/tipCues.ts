@@ -133,6 +133,10 @@ export const FOCUS_CUES: Record<HabitKind, Cue[]> = {
   missing_answer: [cue(atMinutes(12, 22), 'choose_answer')],
   low_healing: [cue(atMinutes(14, 26), 'heal_early')],
   low_levels: [cue(atMinutes(6.5, 13.5, 20.5), 'wisdom_shrine')],
+  dying_with_save: [cue(atMinutes(12, 25), 'press_save')],
+  no_scroll: [cue(atMinutes(12, 20, 28), 'check_scroll')],
+  unspent_gold: [cue(atMinutes(12, 20, 28), 'spend_gold')],
+  showing_alone: [cue(atMinutes(11, 20, 30), 'count_heroes')],
   low_damage: [cue(atMinutes(14, 26), 'keep_hitting')],
 };
 

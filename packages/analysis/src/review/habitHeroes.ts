@@ -44,6 +44,8 @@ export interface HabitHeroes {
   item: string | null;
   /** The player's spells that went uncast, without repeats. */
   uncast: string[];
+  /** The saves that a recording shows unused at the habit's moments, without repeats. */
+  saves: {key: string; isItem: boolean}[];
 }
 
 interface Subjects {
@@ -91,6 +93,10 @@ const SUBJECTS: Record<HabitKind, Subjects> = {
   low_involvement: {own: 'fight', other: ['enemies', 'opening']},
   low_damage: {own: 'damage', other: ['enemies', 'opening']},
   low_healing: {own: 'heal', other: ['enemies', 'burst']},
+  dying_with_save: {},
+  no_scroll: {},
+  unspent_gold: {},
+  showing_alone: {other: ['enemies', 'catch']},
   ignoring_towers: {other: ['enemies', 'opening']},
 };
 
@@ -125,6 +131,7 @@ export function habitHeroesOf(
             ),
           ]
         : [],
+    saves: unusedSavesOf(view, seen),
     own: heroAndSpell(view, view.player, subjects.own),
     other: subjects.other
       ? otherHero(
@@ -136,6 +143,18 @@ export function habitHeroesOf(
     item:
       lacked?.item ?? subjects.items?.find(item => held.includes(item)) ?? null,
   };
+}
+
+function unusedSavesOf(
+  {recorded}: PlayerView,
+  {observation}: ObservedHabit,
+): HabitHeroes['saves'] {
+  const saves = (recorded?.recaps ?? [])
+    .filter(({timeSec}) => observation.moments.includes(timeSec))
+    .flatMap(recap => recap.saves.filter(({fate}) => fate === 'unused'));
+  return [
+    ...new Map(saves.map(({key, isItem}) => [key, {key, isItem}])).values(),
+  ];
 }
 
 function culpritsOf(

@@ -4,7 +4,7 @@ import {nextTarget} from '../habits/targets';
 import {heroInGameOf, type HeroInGame} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {leftForGood} from '../match/sides';
-import {at, maxBy} from '../numbers';
+import {at, maxBy, sumBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../studyMatch';
 import {habitHeroesOf, type HabitHeroes} from './habitHeroes';
@@ -26,6 +26,8 @@ export type ChosenHabit =
       isClear: boolean;
       /** Of the last `games`, this one included, how many showed it. Null unless an earlier one did. */
       recurrence: {times: number; games: number} | null;
+      /** For a habit that only recordings show: the average of the earlier ones. Null for any other habit. */
+      ownAverage: {value: number; games: number} | null;
       /** For the next game. */
       target: number;
       heroes: HabitHeroes;
@@ -71,9 +73,21 @@ export function chooseHabit(
       reading.present && before > 0
         ? {times: before + 1, games: earlier.length + 1}
         : null,
+    ownAverage: habit.recorded ? averageOf(habit.kind, earlier) : null,
     target: nextTarget(habit, reading.value, reading.expected),
     heroes: habitHeroesOf(view, chosen),
     ...evidenceOf(chosen),
+  };
+}
+
+function averageOf(
+  kind: HabitKind,
+  earlier: readonly GameSummary[],
+): {value: number; games: number} {
+  const values = earlier.flatMap(game => game.habits[kind]?.value ?? []);
+  return {
+    value: sumBy(values, value => value) / Math.max(1, values.length),
+    games: values.length,
   };
 }
 

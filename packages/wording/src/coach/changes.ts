@@ -5,6 +5,7 @@ import {
   sayHabitAverage,
   sayHabitMeasure,
   sayHabitRate,
+  sayPeersOf,
 } from '../habits/figures';
 import {signed} from './numbers';
 
@@ -32,7 +33,7 @@ export function sayChange(change: WeekChange): string {
     }
     case 'stillBehind': {
       const {kind, own, peers, games} = change;
-      return `${sayHabitMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind your peers' ${sayHabitRate(kind, peers)}.`;
+      return `${sayHabitMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind ${sayPeersOf(kind)}' ${sayHabitRate(kind, peers)}.`;
     }
   }
 }

@@ -16,6 +16,8 @@ import {
   sayHabitFigure,
   sayHabitMeasure,
   sayHabitTarget,
+  sayPeersOf,
+  isRecorded,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
 import {roleName} from '../names';
@@ -24,8 +26,10 @@ import {sayBesidePeers, sayFocusCause, sayMisses} from './focusCause';
 import {ofGames, points} from './numbers';
 
 /** `core games`, `Turbo support games`. */
-function sayScope({turbo, role}: FocusPlan): string {
-  return [turbo && 'Turbo', role, 'games'].filter(Boolean).join(' ');
+function sayScope({kind, turbo, role}: FocusPlan): string {
+  return [isRecorded(kind) && 'recorded', turbo && 'Turbo', role, 'games']
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** `at least 47`, or `at least 42 to 63, by hero`: never one number that some games are not held to. */
@@ -82,7 +86,11 @@ export function sayFocusReason(plan: FocusPlan): string {
     case 'firstReading':
       return `A first reading from ${counted(why.games, 'game')}, to be checked on Monday. ${sayAgainstPeers(kind, why)}`;
     case 'weakness':
-      return `You were clearly behind your peers in ${why.gamesAffected} of your last ${why.gamesMeasured} ${sayScope(plan)}, which costs about ${points(why.costPerGame)} of win chance a game.`;
+      return sentences(
+        `${isRecorded(kind) ? 'It showed' : 'You were clearly behind your peers'} in ${why.gamesAffected} of your last ${why.gamesMeasured} ${sayScope(plan)}, which costs about ${points(why.costPerGame)} of win chance a game.`,
+        isRecorded(kind) &&
+          'Only recordings show it, so you are compared with the better half of your own.',
+      );
     case 'closing':
       return `The gap is closing: over your last ${why.games} ${sayScope(plan)} you average ${sayBesidePeers(kind, why)}. This week is for making that last.`;
     case 'smallGap':
@@ -172,8 +180,9 @@ export function sayFocus(progress: FocusProgress): Focus {
     target: sayTargetRange(plan),
     targets: sayTargets(plan),
     peers: sayHabitAverage(kind, plan.peers),
+    isRecorded: isRecorded(kind),
     aim: sentences(
-      (plan.role !== undefined || plan.turbo) &&
+      (plan.role !== undefined || plan.turbo || isRecorded(kind)) &&
         `Only ${sayScope(plan)} count.`,
       `To meet the focus, be on target in ${listed(weeks, 'or')} games.`,
       isScaledAfter &&
@@ -189,7 +198,10 @@ export function sayFocus(progress: FocusProgress): Focus {
 }
 
 /** Follows "2 games". */
-function saySkipReason(reason: SkipReason, role: FocusPlan['role']): string {
+function saySkipReason(
+  reason: SkipReason,
+  {kind, role}: Pick<FocusPlan, 'kind' | 'role'>,
+): string {
   return {
     beforeFocus: 'played before this focus was set',
     abandoned: 'with an abandon',
@@ -208,7 +220,7 @@ export function sayFocusVerdict(
   const {kind} = plan;
   const reasons = skipped.map(
     ([reason, games]) =>
-      `${counted(games, 'game')} ${saySkipReason(reason, plan.role)}`,
+      `${counted(games, 'game')} ${saySkipReason(reason, plan)}`,
   );
   return {
     title: HABIT_WORDS[kind].title,
@@ -238,7 +250,7 @@ export function sayGameAgainstFocus(
     return {
       title,
       passed: null,
-      text: `A game ${saySkipReason(game.reason, game.role)} counts neither way.`,
+      text: `A game ${saySkipReason(game.reason, game)} counts neither way.`,
     };
   }
   const {passed, figure} = sayCheck(game.kind, game.check);

@@ -5,7 +5,7 @@ import {
   type Phase,
 } from '@gma/analysis';
 import {listed, sentences, times, uncapitalised} from '../format';
-import {sayHabitAverage, sayHabitMeasure} from '../habits/figures';
+import {sayHabitAverage, sayHabitMeasure, sayPeersOf} from '../habits/figures';
 
 const MANY_DEATHS = 6;
 const PHASES: Record<Phase, string> = {
@@ -19,7 +19,7 @@ export function sayBesidePeers(
   kind: HabitKind,
   {own, peers}: {own: number; peers: number},
 ): string {
-  return `${sayHabitAverage(kind, own)} against your peers' ${sayHabitAverage(kind, peers)}`;
+  return `${sayHabitAverage(kind, own)} against ${sayPeersOf(kind)}' ${sayHabitAverage(kind, peers)}`;
 }
 
 function sayKillers({killers, deaths}: FocusCause): string | null {

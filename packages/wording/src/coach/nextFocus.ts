@@ -1,7 +1,7 @@
 import type {FocusDecision, FocusPlan, ReplacementReason} from '@gma/analysis';
 import type {FocusGrade, NextFocus} from '@gma/contract';
 import {sentences} from '../format';
-import {sayHabitAverage} from '../habits/figures';
+import {sayHabitAverage, sayPeersOf} from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
 import {sayDrill, sayHeroAdvice} from './drills';
 import {sayCauseOf, sayFocusReason, sayFocusTarget} from './focus';
@@ -55,7 +55,7 @@ function sayReason(decision: FocusDecision): string {
     case 'replaced':
       return sentences(sayFocusReason(plan), sayCauseOf(plan));
     case 'raised':
-      return `You met the target, so it takes another step towards your peers' ${sayHabitAverage(plan.kind, plan.peers)}, and so does the drill.`;
+      return `You met the target, so it takes another step towards ${sayPeersOf(plan.kind)}' ${sayHabitAverage(plan.kind, plan.peers)}, and so does the drill.`;
     case 'kept':
       return sentences(
         plan.misses ? sayMisses(plan.misses) : null,

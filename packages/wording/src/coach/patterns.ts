@@ -2,6 +2,7 @@ import type {PatternFacts, PatternTrend, WinRecord} from '@gma/analysis';
 import type {Pattern} from '@gma/contract';
 import {percent} from '../format';
 import {
+  isRecorded,
   sayAgainstPeers,
   sayHabitAverage,
   sayHabitRate,
@@ -38,7 +39,7 @@ export function sayPattern(pattern: PatternFacts): Omit<Pattern, 'id'> {
 function sayEvidence(pattern: PatternFacts): string {
   const {gamesAffected, gamesMeasured} = pattern;
   return pattern.type === 'habit'
-    ? `${sayAgainstPeers(pattern.kind, pattern.averages)} You were clearly behind them in ${ofGames(gamesAffected, gamesMeasured)}.`
+    ? `${sayAgainstPeers(pattern.kind, pattern.averages)} ${isRecorded(pattern.kind) ? 'It showed' : 'You were clearly behind them'} in ${ofGames(gamesAffected, gamesMeasured)}.`
     : `You won ${sayRecord(pattern.withIt)} ${ROUTINE_WORDS[pattern.kind].when}, against ${sayRecord(pattern.withoutIt)} otherwise. It happened in ${gamesAffected} of your last ${gamesMeasured}.`;
 }
 

@@ -79,11 +79,24 @@ export function sayHabitRate(kind: HabitKind, value: number): string {
     : sayHabitAverage(kind, value);
 }
 
+/** Whether only a recording shows the habit, so that it has no peers. */
+export function isRecorded(kind: HabitKind): boolean {
+  return habitByKind(kind).recorded !== undefined;
+}
+
+/** Whom a habit's figure is held against. Each ends in s, so an apostrophe makes it possessive. */
+export function sayPeersOf(kind: HabitKind): string {
+  return isRecorded(kind) ? 'your better recorded games' : 'your peers';
+}
+
 /** `Pick-offs: 1.4 for you, and about one game in two for your peers.` */
 export function sayAgainstPeers(
   kind: HabitKind,
   {own, peers}: {own: number; peers: number},
 ): string {
+  if (isRecorded(kind)) {
+    return `${sayHabitMeasure(kind)}: you average ${sayHabitAverage(kind, own)}, and ${sayHabitAverage(kind, peers)} in the better half of your recorded games. There are no figures for your peers.`;
+  }
   const [yours, theirs] = [sayHabitRate(kind, own), sayHabitRate(kind, peers)];
   if (theirs === sayHabitAverage(kind, peers)) {
     return `${sayHabitMeasure(kind)}: you average ${sayHabitAverage(kind, own)}, and your peers ${theirs}.`;

@@ -27,6 +27,8 @@ export interface GameNames {
   item: string | null;
   /** `Rage or Infest`. */
   uncast: string | null;
+  /** `Black King Bar or Blade Fury`. */
+  saves: string | null;
   /** How the player's hero stays safe. */
   safetyLine: string | null;
   /** How to lane against `other`, with that hero's name first. */

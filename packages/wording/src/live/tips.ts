@@ -42,6 +42,10 @@ const REMINDERS: Record<ReminderKind, string> = {
   heal_early: 'Next fight, heal from the first hit, not at low health.',
   keep_hitting:
     'Next fight, hit the nearest enemy that you safely can, and keep hitting.',
+  press_save:
+    'Name the spell or item that saves you, and press it at the first burst of damage.',
+  check_scroll: 'Check your teleport slot, and buy a spare scroll.',
+  spend_gold: 'Is your next item in quick buy? Send what you can afford.',
   no_teleport: 'You have no teleport scroll. Send one on the courier.',
 };
 

@@ -7,7 +7,7 @@ import {
   type Viewpoint,
 } from '@gma/analysis';
 import type {HabitPlan, Leak, ReviewContent} from '@gma/contract';
-import {capitalised, clock, ordinal, sentences} from '../format';
+import {capitalised, clock, fixed, ordinal, sentences} from '../format';
 import {
   sayHabitFigure,
   sayHabitTargetLine,
@@ -46,7 +46,7 @@ function sayHabitPlan(
   if (!('heroes' in chosen)) {
     return {...sayNoHabit(chosen), recurrence: null, target: null};
   }
-  const {kind, isClear, recurrence, target, heroes} = chosen;
+  const {kind, isClear, recurrence, ownAverage, target, heroes} = chosen;
   const words = HABIT_WORDS[kind];
   const names = sayGameNames(heroes, you, alreadySaid);
   return {
@@ -55,6 +55,7 @@ function sayHabitPlan(
       !isClear && 'No habit stood out; this came closest.',
       sayEvidence(chosen, you),
       words.involved?.(names, chosen) ?? null,
+      ownAverage && sayOwnAverage(ownAverage),
     ),
     recurrence:
       recurrence &&
@@ -62,6 +63,14 @@ function sayHabitPlan(
     drill: sentences(words.drill(you.position), words.inThisGame(names)),
     target: sayHabitTargetLine(kind, target),
   };
+}
+
+function sayOwnAverage({value, games}: {value: number; games: number}): string {
+  const basis =
+    'Only recordings show this, so it is compared with your own games, not your peers';
+  return games === 0
+    ? `${basis}.`
+    : `${basis}: you averaged ${fixed(value, 1)} in your last ${games === 1 ? 'one' : games}.`;
 }
 
 function sayNoHabit(

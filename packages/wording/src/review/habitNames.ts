@@ -5,6 +5,7 @@ import {
   type HeroAndSpell,
   type Viewpoint,
 } from '@gma/analysis';
+import {nameOf} from '../findings/advice/advice';
 import {listed, times} from '../format';
 import type {GameNames} from '../habits/habitWords';
 import {sayHeroLinesInGame, type HeroTopic} from '../heroes';
@@ -21,6 +22,7 @@ export function sayGameNames(
     other,
     item,
     uncast,
+    saves,
   }: HabitHeroes,
   you: Viewpoint,
   alreadySaid: readonly string[],
@@ -62,6 +64,7 @@ export function sayGameNames(
             'or',
           )
         : null,
+    saves: saves.length > 0 ? listed(saves.map(nameOf), 'or') : null,
     item: item && itemName(item),
     safetyLine: lineOf(own, ['playing', 'safety']),
     laneLine: laneLine && `Against ${otherName}: ${laneLine}`,

@@ -33,6 +33,7 @@ const strings = {
     baseline: 'At the start',
     target: 'Target',
     peers: 'Your peers',
+    ownBest: 'Your better games',
     soFar: 'So far',
     drill: 'Your drill',
     past: 'Earlier focuses',

@@ -1,6 +1,7 @@
 import {
   COACHED_GAMES,
   RECENT_GAMES,
+  setOwnBaselines,
   type CoachGame,
   type GameSummary,
 } from '@gma/analysis';
@@ -29,7 +30,7 @@ const NEWEST_FIRST = sql`order by ${games.startedAt} desc, ${games.matchId} desc
 const AS_LIST = sql`coalesce(json_agg(game order by "startedAt" desc, "matchId" desc), '[]') as list`;
 
 function toCoachGames(list: StoredGame[] = []): CoachGame[] {
-  return list.map(game => Object.assign(game, game.summary));
+  return setOwnBaselines(list.map(game => Object.assign(game, game.summary)));
 }
 
 export async function latestGames(

@@ -60,7 +60,10 @@ function Targets({focus}: {focus: Focus}): ReactElement {
       <AppText variant="row">{focus.measure}</AppText>
       <Row top wrap>
         <Figure label={t('focus.baseline')} value={focus.baseline} />
-        <Figure label={t('focus.peers')} value={focus.peers} />
+        <Figure
+          label={t(focus.isRecorded ? 'focus.ownBest' : 'focus.peers')}
+          value={focus.peers}
+        />
         {focus.targets.length === 0 && (
           <Figure
             label={t('focus.target')}
