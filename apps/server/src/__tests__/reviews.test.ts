@@ -12,13 +12,15 @@ test('a sample player gets a list, a detail and a review', async () => {
   const [{accountId}] = await server.ctx.source.players();
   const player = await server.player(accountId);
   expect(player.user.simulated).toBe(true);
-  const [row] = await player.allMatches();
+  const [{replay, reviewed, ...row}] = await player.allMatches();
+  expect({replay, reviewed}).toEqual({replay: 'parsed', reviewed: false});
   const review = ReadyReview.parse(await player.review(row.id));
   const detail = MatchDetail.parse(await player.get(`/matches/${row.id}`));
   expect(detail).toMatchObject({
     ...row,
     review: {id: review.id, status: 'ready'},
   });
+  expect((await player.allMatches())[0].reviewed).toBe(true);
   expect(detail.scoreboard).toHaveLength(10);
   expect(detail.items.length).toBeGreaterThan(0);
   expect(review).toMatchObject({

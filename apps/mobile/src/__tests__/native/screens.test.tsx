@@ -1,13 +1,7 @@
-import {
-  act,
-  fireEvent,
-  render,
-  renderHook,
-  screen,
-} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {NavigationContainer} from '@react-navigation/native';
 import {queryClient} from '@core/api';
-import {ChartCard} from '@features/review/components/ChartCard';
-import {useChartCursor} from '@features/review/hooks/useChartCursor';
+import {Walkthrough} from '@features/review/components/walkthrough/Walkthrough';
 import {App} from '../../App';
 
 afterEach(() => queryClient.clear());
@@ -26,20 +20,25 @@ it('lets a screen reader step through the chart by the minute', () => {
     turningPoint: null,
     mistakes: [],
     strengths: [],
+    causes: [],
+    pictures: null,
     winProbability: [0.5, 0.7, 0.2].map((p, minute) => ({
       timeSec: minute * 60,
       p,
     })),
   };
-  const {result} = renderHook(() => useChartCursor(review, jest.fn()));
-  render(<ChartCard review={review} cursor={result.current} />);
+  render(
+    <NavigationContainer>
+      <Walkthrough review={review} />
+    </NavigationContainer>,
+  );
 
   const readings = ['increment', 'increment', 'increment', 'decrement'].map(
     actionName => {
       fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
         nativeEvent: {actionName},
       });
-      return screen.getByText(/% at /).props.children;
+      return screen.getByRole('slider').props['aria-valuetext'];
     },
   );
   expect(readings).toEqual([

@@ -33,8 +33,8 @@ const SEVERITY_ACCENTS = {
 } as const;
 /** More markers than these cover each other on a narrow phone. */
 const MOST_MOMENTS = 10;
-/** A cause this near to one of the player's own moments is told by that one. */
-const SAME_MOMENT_SEC = 45;
+/** Whatever is this near to one of the player's moments is told by that moment. */
+export const SAME_MOMENT_SEC = 45;
 
 export function momentOfMistake(mistake: Mistake): Moment {
   const {rank, timeSec, title, wpBefore, wpAfter} = mistake;

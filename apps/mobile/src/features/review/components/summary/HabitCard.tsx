@@ -17,12 +17,17 @@ export function HabitCard({review}: {review: ReadyReview}): ReactElement {
   const {focus, goal} = useFollowUp(review).data ?? {};
   const coach = useQuery(coachQuery);
   const openFocus = coach.data?.focus;
+  const ownRow = openFocus?.targets.find(
+    ({heroId, position}) =>
+      (heroId ?? review.heroId) === review.heroId &&
+      (position ?? review.position) === review.position,
+  );
   // One habit never has two targets, so none shows until the focus is known.
   const target =
     openFocus?.kind === review.habitKind
       ? t('habit.target', {
           measure: openFocus.measure,
-          target: openFocus.target,
+          target: (ownRow ?? openFocus).target,
         })
       : plan.target;
   return (

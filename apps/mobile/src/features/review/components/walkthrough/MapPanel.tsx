@@ -27,40 +27,28 @@ const ROOMY_MAP = 150;
 interface Props {
   review: ReviewContent;
   size: number;
+  timeSec: number;
   /** The one under the cursor. */
   moment: Moment | undefined;
   onScrub: (timeSec: number) => void;
 }
 
 /** The map under the cursor, beside its clock and win chance. */
-export function MapPanel({
+export const MapPanel = memo(function MapPanelView({
   review: {pictures, turningPoint},
   size,
+  timeSec,
   moment,
   onScrub,
 }: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
-  const {timeSec, p} = useContext(CursorReading);
-  const [time, chance] = [gameClock(timeSec), winChance(p)];
   const isRoomy = size >= ROOMY_MAP;
   const clock = (
-    <Column
-      accessible
-      role="slider"
-      aria-label={t('chart.title')}
-      aria-valuetext={t('chart.reading', {chance, time})}
-      accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
-      onAccessibilityAction={({nativeEvent: {actionName}}) =>
-        onScrub(timeSec + (actionName === 'increment' ? STEP_SEC : -STEP_SEC))
-      }
-      style={!(isRoomy && pictures) && styles.inLine}>
-      <AppText {...CAPPED} variant={isRoomy ? 'headline' : 'title'}>
-        {time}
-      </AppText>
-      <AppText {...CAPPED} variant="label" color="textQuiet">
-        {t('chart.chance', {chance})}
-      </AppText>
-    </Column>
+    <Clock
+      isLarge={isRoomy}
+      isStacked={isRoomy && pictures !== null}
+      onScrub={onScrub}
+    />
   );
   if (!pictures) {
     return clock;
@@ -101,6 +89,37 @@ export function MapPanel({
         )}
       </Column>
     </Row>
+  );
+});
+
+interface ClockProps extends Pick<Props, 'onScrub'> {
+  isLarge: boolean;
+  isStacked: boolean;
+}
+
+/** For a screen reader, it also steps through the game by the minute. */
+function Clock({isLarge, isStacked, onScrub}: ClockProps): ReactElement {
+  const {t} = useTranslation(REVIEW);
+  const {timeSec, p} = useContext(CursorReading);
+  const [time, chance] = [gameClock(timeSec), winChance(p)];
+  return (
+    <Column
+      accessible
+      role="slider"
+      aria-label={t('chart.title')}
+      aria-valuetext={t('chart.reading', {chance, time})}
+      accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}
+      onAccessibilityAction={({nativeEvent: {actionName}}) =>
+        onScrub(timeSec + (actionName === 'increment' ? STEP_SEC : -STEP_SEC))
+      }
+      style={!isStacked && styles.inLine}>
+      <AppText {...CAPPED} variant={isLarge ? 'headline' : 'title'}>
+        {time}
+      </AppText>
+      <AppText {...CAPPED} variant="label" color="textQuiet">
+        {t('chart.chance', {chance})}
+      </AppText>
+    </Column>
   );
 }
 

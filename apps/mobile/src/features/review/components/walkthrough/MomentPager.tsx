@@ -15,6 +15,7 @@ import {useReducedMotion} from '@shared/hooks/useReducedMotion';
 import {useAfterFirstFrame} from '../../hooks/useAfterFirstFrame';
 import type {Moment} from '../../services/moments';
 import {REVIEW} from '../../strings';
+import {OWN_LAYER} from './cursor';
 import {MomentCard} from './MomentCard';
 
 /** A shorter move is a tap, and an upward one scrolls the card. */
@@ -89,7 +90,10 @@ export const MomentPager = memo(function MomentPagerView({
             <AppText color="textQuiet">{t('walk.none')}</AppText>
           )}
           <Animated.View
-            style={[styles.fill, {transform: [{translateX: offset}]}]}>
+            style={[
+              styles.fill,
+              {transform: [OWN_LAYER, {translateX: offset}]},
+            ]}>
             {moments.map((moment, place) => {
               const isChosen = place === index;
               return (

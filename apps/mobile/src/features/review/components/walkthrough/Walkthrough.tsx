@@ -1,9 +1,10 @@
 import type {ReviewContent} from '@gma/contract';
 import clamp from 'lodash/clamp';
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {useCallback, useMemo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Column} from '@shared/components';
 import {colors, space} from '@shared/constants';
+import {useWalkPosition} from '../../hooks/useWalkPosition';
 import {chanceAt, momentsOf, nearestTo} from '../../services/moments';
 import {ChosenIndex, CursorReading} from './cursor';
 import {MapPanel} from './MapPanel';
@@ -18,43 +19,19 @@ interface Props {
   startSec?: number;
 }
 
-interface Position {
-  index: number;
-  /** Where a drag along the chart has left the cursor. Without it, the cursor is on the moment. */
-  draggedSec?: number;
-}
-
-const SAME_MOMENT_SEC = 45;
-
 /** The chart and the map stay in view over the cards, and all three show the same moment. */
 export function Walkthrough({review, momentId, startSec}: Props): ReactElement {
   const moments = useMemo(() => momentsOf(review), [review]);
-  const [position, setPosition] = useState<Position>(() => {
-    if (startSec === undefined) {
-      return {index: moments.findIndex(({id}) => id === momentId)};
-    }
-    const nearest = nearestTo(moments, startSec);
-    const offSec = Math.abs((moments[nearest]?.timeSec ?? Infinity) - startSec);
-    return {
-      index: nearest,
-      draggedSec: offSec > SAME_MOMENT_SEC ? startSec : undefined,
-    };
-  });
-  const index = clamp(position.index, 0, Math.max(0, moments.length - 1));
-  const moment = position.draggedSec === undefined ? moments[index] : undefined;
-  const timeSec = position.draggedSec ?? moment?.timeSec ?? 0;
+  const {index, draggedSec, followedSec, choose, scrub} = useWalkPosition(
+    moments,
+    review.durationSec,
+    {momentId, startSec},
+  );
+  const moment = draggedSec === undefined ? moments[index] : undefined;
+  const timeSec = draggedSec ?? moment?.timeSec ?? 0;
   const p = moment?.price?.wpBefore ?? chanceAt(review.winProbability, timeSec);
   const reading = useMemo(() => ({timeSec, p}), [timeSec, p]);
 
-  const choose = useCallback((next: number) => setPosition({index: next}), []);
-  const scrub = useCallback(
-    (sec: number) =>
-      setPosition({
-        index: nearestTo(moments, sec),
-        draggedSec: clamp(Math.round(sec), 0, review.durationSec),
-      }),
-    [moments, review.durationSec],
-  );
   const chooseNear = useCallback(
     (sec: number) =>
       moments.length > 0 ? choose(nearestTo(moments, sec)) : scrub(sec),
@@ -82,6 +59,7 @@ export function Walkthrough({review, momentId, startSec}: Props): ReactElement {
           <MapPanel
             review={review}
             size={mapSize}
+            timeSec={followedSec ?? timeSec}
             moment={moment}
             onScrub={scrub}
           />

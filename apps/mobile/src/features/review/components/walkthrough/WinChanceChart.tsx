@@ -8,7 +8,7 @@ import {accents, colors, radius} from '@shared/constants';
 import {gameClock} from '@shared/utils/format';
 import {useChartLabel} from '../../hooks/useChartLabel';
 import {chanceAt, type Moment} from '../../services/moments';
-import {CursorReading} from './cursor';
+import {CursorReading, OWN_LAYER} from './cursor';
 import {MarkerRail, RAIL_HEIGHT, STEM_OPACITY} from './MarkerRail';
 
 const CHANCE_TICKS = [0, 0.5, 1].map(value => ({
@@ -113,9 +113,17 @@ function Cursor({scale}: {scale: ChartScale}): ReactElement {
       testID="chart-cursor"
       style={[
         styles.cursor,
-        {height: scale.y(0), transform: [{translateX: scale.x(timeSec)}]},
+        {
+          height: scale.y(0),
+          transform: [OWN_LAYER, {translateX: scale.x(timeSec)}],
+        },
       ]}>
-      <View style={[styles.knob, {transform: [{translateY: scale.y(p)}]}]} />
+      <View
+        style={[
+          styles.knob,
+          {transform: [OWN_LAYER, {translateY: scale.y(p)}]},
+        ]}
+      />
     </View>
   );
 }

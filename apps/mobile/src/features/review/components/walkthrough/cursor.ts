@@ -5,3 +5,6 @@ export const CursorReading = createContext({timeSec: 0, p: 0.5});
 
 /** The index of the moment whose card is shown. */
 export const ChosenIndex = createContext(0);
+
+/** In a transform, it has a browser move the view without painting it again. */
+export const OWN_LAYER = {perspective: 1000};
