@@ -36,6 +36,8 @@ interface CauseOf<Kind extends string, Time extends number | null = number> {
 /** The line-up of `players` was the stronger one at the stage where the game was decided. */
 export interface DraftCause extends CauseOf<'draft', null> {
   stage: 'early' | 'late';
+  /** The time that the stage is rated at. */
+  stageSec: number;
   /** An estimate, for `side` with even gold. */
   chance: number;
 }

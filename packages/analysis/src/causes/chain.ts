@@ -2,16 +2,15 @@ import type {Side} from '@gma/contract';
 import {LANING_ENDS_SEC} from '../game/mechanics';
 import {holds} from '../match/dataKinds';
 import {hasAbandon, otherSide} from '../match/sides';
-import type {Match} from '../match/types';
 import {memoisedWeakly} from '../memo';
 import {at, maxBy} from '../numbers';
 import {wasContested, type MatchFacts} from '../study/playerView';
 import type {Replay} from '../study/replay';
-import type {Cause, CauseSearch} from './cause';
+import type {CarryCause, Cause, CauseSearch} from './cause';
 import {chancesByMinute} from './chances';
 import {draftCauseOf} from './draft';
 import {buybackDeathsOf, stolenAegisesOf} from './gambles';
-import {brokenLaneOf, MANY_KILLS, richHeroOf, unusedLeadOf} from './leads';
+import {brokenLaneOf, richHeroOf, unusedLeadOf} from './leads';
 import {scoreboardCausesOf, starOf} from './scoreboard';
 import {setbacksOf} from './setbacks';
 
@@ -61,7 +60,7 @@ function chainOf(facts: MatchFacts): Cause[] {
     return [];
   }
   const timed = tellsWholeGame(facts)
-    ? withStar(candidatesOf(search), match, side)
+    ? candidatesOf(search, starOf(match, side))
     : [brokenLaneOf(search)].filter(cause => cause !== null);
   const chain = weightiest(timed);
   return inTimeOrder(
@@ -74,22 +73,6 @@ function chainOf(facts: MatchFacts): Cause[] {
           ),
         ].slice(0, chain.length + 2),
   );
-}
-
-/** The hero who was ahead as the game turned is not always the one who then won it. */
-function withStar(candidates: Cause[], match: Match, side: Side): Cause[] {
-  const star = starOf(match, side);
-  const rich = candidates.find(cause => cause.kind === 'rich_hero');
-  if (!star || rich?.players[0] === star.players[0]) {
-    return candidates;
-  }
-  // Beside the star, a teammate's lead is worth telling only if kills made it.
-  return [
-    ...candidates.filter(
-      cause => cause !== rich || cause.victims.length >= MANY_KILLS,
-    ),
-    star,
-  ];
 }
 
 function worstScareOf(facts: MatchFacts): Cause | null {
@@ -136,7 +119,11 @@ function searchOf(
   return {match, positions, replay, side, untilSec, chances};
 }
 
-function candidatesOf(search: CauseSearch): Cause[] {
+/** `star` is told whatever else happened: by how they got ahead, or failing that by their final line. */
+function candidatesOf(
+  search: CauseSearch,
+  star: CarryCause | null = null,
+): Cause[] {
   const {match, positions, side, chances} = search;
   const setbacks = setbacksOf(search).filter(
     ({chance}) => chance.before >= STILL_ALIVE,
@@ -147,13 +134,15 @@ function candidatesOf(search: CauseSearch): Cause[] {
       ? worst.timeSec
       : 60 * (chances.findLastIndex(chance => chance >= BEATEN) + 1);
   const lastMinuteSec = 60 * (chances.length - 1);
+  const rich = richHeroOf(
+    search,
+    Math.min(Math.max(decidedSec, FIRST_LEAD_SEC), lastMinuteSec),
+    star?.players[0],
+  );
   return [
     draftCauseOf(match, positions, side, decidedSec),
     brokenLaneOf(search),
-    richHeroOf(
-      search,
-      Math.min(Math.max(decidedSec, FIRST_LEAD_SEC), lastMinuteSec),
-    ),
+    rich ? {...rich, weight: Math.max(rich.weight, star?.weight ?? 0)} : star,
     unusedLeadOf(search),
     ...setbacks,
     ...stolenAegisesOf(search, setbacks),

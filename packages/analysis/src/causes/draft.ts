@@ -63,6 +63,7 @@ export function draftEdgesOf(
           timeSec: null,
           players,
           stage,
+          stageSec: 60 * STAGE_MINUTES[stage],
           chance: roundTo(chance, 2),
           weight: POINTS_PER_CHANCE * (chance - 0.5),
         };

@@ -25,7 +25,7 @@ const RICH_HERO_SHARE = 0.8;
 const LEAD_CHECKS_SEC = [20, 25, 30, 35, 40, 50].map(minute => 60 * minute);
 const NEARLY_ALL = 0.75;
 const RICH_GOLD = 1500;
-export const MANY_KILLS = 5;
+const MANY_KILLS = 5;
 const WELL_AHEAD = 0.75;
 const UNUSED_MINUTES = 6;
 /** Nobody is expected to take barracks before this. */
@@ -95,14 +95,31 @@ export function brokenLaneOf(search: CauseSearch): LaneCause | null {
   };
 }
 
-/** The hero of `side` who had the most gold and kills over their opposite number by `bySec`, as of when that lead first told. */
+/** The hero of `side` who had the most gold and kills over their opposite number by `bySec`, as of when that lead first told. A `star` is taken instead, even if their lead came later. */
 export function richHeroOf(
   search: CauseSearch,
   bySec: number,
+  star?: number,
 ): RichHeroCause | null {
   const {match, replay, side} = search;
   const lastSec = 60 * Math.floor(bySec / 60);
   const scale = incomeScale(match.queue);
+  if (star !== undefined) {
+    const leads = [lastSec, ...LEAD_CHECKS_SEC]
+      .filter(
+        timeSec => timeSec <= Math.min(search.untilSec, match.durationSec),
+      )
+      .sort((a, b) => a - b)
+      .flatMap(timeSec => leadOf(search, star, timeSec) ?? []);
+    return (
+      leads.find(
+        ({victims, goldLead}) =>
+          victims.length >= MANY_KILLS && goldLead >= RICH_GOLD * scale,
+      ) ??
+      leads[0] ??
+      null
+    );
+  }
   const last = maxBy(
     teamOf(side).flatMap(player => leadOf(search, player, lastSec) ?? []),
     lead =>

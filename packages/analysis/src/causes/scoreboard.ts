@@ -19,7 +19,7 @@ const OUTFARMED_GPM = 100;
 const GAPS_NAMED = 2;
 /** A scoreboard has no win chance, so these only order the causes. */
 const WEIGHTS = {carry: 30, building_damage: 25, outfarmed: 20};
-/** The weight is enough for a place in a replay's chain, and less than a fight that decided the game. */
+/** With the kills less the deaths added, the weight leads a replay's chain unless one fight swung the game. */
 const STAR = {kills: 10, killsPerDeath: 3, weight: 15};
 
 /** What the final scoreboard shows of why `side` won. Nothing in it has a time. */
@@ -82,7 +82,7 @@ export function starOf(match: Match, side: Side): CarryCause | null {
   return carry &&
     carry.kills >= STAR.kills &&
     carry.kills >= STAR.killsPerDeath * carry.deaths
-    ? {...carry, weight: STAR.weight}
+    ? {...carry, weight: STAR.weight + carry.kills - carry.deaths}
     : null;
 }
 

@@ -177,12 +177,22 @@ describe('a scoreboard', () => {
   });
 });
 
-test('the hero who took the game over late is named beside the one who led early', () => {
+test('the hero who took the game over late leads the story, not the one who was rich early', () => {
   const game = script().gold(6, 11, 9000);
   for (let kill = 0; kill < 12; kill++) {
     game.kill(1900 + 40 * kill, kill % 5, 5);
   }
-  expect(game.review(CARRY).whatLostTheGame).toContain('Sven');
+  const {mainCause, whatLostTheGame} = game.review(CARRY);
+  expect(mainCause).toContain('Sven');
+  expect(whatLostTheGame).not.toContain('Puck');
+});
+
+test("a loss ends with what was in the player's own hands", () => {
+  const game = script().gold(5, 11, 3000).kill(1500, CARRY).kill(2000, CARRY);
+  expect(game.review(CARRY).ownPart).toMatch(
+    /staying alive against Pudge at 25:00 and 33:20 \(\d+ points/,
+  );
+  expect(game.review(MID).ownPart).toContain('No single moment of yours');
 });
 
 test('the fight notes advise against their main threat, unless a mistake does', () => {

@@ -2,7 +2,6 @@ import type {Outcome} from '@gma/contract';
 import {
   hadFullTeam,
   rivalOf,
-  teamTotal,
   tellsWholeGame,
   type Cause,
   type FightCause,
@@ -28,14 +27,11 @@ export type OwnPart =
     }
   | {
       kind: 'replay';
-      /** Only where a lane is among the causes. */
+      /** Only where another lane is among the causes. */
       lane: Outcome | null;
       fights: FightPartTold[];
       /** A cause is the player's own death: a pick-off, or one after a buyback. */
       ownDeath: 'pick_off' | 'buyback_death' | null;
-      /** Of the whole game. */
-      deaths: number;
-      teamDeaths: number;
     };
 
 export interface FightPartTold {
@@ -87,14 +83,19 @@ export function ownPartOf(
   return {
     kind: 'replay',
     lane:
-      lane && causes.some(({kind}) => kind === 'lane') ? lane.outcome : null,
+      lane &&
+      causes.some(
+        cause =>
+          cause.kind === 'lane' &&
+          ![...cause.players, ...cause.losers].includes(player),
+      )
+        ? lane.outcome
+        : null,
     fights: causes.flatMap(cause =>
       cause.kind === 'fight' ? (partIn(cause, view, mistakeTimes) ?? []) : [],
     ),
     ownDeath:
       ownDeath === 'pick_off' || ownDeath === 'buyback_death' ? ownDeath : null,
-    deaths: line.deaths,
-    teamDeaths: teamTotal(match, side, ({deaths}) => deaths),
   };
 }
 

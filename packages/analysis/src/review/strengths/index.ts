@@ -40,14 +40,15 @@ export function strengthsOf(
     view.replay && !faults.some(kind => LANE_FAULTS.includes(kind))
       ? wonLane(view)
       : null;
-  const matchups = [view.replay && shutDown(view), lane].filter(
-    found => found !== null,
-  );
+  const matchups = (view.replay && shutDown(view)) ?? [];
   const [best, second] = view.replay ? bestMoments(view, mistakeTimes) : [];
   const found = [best ?? [], matchups].flat();
   const figures = bestFigures(
     view,
-    ENOUGH_STRENGTHS - found.length - Number(second !== undefined),
+    ENOUGH_STRENGTHS -
+      found.length -
+      Number(second !== undefined) -
+      Number(lane !== null),
     MAX_STRENGTHS - found.length,
     [...faults.map(faultyMetric), lane ? 'lastHitsAt10' : undefined],
   );
@@ -57,9 +58,18 @@ export function strengthsOf(
     !faults.includes('missing_answer')
       ? rightItem(view)
       : null;
-  return [found, bestFigure ?? [], second ?? [], otherFigures, item ?? []]
-    .flat()
-    .slice(0, MAX_STRENGTHS);
+  const all = [
+    found,
+    bestFigure ?? [],
+    second ?? [],
+    otherFigures,
+    item ?? [],
+  ].flat();
+  // The lane notes tell a won lane, so it is said again only where little else stood out.
+  return [
+    ...all,
+    ...(lane && all.length < ENOUGH_STRENGTHS ? [lane] : []),
+  ].slice(0, MAX_STRENGTHS);
 }
 
 /** The figure that a criticised habit rules out. */

@@ -18,7 +18,7 @@ import {
   sayRichHero,
   sayUnusedLead,
 } from './leads';
-import {sayOwnPart} from './ownPart';
+import {sayInOwnHands, sayOwnPart} from './ownPart';
 import {isOwn} from './people';
 import {sayBuildingDamage, sayCarry, sayOutfarmed} from './scoreboard';
 import {
@@ -41,7 +41,7 @@ export function sayStory(facts: ReviewFacts): ReviewStory {
     ...(explanation.kind === 'chain'
       ? sayChain(explanation, facts)
       : sayNoChain(facts)),
-    draftNote: sayDraftNote(draft, you),
+    draftNote: sayDraftNote(draft, facts),
     wardNotes:
       wards &&
       sayWards(
@@ -83,10 +83,8 @@ function sayCause(cause: Cause, chain: Chain, you: Viewpoint): CauseWords {
   }
 }
 
-function sayChain(
-  chain: Chain,
-  {result, leavers, depth, you}: ReviewFacts,
-): StoryWords {
+function sayChain(chain: Chain, facts: ReviewFacts): StoryWords {
+  const {result, leavers, depth, you} = facts;
   const won = result === 'win';
   const {peak, causes} = chain;
   const afterPeak =
@@ -117,7 +115,11 @@ function sayChain(
     };
   });
   const main = maxBy(told, ({cause, isScare}) => (isScare ? -1 : cause.weight));
-  const ownPart = sayOwnPart(chain.ownPart, won, you);
+  const ownPart =
+    sentences(
+      sayOwnPart(chain.ownPart, won, you),
+      !won && chain.ownPart.kind === 'replay' && sayInOwnHands(facts),
+    ) || null;
   const abandon = sayLeavers(leavers, you);
   return {
     causes: told.map(({cause, title, text}) => ({
@@ -199,7 +201,7 @@ function sayNoChain({
 
 function sayDraftNote(
   edges: readonly DraftCause[],
-  you: Viewpoint,
+  facts: ReviewFacts,
 ): string | null {
   const [first, second] = edges;
   if (!first) {
@@ -210,5 +212,19 @@ function sayDraftNote(
     first.side === second?.side
       ? [second.chance > first.chance ? second : first]
       : edges;
-  return `${capitalised(told.map(edge => sayDraftEdge(edge, you)).join('; '))}.`;
+  return `${capitalised(told.map(edge => `${sayDraftEdge(edge, facts.you)}${sayEdgeUnused(edge, facts)}`).join('; '))}.`;
+}
+
+/** An edge on paper beside a game that went the other way needs the link said. */
+function sayEdgeUnused(
+  {side, stageSec}: DraftCause,
+  {you, durationSec, winProbability}: ReviewFacts,
+): string {
+  if (durationSec < stageSec) {
+    return `, but the game ended at ${clock(durationSec)}`;
+  }
+  const then = winProbability.findLast(({timeSec}) => timeSec <= stageSec);
+  return then && then.p < 0.5 === isOwn(you, side)
+    ? `, but at ${clock(stageSec)} your chance was ${chance(then.p)}`
+    : '';
 }

@@ -24,7 +24,7 @@ import type {CauseWords} from './words';
 
 /** With fewer kills than this, a hero got rich on creeps. */
 const FED_KILLS = 4;
-const HUGE_KILLS = 15;
+const HUGE_KILLS = 10;
 const TOLD_GOLD = 1500;
 /** A lead taken later than this is no snowball. */
 const SNOWBALL_BY_SEC = 1800;
@@ -98,9 +98,14 @@ export function sayRichHero(
         ? `${capitalised(whose(you, player))} ${item} came at ${clock(earlyItem.boughtSec)}, ${spelled(Math.round((earlyItem.usualSec - earlyItem.boughtSec) / 60))} minutes early.`
         : null,
     ),
-    headline: isFed
-      ? `${capitalised(hero)} ${rise}: ${victims.length} kills by ${clock(timeSec)}.`
-      : `${capitalised(hero)} ${lead}.`,
+    headline:
+      final.kills >= HUGE_KILLS &&
+      final.kills > victims.length + 2 &&
+      final.kills > 2 * final.deaths
+        ? `${capitalised(hero)} took over the game, going ${final.kills}/${final.deaths}.`
+        : isFed
+          ? `${capitalised(hero)} ${rise}: ${victims.length} kills by ${clock(timeSec)}.`
+          : `${capitalised(hero)} ${lead}.`,
   };
 }
 

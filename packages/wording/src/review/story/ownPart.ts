@@ -1,4 +1,10 @@
-import type {FightPartTold, OwnPart, Viewpoint} from '@gma/analysis';
+import {
+  sumBy,
+  type FightPartTold,
+  type OwnPart,
+  type ReviewFacts,
+  type Viewpoint,
+} from '@gma/analysis';
 import {
   capitalised,
   clock,
@@ -7,7 +13,7 @@ import {
   OUTCOME_VERBS,
   whole,
 } from '../../format';
-import {heroAt, roleName} from '../../names';
+import {heroAt, heroList, roleName} from '../../names';
 import {kda} from './scoreboard';
 
 const FIGHT_PARTS: Record<FightPartTold['part'], string> = {
@@ -20,7 +26,38 @@ const FIGHT_PARTS: Record<FightPartTold['part'], string> = {
   survived: 'survived',
 };
 
-/** Null in a win where the causes leave nothing of the player's to add. */
+/** Less than this of the player's own is no part of why a game was lost. */
+const TELLING_POINTS = 4;
+const DEATHS_NAMED = 3;
+
+/** What the player could have done otherwise, and what it was worth. */
+export function sayInOwnHands({
+  you,
+  mistakes,
+  habits: {chosen},
+}: ReviewFacts): string {
+  const ownFirst = mistakes.toSorted((a, b) => b.ownDelta - a.ownDelta);
+  const deaths = ownFirst
+    .filter(({finding}) => finding.kind.startsWith('death_'))
+    .slice(0, DEATHS_NAMED);
+  const [worst] = ownFirst;
+  const told = !worst || deaths.includes(worst) ? deaths : [worst];
+  const points = sumBy(told, ({ownDelta}) => Math.round(ownDelta));
+  if (points < TELLING_POINTS) {
+    return `No single moment of yours cost much${'heroes' in chosen && chosen.isClear ? ': the habit is what you can change' : ''}.`;
+  }
+  const moments = told
+    .toSorted((a, b) => a.finding.timeSec - b.finding.timeSec)
+    .map(({finding}) => clock(finding.timeSec));
+  const killers = [
+    ...new Set(told.flatMap(({matchup}) => matchup?.killer?.player ?? [])),
+  ];
+  const against =
+    killers.length > 0 ? ` against ${heroList(you, killers)}` : '';
+  return `Most in your own hands: ${told === deaths ? `staying alive${against}` : 'your choice'} at ${listed(moments)} (${counted(points, 'point')} of yours).`;
+}
+
+/** Null where the causes leave nothing of the player's to add. */
 export function sayOwnPart(
   part: OwnPart,
   won: boolean,
@@ -37,7 +74,7 @@ export function sayOwnPart(
     ].filter(line => line !== null);
     return lines.length > 0 ? `${capitalised(lines.join('; '))}.` : null;
   }
-  const {lane, ownDeath, deaths, teamDeaths} = part;
+  const {lane, ownDeath} = part;
   // Living through a fight says little beside a win, or beside a death that is itself a cause.
   const fights = part.fights.filter(fight =>
     won
@@ -46,7 +83,7 @@ export function sayOwnPart(
   );
   const [first, second] = fights;
   const deeds = [
-    !won && lane && `${OUTCOME_VERBS[lane]} your lane`,
+    !won && lane && lane !== 'even' && `${OUTCOME_VERBS[lane]} your lane`,
     ownDeath === 'pick_off' && !won && 'were picked off',
     ...(first && first.part === second?.part
       ? [`${FIGHT_PARTS[first.part]} both fights`]
@@ -55,10 +92,6 @@ export function sayOwnPart(
             `${FIGHT_PARTS[fight.part]} the ${clock(fight.timeSec)} fight`,
         )),
     ownDeath === 'buyback_death' && !won && 'lost your buyback',
-    !won &&
-      !first &&
-      ownDeath === null &&
-      `had ${deaths || 'none'} of your team's ${counted(teamDeaths, 'death')}`,
   ].filter(deed => typeof deed === 'string');
   return deeds.length > 0 ? `Your part: you ${listed(deeds)}.` : null;
 }
