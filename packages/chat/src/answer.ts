@@ -174,15 +174,32 @@ function beyond(part: Part, context: Context, game: ChatGame): Part {
       : part;
   }
   if (
+    part.query.topic !== context.query.topic &&
+    part.facts.length < said.size
+  ) {
+    return part;
+  }
+  if (
     part.verdict !== null ||
     (!['why', 'advice'].includes(part.query.want) &&
       part.facts.length < said.size)
   ) {
-    return {...part, facts: part.facts.slice(0, 2)};
+    const reasons =
+      part.query.claim === 'possible'
+        ? part.facts.filter(({kind}) => ADVICE.includes(kind))
+        : [];
+    return {
+      ...part,
+      facts: [
+        ...part.facts.slice(0, 1),
+        ...reasons,
+        ...part.facts.slice(1),
+      ].slice(0, 2),
+    };
   }
   const {query} = part;
   const deeper: Query[] = [
-    ...(['who', 'when', 'where', 'count'].includes(query.want)
+    ...(query.want !== 'fact' && query.want !== 'why'
       ? []
       : (['why', 'advice'] as const).map(want => ({
           ...query,

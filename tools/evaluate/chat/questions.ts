@@ -20,7 +20,7 @@ export const QUESTIONS: Record<string, string> = {
   'shouldnt i have gone bkb': 'item advice should',
   'why did we lose | was it my fault': 'blame fact fault',
   'what could i have done differently': 'mistakes advice',
-  'whats my biggest mistake | and the second one': 'mistakes fact',
+  'whats my second biggest mistake': 'mistakes fact',
   'how do i deal with {enemy} late game': 'enemy advice',
   'how do i deal with {enemy} | what item tho': 'build advice',
   'who killed me the most': 'deaths who',

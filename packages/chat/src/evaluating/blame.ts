@@ -40,6 +40,7 @@ export function blame(asking: Asking): Answer | null {
     const answer = performance({...asking, want: 'why'});
     return {
       ...answer,
+      facts: [section('mainCause'), ...answer.facts],
       truths: {
         fault:
           placeOf(asking, view.player) === 1 ||

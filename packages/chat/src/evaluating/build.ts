@@ -43,7 +43,7 @@ export function build(asking: Asking): Answer {
     (enemies.length > 0 ||
       spells.length > 0 ||
       asking.absentHero !== null ||
-      has(...termsOf(THREATS)));
+      has(...termsOf(THREATS), 'survive'));
   if (
     isAimed ||
     (party === 'them' && want === 'advice') ||
@@ -110,6 +110,7 @@ export function build(asking: Asking): Answer {
     truths: {
       ...judged(has('timing') ? !isLate : !isBad),
       late: isLate,
+      happened: has('passive', 'mistake') ? isBad : undefined,
       should: isBad,
       possible: isBad,
     },

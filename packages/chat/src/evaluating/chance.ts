@@ -63,7 +63,7 @@ export function chance(asking: Asking): Answer {
           ? moment({
               ...asking,
               span:
-                span.fromSec === span.toSec && !has('throw')
+                span.fromSec === span.toSec && has('ahead', 'behind')
                   ? {fromSec: 0, toSec: span.toSec}
                   : span,
             }).facts

@@ -145,11 +145,18 @@ export function itemsAgainst(asking: Asking, key: string): Answer {
   ].find(each => each.item === key && asked.includes(each.spell));
   const works =
     answer !== undefined ||
-    (results[0] !== undefined && results[0].result !== 'fails');
+    results.some(
+      ({spell, result}) =>
+        result !== 'fails' &&
+        asked.slice(0, spells.length > 0 ? 1 : 2).includes(spell) &&
+        (spell === asked[0] || key === BKB),
+    );
   const isKnown = answer !== undefined || results.length > 0;
   return {
     truths:
-      isKnown || spells.length === 0
+      works ||
+      results[0]?.result === 'fails' ||
+      (!isKnown && spells.length === 0)
         ? {
             happened: has('pierce') ? !works : works,
             possible: has('pierce') ? !works : works,

@@ -59,7 +59,7 @@ export function scoreboardAdvice(asking: Asking): Facts {
 export function patternOf(
   {player}: ReplayView,
   scenes: DeathScene[],
-): ChatFact {
+): ChatFact & {kind: 'deathPattern'} {
   const inFights = scenes.filter(({fight}) => fight);
   const inLane = scenes.filter(
     ({fight, timeSec}) => !fight && timeSec <= LANING_ENDS_SEC,

@@ -10,6 +10,7 @@ import {
 } from '@gma/analysis';
 import type {ChatFact} from '@gma/wording';
 import {
+  heroLines,
   isWithin,
   momentOf,
   NEAR_SEC,
@@ -123,6 +124,28 @@ export function deaths(asking: Asking): Answer {
           }
         : answer;
   }
+  if (place === 1) {
+    const pattern = patternOf(view, view.scenes);
+    return {
+      truths: {
+        happened: pattern.first > 0,
+        high: pattern.first > pattern.inFights / 3,
+      },
+      facts: [
+        {
+          kind: 'diedFirst',
+          player: party,
+          times: scenes
+            .filter(({fight}) => fight?.alliesDeadBefore === 0)
+            .map(scene => scene.timeSec),
+        },
+        pattern.total > 0 && pattern,
+        isMine &&
+          wantsReasons(asking) &&
+          heroLines(asking, party, ['playing', 'fight']),
+      ],
+    };
+  }
   if (want === 'where') {
     return {facts: [placesOf(asking, view, [party])]};
   }
@@ -225,7 +248,6 @@ function teamDeaths(asking: Asking, team: 'us' | 'them'): Answer {
       lost: undefined,
     },
     facts: [
-      want === 'whatIf' && note('cannotReplay'),
       ...totals.facts,
       ...(totals.isUnknown
         ? []

@@ -135,7 +135,6 @@ export function draft(asking: Asking): Answer {
       [party === 'them' ? 'better' : 'worse']: isBad,
     },
     facts: [
-      want === 'whatIf' && note('cannotReplay'),
       ...(isOfPick
         ? [pick, ...(enemies.length > 0 ? [] : lineUps)]
         : [...lineUps, pick]),
@@ -163,8 +162,10 @@ export function ownHero(asking: Asking): Answer {
   return {
     facts: has('strong')
       ? [...peak, lines[3]]
-      : known
-        ? [...lines, ...peak]
-        : [section('habit')],
+      : asking.span
+        ? [...lines.slice(1), ...peak]
+        : known
+          ? [...lines, ...peak]
+          : [section('habit')],
   };
 }

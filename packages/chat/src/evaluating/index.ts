@@ -2,7 +2,7 @@ import {at, sideOf, type MatchStudy} from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
 import type {AnswerFacts} from '@gma/wording';
 import {mentions, type Focus, type Query, type Topic} from '../query';
-import type {Answer, Asking} from './answer';
+import {note, type Answer, type Asking} from './answer';
 import {blame} from './blame';
 import {build} from './build';
 import {chance} from './chance';
@@ -86,6 +86,15 @@ export function evaluate(query: Query, game: ChatGame): Evaluation | null {
     return null;
   }
   const {truths = {}, focus = {}, isUnknown = false} = answer;
+  const facts = answer.facts.filter(fact => !!fact);
+  const isUnpriced =
+    query.want === 'whatIf' &&
+    !isUnknown &&
+    !facts.some(
+      fact =>
+        fact.kind === 'spared' ||
+        (fact.kind === 'note' && fact.note === 'cannotPrice'),
+    );
   const holds =
     query.claim === null || isUnknown ? undefined : truths[query.claim];
   const [yes, no] =
@@ -94,7 +103,7 @@ export function evaluate(query: Query, game: ChatGame): Evaluation | null {
       : (['yes', 'no'] as const);
   return {
     verdict: holds === undefined ? null : holds ? yes : no,
-    facts: answer.facts.filter(fact => !!fact),
+    facts: isUnpriced ? [note('cannotReplay'), ...facts] : facts,
     truths,
     focus,
     isUnknown,

@@ -203,7 +203,8 @@ export function item(asking: Asking): Answer {
     want !== 'why' &&
     want !== 'advice' &&
     want !== 'whatIf' &&
-    (claim === 'happened' || (claim === null && !has('how'))) &&
+    (claim === 'happened' ||
+      (claim === null && has('verb') && !has('how', 'or'))) &&
     !has('help');
   const {isRight, facts} = fitOf(asking, view, key);
   const verdict =
@@ -211,6 +212,9 @@ export function item(asking: Asking): Answer {
   const isGood = verdict
     ? verdict !== 'wrong'
     : isRight || (owned && (shareOf(asking, view, key) ?? 1) >= FAIR / 2);
+  // With no usual figure and nothing that it answers, there is nothing to judge it by.
+  const isJudged =
+    !!verdict || isRight || shareOf(asking, view, key) !== null || !owned;
   const isLate = usual ? usual.pace === 'late' : undefined;
   const usualSec =
     !owned || timeSec === null
@@ -228,8 +232,9 @@ export function item(asking: Asking): Answer {
             possible: isLate,
             ...(usual && judged(!isLate)),
           }
-        : {
-            ...((owned || has('would', 'if', 'against')) && judged(isGood)),
+        : isJudged && {
+            good: isGood,
+            bad: owned ? !isGood : undefined,
             should: owned && has('would') ? undefined : isGood,
             shouldNot: !isGood,
             better: isGood,
@@ -242,7 +247,6 @@ export function item(asking: Asking): Answer {
             isWithin({fromSec: 0, toSec: moment}, timeSec ?? 0)),
     },
     facts: [
-      want === 'whatIf' && has('won', 'lost') && note('cannotReplay'),
       purchase,
       isTimed &&
         usualSec !== undefined && {kind: 'usualTime', item: key, usualSec},

@@ -36,7 +36,6 @@ export function result(asking: Asking): Answer {
       },
       focus: {timeSec: review.mistakes[0]?.timeSec},
       facts: [
-        want === 'whatIf' && note('cannotReplay'),
         isWon
           ? {kind: 'outcome'}
           : range && {kind: 'extremes', high: range.high, low: null},

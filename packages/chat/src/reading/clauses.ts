@@ -76,18 +76,27 @@ export function clausesIn(tokens: Token[]): Clause[] {
       said.length > 0 &&
       !isAuxiliary(next) &&
       next !== undefined;
-    const opensQuestion = isQuestionWord(token)
-      ? !isConjunction &&
-        !(isAuxiliary(before) && clause.asks) &&
-        !(said.length <= 2 && is(said[0], 'verb') && clause.asks)
-      : isAuxiliary(token) &&
-        (said.length === 0 ||
-          ((SUBJECT.test(next?.text ?? '') ||
-            (isPerson(next) &&
-              (is(before, 'and') ||
-                (!clause.asks && hasVerb && !isPerson(before))))) &&
-            (hasVerb || !clause.asks) &&
-            !is(before, 'or')));
+    // "Was my buyback what lost it" is one question.
+    const isRelative =
+      is(token, 'what', 'why') &&
+      clause.asks &&
+      is(said[0], 'verb') &&
+      said.length <= 3 &&
+      !is(before, 'and') &&
+      next !== undefined &&
+      !isAuxiliary(next);
+    const opensQuestion =
+      !isRelative &&
+      (isQuestionWord(token)
+        ? !isConjunction && !(isAuxiliary(before) && clause.asks)
+        : isAuxiliary(token) &&
+          (said.length === 0 ||
+            ((SUBJECT.test(next?.text ?? '') ||
+              (isPerson(next) &&
+                (is(before, 'and') ||
+                  (!clause.asks && hasVerb && !isPerson(before))))) &&
+              (hasVerb || !clause.asks) &&
+              !is(before, 'or'))));
     const opensRemark =
       clause.asks &&
       said.length > 1 &&
@@ -112,7 +121,13 @@ export function clausesIn(tokens: Token[]): Clause[] {
       close();
     }
     clause.asks ||= opensQuestion || is(token, 'request');
-    clause.tokens.push(isConjunction ? {...token, terms: []} : token);
+    clause.tokens.push(
+      isRelative
+        ? {...token, terms: ['fault']}
+        : isConjunction
+          ? {...token, terms: []}
+          : token,
+    );
   });
   close();
   return clauses;

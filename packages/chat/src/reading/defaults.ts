@@ -12,8 +12,25 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
   const hasEnemy =
     slots.absentHero !== null ||
     heroes.some(hero => sideOf(hero) !== view.side);
+  if (want === 'when' && rank !== null) {
+    return {
+      ...as('chance'),
+      terms: [...slots.terms, rank === 'best' ? 'most' : 'least'],
+    };
+  }
+  if (
+    span &&
+    span.fromSec < span.toSec &&
+    want === 'advice' &&
+    (slots.namesOwnHero ||
+      !words.some(({text}) => /^(have|shouldve|done)$/.test(text))) &&
+    !hasEnemy &&
+    !has('earlyGame')
+  ) {
+    return as('ownHero');
+  }
   if (span) {
-    return has('earlyGame') && want !== 'fact'
+    return has('earlyGame') && !has('happen')
       ? {...as('lane'), span: null}
       : as('moment');
   }

@@ -4,285 +4,279 @@ import type {Term} from '../vocabulary';
 import type {Slots} from './slots';
 import {is} from './tokens';
 
-/** Where who does what to whom, or two subjects together, make another topic than the narrowest. */
-export function directedTopicOf(
-  slots: Slots,
-  subjects: Topic[],
-  view: PlayerView,
-): Topic | null {
-  const {words, want, heroes, who, measure} = slots;
-  const has = (...anyOf: Term[]): boolean => mentions(slots, ...anyOf);
-  const [narrowest] = subjects;
-  const hasEnemy =
-    slots.absentHero !== null ||
-    heroes.some(hero => sideOf(hero) !== view.side);
-  const hitsMe = (...verbs: Term[]): boolean => {
-    const index = words.findIndex(word => is(word, ...verbs));
-    return (
-      index >= 0 &&
-      words.slice(index + 1, index + 5).some(({text}) => text === 'me')
-    );
-  };
-  const isAboutEnemy =
-    hasEnemy &&
-    (want === 'advice' ||
-      has('counter') ||
-      (has('could') && has('kill', 'won', 'fight')));
-  const isRanked =
-    slots.rank !== null ||
-    has('than') ||
-    (want === 'who' && has('more', 'less'));
-  if (
-    narrowest === 'figure' &&
-    has('ahead', 'behind') &&
-    has('gpm', 'netWorth') &&
-    who !== 'me' &&
-    who !== 'hero'
-  ) {
-    return 'chance';
+/** A clause, with the tests that the rules below make of it. */
+interface Clause extends Slots {
+  hasEnemy: boolean;
+  has(...anyOf: Term[]): boolean;
+  says(pattern: RegExp): boolean;
+  /** The first word with one of these terms, or -1. */
+  indexOf(...anyOf: Term[]): number;
+  /** "Me" is the object of one of these verbs. */
+  hitsMe(...verbs: Term[]): boolean;
+}
+
+type Rule = (clause: Clause) => Topic | false;
+
+const BUILDINGS: Term[] = ['roshan', 'tower', 'barracks'];
+
+/** "Axe killed me" is about my deaths, and "what is killing me" about the damage. */
+const killedMe: Rule = c =>
+  c.hitsMe('kill') &&
+  (c.has('what') && !c.span && !c.place && c.want === 'fact' && !c.has('it')
+    ? 'damageTaken'
+    : 'deaths');
+
+/** "How do I stop dying to Axe", "why couldn't I kill him". */
+const facingAnEnemy: Rule = c =>
+  c.hasEnemy &&
+  (c.want === 'advice' ||
+    c.has('counter') ||
+    (c.has('could') && c.has('kill', 'won', 'fight'))) &&
+  !(c.span && c.has('die', 'fight')) &&
+  'enemy';
+
+/** "Viper bullied me early", "how do I lane against him". */
+const hardLane: Rule = c =>
+  (c.has('lane') || (c.has('early', 'earlyGame') && c.hasEnemy)) &&
+  (c.want === 'advice' || c.has('hurt')) &&
+  'lane';
+
+/** "Who wrecked me", "why did we get destroyed". */
+const gotHurt: Rule = c => {
+  if (!c.has('hurt')) {
+    return false;
   }
-  if (
-    (narrowest === 'mistakes' || narrowest === 'habit') &&
-    hasEnemy &&
-    who === 'me'
-  ) {
-    return 'enemy';
+  if (c.who === 'us' || c.says(/^us$/)) {
+    return c.hasEnemy || c.has('who', 'most')
+      ? 'performance'
+      : c.has('fight')
+        ? 'fights'
+        : 'result';
   }
-  const feeds = words.findIndex(({text}) => /^(feed|fed|feeding)$/.test(text));
-  if (narrowest === 'deaths' && want === 'who' && feeds >= 0 && hasEnemy) {
-    return 'kills';
-  }
-  if (
-    narrowest === 'kills' &&
-    want === 'why' &&
-    who === 'hero' &&
-    !has('me', 'not')
-  ) {
-    return 'performance';
-  }
-  if (
-    narrowest === 'result' &&
-    has('won') &&
-    has('what') &&
-    who === 'me' &&
-    want === 'fact'
-  ) {
-    return 'strengths';
-  }
-  if (
-    narrowest === 'unrecorded' &&
-    has('aim') &&
-    (slots.spells.length > 0 || has('ultimate', 'spell', 'disables'))
-  ) {
-    return 'spell';
-  }
-  if (
-    slots.span &&
-    ['lobby', 'performance', 'strengths', 'blame', 'habit'].includes(
-      narrowest ?? '',
-    ) &&
-    (narrowest !== 'performance' || !hasEnemy)
-  ) {
-    return 'moment';
-  }
-  if (narrowest === 'unrecorded') {
-    return has('teleport') && has('fight')
-      ? 'fights'
-      : has('teleport') && (want === 'count' || has('use'))
-        ? 'item'
-        : null;
-  }
-  if (
-    narrowest === 'build' &&
-    measure === 'gpm' &&
-    !has('should') &&
-    want === 'why'
-  ) {
-    return 'figure';
-  }
-  if (narrowest === 'spell' && has('level') && slots.level === null) {
-    return 'skills';
-  }
-  if (
-    [
-      'buybacks',
-      'skills',
-      'item',
-      'wards',
-      'build',
+  return c.hasEnemy
+    ? 'enemy'
+    : c.want === 'why' || c.want === 'advice'
+      ? 'deaths'
+      : 'damageTaken';
+};
+
+/** "Who died most", but not "who killed me most" or "which death cost most". */
+const ranked: Rule = c =>
+  (c.rank !== null ||
+    c.has('than') ||
+    (c.want === 'who' && c.has('more', 'less', 'conduct'))) &&
+  c.rank !== 'worst' &&
+  !c.has('firstBlood', 'what', 'where', 'when', 'fault') &&
+  !(c.want === 'who' && c.who === 'me') &&
+  'figure';
+
+/** "Who threw", "did I lose us the game". */
+const blamed: Rule = c =>
+  (c.want === 'who'
+    ? c.has('throw') || (c.has('lost', 'won') && c.has('us'))
+    : c.claim !== null &&
+      c.want !== 'whatIf' &&
+      !c.has('nearly') &&
+      (c.who === 'me' || c.who === 'hero' || c.has('mates')) &&
+      (c.has('throw') ||
+        (c.has('lost') && (c.has('us') || c.who === 'hero')))) && 'blame';
+
+const atATime: Rule = c => c.span !== null && 'moment';
+const ownPeak: Rule = c =>
+  c.has('strong') && (c.who === 'me' || c.namesOwnHero) && 'ownHero';
+
+/**
+ * By a clause's narrowest subject: where who does what to whom, or a second subject, makes it about something else.
+ * The first rule that fits decides.
+ */
+const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
+  unrecorded: [
+    c =>
+      c.has('aim') &&
+      (c.spells.length > 0 || c.has('ultimate', 'spell', 'disables')) &&
       'spell',
+    c => c.has('teleport') && c.has('fight') && 'fights',
+    c => c.has('teleport') && (c.want === 'count' || c.has('use')) && 'item',
+  ],
+  spell: [c => c.has('level') && c.level === null && 'skills'],
+  enemy: [
+    c =>
+      c.has('magic', 'physical') &&
+      c.want !== 'advice' &&
+      !c.has('counter') &&
       'damageTaken',
-    ].includes(narrowest ?? '')
-  ) {
-    return null;
-  }
-  if (has('magic', 'physical') && want !== 'advice' && !has('counter')) {
-    return 'damageTaken';
-  }
-  if (narrowest === 'enemy') {
-    return has('disables') &&
-      want !== 'advice' &&
-      who !== 'them' &&
-      !has('hurt', 'die', 'counter') &&
-      !hitsMe('disables') &&
-      !words.some(({text}) =>
-        /^(get|got|getting|was|perma|chain)/.test(text),
-      ) &&
-      want !== 'why' &&
-      !hasEnemy
-      ? 'figure'
-      : null;
-  }
-  if (
-    hitsMe('heroDamage') ||
-    (measure === 'heroDamage' &&
-      has('me') &&
-      words.some(({text}) => /^(take|took|taking|receive)/.test(text)))
-  ) {
-    return 'damageTaken';
-  }
-  if (
-    (has('lane') || (has('early', 'earlyGame') && hasEnemy)) &&
-    (want === 'advice' || has('hurt')) &&
-    !has('die') &&
-    measure === null
-  ) {
-    return 'lane';
-  }
-  if (
-    isAboutEnemy &&
-    measure === null &&
-    !has('draft') &&
-    narrowest !== 'objectives' &&
-    !(slots.span && has('die', 'fight'))
-  ) {
-    return 'enemy';
-  }
-  if (hitsMe('kill')) {
-    return has('what') &&
-      slots.span === null &&
-      slots.place === null &&
-      want === 'fact' &&
-      !has('it')
-      ? 'damageTaken'
-      : 'deaths';
-  }
-  if (
-    has('hurt') &&
-    (!narrowest || ['fights', 'result', 'performance'].includes(narrowest))
-  ) {
-    return who === 'us' || words.some(({text}) => text === 'us')
-      ? hasEnemy
-        ? 'performance'
-        : (narrowest ?? 'result')
-      : hasEnemy
-        ? 'enemy'
-        : want === 'why' || want === 'advice'
-          ? 'deaths'
-          : 'damageTaken';
-  }
-  if (
-    narrowest === 'deaths' &&
-    has('fight') &&
-    has('conduct') &&
-    !has('alone') &&
-    (want === 'advice' || has('how'))
-  ) {
-    return 'fights';
-  }
-  if (
-    narrowest === 'deaths' &&
-    has('roshan', 'tower', 'barracks') &&
-    words.findIndex(word => is(word, 'die')) >
-      words.findIndex(word => is(word, 'roshan', 'tower', 'barracks')) &&
-    !has('after')
-  ) {
-    return 'objectives';
-  }
-  if (
-    (narrowest === 'deaths' || narrowest === 'kills') &&
-    !has('firstBlood') &&
-    slots.rank !== 'worst' &&
-    (isRanked || (want === 'who' && has('conduct'))) &&
-    !(narrowest === 'kills' && want === 'who' && who === 'me') &&
-    !(
-      narrowest === 'deaths' &&
-      (has('what', 'where', 'when', 'fault') ||
-        (want === 'who' && who === 'me'))
-    )
-  ) {
-    return 'figure';
-  }
-  if (
-    narrowest === 'objectives' &&
-    has('fight') &&
-    !has('after') &&
-    words.findIndex(word => is(word, 'fight')) <=
-      words.findIndex(word => is(word, 'roshan', 'barracks')) + 1 &&
-    !has('objective')
-  ) {
-    return 'fights';
-  }
-  if (narrowest === 'figure' && has('fight') && measure === 'heroDamage') {
-    return 'fights';
-  }
-  if (
-    narrowest === 'lane' &&
-    has('throw', 'lost') &&
-    has('won') &&
-    want === 'why'
-  ) {
-    return 'result';
-  }
-  if (narrowest === 'mistakes' && who !== 'me' && who !== null) {
-    return who === 'hero' ? 'performance' : 'result';
-  }
-  if (
-    narrowest === 'strengths' &&
-    (who === 'hero' ||
-      who === 'us' ||
-      (slots.claim !== null && !words.some(({text}) => /thing/.test(text))))
-  ) {
-    return 'performance';
-  }
-  if (
-    narrowest === 'blame' &&
-    (has('what') || want === 'why') &&
-    heroes.length === 0 &&
-    !has('mates')
-  ) {
-    return who === 'me' ? (has('what') ? 'habit' : null) : 'result';
-  }
-  if (
-    (narrowest === 'result' || narrowest === 'chance') &&
-    (want === 'who'
-      ? has('throw') || (has('lost', 'won') && has('us'))
-      : slots.claim !== null &&
-        !has('nearly') &&
-        has('throw', 'lost') &&
-        want !== 'whatIf' &&
-        (who === 'me' || who === 'hero' || has('mates')) &&
-        (has('throw') || has('us') || who === 'hero'))
-  ) {
-    return 'blame';
-  }
-  if (
-    narrowest === 'result' &&
-    (want === 'when' ||
-      want === 'where' ||
-      (slots.span && want !== 'why' && want !== 'advice'))
-  ) {
-    return 'chance';
-  }
-  if (narrowest === 'result' && slots.span) {
-    return 'moment';
-  }
-  if (narrowest === 'habit' && slots.namesOwnHero) {
-    return 'ownHero';
-  }
-  return (narrowest === 'performance' || narrowest === undefined) &&
-    has('strong') &&
-    (who === 'me' || slots.namesOwnHero)
-    ? 'ownHero'
-    : null;
+    // "Who stunned most", but not "I kept getting stunned".
+    c =>
+      c.has('disables') &&
+      !['advice', 'why'].includes(c.want) &&
+      c.who !== 'them' &&
+      !c.hasEnemy &&
+      !c.has('hurt', 'die', 'counter') &&
+      !c.hitsMe('disables') &&
+      !c.says(/^(get|got|getting|was|perma|chain)/) &&
+      'figure',
+  ],
+  deaths: [
+    c =>
+      c.want === 'who' &&
+      c.hasEnemy &&
+      c.says(/^(feed|fed|feeding)$/) &&
+      'kills',
+    facingAnEnemy,
+    killedMe,
+    c =>
+      c.want === 'who' &&
+      c.place === 1 &&
+      c.who !== 'me' &&
+      (c.span || c.has('fight') ? 'fights' : 'kills'),
+    c =>
+      c.has('fight') &&
+      c.has('conduct') &&
+      !c.has('alone') &&
+      (c.want === 'advice' || c.has('how')) &&
+      'fights',
+    // "When did our tower die".
+    c =>
+      c.has(...BUILDINGS) &&
+      c.indexOf('die') > c.indexOf(...BUILDINGS) &&
+      !c.has('after') &&
+      'objectives',
+    ranked,
+  ],
+  objectives: [
+    killedMe,
+    c =>
+      c.has('fight') &&
+      !c.has('after', 'objective') &&
+      c.indexOf('fight') <= c.indexOf('roshan', 'barracks') + 1 &&
+      'fights',
+    c => c.has('avoid') && atATime(c),
+    c => c.has('tower') && c.who === 'me' && c.says(/^hit/) && 'figure',
+  ],
+  figure: [
+    c =>
+      c.has('ahead', 'behind') &&
+      c.has('gpm', 'netWorth') &&
+      c.who !== 'me' &&
+      c.who !== 'hero' &&
+      'chance',
+    c =>
+      (c.hitsMe('heroDamage') ||
+        (c.has('heroDamage') &&
+          c.has('me') &&
+          c.says(/^(take|took|taking|receive)/))) &&
+      'damageTaken',
+    c => c.has('heroDamage') && c.has('fight') && 'fights',
+    // "Should I have kept farming at 30" is about what went on then.
+    c =>
+      c.has('should') &&
+      !c.has('howMany', 'what') &&
+      c.span?.fromSec === c.span?.toSec &&
+      atATime(c),
+  ],
+  kills: [
+    c => c.has('who') && c.has('should') && 'enemy',
+    hardLane,
+    facingAnEnemy,
+    killedMe,
+    c =>
+      c.want === 'why' &&
+      c.who === 'hero' &&
+      !c.has('me', 'not') &&
+      'performance',
+    ranked,
+  ],
+  fights: [hardLane, facingAnEnemy, gotHurt],
+  lobby: [atATime],
+  lane: [
+    hardLane,
+    c => c.has('throw', 'lost') && c.has('won') && c.want === 'why' && 'result',
+  ],
+  mistakes: [
+    c => c.hasEnemy && c.who === 'me' && 'enemy',
+    c => c.who === 'hero' && 'performance',
+    c => (c.who === 'us' || c.who === 'them') && !c.span && 'result',
+  ],
+  blame: [
+    atATime,
+    c =>
+      (c.has('what') || c.want === 'why') &&
+      c.heroes.length === 0 &&
+      !c.has('mates') &&
+      (c.who === 'me' ? c.has('what') && 'habit' : 'result'),
+  ],
+  strengths: [
+    atATime,
+    c =>
+      (c.who === 'hero' ||
+        c.who === 'us' ||
+        (c.claim !== null && !c.says(/thing/))) &&
+      'performance',
+  ],
+  habit: [
+    atATime,
+    c => c.hasEnemy && 'enemy',
+    c => c.namesOwnHero && 'ownHero',
+  ],
+  ownHero: [facingAnEnemy],
+  chance: [facingAnEnemy, blamed],
+  performance: [
+    c => c.hasEnemy && c.says(/^(unkillable|tanky)$| to kill$/) && 'enemy',
+    hardLane,
+    facingAnEnemy,
+    gotHurt,
+    c => !c.hasEnemy && atATime(c),
+    ownPeak,
+  ],
+  result: [
+    hardLane,
+    facingAnEnemy,
+    gotHurt,
+    blamed,
+    c =>
+      c.has('won') &&
+      c.has('what') &&
+      c.who === 'me' &&
+      c.want === 'fact' &&
+      'strengths',
+    c =>
+      (c.want === 'when' ||
+        c.want === 'where' ||
+        (c.span !== null && c.want !== 'why' && c.want !== 'advice')) &&
+      'chance',
+    atATime,
+  ],
+  none: [hardLane, facingAnEnemy, gotHurt],
+};
+
+/** The topic of a clause whose narrowest subject is this one. */
+export function topicOf(
+  slots: Slots,
+  narrowest: Topic | undefined,
+  view: PlayerView,
+): Topic | undefined {
+  const {words} = slots;
+  const indexOf = (...anyOf: Term[]): number =>
+    words.findIndex(word => is(word, ...anyOf));
+  const clause: Clause = {
+    ...slots,
+    hasEnemy:
+      slots.absentHero !== null ||
+      slots.heroes.some(hero => sideOf(hero) !== view.side),
+    has: (...anyOf) => mentions(slots, ...anyOf),
+    says: pattern => words.some(({text}) => pattern.test(text)),
+    indexOf,
+    hitsMe(...verbs) {
+      const verb = indexOf(...verbs);
+      return (
+        verb >= 0 &&
+        words.slice(verb + 1, verb + 5).some(({text}) => text === 'me')
+      );
+    },
+  };
+  return (
+    RULES[narrowest ?? 'none']
+      ?.map(rule => rule(clause))
+      .find(topic => topic !== false) ?? narrowest
+  );
 }

@@ -44,6 +44,9 @@ const JUDGEMENTS: Term[] = [
   'worse',
   'fault',
   'avoid',
+  'won',
+  'lost',
+  'several',
   'next',
   'help',
   'advice',
@@ -107,6 +110,13 @@ export function continued(
     return withTopic(
       {...slots, span: momentAt(focus.timeSec ?? 0)},
       'moment',
+      view,
+    );
+  }
+  if (last.topic === 'item' && has('what') && has('avoid', 'advice')) {
+    return withTopic(
+      {...slots, want: has('avoid') ? 'why' : 'advice'},
+      'build',
       view,
     );
   }

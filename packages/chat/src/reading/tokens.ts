@@ -1,4 +1,4 @@
-import type {Term} from '../vocabulary';
+import {SHORTHAND, type Term} from '../vocabulary';
 import type {Lexicon, Meaning} from './lexicon';
 import {isEnglish, spellingsOf, stemOf, wordsIn} from './spelling';
 
@@ -19,9 +19,34 @@ export function is(token: Token | undefined, ...anyOf: Term[]): boolean {
   return anyOf.some(term => token?.terms.includes(term));
 }
 
+const WRITTEN_OUT = new Map(
+  SHORTHAND.split(', ').map(pair => pair.split(' ') as [string, string]),
+);
+
+function spelledOut(word: string, index: number, words: string[]): string {
+  const [before = '', next = ''] = [words[index - 1], words[index + 1]];
+  if (
+    word === 'wtf' &&
+    /^(do|did|should|was|is|am|are|can|happened|went|killed)$/.test(next) &&
+    !/^(how|why)$/.test(before)
+  ) {
+    return 'what';
+  }
+  if (
+    word === '2' &&
+    (before === 'how' ||
+      /^(late|early|much|many|slow|low|long|greedy|passive)$/.test(next))
+  ) {
+    return before === 'how' ? 'to' : 'too';
+  }
+  // "2 nd" is no "and".
+  return /^\d/.test(before) ? word : (WRITTEN_OUT.get(word) ?? word);
+}
+
 export function tokensIn(text: string, lexicon: Lexicon): Token[] {
   let corrections = 0;
-  const words = wordsIn(text)
+  const words = wordsIn(text.replace(/\bb4\b/gi, 'before'))
+    .map(spelledOut)
     .filter(
       (word, index, all) => !EMPHASIS.test(word) || all[index + 1] === 'up',
     )

@@ -1,7 +1,7 @@
 import {at, type PlayerView} from '@gma/analysis';
 import {mentions, type Query, type Topic} from '../query';
 import {termsOf, THREATS, UNRECORDED, type Term} from '../vocabulary';
-import {directedTopicOf} from './directions';
+import {topicOf} from './directions';
 import {spellByKind} from './names';
 import type {Slots} from './slots';
 import {LANING, lateGameOf} from './times';
@@ -56,8 +56,7 @@ export function subjectsOf(slots: Slots): Topic[] {
 
 /** Null where the clause names no subject, and so needs the conversation or a default. */
 export function queryOf(slots: Slots, view: PlayerView): Query | null {
-  const subjects = subjectsOf(slots);
-  const topic = directedTopicOf(slots, subjects, view) ?? subjects[0];
+  const topic = topicOf(slots, subjectsOf(slots)[0], view);
   return topic ? withTopic(slots, topic, view) : null;
 }
 
@@ -91,6 +90,22 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
   if (topic === 'moment' && has('duration') && query.span) {
     query.span = {fromSec: 0, toSec: query.span.toSec};
   }
+  // "What did I do wrong in that fight" wants the remedy.
+  if (
+    topic !== 'mistakes' &&
+    has('mistake') &&
+    has('what', 'where') &&
+    query.who === 'me' &&
+    query.want !== 'why'
+  ) {
+    query.want = 'advice';
+  }
+  if (topic === 'enemy' && has('who') && has('kill')) {
+    query.terms = [...query.terms, 'focus'];
+  }
+  if (topic === 'performance' && has('hurt') && slots.heroes.length === 0) {
+    query.terms = [...query.terms, 'them'];
+  }
   if (topic === 'figure') {
     query.claim =
       query.claim === 'happened' && has('ahead', 'behind')
@@ -98,7 +113,13 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
           ? 'more'
           : 'less'
         : query.claim;
-    query.measure ??= has('die') ? 'deaths' : has('kill') ? 'kills' : 'stunSec';
+    query.measure ??= has('tower')
+      ? 'towerDamage'
+      : has('die')
+        ? 'deaths'
+        : has('kill')
+          ? 'kills'
+          : 'stunSec';
   }
   if (topic === 'item' && query.items.length === 0 && has('teleport')) {
     query.items = ['tpscroll'];

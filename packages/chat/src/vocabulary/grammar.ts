@@ -59,3 +59,7 @@ somehow somewhere anywhere everything nothing everywhere constantly repeatedly s
 completely totally straight lowkey highkey kind simple simply short brutal brutally blunt like sure guess
  stay start bring set find felt feeling sit stand walk wanted trying tired sick hate annoying pissed mad sad
 yourself tho anymore ago future pub ranked turbo rank bracket one two couple some such these`;
+
+/** Texting habits that are too far from the word for spelling to find, with the word. */
+export const SHORTHAND =
+  'gud good, enuf enough, nuff enough, w with, wit with, wo without, hav have, hv have, jus just, fite fight, fites fights, rite right, rong wrong, dis this, dat that, da the, teh the, n and, nd and, wuld would, cld could, wld would, shoud should, gna going, gonna going, bcuz because, bcoz because, rlly really, smth something, sth something, prob problem, tfs teamfights, ded dead, dmge damage, itm item, gm game, plyr player, bttr better, frm farm, wrd ward';

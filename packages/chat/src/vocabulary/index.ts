@@ -2,7 +2,7 @@ import {GRAMMAR} from './grammar';
 import {QUALITIES} from './qualities';
 import {MEASURES, ROLES, SUBJECTS, THREATS, UNRECORDED} from './subjects';
 
-export {FILLER, GRAMMAR} from './grammar';
+export {FILLER, GRAMMAR, SHORTHAND} from './grammar';
 export * from './nicknames';
 export {ORDINALS} from './qualities';
 export {MEASURES, ROLES, THREATS, UNRECORDED} from './subjects';

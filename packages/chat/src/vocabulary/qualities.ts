@@ -36,7 +36,7 @@ export const QUALITIES = {
   one: 'the fight, that fight, this fight, the teamfight, that teamfight, the team fight, that team fight, that engage, that wipe',
   several:
     'things, fights, teamfights, team fights, the fights, the teamfights, the team fights',
-  passive: 'passive, afk farm, afk, afk jungle',
+  passive: 'greedy, passive, afk farm, afk, afk jungle',
   megas: 'mega, mega creep',
   spots:
     'right place, right spot, good spot, good place, bad spot, wrong spot, wrong place, placement, ward spot, ward placement',

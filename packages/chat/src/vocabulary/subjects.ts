@@ -2,14 +2,14 @@
 export const MEASURES = {
   lastHits: 'cs, lh, last hit, lasthit, creep score, creep, csing, creep kill',
   denies: 'deny, denies, denied, dn',
-  gpm: 'get outfarmed, got outfarmed, getting outfarmed, get out farmed, got out farmed, outfarmed by, enough space, farm, gpm, gold per minute, gold per min, gold, money, economy, eco, income, outfarm, out farm, underfarm, jungle, jungling, rice, efficiency, efficient, greedy, poor, broke, fat',
+  gpm: 'get outfarmed, got outfarmed, getting outfarmed, get out farmed, got out farmed, outfarmed by, enough space, farm, gpm, gold per minute, gold per min, gold, money, economy, eco, income, outfarm, out farm, underfarm, jungle, jungling, rice, efficiency, efficient, poor, broke, fat',
   netWorth: 'net worth, networth, nw, rich, richest, richer, poorest, poorer',
   xpm: 'xp, xpm, exp, experience, underlevel, under level, outlevel, out level',
   level: 'level, lvl, lv',
   kda: 'kda, kd, k d a, k d, scoreline, statline, stat line, my score',
   assists: 'assist',
   killShare:
-    'afk farm, afk, afk jungle, play with my team, help my team, with the team, participation, kill participation, kp, involvement, involved, participate, passive, active, rotate, rotation, roam, gank more, ganked more, gank enough, ganked enough',
+    'greedy, afk farm, afk, afk jungle, play with my team, help my team, with the team, participation, kill participation, kp, involvement, involved, participate, passive, active, rotate, rotation, roam, gank more, ganked more, gank enough, ganked enough',
   heroDamage: 'damage, dmg, dps, hero damage, hero dmg, outdamage, out damage',
   towerDamage:
     'tower damage, tower dmg, building damage, building dmg, structure damage, damage to tower, dmg to tower, damage to building, hit tower, hit building, objective damage',
@@ -92,15 +92,16 @@ export const SUBJECTS = {
     'save buyback, save for buyback, have buyback, had buyback, have bb, had bb, buyback, buy back, bought back, buying back, bb, dieback, die back, bbed',
   roshan: 'rosh, roshan, rs, aegis, roshed, pit',
   tormentor: 'tormentor, torm',
-  tower: 'tower, t 1, t 2, t 3, t 4, tier 1, tier 2, tier 3, building',
+  tower:
+    'buildings, tower, t 1, t 2, t 3, t 4, tier 1, tier 2, tier 3, building',
   barracks:
     'hold high ground, hold hg, rax, racks, raxed, barracks, mega, mega creep, high ground, highground, hg, base, throne, siege',
   objective:
-    'take the game, objective, convert, push, split push, splitpush, rat, close out, close the game, close it, end, finish, capitalize, capitalise',
+    'take so long, took so long, drag, last so long, go so late, take the game, objective, convert, push, split push, splitpush, rat, close out, close the game, close it, end, finish, capitalize, capitalise',
   draft:
     'picked, picks, draft, outdraft, out draft, pick, outpick, counterpick, counter pick, lineup, line up, comp, composition, ban, matchup, match up, hero choice, scale, outscale, countered',
   counter:
-    'counter, deal with, dealt with, handle, play around, played around, shut down, answer, dodge, stop, escape, get away',
+    'deal, counter, deal with, dealt with, handle, play around, played around, shut down, answer, dodge, stop, escape, get away',
   threat:
     'afraid, scared, worry, watch out, careful, fear, threat, dangerous, scariest, focus, target, go on first, prioritize, prioritise, priority, kill first, hit first, be hitting',
   strong:

@@ -16,6 +16,7 @@ import {
   heroTally,
   place,
   who,
+  whoWas,
   type Asker,
   type Party,
   type Span,
@@ -48,6 +49,10 @@ export const DEATH_WORDS = {
     );
     return `${killer === null ? `${who(party, you)} died` : `${who(killer, you)} killed ${who(party, you)}`} ${times(deaths.length)}${where}${deaths.length > MOST_LISTED ? '' : `: at ${listed(each)}`}.`;
   },
+  diedFirst: (facts: {player: number; times: number[]}, {you}: Asker) =>
+    facts.times.length === 0
+      ? `${whoWas(facts.player, you)} never the team's first loss in a teamfight.`
+      : `${whoWas(facts.player, you)} the team's first loss at ${listed(facts.times.map(clock))}.`,
   untimed: ({count}: {count: number}) =>
     `The scoreboard has ${counted(count, 'more death')}, with no recorded time.`,
   killers: ({party, rows}: {party: Party; rows: Tally<number>}, {you}: Asker) =>

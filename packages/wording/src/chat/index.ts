@@ -57,5 +57,5 @@ export function sayChatAnswer(
 }
 
 export function sayReadings(readings: readonly Suggestion[]): string {
-  return `I am not sure that I understood, so this one is free. Did you mean one of these? ${readings.map(saySuggestion).join(' ')}`;
+  return `I did not follow that, so it is free. Did you mean: ${readings.map(saySuggestion).join(' ')}`;
 }

@@ -92,7 +92,7 @@ export const ITEM_WORDS = {
     share: number;
     heroId: number;
   }) =>
-    `${share < 0.05 ? 'Hardly any' : `${percent(share)} of`} ${heroName(heroId)} players in that position buy ${itemName(item)}.`,
+    `${share < 0.05 ? 'Few' : `${percent(share)} of`} ${heroName(heroId)} players in that position buy ${itemName(item)}.`,
   betterItem: ({item, over}: {item: string; over: string}) =>
     `${itemName(item)} fits this game better than ${itemName(over)}.`,
   usualBuild: ({heroId, items}: {heroId: number; items: string[]}) =>
