@@ -1,5 +1,12 @@
 import {at, sideOf, sumBy} from '@gma/analysis';
-import {momentOf, playersOf, section, type Answer, type Asking} from './answer';
+import {
+  momentOf,
+  playersOf,
+  section,
+  teamOfPlayer,
+  type Answer,
+  type Asking,
+} from './answer';
 import {
   bestFirst,
   causesAbout,
@@ -21,7 +28,15 @@ export function blame(asking: Asking): Answer | null {
       ...asking,
       rank: has('carried') ? 'best' : 'worst',
     });
-    const isTop = placeOf(asking, view.player) === 1;
+    const mostKills = Math.max(
+      ...playersOf(teamOfPlayer(view.player, me), me).map(
+        player => lineOf(asking, player).kills,
+      ),
+    );
+    const isTop =
+      placeOf(asking, view.player) === 1 ||
+      (view.line.kills === mostKills &&
+        lineOf(asking, view.player).imp >= NOTABLE_IMP);
     const gotCarried =
       has('gotCarried') &&
       at(asking.study.imps, view.player) < NOTABLE_IMP &&

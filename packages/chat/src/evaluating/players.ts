@@ -1,4 +1,4 @@
-import {at, METRICS, sumBy, type PlayerView} from '@gma/analysis';
+import {at, METRICS, type PlayerView} from '@gma/analysis';
 import type {ChatFact, PlayerLine} from '@gma/wording';
 import {
   heroIdOf,
@@ -118,7 +118,8 @@ export function performance(asking: Asking): Answer {
     const lines = bestFirst(asking, players);
     const judgedLines = lines.filter(line => line.player !== me.player);
     const isBad =
-      sumBy(judgedLines, line => line.imp) / judgedLines.length <= -NOTABLE_IMP;
+      judgedLines.filter(line => line.imp <= -NOTABLE_IMP).length >
+      judgedLines.length / 2;
     const isAhead = lines[0]?.player === view.player;
     const shown = (worstFirst ? lines.reverse() : lines).slice(0, 5);
     return {

@@ -45,6 +45,14 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
   if (want === 'advice' && who === 'me' && heroes.length > 0) {
     return {...as('figure'), measure: 'killShare', heroes: []};
   }
+  if (
+    has('late') &&
+    who !== null &&
+    !has('better', 'worse') &&
+    want !== 'advice'
+  ) {
+    return {...as('figure'), measure: 'gpm', span: null};
+  }
   if (want === 'who' && heroes.length > 0 && !has('better', 'worse')) {
     return as('lobby');
   }

@@ -150,7 +150,7 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
       !c.has('after', 'objective') &&
       c.indexOf('fight') <= c.indexOf('roshan', 'barracks') + 1 &&
       'fights',
-    c => c.has('avoid') && atATime(c),
+    c => c.has('avoid', 'fault', 'mistake') && atATime(c),
     c => c.has('tower') && c.who === 'me' && c.says(/^hit/) && 'figure',
   ],
   figure: [
@@ -186,7 +186,13 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
       'performance',
     ranked,
   ],
-  fights: [hardLane, facingAnEnemy, gotHurt],
+  fights: [
+    c =>
+      c.has('after') && c.want === 'advice' && !c.has('lost') && 'objectives',
+    hardLane,
+    facingAnEnemy,
+    gotHurt,
+  ],
   lobby: [atATime],
   lane: [
     hardLane,

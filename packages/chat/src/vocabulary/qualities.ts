@@ -23,7 +23,7 @@ export const QUALITIES = {
   usual:
     'average, avg, usual, typical, benchmark, my rank, my bracket, my mmr, peers, other players, pros, most people, normally, usually',
   advice:
-    'avoidable, tip, advice, advise, improve, fix, avoid, prevent, differently, different, instead, how to, recommend, suggest, suggestion, next time, better play, best way, right play, the play, correct play, right move, better move, alternative, guide, change',
+    'position better, avoidable, tip, advice, advise, improve, fix, avoid, prevent, differently, different, instead, how to, recommend, suggest, suggestion, next time, better play, best way, right play, the play, correct play, right move, better move, alternative, guide, change',
   help: 'help, helped, save me, saved me, work, worked, make a difference, made a difference, block, dispel, remove, protect, purge',
   pierce: 'through, thru, pierce, ignore',
   avoid:
@@ -62,7 +62,7 @@ export const QUALITIES = {
   alone:
     'alone, solo, caught, get caught, got caught, getting caught, picked off, pick off, pickoff, get picked, got picked, getting picked, out of position, get ganked, got ganked, getting ganked, for nothing, for free',
   conduct:
-    'positioning, out of position, overextend, overstay, dive, dove, aggressive, reckless, too deep, too far up, feed, fed, feeding, int, inting',
+    'position better, position myself, positioned, positioning, out of position, overextend, overstay, dive, dove, aggressive, reckless, too deep, too far up, feed, fed, feeding, int, inting',
   survive:
     'survive, stay alive, stayed alive, staying alive, live, alive, safer',
   timing: 'timing, on time',
