@@ -137,6 +137,8 @@ export const ReviewContent = z.object({
     .object({heroId: z.int(), deaths: z.int(), text: z.string()})
     .nullable()
     .default(null),
+  /** How the player did their hero's job, and one adjustment against this line-up. Null without a replay. */
+  heroNotes: z.string().nullable().default(null),
   strengths: z.array(Strength),
   /** Each strength as one paragraph; with no strengths, one line that says so. */
   positives: z.array(z.string()),

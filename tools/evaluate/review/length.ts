@@ -28,6 +28,7 @@ const PARTS: Record<
       review.wardNotes,
     ],
   ],
+  'your hero': [0, review => [review.heroNotes]],
   build: [44, review => [review.buildNotes]],
   'habit, praise and leaks': [
     136,

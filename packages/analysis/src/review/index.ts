@@ -1,6 +1,7 @@
 export {leaversOf, type Caveat, type Leaver} from './caveats';
 export {fightFactsOf, fightsOf, type FightFacts, type KeyFight} from './fights';
 export type * from './habitFacts';
+export type * from './heroPlay';
 export type * from './laning';
 export {mistakesOf, type MistakeFacts} from './mistakes';
 export type * from './opponents';

@@ -10,6 +10,7 @@ import {viewpointOf, type Viewpoint} from '../study/viewpoint';
 import {caveatsOf, leaversOf, type Caveat, type Leaver} from './caveats';
 import {fightsOf, type FightFacts} from './fights';
 import {criticisedKinds, habitFactsOf, type HabitFacts} from './habitFacts';
+import {heroPlayOf, type HeroPlay} from './heroPlay';
 import {laningOf, type LaningFacts} from './laning';
 import {mistakesOf, type MistakeFacts} from './mistakes';
 import {ownPlacesOf, picturesOf, type PictureFacts} from './pictures';
@@ -37,6 +38,7 @@ export interface ReviewFacts {
   /** Costliest first. */
   mistakes: MistakeFacts[];
   topKiller: TopKiller | null;
+  heroPlay: HeroPlay | null;
   strengths: StrengthFacts[];
   story: Story;
   habits: HabitFacts;
@@ -65,6 +67,10 @@ export function reviewOf(
   const mistakes = view.replay && line.xpm > 0 ? mistakesOf(view) : [];
   const mistakeTimes = mistakes.map(({finding}) => finding.timeSec);
   const habits = habitFactsOf(view, at(study.habits, player), earlierGames);
+  const faults = criticisedKinds(habits);
+  const topKiller = view.replay && topKillerOf(view);
+  const strengths = strengthsOf(view, mistakeTimes, faults);
+  const fights = view.replay && fightsOf(view);
   return {
     analysisVersion: ANALYSIS_VERSION,
     matchId: match.id,
@@ -79,14 +85,18 @@ export function reviewOf(
     leavers: leaversOf(view),
     winProbability: study.curveOf(view.side),
     mistakes,
-    topKiller: view.replay && topKillerOf(view),
-    strengths: strengthsOf(view, mistakeTimes, criticisedKinds(habits)),
+    topKiller,
+    heroPlay:
+      view.replay &&
+      fights &&
+      heroPlayOf(view, {fights, topKiller, strengths, faults}),
+    strengths,
     story: storyOf(view, mistakeTimes),
     habits,
     record: recordOf(view, pastGames),
     build: buildFactsOf(study, player),
     laning: view.replay && laningOf(view),
-    fights: view.replay && fightsOf(view),
+    fights,
     map: withRecordedPlaces(view.replay && ownPlacesOf(view), view),
     recaps: recapFactsOf(view),
     pictures: view.replay && !isWalkover(match) ? picturesOf(view) : null,

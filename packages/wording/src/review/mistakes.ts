@@ -13,7 +13,7 @@ import {sayTarget} from '../findings/advice/converting';
 import {MAX_ULTIMATES} from '../findings/deaths/phrases';
 import {capitalised, chance, clock, counted, sentences} from '../format';
 import {heroAt} from '../names';
-import {sayTopKiller} from './topKiller';
+import {adviseAgainstKiller, sayTopKiller} from './topKiller';
 
 export interface AdvisedMistake extends Omit<WordedFinding, 'choices'> {
   facts: MistakeFacts;
@@ -25,7 +25,9 @@ export function sayMistakes({
   topKiller,
   build,
   you,
-}: ReviewFacts): Pick<ReviewContent, 'mistakes' | 'topKiller'> {
+}: ReviewFacts): Pick<ReviewContent, 'mistakes' | 'topKiller'> & {
+  advisedSpells: string[];
+} {
   const advised = adviseOn(mistakes, you);
   // The build notes make the case for these, which leaves room here for how to play against the killer.
   const urged = (build.findings ?? []).flatMap(finding =>
@@ -33,20 +35,24 @@ export function sayMistakes({
       ? finding.item
       : [],
   );
+  const given = advised.map(({advice}) => advice);
+  const onKiller =
+    topKiller &&
+    adviseAgainstKiller(
+      {
+        ...topKiller,
+        unbought: topKiller.unbought.filter(({item}) => !urged.includes(item)),
+      },
+      you,
+      given,
+    );
   return {
     mistakes: advised.map(sayMistake),
     topKiller:
-      topKiller &&
-      sayTopKiller(
-        {
-          ...topKiller,
-          unbought: topKiller.unbought.filter(
-            ({item}) => !urged.includes(item),
-          ),
-        },
-        you,
-        advised.map(({advice}) => advice),
-      ),
+      topKiller && sayTopKiller(topKiller, you, onKiller?.text ?? null),
+    advisedSpells: [...given, ...(onKiller ? [onKiller] : [])].flatMap(
+      ({spells}) => spells,
+    ),
   };
 }
 

@@ -4,6 +4,7 @@ import {sayBuildChecks} from '../builds';
 import {sayCaveat} from './caveats';
 import {sayFights} from './fights';
 import {sayHabitAndLeaks} from './habit';
+import {sayHeroPlay} from './heroPlay';
 import {sayLaning} from './laning';
 import {sayMistakes} from './mistakes';
 import {sayPictures} from './pictures';
@@ -15,7 +16,7 @@ import {sayVerdict} from './verdict';
 export function sayReview(facts: ReviewFacts): ReviewContent {
   const {you} = facts;
   const heroId = at(you.heroIds, you.player);
-  const {mistakes, topKiller} = sayMistakes(facts);
+  const {mistakes, topKiller, advisedSpells} = sayMistakes(facts);
   const isWalkover = facts.story.explanation.kind === 'walkover';
   return {
     analysisVersion: facts.analysisVersion,
@@ -33,6 +34,7 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
     winProbability: facts.winProbability,
     mistakes,
     topKiller,
+    heroNotes: sayHeroPlay(facts.heroPlay, you, advisedSpells),
     ...sayStrengths(facts),
     ...sayStory(facts),
     ...sayHabitAndLeaks(

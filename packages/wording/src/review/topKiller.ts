@@ -44,22 +44,22 @@ const AGAINST_ATTACKS: readonly AnswerReason[] = [
   'evasion',
 ];
 
-/** `given` is the advice that the mistakes already carry. */
 export function sayTopKiller(
   facts: TopKiller,
   you: Viewpoint,
-  given: readonly Advice[],
+  advice: string | null,
 ): NonNullable<ReviewContent['topKiller']> {
   return {
     heroId: facts.killer.heroId,
     deaths: facts.kills,
     text: sentences(
       facts.standsOut ? sayKills(facts, you) : saySpells(facts, you),
-      adviseAgainstKiller(facts, you, given)?.text ?? null,
+      advice,
     ),
   };
 }
 
+/** `given` is the advice that the mistakes already carry. */
 export function adviseAgainstKiller(
   {standsOut, mostlyInLane, killer, own, wounds, threats, unbought}: TopKiller,
   you: Viewpoint,

@@ -57,6 +57,7 @@ const strings = {
       neutral: 'How it went',
     },
   },
+  heroPlay: {title: 'Your {{hero}} this game'},
   walk: {
     title: 'Walk-through',
     place: '{{place}} of {{count}}',

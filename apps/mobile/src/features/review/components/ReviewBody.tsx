@@ -13,6 +13,7 @@ import {usePageJumps} from '../hooks/usePageJumps';
 import {BuildCard} from './evidence/BuildCard';
 import {DamageCard} from './evidence/DamageCard';
 import {FightCard} from './evidence/FightCard';
+import {HeroPlayCard} from './evidence/HeroPlayCard';
 import {LaneCard} from './evidence/LaneCard';
 import {MapCard} from './evidence/MapCard';
 import {MistakeCard} from './evidence/MistakeCard';
@@ -49,6 +50,7 @@ export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
           <View ref={story} collapsable={false}>
             <StoryCard review={review} />
           </View>
+          <HeroPlayCard review={review} />
           <MistakeCard review={review} />
           {review.strengths.length > 0 && (
             <View ref={strengths} collapsable={false}>

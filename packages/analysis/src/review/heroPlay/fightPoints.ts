@@ -1,0 +1,114 @@
+import {spellsAt} from '../../findings/kits';
+import {
+  castNormOf,
+  spellDoesAny,
+  spellMechanicsOf,
+  tookPartInFight,
+  type FightJob,
+  type HeroInGame,
+} from '../../heroes';
+import {holds} from '../../match';
+import {at, sumBy} from '../../numbers';
+import type {StudiedFight} from '../../study/fights';
+import type {ReplayView} from '../../study/playerView';
+import type {FightFacts} from '../fights';
+import {activeSpellsOf} from './spells';
+import type {FightRecord, HeroPoint} from './types';
+
+const LEAST_FIGHTS = 4;
+/** A spell that is cast in more fights than this, or in fewer, says nothing of the player. */
+const TELLING_RATES = {least: 0.35, most: 0.95};
+
+/** The hero's deciding spell, in the fights that the player took part in, against how often others cast it. */
+export function castPoint(
+  view: ReplayView,
+  own: HeroInGame,
+  fights: readonly FightFacts[],
+): HeroPoint | null {
+  const {match, replay, player, side} = view;
+  const spell = activeSpellsOf(own).find(
+    (key, rank) =>
+      rank < 2 &&
+      (spellMechanicsOf(key)?.isUltimate ||
+        spellDoesAny(key, ['stun', 'hex', 'taunt'])),
+  );
+  const rate = spell && castNormOf(spell, match.patch)?.tookPart.rate;
+  if (
+    !spell ||
+    !rate ||
+    rate < TELLING_RATES.least ||
+    rate > TELLING_RATES.most ||
+    !holds(replay.timeline, 'fightDetails')
+  ) {
+    return null;
+  }
+  const joined = replay.fights.filter(
+    ({parts, startSec}, index) =>
+      parts &&
+      tookPartInFight(at(parts, player)) &&
+      at(fights, index).share.presence === 'present' &&
+      spellsAt(view, player, startSec).includes(spell),
+  );
+  const recordWhere = (wasCast: boolean): FightRecord => {
+    const alike = joined.filter(
+      ({parts}: StudiedFight) =>
+        (parts?.[player]?.spellsCast[spell] !== undefined) === wasCast,
+    );
+    return {
+      fights: alike.length,
+      won: sumBy(alike, ({winner}) => Number(winner === side)),
+    };
+  };
+  const cast = recordWhere(true);
+  const usual = Math.round(rate * joined.length);
+  return joined.length < LEAST_FIGHTS
+    ? null
+    : {
+        kind: 'casts',
+        weight:
+          (cast.fights - usual) / Math.sqrt(joined.length * rate * (1 - rate)),
+        spell,
+        cast,
+        uncast: recordWhere(false),
+        usual,
+      };
+}
+
+/** Whether the player lived to do their job, and did the damage where that is the job. */
+export function survivalPoints(
+  {support}: ReplayView,
+  job: FightJob,
+  all: readonly FightFacts[],
+): HeroPoint[] {
+  const joined = all.filter(({share}) => share.presence === 'present');
+  const fights = joined.length;
+  const count = (test: (fight: FightFacts) => boolean): number =>
+    sumBy(joined, fight => Number(test(fight)));
+  const firstIn = count(({diedFirst}) => diedFirst);
+  const survived = count(fight => fight.survived);
+  const topIn = count(({share}) => share.dealtMost);
+  const goesFirst = job === 'initiator' || job === 'frontliner';
+  const points: (HeroPoint | false)[] = [
+    !goesFirst &&
+      firstIn >= Math.max(3, fights / 3) && {
+        kind: 'died_first',
+        weight: (-3 * firstIn) / fights,
+        fights,
+        firstIn,
+      },
+    support &&
+      survived >= 0.75 * fights && {
+        kind: 'outlived',
+        weight: survived / fights,
+        fights,
+        survived,
+      },
+    topIn >= Math.max(3, fights / 2) && {
+      kind: 'top_damage',
+      weight: (2 * topIn) / fights,
+      fights,
+      topIn,
+    },
+  ];
+  return fights < LEAST_FIGHTS ? [] : points.filter(point => point !== false);
+}

@@ -1,0 +1,143 @@
+import {
+  heroKnowledgeOf,
+  spellDoesAny,
+  spellMechanicsOf,
+  type HeroInGame,
+} from '../../heroes';
+import {memoisedWeakly} from '../../memo';
+
+/** Disables for one hero, where the choice of that hero is the whole skill. */
+export const SINGLE_LOCKDOWNS = [
+  'doom_bringer_doom',
+  'bane_fiends_grip',
+  'batrider_flaming_lasso',
+  'beastmaster_primal_roar',
+  'necrolyte_reapers_scythe',
+  'primal_beast_pulverize',
+  'pudge_dismember',
+  'spirit_breaker_nether_strike',
+  'lion_voodoo',
+  'shadow_shaman_voodoo',
+  'bloodseeker_rupture',
+  'viper_viper_strike',
+];
+
+/** Each keeps a teammate alive through a disable or a burst. */
+export const SAVES = [
+  'dazzle_shallow_grave',
+  'oracle_false_promise',
+  'shadow_demon_disruption',
+  'vengefulspirit_nether_swap',
+  'winter_wyvern_cold_embrace',
+  'ringmaster_the_box',
+  'legion_commander_press_the_attack',
+  'abaddon_aphotic_shield',
+];
+
+/** A fight is lost if one of these runs to its end. */
+export const GREAT_CHANNELS = ['enigma_black_hole', 'bane_fiends_grip'];
+export const CHANNELS = [
+  ...GREAT_CHANNELS,
+  'witch_doctor_death_ward',
+  'crystal_maiden_freezing_field',
+  'primal_beast_pulverize',
+  'pudge_dismember',
+  'shadow_shaman_shackles',
+];
+
+/** Each catches everyone who stands together. */
+export const AREA_ULTIMATES = [
+  'enigma_black_hole',
+  'faceless_void_chronosphere',
+  'magnataur_reverse_polarity',
+  'tidehunter_ravage',
+  'earthshaker_echo_slam',
+  'mars_arena_of_blood',
+  'disruptor_static_storm',
+  'warlock_rain_of_chaos',
+  'treant_overgrowth',
+  'puck_dream_coil',
+];
+
+/** Each sets up a kill on one hero, which a save in time undoes. */
+export const KILL_ULTIMATES = [
+  'legion_commander_duel',
+  'bane_fiends_grip',
+  'batrider_flaming_lasso',
+  'beastmaster_primal_roar',
+  'primal_beast_pulverize',
+  'pudge_dismember',
+];
+
+/** While one lasts, attacks on its hero are wasted. */
+export const WASTES_ATTACKS = [
+  'ursa_enrage',
+  'abaddon_borrowed_time',
+  'troll_warlord_battle_trance',
+  'necrolyte_ghost_shroud',
+  'muerta_pierce_the_veil',
+  'omniknight_guardian_angel',
+];
+
+/** These disable too late, too briefly or too unreliably to be timed against another spell. */
+const UNTIMED_DISABLES = [
+  'ancient_apparition_cold_feet',
+  'brewmaster_primal_split',
+  'dark_willow_cursed_crown',
+  'dawnbreaker_solar_guardian',
+  'dawnbreaker_fire_wreath',
+  'doom_bringer_infernal_blade',
+  'elder_titan_echo_stomp',
+  'enigma_malefice',
+  'grimstroke_spirit_walk',
+  'gyrocopter_homing_missile',
+  'bloodseeker_blood_bath',
+  'hoodwink_bushwhack',
+  'invoker_cold_snap',
+  'kunkka_ghostship',
+  'kunkka_torrent',
+  'luna_lucent_beam',
+  'medusa_stone_gaze',
+  'morphling_adaptive_strike_agi',
+  'necrolyte_reapers_scythe',
+  'pangolier_gyroshell',
+  'phoenix_supernova',
+  'puck_dream_coil',
+  'silencer_last_word',
+  'warlock_rain_of_chaos',
+];
+
+/** The hero's spells in that game that are cast, the most decisive first. */
+export const activeSpellsOf = memoisedWeakly(
+  ({heroId, spells}: HeroInGame): string[] =>
+    Object.keys(heroKnowledgeOf(heroId)?.spells ?? {}).filter(
+      spell => spells.includes(spell) && !spellMechanicsOf(spell)?.isPassive,
+    ),
+);
+
+/** Those that stop an enemy from casting, at a moment of the caster's choice. */
+export const lockdownsOf = memoisedWeakly((hero: HeroInGame): string[] =>
+  activeSpellsOf(hero).filter(
+    spell =>
+      spellDoesAny(spell, ['stun', 'hex', 'taunt', 'silence']) &&
+      !UNTIMED_DISABLES.includes(spell),
+  ),
+);
+
+export function firstOf(
+  {spells}: HeroInGame,
+  wanted: readonly string[],
+): string | undefined {
+  return wanted.find(spell => spells.includes(spell));
+}
+
+/** For a hero who lives by moving. */
+export function escapeOf({heroId, spells}: HeroInGame): string | undefined {
+  const hero = heroKnowledgeOf(heroId);
+  return hero?.traits.mobility === 'major'
+    ? Object.keys(hero.defences).find(
+        spell =>
+          spells.includes(spell) && hero.defences[spell]?.includes('escape'),
+      )
+    : undefined;
+}

@@ -1,0 +1,172 @@
+import {isSupport} from '../../game/roles';
+import {
+  itemAgainstSpell,
+  spellDoesAny,
+  spellMechanicsOf,
+  type FightJob,
+  type HeroInGame,
+} from '../../heroes';
+import {at} from '../../numbers';
+import type {ReplayView} from '../../study/playerView';
+import {enemiesOf, type Enemy} from './enemies';
+import {
+  activeSpellsOf,
+  AREA_ULTIMATES,
+  CHANNELS,
+  escapeOf,
+  firstOf,
+  GREAT_CHANNELS,
+  KILL_ULTIMATES,
+  lockdownsOf,
+  SAVES,
+  SINGLE_LOCKDOWNS,
+  WASTES_ATTACKS,
+} from './spells';
+import type {Tactic, TacticKind} from './types';
+
+const BKB = 'black_king_bar';
+const MAX_TACTICS = 4;
+/** What a tactic loses for each place that its enemy is below their best. */
+const WEIGHT_PER_PLACE = 0.6;
+/** It gains this where the player's own figures point at that enemy. */
+const NAMED_WEIGHT = 1.5;
+/** Saves that are no more than a dispel do nothing against Duel. */
+const DISPEL_SAVES = [
+  'legion_commander_press_the_attack',
+  'abaddon_aphotic_shield',
+];
+
+type Weighed = Tactic & {weight: number};
+
+/** `named` is the enemy whom the player's figures are about. */
+export function tacticsOf(
+  view: ReplayView,
+  own: HeroInGame,
+  job: FightJob,
+  named: number | undefined,
+): Tactic[] {
+  return enemiesOf(view)
+    .flatMap((enemy, place) =>
+      tacticsAgainst(view, own, job, enemy).map(tactic => ({
+        ...tactic,
+        weight:
+          tactic.weight -
+          WEIGHT_PER_PLACE * place +
+          (enemy.player === named ? NAMED_WEIGHT : 0),
+      })),
+    )
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, MAX_TACTICS)
+    .map(({weight, ...tactic}) => tactic);
+}
+
+function tacticsAgainst(
+  {support, facts}: ReplayView,
+  own: HeroInGame,
+  job: FightJob,
+  enemy: Enemy,
+): Weighed[] {
+  const found: Weighed[] = [];
+  const add = (
+    kind: TacticKind,
+    weight: number,
+    theirs: string | undefined,
+    yours: string | null | undefined,
+  ): void => {
+    if (theirs !== undefined && yours !== undefined) {
+      found.push({kind, weight, enemy: enemy.player, theirs, yours});
+    }
+  };
+  const isCore = !isSupport(at(facts.positions, enemy.player));
+  const lockdowns = lockdownsOf(own);
+  const [main] = lockdowns;
+  const jumps = job === 'initiator' || job === 'assassin';
+  const hasBkb = enemy.items.includes(BKB);
+
+  const channel = firstOf(enemy, support ? CHANNELS : GREAT_CHANNELS);
+  add(
+    'cancel_channel',
+    GREAT_CHANNELS.includes(channel ?? '') ? 7 : 4.5,
+    channel,
+    hasBkb ? lockdowns.find(pierces) : lockdowns.find(isBasic),
+  );
+  add(
+    'guard_channel',
+    5,
+    lockdownsOf(enemy).find(spell =>
+      own.items.includes(BKB) ? pierces(spell) : isBasic(spell),
+    ),
+    firstOf(own, CHANNELS),
+  );
+  const save = firstOf(own, SAVES);
+  add(
+    'save_from',
+    7,
+    firstOf(enemy, KILL_ULTIMATES),
+    DISPEL_SAVES.includes(save ?? '') ? undefined : save,
+  );
+  if (jumps && !isCore) {
+    add('catch_saver', 6.5, firstOf(enemy, SAVES), null);
+  }
+  if (job === 'assassin' && !isCore) {
+    add(
+      'dive_support',
+      4.5,
+      firstOf(enemy, [...CHANNELS, ...AREA_ULTIMATES]),
+      null,
+    );
+  }
+  if (isCore) {
+    add('lock_escape', 4.5, escapeOf(enemy), main);
+    if (enemy.items.includes('sphere')) {
+      add(
+        'break_spell_block',
+        5.5,
+        'sphere',
+        firstOf(own, [...SINGLE_LOCKDOWNS, ...KILL_ULTIMATES]),
+      );
+    }
+    if (hasBkb && main) {
+      add('pierce_immunity', 4, BKB, lockdowns.find(pierces));
+      if (!lockdowns.some(pierces) && isStoppedByBkb(main)) {
+        add('outwait_immunity', 3, BKB, main);
+      }
+    }
+  }
+  add(
+    'guard_escape',
+    4.5,
+    lockdownsOf(enemy).find(spell =>
+      spellDoesAny(spell, ['hex', 'silence', 'taunt']),
+    ),
+    escapeOf(own),
+  );
+  if (job === 'carry') {
+    add('switch_target', 4, firstOf(enemy, WASTES_ATTACKS), null);
+  }
+  if (job !== 'initiator' && job !== 'frontliner') {
+    add(
+      'follow_ultimate',
+      3.5,
+      firstOf(enemy, AREA_ULTIMATES),
+      save ?? activeSpellsOf(own).find(isFightUltimate) ?? null,
+    );
+  }
+  return found;
+}
+
+function pierces(spell: string): boolean {
+  return itemAgainstSpell(BKB, spell)?.result === 'fails';
+}
+
+function isStoppedByBkb(spell: string): boolean {
+  return itemAgainstSpell(BKB, spell)?.result === 'stops';
+}
+
+function isBasic(spell: string): boolean {
+  return !spellMechanicsOf(spell)?.isUltimate;
+}
+
+function isFightUltimate(spell: string): boolean {
+  return !isBasic(spell) && !spellDoesAny(spell, ['mobility', 'buff', 'burst']);
+}

@@ -1,0 +1,181 @@
+import {isSupport} from '../../game/roles';
+import {fightJobsOf, type FightJob, type HeroInGame} from '../../heroes';
+import {holds} from '../../match';
+import {otherSide, teamOf} from '../../match/sides';
+import {at, maxBy, sumBy} from '../../numbers';
+import type {ReplayView} from '../../study/playerView';
+import {perTeam} from '../../study/replay';
+import {enemiesOf} from './enemies';
+import {firstOf, SAVES, SINGLE_LOCKDOWNS} from './spells';
+import type {HeroPoint, MainThreat} from './types';
+
+const LEAST_CASTS = 6;
+const LEAST_THREAT_KILLS = 6;
+const LEAST_HEAD_TO_HEAD = 3;
+/** Their saves are meant for the hero who casts them as much as for anyone. */
+const SAVES_ON_ENEMIES_TOO = [
+  'shadow_demon_disruption',
+  'vengefulspirit_nether_swap',
+];
+
+/** Null where no core of theirs had a game worth the name. */
+export function mainThreatOf(view: ReplayView): MainThreat | null {
+  const {player} = at(enemiesOf(view), 0);
+  const {kills, deaths} = at(view.match.players, player);
+  return kills >= Math.max(LEAST_THREAT_KILLS, deaths) &&
+    !isSupport(at(view.facts.positions, player))
+    ? {player, kills, deaths}
+    : null;
+}
+
+/** Whom the hero's one-target disable went on. */
+export function lockdownPoint(
+  {own, side}: ReplayView,
+  hero: HeroInGame,
+  threat: MainThreat | null,
+): HeroPoint | null {
+  const spell = firstOf(hero, SINGLE_LOCKDOWNS);
+  const aimed = spell && own.spellTargets[spell];
+  if (!spell || !aimed || !threat) {
+    return null;
+  }
+  const enemies = teamOf(otherSide(side));
+  const casts = sumBy(enemies, enemy => at(aimed, enemy));
+  const favourite = maxBy(enemies, enemy => at(aimed, enemy)) ?? threat.player;
+  const [onThreat, onFavourite] = [
+    at(aimed, threat.player),
+    at(aimed, favourite),
+  ];
+  const wasFocused = onThreat === onFavourite && onThreat >= 0.3 * casts;
+  const wasSpared = onThreat <= 0.15 * casts && onFavourite >= onThreat + 3;
+  return casts >= LEAST_CASTS && (wasFocused || wasSpared)
+    ? {
+        kind: 'targets',
+        weight: wasFocused ? 1 + (2 * onThreat) / casts : -2,
+        spell,
+        casts,
+        threat,
+        onThreat,
+        favourite,
+        onFavourite,
+      }
+    : null;
+}
+
+/** Whom a support's save went on. */
+export function savePoint(
+  {own, side, player, support, match}: ReplayView,
+  hero: HeroInGame,
+): HeroPoint | null {
+  const spell = firstOf(hero, SAVES);
+  const aimed = spell && own.spellTargets[spell];
+  if (!spell || !aimed || !support || SAVES_ON_ENEMIES_TOO.includes(spell)) {
+    return null;
+  }
+  const casts = sumBy(aimed, count => count);
+  const core =
+    maxBy(teamOf(side), ally =>
+      ally === player ? -1 : (at(match.players, ally).heroDamage ?? 0),
+    ) ?? player;
+  const [onSelf, onCore] = [at(aimed, player), at(aimed, core)];
+  const weight =
+    onSelf >= casts / 2
+      ? -1.8
+      : onCore >= 0.3 * casts && onCore > onSelf && 1.6;
+  return casts >= LEAST_CASTS && weight
+    ? {kind: 'saves', weight, spell, casts, onSelf, core, onCore}
+    : null;
+}
+
+/** For each of the team's players, the damage dealt to each player. */
+const damageTable = perTeam(
+  ({replay, side}) =>
+    new Map(
+      teamOf(side).map(ally => {
+        const totals = replay.timeline.players.map(() => 0);
+        const {damageDealt} = at(replay.timeline.players, ally);
+        for (const amounts of Object.values(damageDealt)) {
+          for (const enemy of teamOf(otherSide(side))) {
+            totals[enemy] = at(totals, enemy) + at(amounts, enemy);
+          }
+        }
+        return [ally, totals];
+      }),
+    ),
+);
+
+/** Where a core's damage went. A tank takes more from everyone, so the player is held against their teammates. */
+export function damagePoint(
+  view: ReplayView,
+  job: FightJob,
+  threat: MainThreat | null,
+): HeroPoint | null {
+  if (!threat || view.support || !holds(view.replay.timeline, 'damage')) {
+    return null;
+  }
+  const table = damageTable(view);
+  const own = table.get(view.player) ?? [];
+  const byTeam = (enemy: number): number =>
+    sumBy([...table.values()], totals => at(totals, enemy));
+  const enemies = enemiesOf(view);
+  const total = sumBy(own, amount => amount);
+  const teamTotal = sumBy(enemies, ({player}) => byTeam(player));
+  const share = at(own, threat.player) / byTeam(threat.player);
+  if (share >= Math.max(0.35, total / teamTotal + 0.03)) {
+    return {kind: 'damage_on_threat', weight: 3 * share, threat, share};
+  }
+  const tank = enemies.find(
+    ({player, heroId}) =>
+      player !== threat.player &&
+      fightJobsOf(heroId, at(view.facts.positions, player))?.includes(
+        'frontliner',
+      ) &&
+      at(own, player) / total >=
+        Math.max(0.3, byTeam(player) / teamTotal + 0.03),
+  )?.player;
+  const onThreat = at(own, threat.player) / total;
+  const onTank = tank === undefined ? 0 : at(own, tank) / total;
+  return tank !== undefined && job !== 'frontliner' && onTank >= 2 * onThreat
+    ? {
+        kind: 'damage_on_tank',
+        weight: -4 * onTank,
+        tank,
+        threat,
+        onTank,
+        onThreat,
+      }
+    : null;
+}
+
+/** The enemy core with whom the kills were most one-sided. `told` are enemies whom another section covers. */
+export function headToHeadPoint(
+  view: ReplayView,
+  told: readonly number[],
+): HeroPoint | null {
+  const {replay, player, facts} = view;
+  const killsOf = (killer: number, victim: number): number =>
+    sumBy(at(replay.deathsOf, victim), death =>
+      Number(death.killer === killer),
+    );
+  const best = maxBy(
+    enemiesOf(view)
+      .map(enemy => enemy.player)
+      .filter(
+        enemy =>
+          !told.includes(enemy) && !isSupport(at(facts.positions, enemy)),
+      )
+      .map(enemy => ({
+        enemy,
+        kills: killsOf(player, enemy),
+        deaths: killsOf(enemy, player),
+      })),
+    // A support is expected to lose to a core.
+    ({kills, deaths}) =>
+      view.support ? kills - deaths : Math.abs(kills - deaths),
+  );
+  const margin = best ? best.kills - best.deaths : 0;
+  return best &&
+    (view.support ? margin : Math.abs(margin)) >= LEAST_HEAD_TO_HEAD
+    ? {kind: 'head_to_head', weight: Math.sign(margin) + margin / 20, ...best}
+    : null;
+}

@@ -1,0 +1,125 @@
+import type {FightJob, HeroInGame, PowerPeak} from '../../heroes';
+
+/** How the player played their hero against these five. Heroes are player indexes. */
+export interface HeroPlay {
+  hero: HeroInGame;
+  job: FightJob;
+  /** The most telling first. */
+  points: HeroPoint[];
+  /** The best first. Empty where no two kits meet in a way that we know. */
+  tactics: Tactic[];
+}
+
+export interface KillsAndDeaths {
+  kills: number;
+  deaths: number;
+}
+
+export interface FightRecord {
+  fights: number;
+  won: number;
+}
+
+/** The enemy core who did the most, with their final score. */
+export interface MainThreat extends KillsAndDeaths {
+  player: number;
+}
+
+export type JobMetric =
+  'heroDamage' | 'stunSec' | 'healing' | 'towerDamage' | 'killShare';
+
+/** `weight` is above 0 for what went well, and 1 is about one standard deviation from the usual. */
+export type HeroPoint = {weight: number} & (
+  | {
+      kind: 'casts';
+      spell: string;
+      /** Only fights that the player took part in, with the spell learnt. */
+      cast: FightRecord;
+      uncast: FightRecord;
+      usual: number;
+    }
+  | {
+      kind: 'targets';
+      spell: string;
+      casts: number;
+      threat: MainThreat;
+      onThreat: number;
+      favourite: number;
+      onFavourite: number;
+    }
+  | {
+      kind: 'saves';
+      spell: string;
+      casts: number;
+      onSelf: number;
+      /** The teammate who dealt the most damage. */
+      core: number;
+      onCore: number;
+    }
+  | {
+      kind: 'damage_on_threat';
+      threat: MainThreat;
+      /** Of what the whole team dealt to that hero. */
+      share: number;
+    }
+  | {
+      kind: 'damage_on_tank';
+      tank: number;
+      threat: MainThreat;
+      /** Of the player's own damage. */
+      onTank: number;
+      onThreat: number;
+    }
+  | ({kind: 'head_to_head'; enemy: number} & KillsAndDeaths)
+  | {kind: 'top_damage'; fights: number; topIn: number}
+  | {kind: 'died_first'; fights: number; firstIn: number}
+  | {kind: 'outlived'; fights: number; survived: number}
+  | {
+      kind: 'key_item';
+      item: string;
+      timeSec: number;
+      before: KillsAndDeaths;
+      after: KillsAndDeaths;
+    }
+  | ({
+      kind: 'peak';
+      peak: PowerPeak;
+      fromSec: number;
+      /** Null for the end of the game. */
+      toSec: number | null;
+    } & KillsAndDeaths)
+  | {kind: 'output'; metric: JobMetric; value: number; usual: number}
+);
+
+export type TacticKind =
+  /** The player's disable cancels their channel. */
+  | 'cancel_channel'
+  /** Their disable cancels the player's channel. */
+  | 'guard_channel'
+  /** Their save undoes the player's jump. */
+  | 'catch_saver'
+  /** The player's save answers their ultimate. */
+  | 'save_from'
+  /** The player's disable keeps them from escaping. */
+  | 'lock_escape'
+  | 'pierce_immunity'
+  | 'outwait_immunity'
+  | 'break_spell_block'
+  /** Their disable keeps the player from escaping. */
+  | 'guard_escape'
+  /** Their spell makes attacks useless for a while. */
+  | 'switch_target'
+  /** Their ultimate catches whoever is in first. */
+  | 'follow_ultimate'
+  /** A support of theirs has a fight to win with one spell. */
+  | 'dive_support';
+
+/** One way in which the player's kit meets an enemy's. */
+export interface Tactic {
+  kind: TacticKind;
+  enemy: number;
+  /** An ability key, or for spell block and immunity an item key. */
+  theirs: string;
+  /** The player's spell; null where the tactic needs none. */
+  yours: string | null;
+}

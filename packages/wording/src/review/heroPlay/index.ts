@@ -1,0 +1,70 @@
+import type {FightJob, HeroPlay, Viewpoint} from '@gma/analysis';
+import {playing} from '../../findings/advice/heroLines';
+import {sentences} from '../../format';
+import {sayPoint} from './points';
+import {sayTactic} from './tactics';
+
+const MAX_WORDS = 70;
+const JOBS: Record<FightJob, string> = {
+  initiator: 'an initiator',
+  frontliner: 'a frontliner',
+  carry: 'a damage dealer',
+  assassin: 'an assassin',
+  nuker: 'a spell damage dealer',
+  save: 'a save',
+  healer: 'a healer',
+  controller: 'a disabler',
+  pusher: 'a pusher',
+  split_pusher: 'a split pusher',
+  global: 'a hero who joins from anywhere',
+};
+
+/** `advised` are the spells that the review's other advice names. */
+export function sayHeroPlay(
+  play: HeroPlay | null,
+  you: Viewpoint,
+  advised: readonly string[],
+): string | null {
+  if (!play || play.points.length === 0) {
+    return null;
+  }
+  const said = play.points.map(point => ({...point, ...sayPoint(point, you)}));
+  const advice = sayAdjustment(play, you, advised);
+  const textOf = (shown: typeof said): string =>
+    sentences(
+      `As ${JOBS[play.job]}, you ${sayJudgement(shown)}.`,
+      ...shown.toSorted((a, b) => b.weight - a.weight).map(({proof}) => proof),
+      advice,
+    );
+  const text = textOf(said);
+  return text.split(' ').length > MAX_WORDS ? textOf(said.slice(0, 2)) : text;
+}
+
+function sayJudgement(points: {weight: number; judgement: string}[]): string {
+  const [good = [], poor = []] = [1, -1].map(sign =>
+    points
+      .filter(({weight}) => Math.sign(weight) === sign)
+      .map(({judgement}) => judgement),
+  );
+  if (good.length > 0 && poor.length > 0) {
+    return `${good[0]}, but ${poor[0]}`;
+  }
+  return [...good, ...poor].slice(0, 2).join(' and ') || 'had an ordinary game';
+}
+
+function sayAdjustment(
+  {tactics, hero}: HeroPlay,
+  you: Viewpoint,
+  advised: readonly string[],
+): string | null {
+  const tactic = tactics.find(({theirs}) => !advised.includes(theirs));
+  if (tactic) {
+    return `Against this line-up, ${sayTactic(tactic, you)}`;
+  }
+  const [line] = playing(
+    {...hero, player: you.player},
+    'fight',
+    ({spells: [subject = '']}) => !advised.includes(subject),
+  );
+  return line?.text ?? null;
+}

@@ -1,0 +1,37 @@
+import {spellNameOf, type Tactic, type Viewpoint} from '@gma/analysis';
+import {heroAt} from '../../names';
+
+/** What to do, and why. */
+export function sayTactic(tactic: Tactic, you: Viewpoint): string {
+  const hero = heroAt(you, tactic.enemy);
+  const theirs = spellNameOf(tactic.theirs);
+  const yours = tactic.yours && spellNameOf(tactic.yours);
+  switch (tactic.kind) {
+    case 'cancel_channel':
+      return `stand apart and hold ${yours} for ${hero}'s ${theirs}: it cancels the channel.`;
+    case 'guard_channel':
+      return `start ${yours} once ${hero} is disabled or has spent ${theirs}, which cancels it.`;
+    case 'catch_saver':
+      return `find ${hero} before you jump, and start there if you can: ${theirs} undoes a jump on anyone else.`;
+    case 'save_from':
+      return `stay out of sight and hold ${yours} for whoever ${hero} catches with ${theirs}: their kill depends on it.`;
+    case 'lock_escape':
+      return `keep ${yours} for ${hero}, with a teammate's damage ready: it is your way to stop ${theirs}.`;
+    case 'pierce_immunity':
+      return `aim ${yours} at ${hero} even with Black King Bar on: it goes through, and wastes those seconds.`;
+    case 'outwait_immunity':
+      return `once ${hero} has Black King Bar, land ${yours} from out of sight or as it ends: in between, it cannot disable.`;
+    case 'break_spell_block':
+      return `once ${hero} has Linken's Sphere, break it with a cheap spell or item first, or it blocks ${yours}.`;
+    case 'guard_escape':
+      return `commit only once ${hero} has spent ${theirs} or shows elsewhere: you cannot cast ${yours} under it.`;
+    case 'switch_target':
+      return `force out ${hero}'s ${theirs}, step away, and commit when it ends: attacks into it are wasted.`;
+    case 'follow_ultimate':
+      return yours
+        ? `stay outside ${hero}'s ${theirs} and answer it with ${yours}: they gather on whoever it catches.`
+        : `come in from a different side than your team, so that ${hero}'s ${theirs} cannot catch you with them.`;
+    case 'dive_support':
+      return `let the fight start, then go for ${hero}: that is an easy kill, and it takes ${theirs} out of the fight.`;
+  }
+}
