@@ -7,13 +7,15 @@ export function at<T>(list: ArrayLike<T>, index: number): T {
   return value;
 }
 
+// These two meet every kind of array, where V8 runs `for...of` through a real iterator.
+
 export function sumBy<T>(
   list: readonly T[],
   value: (entry: T) => number,
 ): number {
   let total = 0;
-  for (const entry of list) {
-    total += value(entry);
+  for (let index = 0; index < list.length; index++) {
+    total += value(list[index] as T);
   }
   return total;
 }
@@ -25,7 +27,8 @@ export function maxBy<T>(
 ): T | undefined {
   let best: T | undefined;
   let highest = -Infinity;
-  for (const entry of list) {
+  for (let index = 0; index < list.length; index++) {
+    const entry = list[index] as T;
     const candidate = value(entry);
     if (candidate > highest) {
       best = entry;

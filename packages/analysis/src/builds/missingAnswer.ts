@@ -47,6 +47,11 @@ interface LackedAnswer {
   isStrong: boolean;
 }
 
+/** Also for a game older than the tables, unlike `usualBuildOf`. */
+const tableBuildOf = perPlayer(({benchmarks, contexts}, player) =>
+  storedBuildOf(benchmarks.itemTimings, at(contexts, player)),
+);
+
 /** False for Ability Draft, bots, walkovers and event modes, and for a player who did not play the game out. */
 export function getsBuildAdvice({match}: BuildStudy, player: number): boolean {
   const {heroId, abandoned} = at(match.players, player);
@@ -83,16 +88,13 @@ export const missingAnswerOf = perPlayer((study, player): ItemCase | null => {
 
 /** The items with a fair case that suit the hero, and that nothing owned stood in for. The best first. */
 export const lackedAnswersOf = perPlayer((study, player): LackedAnswer[] => {
-  const {match, contexts} = study;
+  const {match} = study;
   const owned = inventoryOf(study, player);
   // An inventory that the source left out proves nothing.
   if (owned.size === 0 || !getsBuildAdvice(study, player)) {
     return [];
   }
-  const build = storedBuildOf(
-    study.benchmarks.itemTimings,
-    at(contexts, player),
-  );
+  const build = tableBuildOf(study, player);
   const bySec = match.durationSec - TIME_TO_ANSWER_SEC;
   return [...answersFor(study, player).keys()]
     .filter(item => !owned.has(item))
@@ -146,8 +148,7 @@ function suitsHero(
   item: string,
   usual: UsualItem | undefined,
 ): boolean {
-  const context = at(study.contexts, player);
-  const {heroId, position} = context;
+  const {heroId, position} = at(study.contexts, player);
   if (item === 'dust') {
     return true;
   }
@@ -162,7 +163,7 @@ function suitsHero(
   if (isBeforeTables(study) && !LONG_LIVED.includes(item)) {
     return false;
   }
-  if (bigItem(item) && storedBuildOf(study.benchmarks.itemTimings, context)) {
+  if (bigItem(item) && tableBuildOf(study, player)) {
     const hero = heroKnowledgeOf(heroId);
     const least =
       item !== BKB
@@ -184,15 +185,9 @@ function suitsHero(
 }
 
 /** Whether the gold earned reached the item's usual place in the build. */
-function couldAfford(
-  {match, contexts, benchmarks}: BuildStudy,
-  player: number,
-  item: string,
-): boolean {
-  const usual = usualItemOf(
-    storedBuildOf(benchmarks.itemTimings, at(contexts, player)),
-    item,
-  );
+function couldAfford(study: BuildStudy, player: number, item: string): boolean {
+  const usual = usualItemOf(tableBuildOf(study, player), item);
+  const {match} = study;
   const earned = (at(match.players, player).gpm * match.durationSec) / 60;
   const cost = itemByKey(item)?.cost ?? 0;
   return earned >= UPKEEP_GOLD + (usual?.spentBefore ?? 0) + cost;

@@ -95,12 +95,12 @@ function unlocksOf(
   const {heroId, skills} = at(match.players, player);
   const {players, sampleTimes} = replay.timeline;
   const order = skills.map(id => abilityById(id).key);
+  const levels = at(players, player).xp.map(levelAtXp);
   const reachedSec = (level: number): number =>
     level === 1
       ? -Infinity
-      : (sampleTimes[
-          at(players, player).xp.findIndex(xp => levelAtXp(xp) >= level)
-        ] ?? Infinity);
+      : (sampleTimes[levels.findIndex(reached => reached >= level)] ??
+        Infinity);
   return kitSpellsOf(heroId).map(({key, taughtBy, isInnate, leastLevel}) => {
     const place = order.findIndex(skill => taughtBy.includes(skill));
     const unskilledSec =

@@ -38,7 +38,22 @@ export function eachCount(
   });
 }
 
+function isCounts(map: unknown): map is Counts {
+  return (
+    isMap(map) &&
+    !Array.isArray(map) &&
+    !Object.hasOwn(map, '__proto__') &&
+    Object.values(map).every(
+      value => isAmount(value) && Number.isInteger(value),
+    )
+  );
+}
+
 export function readCounts(map: unknown): Counts {
+  // Copying costs far more than checking, and nearly every map is sound.
+  if (isCounts(map)) {
+    return map;
+  }
   const counts: Counts = {};
   eachCount(map, (key, count) => {
     counts[key] = count;

@@ -1,3 +1,4 @@
+import {itemByKey} from '../game/items';
 import {at} from '../numbers';
 import {dataKindsOf} from './dataKinds';
 import type {MatchPayload, PlayerPayload} from './payload';
@@ -106,7 +107,9 @@ function readPlayerTimeline(
   const purchases: Purchase[] = [];
   for (const {time, key} of player.purchase_log ?? []) {
     if (key && time <= match.durationSec) {
-      purchases.push({timeSec: Math.round(time), item: key});
+      // The table's own copy of a key compares faster than the payload's, and each is looked up many times.
+      const item = itemByKey(key)?.key ?? key;
+      purchases.push({timeSec: Math.round(time), item});
     }
   }
   return {

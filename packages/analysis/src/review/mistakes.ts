@@ -36,6 +36,7 @@ const SEVERITIES: [points: number, Severity][] = [
 /** The costliest moments by the drop in the team's chance; a fight or a half-minute appears once. */
 export function mistakesOf(view: ReplayView): MistakeFacts[] {
   const costliestFirst = findingsOf(view)
+    .filter(({timeSec}) => pointsLost(teamPriceOf(view, timeSec)) >= MIN_POINTS)
     .map(finding => priced(finding, view))
     .filter(isWorthListing)
     .sort((a, b) => b.wpDelta - a.wpDelta);
@@ -62,10 +63,7 @@ function isWorthListing({finding, wpDelta, ownDelta}: PricedFinding): boolean {
   const leastOwn = finding.kind.startsWith('death')
     ? MIN_POINTS
     : MIN_OWN_POINTS;
-  return (
-    wpDelta >= MIN_POINTS &&
-    ownDelta >= Math.max(leastOwn, MIN_OWN_SHARE * wpDelta)
-  );
+  return ownDelta >= Math.max(leastOwn, MIN_OWN_SHARE * wpDelta);
 }
 
 function priced(finding: Finding, view: ReplayView): PricedFinding {
