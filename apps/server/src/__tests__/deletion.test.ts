@@ -90,8 +90,8 @@ it('leaves no trace in any table of a user who has used every feature', async ()
   await db.insert(awaitedMatches).values({
     userId: leaver.user.id,
     matchId: undelivered.id,
-    looks: 0,
-    nextLookAt: clock.after(DAY_MS),
+    checks: 0,
+    nextCheckAt: clock.after(DAY_MS),
   });
   await issueCode(server.ctx, {challenge: 'a', client: 'phone'}, LEAVER);
   await queueLater('import.look', {userId: leaver.user.id});

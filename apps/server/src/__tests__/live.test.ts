@@ -213,7 +213,7 @@ test("a game's end brings its match at once, or with backoff", async () => {
   source.matches.delete(late.id);
   await end(late.id);
   await server.advance(MINUTE_MS);
-  expect(await awaited()).toMatchObject([{matchId: late.id, looks: 2}]);
+  expect(await awaited()).toMatchObject([{matchId: late.id, checks: 2}]);
   source.matches.set(late.id, late);
   await server.advance(MINUTE_MS);
   expect(await player.allMatches()).toHaveLength(2);

@@ -8,7 +8,7 @@ import {requestHistoryCheck} from '../import/historyChecks';
 import {games} from '../matches/tables';
 import {awaitedMatches} from './tables';
 
-/** The waits after each look. From then on the ordinary poll is as quick. */
+/** The waits after each history check. From then on the ordinary poll is as quick. */
 const WAITS_MS = [0.5, 1, 2, 4].map(minutes => minutes * MINUTE_MS);
 const LONGEST_WAIT_MS = Math.max(...WAITS_MS);
 
@@ -27,18 +27,18 @@ export async function awaitMatch(
       .update(awaitedMatches)
       .set({matchId})
       .where(
-        and(eq(awaitedMatches.userId, userId), eq(awaitedMatches.looks, 1)),
+        and(eq(awaitedMatches.userId, userId), eq(awaitedMatches.checks, 1)),
       )
       .returning();
-    // A look was made just now: a feed that keeps ending games must not drain the source's budget.
+    // A check was made just now: a feed that keeps ending games must not drain the source's budget.
     if (!waiting) {
-      await look(ctx, tx, {userId, matchId, looks: 0});
+      await checkFor(ctx, tx, {userId, matchId, checks: 0});
     }
   });
 }
 
-export async function lookForAwaitedMatches(ctx: Context): Promise<void> {
-  const due = isDue(awaitedMatches.nextLookAt, ctx.clock, LONGEST_WAIT_MS);
+export async function checkAwaitedMatches(ctx: Context): Promise<void> {
+  const due = isDue(awaitedMatches.nextCheckAt, ctx.clock, LONGEST_WAIT_MS);
   for (const {userId} of await ctx.db
     .select()
     .from(awaitedMatches)
@@ -50,28 +50,28 @@ export async function lookForAwaitedMatches(ctx: Context): Promise<void> {
         .where(and(eq(awaitedMatches.userId, userId), due))
         .returning();
       if (awaited) {
-        await look(ctx, tx, awaited);
+        await checkFor(ctx, tx, awaited);
       }
     });
   }
 }
 
-async function look(
+async function checkFor(
   ctx: Context,
   tx: Tx,
-  {userId, matchId, looks}: {userId: string; matchId: number; looks: number},
+  {userId, matchId, checks}: {userId: string; matchId: number; checks: number},
 ): Promise<void> {
   const imported = and(eq(games.userId, userId), eq(games.matchId, matchId));
   if ((await tx.$count(games, imported)) > 0) {
     return;
   }
   await requestHistoryCheck(ctx, tx, userId);
-  const waitMs = WAITS_MS[looks];
+  const waitMs = WAITS_MS[checks];
   if (waitMs !== undefined) {
     const next = {
       matchId,
-      looks: looks + 1,
-      nextLookAt: ctx.clock.after(waitMs),
+      checks: checks + 1,
+      nextCheckAt: ctx.clock.after(waitMs),
     };
     await tx
       .insert(awaitedMatches)

@@ -1,5 +1,5 @@
 import type {Feature} from '../../core/feature';
-import {lookForAwaitedMatches} from './awaitedMatches';
+import {checkAwaitedMatches} from './awaitedMatches';
 import {companionRoutes} from './companionRoutes';
 import {forgetOldGuesses} from './guesses';
 import {phoneRoutes, phoneSocket} from './phoneRoutes';
@@ -8,7 +8,7 @@ import {endSilentGames, unpairLapsedPlans, unpairOnSignOut} from './sessions';
 export const liveFeature: Feature = {
   name: 'live',
   sweeps: [
-    lookForAwaitedMatches,
+    checkAwaitedMatches,
     endSilentGames,
     unpairLapsedPlans,
     forgetOldGuesses,

@@ -48,10 +48,10 @@ export const awaitedMatches = pgTable(
   {
     userId: ownerId().primaryKey(),
     matchId: wideId().notNull(),
-    looks: smallint().notNull(),
-    nextLookAt: instant().notNull(),
+    checks: smallint('looks').notNull(),
+    nextCheckAt: instant('next_look_at').notNull(),
   },
-  table => [index('awaited_matches_due').on(table.nextLookAt)],
+  table => [index('awaited_matches_due').on(table.nextCheckAt)],
 );
 
 /** Wrong pair codes in one period: by the hash of an address, and in all. */
