@@ -81,7 +81,9 @@ export const Pictures = z.object({
   /** Both teams'. Null where the replay has no places for them. */
   observers: z.array(ObserverLife).nullable(),
   fights: z.array(FightPicture),
-  /** The player's deaths that are in no fight's `places`. */
+  /** The player's deaths that only their recording places. */
+  recordedDeaths: z.array(PlacedDeath).default([]),
+  /** The player's deaths that have no place at all. */
   unplacedDeaths: z.int(),
   /** Where the player spent the first ten minutes: centres of squares 8 wide, longest stay first. */
   lanePlaces: z.array(Place.extend({percent: z.int()})),
@@ -92,7 +94,7 @@ export type Pictures = z.infer<typeof Pictures>;
 
 /** The defaults are for what an app has cached from 0.2.0. */
 export const ReviewPictures = z.object({
-  /** The player's own fight deaths and observers, as the replay places them. Null where it places nothing. */
+  /** The player's own fight deaths and observers, as the replay places them; with a recording, every death that it saw. Null where nothing is placed. */
   map: z
     .object({deaths: z.array(Place), observers: z.array(Place)})
     .nullable()

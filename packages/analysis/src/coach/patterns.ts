@@ -106,7 +106,7 @@ function habitPattern(gap: Gap, trends: Trends | null): Found {
     averages: averagesOf(inMainMode(measured)),
     gamesAffected: affected,
     gamesMeasured: measured.length,
-    peerRate: roundTo(peerRateIn(gap), 3),
+    peerRate: habit.recorded ? null : roundTo(peerRateIn(gap), 3),
     costPerGame: roundTo(cost, 2),
     trend: trendOf(measured),
     matches: measured

@@ -1,4 +1,4 @@
-import {HABITS, peerRateOf, type Habit} from '../habits';
+import {HABITS, peerRateOf, RECORDED_HABITS, type Habit} from '../habits';
 import {isCauseOf} from '../habits/habits';
 import {FITTED_SPREADS, type Spread} from '../habits/readings';
 import {clamp, maxBy, sumBy} from '../numbers';
@@ -30,6 +30,8 @@ export interface Gap {
   priority: number;
 }
 
+/** Assumed, as there are no recordings to fit it on: near that of the fitted habits which follow a player closely. */
+const RECORDED_SPREAD: Spread = {noise: 4, evenTrustGames: 10, cap: 13};
 const MIN_MEASURED = 5;
 const MIN_AFFECTED = 3;
 /** Below these it costs too little, or is too uncertain, to spend a week on. */
@@ -57,7 +59,7 @@ export function gapsOf(
 ): Gap[] {
   const recent = games.slice(0, RECENT_GAMES);
   const older = games.slice(RECENT_GAMES, RECENT_GAMES + OLDER_GAMES);
-  const readings = HABITS.map(habit => ({
+  const readings = [...HABITS, ...RECORDED_HABITS].map(habit => ({
     habit,
     all: measuredIn(recent, habit),
   }));
@@ -70,7 +72,7 @@ export function gapsOf(
   const [scoreboards, replays] = [mostGames(true), mostGames(false)];
   const gaps: Gap[] = [];
   for (const {habit, all} of readings) {
-    const spread = spreads[habit.kind];
+    const spread = habit.recorded ? RECORDED_SPREAD : spreads[habit.kind];
     if (!spread || all.length === 0) {
       continue;
     }
@@ -92,9 +94,14 @@ export function gapsOf(
       const gap =
         (mean * count + OTHER_GAME_WEIGHT * (knownCost - mean * count)) /
         weight;
-      // A support's habit costs nothing in their games as a core; a missing replay only hides it.
+      // A support's habit costs nothing in their games as a core; a missing replay or recording only hides it.
       const share =
-        count / (habit.tier === 'scoreboard' ? scoreboards : replays);
+        count /
+        (habit.recorded
+          ? all.length
+          : habit.tier === 'scoreboard'
+            ? scoreboards
+            : replays);
       const cost = gap * share;
       const certainty =
         gap / (spread.noise * Math.sqrt(1 / weight + 1 / count));

@@ -57,6 +57,7 @@ export function recapOf(view: PlayerView, death: RecordedDeath): DeathRecap {
           missing: null,
           allyDistance: null,
         }),
+    hadScroll: death.hadScroll,
     lackedScroll:
       span !== null && !death.hadScroll && feedSec >= LANING_ENDS_SEC / pace,
     buybackShortBy:

@@ -42,6 +42,8 @@ export interface DeathRecap {
   missing: {enemies: number[]; forSec: number} | null;
   /** In game units, where no ally was near as it began. */
   allyDistance: number | null;
+  hadScroll: boolean;
+  /** After the lanes, when there is no reason to be without one. */
   lackedScroll: boolean;
   /** Late in the game, the gold that buyback would still have needed. */
   buybackShortBy: number | null;

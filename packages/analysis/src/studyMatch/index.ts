@@ -5,6 +5,7 @@ import {
   type HabitReading,
   type ObservedHabit,
 } from '../habits/readings';
+import {observeRecordedHabits} from '../habits/recordedReadings';
 import {gameKindOf, isOrdinary} from '../match/gameKind';
 import {
   hasAbandon,
@@ -119,13 +120,15 @@ export function withRecording(
   };
   const withOwn = (views: PlayerView[]): PlayerView[] =>
     views.with(player, {...at(views, player), recorded});
-  return {
-    ...study,
-    views: withOwn(study.views),
-    habits: wasContested(study.match)
-      ? observeHabits(study, withOwn(viewsForHabits(study, study.views)))
-      : study.habits,
-  };
+  const views = withOwn(study.views);
+  if (!wasContested(study.match)) {
+    return {...study, views};
+  }
+  const habits = at(
+    observeHabits(study, withOwn(viewsForHabits(study, study.views))),
+    player,
+  ).concat(observeRecordedHabits(at(views, player)));
+  return {...study, views, habits: study.habits.with(player, habits)};
 }
 
 /** Habits are counted over a whole game, so a replay that stops early shows no more of them than the scoreboard does. */

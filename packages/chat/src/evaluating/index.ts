@@ -18,6 +18,7 @@ import {lane, unrecorded} from './lane';
 import {moment} from './moments';
 import {buybacks, objectives} from './objectives';
 import {performance} from './players';
+import {withRecaps} from './recaps';
 import {habit, mistakes, result, strengths} from './review';
 import {skills, spell} from './spells';
 import {wards} from './wards';
@@ -139,7 +140,7 @@ function answerTo(
       : query.who === 'me'
         ? player
         : query.who;
-  return answer({
+  const asking: Asking = {
     ...query,
     span: query.span && {
       fromSec: Math.min(query.span.fromSec, endSec),
@@ -153,5 +154,6 @@ function answerTo(
     isMine: party === player,
     enemies: query.heroes.filter(hero => sideOf(hero) !== me.side),
     has: (...anyOf) => mentions(query, ...anyOf),
-  });
+  };
+  return withRecaps(asking, answer(asking));
 }

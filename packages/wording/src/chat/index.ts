@@ -6,6 +6,7 @@ import {HERO_WORDS} from './heroes';
 import {ITEM_WORDS} from './items';
 import {MAP_WORDS} from './map';
 import type {Asker} from './people';
+import {RECAP_WORDS} from './recaps';
 import {saySuggestion, type Suggestion} from './suggestions';
 
 export {isChoice, type Figure, type Measure} from './figures';
@@ -22,6 +23,7 @@ const WORDS = {
   ...MAP_WORDS,
   ...ITEM_WORDS,
   ...HERO_WORDS,
+  ...RECAP_WORDS,
 };
 
 /** One thing that an answer says. Its fields are those that its words take. */

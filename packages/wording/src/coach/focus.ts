@@ -94,9 +94,9 @@ export function sayFocusReason(plan: FocusPlan): string {
     case 'closing':
       return `The gap is closing: over your last ${why.games} ${sayScope(plan)} you average ${sayBesidePeers(kind, why)}. This week is for making that last.`;
     case 'smallGap':
-      return 'No costly weakness stands out, so the focus is on a smaller gap to your peers that keeps showing.';
+      return `No costly weakness stands out, so the focus is on a smaller gap to ${sayPeersOf(kind)} that keeps showing.`;
     case 'strength':
-      return `No weakness stands out in your recent ${sayScope(plan)}, so this week builds on a strength: you are already ahead of your peers here.`;
+      return `No weakness stands out in your recent ${sayScope(plan)}, so this week builds on a strength: you are already ahead of ${sayPeersOf(kind)} here.`;
     case 'noClearWeakness':
       return `No weakness stands out in your recent ${sayScope(plan)}, so the aim is to get a little better at this.`;
   }
@@ -208,7 +208,9 @@ function saySkipReason(
     turboOnly: 'outside Turbo',
     notTurbo: 'in Turbo',
     otherRole: `played as a ${role === 'core' ? 'support' : 'core'}`,
-    notShown: 'where it could not be measured',
+    notShown: isRecorded(kind)
+      ? 'not recorded in full'
+      : 'where it could not be measured',
   }[reason];
 }
 

@@ -46,6 +46,12 @@ export async function useEveryFeature(server, source: ScriptedSource) {
     '/live/feed',
     digestOf(gamePost('GAME_IN_PROGRESS', {hero: {id: 8}})),
   );
+  await clientOf(() => server.url, pairingToken).post('/recordings', {
+    matchId: 7_000_000_001,
+    heroId: 8,
+    deaths: [],
+    path: [[600, 120, 120, 900, 500, 't', null, null]],
+  });
   await server.settle();
 
   const [report] = (await owner.get('/reports')).reports;

@@ -42,6 +42,16 @@ export function picturesOf(view: ReplayView): PictureFacts {
   const placed = sumBy(fights, ({places}) =>
     sumBy(places, place => (place.player === player ? 1 : 0)),
   );
+  const recordedDeaths = (view.recorded?.recaps ?? [])
+    .filter(({timeSec}) =>
+      fights.every(
+        ({startSec, endSec, places}) =>
+          timeSec < startSec ||
+          timeSec > endSec ||
+          places.every(place => place.player !== player),
+      ),
+    )
+    .map(({timeSec, place}) => ({player, timeSec, ...place}));
   return {
     player,
     heroIds,
@@ -49,7 +59,8 @@ export function picturesOf(view: ReplayView): PictureFacts {
     buildings,
     observers,
     fights,
-    unplacedDeaths: Math.max(0, line.deaths - placed),
+    recordedDeaths,
+    unplacedDeaths: Math.max(0, line.deaths - placed - recordedDeaths.length),
     lanePlaces: own.lanePlaces,
     laneCurves: laneCurvesOf(view),
     damageTaken: damageFactsOf(view),
