@@ -39,6 +39,7 @@ test("the manual's screenshots, from sample matches", async ({
   page,
   backend,
 }) => {
+  test.slow();
   await backend.setClock('2027-01-01T12:00:00Z');
   const player = await backend.player(PLAYERS.regular);
   await backend.setClock('2027-01-08T12:00:00Z');
@@ -76,7 +77,7 @@ test("the manual's screenshots, from sample matches", async ({
   await tab('Matches');
   await openMatch(page, loss.id);
   await button(page, 'Open review').click();
-  await button(page, 'Not now').click();
+  await expect(region(page, 'Teamfights')).toBeAttached();
   const summary = await shot();
   await region(page, 'On the map').evaluate(element => {
     element.style.scrollMarginTop = '12px';
