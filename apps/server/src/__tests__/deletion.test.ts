@@ -7,7 +7,7 @@ import {issueCode} from '../features/auth/signInCodes';
 import {checkHistory} from '../features/import/historyChecks';
 import {awaitedMatches} from '../features/live/tables';
 import {matches} from '../features/matches/tables';
-import {PATIENCE} from './support/client';
+import {clientOf, PATIENCE} from './support/client';
 import {notifyingServer} from './support/notifyingServer';
 import {openApp} from './support/openApp';
 import {tablesHolding, userTables} from './support/tablesHolding';
@@ -86,7 +86,13 @@ it('leaves no trace in any table of a user who has used every feature', async ()
   await leaver.get('/stats');
   await leaver.ok('PUT', '/notifications/device', {token: 'ab'.repeat(32)});
   const {pairCode} = await leaver.post('/live/pair');
-  await server.post('/live/companion', {code: pairCode});
+  const grant = await server.post('/live/companion', {code: pairCode});
+  await clientOf(() => server.url, grant.token).post('/recordings', {
+    matchId: 1,
+    heroId: 8,
+    deaths: [],
+    path: [],
+  });
   await db.insert(awaitedMatches).values({
     userId: leaver.user.id,
     matchId: undelivered.id,
