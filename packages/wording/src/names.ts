@@ -52,6 +52,13 @@ export function sayUsualFor(peers: PeerGroup): string {
     : sayPeer(peers);
 }
 
+/** What follows a usual figure: `is usual for an Archon Lion`. */
+export function sayIsUsual(peers: PeerGroup, namePeers = true): string {
+  return peers.isOldPatch
+    ? `was par${namePeers ? ' in this lobby' : ''}`
+    : `is usual${namePeers ? ` for ${sayUsualFor(peers)}` : ''}`;
+}
+
 /** `an Archon Lion in a game like this`. */
 export function sayPeers(peers: PeerGroup): string {
   return `${sayUsualFor(peers)} in a ${peers.bracket === null ? 'lobby' : 'game'} like this`;

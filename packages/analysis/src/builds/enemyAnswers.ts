@@ -1,8 +1,8 @@
-import {ability_ids} from 'dotaconstants';
 import {isSupport} from '../game/roles';
 import {
   HARD_DISABLES,
   heroKnowledgeOf,
+  isAssumedSpell,
   itemAgainstSpell,
   spellDoesAny,
   spellMechanicsOf,
@@ -34,15 +34,6 @@ const LEAST_FIT = 0.7;
 /** For a dispel that only removes a slow or some damage, and a purge of an ordinary buff. */
 const SLIGHT_FIT = 0.5;
 
-/** Kits were last reworked all at once in 7.00. */
-const FIRST_MODERN_PATCH = 7;
-/** Spells that came with their hero have IDs in the five thousands. They are assumed where a match records no skills. */
-const ORIGINAL_SPELLS = new Set(
-  Object.entries<string>(ability_ids).flatMap(([id, key]) =>
-    /^5\d{3}$/.test(id) ? key : [],
-  ),
-);
-
 /** The hero's worst disable that Black King Bar stops, else the spell that its entry buys one for. */
 function immunityAnswerTo(heroId: number): ItemAnswer | undefined {
   const hero = heroKnowledgeOf(heroId);
@@ -60,14 +51,11 @@ function immunityAnswerTo(heroId: number): ItemAnswer | undefined {
 }
 
 function hadSpell(study: BuildStudy, enemy: number, key: string): boolean {
-  const {patch, players} = study.match;
+  const {patch} = study.match;
   return (
     wasInPatch(key, patch) ||
-    (at(players, enemy).skills.length > 0 || study.match.timeline
-      ? spellsShownBy(study.match, enemy).has(key)
-      : isBeforeTables(study) &&
-        Number(patch) >= FIRST_MODERN_PATCH &&
-        ORIGINAL_SPELLS.has(key))
+    spellsShownBy(study.match, enemy).has(key) ||
+    isAssumedSpell(study.match, enemy, key)
   );
 }
 

@@ -122,8 +122,13 @@ export interface CarryCause extends CauseOf<'carry', null> {
 }
 
 export interface OutfarmedCause extends CauseOf<'outfarmed', null> {
-  /** Cores first, then the widest. */
-  gaps: {position: Position; player: number; rival: number; gpm: number}[];
+  /** Cores first, then the widest. Where positions are unknown, the one gap is between each team's richest hero. */
+  gaps: {
+    position: Position | null;
+    player: number;
+    rival: number;
+    gpm: number;
+  }[];
 }
 
 /** The losers had as many kills, but `players` hit the buildings. */

@@ -2,5 +2,11 @@ export type * from './cause';
 export {causesOf, inTimeOrder, scareOf, tellsWholeGame} from './chain';
 export {draftEdgesOf} from './draft';
 export * from './fightDeciders';
-export {hadFullTeam, rivalOf, teamKillsOf, teamTotal} from './scoreboard';
+export {
+  carryOf,
+  hadFullTeam,
+  rivalOf,
+  teamKillsOf,
+  teamTotal,
+} from './scoreboard';
 export * from './summary';

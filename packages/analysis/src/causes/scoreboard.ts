@@ -2,6 +2,7 @@ import type {Position, Side} from '@gma/contract';
 import {itemById} from '../game/items';
 import {incomeScale} from '../game/mechanics';
 import {isSupport} from '../game/roles';
+import {isOldPatch} from '../heroes';
 import {otherSide, teamOf} from '../match/sides';
 import type {Match, MatchPlayer} from '../match/types';
 import {at, maxBy, sumBy} from '../numbers';
@@ -64,12 +65,21 @@ export function hadFullTeam({players}: Match, side: Side): boolean {
   );
 }
 
-/** The enemy of the same position, if they picked a hero. */
+/** Positions are guessed from today's line-ups, so an old scoreboard's are too uncertain to compare by. */
+function hasKnownRoles({timeline, patch}: Match): boolean {
+  return timeline !== null || !isOldPatch(patch);
+}
+
+/** The enemy of the same position, if they picked a hero and roles are known. */
 export function rivalOf(
-  {players}: Match,
+  match: Match,
   positions: readonly Position[],
   player: number,
 ): number | undefined {
+  const {players} = match;
+  if (!hasKnownRoles(match)) {
+    return undefined;
+  }
   return teamOf(otherSide(at(players, player).side)).find(
     enemy =>
       positions[enemy] === positions[player] && at(players, enemy).heroId !== 0,
@@ -86,7 +96,8 @@ export function starOf(match: Match, side: Side): CarryCause | null {
     : null;
 }
 
-function carryOf(match: Match, side: Side): CarryCause | null {
+/** The best line of a team. */
+export function carryOf(match: Match, side: Side): CarryCause | null {
   const shareOf = (
     player: number,
     figure: (line: MatchPlayer) => number | null,
@@ -132,13 +143,19 @@ function outfarmedOf(
   if (!hadFullTeam(match, side) || !hadFullTeam(match, otherSide(side))) {
     return null;
   }
+  const richestOf = (team: Side): number | undefined =>
+    maxBy(teamOf(team), player => at(match.players, player).gpm);
+  const hasRoles = hasKnownRoles(match);
   const gaps = teamOf(side)
+    .filter(player => hasRoles || player === richestOf(side))
     .flatMap(player => {
-      const rival = rivalOf(match, positions, player);
+      const rival = hasRoles
+        ? rivalOf(match, positions, player)
+        : richestOf(otherSide(side));
       return rival === undefined || at(match.players, rival).abandoned
         ? []
         : {
-            position: at(positions, player),
+            position: hasRoles ? at(positions, player) : null,
             player,
             rival,
             gpm: at(match.players, player).gpm - at(match.players, rival).gpm,
@@ -147,8 +164,8 @@ function outfarmedOf(
     .filter(({gpm}) => gpm >= OUTFARMED_GPM * incomeScale(match.queue))
     .sort(
       (a, b) =>
-        Number(isSupport(a.position)) - Number(isSupport(b.position)) ||
-        b.gpm - a.gpm,
+        Number(isSupport(a.position ?? 1)) -
+          Number(isSupport(b.position ?? 1)) || b.gpm - a.gpm,
     )
     .slice(0, GAPS_NAMED);
   return gaps.length === 0

@@ -1,6 +1,7 @@
 import type {Detector} from '../findings/detector';
 import {incomeScale} from '../game/mechanics';
 import {holds} from '../match';
+import {hasAbandon} from '../match/sides';
 import type {MetricName} from '../peers';
 import type {PlayerView, ReplayView} from '../study/playerView';
 import {chanceOfDeath, chanceOfGold} from '../winProbability';
@@ -93,7 +94,5 @@ export function hadNoAbandon(
   {match, replay}: PlayerView,
   untilSec = match.durationSec,
 ): boolean {
-  return replay
-    ? replay.judgedUntilSec >= untilSec
-    : match.players.every(line => !line.abandoned);
+  return replay ? replay.judgedUntilSec >= untilSec : !hasAbandon(match);
 }

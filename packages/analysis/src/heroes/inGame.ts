@@ -1,3 +1,4 @@
+import {ability_ids} from 'dotaconstants';
 import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
 import {itemById, itemByKey} from '../game/items';
@@ -6,6 +7,8 @@ import {memoised, memoisedWeakly} from '../memo';
 import {at} from '../numbers';
 import {HERO_TABLE} from './heroTable';
 import {kitKeysOf} from './inflictors';
+import {spellDoesAny} from './knowledge';
+import {HARD_DISABLES} from './protection';
 
 /** What one hero had in one game, so that no advice names something that was not there. */
 export interface HeroInGame {
@@ -14,6 +17,8 @@ export interface HeroInGame {
   spells: readonly string[];
   /** Item keys, bought at any time, with the parts of upgraded items. */
   items: readonly string[];
+  /** What an item does against a spell may have changed since. */
+  isOldPatch?: boolean;
 }
 
 export function heroInGameOf(match: Match, player: number): HeroInGame {
@@ -38,6 +43,7 @@ const heroesIn = memoisedWeakly((match: Match) =>
           spellsShownBy(match, player).has(spell),
       ),
       items: [...owned],
+      isOldPatch: isOldPatch(match.patch),
     };
   }),
 );
@@ -63,6 +69,45 @@ const spellsShownIn = memoisedWeakly((match: Match) =>
     ]);
   }),
 );
+
+/** Older than the matches that our tables were fitted on. */
+export function isOldPatch(patch: string | null): boolean {
+  return patch !== null && Number(patch) < Number(HERO_TABLE.patches[0]);
+}
+
+/** Kits were last reworked all at once in 7.00. */
+const FIRST_MODERN_PATCH = 7;
+/** Spells that came with their hero have IDs in the five thousands. */
+const ORIGINAL_SPELLS = new Set(
+  Object.entries<string>(ability_ids).flatMap(([id, key]) =>
+    /^5\d{3}$/.test(id) ? key : [],
+  ),
+);
+
+/** For an old match that records no skills. It shows that the spell existed, and not that it worked as it does today. */
+export function isAssumedSpell(
+  match: Match,
+  player: number,
+  spell: string,
+): boolean {
+  return (
+    isOldPatch(match.patch) &&
+    !match.timeline &&
+    at(match.players, player).skills.length === 0 &&
+    ORIGINAL_SPELLS.has(spell) &&
+    // A hero's stun is the part of its kit that reworks have left alone.
+    (Number(match.patch) >= FIRST_MODERN_PATCH ||
+      spellDoesAny(spell, HARD_DISABLES))
+  );
+}
+
+/** Spells that may be named: the hero's in that game, and those assumed. */
+export function namedSpellsOf(match: Match, player: number): string[] {
+  const {heroId, spells} = heroInGameOf(match, player);
+  return kitKeysOf(heroById(heroId)?.key ?? '').filter(
+    spell => spells.includes(spell) || isAssumedSpell(match, player, spell),
+  );
+}
 
 /** For a spell of the present kit. A patch newer than the fitted matches is taken to have it. */
 export function wasInPatch(spell: string, patch: string | null): boolean {

@@ -1,5 +1,5 @@
 import type {Result, Side} from '@gma/contract';
-import {at} from '../numbers';
+import {at, sumBy} from '../numbers';
 import {totalAt} from './samples';
 import type {Match} from './types';
 
@@ -55,10 +55,31 @@ export function cameBackAtSec(match: Match, player: number): number | null {
     : null;
 }
 
+/** An absentee has at most these, `xpShare` being of the teammates' mean. A shorter game cannot tell one from a bad lane. */
+const ABSENT = {lastHits: 10, killsJoined: 2, xpShare: 0.25, fromSec: 900};
+
+/** For a player whom the game did not mark as a leaver. A replay times its own leavers, so only a scoreboard is read. */
+export function neverPlayed(match: Match, player: number): boolean {
+  const {players, timeline, durationSec} = match;
+  const {abandoned, lastHits, kills, assists, xpm, side} = at(players, player);
+  if (
+    timeline ||
+    abandoned ||
+    lastHits > ABSENT.lastHits ||
+    kills + assists > ABSENT.killsJoined ||
+    durationSec < ABSENT.fromSec
+  ) {
+    return false;
+  }
+  const team = teamOf(side);
+  const othersXp = sumBy(team, ally => at(players, ally).xpm) - xpm;
+  return xpm < (ABSENT.xpShare * othersXp) / (team.length - 1);
+}
+
 export function leftForGood(match: Match, player: number): boolean {
-  return (
-    at(match.players, player).abandoned && cameBackAtSec(match, player) === null
-  );
+  return at(match.players, player).abandoned
+    ? cameBackAtSec(match, player) === null
+    : neverPlayed(match, player);
 }
 
 /** Somebody left for good. A leaver who came back leaves the game an ordinary one. */

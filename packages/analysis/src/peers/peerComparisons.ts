@@ -1,4 +1,4 @@
-import {hasAbandon} from '../match/sides';
+import {hasAbandon, neverPlayed} from '../match/sides';
 import type {Match} from '../match/types';
 import type {Benchmarks} from './benchmarks';
 import {comparisonsOf, type PeerComparison} from './comparisons';
@@ -29,7 +29,7 @@ export function peerComparisonsOf(
       norms[name],
       contexts,
       values.map((value, player) =>
-        players[player]?.abandoned ? null : value,
+        players[player]?.abandoned || neverPlayed(match, player) ? null : value,
       ),
     ).map((comparison, player) => comparison ?? everyone[player]);
   });

@@ -1,9 +1,11 @@
+import {isOldPatch} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {
   cameBackAtSec,
   hasAbandon,
   isWalkover,
   leftForGood,
+  neverPlayed,
 } from '../match/sides';
 import type {ReplayFault} from '../match/types';
 import {untimedDeaths, type PlayerView} from '../study/playerView';
@@ -12,12 +14,15 @@ export interface Leaver {
   player: number;
   /** Null where no replay shows it. */
   leftAtSec: number | null;
+  /** The game marked no abandon, but the player's line is all but empty. */
+  isAbsentee: boolean;
 }
 
 /** Something that limits a review. */
 export type Caveat =
   | {kind: 'no_replay' | 'recording_only'}
   | {kind: 'bad_replay'; fault: ReplayFault}
+  | {kind: 'old_patch'; patch: string}
   | {kind: 'not_scored'}
   | {kind: 'bots' | 'event' | 'ability_draft'}
   | {kind: 'abandon'; hasReplay: boolean}
@@ -32,6 +37,7 @@ export function leaversOf({match, replay}: PlayerView): Leaver[] {
     .map(player => ({
       player,
       leftAtSec: replay?.timeline.players[player]?.leftAtSec ?? null,
+      isAbsentee: neverPlayed(match, player),
     }));
 }
 
@@ -63,6 +69,8 @@ export function caveatsOf(view: PlayerView): Caveat[] {
     match.replayFault
       ? {kind: 'bad_replay', fault: match.replayFault}
       : !hasReplay && {kind: recaps > 0 ? 'recording_only' : 'no_replay'},
+    match.patch !== null &&
+      isOldPatch(match.patch) && {kind: 'old_patch', patch: match.patch},
     gameKind === 'unscored' && {kind: 'not_scored'},
     (gameKind === 'bots' ||
       gameKind === 'event' ||

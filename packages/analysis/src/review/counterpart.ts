@@ -1,4 +1,5 @@
-import {otherSide, teamOf} from '../match/sides';
+import {hadFullTeam, rivalOf} from '../causes';
+import {otherSide} from '../match/sides';
 import {at} from '../numbers';
 import {METRICS, type MetricName} from '../peers';
 import type {PlayerView} from '../study/playerView';
@@ -9,14 +10,16 @@ const LEAST_GAP = 3;
 
 /** The figure of the enemy who played the same position, where it was clearly better, or clearly worse, than the player's. */
 export function counterpartOf(
-  {facts, match, side, position, comparisons}: PlayerView,
+  {facts, match, side, player: you, comparisons}: PlayerView,
   metric: MetricName,
   did: 'better' | 'worse',
 ): {player: number; value: number} | null {
-  const player = teamOf(otherSide(side)).find(
-    enemy => facts.positions[enemy] === position,
-  );
-  if (player === undefined || at(match.players, player).abandoned) {
+  const player = rivalOf(match, facts.positions, you);
+  if (
+    player === undefined ||
+    at(match.players, player).abandoned ||
+    (!match.timeline && !hadFullTeam(match, otherSide(side)))
+  ) {
     return null;
   }
   const own = comparisons[metric];

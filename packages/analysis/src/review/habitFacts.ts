@@ -5,7 +5,8 @@ import type {GameSummary} from '../studyMatch';
 import {chooseHabit, type ChosenHabit} from './habitPlan';
 import {leaksOf, type LeakFacts} from './leaks';
 
-export type {HabitHeroes, HeroAndSpell} from './habitHeroes';
+export type {HabitHeroes} from './habitHeroes';
+export type {HeroAndSpell} from './habitSubjects';
 export type {ChosenHabit, LeakFacts};
 
 /** The habit to fix, and the other costs that have no single moment. */

@@ -1,31 +1,20 @@
-import type {Position} from '@gma/contract';
+import {missingAnswerOf, type ItemCase} from '../builds';
 import {deathSpellUncast} from '../findings/deaths/spellUncast';
 import {itemById} from '../game/items';
 import type {HabitKind} from '../habits';
-import {lackedItemOf} from '../habits/kinds/items';
 import {wardsLostAgain} from '../habits/kinds/supporting';
 import type {ObservedHabit} from '../habits/readings';
-import {
-  DISABLES,
-  spellDoesAny,
-  heroInGameOf,
-  heroKnowledgeOf,
-  type HeroInGame,
-} from '../heroes';
-import {otherSide, teamOf} from '../match/sides';
-import {at, maxBy} from '../numbers';
+import {at} from '../numbers';
 import {LANING_ENDS_SEC} from '../study/lanes';
 import type {PlayerView} from '../study/playerView';
 import {counterpartOf} from './counterpart';
-import {spellFor, type SpellPurpose} from './spellPurposes';
-
-/** One player's hero, with the spell of theirs that bears on the habit. */
-export interface HeroAndSpell {
-  player: number;
-  hero: HeroInGame;
-  kills: number;
-  spell: string | null;
-}
+import {
+  heroAndSpell,
+  otherHero,
+  type HeroAndSpell,
+  type OtherSubject,
+} from './habitSubjects';
+import type {SpellPurpose} from './spellPurposes';
 
 /** The heroes, spells and items that tie a habit to this game. Numbers that stand for heroes are player indexes. */
 export interface HabitHeroes {
@@ -40,6 +29,10 @@ export interface HabitHeroes {
   own: HeroAndSpell | null;
   /** The enemy to watch. For stacking, the teammate to stack for. */
   other: HeroAndSpell | null;
+  /** For deaths in lane: the other laner who had a hand in them. */
+  partner: HeroAndSpell | null;
+  /** The case for the item that was lacking, and the player's deaths. */
+  lacked: (ItemCase & {deaths: number}) | null;
   /** The item that was lacking, or the player's own that the drill uses. */
   item: string | null;
   /** The player's spells that went uncast, without repeats. */
@@ -51,7 +44,7 @@ export interface HabitHeroes {
 interface Subjects {
   own?: SpellPurpose;
   /** Whom to choose from, where no enemy had a hand in the habit's moments, and which spell of theirs. */
-  other?: [who: 'enemies' | 'laners' | 'allies', spell: SpellPurpose];
+  other?: OtherSubject;
   /** The first of these that the player held. */
   items?: readonly string[];
 }
@@ -68,13 +61,13 @@ const FARMING_ITEMS = ['bfury', 'radiance', 'mjollnir', 'maelstrom'];
 
 const SUBJECTS: Record<HabitKind, Subjects> = {
   caught_alone: {other: ['enemies', 'catch']},
-  risky_laning: {other: ['laners', 'lane']},
+  risky_laning: {other: ['laners', 'laneKill']},
   first_in: {own: 'fight', other: ['enemies', 'opening']},
   going_in_alone: {own: 'jump', other: ['enemies', 'opening']},
   overstaying: {own: 'escape', other: ['enemies', 'catch'], items: ESCAPES},
   rushing_back: {other: ['enemies', 'catch']},
   missing_fights: {own: 'fight', other: ['enemies', 'opening']},
-  not_converting: {other: ['enemies', 'opening']},
+  not_converting: {},
   hasty_buybacks: {own: 'fightUltimate', other: ['enemies', 'catch']},
   holding_bkb: {other: ['enemies', 'stoppedByBkb']},
   spell_uncast: {other: ['enemies', 'silencer']},
@@ -86,7 +79,7 @@ const SUBJECTS: Record<HabitKind, Subjects> = {
   predictable_wards: {other: ['enemies', 'visibleCatch']},
   not_stacking: {other: ['allies', 'laneNuke']},
   lane_experience: {own: 'ultimate', other: ['laners', 'lane']},
-  dying_often: {other: ['enemies', 'catch']},
+  dying_often: {other: ['killers', 'catch']},
   slow_farm: {other: ['enemies', 'catch'], items: FARMING_ITEMS},
   few_denies: {other: ['laners', 'lane']},
   low_levels: {own: 'ultimate', other: ['enemies', 'catch']},
@@ -97,11 +90,8 @@ const SUBJECTS: Record<HabitKind, Subjects> = {
   no_scroll: {},
   unspent_gold: {},
   showing_alone: {other: ['enemies', 'catch']},
-  ignoring_towers: {other: ['enemies', 'opening']},
+  ignoring_towers: {},
 };
-
-/** The core that each position usually lanes against. */
-const FACING: Record<Position, Position> = {1: 3, 2: 2, 3: 1, 4: 1, 5: 3};
 
 export function habitHeroesOf(
   view: PlayerView,
@@ -109,10 +99,18 @@ export function habitHeroesOf(
 ): HabitHeroes {
   const {kind, metric} = seen.habit;
   const subjects = SUBJECTS[kind];
-  const lacked = kind === 'missing_answer' ? lackedItemOf(view) : null;
+  const lacked =
+    kind === 'missing_answer' ? missingAnswerOf(view.facts, view.player) : null;
   const culprits = lacked
-    ? [...new Set(lacked.enemies)]
+    ? [...new Set(lacked.dangers.map(({enemy}) => enemy))]
     : culpritsOf(view, seen);
+  const other = subjects.other
+    ? otherHero(
+        view,
+        subjects.other,
+        kind === 'predictable_wards' ? [] : culprits,
+      )
+    : null;
   const held = view.line.items.map(id => itemById(id)?.key);
   return {
     culprits,
@@ -133,15 +131,31 @@ export function habitHeroesOf(
         : [],
     saves: unusedSavesOf(view, seen),
     own: heroAndSpell(view, view.player, subjects.own),
-    other: subjects.other
-      ? otherHero(
-          view,
-          subjects.other,
-          kind === 'predictable_wards' ? [] : culprits,
-        )
-      : null,
+    other,
+    partner:
+      kind === 'risky_laning' && subjects.other && other
+        ? otherHero(view, subjects.other, culprits, other.player)
+        : null,
+    lacked: lacked && {...lacked, deaths: view.line.deaths},
     item:
       lacked?.item ?? subjects.items?.find(item => held.includes(item)) ?? null,
+  };
+}
+
+/** For a game with no habit to fix: the player's hero, and the enemy who opens their fights. */
+export function nextStepOf(view: PlayerView): HabitHeroes {
+  return {
+    culprits: [],
+    laneOpponents: [],
+    laneDeaths: 0,
+    counterpart: null,
+    uncast: [],
+    saves: [],
+    own: heroAndSpell(view, view.player, 'fight'),
+    other: otherHero(view, ['enemies', 'opening'], []),
+    partner: null,
+    lacked: null,
+    item: null,
   };
 }
 
@@ -173,79 +187,4 @@ function culpritsOf(
       ? killer
       : [],
   );
-}
-
-function heroAndSpell(
-  {match, facts}: PlayerView,
-  player: number,
-  purpose: SpellPurpose | undefined,
-): HeroAndSpell | null {
-  if (!heroKnowledgeOf(at(facts.contexts, player).heroId)) {
-    return null;
-  }
-  const hero = heroInGameOf(match, player);
-  return {
-    player,
-    hero,
-    kills: at(match.players, player).kills,
-    spell: purpose ? spellFor(hero, purpose) : null,
-  };
-}
-
-/** The likeliest candidate who has a spell for the purpose: the commonest culprit, their initiator, or the one with the most kills. */
-function otherHero(
-  view: PlayerView,
-  [who, purpose]: NonNullable<Subjects['other']>,
-  culprits: readonly number[],
-): HeroAndSpell | null {
-  const {players} = view.match;
-  if (who === 'allies') {
-    const allies = teamOf(view.side).filter(ally => ally !== view.player);
-    const farmer = maxBy(allies, ally => at(players, ally).lastHits);
-    return farmer === undefined ? null : heroAndSpell(view, farmer, purpose);
-  }
-  const timesGuilty = (enemy: number): number =>
-    culprits.filter(culprit => culprit === enemy).length;
-  const startsFights = (enemy: number): number =>
-    Number(
-      purpose === 'opening' &&
-        heroKnowledgeOf(at(players, enemy).heroId)?.jobs[0] === 'initiator',
-    );
-  const candidates = [
-    ...(who === 'laners' ? lanersOf(view) : teamOf(otherSide(view.side))),
-  ].sort(
-    (a, b) =>
-      timesGuilty(b) - timesGuilty(a) ||
-      startsFights(b) - startsFights(a) ||
-      at(players, b).kills - at(players, a).kills,
-  );
-  let best: HeroAndSpell | null = null;
-  for (const candidate of candidates) {
-    // A nuke or a slow will do, unless an equally guilty hero has a disable.
-    if (
-      best?.spell &&
-      (purpose !== 'catch' ||
-        spellDoesAny(best.spell, DISABLES) ||
-        timesGuilty(candidate) < timesGuilty(best.player))
-    ) {
-      break;
-    }
-    const found = heroAndSpell(view, candidate, purpose);
-    // A game of an old patch may show none of today's spells, but the hero can still be named.
-    if (
-      !best ||
-      (found?.spell && (!best.spell || spellDoesAny(found.spell, DISABLES)))
-    ) {
-      best = found;
-    }
-  }
-  return best;
-}
-
-function lanersOf(view: PlayerView): number[] {
-  return view.replay
-    ? (view.lane?.opponents ?? [])
-    : teamOf(otherSide(view.side)).filter(
-        enemy => view.facts.positions[enemy] === FACING[view.position],
-      );
 }

@@ -1,26 +1,21 @@
 import type {HabitEvidence, HabitKind} from '../habits';
 import type {ObservedHabit} from '../habits/readings';
 import {nextTarget} from '../habits/targets';
-import {heroInGameOf, type HeroInGame} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
 import {leftForGood} from '../match/sides';
-import {at, maxBy, sumBy} from '../numbers';
+import {sumBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../studyMatch';
-import {habitHeroesOf, type HabitHeroes} from './habitHeroes';
-import {weightOf} from './habitWeight';
-
-/** Each recent game with the same habit adds this much weight. */
-const RECURRENCE_WEIGHT = 0.15;
-/** In standard deviations: a figure less far behind than this is level with the peers'. */
-const LEVEL_Z = 0.1;
+import {firstToFix} from './habitChoice';
+import {habitHeroesOf, nextStepOf, type HabitHeroes} from './habitHeroes';
 
 export type ChosenHabit =
-  | {kind: 'abandoning'}
+  /** `isMarked` is false for one who hardly played, but was not recorded as a leaver. */
+  | {kind: 'abandoning'; isMarked: boolean}
   | {kind: 'uncounted_game'; gameKind: 'bots' | 'event'}
   | {kind: 'too_little_play'; durationSec: number}
-  /** No figure was behind the peers'. `hero` is null where it is unknown. */
-  | {kind: 'no_weakness'; hero: HeroInGame | null}
+  /** Nothing was worth a drill, so the review gives the next step for this hero against that line-up. */
+  | {kind: 'no_weakness'; nextStep: HabitHeroes}
   | (HabitEvidence & {
       /** False when no habit stood out, and this one came closest. */
       isClear: boolean;
@@ -44,28 +39,22 @@ export function chooseHabit(
     return {kind: 'uncounted_game', gameKind};
   }
   if (leftForGood(view.match, view.player)) {
-    return {kind: 'abandoning'};
+    return {kind: 'abandoning', isMarked: view.line.abandoned};
   }
   const timesBefore = (kind: HabitKind): number =>
     earlier.filter(game => game.habits[kind]?.present).length;
-  const chosen =
-    maxBy(
-      observed.filter(({reading}) => reading.present),
-      seen =>
-        weightOf(view, seen) *
-        (1 + RECURRENCE_WEIGHT * timesBefore(seen.habit.kind)),
-    ) ?? closestToWeakness(observed);
-  if (!chosen) {
+  if (
+    !observed.some(
+      ({habit, reading}) => habit.shape === 'amount' || reading.value > 0,
+    )
+  ) {
     return {kind: 'too_little_play', durationSec: view.match.durationSec};
   }
-  const {habit, reading} = chosen;
-  if (!reading.present && chosen.shortfallZ < LEVEL_Z) {
-    const {heroId} = at(view.facts.contexts, view.player);
-    return {
-      kind: 'no_weakness',
-      hero: heroId === 0 ? null : heroInGameOf(view.match, view.player),
-    };
+  const chosen = firstToFix(view, observed, timesBefore);
+  if (!chosen) {
+    return {kind: 'no_weakness', nextStep: nextStepOf(view)};
   }
+  const {habit, reading} = chosen;
   const before = timesBefore(habit.kind);
   return {
     isClear: reading.present,
@@ -89,18 +78,6 @@ function averageOf(
     value: sumBy(values, value => value) / Math.max(1, values.length),
     games: values.length,
   };
-}
-
-/** For a game with no clear gap. A count of zero is no evidence, so it is never picked. */
-function closestToWeakness(
-  observed: ObservedHabit[],
-): ObservedHabit | undefined {
-  return maxBy(
-    observed.filter(
-      ({habit, reading}) => habit.shape === 'amount' || reading.value > 0,
-    ),
-    ({shortfallZ}) => shortfallZ,
-  );
 }
 
 export function evidenceOf({

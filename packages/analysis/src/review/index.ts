@@ -9,6 +9,7 @@ export type {DamageFacts, PictureFacts} from './pictures';
 export type {RecapFacts} from './recaps';
 export {RECORD_GAMES, type PastGame, type RecordFacts} from './record';
 export {reviewOf, type ReviewFacts} from './reviewOf';
+export type * from './scoreboardPlay';
 export type * from './story';
 export type * from './strengths';
 export {

@@ -4,6 +4,7 @@ import type {ObservedHabit} from '../habits/readings';
 import {hasAbandon} from '../match/sides';
 import {maxBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
+import {isStomp} from './habitChoice';
 import {evidenceOf} from './habitPlan';
 import {weightOf} from './habitWeight';
 
@@ -20,7 +21,7 @@ export function leaksOf(
   observed: ObservedHabit[],
   habitKind: HabitKind,
 ): LeakFacts[] {
-  if (hasAbandon(view.match)) {
+  if (hasAbandon(view.match) || (!view.replay && isStomp(view))) {
     return [];
   }
   const leak = maxBy(
@@ -28,6 +29,8 @@ export function leaksOf(
       ({habit, reading}) =>
         reading.present &&
         reading.cost >= MIN_POINTS &&
+        // The case for a missing item has counted the deaths.
+        !(habitKind === 'missing_answer' && habit.kind === 'dying_often') &&
         !overlaps(habit, habitByKind(habitKind)) &&
         (view.replay
           ? habit.shape === 'amount' && habit.tier !== 'scoreboard'

@@ -63,6 +63,11 @@ const PURPOSES = {
   heal: [spell => spellDoesAny(spell, ['heal'])],
   escape: [(spell, {defences}) => defences[spell]?.includes('escape') ?? false],
   lane: [inLane],
+  laneKill: [
+    (spell, hero) => inLane(spell, hero) || inKills(spell, hero),
+    (spell, hero) => !isUltimate(spell, hero),
+    (spell, hero) => holdsOrBursts(spell, hero) || hurts(spell, hero),
+  ],
   laneNuke: [
     inLane,
     hurts,
@@ -75,7 +80,7 @@ export type SpellPurpose = keyof typeof PURPOSES;
 
 /** The hero's most decisive spell for a purpose, among those that it had in this game and that are cast. */
 export function spellFor(
-  {heroId, spells}: HeroInGame,
+  {heroId, spells}: Pick<HeroInGame, 'heroId' | 'spells'>,
   purpose: SpellPurpose,
 ): string | null {
   const hero = heroKnowledgeOf(heroId);

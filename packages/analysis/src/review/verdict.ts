@@ -1,6 +1,7 @@
 import type {Result} from '@gma/contract';
+import {teamKillsOf} from '../causes';
 import {gameKindOf} from '../match/gameKind';
-import {hasAbandon, isWalkover, resultOf} from '../match/sides';
+import {hasAbandon, isWalkover, otherSide, resultOf} from '../match/sides';
 import type {Match} from '../match/types';
 import {at} from '../numbers';
 import {curveOf, type Curve} from '../study/curve';
@@ -13,6 +14,10 @@ const DECIDED = 0.9;
 /** A game in which the winners fell below this was close. */
 const CLOSE = 0.38;
 const EARLY_SEC = 1320;
+/** The winners' kills for each of the losers'. */
+const KILL_RATIO = {oneSided: 2, close: 1.25};
+/** Fewer kills in all say nothing of how the game went. */
+const TELLING_KILLS = 20;
 
 /** The player's IMP, in five bands around their peers'. */
 export type Performance =
@@ -35,14 +40,25 @@ export type GameShape =
   | {kind: 'always_behind'}
   | {kind: 'fell_behind'; lastEvenSec: number};
 
+/** What the score and the length of a game show, where no replay does. */
+export interface ScoreShape {
+  kind: 'one_sided' | 'close' | 'against_the_score' | 'clear';
+  own: number;
+  enemy: number;
+  durationSec: number;
+}
+
 export type Verdict = {result: Result | null} & (
   | {kind: 'walkover'}
-  | {kind: 'abandoned'}
+  // `isMarked` is false where nobody abandoned, but somebody hardly played.
+  | {kind: 'abandoned'; isMarked: boolean}
   | {kind: 'too_little_play'}
   | {
       kind: 'judged';
       /** Null without a whole replay or a result. */
       shape: GameShape | null;
+      /** Null with a replay, or without a result. */
+      score: ScoreShape | null;
       /** Null in a game that has no peers. */
       performance: Performance | null;
     }
@@ -60,7 +76,11 @@ export function verdictOf(view: PlayerView): Verdict {
     return {kind: 'walkover', result};
   }
   if (hasAbandon(match)) {
-    return {kind: 'abandoned', result};
+    return {
+      kind: 'abandoned',
+      result,
+      isMarked: match.players.some(line => line.abandoned),
+    };
   }
   if (!hasPlayed(view)) {
     return {kind: 'too_little_play', result};
@@ -75,10 +95,29 @@ export function verdictOf(view: PlayerView): Verdict {
       view.replay.judgedUntilSec >= match.durationSec
         ? shapeOf(view)
         : null,
+    score: view.replay || result === null ? null : scoreShapeOf(view),
     performance: hasPeers(match)
       ? (PERFORMANCES.find(([fromImp]) => imp >= fromImp)?.[1] ?? 'far_below')
       : null,
   };
+}
+
+function scoreShapeOf({match, side}: PlayerView): ScoreShape | null {
+  const own = teamKillsOf(match, side);
+  const enemy = teamKillsOf(match, otherSide(side));
+  if (own + enemy < TELLING_KILLS) {
+    return null;
+  }
+  const ratio = match.winner === side ? own / enemy : enemy / own;
+  const kind =
+    ratio >= KILL_RATIO.oneSided
+      ? 'one_sided'
+      : ratio > KILL_RATIO.close
+        ? 'clear'
+        : ratio >= 1
+          ? 'close'
+          : 'against_the_score';
+  return {kind, own, enemy, durationSec: match.durationSec};
 }
 
 const shapeOf = perTeam((team): GameShape => {

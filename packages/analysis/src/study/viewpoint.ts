@@ -1,4 +1,5 @@
 import type {Position} from '@gma/contract';
+import {isOldPatch} from '../heroes';
 import {at} from '../numbers';
 import type {PlayerView} from './playerView';
 
@@ -7,6 +8,8 @@ export interface PeerGroup {
   heroId: number;
   /** Null where the lobby set the scale, or the rank is only a guess. */
   bracket: number | null;
+  /** The hero's figures are today's, so the comparison is told as one with the lobby. */
+  isOldPatch: boolean;
 }
 
 /** Whose game a set of facts is about: all that their wording knows of the match. */
@@ -38,5 +41,9 @@ export function peerGroupOf({
 }: PlayerView): PeerGroup {
   const {heroId, bracket, ranked} = at(facts.contexts, player);
   const byRank = ranked && comparisons.gpm?.basis !== 'lobby';
-  return {heroId, bracket: byRank ? bracket : null};
+  return {
+    heroId,
+    bracket: byRank ? bracket : null,
+    isOldPatch: isOldPatch(facts.match.patch),
+  };
 }

@@ -24,11 +24,18 @@ const SAME_TIME_SEC = 90;
 /** Fewer deaths than this do not explain a late item. */
 const TELLING_DEATHS = 3;
 
-export function sayBuildChecks({items, findings}: BuildFacts): ReviewBuild {
+/** `isAnswerTold`: the habit has made the case for the missing item. */
+export function sayBuildChecks(
+  {items, findings}: BuildFacts,
+  isAnswerTold = false,
+): ReviewBuild {
   const buildChecks = (findings ?? []).map(finding => ({
     kind: finding.kind,
     tone: finding.tone,
-    text: sayBuild(finding),
+    text:
+      finding.kind === 'missingAnswer'
+        ? sayMissing(finding, isAnswerTold)
+        : sayBuild(finding),
   }));
   return {
     items: items.map(({item, timeSec, usualSec, verdict, instead}) => ({

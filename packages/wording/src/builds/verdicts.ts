@@ -18,7 +18,7 @@ function sayCase(found: ItemCase): string {
   return `${sayAnswer(found)}${found.harm ? `, and ${sayHarm(found.harm)}` : ''}`;
 }
 
-export function sayMissing(missing: MissingAnswer): string {
+export function sayMissing(missing: MissingAnswer, isCaseTold = false): string {
   const {share, deaths, forTeam, hasLog, inPlaceOf} = missing;
   const item = itemName(missing.item);
   const lack = forTeam
@@ -27,8 +27,9 @@ export function sayMissing(missing: MissingAnswer): string {
       ? `${item} was the missing item.`
       : `You died ${times(deaths)} and ${hasLog ? 'never bought' : 'ended without'} ${item}.`;
   return sentences(
-    lack,
-    `It ${sayCase(missing)}.`,
+    isCaseTold
+      ? `${item} was the missing item.`
+      : `${lack} It ${sayCase(missing)}.`,
     inPlaceOf
       ? sayInPlaceOf(inPlaceOf)
       : share !== null &&

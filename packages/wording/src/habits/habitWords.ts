@@ -24,6 +24,8 @@ export interface GameNames {
   otherKills: number;
   /** `Lion's Hex`. */
   otherSpell: string | null;
+  /** `Rubick's Telekinesis`, of the other laner. */
+  partnerSpell: string | null;
   item: string | null;
   /** `Rage or Infest`. */
   uncast: string | null;
@@ -31,6 +33,10 @@ export interface GameNames {
   saves: string | null;
   /** How the player's hero stays safe. */
   safetyLine: string | null;
+  /** How the player's hero fights. */
+  fightLine: string | null;
+  /** How not to be caught by `other`, naming that hero. */
+  catchLine: string | null;
   /** How to lane against `other`, with that hero's name first. */
   laneLine: string | null;
 }

@@ -22,8 +22,6 @@ export const ITEM_HABITS = {
     title: 'Build against their heroes',
     unit: 'answers left unbought',
     evidence: () => 'Their line-up called for an item that you went without.',
-    involved: ({culprits, item}) =>
-      item && `It was ${item}${culprits ? `, against ${culprits}` : ''}.`,
     drill: () =>
       'After your first big item, name the enemy who hurts you most, and buy the next one against them.',
     inThisGame: () => null,

@@ -26,11 +26,18 @@ export function sayCounterpart(
     `Their ${counterpart.name} ${verb} ${whole(counterpart.value)}.`;
 }
 
-export function sayFarmingHere({item, other, otherSpell}: GameNames): string {
-  return sentences(
-    item && `${item} pays for itself only while you are on creeps.`,
-    other &&
-      `When ${otherSpell ?? other} makes the lanes unsafe, take camps instead of waiting.`,
+export function sayFarmingHere({item, otherSpell}: GameNames): string | null {
+  return item
+    ? `${item} pays for itself only while you are on creeps.`
+    : otherSpell &&
+        `While you cannot rule out ${otherSpell} on a far wave, take the camps behind your team instead of waiting.`;
+}
+
+/** How not to be caught by the enemy to watch, or at least the spell that does it. */
+export function sayCatcher({catchLine, otherSpell}: GameNames): string | null {
+  return (
+    catchLine ??
+    (otherSpell && `Here, the catch to watch for was ${otherSpell}.`)
   );
 }
 
@@ -41,19 +48,9 @@ export function sayLevelsBring({ownSpell}: GameNames): string | null {
   );
 }
 
-export function sayMissedSpell({
-  ownSpell,
-  otherSpell,
-}: GameNames): string | null {
-  return (
-    ownSpell &&
-    `Without you they have no ${ownSpell}${otherSpell ? `, and face ${otherSpell} a hero short` : ''}.`
-  );
-}
-
-export function sayDefender({otherSpell}: GameNames): string | null {
-  return (
-    otherSpell &&
-    `Here, keep apart as you push: they defend with ${otherSpell}.`
+export function sayMissedSpell({ownSpell, fightLine}: GameNames): string {
+  return sentences(
+    ownSpell && `A fight without you is a fight without ${ownSpell}.`,
+    fightLine && `Once there: ${fightLine}`,
   );
 }

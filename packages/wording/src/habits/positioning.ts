@@ -1,7 +1,7 @@
 import {isSupport} from '@gma/analysis';
 import {atTimes, counted, sentences, times} from '../format';
 import type {EvidenceWords, HabitWords} from './habitWords';
-import {sayKillers, sayLaneOpponents, sayPeersDo} from './phrases';
+import {sayCatcher, sayKillers, sayLaneOpponents, sayPeersDo} from './phrases';
 
 function firstDeaths(facts: EvidenceWords): string {
   return `You died first in ${counted(facts.value, 'fight')} that went against you, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'dies that way')}`;
@@ -16,8 +16,11 @@ export const POSITIONING_HABITS = {
     involved: sayKillers,
     drill: position =>
       `Find their catchers on the map before you ${isSupport(position) ? 'walk out to ward' : 'show on a wave'}.`,
-    inThisGame: ({otherSpell, safetyLine}) =>
-      sentences(otherSpell && `Here, watch for ${otherSpell}.`, safetyLine),
+    inThisGame: ({otherSpell, safetyLine, catchLine}) =>
+      sentences(
+        otherSpell && `Here, watch for ${otherSpell}.`,
+        safetyLine ?? catchLine,
+      ),
     steps: [
       'Before you show on a wave, count the enemies that you can see.',
       'With three or more missing, stay on your side of the river or beside a teammate.',
@@ -35,8 +38,14 @@ export const POSITIONING_HABITS = {
         names.laneDeaths > value &&
           `In all, you died ${times(names.laneDeaths)} by 10:00.`,
       ),
-    drill: () => 'Under half health, heal before you go near the wave.',
-    inThisGame: ({laneLine}) => laneLine,
+    drill: () =>
+      'Know which spells kill you, and step up only when one is down or your health is high.',
+    inThisGame: ({otherSpell, partnerSpell, laneLine}) =>
+      sentences(
+        otherSpell &&
+          `Here, count ${otherSpell}${partnerSpell ? ` and ${partnerSpell}` : ''}.`,
+        laneLine,
+      ),
     steps: [
       'In the loading screen, decide which of their spells kills you, and at what level.',
       'Under half health, heal before you go near the wave again.',
@@ -88,9 +97,7 @@ export const POSITIONING_HABITS = {
     involved: sayKillers,
     drill: () =>
       'Spend the first minute after each respawn away from where you died.',
-    inThisGame: ({otherSpell}) =>
-      otherSpell &&
-      `Here, first check whether ${otherSpell} is waiting for you.`,
+    inThisGame: sayCatcher,
     steps: [
       'While dead, find their heroes and choose the safest place to go next.',
       'Never teleport into a fight that has already started.',

@@ -1,8 +1,9 @@
+import {isSupport} from '@gma/analysis';
 import {counted, fixed, percent, sentences, times, whole} from '../format';
 import type {HabitWords} from './habitWords';
 import {
   sayCounterpart,
-  sayDefender,
+  sayCatcher,
   sayMissedSpell,
   sayFarmingHere,
   sayKillers,
@@ -17,13 +18,9 @@ export const SCOREBOARD_HABITS = {
     involved: names =>
       sayKillers(names) ??
       (names.other &&
-        `Their ${names.other} had ${counted(names.otherKills, 'kill')}.`),
+        `${names.other} took the most kills for them, ${names.otherKills}.`),
     drill: () => 'Before each move, ask who can kill you and where they are.',
-    inThisGame: ({other, otherSpell, safetyLine}) =>
-      sentences(
-        other && `Here, start with ${otherSpell ?? other}.`,
-        safetyLine,
-      ),
+    inThisGame: names => sentences(sayCatcher(names), names.safetyLine),
     steps: [
       'In the loading screen, name the two enemies who can catch you.',
       'After each death, name the one thing that would have avoided it.',
@@ -81,13 +78,12 @@ export const SCOREBOARD_HABITS = {
     evidence: ({value, scale, usual}) =>
       `You dealt ${whole(value / scale)} hero damage, ${whole(value)} a minute; ${usual}.`,
     involved: sayCounterpart('dealt'),
-    drill: () =>
-      'Hit the closest safe target in every fight instead of waiting for the perfect one.',
-    inThisGame: ({ownSpell, otherSpell}) =>
-      sentences(
-        ownSpell && `Get ${ownSpell} out in every fight.`,
-        otherSpell && `Here, step up as soon as ${otherSpell} is spent.`,
-      ),
+    drill: position =>
+      isSupport(position)
+        ? 'Cast your damage spells early in every fight, so that they are ready again before it ends.'
+        : 'Hit the closest safe target in every fight instead of waiting for the perfect one.',
+    inThisGame: ({ownSpell, fightLine}) =>
+      fightLine ?? (ownSpell && `Get ${ownSpell} out in every fight.`),
     steps: [
       'Look for a fight each time you finish a big item.',
       'Use your spells on heroes early, so that they are ready again in the same fight.',
@@ -100,7 +96,7 @@ export const SCOREBOARD_HABITS = {
     evidence: ({value, usual}) =>
       `You dealt ${whole(value)} damage to buildings; in a win, ${usual}.`,
     drill: () => 'After each kill near a tower, hit it before any camp.',
-    inThisGame: sayDefender,
+    inThisGame: () => null,
     steps: [
       'Push the wave in before a fight, so that a win leaves creeps at their tower.',
       'When they show on the far side of the map, hit the tower on yours.',

@@ -1,7 +1,7 @@
 import {CONVERSION_SEC} from '@gma/analysis';
 import {atTimes, counted, sentences, times} from '../format';
 import type {HabitWords} from './habitWords';
-import {sayDefender, sayMissedSpell, sayPeersDo} from './phrases';
+import {sayMissedSpell, sayPeersDo} from './phrases';
 
 export const TEAMPLAY_HABITS = {
   missing_fights: {
@@ -25,7 +25,7 @@ export const TEAMPLAY_HABITS = {
       `Your team took nothing within ${CONVERSION_SEC} s of ${counted(facts.value, 'won fight')} that left you alive and two heroes up, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'sees that')}`,
     drill: () =>
       'When two enemies are dead, walk to the nearest tower or Roshan before any camp.',
-    inThisGame: sayDefender,
+    inThisGame: () => null,
     steps: [
       'Before a fight, know which building or Roshan a win would buy.',
       'Ping it as the last kill lands, and walk there first.',

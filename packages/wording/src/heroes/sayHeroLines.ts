@@ -54,8 +54,8 @@ export function sayHeroLinesInGame(
   return (sayHeroLines(hero.heroId, topic) ?? []).filter(
     ({spells, items}) =>
       spells.every(spell => hero.spells.includes(spell)) &&
-      items.every(
-        ({item, claim}) => claim !== 'held' || hero.items.includes(item),
+      items.every(({item, claim}) =>
+        claim === 'held' ? hero.items.includes(item) : !hero.isOldPatch,
       ),
   );
 }

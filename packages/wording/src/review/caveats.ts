@@ -25,11 +25,11 @@ export function sayLeavers(
     return null;
   }
   if (leavers.length > MAX_LEAVERS_NAMED) {
-    return `${leavers.length} players abandoned this game.`;
+    return `${leavers.length} players ${leavers.some(({isAbsentee}) => isAbsentee) ? 'left or hardly played' : 'abandoned'} this game.`;
   }
   const parts = leavers.map(
-    ({player, leftAtSec}) =>
-      `${nameOfLeaver(player, you)} abandoned${leftAtSec === null ? '' : ` at ${clock(leftAtSec)}`}`,
+    ({player, leftAtSec, isAbsentee}) =>
+      `${nameOfLeaver(player, you)} ${isAbsentee ? 'hardly played' : 'abandoned'}${leftAtSec === null ? '' : ` at ${clock(leftAtSec)}`}`,
   );
   return `${capitalised(listed([...new Set(parts)]))}.`;
 }
@@ -58,10 +58,12 @@ export function sayCaveat(caveat: Caveat, you: Viewpoint): string {
       return 'This was an event mode with rules of its own, so it counts in none of your stats, score, focus or goals.';
     case 'ability_draft':
       return 'Ability Draft: heroes do not have their usual spells, so only the result counts in your stats and score.';
+    case 'old_patch':
+      return `Patch ${caveat.patch} is older than the coach's tables: par is scaled to this lobby, and your position is an estimate.`;
     case 'not_scored':
       return 'This game was not scored, so it is neither a win nor a loss.';
     case 'abandon':
-      return `${caveat.hasReplay ? 'No mistakes are listed after the abandon, and the' : 'An abandoned'} game does not count towards your patterns.`;
+      return `${caveat.hasReplay ? 'No mistakes are listed after the abandon, and the' : 'A short-handed'} game does not count towards your patterns.`;
     case 'came_back':
       return `${capitalised(nameOfLeaver(caveat.player, you))} left at ${clock(caveat.fromSec)} and came back at ${clock(caveat.toSec)}.`;
     case 'untimed_deaths': {

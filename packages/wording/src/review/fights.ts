@@ -5,7 +5,6 @@ import {
   type FightFacts,
   type Opponent,
   type ReviewFacts,
-  type ScoreboardPlay,
   type Viewpoint,
 } from '@gma/analysis';
 import type {ReviewContent} from '@gma/contract';
@@ -15,15 +14,15 @@ import {
   counted,
   listed,
   OUTCOME_VERBS,
-  percent,
   score,
   sentences,
   whole,
 } from '../format';
 import {sayHeroLinesInGame} from '../heroes';
 import {sayMapArea} from '../mapAreas';
-import {heroAt, heroList} from '../names';
+import {heroAt} from '../names';
 import {sayObjectives} from '../objectives';
+import {sayScoreboardFights} from './scoreboardPlay';
 import {sayDeciders} from './story/people';
 
 const NOTABLE_HEALING = 400;
@@ -54,8 +53,10 @@ export function thirdPerson(hero: string, isAlly: boolean): Person {
   };
 }
 
+/** `drill` is the habit's, whose lines are not repeated. */
 export function sayFights(
   facts: ReviewFacts,
+  drill = '',
 ): Pick<ReviewContent, 'fights' | 'fightNotes'> {
   const {story, caveats, you} = facts;
   const cutOff = caveats.find(caveat => caveat.kind === 'replay_stops_early');
@@ -80,7 +81,7 @@ export function sayFights(
           ...sayKeyFights(facts),
           isThreatUntold(facts) && sayMainThreat(story.mainThreat, you),
         )
-      : sayScoreboardFights(story.scoreboardPlay, you),
+      : sayScoreboardFights(story.scoreboardPlay, drill, you),
   };
 }
 
@@ -147,24 +148,6 @@ function sayMainThreat(threat: Opponent | null, you: Viewpoint): string | null {
   return threat && line
     ? `Their main threat was ${heroAt(you, threat.player)}. ${line.text}`
     : null;
-}
-
-function sayScoreboardFights(
-  play: ScoreboardPlay | null,
-  you: Viewpoint,
-): string {
-  if (!play) {
-    return 'Too little was played to judge the fights.';
-  }
-  const {killsJoined, teamKills, damageShare, mainThreat, topKillers} = play;
-  return sentences(
-    teamKills === 0
-      ? 'Your team took no kills.'
-      : `You were in on ${killsJoined || 'none'} of your team's ${counted(teamKills, 'kill')}${damageShare === null ? '' : `, with ${percent(damageShare)} of its hero damage`}.`,
-    topKillers &&
-      `${heroList(you, topKillers.players)} took ${topKillers.kills} of their team's ${topKillers.teamKills} kills, for ${counted(topKillers.deaths, 'death')} between them.`,
-    sayMainThreat(mainThreat, you),
-  );
 }
 
 export function sayPartInFight(fight: FightFacts, person = YOU): string {

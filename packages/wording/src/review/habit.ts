@@ -1,23 +1,35 @@
 import {
   habitByKind,
+  itemName,
   type ChosenHabit,
   type HabitEvidence,
+  type HabitHeroes,
   type LeakFacts,
   type ReviewFacts,
   type Viewpoint,
 } from '@gma/analysis';
 import type {HabitPlan, Leak, ReviewContent} from '@gma/contract';
-import {capitalised, clock, fixed, ordinal, sentences} from '../format';
+import {sayAnswer, sayHarm} from '../builds/answers';
+import {
+  capitalised,
+  clock,
+  fixed,
+  listed,
+  ordinal,
+  sentences,
+  times,
+} from '../format';
 import {
   sayHabitFigure,
   sayHabitTargetLine,
   sayHowOften,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
-import {sayHeroLinesInGame} from '../heroes';
-import {sayPeer, sayUsualFor} from '../names';
+import {heroAt, sayIsUsual, sayPeer} from '../names';
 import {sayGameNames} from './habitNames';
 import {sayRecord} from './record';
+
+const TELLING_DEATHS = 4;
 
 /** `alreadySaid` is the review's other advice. */
 export function sayHabitAndLeaks(
@@ -44,24 +56,54 @@ function sayHabitPlan(
   alreadySaid: readonly string[],
 ): HabitPlan {
   if (!('heroes' in chosen)) {
-    return {...sayNoHabit(chosen), recurrence: null, target: null};
+    return {
+      ...sayNoHabit(chosen, you, alreadySaid),
+      recurrence: null,
+      target: null,
+    };
   }
   const {kind, isClear, recurrence, ownAverage, target, heroes} = chosen;
   const words = HABIT_WORDS[kind];
   const names = sayGameNames(heroes, you, alreadySaid);
+  const repeated =
+    recurrence &&
+    `${capitalised(ordinal(recurrence.times))} time in your last ${recurrence.games} games.`;
+  if (heroes.lacked) {
+    return {...sayLackedItem(heroes.lacked, you), recurrence: repeated};
+  }
   return {
     title: words.title,
     evidence: sentences(
-      !isClear && 'No habit stood out; this came closest.',
+      !isClear && 'Nothing was far behind; this has the most to gain.',
       sayEvidence(chosen, you),
       words.involved?.(names, chosen) ?? null,
       ownAverage && sayOwnAverage(ownAverage),
     ),
-    recurrence:
-      recurrence &&
-      `${capitalised(ordinal(recurrence.times))} time in your last ${recurrence.games} games.`,
+    recurrence: repeated,
     drill: sentences(words.drill(you.position), words.inThisGame(names)),
     target: sayHabitTargetLine(kind, target),
+  };
+}
+
+function sayLackedItem(
+  lacked: NonNullable<HabitHeroes['lacked']>,
+  you: Viewpoint,
+): Omit<HabitPlan, 'recurrence'> {
+  const item = itemName(lacked.item);
+  const enemies = [...new Set(lacked.dangers.map(({enemy}) => enemy))];
+  const names = enemies.map(enemy => heroAt(you, enemy));
+  return {
+    title: `Buy ${item} against ${listed(names)}`,
+    evidence: sentences(
+      `You went without ${item}${lacked.deaths >= TELLING_DEATHS ? `, and died ${times(lacked.deaths)}` : ''}.`,
+      // A spell's name can end in its own mark.
+      `It ${sayAnswer(lacked)}.`.replace('!.', '!'),
+      lacked.harm &&
+        lacked.harm.kind !== 'score' &&
+        `${capitalised(sayHarm(lacked.harm))}.`,
+    ),
+    drill: `When you see ${listed(names, 'or')} in the draft, plan for it then, and buy it ${you.support ? 'before any luxury' : 'by your third big item'}.`,
+    target: 'Next game: own one item that answers their line-up.',
   };
 }
 
@@ -75,13 +117,16 @@ function sayOwnAverage({value, games}: {value: number; games: number}): string {
 
 function sayNoHabit(
   chosen: Exclude<ChosenHabit, HabitEvidence>,
+  you: Viewpoint,
+  alreadySaid: readonly string[],
 ): Pick<HabitPlan, 'title' | 'evidence' | 'drill'> {
   switch (chosen.kind) {
     case 'abandoning':
       return {
         title: 'Finish the games that you start',
-        evidence:
-          'The game recorded you as having abandoned, which outweighs anything that you did in it.',
+        evidence: chosen.isMarked
+          ? 'The game recorded you as having abandoned, which outweighs anything that you did in it.'
+          : 'You ended with next to no experience or last hits, so your team played a hero short.',
         drill:
           'Queue only with 60 minutes free and a connection that you trust.',
       };
@@ -91,18 +136,27 @@ function sayNoHabit(
         evidence: `A game ${chosen.gameKind === 'bots' ? 'against bots' : 'in an event mode'} cannot be compared with your peers' games, so it shows no habit.`,
         drill: 'Review your next All Pick or Turbo game against people.',
       };
-    case 'no_weakness':
+    case 'no_weakness': {
+      const {fightLine, ownSpell, otherSpell} = sayGameNames(
+        chosen.nextStep,
+        you,
+        alreadySaid,
+      );
       return {
-        title: 'Keep it up, and sharpen your fights',
+        title: `Take the next step on ${heroAt(you, you.player)}`,
         evidence:
-          "No figure that the coach measures was clearly behind your peers'.",
-        drill: sentences(
-          'Check one thing in each fight.',
-          (chosen.hero &&
-            sayHeroLinesInGame(chosen.hero, ['playing', 'fight'])[0]?.text) ??
-            'Name their most dangerous spell, and see it spent before you commit.',
-        ),
+          'You did nothing much wrong that this game can show, so work on your fights.',
+        drill:
+          sentences(
+            fightLine ??
+              (ownSpell &&
+                `Choose your target for ${ownSpell} before each fight.`),
+            otherSpell &&
+              `Against this line-up, know where ${otherSpell} will come from before you commit.`,
+          ) ||
+          'Name their most dangerous spell, and see it spent before you commit.',
       };
+    }
     case 'too_little_play':
       return {
         title: 'Give the coach a full game',
@@ -131,7 +185,7 @@ function sayEvidence(
     expected,
     peers,
     often,
-    usual: `${shown} is usual for ${sayUsualFor(you.peers)}`,
+    usual: `${shown} ${sayIsUsual(you.peers)}`,
   });
 }
 

@@ -10,6 +10,7 @@ import {listed, times} from '../format';
 import type {GameNames} from '../habits/habitWords';
 import {sayHeroLinesInGame, type HeroTopic} from '../heroes';
 import {heroAt, heroList} from '../names';
+import {isSaid} from './scoreboardPlay';
 
 /** `alreadySaid` is the review's other advice, whose lines are not repeated. */
 export function sayGameNames(
@@ -20,6 +21,7 @@ export function sayGameNames(
     counterpart,
     own,
     other,
+    partner,
     item,
     uncast,
     saves,
@@ -32,16 +34,23 @@ export function sayGameNames(
     topic: HeroTopic,
   ): string | null =>
     (about &&
-      sayHeroLinesInGame(about.hero, topic).find(
-        ({text}) =>
-          !alreadySaid.some(said =>
-            // The first word may have given way to the hero's name.
-            said.includes(text.slice(text.indexOf(' '))),
-          ),
-      )?.text) ??
+      sayHeroLinesInGame(about.hero, topic)
+        // A line on the spell that bears on the habit comes first.
+        .sort(
+          (a, b) =>
+            Number(b.spells[0] === about.spell) -
+            Number(a.spells[0] === about.spell),
+        )
+        .find(({text}) => !alreadySaid.some(said => isSaid(text, said)))
+        ?.text) ??
     null;
   const otherName = other && heroAt(you, other.player);
   const laneLine = lineOf(other, ['against', 'lane']);
+  const catchLine = lineOf(other, ['against', 'safety']);
+  const spellOf = (about: HeroAndSpell | null): string | null =>
+    about?.spell
+      ? `${heroAt(you, about.player)}'s ${spellNameOf(about.spell)}`
+      : null;
   return {
     culprits: sayCulprits(culprits, you),
     laneOpponents:
@@ -54,9 +63,8 @@ export function sayGameNames(
     ownSpell: spellNameOf(own?.spell ?? '') ?? null,
     other: otherName,
     otherKills: other?.kills ?? 0,
-    otherSpell: other?.spell
-      ? `${otherName}'s ${spellNameOf(other.spell)}`
-      : null,
+    otherSpell: spellOf(other),
+    partnerSpell: spellOf(partner),
     uncast:
       uncast.length > 0
         ? listed(
@@ -67,6 +75,8 @@ export function sayGameNames(
     saves: saves.length > 0 ? listed(saves.map(nameOf), 'or') : null,
     item: item && itemName(item),
     safetyLine: lineOf(own, ['playing', 'safety']),
+    fightLine: lineOf(own, ['playing', 'fight']),
+    catchLine: catchLine && `Against ${otherName}: ${catchLine}`,
     laneLine: laneLine && `Against ${otherName}: ${laneLine}`,
   };
 }

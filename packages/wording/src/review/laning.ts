@@ -18,6 +18,7 @@ import {
 import {against} from '../findings/advice/heroLines';
 import {sayHeroLinesInGame} from '../heroes';
 import {heroAt} from '../names';
+import {sayLikelyLane} from './scoreboardPlay';
 
 const LABELS: Record<LaneFigure['metric'], string> = {
   lastHitsAt10: 'last hits',
@@ -57,7 +58,7 @@ export function sayLaning({
       lane: null,
       laneNotes: laning
         ? 'The replay has no figures at 10:00, so laning is not judged.'
-        : sayLikelyLane(scoreboardPlay?.likelyLaner ?? null, inDrill, you),
+        : sayLikelyLane(scoreboardPlay, inDrill, you),
     };
   }
   const {result, figures, threat, hadAbandon} = laning;
@@ -111,20 +112,6 @@ function sayThreat(threat: Opponent & {kills: number}, you: Viewpoint): string {
   return threat.kills > 0
     ? sentences(`${hero} killed you ${times(threat.kills)} in lane.`, advice)
     : sentences(advice && `Against ${hero}: ${advice}`);
-}
-
-function sayLikelyLane(
-  laner: Opponent | null,
-  inDrill: number | null,
-  you: Viewpoint,
-): string {
-  const advice = laner && laneAdviceOn(laner);
-  return advice
-    ? sentences(
-        `By position, you probably laned against ${heroAt(you, laner.player)}.`,
-        laner.player !== inDrill && advice,
-      )
-    : 'The scoreboard does not show how the lanes went.';
 }
 
 /** A core's last hits, and whatever else was far from usual. A support's denies and the deaths, which the threat has, go unsaid. */

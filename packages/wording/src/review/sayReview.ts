@@ -18,6 +18,10 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
   const heroId = at(you.heroIds, you.player);
   const {mistakes, topKiller, advisedSpells} = sayMistakes(facts);
   const isWalkover = facts.story.explanation.kind === 'walkover';
+  const habit = sayHabitAndLeaks(facts, [
+    ...mistakes.map(({advice}) => advice),
+    topKiller?.text ?? '',
+  ]);
   return {
     analysisVersion: facts.analysisVersion,
     matchId: facts.matchId,
@@ -37,17 +41,14 @@ export function sayReview(facts: ReviewFacts): ReviewContent {
     heroNotes: sayHeroPlay(facts.heroPlay, you, advisedSpells),
     ...sayStrengths(facts),
     ...sayStory(facts),
-    ...sayHabitAndLeaks(
-      facts,
-      mistakes.map(({advice}) => advice),
-    ),
-    ...sayBuildChecks(facts.build),
+    ...habit,
+    ...sayBuildChecks(facts.build, habit.habitKind === 'missing_answer'),
     ...(isWalkover && {
       buildChecks: [],
       buildNotes: 'No game was played, so there is no build to judge.',
     }),
     ...sayLaning(facts),
-    ...sayFights(facts),
+    ...sayFights(facts, habit.habitPlan.drill),
     ...sayRecaps(facts.recaps, you),
     map: facts.map,
     pictures: facts.pictures && sayPictures(facts.pictures),

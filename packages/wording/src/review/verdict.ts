@@ -1,5 +1,5 @@
 import type {GameShape, Performance, Verdict} from '@gma/analysis';
-import {chance, clock, sentences} from '../format';
+import {chance, clock, counted, sentences} from '../format';
 
 const PERFORMANCES: Record<Performance, string> = {
   far_above: 'far above',
@@ -25,13 +25,34 @@ export function sayHowItWent(verdict: Verdict): string {
     case 'walkover':
       return `A ${game} by walkover. It counts in none of your stats.`;
     case 'abandoned':
-      return `A ${game}, marked by an abandon.`;
+      return `A ${game}, ${verdict.isMarked ? 'marked by an abandon' : 'in which not all ten played'}.`;
     case 'too_little_play':
       return `A ${game}, with too little play to judge.`;
     case 'judged':
       return verdict.shape
         ? sayShape(verdict.shape, verdict.result === 'win')
-        : `A ${game}.`;
+        : sayScore(verdict, game);
+  }
+}
+
+function sayScore(
+  {score, result}: Extract<Verdict, {kind: 'judged'}>,
+  game: string,
+): string {
+  if (!score) {
+    return `A ${game}.`;
+  }
+  const kills = `${counted(score.own, 'kill')} to ${score.enemy}`;
+  const length = counted(score.durationSec / 60, 'minute');
+  switch (score.kind) {
+    case 'one_sided':
+      return `A one-sided ${game}: ${kills} in ${length}.`;
+    case 'close':
+      return `A ${game} with little between the teams in kills: ${score.own} to ${score.enemy} in ${length}.`;
+    case 'against_the_score':
+      return `A ${game} with ${result === 'win' ? 'fewer' : 'more'} kills than they had: ${score.own} to ${score.enemy} in ${length}.`;
+    case 'clear':
+      return `A ${game}: ${kills} in ${length}.`;
   }
 }
 

@@ -1,7 +1,6 @@
 import {missingAnswerOf} from '../../builds';
 import {BKB, deathWithoutBkb} from '../../findings/deaths/withoutBkb';
 import {heldSince} from '../../findings/ownedItems';
-import type {PlayerView} from '../../study/playerView';
 import type {Habit} from '../habit';
 import {
   countFindings,
@@ -22,22 +21,6 @@ export const holdingBkb: Habit = {
       : null,
 };
 
-/** An item that the enemy line-up called for, and the enemies who made it so, by player index. */
-export interface LackedItem {
-  item: string;
-  enemies: number[];
-}
-
-export function lackedItemOf({facts, player}: PlayerView): LackedItem | null {
-  const lacked = missingAnswerOf(facts, player);
-  return (
-    lacked && {
-      item: lacked.item,
-      enemies: lacked.dangers.map(({enemy}) => enemy),
-    }
-  );
-}
-
 /** A shorter game is over before most players can afford an answer. */
 const MIN_GAME_SEC = 1200;
 /** An assumption: the item would have saved this many deaths. */
@@ -51,7 +34,7 @@ export const missingAnswer: Habit = {
   observe: view =>
     hadNoAbandon(view) && view.match.durationSec >= MIN_GAME_SEC
       ? {
-          value: Number(lackedItemOf(view) !== null),
+          value: Number(missingAnswerOf(view.facts, view.player) !== null),
           scale: 1,
           moments: [],
           unitCost: DEATHS_SAVED * worthOfDeath(view),

@@ -83,6 +83,9 @@ describe('habits', () => {
   it('count a part in none of the kills', () => {
     const match = plainMatch();
     Object.assign(match.players[0], {kills: 0, assists: 0});
+    // A carry who is short of gold is excused, and so is one who won far ahead.
+    Object.assign(match.players[0], {gpm: 900});
+    match.winner = 'dire';
     expect(readings(match).low_involvement).toMatchObject({
       value: 0,
       present: true,

@@ -2,12 +2,8 @@ import type {DraftCause} from '../../causes';
 import {isWalkover, otherSide} from '../../match/sides';
 import type {PlayerView} from '../../study/playerView';
 import {keyFightsOf, type KeyFight} from '../fights';
-import {
-  mainThreatOf,
-  scoreboardPlayOf,
-  type Opponent,
-  type ScoreboardPlay,
-} from '../opponents';
+import {mainThreatOf, type Opponent} from '../opponents';
+import {scoreboardPlayOf, type ScoreboardPlay} from '../scoreboardPlay';
 import {wardsOf, type WardFacts} from '../wards';
 import {draftOf, explanationOf, type Explanation} from './explanation';
 

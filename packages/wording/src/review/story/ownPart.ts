@@ -70,7 +70,7 @@ export function sayOwnPart(
     const lines = [
       own && `you went ${kda(own)}${income(own.gpm)}`,
       rival &&
-        `their ${roleName(you.position)}, ${heroAt(you, rival.player)}, went ${kda(rival)}${income(rival.gpm)}`,
+        `their likely ${roleName(you.position)}, ${heroAt(you, rival.player)}, went ${kda(rival)}${income(rival.gpm)}`,
     ].filter(line => line !== null);
     return lines.length > 0 ? `${capitalised(lines.join('; '))}.` : null;
   }

@@ -45,11 +45,12 @@ export function sayOutfarmed(
 ): CauseWords {
   const pairs = gaps.map(
     ({player, rival, gpm, position}) =>
-      `${who(you, player)} out-earned ${who(you, rival)} by ${whole(gpm)} GPM at ${roleAt(position)}`,
+      `${who(you, player)} out-earned ${who(you, rival)} by ${whole(gpm)} GPM${position ? ` at ${roleAt(position)}` : ''}`,
   );
+  const {position} = at(gaps, 0);
   return {
-    title: `Gold gap at ${roleAt(at(gaps, 0).position)}`,
-    text: `${capitalised(pairs.join(', and '))}.`,
+    title: position ? `Gold gap at ${roleAt(position)}` : 'Gold gap at the top',
+    text: `${position ? 'By likely role' : "Of each team's richest heroes"}, ${pairs.join(', and ')}.`,
     headline: `${capitalised(at(pairs, 0))}.`,
   };
 }

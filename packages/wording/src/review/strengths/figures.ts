@@ -7,7 +7,7 @@ import {
 } from '@gma/analysis';
 import type {Strength} from '@gma/contract';
 import {counted, percent, sentences, times, whole} from '../../format';
-import {heroAt, sayUsualFor} from '../../names';
+import {heroAt, sayIsUsual} from '../../names';
 
 interface FigureWords {
   /** Names it where it is only somewhat ahead. */
@@ -124,7 +124,7 @@ export function sayFigureStrength(
     kind: metric,
     title: isNotable ? title : `${label}: ahead of your peers`,
     text: sentences(
-      `${did(value)}${rank}; ${show(usual)} is usual${namePeers ? ` for ${sayUsualFor(you.peers)}` : ''}.`,
+      `${did(value)}${rank}; ${show(usual)} ${sayIsUsual(you.peers, namePeers)}.`,
       spell && `${spellNameOf(spell)} did the most.`,
     ),
     moment: null,

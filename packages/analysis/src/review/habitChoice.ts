@@ -1,0 +1,94 @@
+import {teamKillsOf} from '../causes';
+import type {HabitKind} from '../habits';
+import type {ObservedHabit} from '../habits/readings';
+import {otherSide} from '../match/sides';
+import {maxBy} from '../numbers';
+import type {PlayerView} from '../study/playerView';
+import {weightOf} from './habitWeight';
+
+/** Each recent game with the same habit adds this much weight. */
+const RECURRENCE_WEIGHT = 0.15;
+/** In standard deviations: a figure less far behind is level with the peers'. */
+const LEVEL_Z = 0.1;
+/** A coach gets to these last, and only when they are this many standard deviations behind. */
+const DETAILS: Partial<Record<HabitKind, number>> = {
+  few_denies: 0.6,
+  ignoring_towers: 0.5,
+  not_stacking: 0.5,
+};
+/** A win with this many kills for each of theirs needs no small corrections. */
+const STOMP_KILL_RATIO = 2.5;
+/** So many deaths come before any detail, wherever they are more than the peers'. */
+const MANY_DEATHS = 8;
+
+/** What a coach would bring up first. Undefined where nothing is worth a drill. `timesBefore` counts recent games with a habit. */
+export function firstToFix(
+  view: PlayerView,
+  observed: readonly ObservedHabit[],
+  timesBefore: (kind: HabitKind) => number,
+): ObservedHabit | undefined {
+  const weightiest = (habits: ObservedHabit[]): ObservedHabit | undefined =>
+    maxBy(
+      habits,
+      seen =>
+        weightOf(view, seen) *
+        (1 + RECURRENCE_WEIGHT * timesBefore(seen.habit.kind)),
+    );
+  const isMinor = (seen: ObservedHabit): boolean =>
+    seen.habit.kind in DETAILS ||
+    (isOneOff(seen) && timesBefore(seen.habit.kind) === 0);
+  const major = observed.filter(seen => !isMinor(seen));
+  const clear = weightiest(major.filter(({reading}) => reading.present));
+  if (clear || isStomp(view)) {
+    return clear;
+  }
+  return (
+    major.find(
+      ({habit, reading, shortfallZ}) =>
+        habit.kind === 'dying_often' &&
+        reading.value >= MANY_DEATHS &&
+        shortfallZ >= LEVEL_Z,
+    ) ??
+    weightiest(observed.filter(seen => isMinor(seen) && isWorthADrill(seen))) ??
+    maxBy(
+      // A count of zero is no evidence.
+      major.filter(
+        ({habit, reading, shortfallZ}) =>
+          shortfallZ >= LEVEL_Z &&
+          (habit.shape === 'amount' || reading.value > 0),
+      ),
+      ({shortfallZ}) => shortfallZ,
+    )
+  );
+}
+
+/** One moment is a mistake, and not yet a habit. */
+function isOneOff({habit, reading}: ObservedHabit): boolean {
+  return (
+    habit.shape === 'count' &&
+    !habit.recorded &&
+    reading.value === 1 &&
+    reading.moments.length === 1
+  );
+}
+
+export function isStomp({match, side}: PlayerView): boolean {
+  return (
+    match.winner === side &&
+    teamKillsOf(match, side) >
+      STOMP_KILL_RATIO * teamKillsOf(match, otherSide(side))
+  );
+}
+
+function isWorthADrill({
+  habit: {kind},
+  reading,
+  shortfallZ,
+}: ObservedHabit): boolean {
+  // One lost ward may be luck.
+  return (
+    reading.present &&
+    shortfallZ >= (DETAILS[kind] ?? 0) &&
+    kind !== 'predictable_wards'
+  );
+}
