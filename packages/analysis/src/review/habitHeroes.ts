@@ -142,8 +142,8 @@ export function habitHeroesOf(
   };
 }
 
-/** For a game with no habit to fix: the player's hero, and the enemy who opens their fights. */
-export function nextStepOf(view: PlayerView): HabitHeroes {
+/** For a game with no habit to fix: the player's hero, and `enemy` or else the one who opens their fights. */
+export function nextStepOf(view: PlayerView, enemy?: number): HabitHeroes {
   return {
     culprits: [],
     laneOpponents: [],
@@ -152,7 +152,10 @@ export function nextStepOf(view: PlayerView): HabitHeroes {
     uncast: [],
     saves: [],
     own: heroAndSpell(view, view.player, 'fight'),
-    other: otherHero(view, ['enemies', 'opening'], []),
+    other:
+      enemy === undefined
+        ? otherHero(view, ['enemies', 'opening'], [])
+        : heroAndSpell(view, enemy, 'fight'),
     partner: null,
     lacked: null,
     item: null,

@@ -1,9 +1,11 @@
+import {carryOf} from '../causes';
 import type {HabitEvidence, HabitKind} from '../habits';
 import type {ObservedHabit} from '../habits/readings';
 import {nextTarget} from '../habits/targets';
+import {heroKnowledgeOf} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
-import {leftForGood} from '../match/sides';
-import {sumBy} from '../numbers';
+import {leftForGood, otherSide} from '../match/sides';
+import {at, sumBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../studyMatch';
 import {firstToFix} from './habitChoice';
@@ -14,8 +16,8 @@ export type ChosenHabit =
   | {kind: 'abandoning'; isMarked: boolean}
   | {kind: 'uncounted_game'; gameKind: 'bots' | 'event'}
   | {kind: 'too_little_play'; durationSec: number}
-  /** Nothing was worth a drill, so the review gives the next step for this hero against that line-up. */
-  | {kind: 'no_weakness'; nextStep: HabitHeroes}
+  /** Nothing was worth a drill, so the review gives the next step for this hero, or after a loss against the enemy who won it. */
+  | {kind: 'no_weakness' | 'unstopped_enemy'; nextStep: HabitHeroes}
   | (HabitEvidence & {
       /** False when no habit stood out, and this one came closest. */
       isClear: boolean;
@@ -52,7 +54,11 @@ export function chooseHabit(
   }
   const chosen = firstToFix(view, observed, timesBefore);
   if (!chosen) {
-    return {kind: 'no_weakness', nextStep: nextStepOf(view)};
+    const star = enemyStarOf(view);
+    return {
+      kind: star === undefined ? 'no_weakness' : 'unstopped_enemy',
+      nextStep: nextStepOf(view, star),
+    };
   }
   const {habit, reading} = chosen;
   const before = timesBefore(habit.kind);
@@ -67,6 +73,19 @@ export function chooseHabit(
     heroes: habitHeroesOf(view, chosen),
     ...evidenceOf(chosen),
   };
+}
+
+/** In a loss, the enemy with the best line, if it was a good one. */
+function enemyStarOf({match, side}: PlayerView): number | undefined {
+  const carry =
+    match.winner === otherSide(side) && carryOf(match, match.winner);
+  return carry &&
+    carry.kills > carry.deaths &&
+    gameKindOf(match) !== 'ability_draft'
+    ? carry.players.find(player =>
+        heroKnowledgeOf(at(match.players, player).heroId),
+      )
+    : undefined;
 }
 
 function averageOf(

@@ -35,6 +35,10 @@ export interface GameNames {
   safetyLine: string | null;
   /** How the player's hero fights. */
   fightLine: string | null;
+  /** How to fight `other`. */
+  stopLine: string | null;
+  /** How the player's hero takes buildings. */
+  pushLine: string | null;
   /** How not to be caught by `other`, naming that hero. */
   catchLine: string | null;
   /** How to lane against `other`, with that hero's name first. */

@@ -96,7 +96,7 @@ export const SCOREBOARD_HABITS = {
     evidence: ({value, usual}) =>
       `You dealt ${whole(value)} damage to buildings; in a win, ${usual}.`,
     drill: () => 'After each kill near a tower, hit it before any camp.',
-    inThisGame: () => null,
+    inThisGame: ({pushLine}) => pushLine,
     steps: [
       'Push the wave in before a fight, so that a win leaves creeps at their tower.',
       'When they show on the far side of the map, hit the tower on yours.',

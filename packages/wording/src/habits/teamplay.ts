@@ -25,7 +25,7 @@ export const TEAMPLAY_HABITS = {
       `Your team took nothing within ${CONVERSION_SEC} s of ${counted(facts.value, 'won fight')} that left you alive and two heroes up, ${atTimes(facts.moments)}. ${sayPeersDo(facts, 'sees that')}`,
     drill: () =>
       'When two enemies are dead, walk to the nearest tower or Roshan before any camp.',
-    inThisGame: () => null,
+    inThisGame: ({pushLine}) => pushLine,
     steps: [
       'Before a fight, know which building or Roshan a win would buy.',
       'Ping it as the last kill lands, and walk there first.',

@@ -22,7 +22,7 @@ import {sayHeroLinesInGame} from '../heroes';
 import {sayMapArea} from '../mapAreas';
 import {heroAt} from '../names';
 import {sayObjectives} from '../objectives';
-import {sayScoreboardFights} from './scoreboardPlay';
+import {isSaid, sayScoreboardFights} from './scoreboardPlay';
 import {sayDeciders} from './story/people';
 
 const NOTABLE_HEALING = 400;
@@ -79,7 +79,7 @@ export function sayFights(
           cutOff !== undefined && `Up to ${clock(cutOff.timeSec)} only.`,
           sayFightRecord(fights, YOU),
           ...sayKeyFights(facts),
-          isThreatUntold(facts) && sayMainThreat(story.mainThreat, you),
+          isThreatUntold(facts) && sayMainThreat(story.mainThreat, drill, you),
         )
       : sayScoreboardFights(story.scoreboardPlay, drill, you),
   };
@@ -141,9 +141,15 @@ function isThreatUntold({story, mistakes, topKiller}: ReviewFacts): boolean {
   ].every(enemy => enemy?.player !== story.mainThreat?.player);
 }
 
-function sayMainThreat(threat: Opponent | null, you: Viewpoint): string | null {
+function sayMainThreat(
+  threat: Opponent | null,
+  drill: string,
+  you: Viewpoint,
+): string | null {
   const [line] = threat
-    ? sayHeroLinesInGame(threat.hero, ['against', 'fight'])
+    ? sayHeroLinesInGame(threat.hero, ['against', 'fight']).filter(
+        ({text}) => !isSaid(text, drill),
+      )
     : [];
   return threat && line
     ? `Their main threat was ${heroAt(you, threat.player)}. ${line.text}`

@@ -13,6 +13,7 @@ import {sayAnswer, sayHarm} from '../builds/answers';
 import {
   capitalised,
   clock,
+  counted,
   fixed,
   listed,
   ordinal,
@@ -103,7 +104,7 @@ function sayLackedItem(
         `${capitalised(sayHarm(lacked.harm))}.`,
     ),
     drill: `When you see ${listed(names, 'or')} in the draft, plan for it then, and buy it ${you.support ? 'before any luxury' : 'by your third big item'}.`,
-    target: 'Next game: own one item that answers their line-up.',
+    target: 'Items that answer their line-up: at least 1.',
   };
 }
 
@@ -155,6 +156,21 @@ function sayNoHabit(
               `Against this line-up, know where ${otherSpell} will come from before you commit.`,
           ) ||
           'Name their most dangerous spell, and see it spent before you commit.',
+      };
+    }
+    case 'unstopped_enemy': {
+      const {other, otherKills, stopLine, otherSpell} = sayGameNames(
+        chosen.nextStep,
+        you,
+        alreadySaid,
+      );
+      return {
+        title: `Have a plan for ${other}`,
+        evidence: `Your own game showed no clear fault. ${other} did most to win it for them, with ${counted(otherKills, 'kill')}.`,
+        drill: sentences(
+          `Before the first fight, agree with your team who deals with ${other}.`,
+          stopLine ?? (otherSpell && `Keep track of ${otherSpell}.`),
+        ),
       };
     }
     case 'too_little_play':

@@ -8,7 +8,7 @@ import {
 import {nameOf} from '../findings/advice/advice';
 import {listed, times} from '../format';
 import type {GameNames} from '../habits/habitWords';
-import {sayHeroLinesInGame, type HeroTopic} from '../heroes';
+import {sayHeroLinesInGame, type HeroTopic, type LineAim} from '../heroes';
 import {heroAt, heroList} from '../names';
 import {isSaid} from './scoreboardPlay';
 
@@ -32,9 +32,11 @@ export function sayGameNames(
   const lineOf = (
     about: HeroAndSpell | null,
     topic: HeroTopic,
+    fits: (aim: LineAim | undefined) => boolean = () => true,
   ): string | null =>
     (about &&
       sayHeroLinesInGame(about.hero, topic)
+        .filter(({aim}) => fits(aim))
         // A line on the spell that bears on the habit comes first.
         .sort(
           (a, b) =>
@@ -45,8 +47,8 @@ export function sayGameNames(
         ?.text) ??
     null;
   const otherName = other && heroAt(you, other.player);
-  const laneLine = lineOf(other, ['against', 'lane']);
-  const catchLine = lineOf(other, ['against', 'safety']);
+  const laneLine = lineOf(other, ['against', 'lane'], keepsAlive);
+  const catchLine = lineOf(other, ['against', 'safety'], keepsAlive);
   const spellOf = (about: HeroAndSpell | null): string | null =>
     about?.spell
       ? `${heroAt(you, about.player)}'s ${spellNameOf(about.spell)}`
@@ -76,9 +78,20 @@ export function sayGameNames(
     item: item && itemName(item),
     safetyLine: lineOf(own, ['playing', 'safety']),
     fightLine: lineOf(own, ['playing', 'fight']),
+    stopLine: lineOf(other, ['against', 'fight']),
+    pushLine: lineOf(
+      own,
+      ['playing', 'lead'],
+      aim => aim === 'buildings' || aim === 'any_objective',
+    ),
     catchLine: catchLine && `Against ${otherName}: ${catchLine}`,
     laneLine: laneLine && `Against ${otherName}: ${laneLine}`,
   };
+}
+
+/** A line on how to attack a hero would contradict a drill on safety or farm. */
+function keepsAlive(aim: LineAim | undefined): boolean {
+  return aim === undefined;
 }
 
 const MOST_NAMED = 3;

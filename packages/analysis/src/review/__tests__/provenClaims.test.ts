@@ -155,11 +155,11 @@ describe('a scoreboard', () => {
 
   test('names no roles in a team that was a player short', () => {
     const game = scoreboard();
-    expect(game.review(OFFLANE).whatLostTheGame).toContain('their offlaner');
-    Object.assign(game.players[6], {xp_per_min: 20, last_hits: 1});
-    expect(game.review(OFFLANE).whatLostTheGame).not.toMatch(
-      /their offlaner|GPM at/,
+    expect(game.review(OFFLANE).whatLostTheGame).toContain(
+      'their likely offlaner',
     );
+    Object.assign(game.players[6], {xp_per_min: 20, last_hits: 1});
+    expect(game.review(OFFLANE).whatLostTheGame).not.toMatch(/offlaner|GPM at/);
   });
 
   test('says that nobody carried with as many deaths as kills', () => {

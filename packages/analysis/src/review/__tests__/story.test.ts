@@ -120,7 +120,7 @@ test("a scoreboard names the carry and the player's opposite number, and no time
   );
   expect(review.whatLostTheGame).not.toMatch(/\d:\d\d/);
   expect(review.score).toEqual({own: 2, enemy: 20});
-  expect(review.fightNotes).toContain("your team's 2 kills");
+  expect(review.fightNotes).toContain("Lina's job is damage");
   expect(review.laneNotes).toMatch(/probably laned against/);
 });
 

@@ -50,7 +50,7 @@ function asParagraph({title, text, moment}: Strength): string {
 }
 
 function sayNoPraise(habit: ChosenHabit): string {
-  return 'heroes' in habit || habit.kind === 'no_weakness'
+  return 'heroes' in habit || 'nextStep' in habit
     ? 'Nothing stood out for praise this time.'
     : habit.kind === 'abandoning'
       ? 'A game that you left shows nothing to praise.'
