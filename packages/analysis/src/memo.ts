@@ -24,6 +24,22 @@ export function memoisedWeakly<Key extends object, Result>(
   return key => remembered(results, key, work);
 }
 
+/**
+ * Remembers the result for the last object only, such as the match in hand. A `WeakMap` of them all
+ * would keep each match alive through the quick garbage collections, which costs more than it saves.
+ */
+export function memoisedLast<Key extends object, Result>(
+  work: (key: Key) => Result,
+): (key: Key) => Result {
+  let last: {key: Key; result: Result} | undefined;
+  return key => {
+    if (last?.key !== key) {
+      last = {key, result: work(key)};
+    }
+    return last.result;
+  };
+}
+
 export function remembered<Key, Result>(
   results: Pick<Map<Key, Result>, 'get' | 'has'> & {
     set(key: Key, result: Result): unknown;

@@ -1,5 +1,5 @@
 import type {Match} from '../match/types';
-import {memoisedWeakly, remembered} from '../memo';
+import {memoisedLast, remembered} from '../memo';
 import type {BuildStudy} from './findings';
 import {finalItemsOf, partsOf} from './itemKinds';
 import {keptPurchasesOf, purchaseLogOf} from './purchases';
@@ -12,7 +12,7 @@ export function perPlayer<T>(
   work: (study: BuildStudy, player: number) => T,
 ): (study: BuildStudy, player: number) => T {
   // A study is copied as it grows, but its contexts are not.
-  const resultsOf = memoisedWeakly<BuildStudy['contexts'], Map<number, T>>(
+  const resultsOf = memoisedLast<BuildStudy['contexts'], Map<number, T>>(
     () => new Map(),
   );
   return (study, player) =>

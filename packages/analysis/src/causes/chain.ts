@@ -2,7 +2,7 @@ import type {Side} from '@gma/contract';
 import {LANING_ENDS_SEC} from '../game/mechanics';
 import {holds} from '../match/dataKinds';
 import {hasAbandon, otherSide} from '../match/sides';
-import {memoisedWeakly} from '../memo';
+import {memoisedLast} from '../memo';
 import {at, maxBy} from '../numbers';
 import {wasContested, type MatchFacts} from '../study/playerView';
 import type {Replay} from '../study/replay';
@@ -32,10 +32,10 @@ const BEHIND = 0.35;
 const MIN_SCARE = 0.15;
 
 /** Why the winners won: at most four causes, in time order. None where play did not decide the game. */
-export const causesOf = memoisedWeakly(chainOf);
+export const causesOf = memoisedLast(chainOf);
 
 /** What came nearest to costing the winners the game. Null where nothing did. */
-export const scareOf = memoisedWeakly(worstScareOf);
+export const scareOf = memoisedLast(worstScareOf);
 
 /** The replay has its deaths, and runs to the end or to an abandon. */
 export function tellsWholeGame({match, replay}: MatchFacts): boolean {

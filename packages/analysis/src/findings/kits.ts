@@ -1,7 +1,7 @@
 import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
 import {itemByKey} from '../game/items';
-import {levelAtXp} from '../game/levels';
+import {levelAtXp, ULTIMATE_LEVEL} from '../game/levels';
 import {
   kitKeysOf,
   spellMechanicsOf,
@@ -36,7 +36,6 @@ interface Progress {
   purchases: Purchase[];
 }
 
-const ULTIMATE_LEVEL = 6;
 /** No advice turns on anything cheaper. */
 const LEAST_ITEM_COST = 800;
 

@@ -8,6 +8,8 @@ const RESPAWN_SEC = [
   75, 80, 85, 90, 95, 100,
 ];
 const TURBO_RESPAWN_SHARE = 0.75;
+/** The first level at which an ultimate can be learnt. */
+export const ULTIMATE_LEVEL = 6;
 
 export function levelAtXp(xp: number): number {
   const next = xp_level.findIndex(needed => needed > xp);

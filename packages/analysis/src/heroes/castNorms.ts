@@ -1,5 +1,5 @@
 import {abilityById} from '../game/abilities';
-import {levelAtXp} from '../game/levels';
+import {levelAtXp, ULTIMATE_LEVEL} from '../game/levels';
 import {sampleIndexAt} from '../match/samples';
 import type {FightPart, Match} from '../match/types';
 import {at} from '../numbers';
@@ -20,7 +20,6 @@ export interface CastNorm {
 }
 
 const LEAST_DEATHS = 40;
-const ULTIMATE_LEVEL = 6;
 
 /** How often the hero's players cast a spell that they had learnt. Undefined with too few games in that patch. */
 export function castNormOf(

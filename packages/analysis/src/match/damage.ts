@@ -1,4 +1,4 @@
-import {memoisedWeakly} from '../memo';
+import {memoisedLast} from '../memo';
 import {at} from '../numbers';
 import type {Timeline} from './types';
 
@@ -21,7 +21,7 @@ export function damageTaken(
   return at(damageByVictim(timeline), player);
 }
 
-const damageByVictim = memoisedWeakly(({players}: Timeline) => {
+const damageByVictim = memoisedLast(({players}: Timeline) => {
   const taken = players.map((): DamageTaken[] => []);
   players.forEach(({damageDealt}, dealer) => {
     for (const [source, amounts] of Object.entries(damageDealt)) {

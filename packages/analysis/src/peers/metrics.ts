@@ -5,7 +5,7 @@ import {holds} from '../match/dataKinds';
 import {totalAt} from '../match/samples';
 import {sideOf, teamOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
-import {memoisedWeakly} from '../memo';
+import {memoisedLast} from '../memo';
 import {at, sumBy} from '../numbers';
 import type {Shape} from './fitNorm';
 
@@ -77,7 +77,7 @@ function killShare(match: Match, player: number): number | null {
 }
 
 /** Confirming deaths costs as much as all other metrics together, so the ten players share one pass. */
-const earlyDeathsOf = memoisedWeakly((match: Match) =>
+const earlyDeathsOf = memoisedLast((match: Match) =>
   match.timeline
     ? confirmedDeaths(match, match.timeline).filter(
         death => death.timeSec <= LANING_ENDS_SEC,

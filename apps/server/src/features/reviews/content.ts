@@ -7,18 +7,18 @@ import {
 } from '@gma/analysis';
 import {ReviewContent} from '@gma/contract';
 import {sayReview} from '@gma/wording';
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Context} from '../../core/context';
 import type {Tx} from '../../core/database';
 import {notFound} from '../../core/http';
 import {matchRefetched} from '../matches/hooks';
-import {COUNTS, isBefore, isGame, NEWEST_FIRST} from '../matches/queries';
+import {isGame, NEWEST_FIRST} from '../matches/queries';
 import {STORED_MATCH} from '../matches/storedMatch';
 import {prepareStudies} from '../matches/study';
 import {games, matches} from '../matches/tables';
 import {ownStudy} from '../recordings/queries';
-import {pastGamesOf} from './pastGames';
+import {countedBefore, pastGamesOf, type GameKey} from './pastGames';
 import {reviews, type ReviewRow} from './tables';
 
 const EARLIER_GAMES = 4;
@@ -72,11 +72,6 @@ export async function storeContent(
   return {...review, ...written};
 }
 
-interface GameKey {
-  userId: string;
-  matchId: number;
-}
-
 async function storedGame(
   tx: Tx,
   {userId, matchId}: GameKey,
@@ -110,13 +105,7 @@ async function summariesBefore(
       version: games.analysisVersion,
     })
     .from(games)
-    .where(
-      and(
-        eq(games.userId, userId),
-        COUNTS,
-        isBefore(startedAt.toISOString(), matchId),
-      ),
-    )
+    .where(countedBefore({userId, matchId}, startedAt))
     .orderBy(...NEWEST_FIRST)
     .limit(EARLIER_GAMES);
   // A review can be opened before the upgrade has reached its user's games.

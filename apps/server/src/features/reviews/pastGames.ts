@@ -1,13 +1,30 @@
 import {RECORD_GAMES, type PastGame} from '@gma/analysis';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, sql, type SQL} from 'drizzle-orm';
 import type {Tx} from '../../core/database';
 import {COUNTS, isBefore, NEWEST_FIRST} from '../matches/queries';
 import {games} from '../matches/tables';
 
+export interface GameKey {
+  userId: string;
+  matchId: number;
+}
+
+/** Selects the user's games that count, and that came before this one. */
+export function countedBefore(
+  {userId, matchId}: GameKey,
+  startedAt: Date,
+): SQL | undefined {
+  return and(
+    eq(games.userId, userId),
+    COUNTS,
+    isBefore(startedAt.toISOString(), matchId),
+  );
+}
+
 /** The results of a user's games before one, for their record on a hero and against others. */
 export async function pastGamesOf(
   tx: Tx,
-  {userId, matchId}: {userId: string; matchId: number},
+  game: GameKey,
   startedAt: Date,
 ): Promise<PastGame[]> {
   const rows = await tx
@@ -18,13 +35,7 @@ export async function pastGamesOf(
       enemyHeroIds: sql<number[] | null>`${games.summary} -> 'enemyHeroIds'`,
     })
     .from(games)
-    .where(
-      and(
-        eq(games.userId, userId),
-        COUNTS,
-        isBefore(startedAt.toISOString(), matchId),
-      ),
-    )
+    .where(countedBefore(game, startedAt))
     .orderBy(...NEWEST_FIRST)
     .limit(RECORD_GAMES);
   return rows.map(({heroId, result, deaths, enemyHeroIds}) => ({

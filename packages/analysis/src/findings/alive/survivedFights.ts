@@ -1,4 +1,4 @@
-import {memoisedWeakly} from '../../memo';
+import {memoisedLast} from '../../memo';
 import {wentAgainst, type StudiedFight} from '../../study/fights';
 import {shareIn} from '../../study/fightShare';
 import type {ReplayView} from '../../study/playerView';
@@ -7,7 +7,7 @@ import {heldSince} from '../ownedItems';
 import {teamFights} from './missedFight';
 
 /** Teamfights that went badly, which the player was in and lived through: they had all of it to act in. */
-export const lostFightsSurvived = memoisedWeakly(
+export const lostFightsSurvived = memoisedLast(
   (view: ReplayView): StudiedFight[] =>
     teamFights(view).filter(fight => {
       const share = wentAgainst(fight, view.side) ? shareIn(fight, view) : null;

@@ -11,7 +11,7 @@ import {
 import {LANING_ENDS_SEC} from '../../game/mechanics';
 import {gameKindOf} from '../../match/gameKind';
 import {hasAbandon, isWalkover} from '../../match/sides';
-import {memoisedWeakly} from '../../memo';
+import {memoisedLast} from '../../memo';
 import {maxBy} from '../../numbers';
 import {curveOf} from '../../study/curve';
 import {outlookAt} from '../../study/outlook';
@@ -117,7 +117,7 @@ export function draftOf(
     : draftEdges(facts);
 }
 
-const draftEdges = memoisedWeakly(({match, positions}: MatchFacts) =>
+const draftEdges = memoisedLast(({match, positions}: MatchFacts) =>
   draftEdgesOf(match, positions),
 );
 
@@ -143,7 +143,7 @@ function peakOf(view: ReplayView): Chain['peak'] {
     : null;
 }
 
-const earlyItemOf = memoisedWeakly((facts: MatchFacts): EarlyItem | null => {
+const earlyItemOf = memoisedLast((facts: MatchFacts): EarlyItem | null => {
   const {match} = facts;
   const rich = causesOf(facts).find(cause => cause.kind === 'rich_hero');
   const player = rich?.players[0];
