@@ -28,14 +28,13 @@ export function blame(asking: Asking): Answer | null {
       ...asking,
       rank: has('carried') ? 'best' : 'worst',
     });
-    const mostKills = Math.max(
-      ...playersOf(teamOfPlayer(view.player, me), me).map(
-        player => lineOf(asking, player).kills,
-      ),
-    );
+    const leads = (figure: 'kills' | 'gpm'): boolean =>
+      playersOf(teamOfPlayer(view.player, me), me).every(
+        player => at(view.match.players, player)[figure] <= view.line[figure],
+      );
     const isTop =
       placeOf(asking, view.player) === 1 ||
-      (view.line.kills === mostKills &&
+      ((leads('kills') || leads('gpm')) &&
         lineOf(asking, view.player).imp >= NOTABLE_IMP);
     const gotCarried =
       has('gotCarried') &&
@@ -99,6 +98,11 @@ export function blame(asking: Asking): Answer | null {
       timeSec: momentOf(asking) ?? undefined,
     },
     facts: [
+      isLost &&
+        party === 'us' &&
+        has('mates') &&
+        want !== 'who' &&
+        note(share === 'most' ? 'notTeam' : 'mostlyTeam'),
       ...(isLost
         ? (heroes.length > 1 ? heroes : [player]).map(
             each =>

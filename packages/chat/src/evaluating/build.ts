@@ -95,7 +95,7 @@ export function build(asking: Asking): Answer {
     (!asking.claim &&
       want !== 'advice' &&
       want !== 'why' &&
-      !has('how', 'bad', 'worst', 'mistake', 'missed'))
+      !has('how', 'bad', 'worst', 'mistake', 'missed', 'not'))
   ) {
     return {facts: [bought], focus: {player: view.player}};
   }
@@ -105,7 +105,8 @@ export function build(asking: Asking): Answer {
   const usual = heroBuildsOf(me.line.heroId).find(
     ({position}) => position === me.position,
   );
-  const isAdvice = want === 'advice' || has('missed');
+  const isAdvice =
+    want === 'advice' || has('missed') || (has('not') && has('what'));
   return {
     truths: {
       ...judged(has('timing') ? !isLate : !isBad),

@@ -126,7 +126,9 @@ export function chance(asking: Asking): Answer {
     truths: {
       happened,
       lost: happened,
-      possible: isWon || high.chance >= WINNABLE,
+      possible: has('lost')
+        ? low.chance < 0.5
+        : isWon || high.chance >= WINNABLE,
     },
     focus: {timeSec: review.causes[index]?.timeSec ?? turn?.fromSec},
     facts: [

@@ -36,7 +36,8 @@ export interface Evaluation extends AnswerFacts {
   isUnknown: boolean;
 }
 
-type Part = 'time' | 'hero' | 'absentHero' | 'item' | 'spell' | 'comparison';
+type Part =
+  'time' | 'hero' | 'absentHero' | 'item' | 'spell' | 'comparison' | 'negation';
 
 /** Each topic's evaluator, and the parts of a query that it can use. */
 const TOPICS: Record<Topic, [(asking: Asking) => Answer | null, Part[]]> = {
@@ -68,6 +69,15 @@ const TOPICS: Record<Topic, [(asking: Asking) => Answer | null, Part[]]> = {
   unrecorded: [unrecorded, ['time', 'hero', 'item', 'spell', 'comparison']],
 };
 
+const LISTS: Topic[] = [
+  'deaths',
+  'kills',
+  'item',
+  'fights',
+  'objectives',
+  'buybacks',
+];
+
 function partsOf(query: Query): Part[] {
   const has: Record<Part, boolean> = {
     time: query.span !== null,
@@ -76,6 +86,13 @@ function partsOf(query: Query): Part[] {
     item: query.items.length > 0,
     spell: query.spells.length > 0,
     comparison: mentions(query, 'than'),
+    // A reason, a remedy, a ranking and a yes or no all take a negation in their stride; a list does not.
+    negation:
+      mentions(query, 'not') &&
+      LISTS.includes(query.topic) &&
+      query.claim === null &&
+      !['why', 'advice', 'whatIf'].includes(query.want) &&
+      !mentions(query, 'without', 'missed'),
   };
   return (Object.keys(has) as Part[]).filter(part => has[part]);
 }

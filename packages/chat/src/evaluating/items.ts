@@ -4,27 +4,22 @@ import {
   inventoryOf,
   purchaseLogOf,
   usualTimeOf,
-  type PlayerView,
 } from '@gma/analysis';
-import type {ChatFact} from '@gma/wording';
-import {LANING} from '../reading/times';
 import {
+  heroLines,
   isWithin,
   judged,
   momentOf,
-  note,
   playersOf,
   section,
   wantsReasons,
   type Answer,
   type Asking,
-  type Facts,
 } from './answer';
 import {itemsAgainst} from './counters';
 import {enemyItem, piercingOf} from './enemyItems';
 import {FAIR, fitOf, shareOf} from './itemFit';
-import {figureOf} from './measures';
-import {purchasesOf} from './purchases';
+import {delaysOf, purchaseOf} from './itemTiming';
 import {usesOf} from './uses';
 
 const BOUGHT_OFTEN = [
@@ -35,32 +30,6 @@ const BOUGHT_OFTEN = [
   'tango',
   'enchanted_mango',
 ];
-
-function purchaseOf(
-  {study}: Asking,
-  {player, match}: PlayerView,
-  key: string,
-): ChatFact & {kind: 'purchase'} {
-  const timeSec = inventoryOf(study, player).get(key);
-  const usual = timeSec ? usualTimeOf(study, player, key) : null;
-  const pace =
-    !usual || !timeSec
-      ? null
-      : timeSec > usual.lateSec
-        ? 'late'
-        : timeSec < 2 * usual.usualSec - usual.lateSec
-          ? 'early'
-          : 'usual';
-  return {
-    kind: 'purchase',
-    player,
-    item: key,
-    owned: timeSec !== undefined,
-    hasLog: hasWholeLog(match, player),
-    timeSec: timeSec ?? null,
-    usual: usual && pace && {timeSec: usual.usualSec, pace},
-  };
-}
 
 export function item(asking: Asking): Answer {
   const {study, me, party, items, spells, enemies, has, want, claim, review} =
@@ -79,7 +48,7 @@ export function item(asking: Asking): Answer {
       !isOwned &&
       want !== 'whatIf');
   const isFaced =
-    has('counter', 'against') &&
+    (has('counter', 'against') || asking.who === 'hero') &&
     want === 'advice' &&
     claim === null &&
     spells.length === 0 &&
@@ -248,6 +217,16 @@ export function item(asking: Asking): Answer {
     },
     facts: [
       purchase,
+      ...(owned &&
+      view === me &&
+      want === 'advice' &&
+      claim === null &&
+      !isTimed
+        ? [
+            heroLines(asking, me.player, ['playing', 'fight']),
+            has('after') && heroLines(asking, me.player, ['playing', 'lead']),
+          ]
+        : []),
       isTimed &&
         usualSec !== undefined && {kind: 'usualTime', item: key, usualSec},
       ...(isTimed && timeSec !== null && (isLate || wantsReasons(asking))
@@ -278,15 +257,4 @@ export function item(asking: Asking): Answer {
         },
     ],
   };
-}
-
-/** What came before a purchase, and so held it up. */
-function delaysOf(asking: Asking, view: PlayerView, boughtSec: number): Facts {
-  const earlier = purchasesOf(view, boughtSec - 1);
-  return [
-    earlier.items.length > 0 && earlier,
-    figureOf(asking, view.player, 'deaths', {fromSec: 0, toSec: boughtSec}),
-    !view.support && figureOf(asking, view.player, 'lastHits', LANING),
-    asking.want === 'advice' && note(view.support ? 'supportFarm' : 'gpm'),
-  ];
 }

@@ -35,14 +35,19 @@ export function lane(asking: Asking): Answer {
             heroLines(asking, me.player, ['playing', 'lane']),
         ]
       : [];
-  if (want === 'advice' && has('after', 'won') && !has('could', 'how')) {
+  if (
+    want === 'advice' &&
+    (has('after', 'behind') || (has('won') && !has('could', 'how')))
+  ) {
     return {
       facts: [
         heroLines(asking, me.player, [
           'playing',
-          has('lost') ? 'safety' : 'lead',
+          has('lost', 'bad', 'behind') ? 'safety' : 'lead',
         ]),
-        note(has('lost') ? 'playFromBehind' : 'takeObjectives'),
+        note(
+          has('lost', 'bad', 'behind') ? 'playFromBehind' : 'takeObjectives',
+        ),
       ],
     };
   }

@@ -38,6 +38,7 @@ const UNCONVERTED = [
 const FOLLOW_UP_SEC = 150;
 const DIEBACK_SEC = 90;
 const ALL_BARRACKS = 6;
+const AEGIS_LIFE_SEC = 300;
 const KINDS = ['roshan', 'tormentor', 'barracks', 'tower'] as const;
 
 /** The openings that the team left unused. */
@@ -80,17 +81,25 @@ export function objectives(asking: Asking): Answer {
     has('fight') || (has('after') && timeSec !== null)
       ? fightMeant(asking, me)
       : null;
-  const span = fight
-    ? {
-        fromSec: fight.firstDeathSec,
-        toSec: Math.min(fight.endSec + FOLLOW_UP_SEC, me.match.durationSec),
-      }
-    : timeSec === null || want === 'count'
-      ? asking.span
-      : {
-          fromSec: Math.max(0, timeSec - NEAR_SEC),
-          toSec: timeSec + FOLLOW_UP_SEC,
-        };
+  const heldSec =
+    has('aegis') && !has('after') ? (fight?.firstDeathSec ?? timeSec) : null;
+  const span =
+    heldSec !== null
+      ? {
+          fromSec: Math.max(0, heldSec - AEGIS_LIFE_SEC),
+          toSec: heldSec + NEAR_SEC,
+        }
+      : fight
+        ? {
+            fromSec: fight.firstDeathSec,
+            toSec: Math.min(fight.endSec + FOLLOW_UP_SEC, me.match.durationSec),
+          }
+        : timeSec === null || want === 'count'
+          ? asking.span
+          : {
+              fromSec: Math.max(0, timeSec - NEAR_SEC),
+              toSec: timeSec + FOLLOW_UP_SEC,
+            };
   const fits = (objective: Objective): boolean =>
     (kind === null || objective.kind === kind) &&
     (named === null || objective.lane === named) &&
@@ -154,9 +163,11 @@ export function objectives(asking: Asking): Answer {
     truths: {
       happened: has('megas')
         ? (isDefence ? theirs : ours).length === ALL_BARRACKS
-        : has('aegis') && typeof asking.party === 'number'
-          ? pickups.some(({player}) => player === asking.party)
-          : (isDefence ? theirs : ours).length > 0,
+        : has('aegis') && has('everyone')
+          ? pickups.length > 0
+          : has('aegis') && typeof asking.party === 'number'
+            ? pickups.some(({player}) => player === asking.party)
+            : (isDefence ? theirs : ours).length > 0,
       lost: theirs.length > 0,
       ...(asking.who !== 'hero' &&
         judged(!hasMissed && ours.length >= theirs.length)),

@@ -14,6 +14,7 @@ import {
 import type {ChatFact} from '@gma/wording';
 import {
   heroLines,
+  momentOf,
   note,
   wantsReasons,
   type Answer,
@@ -82,7 +83,14 @@ export function oneDeath(
     return {
       focus,
       truths: {won: spared.spared >= 0.5, lost: spared.spared < 0.5},
-      facts: [spared, death],
+      facts: [
+        momentOf(asking) === null &&
+          asking.place === null &&
+          view.scenes.length > 1 &&
+          note('costliestDeath'),
+        spared,
+        death,
+      ],
     };
   }
   const finding = findingsOf(view).find(each => each.timeSec === timeSec);

@@ -1,4 +1,4 @@
-import {at, METRICS, type PlayerView} from '@gma/analysis';
+import {at, METRICS, sideOf, sumBy, type PlayerView} from '@gma/analysis';
 import type {ChatFact, PlayerLine} from '@gma/wording';
 import {
   heroIdOf,
@@ -120,7 +120,12 @@ export function performance(asking: Asking): Answer {
     const isBad =
       judgedLines.filter(line => line.imp <= -NOTABLE_IMP).length >
       judgedLines.length / 2;
-    const isAhead = lines[0]?.player === view.player;
+    const isAhead =
+      named.length > 2
+        ? sumBy(lines, line =>
+            sideOf(line.player) === view.side ? line.imp : -line.imp,
+          ) > 0
+        : lines[0]?.player === view.player;
     const shown = (worstFirst ? lines.reverse() : lines).slice(0, 5);
     return {
       truths: {

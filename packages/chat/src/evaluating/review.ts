@@ -38,7 +38,9 @@ export function result(asking: Asking): Answer {
       facts: [
         isWon
           ? {kind: 'outcome'}
-          : range && {kind: 'extremes', high: range.high, low: null},
+          : range
+            ? {kind: 'extremes', high: range.high, low: null}
+            : claim !== null && note('noChance'),
         section('mainCause'),
         review.mistakes.length > 0
           ? {kind: 'mistake', index: 0, part: 'all'}

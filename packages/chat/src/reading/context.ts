@@ -36,6 +36,14 @@ export function resolve(
   const isFragment = !slots.words.some(
     word => isAuxiliary(word) || (isQuestionWord(word) && !is(word, 'and')),
   );
+  if (
+    own.topic === 'blame' &&
+    has('it') &&
+    has('or') &&
+    ['lane', 'fights', 'deaths'].includes(last.topic)
+  ) {
+    return continued({...slots, heroes: [], want: 'why'}, context, view);
+  }
   // "Was that my fault?" and "was it a mistake?" judge what was just told.
   if (
     ['blame', 'mistakes'].includes(own.topic) &&
@@ -123,6 +131,20 @@ export function resolve(
         !slots.words.some(({text}) =>
           /^(keep|kept|deaths|dying)$/.test(text),
         )));
+  if (
+    pointsBack &&
+    own.span === null &&
+    focus.timeSec !== undefined &&
+    ['performance', 'strengths', 'mistakes'].includes(own.topic) &&
+    own.place === null
+  ) {
+    return {
+      ...own,
+      topic: 'moment',
+      want: own.topic === 'mistakes' ? 'advice' : own.want,
+      span: momentAt(focus.timeSec),
+    };
+  }
   if (
     (pointsBack || staysInFight) &&
     own.span === null &&

@@ -29,6 +29,14 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
   ) {
     return as('ownHero');
   }
+  if (
+    span &&
+    has('what') &&
+    want === 'fact' &&
+    words.some(({text}) => text === 'have')
+  ) {
+    return as('build');
+  }
   if (span) {
     return has('earlyGame') && !has('happen')
       ? {...as('lane'), span: null}
@@ -43,7 +51,12 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
     return as('enemy');
   }
   if (want === 'advice' && who === 'me' && heroes.length > 0) {
-    return {...as('figure'), measure: 'killShare', heroes: []};
+    const isRescue = words.some(({text}) =>
+      /^(sav|protect|peel|keep)/.test(text),
+    );
+    return isRescue
+      ? {...as('fights'), heroes: []}
+      : {...as('figure'), measure: 'killShare', heroes: []};
   }
   if (
     has('late') &&
@@ -73,6 +86,7 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
     slots.unknownWords >
     Number(
       has('advice') ||
+        (want === 'why' && who !== null && words.length > 4) ||
         (rank !== null && who !== null) ||
         (!!words.at(-1)?.isKnown && words.length > 5 && who !== null),
     )

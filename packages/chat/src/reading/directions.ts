@@ -98,6 +98,8 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
     c => c.has('teleport') && c.has('fight') && 'fights',
     c => c.has('teleport') && (c.want === 'count' || c.has('use')) && 'item',
   ],
+  // "Snake wards".
+  wards: [c => c.spells.length > 0 && 'spell'],
   spell: [c => c.has('level') && c.level === null && 'skills'],
   enemy: [
     c =>
@@ -135,6 +137,8 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
       !c.has('alone') &&
       (c.want === 'advice' || c.has('how')) &&
       'fights',
+    c =>
+      c.has(...BUILDINGS) && c.has('after') && c.span !== null && 'objectives',
     // "When did our tower die".
     c =>
       c.has(...BUILDINGS) &&
@@ -175,6 +179,12 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
       atATime(c),
   ],
   kills: [
+    c =>
+      c.who === 'me' &&
+      !c.hasEnemy &&
+      c.want !== 'who' &&
+      c.says(/^gank/) &&
+      'figure',
     c => c.has('who') && c.has('should') && 'enemy',
     hardLane,
     facingAnEnemy,
@@ -193,6 +203,7 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
     facingAnEnemy,
     gotHurt,
   ],
+  draft: [c => c.want === 'who' && c.who === 'me' && !c.has('ban') && 'enemy'],
   lobby: [atATime],
   lane: [
     hardLane,
@@ -239,6 +250,7 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
     facingAnEnemy,
     gotHurt,
     blamed,
+    c => c.has('could') && c.has('lost') && c.claim !== null && 'chance',
     c =>
       c.has('won') &&
       c.has('what') &&

@@ -165,7 +165,7 @@ function generalPhrases(): Phrases {
 function phrasesOfGame(heroIds: readonly number[], known: Phrases): Phrases {
   const phrases = new Phrases();
   const isFree = (word: string): boolean => {
-    const meaning = known.find(word, stemOf(word));
+    const meaning = known.find(word);
     return (
       !meaning ||
       meaning.heroIds.length > 0 ||

@@ -5,7 +5,7 @@ import {resolve} from './context';
 import {lexiconFor} from './lexicon';
 import {slotsOf, type Slots} from './slots';
 import {is, tokensIn, type Token} from './tokens';
-import {queryOf, subjectsOf} from './topics';
+import {queryOf, subjectsOf, withTopic} from './topics';
 
 /** One question of a message. It is read only once the one before it is answered, since it may point at that answer. */
 export interface Question {
@@ -74,6 +74,15 @@ function withRemarks(
     return resolve(slots, context, view);
   }
   if (!own && slots.heroes.length === 0 && slots.span === null) {
+    // "55 kills and we still lose, how?"
+    if (
+      slots.words.length <= 2 &&
+      mentions(slots, 'how', 'why') &&
+      mentions(remark, 'won', 'lost') &&
+      !mentions(remark, 'lane', 'fight', 'middle', 'top', 'bottom')
+    ) {
+      return withTopic({...slots, want: 'why'}, 'result', view);
+    }
     const joined = slotsOf([...remarks.flat(), ...tokens], view);
     // "I was useless, was I?" asks about the remark; "is that fair?" asks something that no topic knows.
     const stated = slotsOf([...tokens, ...remarks.flat()], view).claim;
@@ -84,7 +93,12 @@ function withRemarks(
           ? null
           : stated;
     return resolve(
-      {...joined, want: mentions(slots, 'happen') ? 'why' : slots.want, claim},
+      {
+        ...joined,
+        who: claim !== null && slots.who === 'me' ? 'me' : joined.who,
+        want: mentions(slots, 'happen') ? 'why' : slots.want,
+        claim,
+      },
       context,
       view,
     );

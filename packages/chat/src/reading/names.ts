@@ -4,6 +4,7 @@ import {
   heroKnowledgeOf,
   kitKeysOf,
   otherSide,
+  sideOf,
   spellDoesAny,
   spellMechanicsOf,
   spellOwnerOf,
@@ -39,6 +40,16 @@ export function wordsOf(tokens: Token[], view: PlayerView): Word[] {
     const word: Word = byRole
       ? {...token, terms: [], players: byRole}
       : named(token, tokens, index, view);
+    const earlier = words.flatMap(each => each.players);
+    if (/^(theirs|ours)$/.test(token.text) && earlier.length > 0) {
+      // "Our supports than theirs".
+      const {positions} = view.facts;
+      word.players = earlier.flatMap(player =>
+        teamOf(otherSide(sideOf(player))).filter(
+          other => positions[other] === positions[player],
+        ),
+      );
+    }
     const isOwned = /^(my|our|their|thier|enemy|opposing|enemies)$/.test(
       before?.text ?? '',
     );

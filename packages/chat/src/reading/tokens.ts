@@ -1,4 +1,4 @@
-import {SHORTHAND, type Term} from '../vocabulary';
+import {GRAMMAR, SHORTHAND, type Term} from '../vocabulary';
 import type {Lexicon, Meaning} from './lexicon';
 import {isEnglish, spellingsOf, stemOf, wordsIn} from './spelling';
 
@@ -83,7 +83,16 @@ function meaningOf(
   words: string[],
   {general, inGame}: Lexicon,
 ): Meaning | undefined {
-  const phrase = words.join(' ');
+  const typed = words.join(' ');
+  // A plain plural goes first, since "runs" and "runes" have one stem.
+  const singular = typed.replace(/(?<=..[^s])s$/, '');
+  const phrase =
+    !general.find(typed) &&
+    !inGame.find(typed) &&
+    general.find(singular)?.terms.every(term => !(term in GRAMMAR)) &&
+    !inGame.find(singular)
+      ? singular
+      : typed;
   const stems = words.map(stemOf).join(' ');
   // "Bane" is no form of "ban": a single word has a stem only if it has an ending.
   const mayInflect = words.length > 1 || /(s|ed|ing)$/.test(phrase);
@@ -112,6 +121,11 @@ function isKnown(word: string, lexicon: Lexicon): boolean {
 /** Two words where a space was left out. */
 function corrected(typed: string, lexicon: Lexicon): string[] {
   const {general, inGame} = lexicon;
+  // "SF's" has lost its apostrophe by now.
+  const owner = typed.replace(/s$/, '');
+  if (inGame.find(owner)) {
+    return [owner];
+  }
   let otherwise: string | undefined;
   for (const word of spellingsOf(typed)) {
     const meaning = inGame.find(word) ?? general.find(word);

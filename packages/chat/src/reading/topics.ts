@@ -57,7 +57,10 @@ export function subjectsOf(slots: Slots): Topic[] {
 /** Null where the clause names no subject, and so needs the conversation or a default. */
 export function queryOf(slots: Slots, view: PlayerView): Query | null {
   const topic = topicOf(slots, subjectsOf(slots)[0], view);
-  return topic ? withTopic(slots, topic, view) : null;
+  // "Who won TI last year" has a word of ours, and is not about this game.
+  const isForeign =
+    topic === 'result' && slots.who === null && slots.unknownWords > 1;
+  return topic && !isForeign ? withTopic(slots, topic, view) : null;
 }
 
 /** Fills in what the words mean for this topic. */
@@ -113,13 +116,15 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
           ? 'more'
           : 'less'
         : query.claim;
-    query.measure ??= has('tower')
-      ? 'towerDamage'
-      : has('die')
-        ? 'deaths'
-        : has('kill')
-          ? 'kills'
-          : 'stunSec';
+    query.measure ??= words.some(({text}) => text.startsWith('gank'))
+      ? 'killShare'
+      : has('tower')
+        ? 'towerDamage'
+        : has('die')
+          ? 'deaths'
+          : has('kill')
+            ? 'kills'
+            : 'stunSec';
   }
   if (topic === 'item' && query.items.length === 0 && has('teleport')) {
     query.items = ['tpscroll'];

@@ -12,13 +12,13 @@ export const GRAMMAR = {
   should:
     'should, shouldve, shoulda, shouldnt, shud, shld, shd, supposed to, suppose to, meant to, ought, need, have to, gotta, must',
   could:
-    'could, couldve, coulda, couldnt, can, cant, cannot, cud, able, unable',
+    'any way, a way, anyway to, could, couldve, coulda, couldnt, can, cant, cannot, cud, able, unable',
   would: 'would, wouldve, woulda, wouldnt, will, wont, wud, wed',
   if: 'if, what if, imagine, suppose',
   not: 'not, no, never, without, didnt, dont, doesnt, wasnt, werent, isnt, arent, havent, hadnt, aint, shouldnt, couldnt, cant, cannot, wouldnt, wont, unable, barely, hardly, nobody, no one, noone',
   me: 'i, me, my, im, ive, id, myself, mine, ill',
-  us: 'we, us, our, ours, weve, wed, ourselves, team, my team, our team, my side, teammate, team mate, mate, ally, allies, my teammate, my team mate, my mate, my allies, the rest',
-  them: 'they, them, their, theirs, thier, theyre, theyve, enemy, enemies, opponent, opposing, other team, their team, enemy team, other side, em',
+  us: 'was it my team, is it my team, which teammate, we, us, our, ours, weve, wed, ourselves, team, my team, our team, my side, teammate, team mate, mate, ally, allies, my teammate, my team mate, my mate, my allies, the rest',
+  them: 'which enemy, they, them, their, theirs, thier, theyre, theyve, enemy, enemies, opponent, opposing, other team, their team, enemy team, other side, em',
   he: 'he, him, his, hes, she, her, shes, that guy, this guy, that hero',
   it: 'it, that, there, then, those, thats',
   everyone:

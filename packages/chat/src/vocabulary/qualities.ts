@@ -1,9 +1,9 @@
 /** What a question claims of its subject, or how it narrows it. */
 export const QUALITIES = {
-  good: 'anything right, right place, right spot, good spot, good place, fair enough, good, fine, decent, enough, great, solid, acceptable, correct, right, worth, worth it, useful, on time, alright, reasonable, smart, proper, properly, correctly, effective, nice, optimal, on point, legit, on par, normal, justified, necessary, make sense, pay off, paid off, pull my weight, pulled my weight, my job, his job, their job, do anything, doing anything',
-  bad: 'nothing right, weird, bad spot, wrong spot, wrong place, bad, badly, poorly, trash, garbage, terrible, awful, horrible, suck, sucked, useless, wrong, dogshit, shitty, weak, waste, wasted, noob, bait, troll, pointless, mediocre, did nothing, grief, throw pick, unlucky, rough',
+  good: 'do enough, did enough, doing enough, hold my own, held my own, do my part, did my part, valid, viable, solid pick, sensible, wise, worthwhile, sufficient, adequate, anything right, right place, right spot, good spot, good place, fair enough, good, fine, decent, enough, great, solid, acceptable, correct, right, worth, worth it, useful, on time, alright, reasonable, smart, proper, properly, correctly, effective, nice, optimal, on point, legit, on par, normal, justified, necessary, make sense, pay off, paid off, pull my weight, pulled my weight, my job, his job, their job, do anything, doing anything',
+  bad: 'wrong call, bad call, bad decision, wrong decision, bad move, grief item, mistake buy, overkill, invisible this game, non factor, sus, cringe, abysmal, pathetic, subpar, zero space, no space, nothing right, weird, bad spot, wrong spot, wrong place, bad, badly, poorly, trash, garbage, terrible, awful, horrible, suck, sucked, useless, wrong, dogshit, shitty, weak, waste, wasted, noob, bait, troll, pointless, mediocre, did nothing, grief, throw pick, unlucky, rough',
   high: 'steal, ks, ksing, hog, high, too much, too many, a lot, alot, so much, so many, too often, much, lots, above average, above',
-  low: 'low, too little, too few, few, little, lacking, lack, below average, below, underfarm, underlevel, under level, passive, poor, broke',
+  low: 'zero, low, too little, too few, few, little, lacking, lack, below average, below, underfarm, underlevel, under level, passive, poor, broke',
   late: 'late, slow, delayed, delay, too long, so long, slowly',
   early: 'early, fast, quick, too soon',
   sooner: 'rush, earlier, sooner, faster, quicker',
@@ -13,9 +13,9 @@ export const QUALITIES = {
   worse: 'get outplayed, got outplayed, outplayed by, worse, weaker',
   most: 'most, highest, richest, hardest',
   least: 'least, lowest, fewest, poorest',
-  best: 'best play, best moment, best, mvp, strongest',
+  best: 'best thing, best play, best moment, best, mvp, strongest',
   worst:
-    'worst play, worst moment, worst decision, worst, costliest, weakest, weak link, weakest link, most costly, most expensive, dumbest, stupidest, lvp',
+    'dumbest thing, stupidest thing, worst thing, worst play, worst moment, worst decision, worst, costliest, weakest, weak link, weakest link, most costly, most expensive, dumbest, stupidest, lvp',
   biggest:
     'big, biggest, main, key, major, decisive, deciding, important, crucial, largest',
   last: 'last, final, at the end, in the end, latest',
@@ -23,11 +23,11 @@ export const QUALITIES = {
   usual:
     'average, avg, usual, typical, benchmark, my rank, my bracket, my mmr, peers, other players, pros, most people, normally, usually',
   advice:
-    'position better, avoidable, tip, advice, advise, improve, fix, avoid, prevent, differently, different, instead, how to, recommend, suggest, suggestion, next time, better play, best way, right play, the play, correct play, right move, better move, alternative, guide, change',
+    'get better, getting better, become better, in my place, in my shoes, in my position, what to do, play safer, stay safe, solution, trick, strategy, approach, plan, optimize, optimise, position better, avoidable, tip, advice, advise, improve, fix, avoid, prevent, differently, different, instead, how to, recommend, suggest, suggestion, next time, better play, best way, right play, the play, correct play, right move, better move, alternative, guide, change',
   help: 'help, helped, save me, saved me, work, worked, make a difference, made a difference, block, dispel, remove, protect, purge',
   pierce: 'through, thru, pierce, ignore',
   avoid:
-    'avoid, skip, back off, backed off, backed, retreat, run, ran, run away, leave, left, bail, disengage, walk away, stay out, stayed out, sell, hold, held, save buyback, save for buyback, wait, waited, give up, given up',
+    'running, running away, avoid, skip, back off, backed off, backed, retreat, run, ran, run away, leave, left, bail, disengage, walk away, stay out, stayed out, sell, hold, held, save buyback, save for buyback, wait, waited, give up, given up',
   use: 'use, used, usage, press, pop, cast, casted, activate, ulted, ulting, hit',
   happen: 'happen, going on, went on, went down',
   missed:
@@ -42,7 +42,7 @@ export const QUALITIES = {
     'right place, right spot, good spot, good place, bad spot, wrong spot, wrong place, placement, ward spot, ward placement',
   nearly: 'nearly, almost',
   hopeless:
-    'already over, was over, game over, already lost, game already over, unwinnable, doomed, hopeless, lost cause',
+    'auto loss, auto lose, already over, was over, game over, already lost, game already over, unwinnable, doomed, hopeless, lost cause',
   stomp: 'a stomp, one sided',
   gotCarried: 'get carried, got carried, was i carried',
   howLong: 'how long, time dead, time spent dead',
@@ -62,12 +62,12 @@ export const QUALITIES = {
   alone:
     'alone, solo, caught, get caught, got caught, getting caught, picked off, pick off, pickoff, get picked, got picked, getting picked, out of position, get ganked, got ganked, getting ganked, for nothing, for free',
   conduct:
-    'position better, position myself, positioned, positioning, out of position, overextend, overstay, dive, dove, aggressive, reckless, too deep, too far up, feed, fed, feeding, int, inting',
+    'feeder, suicide, suicidal, face check, facecheck, position better, position myself, positioned, positioning, out of position, overextend, overstay, dive, dove, aggressive, reckless, too deep, too far up, feed, fed, feeding, int, inting',
   survive:
-    'survive, stay alive, stayed alive, staying alive, live, alive, safer',
+    'stay safe, play safe, play safer, survive, stay alive, stayed alive, staying alive, live, alive, safer',
   timing: 'timing, on time',
   mates:
-    'teammate, team mate, mate, ally, allies, my teammate, my team mate, my mate, my allies, my team, the rest',
+    'was it my team, is it my team, which teammate, teammate, team mate, mate, ally, allies, my teammate, my team mate, my mate, my allies, my team, the rest',
   deward: 'deward, de ward, counterward',
   sentry: 'sentry, sentries, sents, my sentries, my sentry',
   talent: 'talent',

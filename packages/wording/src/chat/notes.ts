@@ -31,6 +31,11 @@ export const NOTES = {
   noInteraction: 'My tables do not say how those two interact.',
   castTimes:
     'The replay shows what was used in each fight, but not at which second.',
+  noChance:
+    'With no replay there is no win chance, so I cannot say how close it came.',
+  costliestDeath: 'I can take back only one death, so take the costliest.',
+  mostlyTeam: 'More of this loss lies with your teammates than with you.',
+  notTeam: 'Your teammates were not the main reason.',
   noLeaver: 'Nobody abandoned this game.',
   evenDraft:
     'By the line-ups alone, neither team had a clear edge, early or late.',
