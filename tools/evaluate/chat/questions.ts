@@ -1,6 +1,6 @@
 /**
  * Conversations, with ` | ` between questions, and how the last question must be read: its topic, what it wants,
- * and its claim if it has one. {enemy} and {ally} stand for heroes of the game.
+ * and its claim if it has one; nothing where readings must be offered. {enemy} and {ally} stand for heroes of the game.
  */
 export const QUESTIONS: Record<string, string> = {
   'What happened at 20 minutes?': 'moment fact',
@@ -43,5 +43,10 @@ export const QUESTIONS: Record<string, string> = {
   'why did we lose the last fight': 'fights why',
   'did i max the right skill': 'skills fact good',
   'how should i play my hero': 'ownHero advice',
+  'which fights did i not die in': '',
+  'was it my teams fault': 'blame fact fault',
+  'did i get outfarmed by their carry': 'figure fact less',
+  'how 2 deal w {enemy}': 'enemy advice',
+  'what did i do wrong in the last fight': 'fights advice',
   'what did i do well': 'strengths fact',
 };

@@ -1,6 +1,7 @@
 import {at, sideOf, sumBy} from '@gma/analysis';
 import {
   momentOf,
+  note,
   playersOf,
   section,
   teamOfPlayer,

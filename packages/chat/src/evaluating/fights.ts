@@ -171,7 +171,7 @@ function allFights(asking: Asking, me: ReplayView, view: ReplayView): Answer {
       low: isOftenAbsent,
       happened: has('absent')
         ? absent.length > 0
-        : has('missed')
+        : has('missed', 'help', 'perform')
           ? !isOftenAbsent
           : undefined,
     },

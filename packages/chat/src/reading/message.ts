@@ -73,6 +73,15 @@ function withRemarks(
   ) {
     return resolve(slots, context, view);
   }
+  // "Why did I farm so well but still lose" asks about the loss.
+  if (
+    slots.want === 'why' &&
+    topicOfRemark.topic === 'result' &&
+    remark.words[0]?.text === 'but' &&
+    remark.who === null
+  ) {
+    return {...topicOfRemark, want: 'why'};
+  }
   if (!own && slots.heroes.length === 0 && slots.span === null) {
     // "55 kills and we still lose, how?"
     if (

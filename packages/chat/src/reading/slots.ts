@@ -93,6 +93,13 @@ function termsInPlace(word: Word, index: number, words: Word[]): Term[] {
         !words.some(isQuestionWord)
         ? []
         : word.terms;
+    case 'on me':
+      // "Is blink good on me", but "is this loss on me".
+      return is(before, 'good', 'bad', 'die', 'use', 'ultimate') ||
+        before?.item ||
+        before?.spell
+        ? ['me']
+        : word.terms;
     case 'top':
       return is(next, 'heroDamage', 'netWorth', 'gpm', 'lastHits', 'kill') ||
         /^\d/.test(next?.text ?? '')

@@ -98,7 +98,7 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
     topic !== 'mistakes' &&
     has('mistake') &&
     has('what', 'where') &&
-    query.who === 'me' &&
+    (query.who === 'me' || topic === 'fights') &&
     query.want !== 'why'
   ) {
     query.want = 'advice';

@@ -43,7 +43,7 @@ export const UNRECORDED = {
   waves:
     'pull, equilibrium, wave control, creep aggro, aggro, creep block, wave management',
   talk: 'flame, toxic, tilt, mute, voice, comms, communicate, communication, ping, report, smurf, cheat, hack, script, lag, apm',
-  aim: 'land, whiff, connect, accuracy, skillshot, skill shot',
+  aim: 'hit my, hit any, hit enough of my, land, whiff, connect, accuracy, skillshot, skill shot',
 };
 
 export const SUBJECTS = {
