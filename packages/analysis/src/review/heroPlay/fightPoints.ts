@@ -65,8 +65,12 @@ export function castPoint(
     ? null
     : {
         kind: 'casts',
+        // One fight more or less is chance.
         weight:
-          (cast.fights - usual) / Math.sqrt(joined.length * rate * (1 - rate)),
+          Math.abs(cast.fights - usual) < 2
+            ? 0
+            : (cast.fights - usual) /
+              Math.sqrt(joined.length * rate * (1 - rate)),
         spell,
         cast,
         uncast: recordWhere(false),
@@ -88,7 +92,25 @@ export function survivalPoints(
   const survived = count(fight => fight.survived);
   const topIn = count(({share}) => share.dealtMost);
   const goesFirst = job === 'initiator' || job === 'frontliner';
+  const shareWhere = (outcome: FightFacts['outcome']): number => {
+    const alike = joined.filter(
+      fight => fight.outcome === outcome && fight.share.teamDamage > 0,
+    );
+    return alike.length < 2
+      ? NaN
+      : sumBy(alike, ({share}) => share.damage) /
+          sumBy(alike, ({share}) => share.teamDamage);
+  };
+  const [inWon, inLost] = [shareWhere('won'), shareWhere('lost')];
   const points: (HeroPoint | false)[] = [
+    !support &&
+      inWon >= 0.22 &&
+      inLost <= 0.6 * inWon && {
+        kind: 'quiet_in_losses',
+        weight: -1.2,
+        inWon,
+        inLost,
+      },
     !goesFirst &&
       firstIn >= Math.max(3, fights / 3) && {
         kind: 'died_first',

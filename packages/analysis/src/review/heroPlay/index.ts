@@ -1,7 +1,8 @@
+import type {Position} from '@gma/contract';
 import type {TopKiller} from '../../findings';
 import {heroesHaveOwnKits} from '../../findings/kits';
 import {fightJobsOf, heroInGameOf, type FightJob} from '../../heroes';
-import {clamp} from '../../numbers';
+import {at, clamp} from '../../numbers';
 import {hasPlayed, type ReplayView} from '../../study/playerView';
 import type {FightFacts} from '../fights';
 import type {StrengthFacts} from '../strengths';
@@ -14,6 +15,7 @@ import {
   lockdownPoint,
   mainThreatOf,
   savePoint,
+  soakPoint,
 } from './targetPoints';
 import {timingPoint} from './timingPoints';
 import type {HeroPlay, HeroPoint, JobMetric} from './types';
@@ -33,6 +35,7 @@ const MAX_POINTS = 3;
 const LEAST_WEIGHT = 0.6;
 /** Beyond this IMP the game was plainly good or bad, and a point that says so must lead. */
 const PLAIN_IMP = 12;
+const DAMAGE_JOBS: FightJob[] = ['carry', 'assassin', 'nuker'];
 const JOB_METRICS: Record<FightJob, JobMetric[]> = {
   initiator: ['stunSec', 'killShare'],
   frontliner: ['heroDamage', 'killShare'],
@@ -48,6 +51,7 @@ const JOB_METRICS: Record<FightJob, JobMetric[]> = {
 };
 /** Below these, the usual figure is too small to judge by. */
 const LEAST_USUAL: Record<JobMetric, number> = {
+  deaths: 0,
   heroDamage: 4000,
   stunSec: 25,
   healing: 3000,
@@ -59,6 +63,7 @@ const LEAST_USUAL: Record<JobMetric, number> = {
 const HABIT_METRICS: Record<string, JobMetric> = {
   low_involvement: 'killShare',
   missing_fights: 'killShare',
+  dying_often: 'deaths',
   low_damage: 'heroDamage',
   low_healing: 'healing',
   ignoring_towers: 'towerDamage',
@@ -67,7 +72,7 @@ const HABIT_METRICS: Record<string, JobMetric> = {
 /** Null where the coach does not know the hero, or part of the game cannot be judged. */
 export function heroPlayOf(view: ReplayView, told: Told): HeroPlay | null {
   const {match, replay, player, line, position} = view;
-  const job = fightJobsOf(line.heroId, position)?.[0];
+  const job = jobOf(line.heroId, position);
   if (
     !job ||
     !hasPlayed(view) ||
@@ -87,16 +92,35 @@ export function heroPlayOf(view: ReplayView, told: Told): HeroPlay | null {
       ...(told.topKiller?.standsOut ? [told.topKiller.killer.player] : []),
       ...told.strengths.flatMap(each => ('enemy' in each ? each.enemy : [])),
     ]),
+    soakPoint(view, job),
     timingPoint(view),
     ...survivalPoints(view, job, told.fights),
     ...outputPoints(view, job, lockdownsOf(hero).length > 0),
   ].filter(point => point !== null);
   const points = mostTelling(
-    found.filter(point => !isTold(point, told)),
-    view.facts.imps[player] ?? 0,
+    found.filter(point => isFair(point, view)),
+    told,
+    at(view.facts.imps, player),
   );
-  const named = points.find(point => 'threat' in point)?.threat.player;
-  return {hero, job, points, tactics: tacticsOf(view, hero, job, named)};
+  const aim = points.find(point => 'threat' in point);
+  return {hero, job, points, tactics: tacticsOf(view, hero, job, aim)};
+}
+
+/** A carry or mid is there for the damage, whatever else the hero can do. */
+function jobOf(heroId: number, position: Position): FightJob | undefined {
+  const jobs = fightJobsOf(heroId, position) ?? [];
+  const [main] = jobs;
+  return position <= 2 && (main === 'controller' || main === 'frontliner')
+    ? (jobs.find(job => DAMAGE_JOBS.includes(job)) ?? main)
+    : main;
+}
+
+/** Kills and deaths leave out assists, so they count only where the KDA agrees. */
+function isFair({kind, weight}: HeroPoint, {comparisons}: ReplayView): boolean {
+  return (
+    (kind !== 'key_item' && kind !== 'peak') ||
+    weight * (comparisons.kda?.z ?? 0) >= 0
+  );
 }
 
 /** The figures that the hero's job is measured in, against the player's peers. */
@@ -105,20 +129,24 @@ function outputPoints(
   job: FightJob,
   hasLockdown: boolean,
 ): HeroPoint[] {
-  return JOB_METRICS[job].flatMap((metric, place): HeroPoint | [] => {
-    const figure = comparisons[metric];
-    return figure &&
-      figure.expected >= LEAST_USUAL[metric] &&
-      (metric !== 'stunSec' || hasLockdown)
-      ? {
-          kind: 'output',
-          weight: clamp(figure.z, -1.5, 1.5) * (place === 0 ? 1 : 0.8),
-          metric,
-          value: figure.value,
-          usual: figure.expected,
-        }
-      : [];
-  });
+  return [...JOB_METRICS[job], 'deaths' as const].flatMap(
+    (metric, place): HeroPoint | [] => {
+      const figure = comparisons[metric];
+      return figure &&
+        figure.expected >= LEAST_USUAL[metric] &&
+        (metric !== 'stunSec' || hasLockdown)
+        ? {
+            kind: 'output',
+            weight:
+              clamp(metric === 'deaths' ? -figure.z : figure.z, -1.4, 1.4) *
+              (place === 0 ? 1 : 0.8),
+            metric,
+            value: figure.value,
+            usual: figure.expected,
+          }
+        : [];
+    },
+  );
 }
 
 function isTold(point: HeroPoint, {strengths, faults}: Told): boolean {
@@ -138,17 +166,38 @@ function isTold(point: HeroPoint, {strengths, faults}: Told): boolean {
   }
 }
 
-function mostTelling(found: HeroPoint[], imp: number): HeroPoint[] {
+function mostTelling(found: HeroPoint[], told: Told, imp: number): HeroPoint[] {
   const lean = Math.abs(imp) >= PLAIN_IMP ? Math.sign(imp) : 0;
   const rankOf = ({weight}: HeroPoint): number =>
     Math.abs(weight) + 0.4 * lean * Math.sign(weight);
   const ranked = found.sort((a, b) => rankOf(b) - rankOf(a));
-  const telling = ranked.filter(({weight}) => Math.abs(weight) >= LEAST_WEIGHT);
-  // An ordinary game is shown to be one.
-  const ordinary = ranked
-    .filter(point => !telling.includes(point))
-    .filter(({kind}) => kind === 'casts' || kind === 'output')
+  const fresh = ranked.filter(point => !isTold(point, told));
+  const isTelling = ({weight}: HeroPoint): boolean =>
+    Math.abs(weight) >= LEAST_WEIGHT;
+  const leans = ({weight}: HeroPoint): boolean => lean * weight > 0;
+  // A fair judgement matters more than saying nothing twice.
+  const lead =
+    fresh.filter(isTelling).find(leans) ??
+    ranked.find(leans) ??
+    ranked.find(point => fresh.includes(point) && isTelling(point)) ??
+    ranked.find(isTelling);
+  const telling = [
+    ...new Set([...(lead ? [lead] : []), ...fresh.filter(isTelling)]),
+  ];
+  // One figure against the peers' is enough beside facts about these heroes.
+  const firstOutput = telling.find(({kind}) => kind === 'output');
+  const chosen = telling.filter(
+    (point, place) =>
+      point.kind !== 'output' || point === firstOutput || place < 2,
+  );
+  const ordinary = fresh
+    .filter(
+      point =>
+        !telling.includes(point) &&
+        (point.kind === 'casts' ||
+          (point.kind === 'output' && chosen.length === 0)),
+    )
     .map(point => ({...point, weight: 0}))
-    .slice(0, Math.max(0, 2 - telling.length));
-  return [...telling, ...ordinary].slice(0, MAX_POINTS);
+    .slice(0, Math.max(0, 2 - chosen.length));
+  return [...chosen, ...ordinary].slice(0, MAX_POINTS);
 }

@@ -59,6 +59,44 @@ export const AREA_ULTIMATES = [
   'puck_dream_coil',
 ];
 
+/** Each punishes a team that has gathered on one spot. */
+export const COUNTER_ULTIMATES = [
+  ...AREA_ULTIMATES,
+  'silencer_global_silence',
+  'winter_wyvern_winters_curse',
+  'naga_siren_song_of_the_siren',
+  'lich_chain_frost',
+  'jakiro_macropyre',
+  'witch_doctor_death_ward',
+  'dark_willow_terrorize',
+  'phoenix_supernova',
+  'ancient_apparition_ice_blast',
+];
+
+/** They deal their damage from the back, and are weak once reached. */
+export const BACKLINE_HEROES = [
+  'zuus',
+  'sniper',
+  'drow_ranger',
+  'lina',
+  'tinker',
+  'nevermore',
+  'invoker',
+  'skywrath_mage',
+  'pugna',
+  'arc_warden',
+  'silencer',
+];
+
+/** Too short for a core to plan a fight around. */
+export const BRIEF_STUNS = [
+  'tusk_walrus_punch',
+  'rattletrap_hookshot',
+  'rattletrap_battery_assault',
+  'spirit_breaker_charge_of_darkness',
+  'spirit_breaker_nether_strike',
+];
+
 /** Each sets up a kill on one hero, which a save in time undoes. */
 export const KILL_ULTIMATES = [
   'legion_commander_duel',
@@ -97,6 +135,10 @@ const UNTIMED_DISABLES = [
   'kunkka_ghostship',
   'kunkka_torrent',
   'luna_lucent_beam',
+  'leshrac_split_earth',
+  'lina_light_strike_array',
+  'mirana_arrow',
+  'techies_suicide',
   'medusa_stone_gaze',
   'morphling_adaptive_strike_agi',
   'necrolyte_reapers_scythe',

@@ -1,5 +1,8 @@
+import {heroById} from '../../game/heroes';
 import {isSupport} from '../../game/roles';
 import {
+  heroKnowledgeOf,
+  immunitySpellOf,
   itemAgainstSpell,
   spellDoesAny,
   spellMechanicsOf,
@@ -10,8 +13,10 @@ import {at} from '../../numbers';
 import type {ReplayView} from '../../study/playerView';
 import {enemiesOf, type Enemy} from './enemies';
 import {
-  activeSpellsOf,
+  COUNTER_ULTIMATES,
   AREA_ULTIMATES,
+  BACKLINE_HEROES,
+  BRIEF_STUNS,
   CHANNELS,
   escapeOf,
   firstOf,
@@ -22,7 +27,7 @@ import {
   SINGLE_LOCKDOWNS,
   WASTES_ATTACKS,
 } from './spells';
-import type {Tactic, TacticKind} from './types';
+import type {HeroPoint, Tactic, TacticKind} from './types';
 
 const BKB = 'black_king_bar';
 const MAX_TACTICS = 4;
@@ -38,16 +43,20 @@ const DISPEL_SAVES = [
 
 type Weighed = Tactic & {weight: number};
 
-/** `named` is the enemy whom the player's figures are about. */
+/** `aim` is the point, if any, about where the player's spells or damage went. */
 export function tacticsOf(
   view: ReplayView,
   own: HeroInGame,
   job: FightJob,
-  named: number | undefined,
+  aim: HeroPoint | undefined,
 ): Tactic[] {
+  const named = aim && 'threat' in aim ? aim.threat.player : undefined;
   return enemiesOf(view)
     .flatMap((enemy, place) =>
-      tacticsAgainst(view, own, job, enemy).map(tactic => ({
+      [
+        ...tacticsAgainst(view, own, job, enemy),
+        ...(place === 0 ? tacticsAgainstBest(view, own, job, enemy, aim) : []),
+      ].map(tactic => ({
         ...tactic,
         weight:
           tactic.weight -
@@ -83,7 +92,7 @@ function tacticsAgainst(
   const jumps = job === 'initiator' || job === 'assassin';
   const hasBkb = enemy.items.includes(BKB);
 
-  const channel = firstOf(enemy, support ? CHANNELS : GREAT_CHANNELS);
+  const channel = firstOf(enemy, support && !jumps ? CHANNELS : GREAT_CHANNELS);
   add(
     'cancel_channel',
     GREAT_CHANNELS.includes(channel ?? '') ? 7 : 4.5,
@@ -128,8 +137,12 @@ function tacticsAgainst(
     }
     if (hasBkb && main) {
       add('pierce_immunity', 4, BKB, lockdowns.find(pierces));
-      if (!lockdowns.some(pierces) && isStoppedByBkb(main)) {
-        add('outwait_immunity', 3, BKB, main);
+      if (
+        (support || jumps) &&
+        !lockdowns.some(pierces) &&
+        isStoppedByBkb(main)
+      ) {
+        add('outwait_immunity', 2.5, BKB, main);
       }
     }
   }
@@ -149,10 +162,73 @@ function tacticsAgainst(
       'follow_ultimate',
       3.5,
       firstOf(enemy, AREA_ULTIMATES),
-      save ?? activeSpellsOf(own).find(isFightUltimate) ?? null,
+      save ?? firstOf(own, COUNTER_ULTIMATES) ?? null,
     );
   }
+  const immunity = immunityOf(own);
+  if (immunity && !support && job !== 'initiator') {
+    const theirs = lockdownsOf(enemy).filter(
+      spell =>
+        spellDoesAny(spell, ['stun', 'hex', 'taunt']) &&
+        !BRIEF_STUNS.includes(spell),
+    );
+    add('wait_for_piercing', 5, theirs.find(pierces), immunity);
+    add('commit_immune', 2.8, theirs.find(isStoppedByBkb), immunity);
+  }
   return found;
+}
+
+/** Against the enemy who did the most, if that was a core. */
+function tacticsAgainstBest(
+  {support, facts}: ReplayView,
+  own: HeroInGame,
+  job: FightJob,
+  enemy: Enemy,
+  aim: HeroPoint | undefined,
+): Weighed[] {
+  const hero = heroKnowledgeOf(enemy.heroId);
+  if (!hero || isSupport(at(facts.positions, enemy.player))) {
+    return [];
+  }
+  const [theirJob] = hero.jobs;
+  const lockdowns = lockdownsOf(own);
+  const single = SINGLE_LOCKDOWNS.find(spell => lockdowns.includes(spell));
+  const peel = lockdowns.find(
+    spell => isBasic(spell) && spellDoesAny(spell, ['stun', 'hex']),
+  );
+  const canReach =
+    job === 'initiator' ||
+    job === 'assassin' ||
+    (job === 'carry' && aim?.kind === 'damage_on_tank');
+  const against = (
+    kind: TacticKind,
+    weight: number,
+    yours: string | null,
+  ): Weighed => ({kind, weight, enemy: enemy.player, theirs: null, yours});
+  return [
+    single !== undefined &&
+      against(
+        'lock_threat',
+        aim?.kind === 'targets' && aim.weight < 0 ? 5.2 : 3.2,
+        single,
+      ),
+    support &&
+      job !== 'initiator' &&
+      peel !== undefined &&
+      (theirJob === 'carry' || theirJob === 'assassin') &&
+      against('peel', 3.4, peel),
+    canReach &&
+      BACKLINE_HEROES.includes(heroById(enemy.heroId)?.key ?? '') &&
+      against('reach_backline', 5, null),
+  ].filter(tactic => tactic !== false);
+}
+
+function immunityOf({heroId, spells, items}: HeroInGame): string | undefined {
+  const hero = heroKnowledgeOf(heroId);
+  const spell = hero && immunitySpellOf(hero);
+  return spell && spells.includes(spell)
+    ? spell
+    : items.find(item => item === BKB);
 }
 
 function pierces(spell: string): boolean {
@@ -165,8 +241,4 @@ function isStoppedByBkb(spell: string): boolean {
 
 function isBasic(spell: string): boolean {
   return !spellMechanicsOf(spell)?.isUltimate;
-}
-
-function isFightUltimate(spell: string): boolean {
-  return !isBasic(spell) && !spellDoesAny(spell, ['mobility', 'buff', 'burst']);
 }

@@ -147,6 +147,25 @@ export function damagePoint(
     : null;
 }
 
+/** A front line that drew the damage and lived. */
+export function soakPoint(view: ReplayView, job: FightJob): HeroPoint | null {
+  const {player, side, line, comparisons} = view;
+  if (
+    (job !== 'frontliner' && job !== 'initiator') ||
+    (comparisons.deaths?.z ?? 0) >= 0 ||
+    !holds(view.replay.timeline, 'damage')
+  ) {
+    return null;
+  }
+  const dealt = [...damageTable({...view, side: otherSide(side)}).values()];
+  const takenBy = (ally: number): number =>
+    sumBy(dealt, totals => at(totals, ally));
+  const share = takenBy(player) / sumBy(teamOf(side), takenBy);
+  return share >= 0.27
+    ? {kind: 'soaked', weight: 4 * share, share, deaths: line.deaths}
+    : null;
+}
+
 /** The enemy core with whom the kills were most one-sided. `told` are enemies whom another section covers. */
 export function headToHeadPoint(
   view: ReplayView,

@@ -60,7 +60,10 @@ export function timingPoint(view: ReplayView): HeroPoint | null {
     const before = scoreBetween(view, -Infinity, bought.timeSec);
     const after = scoreBetween(view, bought.timeSec, Infinity);
     const margin = marginOf(after);
-    if (Math.abs(margin) >= LEAST_MARGIN && margin * marginOf(before) <= 0) {
+    if (
+      Math.abs(margin) >= LEAST_MARGIN &&
+      (margin > 0 ? marginOf(before) <= 0 : marginOf(before) > 0)
+    ) {
       const weight = clamp(margin / 3.5, -1.7, 1.7);
       return {kind: 'key_item', weight, ...bought, before, after};
     }

@@ -26,7 +26,7 @@ export interface MainThreat extends KillsAndDeaths {
 }
 
 export type JobMetric =
-  'heroDamage' | 'stunSec' | 'healing' | 'towerDamage' | 'killShare';
+  'deaths' | 'heroDamage' | 'stunSec' | 'healing' | 'towerDamage' | 'killShare';
 
 /** `weight` is above 0 for what went well, and 1 is about one standard deviation from the usual. */
 export type HeroPoint = {weight: number} & (
@@ -71,6 +71,16 @@ export type HeroPoint = {weight: number} & (
       onThreat: number;
     }
   | ({kind: 'head_to_head'; enemy: number} & KillsAndDeaths)
+  | {
+      kind: 'soaked';
+      /** Of all that the enemy dealt to the team. */ share: number;
+      deaths: number;
+    }
+  | {
+      kind: 'quiet_in_losses';
+      /** Of the team's damage. */ inWon: number;
+      inLost: number;
+    }
   | {kind: 'top_damage'; fights: number; topIn: number}
   | {kind: 'died_first'; fights: number; firstIn: number}
   | {kind: 'outlived'; fights: number; survived: number}
@@ -111,6 +121,16 @@ export type TacticKind =
   | 'switch_target'
   /** Their ultimate catches whoever is in first. */
   | 'follow_ultimate'
+  /** Their best hero has no way out of a jump. */
+  | 'reach_backline'
+  /** The player's one-target disable belongs on their best hero. */
+  | 'lock_threat'
+  /** A support's disable is for their best hero's jump. */
+  | 'peel'
+  /** Their disable goes through the player's debuff immunity. */
+  | 'wait_for_piercing'
+  /** The player's debuff immunity stops their disable. */
+  | 'commit_immune'
   /** A support of theirs has a fight to win with one spell. */
   | 'dive_support';
 
@@ -118,8 +138,8 @@ export type TacticKind =
 export interface Tactic {
   kind: TacticKind;
   enemy: number;
-  /** An ability key, or for spell block and immunity an item key. */
-  theirs: string;
-  /** The player's spell; null where the tactic needs none. */
+  /** An ability key, for spell block and immunity an item key, and null where the tactic is about the hero. */
+  theirs: string | null;
+  /** The player's spell or Black King Bar; null where the tactic needs none. */
   yours: string | null;
 }

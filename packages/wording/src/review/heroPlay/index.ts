@@ -10,13 +10,13 @@ const JOBS: Record<FightJob, string> = {
   frontliner: 'a frontliner',
   carry: 'a damage dealer',
   assassin: 'an assassin',
-  nuker: 'a spell damage dealer',
-  save: 'a save',
+  nuker: 'a nuker',
+  save: 'a defensive support',
   healer: 'a healer',
   controller: 'a disabler',
   pusher: 'a pusher',
   split_pusher: 'a split pusher',
-  global: 'a hero who joins from anywhere',
+  global: 'a ganker',
 };
 
 /** `advised` are the spells that the review's other advice names. */
@@ -33,7 +33,9 @@ export function sayHeroPlay(
   const textOf = (shown: typeof said): string =>
     sentences(
       `As ${JOBS[play.job]}, you ${sayJudgement(shown)}.`,
-      ...shown.toSorted((a, b) => b.weight - a.weight).map(({proof}) => proof),
+      ...shown
+        .toSorted((a, b) => Number(b.weight > 0) - Number(a.weight > 0))
+        .map(({proof}) => proof),
       advice,
     );
   const text = textOf(said);
@@ -49,7 +51,10 @@ function sayJudgement(points: {weight: number; judgement: string}[]): string {
   if (good.length > 0 && poor.length > 0) {
     return `${good[0]}, but ${poor[0]}`;
   }
-  return [...good, ...poor].slice(0, 2).join(' and ') || 'had an ordinary game';
+  return (
+    [...good, ...poor].slice(0, 2).join(' and ') ||
+    'did about what the job asks'
+  );
 }
 
 function sayAdjustment(
@@ -57,7 +62,7 @@ function sayAdjustment(
   you: Viewpoint,
   advised: readonly string[],
 ): string | null {
-  const tactic = tactics.find(({theirs}) => !advised.includes(theirs));
+  const tactic = tactics.find(({theirs}) => !advised.includes(theirs ?? ''));
   if (tactic) {
     return `Against this line-up, ${sayTactic(tactic, you)}`;
   }

@@ -20,6 +20,11 @@ const OUTPUTS: Record<
   JobMetric,
   {good: string; poor: string; say: (value: number) => string}
 > = {
+  deaths: {
+    good: 'were hard to kill',
+    poor: 'died too often to do the job',
+    say: value => (value === 0 ? 'You never died' : `You died ${times(value)}`),
+  },
   heroDamage: {
     good: 'delivered the damage',
     poor: 'dealt too little damage',
@@ -37,7 +42,7 @@ const OUTPUTS: Record<
   },
   towerDamage: {
     good: 'took the buildings',
-    poor: 'hardly reached their buildings',
+    poor: 'did too little to their buildings',
     say: value => `You dealt ${whole(value)} to buildings`,
   },
   killShare: {
@@ -69,7 +74,7 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
         cast.won / cast.fights - uncast.won / uncast.fights >= 0.4;
       return {
         judgement: isGood
-          ? `brought ${spell} to the fights`
+          ? `had ${spell} ready when it counted`
           : `fought too often without ${spell}`,
         proof: `You cast ${spell} in ${cast.fights === fights ? 'all' : `${some(cast.fights)} of`} ${fights} fights with it learnt (usual: ${usual})${mattered ? `; your team won ${cast.won} of those, and ${some(uncast.won)} of the other ${uncast.fights}` : ''}.`,
       };
@@ -115,10 +120,20 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
           ? `had the better of ${enemy}`
           : `lost out to ${enemy}`,
         proof: isGood
-          ? `You killed ${enemy} ${times(kills)}, and ${deaths === 0 ? 'never died to' : `died ${times(deaths)} to`} that hero.`
+          ? `You killed ${enemy} ${times(kills)}, for ${deaths === 0 ? 'no death' : counted(deaths, 'death')} in return.`
           : `${enemy} killed you ${times(deaths)}, for ${kills === 0 ? 'no kill' : counted(kills, 'kill')} in return.`,
       };
     }
+    case 'soaked':
+      return {
+        judgement: 'held the front',
+        proof: `You drew ${percent(point.share)} of their damage, and ${point.deaths === 0 ? 'never died' : `died only ${times(point.deaths)}`}.`,
+      };
+    case 'quiet_in_losses':
+      return {
+        judgement: 'were kept out of the hard fights',
+        proof: `You dealt ${percent(point.inWon)} of your team's damage in the fights won, and ${percent(point.inLost)} in those lost.`,
+      };
     case 'top_damage':
       return {
         judgement: 'carried the fights',
@@ -137,7 +152,9 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
     case 'key_item': {
       const item = itemName(point.item);
       return {
-        judgement: isGood ? `came alive with ${item}` : `faded after ${item}`,
+        judgement: isGood
+          ? `came alive with ${item}`
+          : 'fell away as the game went on',
         proof: `You were ${score(point.before)} before ${item} (${clock(point.timeSec)}), and ${score(point.after)} after.`,
       };
     }
@@ -150,7 +167,7 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
             ? `before ${clock(toSec)}`
             : `from ${clock(fromSec)} to ${clock(toSec)}`;
       return {
-        judgement: `${isGood ? 'used' : 'lost'} your hero's best minutes`,
+        judgement: `${isGood ? 'used' : 'missed'} your hero's best minutes`,
         proof: `${heroAt(you, you.player)} peaks ${point.peak === 'mid' ? 'in the mid game' : point.peak}: ${span} you went ${score(point)}.`,
       };
     }

@@ -1,22 +1,28 @@
-import {spellNameOf, type Tactic, type Viewpoint} from '@gma/analysis';
+import {
+  itemName,
+  spellNameOf,
+  type Tactic,
+  type Viewpoint,
+} from '@gma/analysis';
 import {heroAt} from '../../names';
 
 /** What to do, and why. */
 export function sayTactic(tactic: Tactic, you: Viewpoint): string {
   const hero = heroAt(you, tactic.enemy);
-  const theirs = spellNameOf(tactic.theirs);
-  const yours = tactic.yours && spellNameOf(tactic.yours);
+  const theirs = tactic.theirs && spellNameOf(tactic.theirs);
+  const yours =
+    tactic.yours && (spellNameOf(tactic.yours) ?? itemName(tactic.yours));
   switch (tactic.kind) {
     case 'cancel_channel':
       return `stand apart and hold ${yours} for ${hero}'s ${theirs}: it cancels the channel.`;
     case 'guard_channel':
       return `start ${yours} once ${hero} is disabled or has spent ${theirs}, which cancels it.`;
     case 'catch_saver':
-      return `find ${hero} before you jump, and start there if you can: ${theirs} undoes a jump on anyone else.`;
+      return `find ${hero} before you jump, and catch that hero too: left free, ${theirs} saves your target.`;
     case 'save_from':
       return `stay out of sight and hold ${yours} for whoever ${hero} catches with ${theirs}: their kill depends on it.`;
     case 'lock_escape':
-      return `keep ${yours} for ${hero}, with a teammate's damage ready: it is your way to stop ${theirs}.`;
+      return `keep ${yours} for ${hero}, with a teammate's damage ready: no ${theirs} while it lasts.`;
     case 'pierce_immunity':
       return `aim ${yours} at ${hero} even with Black King Bar on: it goes through, and wastes those seconds.`;
     case 'outwait_immunity':
@@ -29,8 +35,18 @@ export function sayTactic(tactic: Tactic, you: Viewpoint): string {
       return `force out ${hero}'s ${theirs}, step away, and commit when it ends: attacks into it are wasted.`;
     case 'follow_ultimate':
       return yours
-        ? `stay outside ${hero}'s ${theirs} and answer it with ${yours}: they gather on whoever it catches.`
+        ? `stand where ${hero}'s ${theirs} cannot catch you with your team, and answer it with ${yours}: that is when they commit.`
         : `come in from a different side than your team, so that ${hero}'s ${theirs} cannot catch you with them.`;
+    case 'reach_backline':
+      return `go round their front line to ${hero}, who deals their damage from the back and is weak once reached.`;
+    case 'lock_threat':
+      return `${yours} belongs on ${hero} whenever your team can follow: their fights rest on that hero.`;
+    case 'peel':
+      return `stay behind your cores and keep ${yours} for when ${hero} commits: their fights rest on that hero.`;
+    case 'wait_for_piercing':
+      return `let ${hero} spend ${theirs} before you commit with ${yours}: it goes through, and would waste it.`;
+    case 'commit_immune':
+      return `commit with ${yours} already on, and step out as it ends: ${hero} will be holding ${theirs} for that moment.`;
     case 'dive_support':
       return `let the fight start, then go for ${hero}: that is an easy kill, and it takes ${theirs} out of the fight.`;
   }
