@@ -3,6 +3,7 @@ import {sayReview} from '@gma/wording';
 import {BUILD_RULES} from './buildRules';
 import {FACT_RULES} from './factRules';
 import {HABIT_RULES} from './habitRules';
+import {HERO_PLAY_RULES} from './heroPlayRules';
 import {MISTAKE_RULES} from './mistakeRules';
 import {TEXT_RULES} from './textRules';
 
@@ -19,6 +20,7 @@ export function checksOf(facts: ReviewFacts, match: Match): Check[] {
       ...FACT_RULES,
       ...BUILD_RULES,
       ...HABIT_RULES,
+      ...HERO_PLAY_RULES,
       ...MISTAKE_RULES,
     }).map(([rule, check]) => ({
       rule,

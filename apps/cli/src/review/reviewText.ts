@@ -28,6 +28,10 @@ export function reviewText(review: ReviewContent): string {
       [paragraph(review.whatLostTheGame)],
     ),
     section(
+      `Your ${review.heroName} this game`,
+      review.heroNotes ? [paragraph(review.heroNotes)] : [],
+    ),
+    section(
       "Your team's win chance",
       winProbability.length > 0 ? chanceChart(review, WIDTH) : [],
     ),

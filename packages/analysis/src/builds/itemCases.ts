@@ -1,9 +1,5 @@
-import {
-  DISABLES,
-  spellDoesAny,
-  type AnswerReason,
-  type SpellEffect,
-} from '../heroes';
+import {DISABLES, spellDoesAny, type AnswerReason} from '../heroes';
+import {spellWeightOf} from '../heroes/spellWeight';
 import {at, sumBy} from '../numbers';
 import {BKB, COUNTERS, PURPOSES} from './answerTables';
 import {answersFor, type Answer} from './enemyAnswers';
@@ -23,13 +19,6 @@ const NAMED_MAGIC_SHARE = 0.4;
 const DISABLE_WEIGHT = 0.13;
 const NOTABLE = {kills: 3, damageShare: 0.25, teamKills: 8, killsPerDeath: 1.5};
 const MOST_DANGERS = 2;
-const WORST_DISABLES: readonly SpellEffect[] = [
-  'stun',
-  'hex',
-  'taunt',
-  'fear',
-  'silence',
-];
 
 /**
  * The case for an item, from the enemy's spells and the items that they had by then. With a null time, their
@@ -94,11 +83,8 @@ function dangersOf(
       isItem: false,
     }));
   }
-  const rankOf = ({key}: EnemyDanger): number =>
-    Number(spellDoesAny(key, WORST_DISABLES)) +
-    Number(spellDoesAny(key, DISABLES));
   return reason === 'debuff_immunity'
-    ? dangers.sort((a, b) => rankOf(b) - rankOf(a))
+    ? dangers.sort((a, b) => spellWeightOf(b.key) - spellWeightOf(a.key))
     : dangers;
 }
 

@@ -7,6 +7,7 @@ import {
   spellMechanicsOf,
   type SpellEffect,
 } from '../heroes';
+import {isFightUltimate, isMinorDisable} from '../heroes/spellWeight';
 import {gameKindOf} from '../match/gameKind';
 import {teamOf} from '../match/sides';
 import type {Match, Place} from '../match/types';
@@ -115,13 +116,17 @@ function castsOf(
   );
 }
 
-/** An ultimate that hits enemies, or the hero's main disable. Any other spell is cast in every fight. */
+/** A long ultimate that hits enemies, or a main disable that catches several. Any other spell is cast in every fight. */
 function canDecide(spell: string, rank: number): boolean {
   const disables = spellDoesAny(spell, HARD_DISABLES);
   const moves = spellDoesAny(spell, ['mobility']);
-  return spellMechanicsOf(spell)?.isUltimate
+  return isFightUltimate(spell)
     ? disables || (!moves && spellDoesAny(spell, FIGHT_EFFECTS))
-    : disables && !moves && rank === 0;
+    : disables &&
+        !moves &&
+        rank === 0 &&
+        !isMinorDisable(spell) &&
+        !spellMechanicsOf(spell)?.isBlockable;
 }
 
 /** Where most of its deaths were. Null where they were scattered, or have no places. */

@@ -12,6 +12,7 @@ import {
   type SpellEffect,
   type SpellUse,
 } from '../heroes';
+import {isFightUltimate} from '../heroes/spellWeight';
 import {memoised} from '../memo';
 import type {StudiedFight} from '../study/fights';
 import type {ReplayView} from '../study/playerView';
@@ -115,7 +116,8 @@ export function threatOf(
     wasCast: hasCast(fight, enemy.player, spell),
     counter:
       !isPassive &&
-      (DISABLING.includes(danger) || (isUltimate && danger !== 'slow'))
+      (DISABLING.includes(danger) ||
+        (isFightUltimate(spell) && danger !== 'slow'))
         ? counterTo(standoff, spell, danger)
         : null,
     answer:

@@ -14,6 +14,7 @@ import {
   type DamageType,
   type ItemAnswer,
 } from '../heroes';
+import {spellWeightOf} from '../heroes/spellWeight';
 import {ATTACKS, damageTaken, holds, type DamageTaken} from '../match';
 import {otherSide, sideOf, teamOf} from '../match/sides';
 import {at, sumBy} from '../numbers';
@@ -136,9 +137,9 @@ export function topKillerOf(view: ReplayView): TopKiller | null {
     wounds,
     damageTaken: total,
     own,
-    threats: [...spells].map(spell =>
-      threatOf({view, own, fight: null}, killer, spell),
-    ),
+    threats: [...spells]
+      .sort((a, b) => spellWeightOf(b) - spellWeightOf(a))
+      .map(spell => threatOf({view, own, fight: null}, killer, spell)),
     unbought: unboughtAnswers(view, killer)
       .filter(({spell}) => (standsOut ? !mostlyInLane : hurt.includes(spell)))
       .sort(

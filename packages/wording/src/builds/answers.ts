@@ -35,7 +35,7 @@ const EFFECTS: Record<
   evasion: (_, heroes) => `evades attacks from ${heroes}`,
   magic_barrier: spells => `softens ${spells}`,
   hide: spells => `hides an ally caught by ${spells}`,
-  reposition: spells => `gets you away from ${spells}`,
+  reposition: (_, heroes) => `gets you away from ${heroes}`,
   dodge: spells => `dodges ${spells}`,
   status_resistance: spells => `shortens ${spells}`,
   survive_burst: spells => `buys time against ${spells}`,

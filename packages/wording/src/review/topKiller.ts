@@ -71,7 +71,7 @@ export function adviseAgainstKiller(
     .map(({source}) => source);
   const lines = (): Advice[] =>
     (['fight', 'safety'] as const).flatMap(topic =>
-      against(killer, own, topic, [undefined, 'damage']),
+      against(killer, own, topic),
     );
   const missing = unbought.map(answer => {
     const advice = sayAnswer(answer, killer.player, you);
@@ -94,14 +94,15 @@ export function adviseAgainstKiller(
       advise`Stop hitting ${hero} while ${item('blade_mail')} is on.`,
     ...threats.map(threat => sayCounter(threat, hero, 'fight', false)),
     ...threats.map(threat => sayHeldAnswer(threat, hero)),
-    ...missing.filter(({answersWound}) => answersWound),
+    ...missing.filter(
+      ({answersWound, keepsAlive}) => answersWound && keepsAlive,
+    ),
     () => lines().filter(isAboutWound),
     () =>
       standsOut
         ? [
             ...against(killer, own, 'fight'),
             ...missing.filter(({keepsAlive}) => keepsAlive),
-            ...against(killer, own, 'fight', ['damage']),
             ...against(killer, own, 'safety'),
           ]
         : [],

@@ -2,11 +2,11 @@ import {spellsAt} from '../../findings/kits';
 import {
   castNormOf,
   spellDoesAny,
-  spellMechanicsOf,
   tookPartInFight,
   type FightJob,
   type HeroInGame,
 } from '../../heroes';
+import {isFightUltimate} from '../../heroes/spellWeight';
 import {holds} from '../../match';
 import {at, sumBy} from '../../numbers';
 import type {StudiedFight} from '../../study/fights';
@@ -17,7 +17,7 @@ import type {FightRecord, HeroPoint} from './types';
 
 const LEAST_FIGHTS = 4;
 /** A spell that is cast in more fights than this, or in fewer, says nothing of the player. */
-const TELLING_RATES = {least: 0.35, most: 0.95};
+const TELLING_RATES = {least: 0.35, most: 0.98};
 
 /** The hero's deciding spell, in the fights that the player took part in, against how often others cast it. */
 export function castPoint(
@@ -29,8 +29,7 @@ export function castPoint(
   const spell = activeSpellsOf(own).find(
     (key, rank) =>
       rank < 2 &&
-      (spellMechanicsOf(key)?.isUltimate ||
-        spellDoesAny(key, ['stun', 'hex', 'taunt'])),
+      (isFightUltimate(key) || spellDoesAny(key, ['stun', 'hex', 'taunt'])),
   );
   const rate = spell && castNormOf(spell, match.patch)?.tookPart.rate;
   if (

@@ -2,6 +2,7 @@ import type {Position} from '@gma/contract';
 import type {TopKiller} from '../../findings';
 import {heroesHaveOwnKits} from '../../findings/kits';
 import {fightJobsOf, heroInGameOf, type FightJob} from '../../heroes';
+import {resultOf} from '../../match/sides';
 import {at, clamp} from '../../numbers';
 import {hasPlayed, type ReplayView} from '../../study/playerView';
 import type {FightFacts} from '../fights';
@@ -35,11 +36,20 @@ const MAX_POINTS = 3;
 const LEAST_WEIGHT = 0.6;
 /** Beyond this IMP the game was plainly good or bad, and a point that says so must lead. */
 const PLAIN_IMP = 12;
+/** A figure within this share of the usual is not judged. */
+const LEAST_GAP = 0.18;
+const LEAST_DEATHS_GAP = 2.5;
 const DAMAGE_JOBS: FightJob[] = ['carry', 'assassin', 'nuker'];
+const ORDINARY_KINDS: HeroPoint['kind'][] = [
+  'targets',
+  'saves',
+  'casts',
+  'damage_spread',
+];
 const JOB_METRICS: Record<FightJob, JobMetric[]> = {
   initiator: ['stunSec', 'killShare'],
   frontliner: ['heroDamage', 'killShare'],
-  carry: ['heroDamage', 'towerDamage'],
+  carry: ['heroDamage'],
   assassin: ['heroDamage', 'killShare'],
   nuker: ['heroDamage', 'killShare'],
   save: ['killShare'],
@@ -102,7 +112,7 @@ export function heroPlayOf(view: ReplayView, told: Told): HeroPlay | null {
     told,
     at(view.facts.imps, player),
   );
-  const aim = points.find(point => 'threat' in point);
+  const aim = points.find(point => 'threat' in point && point.weight !== 0);
   return {hero, job, points, tactics: tacticsOf(view, hero, job, aim)};
 }
 
@@ -125,26 +135,34 @@ function isFair({kind, weight}: HeroPoint, {comparisons}: ReplayView): boolean {
 
 /** The figures that the hero's job is measured in, against the player's peers. */
 function outputPoints(
-  {comparisons}: ReplayView,
+  {comparisons, match, player}: ReplayView,
   job: FightJob,
   hasLockdown: boolean,
 ): HeroPoint[] {
+  const hasWon = resultOf(match, player) === 'win';
   return [...JOB_METRICS[job], 'deaths' as const].flatMap(
     (metric, place): HeroPoint | [] => {
       const figure = comparisons[metric];
-      return figure &&
-        figure.expected >= LEAST_USUAL[metric] &&
-        (metric !== 'stunSec' || hasLockdown)
-        ? {
-            kind: 'output',
-            weight:
-              clamp(metric === 'deaths' ? -figure.z : figure.z, -1.4, 1.4) *
-              (place === 0 ? 1 : 0.8),
-            metric,
-            value: figure.value,
-            usual: figure.expected,
-          }
-        : [];
+      if (
+        !figure ||
+        figure.expected < LEAST_USUAL[metric] ||
+        Math.abs(figure.value / figure.expected - 1) < LEAST_GAP ||
+        Math.abs(figure.value - figure.expected) <
+          (metric === 'deaths' ? LEAST_DEATHS_GAP : 0) ||
+        (metric === 'stunSec' && !hasLockdown) ||
+        // Winners take buildings and losers do not, however they played.
+        (metric === 'towerDamage' && figure.z > 0 === hasWon)
+      ) {
+        return [];
+      }
+      const z = metric === 'deaths' ? -figure.z : figure.z;
+      return {
+        kind: 'output',
+        weight: clamp(z, -1.4, 1.4) * (place === 0 ? 1 : 0.8),
+        metric,
+        value: figure.value,
+        usual: figure.expected,
+      };
     },
   );
 }
@@ -188,16 +206,15 @@ function mostTelling(found: HeroPoint[], told: Told, imp: number): HeroPoint[] {
   const firstOutput = telling.find(({kind}) => kind === 'output');
   const chosen = telling.filter(
     (point, place) =>
-      point.kind !== 'output' || point === firstOutput || place < 2,
+      point.kind !== 'output' ||
+      point === firstOutput ||
+      (place < 2 && point.weight * (firstOutput?.weight ?? 0) < 0),
   );
-  const ordinary = fresh
-    .filter(
-      point =>
-        !telling.includes(point) &&
-        (point.kind === 'casts' ||
-          (point.kind === 'output' && chosen.length === 0)),
-    )
-    .map(point => ({...point, weight: 0}))
-    .slice(0, Math.max(0, 2 - chosen.length));
+  // What is neither good nor bad still shows how the hero was played.
+  const ordinary = ORDINARY_KINDS.flatMap(
+    kind =>
+      fresh.find(point => point.kind === kind && !telling.includes(point)) ??
+      [],
+  ).map(point => ({...point, weight: 0}));
   return [...chosen, ...ordinary].slice(0, MAX_POINTS);
 }

@@ -4,6 +4,7 @@ import {
   spellMechanicsOf,
   type HeroInGame,
 } from '../../heroes';
+import {isMinorDisable} from '../../heroes/spellWeight';
 import {memoisedWeakly} from '../../memo';
 
 /** Disables for one hero, where the choice of that hero is the whole skill. */
@@ -88,11 +89,20 @@ export const BACKLINE_HEROES = [
   'silencer',
 ];
 
+/** Their casters are frail, and stand behind the fight. */
+export const BACKLINE_ULTIMATES = [
+  'bane_fiends_grip',
+  'witch_doctor_death_ward',
+  'warlock_rain_of_chaos',
+  'disruptor_static_storm',
+  'crystal_maiden_freezing_field',
+  'lich_chain_frost',
+  'winter_wyvern_winters_curse',
+];
+
 /** Too short for a core to plan a fight around. */
 export const BRIEF_STUNS = [
-  'tusk_walrus_punch',
   'rattletrap_hookshot',
-  'rattletrap_battery_assault',
   'spirit_breaker_charge_of_darkness',
   'spirit_breaker_nether_strike',
 ];
@@ -117,35 +127,28 @@ export const WASTES_ATTACKS = [
   'omniknight_guardian_angel',
 ];
 
-/** These disable too late, too briefly or too unreliably to be timed against another spell. */
+/** These disable too late or too unreliably to be timed against another spell. */
 const UNTIMED_DISABLES = [
-  'ancient_apparition_cold_feet',
   'brewmaster_primal_split',
   'dark_willow_cursed_crown',
   'dawnbreaker_solar_guardian',
   'dawnbreaker_fire_wreath',
-  'doom_bringer_infernal_blade',
   'elder_titan_echo_stomp',
-  'enigma_malefice',
   'grimstroke_spirit_walk',
-  'gyrocopter_homing_missile',
   'bloodseeker_blood_bath',
   'hoodwink_bushwhack',
-  'invoker_cold_snap',
   'kunkka_ghostship',
   'kunkka_torrent',
-  'luna_lucent_beam',
   'leshrac_split_earth',
   'lina_light_strike_array',
   'mirana_arrow',
   'techies_suicide',
   'medusa_stone_gaze',
-  'morphling_adaptive_strike_agi',
+  'snapfire_firesnap_cookie',
   'necrolyte_reapers_scythe',
   'pangolier_gyroshell',
   'phoenix_supernova',
   'puck_dream_coil',
-  'silencer_last_word',
   'warlock_rain_of_chaos',
 ];
 
@@ -162,6 +165,7 @@ export const lockdownsOf = memoisedWeakly((hero: HeroInGame): string[] =>
   activeSpellsOf(hero).filter(
     spell =>
       spellDoesAny(spell, ['stun', 'hex', 'taunt', 'silence']) &&
+      !isMinorDisable(spell) &&
       !UNTIMED_DISABLES.includes(spell),
   ),
 );

@@ -16,6 +16,7 @@ import {
   COUNTER_ULTIMATES,
   AREA_ULTIMATES,
   BACKLINE_HEROES,
+  BACKLINE_ULTIMATES,
   BRIEF_STUNS,
   CHANNELS,
   escapeOf,
@@ -97,7 +98,9 @@ function tacticsAgainst(
     'cancel_channel',
     GREAT_CHANNELS.includes(channel ?? '') ? 7 : 4.5,
     channel,
-    hasBkb ? lockdowns.find(pierces) : lockdowns.find(isBasic),
+    hasBkb
+      ? lockdowns.find(pierces)
+      : lockdowns.find(spell => isBasic(spell) && !CHANNELS.includes(spell)),
   );
   add(
     'guard_channel',
@@ -118,12 +121,7 @@ function tacticsAgainst(
     add('catch_saver', 6.5, firstOf(enemy, SAVES), null);
   }
   if (job === 'assassin' && !isCore) {
-    add(
-      'dive_support',
-      4.5,
-      firstOf(enemy, [...CHANNELS, ...AREA_ULTIMATES]),
-      null,
-    );
+    add('dive_support', 4.5, firstOf(enemy, BACKLINE_ULTIMATES), null);
   }
   if (isCore) {
     add('lock_escape', 4.5, escapeOf(enemy), main);
@@ -191,6 +189,7 @@ function tacticsAgainstBest(
     return [];
   }
   const [theirJob] = hero.jobs;
+  const staysBack = BACKLINE_HEROES.includes(heroById(enemy.heroId)?.key ?? '');
   const lockdowns = lockdownsOf(own);
   const single = SINGLE_LOCKDOWNS.find(spell => lockdowns.includes(spell));
   const peel = lockdowns.find(
@@ -215,11 +214,10 @@ function tacticsAgainstBest(
     support &&
       job !== 'initiator' &&
       peel !== undefined &&
+      !staysBack &&
       (theirJob === 'carry' || theirJob === 'assassin') &&
       against('peel', 3.4, peel),
-    canReach &&
-      BACKLINE_HEROES.includes(heroById(enemy.heroId)?.key ?? '') &&
-      against('reach_backline', 5, null),
+    canReach && staysBack && against('reach_backline', 5, null),
   ].filter(tactic => tactic !== false);
 }
 

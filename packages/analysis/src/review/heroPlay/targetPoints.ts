@@ -18,14 +18,21 @@ const SAVES_ON_ENEMIES_TOO = [
   'vengefulspirit_nether_swap',
 ];
 
-/** Null where no core of theirs had a game worth the name. */
+/** Null where even their best core had a poor game. */
 export function mainThreatOf(view: ReplayView): MainThreat | null {
-  const {player} = at(enemiesOf(view), 0);
-  const {kills, deaths} = at(view.match.players, player);
-  return kills >= Math.max(LEAST_THREAT_KILLS, deaths) &&
-    !isSupport(at(view.facts.positions, player))
-    ? {player, kills, deaths}
-    : null;
+  const core = enemiesOf(view).find(
+    ({player}) => !isSupport(at(view.facts.positions, player)),
+  );
+  if (!core) {
+    return null;
+  }
+  const {kills, deaths} = at(view.match.players, core.player);
+  return kills >= deaths ? {player: core.player, kills, deaths} : null;
+}
+
+/** Nobody is faulted for leaving alone a hero who had an ordinary game. */
+function wasDangerous({kills, deaths}: MainThreat): boolean {
+  return kills >= Math.max(LEAST_THREAT_KILLS, 2 * deaths);
 }
 
 /** Whom the hero's one-target disable went on. */
@@ -47,11 +54,14 @@ export function lockdownPoint(
     at(aimed, favourite),
   ];
   const wasFocused = onThreat === onFavourite && onThreat >= 0.3 * casts;
-  const wasSpared = onThreat <= 0.15 * casts && onFavourite >= onThreat + 3;
-  return casts >= LEAST_CASTS && (wasFocused || wasSpared)
+  const wasSpared =
+    wasDangerous(threat) &&
+    onThreat <= 0.15 * casts &&
+    onFavourite >= onThreat + 3;
+  return casts >= LEAST_CASTS
     ? {
         kind: 'targets',
-        weight: wasFocused ? 1 + (2 * onThreat) / casts : -2,
+        weight: wasFocused ? 1 + (2 * onThreat) / casts : wasSpared ? -2 : 0,
         spell,
         casts,
         threat,
@@ -81,8 +91,10 @@ export function savePoint(
   const weight =
     onSelf >= casts / 2
       ? -1.8
-      : onCore >= 0.3 * casts && onCore > onSelf && 1.6;
-  return casts >= LEAST_CASTS && weight
+      : onCore >= 0.3 * casts && onCore > onSelf
+        ? 1.6
+        : 0;
+  return casts >= LEAST_CASTS
     ? {kind: 'saves', weight, spell, casts, onSelf, core, onCore}
     : null;
 }
@@ -104,13 +116,13 @@ const damageTable = perTeam(
     ),
 );
 
-/** Where a core's damage went. A tank takes more from everyone, so the player is held against their teammates. */
+/** Where the player's damage went. A tank takes more from everyone, so the player is held against their teammates. */
 export function damagePoint(
   view: ReplayView,
   job: FightJob,
   threat: MainThreat | null,
 ): HeroPoint | null {
-  if (!threat || view.support || !holds(view.replay.timeline, 'damage')) {
+  if (!threat || !holds(view.replay.timeline, 'damage')) {
     return null;
   }
   const table = damageTable(view);
@@ -120,8 +132,11 @@ export function damagePoint(
   const enemies = enemiesOf(view);
   const total = sumBy(own, amount => amount);
   const teamTotal = sumBy(enemies, ({player}) => byTeam(player));
+  if (total === 0) {
+    return null;
+  }
   const share = at(own, threat.player) / byTeam(threat.player);
-  if (share >= Math.max(0.35, total / teamTotal + 0.03)) {
+  if (share >= Math.max(view.support ? 0.25 : 0.33, total / teamTotal + 0.03)) {
     return {kind: 'damage_on_threat', weight: 3 * share, threat, share};
   }
   const tank = enemies.find(
@@ -135,16 +150,35 @@ export function damagePoint(
   )?.player;
   const onThreat = at(own, threat.player) / total;
   const onTank = tank === undefined ? 0 : at(own, tank) / total;
-  return tank !== undefined && job !== 'frontliner' && onTank >= 2 * onThreat
-    ? {
-        kind: 'damage_on_tank',
-        weight: -4 * onTank,
-        tank,
-        threat,
-        onTank,
-        onThreat,
-      }
-    : null;
+  if (
+    tank !== undefined &&
+    !view.support &&
+    job !== 'frontliner' &&
+    wasDangerous(threat) &&
+    onTank >= 2 * onThreat
+  ) {
+    return {
+      kind: 'damage_on_tank',
+      weight: -4 * onTank,
+      tank,
+      threat,
+      onTank,
+      onThreat,
+    };
+  }
+  if (view.support && job !== 'nuker') {
+    return null;
+  }
+  const favourite =
+    maxBy(enemies, ({player}) => at(own, player))?.player ?? threat.player;
+  return {
+    kind: 'damage_spread',
+    weight: 0,
+    favourite,
+    onFavourite: at(own, favourite) / total,
+    threat,
+    onThreat,
+  };
 }
 
 /** A front line that drew the damage and lived. */
@@ -192,7 +226,16 @@ export function headToHeadPoint(
     ({kills, deaths}) =>
       view.support ? kills - deaths : Math.abs(kills - deaths),
   );
-  const margin = best ? best.kills - best.deaths : 0;
+  // A logged kill that may have been a revival leaves the count in doubt.
+  const logged = replay.timeline.deaths.filter(
+    death =>
+      (death.killer === player && death.player === best?.enemy) ||
+      (death.killer === best?.enemy && death.player === player),
+  );
+  const margin =
+    best && logged.length === best.kills + best.deaths
+      ? best.kills - best.deaths
+      : 0;
   return best &&
     (view.support ? margin : Math.abs(margin)) >= LEAST_HEAD_TO_HEAD
     ? {kind: 'head_to_head', weight: Math.sign(margin) + margin / 20, ...best}

@@ -70,6 +70,14 @@ export type HeroPoint = {weight: number} & (
       onTank: number;
       onThreat: number;
     }
+  | {
+      kind: 'damage_spread';
+      /** Who took the most of the player's damage, and the share of it. */
+      favourite: number;
+      onFavourite: number;
+      threat: MainThreat;
+      onThreat: number;
+    }
   | ({kind: 'head_to_head'; enemy: number} & KillsAndDeaths)
   | {
       kind: 'soaked';

@@ -82,8 +82,8 @@ const PRESSED: Partial<Record<AnswerReason, SayAnswer>> = {
     advise`${yours} disarms ${hero}, which wastes ${theirs}.`,
   magic_barrier: (yours, theirs, hero) =>
     advise`${yours}, pressed before it lands, soaks up part of ${hero}'s ${theirs}.`,
-  reposition: (yours, theirs, hero) =>
-    advise`${yours}, used as ${hero} closes in, takes you out of reach of ${theirs}.`,
+  reposition: (yours, _, hero) =>
+    advise`${yours}, used as ${hero} closes in, takes you out of reach.`,
   dodge: (yours, theirs, hero) =>
     advise`${yours}, used on yourself in time, dodges ${hero}'s ${theirs}.`,
 };

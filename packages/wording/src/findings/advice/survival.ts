@@ -132,7 +132,6 @@ function aimsOf(
   return [
     hasDisable && ('disable' as const),
     !support && jobs.some(job => DIVERS.includes(job)) && ('jump' as const),
-    !support && jobs.includes('carry') && ('damage' as const),
   ].filter(aim => aim !== false);
 }
 

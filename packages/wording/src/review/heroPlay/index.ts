@@ -4,7 +4,7 @@ import {sentences} from '../../format';
 import {sayPoint} from './points';
 import {sayTactic} from './tactics';
 
-const MAX_WORDS = 70;
+const MAX_WORDS = 65;
 const JOBS: Record<FightJob, string> = {
   initiator: 'an initiator',
   frontliner: 'a frontliner',
@@ -58,18 +58,28 @@ function sayJudgement(points: {weight: number; judgement: string}[]): string {
 }
 
 function sayAdjustment(
-  {tactics, hero}: HeroPlay,
+  {tactics, hero, points}: HeroPlay,
   you: Viewpoint,
   advised: readonly string[],
 ): string | null {
+  const wentWell =
+    points.some(({weight}) => weight > 0) &&
+    points.every(({weight}) => weight >= 0);
   const tactic = tactics.find(({theirs}) => !advised.includes(theirs ?? ''));
   if (tactic) {
-    return `Against this line-up, ${sayTactic(tactic, you)}`;
+    return sentences(
+      wentWell && 'Keep that up.',
+      `Against this line-up, ${sayTactic(tactic, you)}`,
+    );
   }
-  const [line] = playing(
-    {...hero, player: you.player},
-    'fight',
-    ({spells: [subject = '']}) => !advised.includes(subject),
+  // The habit's drill may give the hero's first line, so the last is taken here.
+  const lines = (['fight', wentWell ? 'lead' : 'safety'] as const).flatMap(
+    topic =>
+      playing(
+        {...hero, player: you.player},
+        topic,
+        ({spells: [subject = '']}) => !advised.includes(subject),
+      ).reverse(),
   );
-  return line?.text ?? null;
+  return lines[0]?.text ?? null;
 }

@@ -11,7 +11,7 @@ import {clock, counted, percent, times, whole} from '../../format';
 import {heroAt} from '../../names';
 
 export interface SaidPoint {
-  /** Completes "you ...". */
+  /** Completes "you ...". Unused for a point of no weight. */
   judgement: string;
   proof: string;
 }
@@ -82,10 +82,10 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
     case 'targets': {
       const {casts, threat, onThreat, favourite, onFavourite} = point;
       const spell = spellNameOf(point.spell);
-      return isGood
+      return onThreat === onFavourite
         ? {
             judgement: `put ${spell} on the right hero`,
-            proof: `${threatName(threat)}, their main threat, took ${onThreat} of your ${casts} casts of ${spell}.`,
+            proof: `${threatName(threat)}, their best core, took ${onThreat} of your ${casts} casts of ${spell}.`,
           }
         : {
             judgement: `let ${heroAt(you, threat.player)} play free of ${spell}`,
@@ -107,6 +107,16 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
         judgement: 'hit the hero who mattered',
         proof: `${percent(point.share)} of your team's damage to ${threatName(point.threat)} was yours.`,
       };
+    case 'damage_spread': {
+      const {favourite, onFavourite, threat, onThreat} = point;
+      return {
+        judgement: '',
+        proof:
+          favourite === threat.player
+            ? `Their best core, ${threatName(threat)}, took the most of your damage: ${percent(onThreat)}.`
+            : `${heroAt(you, favourite)} took ${percent(onFavourite)} of your damage; their best core, ${threatName(threat)}, ${percent(onThreat)}.`,
+      };
+    }
     case 'damage_on_tank':
       return {
         judgement: 'spent too much on their front line',
@@ -167,7 +177,7 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
             ? `before ${clock(toSec)}`
             : `from ${clock(fromSec)} to ${clock(toSec)}`;
       return {
-        judgement: `${isGood ? 'used' : 'missed'} your hero's best minutes`,
+        judgement: `${isGood ? 'used' : 'did little with'} your hero's best minutes`,
         proof: `${heroAt(you, you.player)} peaks ${point.peak === 'mid' ? 'in the mid game' : point.peak}: ${span} you went ${score(point)}.`,
       };
     }

@@ -18,7 +18,7 @@ export function sayTactic(tactic: Tactic, you: Viewpoint): string {
     case 'guard_channel':
       return `start ${yours} once ${hero} is disabled or has spent ${theirs}, which cancels it.`;
     case 'catch_saver':
-      return `find ${hero} before you jump, and catch that hero too: left free, ${theirs} saves your target.`;
+      return `find ${hero} before you jump: unless that hero is caught first or far away, ${theirs} saves your target.`;
     case 'save_from':
       return `stay out of sight and hold ${yours} for whoever ${hero} catches with ${theirs}: their kill depends on it.`;
     case 'lock_escape':
@@ -38,16 +38,16 @@ export function sayTactic(tactic: Tactic, you: Viewpoint): string {
         ? `stand where ${hero}'s ${theirs} cannot catch you with your team, and answer it with ${yours}: that is when they commit.`
         : `come in from a different side than your team, so that ${hero}'s ${theirs} cannot catch you with them.`;
     case 'reach_backline':
-      return `go round their front line to ${hero}, who deals their damage from the back and is weak once reached.`;
+      return `go round their front line to ${hero}, who deals damage from the back but is weak once reached.`;
     case 'lock_threat':
-      return `${yours} belongs on ${hero} whenever your team can follow: their fights rest on that hero.`;
+      return `${yours} belongs on ${hero} whenever your team can follow: nobody on their side did more.`;
     case 'peel':
-      return `stay behind your cores and keep ${yours} for when ${hero} commits: their fights rest on that hero.`;
+      return `stay behind your cores and keep ${yours} for when ${hero} commits: nobody on their side did more.`;
     case 'wait_for_piercing':
       return `let ${hero} spend ${theirs} before you commit with ${yours}: it goes through, and would waste it.`;
     case 'commit_immune':
       return `commit with ${yours} already on, and step out as it ends: ${hero} will be holding ${theirs} for that moment.`;
     case 'dive_support':
-      return `let the fight start, then go for ${hero}: that is an easy kill, and it takes ${theirs} out of the fight.`;
+      return `look for ${hero} behind the fight and start there: a quick kill takes ${theirs} out of it.`;
   }
 }

@@ -1,0 +1,115 @@
+import {ability_ids} from 'dotaconstants';
+import {describe, expect, test} from 'vitest';
+import {heroById} from '../../game/heroes';
+import {isFightUltimate, spellWeightOf} from '../../heroes/spellWeight';
+import {CARRY, HARD, OFFLANE, script, SOFT} from './script';
+
+// Lifestealer, Lina, Doom, Lion, Dazzle against Ursa, Puck, Bristleback, Enigma, Bane.
+const HEROES = [54, 25, 69, 26, 50, 70, 13, 99, 33, 3];
+const [URSA, PUCK, BRISTLEBACK, ENIGMA, BANE] = [5, 6, 7, 8, 9];
+const unit = player => `npc_dota_hero_${heroById(HEROES[player]).key}`;
+const idOf = key =>
+  Number(Object.keys(ability_ids).find(id => ability_ids[id] === key));
+
+/** Ursa ends with 12 kills and no death. */
+function game(skills) {
+  const scripted = script({heroes: HEROES});
+  scripted.payload.start_time = 1_780_000_000;
+  scripted.players.forEach((player, index) => {
+    player.ability_upgrades_arr = (skills[index] ?? []).map(idOf);
+    player.ability_targets = {};
+    player.damage_targets = {};
+  });
+  for (let kill = 0; kill < 12; kill++) {
+    scripted.kill(700 + 130 * kill, (kill % 4) + 1, URSA);
+  }
+  return scripted;
+}
+
+function doomOn(onUrsa, onBristleback) {
+  const scripted = game({[OFFLANE]: ['doom_bringer_doom']});
+  scripted.players[OFFLANE].ability_targets = {
+    doom_bringer_doom: {
+      [unit(URSA)]: onUrsa,
+      [unit(BRISTLEBACK)]: onBristleback,
+    },
+  };
+  return scripted.review(OFFLANE).heroNotes;
+}
+
+describe("the note on the player's hero", () => {
+  test('says that a one-target disable missed their best hero, and where it belongs', () => {
+    const notes = doomOn(1, 7);
+    expect(notes).toContain(
+      'Of 8 casts of Doom, 7 went on Bristleback and 1 on Ursa (12/0).',
+    );
+    expect(notes).toContain('Doom belongs on Ursa');
+  });
+
+  test('praises the same spell on the right hero', () => {
+    expect(doomOn(6, 2)).toContain('put Doom on the right hero');
+  });
+
+  test('faults damage into a tank only where teammates hit others', () => {
+    const notesWith = byTeammate => {
+      const scripted = game({});
+      const hits = (tank, ursa) => ({
+        null: {
+          [unit(BRISTLEBACK)]: tank,
+          [unit(URSA)]: ursa,
+          [unit(PUCK)]: 4000,
+        },
+      });
+      scripted.players[CARRY].damage_targets = hits(10_000, 2000);
+      scripted.players[SOFT].damage_targets = hits(...byTeammate);
+      return scripted.review(CARRY).heroNotes ?? '';
+    };
+    expect(notesWith([2000, 10_000])).toContain(
+      'spent too much on their front line',
+    );
+    expect(notesWith([30_000, 9000])).not.toContain('front line');
+  });
+
+  test('keeps a disable for a channel, unless Black King Bar would stop it', () => {
+    const scripted = () =>
+      game({[SOFT]: ['lion_voodoo'], [ENIGMA]: ['enigma_black_hole']});
+    expect(scripted().review(SOFT).heroNotes).toContain(
+      "hold Hex for Enigma's Black Hole",
+    );
+    expect(
+      scripted().own(ENIGMA, 1200, 'black_king_bar', 116).review(SOFT)
+        .heroNotes,
+    ).not.toContain('hold Hex for Enigma');
+  });
+
+  test('tells a support who saved only themselves, and whom to hold it for', () => {
+    const scripted = game({
+      [HARD]: ['dazzle_shallow_grave'],
+      [BANE]: ['bane_fiends_grip'],
+    });
+    scripted.players[HARD].ability_targets = {
+      dazzle_shallow_grave: {[unit(HARD)]: 7, [unit(CARRY)]: 1},
+    };
+    const notes = scripted.review(HARD).heroNotes;
+    expect(notes).toContain('needed Shallow Grave for yourself too often');
+    expect(notes).toContain("whoever Bane catches with Fiend's Grip");
+  });
+
+  test('is left out in Ability Draft', () => {
+    const scripted = game({});
+    scripted.payload.game_mode = 18;
+    expect(scripted.review(SOFT).heroNotes).toBeNull();
+  });
+});
+
+test('disables outweigh sustained damage, even that of an ultimate', () => {
+  const weights = [
+    'enigma_black_hole',
+    'lion_voodoo',
+    'luna_eclipse',
+    'luna_lucent_beam',
+    'shredder_chakram',
+  ].map(spell => spellWeightOf(spell));
+  expect(weights).toEqual([4, 3, 2, 1, 0]);
+  expect(isFightUltimate('shredder_chakram')).toBe(false);
+});
