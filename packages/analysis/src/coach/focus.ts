@@ -1,6 +1,6 @@
 import type {FocusGrade} from '@gma/contract';
 import {habitByKind, type Habit} from '../habits';
-import {asShown, shortfallOf} from '../habits/targets';
+import {asShown, averageAsShown, shortfallOf} from '../habits/targets';
 import {clamp} from '../numbers';
 import {focusGapsOf, pickFocus} from './focusChoice';
 import {planFor, type FocusPlan} from './focusPlan';
@@ -173,6 +173,12 @@ export function gradeFocus(
   } else if (tally.hits >= tally.needed) {
     grade = 'met';
   } else if (
+    // Not only because the week's heroes asked for less.
+    shortfallOf(
+      habit,
+      averageAsShown(habit, averages.own),
+      averageAsShown(habit, plan.baseline),
+    ) < 0 &&
     hasImproved(habit, {own: plan.baseline, peers: plan.peers}, averages)
   ) {
     grade = 'closer';

@@ -58,10 +58,7 @@ export function pickFocus(
       : isFeltGap(gap);
   const certainty = (gap: Gap): number => gap.certainty;
   return (
-    costliestWeakness(
-      open.filter(gap => gap.certainty >= MIN_CERTAINTY),
-      games,
-    ) ??
+    costliestWeakness(open, games) ??
     maxBy(open.filter(isBehind), certainty) ??
     maxBy(
       open.filter(({habit}) => habit.shape === 'amount'),
@@ -81,16 +78,23 @@ function costliestWeakness(
   const hasReplays =
     latest.filter(game => game.killedBy).length >= latest.length / 2;
   const deaths = gaps.filter(
-    gap => hasReplays && gap.habit.kind === 'dying_often' && isWeakness(gap),
+    gap =>
+      hasReplays &&
+      gap.habit.kind === 'dying_often' &&
+      isWeakness(gap) &&
+      gap.certainty >= MIN_CERTAINTY,
   );
-  const priority = (gap: Gap): number => {
-    const symptom = deaths.find(
+  const symptomOf = (gap: Gap): Gap | undefined =>
+    deaths.find(
       ({habit, role}) => role === gap.role && isCauseOf(gap.habit, habit),
     );
-    return gap.priority + INHERITED_SHARE * (symptom?.priority ?? 0);
-  };
-  return (
-    maxBy(weaknessesIn(gaps.filter(gap => !deaths.includes(gap))), priority) ??
-    maxBy(deaths, priority)
+  const priority = (gap: Gap): number =>
+    gap.priority + INHERITED_SHARE * (symptomOf(gap)?.priority ?? 0);
+  // Too many deaths vouch for a way of dying that is too rare to be certain by itself.
+  const likely = gaps.filter(
+    gap =>
+      !deaths.includes(gap) &&
+      (gap.certainty >= MIN_CERTAINTY || symptomOf(gap)),
   );
+  return maxBy(weaknessesIn(likely), priority) ?? maxBy(deaths, priority);
 }

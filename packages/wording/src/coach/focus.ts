@@ -132,11 +132,10 @@ function sayCarried(carriedGames: number, games: number): string | null {
   if (carriedGames === 0) {
     return null;
   }
-  const which =
-    carriedGames === games
-      ? (['It was', 'Both were'][games - 1] ?? 'All were')
-      : `${carriedGames} of them ${carriedGames === 1 ? 'was' : 'were'}`;
-  return `${which} carried over from before this week.`;
+  if (carriedGames < games) {
+    return `That includes ${counted(carriedGames, 'game')} carried over from before this week.`;
+  }
+  return `${['It was', 'Both were'][games - 1] ?? 'All were'} carried over from before this week.`;
 }
 
 function sayStanding({
@@ -172,7 +171,7 @@ export function sayFocus(progress: FocusProgress): Focus {
     title: words.title,
     why: sayFocusReason(plan),
     cause: sayCauseOf(plan),
-    misses: plan.misses ? sayMisses(plan.misses) : null,
+    misses: plan.misses ? sayMisses(kind, plan.misses) : null,
     role: plan.role ?? null,
     week: plan.week,
     measure: sayHabitMeasure(kind),

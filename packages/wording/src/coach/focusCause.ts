@@ -22,12 +22,19 @@ export function sayBesidePeers(
   return `${sayHabitAverage(kind, own)} against ${sayPeersOf(kind)}' ${sayHabitAverage(kind, peers)}`;
 }
 
-function sayKillers({killers, deaths}: FocusCause): string | null {
+function sayDeaths(kind: HabitKind, deaths: number): string {
+  return `You died ${kind === 'dying_often' ? '' : 'this way '}${times(deaths)}`;
+}
+
+function sayKillers(
+  kind: HabitKind,
+  {killers, deaths}: FocusCause,
+): string | null {
   const names = killers.map(
     ({heroId, kills}) => `${heroName(heroId)} (${kills})`,
   );
   return names.length > 0
-    ? `You died this way ${times(deaths)}, most often to ${listed(names)}.`
+    ? `${sayDeaths(kind, deaths)}, most often to ${listed(names)}.`
     : null;
 }
 
@@ -80,9 +87,9 @@ export function sayFocusCause(
   const {inWins, source} = cause;
   return (
     sentences(
-      sayKillers(cause) ??
+      sayKillers(kind, cause) ??
         (cause.deaths >= MANY_DEATHS &&
-          `You died this way ${times(cause.deaths)}, to many different heroes, so it is the habit and not one matchup.`),
+          `${sayDeaths(kind, cause.deaths)}, to many different heroes, so it is the habit and not one matchup.`),
       sayPhase(cause),
       sayParts(cause),
       sayHeroes(kind, cause),
@@ -97,7 +104,7 @@ export function sayFocusCause(
 }
 
 /** What the games that missed the target had in common. */
-export function sayMisses(misses: FocusCause): string | null {
+export function sayMisses(kind: HabitKind, misses: FocusCause): string | null {
   const {games, worstHero, source} = misses;
   if (games < 2) {
     return null;
@@ -105,7 +112,7 @@ export function sayMisses(misses: FocusCause): string | null {
   const shared = sentences(
     worstHero &&
       `${worstHero.games === games ? 'All' : worstHero.games} of them were on ${heroName(worstHero.heroId)}.`,
-    sayKillers(misses),
+    sayKillers(kind, misses),
     sayPhase(misses),
     sayLanes(misses),
     source && `In those, the gap was in ${sayPart(source)}.`,

@@ -5,7 +5,7 @@ import {
   type ToughEnemy,
 } from '@gma/analysis';
 import type {Coach} from '@gma/contract';
-import {listed, percent, sentences, times} from '../format';
+import {listed, percent, sentences, times, uncapitalised} from '../format';
 import {sayHabitMeasure} from '../habits/figures';
 import {sayHeroLines} from '../heroes';
 import {sayRemedy} from './drills';
@@ -47,7 +47,7 @@ function sayPoolHero({
     record: `Won ${ofGames(wins, games)}, IMP ${signed(imp)}`,
     advice:
       weakness &&
-      `${sayHabitMeasure(weakness.kind)}: ${sayBesidePeers(weakness.kind, weakness)}. ${sayRemedy(weakness.kind, heroId)}`,
+      `Your weak spot on this hero is ${uncapitalised(sayHabitMeasure(weakness.kind))}: ${sayBesidePeers(weakness.kind, weakness)}. ${sayRemedy(weakness.kind, heroId)}`,
   };
 }
 

@@ -58,7 +58,7 @@ function sayReason(decision: FocusDecision): string {
       return `You met the target, so it takes another step towards ${sayPeersOf(plan.kind)}' ${sayHabitAverage(plan.kind, plan.peers)}, and so does the drill.`;
     case 'kept':
       return sentences(
-        plan.misses ? sayMisses(plan.misses) : null,
+        plan.misses ? sayMisses(plan.kind, plan.misses) : null,
         KEPT[decision.reason],
         decision.reason === 'untested' &&
           decision.hasNewDrill &&

@@ -6,7 +6,7 @@ import {HABIT_WORDS} from '../habits/habits';
 import {sayBesidePeers} from './focusCause';
 
 const SINCE: Record<FollowedFocus['status'], string> = {
-  tooEarly: 'It is too early to say how it has gone since.',
+  tooEarly: 'Too few games have counted since to say more.',
   held: 'It has held',
   slipped: 'It has slipped back',
   better: 'It has improved since',

@@ -64,7 +64,7 @@ export function PatternCard({pattern, isFocus}: Props): ReactElement {
           </AppText>
         </Row>
       )}
-      {!isFocus && <NumberedSteps steps={pattern.steps} />}
+      <NumberedSteps steps={pattern.steps} />
       {pattern.goal && <AddGoalButton suggestion={pattern.goal} />}
       <Disclosure label={t('patterns.games', {count: affected})}>
         {pattern.matches.map(game => (
