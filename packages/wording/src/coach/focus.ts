@@ -16,7 +16,6 @@ import {
   sayHabitFigure,
   sayHabitMeasure,
   sayHabitTarget,
-  sayPeersOf,
   isRecorded,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';

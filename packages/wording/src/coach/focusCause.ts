@@ -14,6 +14,12 @@ const PHASES: Record<Phase, string> = {
   late: 'after 30:00',
 };
 
+/** `pick-offs`, but `XP a minute`. */
+export function sayMeasureInSentence(kind: HabitKind): string {
+  const measure = sayHabitMeasure(kind);
+  return /^[A-Z]{2}/.test(measure) ? measure : uncapitalised(measure);
+}
+
 /** `38 against your peers' 47`. */
 export function sayBesidePeers(
   kind: HabitKind,
@@ -65,7 +71,7 @@ function sayParts({source, soundPart}: FocusCause): string | null {
 }
 
 function sayPart(part: NonNullable<FocusCause['source']>): string {
-  return `${uncapitalised(sayHabitMeasure(part.kind))}: ${sayBesidePeers(part.kind, part)}`;
+  return `${sayMeasureInSentence(part.kind)}: ${sayBesidePeers(part.kind, part)}`;
 }
 
 function sayHeroes(

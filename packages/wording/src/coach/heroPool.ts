@@ -5,11 +5,10 @@ import {
   type ToughEnemy,
 } from '@gma/analysis';
 import type {Coach} from '@gma/contract';
-import {listed, percent, sentences, times, uncapitalised} from '../format';
-import {sayHabitMeasure} from '../habits/figures';
+import {listed, percent, sentences, times} from '../format';
 import {sayHeroLines} from '../heroes';
 import {sayRemedy} from './drills';
-import {sayBesidePeers} from './focusCause';
+import {sayBesidePeers, sayMeasureInSentence} from './focusCause';
 import {ofGames, signed} from './numbers';
 
 type Said = NonNullable<Coach['heroes']>;
@@ -47,7 +46,7 @@ function sayPoolHero({
     record: `Won ${ofGames(wins, games)}, IMP ${signed(imp)}`,
     advice:
       weakness &&
-      `Your weak spot on this hero is ${uncapitalised(sayHabitMeasure(weakness.kind))}: ${sayBesidePeers(weakness.kind, weakness)}. ${sayRemedy(weakness.kind, heroId)}`,
+      `Your weak spot on this hero is ${sayMeasureInSentence(weakness.kind)}: ${sayBesidePeers(weakness.kind, weakness)}. ${sayRemedy(weakness.kind, heroId)}`,
   };
 }
 

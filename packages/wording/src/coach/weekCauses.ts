@@ -5,14 +5,11 @@ import {
   type SharedCauses,
 } from '@gma/analysis';
 import type {Result, WeekCause} from '@gma/contract';
-import {clock, listed, sentences, uncapitalised} from '../format';
-import {
-  sayHabitAverage,
-  sayHabitFigure,
-  sayHabitMeasure,
-} from '../habits/figures';
+import {clock, listed, sentences} from '../format';
+import {sayHabitAverage, sayHabitFigure} from '../habits/figures';
 import {CAUSES} from './causeWords';
 import {inTurn, sayLinesOn} from './drills';
+import {sayMeasureInSentence} from './focusCause';
 
 type GameCause = Extract<SharedCause, {type: 'cause'}>;
 
@@ -103,7 +100,7 @@ function sayHabit(
   {kind, games, wins, winsShowing}: Extract<SharedCause, {type: 'habit'}>,
   opening: string,
 ): WeekCause {
-  const measure = uncapitalised(sayHabitMeasure(kind));
+  const measure = sayMeasureInSentence(kind);
   const fault =
     habitByKind(kind).shape === 'count'
       ? `you had more ${measure} than your peers do`

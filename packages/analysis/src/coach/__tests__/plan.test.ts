@@ -52,6 +52,18 @@ describe('the focus', () => {
     });
   });
 
+  it('takes an uncertain way of dying before plain deaths', () => {
+    const game = pickOffs => ({
+      killedBy: [],
+      habits: {
+        dying_often: count(12, 6, 4),
+        caught_alone: count(pickOffs, 0.7),
+      },
+    });
+    const games = times(10, [game(2), game(0)]).flat();
+    expect(firstFocus(played(games), FROM).kind).toBe('caught_alone');
+  });
+
   it('is plain deaths only for scoreboards', () => {
     const scoreboard = {
       habits: {dying_often: count(12, 6, 4), slow_farm: amount(5, 6, 2)},
