@@ -8,13 +8,15 @@ export function sayDrill({kind, drill}: FocusPlan): {
   text: string;
 } {
   const {steps, otherWays} = LADDERS[kind];
+  const step = drill?.step ?? 0;
   if (drill?.isRetry) {
+    // Not the step that was just tried, nor the one that a met week would bring.
+    const spare = steps.filter((_, index) => index < step || index > step + 1);
     return {
       label: 'Another approach',
-      text: inTurn(otherWays, drill.retries - 1),
+      text: inTurn([...otherWays, ...spare], drill.retries - 1),
     };
   }
-  const step = drill?.step ?? 0;
   return step < steps.length
     ? {label: `Step ${step + 1} of ${steps.length}`, text: at(steps, step)}
     : {

@@ -16,6 +16,7 @@ import {
   sayHabitFigure,
   sayHabitMeasure,
   sayHabitTarget,
+  sayPeersOf,
   isRecorded,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
