@@ -1,4 +1,4 @@
-import {teamKillsOf} from '../causes';
+import {carryOf, teamKillsOf} from '../causes';
 import type {HabitKind} from '../habits';
 import type {ObservedHabit} from '../habits/readings';
 import {otherSide} from '../match/sides';
@@ -18,6 +18,16 @@ const DETAILS: Partial<Record<HabitKind, number>> = {
 };
 /** A win with this many kills for each of theirs needs no small corrections. */
 const STOMP_KILL_RATIO = 2.5;
+/** Nor does the hero who carried a win, with this many kills for each death. */
+const CARRIED_KILL_RATIO = 2;
+/** Low in any win that did not need the player in every fight. */
+const OF_A_QUIET_WIN: readonly HabitKind[] = [
+  'low_involvement',
+  'low_damage',
+  'low_healing',
+];
+/** In whole things, such as dewards. */
+const LEAST_GAP = 1.5;
 /** So many deaths come before any detail, wherever they are more than the peers'. */
 const MANY_DEATHS = 8;
 
@@ -37,9 +47,15 @@ export function firstToFix(
   const isMinor = (seen: ObservedHabit): boolean =>
     seen.habit.kind in DETAILS ||
     (isOneOff(seen) && timesBefore(seen.habit.kind) === 0);
-  const major = observed.filter(seen => !isMinor(seen));
+  const isAhead = wasWellAhead(view);
+  const telling = observed.filter(
+    seen =>
+      !isOffByOne(seen) &&
+      !(isAhead && OF_A_QUIET_WIN.includes(seen.habit.kind)),
+  );
+  const major = telling.filter(seen => !isMinor(seen));
   const clear = weightiest(major.filter(({reading}) => reading.present));
-  if (clear || isStomp(view)) {
+  if (clear || isAhead) {
     return clear;
   }
   return (
@@ -49,7 +65,7 @@ export function firstToFix(
         reading.value >= MANY_DEATHS &&
         shortfallZ >= LEVEL_Z,
     ) ??
-    weightiest(observed.filter(seen => isMinor(seen) && isWorthADrill(seen))) ??
+    weightiest(telling.filter(seen => isMinor(seen) && isWorthADrill(seen))) ??
     maxBy(
       // A count of zero is no evidence.
       major.filter(
@@ -59,6 +75,15 @@ export function firstToFix(
       ),
       ({shortfallZ}) => shortfallZ,
     )
+  );
+}
+
+function isOffByOne({habit, reading}: ObservedHabit): boolean {
+  return (
+    habit.shape === 'amount' &&
+    habit.decimals === 0 &&
+    !habit.recorded &&
+    Math.abs(reading.expected - reading.value) < LEAST_GAP
   );
 }
 
@@ -72,9 +97,15 @@ function isOneOff({habit, reading}: ObservedHabit): boolean {
   );
 }
 
-export function isStomp({match, side}: PlayerView): boolean {
+/** A stomp, or a win in which the player had the team's best line. */
+export function wasWellAhead({match, side, player}: PlayerView): boolean {
+  if (match.winner !== side) {
+    return false;
+  }
+  const carry = carryOf(match, side);
   return (
-    match.winner === side &&
+    (carry?.players[0] === player &&
+      carry.kills >= CARRIED_KILL_RATIO * carry.deaths) ||
     teamKillsOf(match, side) >
       STOMP_KILL_RATIO * teamKillsOf(match, otherSide(side))
   );

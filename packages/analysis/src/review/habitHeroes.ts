@@ -75,7 +75,7 @@ const SUBJECTS: Record<HabitKind, Subjects> = {
   lane_last_hits: {own: 'laneNuke', other: ['laners', 'lane']},
   farm_gaps: {other: ['enemies', 'catch'], items: FARMING_ITEMS},
   thin_vision: {other: ['enemies', 'visibleCatch']},
-  leaving_wards: {other: ['enemies', 'catch']},
+  leaving_wards: {other: ['enemies', 'visibleCatch']},
   predictable_wards: {other: ['enemies', 'visibleCatch']},
   not_stacking: {other: ['allies', 'laneNuke']},
   lane_experience: {own: 'ultimate', other: ['laners', 'lane']},

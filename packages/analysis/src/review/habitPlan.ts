@@ -8,7 +8,7 @@ import {leftForGood, otherSide} from '../match/sides';
 import {at, sumBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
 import type {GameSummary} from '../studyMatch';
-import {firstToFix} from './habitChoice';
+import {firstToFix, wasWellAhead} from './habitChoice';
 import {habitHeroesOf, nextStepOf, type HabitHeroes} from './habitHeroes';
 
 export type ChosenHabit =
@@ -16,8 +16,11 @@ export type ChosenHabit =
   | {kind: 'abandoning'; isMarked: boolean}
   | {kind: 'uncounted_game'; gameKind: 'bots' | 'event'}
   | {kind: 'too_little_play'; durationSec: number}
-  /** Nothing was worth a drill, so the review gives the next step for this hero, or after a loss against the enemy who won it. */
-  | {kind: 'no_weakness' | 'unstopped_enemy'; nextStep: HabitHeroes}
+  /** Nothing was worth a drill, so the review gives the next step for this hero: in fights, with a lead, or after a loss against the enemy who won it. */
+  | {
+      kind: 'no_weakness' | 'well_ahead' | 'unstopped_enemy';
+      nextStep: HabitHeroes;
+    }
   | (HabitEvidence & {
       /** False when no habit stood out, and this one came closest. */
       isClear: boolean;
@@ -56,7 +59,12 @@ export function chooseHabit(
   if (!chosen) {
     const star = enemyStarOf(view);
     return {
-      kind: star === undefined ? 'no_weakness' : 'unstopped_enemy',
+      kind:
+        star !== undefined
+          ? 'unstopped_enemy'
+          : wasWellAhead(view)
+            ? 'well_ahead'
+            : 'no_weakness',
       nextStep: nextStepOf(view, star),
     };
   }

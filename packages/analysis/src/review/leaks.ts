@@ -4,7 +4,7 @@ import type {ObservedHabit} from '../habits/readings';
 import {hasAbandon} from '../match/sides';
 import {maxBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
-import {isStomp} from './habitChoice';
+import {wasWellAhead} from './habitChoice';
 import {evidenceOf} from './habitPlan';
 import {weightOf} from './habitWeight';
 
@@ -21,7 +21,7 @@ export function leaksOf(
   observed: ObservedHabit[],
   habitKind: HabitKind,
 ): LeakFacts[] {
-  if (hasAbandon(view.match) || (!view.replay && isStomp(view))) {
+  if (hasAbandon(view.match) || (!view.replay && wasWellAhead(view))) {
     return [];
   }
   const leak = maxBy(

@@ -29,7 +29,7 @@ export interface ScoreboardPlay {
   /** Null where the team took no kills. */
   job: JobDone | null;
   /** The enemy with the best line: in a loss, the one whom the story names. */
-  mainThreat: Opponent | null;
+  mainThreat: (Opponent & {didWell: boolean}) | null;
   /** The enemies' disables that start a fight. */
   openers: EnemySpell[];
   /** One way in which the player's kit beat an enemy's, and one the other way round. */
@@ -72,7 +72,7 @@ export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
   }
   const isKnown = at(facts.contexts, player).heroId !== 0;
   const isOld = isOldPatch(match.patch);
-  const threat = carryOf(match, otherSide(side))?.players[0];
+  const threat = carryOf(match, otherSide(side));
   return {
     likelyLaners: isOld
       ? []
@@ -87,8 +87,12 @@ export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
     laneSpells: isKnown && isOld ? spellsOf(view, enemies, 'laneKill') : [],
     job: jobDoneBy(view),
     mainThreat:
-      isKnown && threat !== undefined
-        ? {player: threat, hero: heroInGameOf(match, threat)}
+      isKnown && threat
+        ? {
+            player: at(threat.players, 0),
+            hero: heroInGameOf(match, at(threat.players, 0)),
+            didWell: threat.kills > threat.deaths,
+          }
         : null,
     openers: isKnown ? spellsOf(view, enemies, 'opening') : [],
     edges: isKnown && !isOld ? edgesOf(view, enemies) : [],
@@ -103,12 +107,14 @@ function enemiesByKills({match, side}: PlayerView): number[] {
 
 function jobDoneBy(view: PlayerView): JobDone | null {
   const {match, facts, player, side, position, support, line} = view;
-  const job =
-    fightJobsOf(at(facts.contexts, player).heroId, position)?.[0] ?? null;
+  const jobs = fightJobsOf(at(facts.contexts, player).heroId, position) ?? [];
+  const job = jobs[0] ?? null;
+  // A carry or a mid gets the farm to deal damage, even on a hero who can also stand at the front.
+  const weighed = position <= 2 ? jobs : jobs.slice(0, 1);
   const damage = teamTotal(match, side, ({heroDamage}) => heroDamage);
   const kills = teamKillsOf(match, side);
   const isDamage =
-    damage > 0 && !support && job !== null && DAMAGE_JOBS.includes(job);
+    damage > 0 && !support && weighed.some(each => DAMAGE_JOBS.includes(each));
   const figureOf = (ally: MatchPlayer): number =>
     isDamage
       ? (ally.heroDamage ?? 0)

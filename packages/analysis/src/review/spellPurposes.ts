@@ -34,7 +34,7 @@ const isNoMovement: Test = spell =>
 const PURPOSES = {
   catch: [inKills, holdsOrBursts],
   /** An observer ward does not show an invisible hero. */
-  visibleCatch: [inKills, holdsOrBursts, (_, {traits}) => !traits.invisibility],
+  visibleCatch: [inKills, disables, (_, {traits}) => !traits.invisibility],
   opening: [
     inFights,
     (spell, hero) =>

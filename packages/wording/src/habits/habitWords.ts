@@ -39,6 +39,8 @@ export interface GameNames {
   stopLine: string | null;
   /** How the player's hero takes buildings. */
   pushLine: string | null;
+  /** What the player's hero does with a lead. */
+  leadLine: string | null;
   /** How not to be caught by `other`, naming that hero. */
   catchLine: string | null;
   /** How to lane against `other`, with that hero's name first. */

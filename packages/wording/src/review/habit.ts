@@ -146,7 +146,7 @@ function sayNoHabit(
       return {
         title: `Take the next step on ${heroAt(you, you.player)}`,
         evidence:
-          'You did nothing much wrong that this game can show, so work on your fights.',
+          'This game shows nothing much that you did wrong, so the next step is in your fights.',
         drill:
           sentences(
             fightLine ??
@@ -156,6 +156,23 @@ function sayNoHabit(
               `Against this line-up, know where ${otherSpell} will come from before you commit.`,
           ) ||
           'Name their most dangerous spell, and see it spent before you commit.',
+      };
+    }
+    case 'well_ahead': {
+      const {leadLine, otherSpell} = sayGameNames(
+        chosen.nextStep,
+        you,
+        alreadySaid,
+      );
+      return {
+        title: `Make a lead count on ${heroAt(you, you.player)}`,
+        evidence:
+          'A good win, with no fault worth a drill. The next step is to get the most from being ahead.',
+        drill: sentences(
+          leadLine ?? 'Turn each kill into a tower or Roshan.',
+          otherSpell &&
+            `This line-up's way back would have been a fight opened by ${otherSpell}, so take Aegis before you go up their hill.`,
+        ),
       };
     }
     case 'unstopped_enemy': {

@@ -84,6 +84,7 @@ export function sayGameNames(
       ['playing', 'lead'],
       aim => aim === 'buildings' || aim === 'any_objective',
     ),
+    leadLine: lineOf(own, ['playing', 'lead']),
     catchLine: catchLine && `Against ${otherName}: ${catchLine}`,
     laneLine: laneLine && `Against ${otherName}: ${laneLine}`,
   };

@@ -52,7 +52,9 @@ export function sayScoreboardFights(
   return sentences(
     job ? sayJob(job, you) : 'Your team took no kills.',
     line
-      ? `Their main threat was ${heroAt(you, mainThreat.player)}. ${line.text}`
+      ? mainThreat.didWell
+        ? `Their main threat was ${heroAt(you, mainThreat.player)}. ${line.text}`
+        : `Against ${heroAt(you, mainThreat.player)}: ${line.text}`
       : null,
     ...edges.map(matchup => {
       const {reason} = sayKitMatchup(matchup);

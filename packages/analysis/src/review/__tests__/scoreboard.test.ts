@@ -31,8 +31,8 @@ describe('the habit', () => {
       hero_damage: 40000,
     });
     const {habitKind, habitPlan, leaks} = game.review(CARRY);
-    expect(habitKind).toBe('no_weakness');
-    expect(habitPlan.title).toBe('Take the next step on Juggernaut');
+    expect(habitKind).toBe('well_ahead');
+    expect(habitPlan.title).toBe('Make a lead count on Juggernaut');
     expect(leaks).toEqual([]);
   });
 
