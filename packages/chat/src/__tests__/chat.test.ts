@@ -100,6 +100,7 @@ test('what the match cannot show is declined, and says why', () => {
   );
   for (const [reply, reason] of [
     [ask('what is the capital of France?'), 'only talk about this game'],
+    [ask('my denies', 'what is the weather'), 'only talk about this game'],
     [ask('did i have enough mana'), 'does not show mana'],
     [ask(`how did ${absent.name} do`), 'was not in this game'],
     [ask('what happened at 150 min'), 'The game ended'],

@@ -72,6 +72,10 @@ export function continued(
     (slots.who !== null &&
       claim !== null &&
       !has('it', 'than', 'usual', 'should', 'could', 'missed', 'avoid'));
+  // With nothing that points back, a word that we do not know is a new subject: "what is the weather".
+  const spareWords =
+    Number(has('it', 'he', 'me', 'us') || want === 'why') +
+    Number(has('it', 'he') && has('me', 'us'));
   const isEmpty =
     slots.terms.every(term => ['thanks', 'greeting', 'good'].includes(term)) &&
     claim === null &&
@@ -80,7 +84,7 @@ export function continued(
     place === null;
   if (
     isEmpty ||
-    slots.unknownWords > (has('it', 'he') ? 2 : 1) ||
+    slots.unknownWords > spareWords ||
     slots.absentHero !== null ||
     (!isFragment &&
       (isNewHero ||
