@@ -41,7 +41,7 @@ describe("the note on the player's hero", () => {
   test('says that a one-target disable missed their best hero, and where it belongs', () => {
     const notes = doomOn(1, 7);
     expect(notes).toContain(
-      'Of 8 casts of Doom, 7 went on Bristleback and 1 on Ursa (12/0).',
+      'Of 8 casts of Doom on enemies, 7 went on Bristleback and 1 on Ursa (12/0).',
     );
     expect(notes).toContain('Doom belongs on Ursa');
   });

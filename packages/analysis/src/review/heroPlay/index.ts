@@ -34,6 +34,8 @@ export interface Told {
 
 const MAX_POINTS = 3;
 const LEAST_WEIGHT = 0.6;
+/** For a fault in a plainly good game, or praise in a plainly bad one. */
+const LEAST_CONTRARY_WEIGHT = 1;
 /** Beyond this IMP the game was plainly good or bad, and a point that says so must lead. */
 const PLAIN_IMP = 12;
 /** A figure within this share of the usual is not judged. */
@@ -103,7 +105,7 @@ export function heroPlayOf(view: ReplayView, told: Told): HeroPlay | null {
       ...told.strengths.flatMap(each => ('enemy' in each ? each.enemy : [])),
     ]),
     soakPoint(view, job),
-    timingPoint(view),
+    timingPoint(view, job),
     ...survivalPoints(view, job, told.fights),
     ...outputPoints(view, job, lockdownsOf(hero).length > 0),
   ].filter(point => point !== null);
@@ -188,10 +190,22 @@ function mostTelling(found: HeroPoint[], told: Told, imp: number): HeroPoint[] {
   const lean = Math.abs(imp) >= PLAIN_IMP ? Math.sign(imp) : 0;
   const rankOf = ({weight}: HeroPoint): number =>
     Math.abs(weight) + 0.4 * lean * Math.sign(weight);
-  const ranked = found.sort((a, b) => rankOf(b) - rankOf(a));
+  const hasOutlived = found.some(({kind}) => kind === 'outlived');
+  const ranked = found
+    .filter(
+      point =>
+        !(
+          hasOutlived &&
+          'metric' in point &&
+          point.metric === 'deaths' &&
+          point.weight > 0
+        ),
+    )
+    .sort((a, b) => rankOf(b) - rankOf(a));
   const fresh = ranked.filter(point => !isTold(point, told));
   const isTelling = ({weight}: HeroPoint): boolean =>
-    Math.abs(weight) >= LEAST_WEIGHT;
+    Math.abs(weight) >=
+    (lean * weight < 0 ? LEAST_CONTRARY_WEIGHT : LEAST_WEIGHT);
   const leans = ({weight}: HeroPoint): boolean => lean * weight > 0;
   // A fair judgement matters more than saying nothing twice.
   const lead =

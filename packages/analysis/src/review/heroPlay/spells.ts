@@ -1,11 +1,14 @@
 import {
   heroKnowledgeOf,
+  itemAgainstSpell,
   spellDoesAny,
   spellMechanicsOf,
   type HeroInGame,
 } from '../../heroes';
 import {isMinorDisable} from '../../heroes/spellWeight';
 import {memoisedWeakly} from '../../memo';
+
+export const BKB = 'black_king_bar';
 
 /** Disables for one hero, where the choice of that hero is the whole skill. */
 export const SINGLE_LOCKDOWNS = [
@@ -70,7 +73,6 @@ export const COUNTER_ULTIMATES = [
   'jakiro_macropyre',
   'witch_doctor_death_ward',
   'dark_willow_terrorize',
-  'phoenix_supernova',
   'ancient_apparition_ice_blast',
 ];
 
@@ -186,4 +188,16 @@ export function escapeOf({heroId, spells}: HeroInGame): string | undefined {
           spells.includes(spell) && hero.defences[spell]?.includes('escape'),
       )
     : undefined;
+}
+
+export function pierces(spell: string): boolean {
+  return itemAgainstSpell(BKB, spell)?.result === 'fails';
+}
+
+export function isStoppedByBkb(spell: string): boolean {
+  return itemAgainstSpell(BKB, spell)?.result === 'stops';
+}
+
+export function isBasic(spell: string): boolean {
+  return !spellMechanicsOf(spell)?.isUltimate;
 }

@@ -3,34 +3,36 @@ import {isSupport} from '../../game/roles';
 import {
   heroKnowledgeOf,
   immunitySpellOf,
-  itemAgainstSpell,
   spellDoesAny,
-  spellMechanicsOf,
   type FightJob,
   type HeroInGame,
 } from '../../heroes';
 import {at} from '../../numbers';
 import type {ReplayView} from '../../study/playerView';
 import {enemiesOf, type Enemy} from './enemies';
+import {kitAnswersTo} from './kitAnswers';
 import {
   COUNTER_ULTIMATES,
   AREA_ULTIMATES,
   BACKLINE_HEROES,
   BACKLINE_ULTIMATES,
+  BKB,
   BRIEF_STUNS,
   CHANNELS,
   escapeOf,
   firstOf,
   GREAT_CHANNELS,
+  isBasic,
+  isStoppedByBkb,
   KILL_ULTIMATES,
   lockdownsOf,
+  pierces,
   SAVES,
   SINGLE_LOCKDOWNS,
   WASTES_ATTACKS,
 } from './spells';
 import type {HeroPoint, Tactic, TacticKind} from './types';
 
-const BKB = 'black_king_bar';
 const MAX_TACTICS = 4;
 /** What a tactic loses for each place that its enemy is below their best. */
 const WEIGHT_PER_PLACE = 0.6;
@@ -124,6 +126,9 @@ function tacticsAgainst(
     add('dive_support', 4.5, firstOf(enemy, BACKLINE_ULTIMATES), null);
   }
   if (isCore) {
+    found.push(
+      ...kitAnswersTo(own, enemy).map(tactic => ({...tactic, weight: 4.8})),
+    );
     add('lock_escape', 4.5, escapeOf(enemy), main);
     if (enemy.items.includes('sphere')) {
       add(
@@ -227,16 +232,4 @@ function immunityOf({heroId, spells, items}: HeroInGame): string | undefined {
   return spell && spells.includes(spell)
     ? spell
     : items.find(item => item === BKB);
-}
-
-function pierces(spell: string): boolean {
-  return itemAgainstSpell(BKB, spell)?.result === 'fails';
-}
-
-function isStoppedByBkb(spell: string): boolean {
-  return itemAgainstSpell(BKB, spell)?.result === 'stops';
-}
-
-function isBasic(spell: string): boolean {
-  return !spellMechanicsOf(spell)?.isUltimate;
 }

@@ -11,8 +11,10 @@ import type {HeroPoint, MainThreat} from './types';
 
 const LEAST_CASTS = 6;
 const LEAST_THREAT_KILLS = 6;
+/** With less hero damage than this, much of it was harass in lane. */
+const LEAST_DAMAGE_PAST_LANE = 15_000;
 const LEAST_HEAD_TO_HEAD = 3;
-/** Their saves are meant for the hero who casts them as much as for anyone. */
+/** These are cast on enemies too, so their targets say little. */
 const SAVES_ON_ENEMIES_TOO = [
   'shadow_demon_disruption',
   'vengefulspirit_nether_swap',
@@ -58,7 +60,7 @@ export function lockdownPoint(
     wasDangerous(threat) &&
     onThreat <= 0.15 * casts &&
     onFavourite >= onThreat + 3;
-  return casts >= LEAST_CASTS
+  return casts >= LEAST_CASTS && onFavourite > LEAST_CASTS / 2
     ? {
         kind: 'targets',
         weight: wasFocused ? 1 + (2 * onThreat) / casts : wasSpared ? -2 : 0,
@@ -142,6 +144,8 @@ export function damagePoint(
   const tank = enemies.find(
     ({player, heroId}) =>
       player !== threat.player &&
+      (total >= LEAST_DAMAGE_PAST_LANE ||
+        !view.lane?.opponents.includes(player)) &&
       fightJobsOf(heroId, at(view.facts.positions, player))?.includes(
         'frontliner',
       ) &&

@@ -1,4 +1,4 @@
-import {heroKnowledgeOf, type PowerPeak} from '../../heroes';
+import {heroKnowledgeOf, type FightJob, type PowerPeak} from '../../heroes';
 import {holds} from '../../match';
 import {at, clamp, sumBy} from '../../numbers';
 import type {ReplayView} from '../../study/playerView';
@@ -39,7 +39,14 @@ function marginOf({kills, deaths}: KillsAndDeaths): number {
 }
 
 /** What a core made of their key item, or else of their hero's best minutes. */
-export function timingPoint(view: ReplayView): HeroPoint | null {
+export function timingPoint(view: ReplayView, job: FightJob): HeroPoint | null {
+  const point = scoreAtBest(view);
+  // Whoever goes in first may die for kills that others take.
+  const goesFirst = job === 'initiator' || job === 'frontliner';
+  return point && goesFirst && point.weight < 0 ? null : point;
+}
+
+function scoreAtBest(view: ReplayView): HeroPoint | null {
   const {line, support, own, replay, match} = view;
   const hero = heroKnowledgeOf(line.heroId);
   const whole = scoreBetween(view, -Infinity, Infinity);

@@ -139,6 +139,12 @@ export type TacticKind =
   | 'wait_for_piercing'
   /** The player's debuff immunity stops their disable. */
   | 'commit_immune'
+  /** Their own spell makes them debuff immune. */
+  | 'outwait_spell'
+  /** The player's spell stops their healing. */
+  | 'stop_healing'
+  /** The player's spell turns off their passive. */
+  | 'break_passive'
   /** A support of theirs has a fight to win with one spell. */
   | 'dive_support';
 

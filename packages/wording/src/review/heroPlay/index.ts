@@ -51,10 +51,10 @@ function sayJudgement(points: {weight: number; judgement: string}[]): string {
   if (good.length > 0 && poor.length > 0) {
     return `${good[0]}, but ${poor[0]}`;
   }
-  return (
-    [...good, ...poor].slice(0, 2).join(' and ') ||
-    'did about what the job asks'
-  );
+  if (good.length > 0) {
+    return `${good.slice(0, 2).join(' and ')}; keep that up`;
+  }
+  return poor.slice(0, 2).join(' and ') || 'did about what the job asks';
 }
 
 function sayAdjustment(
@@ -67,10 +67,7 @@ function sayAdjustment(
     points.every(({weight}) => weight >= 0);
   const tactic = tactics.find(({theirs}) => !advised.includes(theirs ?? ''));
   if (tactic) {
-    return sentences(
-      wentWell && 'Keep that up.',
-      `Against this line-up, ${sayTactic(tactic, you)}`,
-    );
+    return `Against this line-up, ${sayTactic(tactic, you)}`;
   }
   // The habit's drill may give the hero's first line, so the last is taken here.
   const lines = (['fight', wentWell ? 'lead' : 'safety'] as const).flatMap(

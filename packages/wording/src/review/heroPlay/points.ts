@@ -85,11 +85,11 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
       return onThreat === onFavourite
         ? {
             judgement: `put ${spell} on the right hero`,
-            proof: `${threatName(threat)}, their best core, took ${onThreat} of your ${casts} casts of ${spell}.`,
+            proof: `${threatName(threat)}, their best core, took ${onThreat} of your ${casts} casts of ${spell} on enemies.`,
           }
         : {
             judgement: `let ${heroAt(you, threat.player)} play free of ${spell}`,
-            proof: `Of ${casts} casts of ${spell}, ${onFavourite} went on ${heroAt(you, favourite)} and ${some(onThreat)} on ${threatName(threat)}.`,
+            proof: `Of ${casts} casts of ${spell} on enemies, ${onFavourite} went on ${heroAt(you, favourite)} and ${some(onThreat)} on ${threatName(threat)}.`,
           };
     }
     case 'saves': {
@@ -137,7 +137,7 @@ export function sayPoint(point: HeroPoint, you: Viewpoint): SaidPoint {
     case 'soaked':
       return {
         judgement: 'held the front',
-        proof: `You drew ${percent(point.share)} of their damage, and ${point.deaths === 0 ? 'never died' : `died only ${times(point.deaths)}`}.`,
+        proof: `You drew ${percent(point.share)} of their damage, and ${point.deaths === 0 ? 'never died' : `died ${times(point.deaths)}`}.`,
       };
     case 'quiet_in_losses':
       return {

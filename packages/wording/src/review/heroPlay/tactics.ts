@@ -47,6 +47,12 @@ export function sayTactic(tactic: Tactic, you: Viewpoint): string {
       return `let ${hero} spend ${theirs} before you commit with ${yours}: it goes through, and would waste it.`;
     case 'commit_immune':
       return `commit with ${yours} already on, and step out as it ends: ${hero} will be holding ${theirs} for that moment.`;
+    case 'outwait_spell':
+      return `land ${yours} on ${hero} from out of sight, or hold it until ${theirs} ends: in between, it cannot disable.`;
+    case 'stop_healing':
+      return `put ${yours} on ${hero} as your team commits: it cuts off the healing of ${theirs}.`;
+    case 'break_passive':
+      return `put ${yours} on ${hero} as your team commits: it turns off ${theirs}.`;
     case 'dive_support':
       return `look for ${hero} behind the fight and start there: a quick kill takes ${theirs} out of it.`;
   }
