@@ -16,14 +16,6 @@ export function memoised<Key, Result>(
   };
 }
 
-/** The same for objects, such as a match: a result is dropped with its object. */
-export function memoisedWeakly<Key extends object, Result>(
-  work: (key: Key) => Result,
-): (key: Key) => Result {
-  const results = new WeakMap<Key, Result>();
-  return key => remembered(results, key, work);
-}
-
 /**
  * Remembers the result for the last object only, such as the match in hand. A `WeakMap` of them all
  * would keep each match alive through the quick garbage collections, which costs more than it saves.
@@ -40,10 +32,9 @@ export function memoisedLast<Key extends object, Result>(
   };
 }
 
+/** The result that `results` holds for a key, worked out first if it is not there. */
 export function remembered<Key, Result>(
-  results: Pick<Map<Key, Result>, 'get' | 'has'> & {
-    set(key: Key, result: Result): unknown;
-  },
+  results: Map<Key, Result>,
   key: Key,
   work: (key: Key) => Result,
 ): Result {

@@ -3,7 +3,7 @@ import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
 import {itemById, itemByKey} from '../game/items';
 import type {Match} from '../match/types';
-import {memoised, memoisedWeakly} from '../memo';
+import {memoised, memoisedLast} from '../memo';
 import {at} from '../numbers';
 import {HERO_TABLE} from './heroTable';
 import {kitKeysOf} from './inflictors';
@@ -21,11 +21,13 @@ export interface HeroInGame {
   isOldPatch?: boolean;
 }
 
+const NEWEST_PATCH = Number(HERO_TABLE.patches.at(-1));
+
 export function heroInGameOf(match: Match, player: number): HeroInGame {
   return heroesIn(match)(player);
 }
 
-const heroesIn = memoisedWeakly((match: Match) =>
+const heroesIn = memoisedLast((match: Match) =>
   memoised((player: number): HeroInGame => {
     const {heroId, items} = at(match.players, player);
     const owned = new Set<string>();
@@ -56,17 +58,22 @@ export function spellsShownBy(
   return spellsShownIn(match)(player);
 }
 
-const spellsShownIn = memoisedWeakly((match: Match) =>
+const spellsShownIn = memoisedLast((match: Match) =>
   memoised((player: number) => {
     const replay = match.timeline?.players[player];
-    return new Set([
-      ...at(match.players, player).skills.map(id => abilityById(id).key),
-      ...Object.keys(replay?.spellsCast ?? {}),
-      ...Object.keys(replay?.damageDealt ?? {}),
-      ...(match.timeline?.fights ?? []).flatMap(fight =>
-        Object.keys(fight.players[player]?.spellsCast ?? {}),
+    const shown = new Set(
+      at(match.players, player).skills.map(id => abilityById(id).key),
+    );
+    for (const bySpell of [
+      replay?.spellsCast,
+      replay?.damageDealt,
+      ...(match.timeline?.fights ?? []).map(
+        fight => fight.players[player]?.spellsCast,
       ),
-    ]);
+    ]) {
+      Object.keys(bySpell ?? {}).forEach(spell => shown.add(spell));
+    }
+    return shown;
   }),
 );
 
@@ -113,8 +120,8 @@ export function namedSpellsOf(match: Match, player: number): string[] {
 export function wasInPatch(spell: string, patch: string | null): boolean {
   return (
     patch === null ||
-    Number(patch) > Number(HERO_TABLE.patches.at(-1)) ||
-    (HERO_TABLE.spellPatches[spell]?.includes(patch) ?? false)
+    HERO_TABLE.spellPatches[spell]?.includes(patch) ||
+    Number(patch) > NEWEST_PATCH
   );
 }
 

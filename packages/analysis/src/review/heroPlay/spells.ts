@@ -6,7 +6,7 @@ import {
   type HeroInGame,
 } from '../../heroes';
 import {isMinorDisable} from '../../heroes/spellWeight';
-import {memoisedWeakly} from '../../memo';
+import {memoisedLast} from '../../memo';
 
 export const BKB = 'black_king_bar';
 
@@ -155,7 +155,7 @@ const UNTIMED_DISABLES = [
 ];
 
 /** The hero's spells in that game that are cast, the most decisive first. */
-export const activeSpellsOf = memoisedWeakly(
+export const activeSpellsOf = memoisedLast(
   ({heroId, spells}: HeroInGame): string[] =>
     Object.keys(heroKnowledgeOf(heroId)?.spells ?? {}).filter(
       spell => spells.includes(spell) && !spellMechanicsOf(spell)?.isPassive,
@@ -163,7 +163,7 @@ export const activeSpellsOf = memoisedWeakly(
 );
 
 /** Those that stop an enemy from casting, at a moment of the caster's choice. */
-export const lockdownsOf = memoisedWeakly((hero: HeroInGame): string[] =>
+export const lockdownsOf = memoisedLast((hero: HeroInGame): string[] =>
   activeSpellsOf(hero).filter(
     spell =>
       spellDoesAny(spell, ['stun', 'hex', 'taunt', 'silence']) &&
