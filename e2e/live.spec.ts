@@ -1,11 +1,12 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {mkdirSync, readFileSync} from 'node:fs';
+import {existsSync, mkdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
 import {gamePost} from '../apps/companion/src/__tests__/gamePosts';
 import {button, expect, heading, openAs, PLAYERS, tab, test} from './support';
 import {GMA} from './support/backend';
+import {chosenCard, region, walkLink} from './support/review';
 
 const openLive = (page: Page) => tab(page, 'Live').click();
 const suggestions = (page: Page) => page.getByTestId(/^suggestions-\d+$/);
@@ -32,18 +33,7 @@ function startCompanion(...args: string[]) {
   };
 }
 
-async function showCode(page: Page, player) {
-  await player.setPlan('ultimate');
-  await openAs(page, player);
-  await openLive(page);
-  await button(page, 'Pair the companion').click();
-  return page.getByTestId('pair-code').innerText();
-}
-
-test('acceptance 10: suggestions within 2 s of a draft event, and a banner after 20 s of silence', async ({
-  page,
-  backend,
-}) => {
+function standInGame() {
   const gameDir = test.info().outputPath('dota 2 beta');
   mkdirSync(join(gameDir, 'game/dota'), {recursive: true});
   /** Posts as the game does, to where its config file says. */
@@ -65,6 +55,22 @@ test('acceptance 10: suggestions within 2 s of a draft event, and a banner after
     expect(reply.status).toBe(200);
   }
 
+  return {gameDir, post};
+}
+
+async function showCode(page: Page, player) {
+  await player.setPlan('ultimate');
+  await openAs(page, player);
+  await openLive(page);
+  await button(page, 'Pair the companion').click();
+  return page.getByTestId('pair-code').innerText();
+}
+
+test('acceptance 10: suggestions within 2 s of a draft event, and a banner after 20 s of silence', async ({
+  page,
+  backend,
+}) => {
+  const {gameDir, post} = standInGame();
   const code = await showCode(page, await backend.player(PLAYERS.newcomer));
   const first = startCompanion(
     ...['--server', backend.url, '--game-dir', gameDir, '--port', '0'],
@@ -136,4 +142,78 @@ test('without Ultimate, Live leads to the Paywall; with it, the demo plays', asy
   startCompanion('--server', backend.url, '--demo').type(code);
   await expect(suggestions(page)).toHaveCount(5);
   await expect(page.getByText('Simulated', {exact: true})).toBeVisible();
+});
+
+test("the game's posts become a recap in the review, across a restart of the companion", async ({
+  page,
+  backend,
+}) => {
+  const player = await backend.player(PLAYERS.regular);
+  const code = await showCode(page, player);
+  let review, death;
+  for (const {id} of await player.matches()) {
+    review = await player.review(id);
+    death = review.mistakes.find(({kind}) => kind === 'death_picked_off');
+    if (death && review.recaps.length === 0) {
+      break;
+    }
+  }
+  const side = review.slot < 128 ? 'radiant' : 'dire';
+  const postAt = (state: string, leftSec: number, map = {}) =>
+    gamePost(
+      state,
+      {
+        player: {team_name: side, deaths: Number(leftSec <= 0), gold: 9000},
+        hero: {
+          ...{id: review.heroId, xpos: 0, ypos: 0, mana: 600, mana_percent: 60},
+          alive: leftSec > 0,
+          health_percent: Math.min(100, Math.max(0, leftSec * 11)),
+          stunned: leftSec === 1,
+        },
+        items: {
+          slot0: {name: 'item_cyclone', can_cast: true, cooldown: 0},
+          teleport0: {name: 'item_tpscroll'},
+        },
+      },
+      {
+        matchid: String(review.matchId),
+        clock_time: death.timeSec - leftSec,
+        ...map,
+      },
+    );
+
+  const {gameDir, post} = standInGame();
+  const first = startCompanion(
+    ...['--server', backend.url, '--game-dir', gameDir, '--port', '0'],
+  );
+  first.type(code);
+  await first.says('Paired with');
+  for (let leftSec = 20; leftSec >= 0; leftSec--) {
+    await post(postAt('GAME_IN_PROGRESS', leftSec));
+  }
+  const saved = test.info().outputPath('config/recordings.json');
+  await expect
+    .poll(() => (existsSync(saved) ? readFileSync(saved, 'utf8') : ''))
+    .toMatch(/cyclone/);
+  await first.stop();
+
+  const second = startCompanion();
+  await second.says('Sent the recording');
+  await post(postAt('POST_GAME', -600, {win_team: side}));
+  await button(page, 'Open review').click();
+
+  const sentence =
+    /^From full health in \d+ s, free to act for .*, with Eul's Scepter of Divinity ready/;
+  await expect(
+    region(page, 'Each death, from your seat').getByText(sentence),
+  ).toBeVisible();
+  await walkLink(page).click();
+  await page
+    .getByRole('button', {name: new RegExp(`^Mistake ${death.rank} at`)})
+    .click();
+  await expect(chosenCard(page).getByText(sentence)).toBeVisible();
+  await expect(chosenCard(page).getByTestId('recap-strip')).toContainText(
+    'Stunned',
+  );
+  await expect(page.getByText('The replay has no place')).toBeHidden();
 });

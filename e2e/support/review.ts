@@ -31,7 +31,9 @@ export const walkLink = (page: Page) =>
   page.getByRole('button', {name: /^Walk through the game/});
 export const chosenCard = (page: Page) => page.getByTestId('chosen-moment');
 export const markers = (page: Page) =>
-  page.getByRole('button', {name: /^(Mistake \d|Best moment|Key event) at/});
+  page.getByRole('button', {
+    name: /^(Mistake \d|Best moment|Key event|Your death) at/,
+  });
 
 /** Makes the backend's routes fail, as in airplane mode; the app's own files still load. */
 export const cutOffBackend = (page: Page) =>
@@ -45,9 +47,10 @@ export const cutOffBackend = (page: Page) =>
 export async function expectMapOf(page: Page, {pictures}) {
   const own = pictures.fights
     .flatMap(fight => fight.places)
+    .concat(pictures.recordedDeaths)
     .filter(place => place.player === pictures.player);
   const card = region(page, 'On the map');
-  const map = card.getByRole('img', {name: /^Fight deaths with a place/});
+  const map = card.getByRole('img', {name: /^Deaths with a place/});
   await expect(map).toHaveAccessibleName(
     pictures.unplacedDeaths > 0
       ? new RegExp(

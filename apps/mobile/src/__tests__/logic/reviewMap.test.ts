@@ -30,7 +30,7 @@ it("takes buildings off the map as they fall, and the Ancient's towers one at a 
   expect(standingAt(null, 0)).toBeNull();
 });
 
-it('shows a ward while it lives, a dewarded one for two minutes more, and deaths during their fight', () => {
+it('shows a ward while it lives, a dewarded one for two minutes more, deaths during their fight, and a recorded one at its time', () => {
   const pictures = {
     buildings: [],
     observers: [
@@ -38,6 +38,7 @@ it('shows a ward while it lives, a dewarded one for two minutes more, and deaths
       {player: 5, fromSec: 100, toSec: 460, dewarded: false},
     ],
     fights: [{startSec: 300, endSec: 330, places: [{player: 1}]}],
+    recordedDeaths: [{player: 0, timeSec: 460}],
   };
   const shown = timeSec => {
     const {observers, dewarded, deaths} = sceneAt(pictures, timeSec);
@@ -49,7 +50,7 @@ it('shows a ward while it lives, a dewarded one for two minutes more, and deaths
     [1, 1, 0],
     [1, 1, 1],
     [1, 0, 0],
-    [0, 0, 0],
+    [0, 0, 1],
   ]);
 });
 

@@ -21,6 +21,7 @@ it('lets a screen reader step through the chart by the minute', () => {
     mistakes: [],
     strengths: [],
     causes: [],
+    recaps: [],
     pictures: null,
     winProbability: [0.5, 0.7, 0.2].map((p, minute) => ({
       timeSec: minute * 60,

@@ -17,6 +17,7 @@ import {HeroPlayCard} from './evidence/HeroPlayCard';
 import {LaneCard} from './evidence/LaneCard';
 import {MapCard} from './evidence/MapCard';
 import {MistakeCard} from './evidence/MistakeCard';
+import {RecapCard} from './evidence/RecapCard';
 import {StoryCard} from './evidence/StoryCard';
 import {StrengthCard} from './evidence/StrengthCard';
 import {HabitCard} from './summary/HabitCard';
@@ -52,6 +53,7 @@ export function ReviewBody({review}: {review: ReadyReview}): ReactElement {
           </View>
           <HeroPlayCard review={review} />
           <MistakeCard review={review} />
+          <RecapCard review={review} />
           {review.strengths.length > 0 && (
             <View ref={strengths} collapsable={false}>
               <StrengthCard review={review} />

@@ -4,6 +4,7 @@ import type {
   ObserverLife,
   Pictures,
   PlacedDeath,
+  ReviewContent,
   Side,
 } from '@gma/contract';
 import findLast from 'lodash/findLast';
@@ -19,7 +20,11 @@ export interface MapScene {
   stays: Pictures['lanePlaces'];
 }
 
+/** Whose game a map shows, and on which terrain. */
+export type Seat = Pick<Pictures, 'player' | 'terrain'>;
+
 export const TEAM_SIZE = 5;
+const FIRST_DIRE_SLOT = 128;
 /** A fight shows from a little before its first death. */
 const FIGHT_LEAD_SEC = 15;
 /** A ward that was taken down shows for this long after. */
@@ -29,7 +34,7 @@ export function sideOf(player: number): Side {
   return player < TEAM_SIZE ? 'radiant' : 'dire';
 }
 
-export function isAlly(pictures: Pictures, player: number): boolean {
+export function isAlly(pictures: Seat, player: number): boolean {
   return sideOf(player) === sideOf(pictures.player);
 }
 
@@ -73,7 +78,13 @@ export function sceneAt(pictures: Pictures, timeSec: number): MapScene {
   const observers = pictures.observers ?? [];
   return {
     standing: standingAt(pictures.buildings, timeSec),
-    deaths: fightAt(pictures, timeSec)?.places ?? [],
+    deaths: [
+      ...(fightAt(pictures, timeSec)?.places ?? []),
+      ...pictures.recordedDeaths.filter(
+        death =>
+          Math.abs((death.timeSec ?? Infinity) - timeSec) <= FIGHT_LEAD_SEC,
+      ),
+    ],
     observers: observers.filter(
       ({fromSec, toSec}) => fromSec <= timeSec && timeSec < toSec,
     ),
@@ -98,10 +109,38 @@ export function sceneOfLayer(pictures: Pictures, layer: MapLayer): MapScene {
   return {
     standing: BUILDINGS,
     deaths:
-      layer === 'deaths' ? pictures.fights.flatMap(fight => fight.places) : [],
+      layer === 'deaths'
+        ? [
+            ...pictures.fights.flatMap(fight => fight.places),
+            ...pictures.recordedDeaths,
+          ]
+        : [],
     observers: own.filter(ward => !ward.dewarded),
     dewarded: own.filter(ward => ward.dewarded),
     stays: layer === 'lane' ? pictures.lanePlaces : [],
+  };
+}
+
+/** For a game without a replay. A recording is always of the present map. */
+export function seatOf({slot}: ReviewContent): Seat {
+  return {
+    player: slot < FIRST_DIRE_SLOT ? slot : slot - FIRST_DIRE_SLOT + TEAM_SIZE,
+    terrain: 'river_pits',
+  };
+}
+
+export function sceneOfRecaps(review: ReviewContent): MapScene {
+  const {player} = seatOf(review);
+  return {
+    standing: BUILDINGS,
+    deaths: review.recaps.map(({timeSec, place}) => ({
+      player,
+      timeSec,
+      ...place,
+    })),
+    observers: [],
+    dewarded: [],
+    stays: [],
   };
 }
 
@@ -117,7 +156,7 @@ export function countsOf(
   return {own, enemy: marks.length - own};
 }
 
-export function isOwn(pictures: Pictures, mark: Mark): boolean {
+export function isOwn(pictures: Seat, mark: Mark): boolean {
   return 'owner' in mark
     ? mark.owner === sideOf(pictures.player)
     : isAlly(pictures, mark.player);

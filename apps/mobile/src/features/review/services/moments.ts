@@ -1,18 +1,20 @@
 import type {
   CauseReport,
   Mistake,
+  Recap,
   ReviewContent,
   Strength,
 } from '@gma/contract';
 import sortBy from 'lodash/sortBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
+import upperFirst from 'lodash/upperFirst';
 import type {GlyphName} from '@shared/components';
 import type {Accent} from '@shared/constants';
 
-/** A step of the walk-through: a mistake, a best moment, or one of the causes of the result. */
+/** A step of the walk-through: a mistake, a best moment, another recorded death, or one of the causes of the result. */
 export interface Moment {
   id: string;
-  kind: 'mistake' | 'best' | 'cause';
+  kind: 'mistake' | 'best' | 'cause' | 'death';
   timeSec: number;
   title: string;
   text: string;
@@ -96,6 +98,20 @@ function momentOfCause({
       };
 }
 
+function momentOfRecap({timeSec, where, text}: Recap): Moment {
+  return {
+    id: `death-${timeSec}`,
+    kind: 'death',
+    timeSec,
+    title: upperFirst(where),
+    text,
+    accent: 'neutral',
+    mark: 'skull-outline',
+    price: null,
+    mistake: null,
+  };
+}
+
 /** In time order. None without a chart to put them on. */
 export function momentsOf(review: ReviewContent): Moment[] {
   if (review.winProbability.length === 0) {
@@ -112,7 +128,15 @@ export function momentsOf(review: ReviewContent): Moment[] {
         ({timeSec}) => Math.abs(timeSec - cause.timeSec) > SAME_MOMENT_SEC,
       ),
     );
-  return sortBy([...own, ...causes].slice(0, MOST_MOMENTS), 'timeSec');
+  const deaths = review.recaps
+    .filter(recap =>
+      review.mistakes.every(({timeSec}) => timeSec !== recap.timeSec),
+    )
+    .map(momentOfRecap);
+  return sortBy(
+    [...own, ...causes, ...deaths].slice(0, MOST_MOMENTS),
+    'timeSec',
+  );
 }
 
 /** The index of the moment nearest to a second; 0 with none. */

@@ -1,11 +1,15 @@
-import type {Pictures} from '@gma/contract';
 import clamp from 'lodash/clamp';
 import isEqual from 'lodash/isEqual';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G} from 'react-native-svg';
 import {mapColors, radius} from '@shared/constants';
-import {isOwn, type MapScene, type Mark} from '../../services/mapScene';
+import {
+  isOwn,
+  type MapScene,
+  type Mark,
+  type Seat,
+} from '../../services/mapScene';
 import {flipped, viewBoxOf} from '../../services/mapShapes';
 import {BuildingMarks, DeathMarks, WardMarks} from './marks';
 import {Terrain} from './Terrain';
@@ -15,7 +19,7 @@ const USUAL_SIZE = 190;
 const MARK_SIZE_RANGE = [140, 280] as const;
 
 interface Props {
-  pictures: Pictures;
+  pictures: Seat;
   scene: MapScene;
   /** What a screen reader says for the whole picture. */
   label: string;

@@ -16,6 +16,7 @@ import type {Moment} from '../../services/moments';
 import {REVIEW} from '../../strings';
 import {FightRows} from '../FightRows';
 import {MomentDisc} from '../MomentDisc';
+import {RecapStrip} from '../RecapStrip';
 
 interface Props {
   moment: Moment;
@@ -25,11 +26,14 @@ interface Props {
 /** What happened at a moment, what it was worth and, for a mistake, the player's share and the better move. */
 export const MomentCard = memo(function MomentCardView({
   moment,
-  review: {pictures},
+  review: {pictures, recaps},
 }: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
   const {kind, mistake, price, timeSec} = moment;
   const fight = pictures && fightAt(pictures, timeSec);
+  const recap =
+    (mistake !== null || kind === 'death') &&
+    recaps.find(each => each.timeSec === timeSec);
   const ink = accents[moment.accent].strong;
   return (
     <Card style={styles.card}>
@@ -61,6 +65,8 @@ export const MomentCard = memo(function MomentCardView({
         </Column>
       </Row>
       <AppText color="textQuiet">{moment.text}</AppText>
+      {recap && mistake && <AppText>{recap.text}</AppText>}
+      {recap && <RecapStrip recap={recap} />}
       {mistake && <OwnShare mistake={mistake} moment={moment} />}
       {mistake && <BetterMove mistake={mistake} />}
       {fight && <FightRows pictures={pictures} fight={fight} />}
