@@ -52,6 +52,12 @@ test('acceptance 4: at most five mistakes, the costliest first', async ({
   expect(costs.length).toBeLessThanOrEqual(5);
 });
 
+test("says how the player's hero was played", async ({page, backend}) => {
+  const {heroName, heroNotes} = await openEventfulReview(page, backend);
+  const card = region(page, `Your ${heroName} this game`);
+  await expect(card).toContainText(heroNotes);
+});
+
 test('the first screen has all three answers and one instruction, and leads to their proof', async ({
   page,
   backend,

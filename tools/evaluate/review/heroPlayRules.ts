@@ -3,9 +3,9 @@ import {
   at,
   itemById,
   sideOf,
-  spellMechanicsOf,
   spellOwnerOf,
   sumBy,
+  wasInPatch,
   type HeroPoint,
   type Match,
   type ReviewFacts,
@@ -41,7 +41,7 @@ export const HERO_PLAY_RULES: Record<string, Rule> = {
 };
 
 function had(
-  {players, timeline}: Match,
+  {players, timeline, patch}: Match,
   player: number,
   key: string | null,
 ): boolean {
@@ -53,7 +53,7 @@ function had(
   return spellOwnerOf(key) === heroId
     ? skills.some(id => abilityById(id).key === key) ||
         logs?.spellsCast[key] !== undefined ||
-        (spellMechanicsOf(key)?.isInnate ?? false)
+        wasInPatch(key, patch)
     : (logs?.purchases.some(({item}) => item === key) ?? false) ||
         items.some(id => itemById(id)?.key === key);
 }

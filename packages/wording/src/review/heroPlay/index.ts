@@ -25,11 +25,14 @@ export function sayHeroPlay(
   you: Viewpoint,
   advised: readonly string[],
 ): string | null {
-  if (!play || play.points.length === 0) {
+  if (!play) {
     return null;
   }
   const said = play.points.map(point => ({...point, ...sayPoint(point, you)}));
   const advice = sayAdjustment(play, you, advised);
+  if (said.length === 0) {
+    return advice;
+  }
   const textOf = (shown: typeof said): string =>
     sentences(
       `As ${JOBS[play.job]}, you ${sayJudgement(shown)}.`,
