@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   chanceAt,
+  foremost,
   nearestTo,
   spreadOut,
 } from '@features/review/services/moments';
@@ -31,6 +32,18 @@ it('keeps markers in order, apart and inside the chart', () => {
 
 it('leaves markers that have room where they are', () => {
   expect(spreadOut([20, 100, 200], 44, 0, 300)).toEqual([20, 100, 200]);
+});
+
+it('gives scarce markers to mistakes, then to best moments', () => {
+  const moments = ['cause', 'best', 'mistake', 'cause', 'mistake'].map(
+    (kind, id) => ({kind, id}),
+  );
+  const kept = count => foremost(moments, count).map(({id}) => id);
+  expect([2, 3, 9].map(kept)).toEqual([
+    [2, 4],
+    [1, 2, 4],
+    [0, 1, 2, 3, 4],
+  ]);
 });
 
 it('reads the chance between and beyond the points of the curve', () => {

@@ -33,7 +33,7 @@ const SEVERITY_ACCENTS = {
   mistake: 'warning',
   minor: 'neutral',
 } as const;
-/** More markers than these cover each other on a narrow phone. */
+/** More would make the walk-through too long for a break between games. */
 const MOST_MOMENTS = 10;
 /** Whatever is this near to one of the player's moments is told by that moment. */
 export const SAME_MOMENT_SEC = 45;
@@ -137,6 +137,14 @@ export function momentsOf(review: ReviewContent): Moment[] {
     [...own, ...causes, ...deaths].slice(0, MOST_MOMENTS),
     'timeSec',
   );
+}
+
+/** At most `count` of the moments, in their order. Mistakes are kept first, then best moments, then causes. */
+export function foremost(moments: Moment[], count: number): Moment[] {
+  const kept = sortBy(moments, ({kind}) =>
+    ['mistake', 'best', 'cause'].indexOf(kind),
+  ).slice(0, count);
+  return moments.filter(moment => kept.includes(moment));
 }
 
 /** The index of the moment nearest to a second; 0 with none. */

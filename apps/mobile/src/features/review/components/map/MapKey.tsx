@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg from 'react-native-svg';
 import {AppText, Row} from '@shared/components';
@@ -20,13 +20,17 @@ const SIGNS = {
 };
 export type Sign = keyof typeof SIGNS;
 
-export function MapSign({sign}: {sign: Sign}): ReactElement {
+export const MapSign = memo(function MapSignView({
+  sign,
+}: {
+  sign: Sign;
+}): ReactElement {
   return (
     <Svg width={16} height={16} viewBox="-8 -8 16 16">
       {SIGNS[sign]}
     </Svg>
   );
-}
+});
 
 /** Screen readers skip it: the map's own label has the facts. */
 export function MapKey({signs}: {signs: Sign[]}): ReactElement {

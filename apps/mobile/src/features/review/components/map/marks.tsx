@@ -1,5 +1,6 @@
 import type {Place} from '@gma/contract';
-import type {ReactElement} from 'react';
+import isEqual from 'lodash/isEqual';
+import {memo, type ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 import {mapColors} from '@shared/constants';
 import {
@@ -11,7 +12,7 @@ import {
   type Building,
 } from '../../services/mapShapes';
 
-// Each draws all its marks as one path, which keeps a drag along the chart smooth.
+// Each draws all its marks as one path, and only when they change, which keeps a drag along the chart smooth.
 
 interface Props {
   places: Place[];
@@ -33,7 +34,7 @@ const BUILDING_SIZES = {
   ancient: 3.8,
 };
 
-export function BuildingMarks({
+export const BuildingMarks = memo(function BuildingMarksView({
   places,
   color,
   size,
@@ -55,10 +56,10 @@ export function BuildingMarks({
       strokeWidth={0.7}
     />
   );
-}
+}, isEqual);
 
 /** Round for the player's team and a diamond for the enemy, so that colour is not the only sign. */
-export function DeathMarks({
+export const DeathMarks = memo(function DeathMarksView({
   places,
   color,
   size,
@@ -82,9 +83,9 @@ export function DeathMarks({
       />
     </>
   );
-}
+}, isEqual);
 
-export function WardMarks({
+export const WardMarks = memo(function WardMarksView({
   places,
   color,
   size,
@@ -111,4 +112,4 @@ export function WardMarks({
       />
     </>
   );
-}
+}, isEqual);

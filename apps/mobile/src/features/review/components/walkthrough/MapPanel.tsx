@@ -1,5 +1,4 @@
 import type {Pictures, ReviewContent} from '@gma/contract';
-import isEqual from 'lodash/isEqual';
 import {memo, useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -138,48 +137,61 @@ function countsIn(
   );
 }
 
-const Counts = memo(function CountsView({
-  counts,
-}: {
-  counts: Count[];
-}): ReactElement {
-  const {t} = useTranslation(REVIEW);
+function Counts({counts}: {counts: Count[]}): ReactElement {
   return (
     <Column aria-hidden>
-      <Row gap="xs" style={styles.heads}>
-        {(['own', 'enemy'] as const).map(team => (
-          <AppText
-            key={team}
-            allowFontScaling={false}
-            variant="tag"
-            color="textSecondary"
-            style={styles.number}>
-            {t(`map.${team}`)}
-          </AppText>
-        ))}
-      </Row>
-      {counts.map(({sign, own, enemy}) => (
-        <Row key={sign} gap="xs">
-          <MapSign sign={sign} />
-          <AppText
-            {...CAPPED}
-            variant="chip"
-            color="textQuiet"
-            numberOfLines={1}
-            style={styles.name}>
-            {t(`map.count.${sign}`)}
-          </AppText>
-          <AppText {...CAPPED} bold color="primary" style={styles.number}>
-            {own}
-          </AppText>
-          <AppText {...CAPPED} bold color="bad" style={styles.number}>
-            {enemy}
-          </AppText>
-        </Row>
+      <TeamHeads />
+      {counts.map(count => (
+        <CountRow key={count.sign} {...count} />
       ))}
     </Column>
   );
-}, isEqual);
+}
+
+const TeamHeads = memo(function TeamHeadsView(): ReactElement {
+  const {t} = useTranslation(REVIEW);
+  return (
+    <Row gap="xs" style={styles.heads}>
+      {(['own', 'enemy'] as const).map(team => (
+        <AppText
+          key={team}
+          allowFontScaling={false}
+          variant="tag"
+          color="textSecondary"
+          style={styles.number}>
+          {t(`map.${team}`)}
+        </AppText>
+      ))}
+    </Row>
+  );
+});
+
+const CountRow = memo(function CountRowView({
+  sign,
+  own,
+  enemy,
+}: Count): ReactElement {
+  const {t} = useTranslation(REVIEW);
+  return (
+    <Row gap="xs">
+      <MapSign sign={sign} />
+      <AppText
+        {...CAPPED}
+        variant="chip"
+        color="textQuiet"
+        numberOfLines={1}
+        style={styles.name}>
+        {t(`map.count.${sign}`)}
+      </AppText>
+      <AppText {...CAPPED} bold color="primary" style={styles.number}>
+        {own}
+      </AppText>
+      <AppText {...CAPPED} bold color="bad" style={styles.number}>
+        {enemy}
+      </AppText>
+    </Row>
+  );
+});
 
 const styles = StyleSheet.create({
   inLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},

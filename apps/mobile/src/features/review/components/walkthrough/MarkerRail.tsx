@@ -1,11 +1,11 @@
-import {memo, useContext, type ReactElement} from 'react';
+import {memo, useContext, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {Touchable, type ChartScale} from '@shared/components';
 import {accents, colors, radius, TOUCH_TARGET} from '@shared/constants';
 import {gameClock} from '@shared/utils/format';
-import {spreadOut, type Moment} from '../../services/moments';
+import {foremost, spreadOut, type Moment} from '../../services/moments';
 import {REVIEW} from '../../strings';
 import {MomentDisc} from '../MomentDisc';
 import {ChosenIndex} from './cursor';
@@ -13,7 +13,7 @@ import {ChosenIndex} from './cursor';
 export const STEM_OPACITY = 0.45;
 
 export const RAIL_HEIGHT = 48;
-const EDGE = 14;
+const EDGE = 12;
 
 interface Props {
   scale: ChartScale;
@@ -21,47 +21,44 @@ interface Props {
   onChoose: (index: number) => void;
 }
 
-/** Moments can be seconds apart, so their markers stand above the plot with room for a thumb, each on a stem to its time. */
-export function MarkerRail({scale, moments, onChoose}: Props): ReactElement {
-  const chosen = useContext(ChosenIndex);
+interface MarkerPlace {
+  moment: Moment;
+  index: number;
+  left: number;
+  /** Where its stem meets the plot. */
+  foot: number;
+}
+
+/** As many as leave each a thumb's width. The rest keep their dots on the plot, where a tap picks the nearest. */
+function placeMarkers(moments: Moment[], scale: ChartScale): MarkerPlace[] {
+  const room = Math.floor((scale.width - 2 * EDGE) / TOUCH_TARGET) + 1;
+  const marked = foremost(moments, room);
   const places = spreadOut(
-    moments.map(({timeSec}) => scale.x(timeSec)),
+    marked.map(({timeSec}) => scale.x(timeSec)),
     TOUCH_TARGET,
     EDGE,
     scale.width - EDGE,
   );
-  // On a narrow screen, many markers share the width rather than cover each other. A tap on the plot also picks one.
-  const minWidth = Math.min(
-    TOUCH_TARGET,
-    Math.max(0, scale.width - 2 * EDGE) / Math.max(1, places.length - 1),
-  );
-  const markers = moments.map((moment, index) => ({
+  return marked.map((moment, place) => ({
     moment,
-    left: places[index] ?? 0,
+    index: moments.indexOf(moment),
+    left: places[place] ?? 0,
     foot: scale.x(moment.timeSec),
   }));
+}
 
+/** Moments can be seconds apart, so their markers stand above the plot with room for a thumb, each on a stem to its time. */
+export function MarkerRail({scale, moments, onChoose}: Props): ReactElement {
+  const chosen = useContext(ChosenIndex);
+  const markers = useMemo(() => placeMarkers(moments, scale), [moments, scale]);
   return (
     <View style={styles.rail}>
-      <Svg width={scale.width} height={RAIL_HEIGHT}>
-        {markers.map(({moment, left, foot}) => (
-          <Path
-            key={moment.id}
-            d={`M${left} 30C${left} 44 ${foot} 36 ${foot} ${RAIL_HEIGHT}`}
-            fill="none"
-            stroke={colors[accents[moment.accent].strong]}
-            strokeOpacity={STEM_OPACITY}
-          />
-        ))}
-      </Svg>
-      {markers.map(({moment, left}, index) => (
+      <Stems markers={markers} width={scale.width} />
+      {markers.map(marker => (
         <Marker
-          key={moment.id}
-          moment={moment}
-          index={index}
-          left={left}
-          width={minWidth}
-          isChosen={index === chosen}
+          key={marker.moment.id}
+          {...marker}
+          isChosen={marker.index === chosen}
           onChoose={onChoose}
         />
       ))}
@@ -69,11 +66,29 @@ export function MarkerRail({scale, moments, onChoose}: Props): ReactElement {
   );
 }
 
-interface MarkerProps extends Pick<Props, 'onChoose'> {
-  moment: Moment;
-  index: number;
-  left: number;
+const Stems = memo(function StemsView({
+  markers,
+  width,
+}: {
+  markers: MarkerPlace[];
   width: number;
+}): ReactElement {
+  return (
+    <Svg width={width} height={RAIL_HEIGHT}>
+      {markers.map(({moment, left, foot}) => (
+        <Path
+          key={moment.id}
+          d={`M${left} 30C${left} 44 ${foot} 36 ${foot} ${RAIL_HEIGHT}`}
+          fill="none"
+          stroke={colors[accents[moment.accent].strong]}
+          strokeOpacity={STEM_OPACITY}
+        />
+      ))}
+    </Svg>
+  );
+});
+
+interface MarkerProps extends MarkerPlace, Pick<Props, 'onChoose'> {
   isChosen: boolean;
 }
 
@@ -81,7 +96,6 @@ const Marker = memo(function MarkerView({
   moment,
   index,
   left,
-  width,
   isChosen,
   onChoose,
 }: MarkerProps): ReactElement {
@@ -95,7 +109,7 @@ const Marker = memo(function MarkerView({
       })}
       aria-selected={isChosen}
       onPress={() => onChoose(index)}
-      style={[styles.marker, {minWidth: width, width, left: left - width / 2}]}>
+      style={[styles.marker, {left: left - TOUCH_TARGET / 2}]}>
       <View style={[styles.ring, isChosen && styles.chosen]}>
         <MomentDisc moment={moment} />
       </View>

@@ -28,6 +28,8 @@ interface Props {
   review: ReviewContent;
   moments: Moment[];
   index: number;
+  /** False during a drag along the chart, which passes cards faster than they could slide. */
+  slides: boolean;
   onChoose: (index: number) => void;
 }
 
@@ -36,6 +38,7 @@ export const MomentPager = memo(function MomentPagerView({
   review,
   moments,
   index,
+  slides,
   onChoose,
 }: Props): ReactElement {
   const {t} = useTranslation(REVIEW);
@@ -43,7 +46,7 @@ export const MomentPager = memo(function MomentPagerView({
   const step = cardWidth + space.sm;
   const [offset] = useState(() => new Animated.Value(-index * step));
   const scroller = useRef<ScrollView>(null);
-  const duration = useReducedMotion() ? 0 : motionMs.quick;
+  const duration = useReducedMotion() || !slides ? 0 : motionMs.quick;
   const drawsAll = useAfterFirstFrame();
 
   const [swipes, setSwipes] = useState(0);
@@ -63,6 +66,7 @@ export const MomentPager = memo(function MomentPagerView({
   }, [index]);
 
   const pan = Gesture.Pan()
+    .enabled(moments.length > 0)
     .runOnJS(true)
     .activeOffsetX([-START_DISTANCE, START_DISTANCE])
     .failOffsetY([-START_DISTANCE, START_DISTANCE])
@@ -70,9 +74,9 @@ export const MomentPager = memo(function MomentPagerView({
     .onEnd(({translationX, velocityX}, wasReleased) => {
       const reach = translationX + velocityX * FLICK_SEC;
       const next = index - Math.sign(reach);
-      if (wasReleased && Math.abs(reach) > TURN_DISTANCE && moments[next]) {
-        onChoose(next);
-      }
+      const turns =
+        wasReleased && Math.abs(reach) > TURN_DISTANCE && moments[next];
+      onChoose(turns ? next : index);
       setSwipes(swipes + 1);
     });
 
@@ -94,27 +98,55 @@ export const MomentPager = memo(function MomentPagerView({
               styles.fill,
               {transform: [OWN_LAYER, {translateX: offset}]},
             ]}>
-            {moments.map((moment, place) => {
-              const isChosen = place === index;
-              return (
-                (isChosen || drawsAll) && (
-                  <View
+            {moments.map(
+              (moment, place) =>
+                (place === index || drawsAll) && (
+                  <Slide
                     key={moment.id}
-                    testID={isChosen ? 'chosen-moment' : undefined}
-                    aria-hidden={!isChosen}
-                    style={[
-                      isChosen ? styles.fill : styles.aside,
-                      {width: cardWidth, left: place * step},
-                    ]}>
-                    <MomentCard moment={moment} review={review} />
-                  </View>
-                )
-              );
-            })}
+                    review={review}
+                    moment={moment}
+                    isChosen={place === index}
+                    isFar={Math.abs(place - index) > 1}
+                    left={place * step}
+                    width={cardWidth}
+                  />
+                ),
+            )}
           </Animated.View>
         </View>
       </GestureDetector>
     </ScrollView>
+  );
+});
+
+interface SlideProps extends Pick<Props, 'review'> {
+  moment: Moment;
+  isChosen: boolean;
+  /** Neither the chosen card nor its neighbour. */
+  isFar: boolean;
+  left: number;
+  width: number;
+}
+
+const Slide = memo(function SlideView({
+  review,
+  moment,
+  isChosen,
+  isFar,
+  left,
+  width,
+}: SlideProps): ReactElement {
+  return (
+    <View
+      testID={isChosen ? 'chosen-moment' : undefined}
+      aria-hidden={!isChosen}
+      style={[
+        isChosen ? styles.fill : styles.aside,
+        isFar && styles.far,
+        {width, left},
+      ]}>
+      <MomentCard moment={moment} review={review} />
+    </View>
   );
 });
 
@@ -127,4 +159,6 @@ const styles = StyleSheet.create({
   },
   // Only the chosen card sets the height that scrolls.
   aside: {position: 'absolute', top: 0},
+  // Stays laid out, ready for a drag, but is not painted on every frame.
+  far: {height: 0, overflow: 'hidden'},
 });

@@ -5,7 +5,7 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Column} from '@shared/components';
 import {colors, space} from '@shared/constants';
 import {useWalkPosition} from '../../hooks/useWalkPosition';
-import {chanceAt, momentsOf, nearestTo} from '../../services/moments';
+import {momentsOf, nearestTo} from '../../services/moments';
 import {ChosenIndex, CursorReading} from './cursor';
 import {MapPanel} from './MapPanel';
 import {MomentPager} from './MomentPager';
@@ -22,20 +22,13 @@ interface Props {
 /** The chart and the map stay in view over the cards, and all three show the same moment. */
 export function Walkthrough({review, momentId, startSec}: Props): ReactElement {
   const moments = useMemo(() => momentsOf(review), [review]);
-  const {index, draggedSec, followedSec, choose, scrub} = useWalkPosition(
-    moments,
-    review.durationSec,
-    {momentId, startSec},
-  );
-  const moment = draggedSec === undefined ? moments[index] : undefined;
-  const timeSec = draggedSec ?? moment?.timeSec ?? 0;
-  const p = moment?.price?.wpBefore ?? chanceAt(review.winProbability, timeSec);
-  const reading = useMemo(() => ({timeSec, p}), [timeSec, p]);
+  const {index, moment, reading, cursor, choose, scrub, jumpTo} =
+    useWalkPosition(review, moments, {momentId, startSec});
 
   const chooseNear = useCallback(
     (sec: number) =>
-      moments.length > 0 ? choose(nearestTo(moments, sec)) : scrub(sec),
-    [moments, choose, scrub],
+      moments.length > 0 ? choose(nearestTo(moments, sec)) : jumpTo(sec),
+    [moments, choose, jumpTo],
   );
 
   // A short phone, or large text, leaves more of the screen to the card.
@@ -45,34 +38,38 @@ export function Walkthrough({review, momentId, startSec}: Props): ReactElement {
   const mapSize = Math.round(clamp(room * 0.28 - 52, 104, width * 0.52));
 
   return (
-    <ChosenIndex value={index}>
-      <CursorReading value={reading}>
-        <Column gap="sm" style={styles.board}>
+    <>
+      <Column gap="sm" style={styles.board}>
+        <ChosenIndex value={index}>
           <WinChanceChart
             review={review}
             moments={moments}
             height={chartHeight}
+            cursor={cursor}
             onChoose={choose}
             onScrub={scrub}
             onTap={chooseNear}
           />
+        </ChosenIndex>
+        <CursorReading value={reading}>
           <MapPanel
             review={review}
             size={mapSize}
-            timeSec={followedSec ?? timeSec}
+            timeSec={reading.timeSec}
             moment={moment}
-            onScrub={scrub}
+            onScrub={jumpTo}
           />
-        </Column>
-      </CursorReading>
+        </CursorReading>
+      </Column>
       <MomentPager
         review={review}
         moments={moments}
         index={index}
+        slides={moment !== undefined}
         onChoose={choose}
       />
       <StepBar index={index} moments={moments} onChoose={choose} />
-    </ChosenIndex>
+    </>
   );
 }
 

@@ -1,14 +1,14 @@
 import type {ReviewContent} from '@gma/contract';
 import range from 'lodash/range';
-import {memo, useContext, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, type ReactElement} from 'react';
+import {Animated, StyleSheet} from 'react-native';
 import {Circle, G, Line, Rect} from 'react-native-svg';
 import {LineChart, type ChartScale} from '@shared/components';
 import {accents, colors, radius} from '@shared/constants';
 import {gameClock} from '@shared/utils/format';
 import {useChartLabel} from '../../hooks/useChartLabel';
 import {chanceAt, type Moment} from '../../services/moments';
-import {CursorReading, OWN_LAYER} from './cursor';
+import {OWN_LAYER} from './cursor';
 import {MarkerRail, RAIL_HEIGHT, STEM_OPACITY} from './MarkerRail';
 
 const CHANCE_TICKS = [0, 0.5, 1].map(value => ({
@@ -23,16 +23,19 @@ interface Props {
   review: ReviewContent;
   moments: Moment[];
   height: number;
+  /** The second as `x`, and the win chance as `y`. */
+  cursor: Animated.ValueXY;
   onChoose: (index: number) => void;
   onScrub: (timeSec: number) => void;
   onTap: (timeSec: number) => void;
 }
 
-/** The cursor and the chosen marker come by context, so that a drag never draws the plot again. */
+/** The cursor is animated and the chosen marker comes by context, so that a drag never draws the plot again. */
 export const WinChanceChart = memo(function WinChanceChartView({
   review,
   moments,
   height,
+  cursor,
   onChoose,
   onScrub,
   onTap,
@@ -81,7 +84,7 @@ export const WinChanceChart = memo(function WinChanceChartView({
   const drawAbove = (scale: ChartScale): ReactElement => (
     <>
       <MarkerRail scale={scale} moments={moments} onChoose={onChoose} />
-      <Cursor scale={scale} />
+      <Cursor scale={scale} at={cursor} curve={curve} />
     </>
   );
 
@@ -106,25 +109,34 @@ export const WinChanceChart = memo(function WinChanceChartView({
   );
 });
 
-function Cursor({scale}: {scale: ChartScale}): ReactElement {
-  const {timeSec, p} = useContext(CursorReading);
+interface CursorProps {
+  scale: ChartScale;
+  at: Animated.ValueXY;
+  curve: ReviewContent['winProbability'];
+}
+
+function Cursor({scale, at, curve}: CursorProps): ReactElement {
+  const ends = [curve[0]?.timeSec ?? 0, curve.at(-1)?.timeSec ?? 0];
+  const translateX = at.x.interpolate({
+    inputRange: ends,
+    outputRange: ends.map(scale.x),
+    extrapolate: 'clamp',
+  });
+  const translateY = at.y.interpolate({
+    inputRange: [0, 1],
+    outputRange: [0, 1].map(scale.y),
+  });
   return (
-    <View
+    <Animated.View
       testID="chart-cursor"
       style={[
         styles.cursor,
-        {
-          height: scale.y(0),
-          transform: [OWN_LAYER, {translateX: scale.x(timeSec)}],
-        },
+        {height: scale.y(0), transform: [OWN_LAYER, {translateX}]},
       ]}>
-      <View
-        style={[
-          styles.knob,
-          {transform: [OWN_LAYER, {translateY: scale.y(p)}]},
-        ]}
+      <Animated.View
+        style={[styles.knob, {transform: [OWN_LAYER, {translateY}]}]}
       />
-    </View>
+    </Animated.View>
   );
 }
 
