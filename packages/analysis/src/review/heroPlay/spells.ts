@@ -6,7 +6,7 @@ import {
   type HeroInGame,
 } from '../../heroes';
 import {isMinorDisable} from '../../heroes/spellWeight';
-import {memoisedLast} from '../../memo';
+import {memoised} from '../../memo';
 
 export const BKB = 'black_king_bar';
 
@@ -154,23 +154,28 @@ const UNTIMED_DISABLES = [
   'warlock_rain_of_chaos',
 ];
 
+const activeKitOf = memoised((heroId: number): string[] =>
+  Object.keys(heroKnowledgeOf(heroId)?.spells ?? {}).filter(
+    spell => !spellMechanicsOf(spell)?.isPassive,
+  ),
+);
+
 /** The hero's spells in that game that are cast, the most decisive first. */
-export const activeSpellsOf = memoisedLast(
-  ({heroId, spells}: HeroInGame): string[] =>
-    Object.keys(heroKnowledgeOf(heroId)?.spells ?? {}).filter(
-      spell => spells.includes(spell) && !spellMechanicsOf(spell)?.isPassive,
-    ),
+export function activeSpellsOf({heroId, spells}: HeroInGame): string[] {
+  return activeKitOf(heroId).filter(spell => spells.includes(spell));
+}
+
+const isLockdown = memoised(
+  (spell: string): boolean =>
+    spellDoesAny(spell, ['stun', 'hex', 'taunt', 'silence']) &&
+    !isMinorDisable(spell) &&
+    !UNTIMED_DISABLES.includes(spell),
 );
 
 /** Those that stop an enemy from casting, at a moment of the caster's choice. */
-export const lockdownsOf = memoisedLast((hero: HeroInGame): string[] =>
-  activeSpellsOf(hero).filter(
-    spell =>
-      spellDoesAny(spell, ['stun', 'hex', 'taunt', 'silence']) &&
-      !isMinorDisable(spell) &&
-      !UNTIMED_DISABLES.includes(spell),
-  ),
-);
+export function lockdownsOf(hero: HeroInGame): string[] {
+  return activeSpellsOf(hero).filter(isLockdown);
+}
 
 export function firstOf(
   {spells}: HeroInGame,
