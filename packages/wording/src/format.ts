@@ -15,9 +15,15 @@ export function percent(share: number): string {
   return `${Math.round(100 * share)}%`;
 }
 
+const PLURAL_RULES = new Intl.PluralRules('en-GB');
+const LISTS = {
+  and: new Intl.ListFormat('en-GB'),
+  or: new Intl.ListFormat('en-GB', {type: 'disjunction'}),
+};
+
 /** The form of a noun that goes with a count. */
 export function plural(count: number, one: string, many = `${one}s`): string {
-  return Math.abs(count) === 1 ? one : many;
+  return PLURAL_RULES.select(count) === 'one' ? one : many;
 }
 
 /** `1 death`, `3 deaths`. */
@@ -25,14 +31,12 @@ export function counted(count: number, one: string, many?: string): string {
   return `${whole(count)} ${plural(Math.round(count), one, many)}`;
 }
 
-/** `a`, `a and b`, `a, b and c`. `Intl.ListFormat` is slow both to load and to call. */
+/** `a`, `a and b`, `a, b and c`. */
 export function listed(
   parts: readonly string[],
-  joiner: 'and' | 'or' = 'and',
+  joiner: keyof typeof LISTS = 'and',
 ): string {
-  return parts.length > 1
-    ? `${parts.slice(0, -1).join(', ')} ${joiner} ${parts.at(-1)}`
-    : (parts[0] ?? '');
+  return LISTS[joiner].format(parts);
 }
 
 export function capitalised(text: string): string {
