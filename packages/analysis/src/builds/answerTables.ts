@@ -20,6 +20,7 @@ export const PURPOSES: Record<AnswerReason, Purpose> = {
   hide: 'survival',
   reposition: 'survival',
   dodge: 'survival',
+  stall: 'survival',
   status_resistance: 'survival',
   survive_burst: 'survival',
   purge: 'attack',

@@ -3,7 +3,7 @@ import {itemById} from '../game/items';
 import {incomeScale} from '../game/mechanics';
 import {isSupport} from '../game/roles';
 import {isOldPatch} from '../heroes';
-import {otherSide, teamOf} from '../match/sides';
+import {otherSide, teamKillsOf, teamOf} from '../match/sides';
 import type {Match, MatchPlayer} from '../match/types';
 import {at, maxBy, sumBy} from '../numbers';
 import type {
@@ -43,14 +43,6 @@ export function teamTotal(
   figure: (line: MatchPlayer) => number | null,
 ): number {
   return sumBy(teamOf(side), player => figure(at(players, player)) ?? 0);
-}
-
-/** The game's own score, which also counts heroes that towers and creeps killed. */
-export function teamKillsOf(match: Match, side: Side): number {
-  return Math.max(
-    match.score?.[side] ?? 0,
-    teamTotal(match, side, line => line.kills),
-  );
 }
 
 /** A hero who ends with less than this share of the teammates' mean experience was hardly in the game. */

@@ -31,7 +31,19 @@ export function fightJobsOf(
   const hero = heroKnowledgeOf(heroId);
   return coreOrSupport(position) === 'support'
     ? (hero?.supportJobs ?? hero?.jobs)
-    : hero?.jobs;
+    : hero && coreJobsOf(hero.jobs, position);
+}
+
+/** A hero known for saves or heals is given a core's farm to do something else. */
+function coreJobsOf(
+  jobs: readonly FightJob[],
+  position: Position,
+): readonly FightJob[] {
+  const [main, ...others] = jobs;
+  if (position <= 2 && (main === 'save' || main === 'healer')) {
+    return ['carry', ...jobs];
+  }
+  return main === 'save' ? [...others, main] : jobs;
 }
 
 /** Ability keys, the most decisive first. */

@@ -116,6 +116,8 @@ export type AnswerReason =
   | 'hide'
   | 'reposition'
   | 'dodge'
+  /** Uses up some seconds of a spell that lasts too long to dodge. */
+  | 'stall'
   /** Shortens a disable that nothing stops. */
   | 'status_resistance'
   | 'survive_burst'

@@ -92,3 +92,11 @@ export function isWalkover({players}: Match): boolean {
   const stayedAway = (player: number): boolean => players[player]?.xpm === 0;
   return TEAMS.radiant.every(stayedAway) || TEAMS.dire.every(stayedAway);
 }
+
+/** The game's own score, which also counts heroes that towers and creeps killed. */
+export function teamKillsOf(match: Match, side: Side): number {
+  return Math.max(
+    match.score?.[side] ?? 0,
+    sumBy(teamOf(side), ally => at(match.players, ally).kills),
+  );
+}

@@ -1,9 +1,8 @@
-import type {Side} from '@gma/contract';
 import {LANING_ENDS_SEC} from '../game/mechanics';
 import {confirmedDeaths} from '../match/confirmedDeaths';
 import {holds} from '../match/dataKinds';
 import {totalAt} from '../match/samples';
-import {sideOf, teamOf} from '../match/sides';
+import {sideOf, teamKillsOf} from '../match/sides';
 import type {Match, MatchPlayer, PlayerTimeline} from '../match/types';
 import {memoisedLast} from '../memo';
 import {at, sumBy} from '../numbers';
@@ -66,13 +65,9 @@ function logged(
   };
 }
 
-export function killsOf(match: Match, side: Side): number {
-  return sumBy(teamOf(side), ally => at(match.players, ally).kills);
-}
-
 function killShare(match: Match, player: number): number | null {
   const {kills, assists} = at(match.players, player);
-  const teamKills = killsOf(match, sideOf(player));
+  const teamKills = teamKillsOf(match, sideOf(player));
   return teamKills === 0 ? null : Math.min(1, (kills + assists) / teamKills);
 }
 

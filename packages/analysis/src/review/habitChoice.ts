@@ -1,8 +1,8 @@
-import {carryOf, teamKillsOf} from '../causes';
+import {carryOf} from '../causes';
 import type {HabitKind} from '../habits';
 import type {ObservedHabit} from '../habits/readings';
-import {otherSide} from '../match/sides';
-import {maxBy} from '../numbers';
+import {otherSide, teamKillsOf, teamOf} from '../match/sides';
+import {at, maxBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
 import {weightOf} from './habitWeight';
 
@@ -25,7 +25,10 @@ const OF_A_QUIET_WIN: readonly HabitKind[] = [
   'low_involvement',
   'low_damage',
   'low_healing',
+  'slow_farm',
 ];
+/** With gold this many standard deviations ahead at 10:00, the lane's time went on kills. */
+const RICH_LANE_Z = 0.5;
 /** In whole things, such as dewards. */
 const LEAST_GAP = 1.5;
 /** So many deaths come before any detail, wherever they are more than the peers'. */
@@ -51,6 +54,7 @@ export function firstToFix(
   const telling = observed.filter(
     seen =>
       !isOffByOne(seen) &&
+      !isBelied(view, seen) &&
       !(isAhead && OF_A_QUIET_WIN.includes(seen.habit.kind)),
   );
   const major = telling.filter(seen => !isMinor(seen));
@@ -76,6 +80,27 @@ export function firstToFix(
       ({shortfallZ}) => shortfallZ,
     )
   );
+}
+
+/** Behind the peers' figure, but the game shows that the player got what the figure stands for. */
+export function isBelied(
+  {match, side, line, comparisons}: PlayerView,
+  {habit, reading}: ObservedHabit,
+): boolean {
+  switch (habit.kind) {
+    case 'low_damage':
+      return teamOf(side).every(
+        ally =>
+          (at(match.players, ally).heroDamage ?? 0) <= (line.heroDamage ?? 0),
+      );
+    case 'lane_last_hits':
+      return (
+        (comparisons.goldAt10?.z ?? 0) >= RICH_LANE_Z &&
+        reading.value > reading.expected / 2
+      );
+    default:
+      return false;
+  }
 }
 
 function isOffByOne({habit, reading}: ObservedHabit): boolean {

@@ -13,8 +13,8 @@ const RANK_WEIGHT = 1.25;
 const ONE_OFF_WEIGHT = 0.6;
 /** A scoreboard figure is a symptom, so it is chosen over a cause only when that cause is slight. */
 const SYMPTOM_WEIGHT = 0.15;
-/** What goes wrong in a lane that is then lost goes on costing all game. */
-const LOST_LANE_WEIGHT = 1.5;
+/** What goes wrong in a lane that is then lost goes on costing all game; in a won lane it was made up for. */
+const LANE_WEIGHTS = {lost: 1.5, even: 1, won: 0.6};
 const LANE_HABITS: readonly HabitKind[] = [
   'risky_laning',
   'lane_last_hits',
@@ -56,8 +56,10 @@ function replayWeight(
     at(view.facts.contexts, view.player).bracket < LEGEND
       ? 'basics'
       : 'advanced';
-  const isLostLane =
-    LANE_HABITS.includes(habit.kind) && view.lane?.outcome === 'lost';
+  const laneWeight =
+    view.lane && LANE_HABITS.includes(habit.kind)
+      ? LANE_WEIGHTS[view.lane.outcome]
+      : 1;
   // Half the usual last hits is a gap in skill, whatever their gold comes to.
   const strength =
     habit.shape === 'amount'
@@ -73,7 +75,7 @@ function replayWeight(
         reading.moments.length
       : 1) *
     (habit.tier === suitedTier ? RANK_WEIGHT : 1) *
-    (isLostLane ? LOST_LANE_WEIGHT : 1)
+    laneWeight
   );
 }
 

@@ -4,7 +4,7 @@ import type {ObservedHabit} from '../habits/readings';
 import {hasAbandon} from '../match/sides';
 import {maxBy} from '../numbers';
 import type {PlayerView} from '../study/playerView';
-import {wasWellAhead} from './habitChoice';
+import {isBelied, wasWellAhead} from './habitChoice';
 import {evidenceOf} from './habitPlan';
 import {weightOf} from './habitWeight';
 
@@ -25,17 +25,19 @@ export function leaksOf(
     return [];
   }
   const leak = maxBy(
-    observed.filter(
-      ({habit, reading}) =>
-        reading.present &&
-        reading.cost >= MIN_POINTS &&
-        // The case for a missing item has counted the deaths.
-        !(habitKind === 'missing_answer' && habit.kind === 'dying_often') &&
-        !overlaps(habit, habitByKind(habitKind)) &&
-        (view.replay
-          ? habit.shape === 'amount' && habit.tier !== 'scoreboard'
-          : habit.tier === 'scoreboard'),
-    ),
+    observed
+      .filter(seen => !isBelied(view, seen))
+      .filter(
+        ({habit, reading}) =>
+          reading.present &&
+          reading.cost >= MIN_POINTS &&
+          // The case for a missing item has counted the deaths.
+          !(habitKind === 'missing_answer' && habit.kind === 'dying_often') &&
+          !overlaps(habit, habitByKind(habitKind)) &&
+          (view.replay
+            ? habit.shape === 'amount' && habit.tier !== 'scoreboard'
+            : habit.tier === 'scoreboard'),
+      ),
     seen => weightOf(view, seen),
   );
   return leak

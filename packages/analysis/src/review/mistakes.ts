@@ -25,6 +25,8 @@ export interface MistakeFacts extends PricedFinding {
 const MAX_MISTAKES = 5;
 /** Anything cheaper would be padding. */
 const MIN_POINTS = 2;
+/** Below this chance the game was already lost, and a death in it is not worth a line. */
+const LOST_CHANCE = 0.07;
 /** With less than this, in points or as a share of the drop, the moment was someone else's. */
 const MIN_OWN_POINTS = 0.75;
 const MIN_OWN_SHARE = 0.1;
@@ -58,12 +60,19 @@ export function mistakesOf(view: ReplayView): MistakeFacts[] {
   }));
 }
 
-function isWorthListing({finding, wpDelta, ownDelta}: PricedFinding): boolean {
+function isWorthListing({
+  finding,
+  wpBefore,
+  wpDelta,
+  ownDelta,
+}: PricedFinding): boolean {
+  const isDeath = finding.kind.startsWith('death');
   // A death too cheap to list by itself is no costlier for having come in a fight.
-  const leastOwn = finding.kind.startsWith('death')
-    ? MIN_POINTS
-    : MIN_OWN_POINTS;
-  return ownDelta >= Math.max(leastOwn, MIN_OWN_SHARE * wpDelta);
+  const leastOwn = isDeath ? MIN_POINTS : MIN_OWN_POINTS;
+  return (
+    !(isDeath && wpBefore < LOST_CHANCE) &&
+    ownDelta >= Math.max(leastOwn, MIN_OWN_SHARE * wpDelta)
+  );
 }
 
 function priced(finding: Finding, view: ReplayView): PricedFinding {

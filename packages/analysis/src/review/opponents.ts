@@ -1,11 +1,12 @@
+import {causesOf} from '../causes';
 import {abilityById} from '../game/abilities';
 import {heroById} from '../game/heroes';
 import {heroInGameOf, kitKeysOf, wasInPatch, type HeroInGame} from '../heroes';
 import {gameKindOf} from '../match/gameKind';
-import {otherSide, teamOf} from '../match/sides';
 import type {Match} from '../match/types';
-import {at, maxBy} from '../numbers';
-import type {PlayerView} from '../study/playerView';
+import {at} from '../numbers';
+import type {ReplayView} from '../study/playerView';
+import {mainThreatOf} from './heroPlay/targetPoints';
 
 /** An enemy to give advice against. */
 export interface Opponent {
@@ -18,7 +19,9 @@ const LANE_SKILL_POINTS = 6;
 
 /** Null in Ability Draft, where nothing that we know of a hero holds. */
 function opponentOf(match: Match, player: number | undefined): Opponent | null {
-  return player === undefined || gameKindOf(match) === 'ability_draft'
+  return player === undefined ||
+    at(match.players, player).heroId === 0 ||
+    gameKindOf(match) === 'ability_draft'
     ? null
     : {player, hero: heroInGameOf(match, player)};
 }
@@ -41,18 +44,11 @@ export function lanerOf(
   return {player, hero: {heroId, spells, items: []}};
 }
 
-/** The enemy who dealt the most hero damage, or without that figure had the most kills. */
-export function mainThreatOf({match, side}: PlayerView): Opponent | null {
-  return opponentOf(
-    match,
-    maxBy(
-      teamOf(otherSide(side)).filter(
-        enemy => at(match.players, enemy).heroId !== 0,
-      ),
-      enemy => {
-        const {heroDamage, kills} = at(match.players, enemy);
-        return heroDamage ?? kills;
-      },
-    ),
+/** The enemy whom the story says got rich, or else their best core. Null where that hero had a poor game. */
+export function threatToAdviseOn(view: ReplayView): Opponent | null {
+  const rich = causesOf(view.facts).find(
+    ({kind, side}) => kind === 'rich_hero' && side !== view.side,
   );
+  const player = rich?.players[0] ?? mainThreatOf(view)?.player;
+  return opponentOf(view.match, player);
 }

@@ -1,5 +1,5 @@
 import type {Position} from '@gma/contract';
-import {carryOf, teamKillsOf, teamTotal} from '../causes';
+import {carryOf, teamTotal} from '../causes';
 import {
   fightJobsOf,
   heroInGameOf,
@@ -11,7 +11,7 @@ import {
   type HeroInGame,
   type KitMatchup,
 } from '../heroes';
-import {leftForGood, otherSide, teamOf} from '../match/sides';
+import {leftForGood, otherSide, teamKillsOf, teamOf} from '../match/sides';
 import type {MatchPlayer} from '../match/types';
 import {at} from '../numbers';
 import {hasPlayed, type PlayerView} from '../study/playerView';
@@ -73,6 +73,8 @@ export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
   const isKnown = at(facts.contexts, player).heroId !== 0;
   const isOld = isOldPatch(match.patch);
   const threat = carryOf(match, otherSide(side));
+  const laneSpells =
+    isKnown && isOld ? spellsOf(view, enemies, 'laneKill') : [];
   return {
     likelyLaners: isOld
       ? []
@@ -84,7 +86,7 @@ export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
             ) ?? [],
         ),
     own: isKnown ? heroInGameOf(match, player) : null,
-    laneSpells: isKnown && isOld ? spellsOf(view, enemies, 'laneKill') : [],
+    laneSpells,
     job: jobDoneBy(view),
     mainThreat:
       isKnown && threat
@@ -94,7 +96,7 @@ export function scoreboardPlayOf(view: PlayerView): ScoreboardPlay | null {
             didWell: threat.kills > threat.deaths,
           }
         : null,
-    openers: isKnown ? spellsOf(view, enemies, 'opening') : [],
+    openers: isKnown ? spellsOf(view, enemies, 'opening', laneSpells) : [],
     edges: isKnown && !isOld ? edgesOf(view, enemies) : [],
   };
 }
@@ -138,6 +140,7 @@ function spellsOf(
   {match}: PlayerView,
   enemies: readonly number[],
   purpose: SpellPurpose,
+  named: readonly EnemySpell[] = [],
 ): EnemySpell[] {
   return enemies
     .flatMap(player => {
@@ -148,7 +151,9 @@ function spellsOf(
         },
         purpose,
       );
-      return spell ? {player, spell} : [];
+      return spell && !named.some(each => each.spell === spell)
+        ? {player, spell}
+        : [];
     })
     .slice(0, SPELLS_NAMED);
 }

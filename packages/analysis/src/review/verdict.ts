@@ -1,7 +1,12 @@
 import type {Result} from '@gma/contract';
-import {teamKillsOf} from '../causes';
 import {gameKindOf} from '../match/gameKind';
-import {hasAbandon, isWalkover, otherSide, resultOf} from '../match/sides';
+import {
+  hasAbandon,
+  isWalkover,
+  otherSide,
+  resultOf,
+  teamKillsOf,
+} from '../match/sides';
 import type {Match} from '../match/types';
 import {at} from '../numbers';
 import {curveOf, type Curve} from '../study/curve';

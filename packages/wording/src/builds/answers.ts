@@ -37,6 +37,7 @@ const EFFECTS: Record<
   hide: spells => `hides an ally caught by ${spells}`,
   reposition: (_, heroes) => `gets you away from ${heroes}`,
   dodge: spells => `dodges ${spells}`,
+  stall: spells => `wastes some seconds of ${spells}`,
   status_resistance: spells => `shortens ${spells}`,
   survive_burst: spells => `buys time against ${spells}`,
   close_gap: (_, heroes) => `gets you onto ${heroes}`,

@@ -48,7 +48,7 @@ export const SCOREBOARD_HABITS = {
       `You gained ${whole(value)} XP a minute; ${usual}.`,
     involved: sayCounterpart('gained'),
     drill: () =>
-      'Take each wisdom shrine, and stand in any safe lane that your cores have left.',
+      'Next game, take each wisdom shrine, and stand in any safe lane that your cores have left.',
     inThisGame: sayLevelsBring,
     steps: [
       'Be at the wisdom shrine every seven minutes.',

@@ -2,11 +2,8 @@ import {atTimes, counted, fixed, whole} from '../format';
 import type {GameNames, HabitWords} from './habitWords';
 import {sayCounterpart, sayLaneOpponents, sayLevelsBring} from './phrases';
 
-function sayWardFor({otherSpell}: GameNames): string | null {
-  return (
-    otherSpell &&
-    `Here, cover the path by which ${otherSpell} reaches your cores.`
-  );
+function sayWardFor({other}: GameNames): string | null {
+  return other && `Here, ward where your cores would see ${other} coming.`;
 }
 
 export const SUPPORTING_HABITS = {

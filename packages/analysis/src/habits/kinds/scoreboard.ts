@@ -1,4 +1,4 @@
-import {killsOf} from '../../peers/metrics';
+import {teamKillsOf} from '../../match/sides';
 import {NOTABLE_Z, type MetricName} from '../../peers';
 import {LANING_ENDS_SEC} from '../../study/lanes';
 import type {PlayerView} from '../../study/playerView';
@@ -98,7 +98,7 @@ export const lowInvolvement: Habit = {
     if (share === undefined || isExcusedFromKills(view)) {
       return null;
     }
-    const killsPerPercent = killsOf(view.match, view.side) / 100;
+    const killsPerPercent = teamKillsOf(view.match, view.side) / 100;
     return {
       value: 100 * share,
       scale: 100,

@@ -80,7 +80,13 @@ const RULES = {
       spellDoesAny(spell, DISABLES) &&
       items.sange_and_yasha.attrib.some(({key}) => key === 'status_resistance'),
   ],
-  dodge: ['cyclone', ({mechanics}) => !mechanics.isPassive],
+  dodge: [
+    'cyclone',
+    ({spell, mechanics}) =>
+      !mechanics.isPassive &&
+      spellDoesAny(spell, [...DISABLES, 'burst', 'damage']),
+  ],
+  stall: ['cyclone', ({mechanics}) => !mechanics.isPassive],
   survive_burst: [
     'aeon_disk',
     ({spell}) =>

@@ -39,7 +39,7 @@ export const bloodseeker: HeroKnowledge = {
         reason: 'spell_reflect',
         spell: 'bloodseeker_rupture',
       },
-      {item: 'cyclone', reason: 'dodge', spell: 'bloodseeker_rupture'},
+      {item: 'cyclone', reason: 'stall', spell: 'bloodseeker_rupture'},
       {
         item: 'ghost',
         reason: 'physical_immunity',

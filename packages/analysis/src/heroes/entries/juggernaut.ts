@@ -19,7 +19,7 @@ export const juggernaut: HeroKnowledge = {
   keyItems: ['bfury', 'manta', 'blink'],
   answers: {
     core: [
-      {item: 'cyclone', reason: 'dodge', spell: 'juggernaut_omni_slash'},
+      {item: 'cyclone', reason: 'stall', spell: 'juggernaut_omni_slash'},
       {item: 'butterfly', reason: 'evasion', spell: 'juggernaut_omni_slash'},
       {item: 'assault', reason: 'armor', spell: 'juggernaut_omni_slash'},
       {
@@ -34,7 +34,7 @@ export const juggernaut: HeroKnowledge = {
         reason: 'physical_immunity',
         spell: 'juggernaut_omni_slash',
       },
-      {item: 'cyclone', reason: 'dodge', spell: 'juggernaut_omni_slash'},
+      {item: 'cyclone', reason: 'stall', spell: 'juggernaut_omni_slash'},
       {
         item: 'force_staff',
         reason: 'reposition',

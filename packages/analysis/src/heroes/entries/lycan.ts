@@ -35,7 +35,7 @@ export const lycan: HeroKnowledge = {
         reason: 'physical_immunity',
         spell: 'lycan_summon_wolves',
       },
-      {item: 'cyclone', reason: 'dodge', spell: 'lycan_shapeshift'},
+      {item: 'cyclone', reason: 'stall', spell: 'lycan_shapeshift'},
       {item: 'glimmer_cape', reason: 'hide', spell: 'lycan_shapeshift'},
     ],
   },

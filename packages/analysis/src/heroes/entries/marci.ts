@@ -25,7 +25,7 @@ export const marci: HeroKnowledge = {
     support: [
       {item: 'ghost', reason: 'physical_immunity', spell: 'marci_unleash'},
       {item: 'force_staff', reason: 'reposition', spell: 'marci_unleash'},
-      {item: 'cyclone', reason: 'dodge', spell: 'marci_unleash'},
+      {item: 'cyclone', reason: 'stall', spell: 'marci_unleash'},
     ],
   },
 };

@@ -45,7 +45,7 @@ export const rattletrap: HeroKnowledge = {
         reason: 'magic_barrier',
         spell: 'rattletrap_battery_assault',
       },
-      {item: 'cyclone', reason: 'dodge', spell: 'rattletrap_battery_assault'},
+      {item: 'cyclone', reason: 'stall', spell: 'rattletrap_battery_assault'},
     ],
   },
 };

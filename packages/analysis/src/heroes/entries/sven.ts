@@ -27,7 +27,7 @@ export const sven: HeroKnowledge = {
     support: [
       {item: 'ghost', reason: 'physical_immunity', spell: 'sven_gods_strength'},
       {item: 'force_staff', reason: 'reposition', spell: 'sven_gods_strength'},
-      {item: 'cyclone', reason: 'dodge', spell: 'sven_gods_strength'},
+      {item: 'cyclone', reason: 'stall', spell: 'sven_gods_strength'},
     ],
   },
 };

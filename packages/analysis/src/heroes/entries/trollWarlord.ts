@@ -49,7 +49,7 @@ export const trollWarlord: HeroKnowledge = {
         reason: 'physical_immunity',
         spell: 'troll_warlord_battle_trance',
       },
-      {item: 'cyclone', reason: 'dodge', spell: 'troll_warlord_battle_trance'},
+      {item: 'cyclone', reason: 'stall', spell: 'troll_warlord_battle_trance'},
       {
         item: 'force_staff',
         reason: 'reposition',

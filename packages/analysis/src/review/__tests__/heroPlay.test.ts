@@ -70,6 +70,23 @@ describe("the note on the player's hero", () => {
     expect(notesWith([30_000, 9000])).not.toContain('front line');
   });
 
+  test("gives no share of damage that is far above the scoreboard's", () => {
+    const scripted = game({});
+    scripted.players[CARRY].damage_targets = {
+      null: {[unit(BRISTLEBACK)]: 58_000, [unit(URSA)]: 4000},
+    };
+    expect(scripted.review(CARRY).heroNotes).not.toMatch(
+      /damage to Ursa|of your damage/,
+    );
+  });
+
+  test('judges a saving hero who played carry as a damage dealer', () => {
+    const omniknight = 57;
+    const scripted = script({heroes: [omniknight, ...HEROES.slice(1)]});
+    scripted.players[CARRY].hero_damage = 5000;
+    expect(scripted.review(CARRY).heroNotes).toContain('As a damage dealer');
+  });
+
   test('keeps a disable for a channel, unless Black King Bar would stop it', () => {
     const scripted = () =>
       game({[SOFT]: ['lion_voodoo'], [ENIGMA]: ['enigma_black_hole']});

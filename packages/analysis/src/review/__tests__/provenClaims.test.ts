@@ -203,3 +203,9 @@ test('the fight notes advise against their main threat, unless a mistake does', 
     'Sven',
   );
 });
+
+test('no enemy with a poor game is called their main threat', () => {
+  const game = script();
+  ENEMY.forEach(enemy => game.kill(600 + 120 * enemy, enemy));
+  expect(game.review(CARRY).fightNotes).not.toContain('main threat');
+});

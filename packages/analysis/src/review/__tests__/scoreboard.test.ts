@@ -20,6 +20,26 @@ describe('the habit', () => {
     expect(game.review(CARRY).habitKind).toBe('dying_often');
   });
 
+  test("counts the team's kills as the score does", () => {
+    const game = scoreboard(
+      {[CARRY]: {kills: 1, assists: 1}},
+      {radiant_score: 20, dire_score: 20},
+    );
+    expect(game.study().comparisons[CARRY].killShare.value).toBe(0.1);
+  });
+
+  test("is not damage for the player who dealt the team's most", () => {
+    const game = scoreboard({[CARRY]: {hero_damage: 6000}});
+    expect(game.review(CARRY).habitKind).toBe('low_damage');
+    [MID, OFFLANE, SOFT, HARD].forEach(
+      ally => (game.players[ally].hero_damage = 5000),
+    );
+    const {habitKind, leaks} = game.review(CARRY);
+    expect([habitKind, ...leaks.map(({kind}) => kind)]).not.toContain(
+      'low_damage',
+    );
+  });
+
   test('is no small correction in a stomp', () => {
     const game = scoreboard({}, {radiant_win: true});
     ENEMY.forEach(enemy => (game.players[enemy].kills = 1));

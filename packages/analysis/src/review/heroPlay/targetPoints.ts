@@ -13,6 +13,8 @@ const LEAST_CASTS = 6;
 const LEAST_THREAT_KILLS = 6;
 /** With less hero damage than this, much of it was harass in lane. */
 const LEAST_DAMAGE_PAST_LANE = 15_000;
+/** As a multiple of the scoreboard's hero damage. */
+const MOST_LOGGED_DAMAGE = 1.2;
 const LEAST_HEAD_TO_HEAD = 3;
 /** These are cast on enemies too, so their targets say little. */
 const SAVES_ON_ENEMIES_TOO = [
@@ -118,6 +120,19 @@ const damageTable = perTeam(
     ),
 );
 
+/** The log counts hits on illusions and images as hits on their hero; the scoreboard does not. */
+function isInflated(
+  {match}: ReplayView,
+  dealers: readonly number[],
+  logged: number,
+): boolean {
+  const counted = sumBy(
+    dealers,
+    dealer => at(match.players, dealer).heroDamage ?? 0,
+  );
+  return logged > MOST_LOGGED_DAMAGE * counted;
+}
+
 /** Where the player's damage went. A tank takes more from everyone, so the player is held against their teammates. */
 export function damagePoint(
   view: ReplayView,
@@ -134,7 +149,11 @@ export function damagePoint(
   const enemies = enemiesOf(view);
   const total = sumBy(own, amount => amount);
   const teamTotal = sumBy(enemies, ({player}) => byTeam(player));
-  if (total === 0) {
+  if (
+    total === 0 ||
+    isInflated(view, [view.player], total) ||
+    isInflated(view, teamOf(view.side), teamTotal)
+  ) {
     return null;
   }
   const share = at(own, threat.player) / byTeam(threat.player);
@@ -198,8 +217,9 @@ export function soakPoint(view: ReplayView, job: FightJob): HeroPoint | null {
   const dealt = [...damageTable({...view, side: otherSide(side)}).values()];
   const takenBy = (ally: number): number =>
     sumBy(dealt, totals => at(totals, ally));
-  const share = takenBy(player) / sumBy(teamOf(side), takenBy);
-  return share >= 0.27
+  const total = sumBy(teamOf(side), takenBy);
+  const share = takenBy(player) / total;
+  return share >= 0.27 && !isInflated(view, teamOf(otherSide(side)), total)
     ? {kind: 'soaked', weight: 4 * share, share, deaths: line.deaths}
     : null;
 }

@@ -2,7 +2,7 @@ import type {DraftCause} from '../../causes';
 import {isWalkover, otherSide} from '../../match/sides';
 import type {PlayerView} from '../../study/playerView';
 import {keyFightsOf, type KeyFight} from '../fights';
-import {mainThreatOf, type Opponent} from '../opponents';
+import {threatToAdviseOn, type Opponent} from '../opponents';
 import {scoreboardPlayOf, type ScoreboardPlay} from '../scoreboardPlay';
 import {wardsOf, type WardFacts} from '../wards';
 import {draftOf, explanationOf, type Explanation} from './explanation';
@@ -39,7 +39,7 @@ export function storyOf(
     explanation,
     draft: draftOf(view, explanation),
     keyFights: timed ? keyFightsOf(timed) : [],
-    mainThreat: timed && mainThreatOf(timed),
+    mainThreat: timed && threatToAdviseOn(timed),
     wards: timed && wardsOf(timed),
     scoreboardPlay: timed ? null : scoreboardPlayOf(view),
   };

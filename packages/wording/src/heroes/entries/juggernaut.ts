@@ -19,7 +19,7 @@ export const juggernaut = (): HeroLines => ({
     fight: [
       aimed(
         'damage',
-        line`Do not throw stuns into ${'juggernaut_blade_fury'}; wait for it to end, when he has no protection.`,
+        line`Only spells that pierce immunity work during ${'juggernaut_blade_fury'}; keep the rest until it ends.`,
       ),
       aimed(
         'other',

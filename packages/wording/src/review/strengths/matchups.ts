@@ -35,7 +35,7 @@ export function sayMatchup(
     case 'right_item':
       return {
         title: `An answer to ${heroAt(you, facts.enemy)}`,
-        text: `Your ${itemName(facts.item)} ${facts.result} ${spellNameOf(facts.spell)}, and you died less than your peers do.`,
+        text: `Your ${itemName(facts.item)} ${facts.result === 'stops' ? 'stops' : 'can dispel the debuff of'} ${spellNameOf(facts.spell)}, and you died less than your peers do.`,
       };
   }
 }
