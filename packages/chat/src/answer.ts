@@ -161,7 +161,11 @@ function beyond(part: Part, context: Context, game: ChatGame): Part {
   const last = evaluate(context.query, game);
   const said = new Set(last?.facts.map(fact => JSON.stringify(fact)));
   const isNew = (fact: unknown): boolean => !said.has(JSON.stringify(fact));
-  if (part.facts.some(isNew) || part.isUnknown) {
+  if (
+    part.facts.some(isNew) ||
+    part.isUnknown ||
+    (part.query.want === 'who' && context.query.want !== 'who')
+  ) {
     // What to do about something just told needs no second telling of it.
     const advice = part.facts.filter(
       fact =>
@@ -181,6 +185,7 @@ function beyond(part: Part, context: Context, game: ChatGame): Part {
   }
   if (
     part.verdict !== null ||
+    part.query.rank !== context.query.rank ||
     (!['why', 'advice'].includes(part.query.want) &&
       part.facts.length < said.size)
   ) {

@@ -42,6 +42,23 @@ test('a yes-or-no question is answered first, and its opposite gets the other an
   expect(ask('did we win').text).toMatch(/^No\. You lost/);
 });
 
+test('first blood is given by the one who dies, in any spelling', () => {
+  const {player} = game.study.views[0].replay.deaths.find(
+    ({killer}) => killer !== null,
+  );
+  const verdictFor = asker =>
+    answerQuestion(gameOf(game.study.match, asker), 'did i give fb', null)
+      .parts[0].verdict;
+  expect([verdictFor(player), verdictFor((player + 1) % 10)]).toEqual([
+    'yes',
+    'no',
+  ]);
+});
+
+test('a negated judgement gets its facts without a yes or a no', () => {
+  expect(ask('was my farm not good').parts[0].verdict).toBeNull();
+});
+
 test('a negation turns a ranking round', () => {
   const [{rows}] = ask("who didn't die much").parts[0].facts;
   expect(rows[0].value).toBe(Math.min(...players.map(line => line.deaths)));

@@ -99,6 +99,20 @@ export function heroLines(
   };
 }
 
+export function deathList(
+  party: Party,
+  deaths: readonly {timeSec: number; killer: number | null}[],
+  span: Span | null,
+  killer: number | null = null,
+  setting: 'alone' | 'fight' | null = null,
+): ChatFact {
+  const rows = deaths.map(death => ({
+    timeSec: death.timeSec,
+    killer: death.killer,
+  }));
+  return {kind: 'deathList', party, span, killer, setting, deaths: rows};
+}
+
 export function heroIdOf({study}: Asking, player: number): number {
   return at(study.match.players, player).heroId;
 }

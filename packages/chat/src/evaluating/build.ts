@@ -24,7 +24,7 @@ import {FAIR, shareOf} from './itemFit';
 import {item} from './items';
 import {missingItemOf, purchasesOf} from './purchases';
 
-export function build(asking: Asking): Answer {
+export function build(asking: Asking): Answer | null {
   const {
     view,
     me,

@@ -1,4 +1,4 @@
-import {outlookAt} from '@gma/analysis';
+import {maxBy, outlookAt} from '@gma/analysis';
 import type {ChatFact} from '@gma/wording';
 import {
   heroLines,
@@ -54,7 +54,9 @@ export function chance(asking: Asking): Answer {
               happened: has('ahead', 'behind') ? holds : undefined,
               won: holds,
               lost: holds,
-              possible: now.chance >= WINNABLE,
+              possible:
+                now.chance >= WINNABLE ||
+                (now.chance < HOPELESS ? false : undefined),
             },
       focus: {timeSec: now.timeSec},
       facts: [
@@ -122,6 +124,19 @@ export function chance(asking: Asking): Answer {
     low: isWon || has('least', 'behind') ? low : null,
   };
   const isAboutTurn = has('throw', 'lost', 'wentWrong') && !isWon;
+  const widest =
+    has('ahead', 'behind') &&
+    (has('biggest', 'most', 'worst') || want === 'count') &&
+    maxBy(
+      me.replay.timeline.sampleTimes.map(timeSec => standingAt(me, timeSec)),
+      ({goldLead}) => (wantsLead ? goldLead : -goldLead),
+    );
+  if (widest && want !== 'why' && want !== 'advice') {
+    return {
+      focus: {timeSec: widest.timeSec},
+      facts: [{kind: 'standing', ...widest}],
+    };
+  }
   return {
     truths: {
       happened,
@@ -145,7 +160,9 @@ export function chance(asking: Asking): Answer {
               note('takeObjectives'),
             ]
         : [
-            want === 'why' || (isWon && !has('nearly', 'least'))
+            want === 'why' ||
+            has('wentWrong') ||
+            (isWon && !has('nearly', 'least'))
               ? section('story')
               : index >= 0
                 ? ({kind: 'quote', list: 'causes', index} as const)

@@ -15,9 +15,11 @@ import {
 } from '@gma/analysis';
 import type {ChatFact} from '@gma/wording';
 import {heroIdOf, type Answer, type Asking, type Facts} from './answer';
+import {fitOf} from './itemFit';
 
 export const BKB = 'black_king_bar';
 export const MOST_ITEMS = 2;
+const LOCKDOWN = ['orchid', 'bloodthorn', 'sheepstick', 'abyssal_blade'];
 const LEAST_SPELLS = 3;
 
 /** A hero who was not in the game, or whose spells it does not show, has their present kit. */
@@ -139,10 +141,16 @@ export function itemsAgainst(asking: Asking, key: string): Answer {
     const found = itemAgainstSpell(key, spell);
     return found ? {spell, result: found.result} : [];
   });
-  const answer = [
+  const listed = [
     ...(known?.answers.core ?? []),
     ...(known?.answers.support ?? []),
-  ].find(each => each.item === key && asked.includes(each.spell));
+  ].find(
+    each =>
+      (each.item === key ||
+        (each.reason === 'lockdown' && LOCKDOWN.includes(key))) &&
+      asked.includes(each.spell),
+  );
+  const answer = listed && {...listed, item: key};
   const works =
     answer !== undefined ||
     results.some(
@@ -152,11 +160,13 @@ export function itemsAgainst(asking: Asking, key: string): Answer {
         (spell === asked[0] || key === BKB),
     );
   const isKnown = answer !== undefined || results.length > 0;
+  // An item that is no known counter may still be the right buy, so only a failure earns a no.
+  const fit = isKnown || spells.length > 0 ? null : fitOf(asking, me, key);
   return {
     truths:
       works ||
-      results[0]?.result === 'fails' ||
-      (!isKnown && spells.length === 0)
+      (results[0]?.result === 'fails' &&
+        (spells.length > 0 || results.every(({result}) => result === 'fails')))
         ? {
             happened: has('pierce') ? !works : works,
             possible: has('pierce') ? !works : works,
@@ -165,7 +175,9 @@ export function itemsAgainst(asking: Asking, key: string): Answer {
             should: works,
             shouldNot: !works,
           }
-        : {},
+        : fit?.isRight
+          ? {good: true, bad: false, should: true}
+          : {},
     focus: {item: key, player: player ?? undefined},
     facts: [
       ...results.slice(0, 3).map(
@@ -183,6 +195,7 @@ export function itemsAgainst(asking: Asking, key: string): Answer {
           heroId: hero.heroId,
           owned: inventoryOf(study, me.player).has(key),
         },
+      fit?.facts.at(-1),
       !isKnown && {kind: 'noCase', item: key, enemy: player},
       ...(works ? [] : answersTo(asking, hero, each => each.item !== key)),
       !works && {

@@ -87,7 +87,13 @@ export function damageTakenBy(asking: Asking): Answer {
       wantsReasons(asking) && heroLines(asking, worst, ['against', 'fight']),
     );
   }
-  if (want === 'who' && has('taken')) {
+  const isRanking =
+    want === 'who'
+      ? !has('me') || has('or')
+      : asking.claim !== null &&
+        asking.rank !== null &&
+        !has('magic', 'physical');
+  if (isRanking && has('taken')) {
     return ranked(asking, 'damageTaken');
   }
   const named = victim === asking.me ? enemies : [];

@@ -8,8 +8,8 @@ import {
   untimedDeaths,
   type DeathScene,
 } from '@gma/analysis';
-import type {ChatFact} from '@gma/wording';
 import {
+  deathList,
   heroLines,
   isWithin,
   momentOf,
@@ -155,17 +155,7 @@ export function deaths(asking: Asking): Answer {
       : (killer === null || death.killer === killer) &&
         isWithin(span, death.timeSec),
   );
-  const list: ChatFact = {
-    kind: 'deathList',
-    party,
-    span,
-    killer,
-    setting,
-    deaths: listed.map(death => ({
-      timeSec: death.timeSec,
-      killer: death.killer,
-    })),
-  };
+  const list = deathList(party, listed, span, killer, setting);
   const killers = tally(listed.flatMap(death => death.killer ?? []));
   const isWhole = !span && killer === null && setting === null;
   const untimed =

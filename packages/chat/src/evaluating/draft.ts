@@ -125,15 +125,20 @@ export function draft(asking: Asking): Answer {
     easy,
   };
   return {
-    truths: {
-      ...judged(!isBad),
-      lost: isBad,
-      should: isBad,
-      ...(has('outdrafted') && {
-        happened: party === 'us' || party === me.player ? isBad : undefined,
-      }),
-      [party === 'them' ? 'better' : 'worse']: isBad,
-    },
+    // One hard matchup in five is in most drafts.
+    truths:
+      isOfPick && enemies.length === 0 && hard.length === easy.length + 1
+        ? {}
+        : {
+            ...judged(!isBad),
+            lost: isBad,
+            should: isBad,
+            ...(has('outdrafted') && {
+              happened:
+                party === 'us' || party === me.player ? isBad : undefined,
+            }),
+            [party === 'them' ? 'better' : 'worse']: isBad,
+          },
     facts: [
       ...(isOfPick
         ? [pick, ...(enemies.length > 0 ? [] : lineUps)]
@@ -162,7 +167,7 @@ export function ownHero(asking: Asking): Answer {
   return {
     facts: has('strong')
       ? [...peak, lines[3]]
-      : asking.span
+      : asking.span && asking.span.fromSec > 0
         ? [...lines.slice(1), ...peak]
         : known
           ? [...lines, ...peak]

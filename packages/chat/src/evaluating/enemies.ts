@@ -15,6 +15,7 @@ import {
 } from '@gma/analysis';
 import {termsOf, THREATS} from '../vocabulary';
 import {
+  deathList,
   heroIdOf,
   note,
   playersOf,
@@ -208,14 +209,8 @@ export function enemy(asking: Asking): Answer {
           player === null && {kind: 'absent', heroId: hero.heroId},
           kills.length > 0 &&
             !isChoice &&
-            !has('buy') && {
-              kind: 'deathList',
-              party: me.player,
-              killer: player,
-              span: null,
-              setting: null,
-              deaths: kills.map(({timeSec, killer}) => ({timeSec, killer})),
-            },
+            !has('buy') &&
+            deathList(me.player, kills, null, player),
           want === 'why' &&
             player !== null &&
             purchasesOf(at(study.views, player), null, 4),

@@ -31,22 +31,26 @@ export function piercingOf(asking: Asking, key: string): ChatFact | false {
   );
 }
 
+export function ownersOf(
+  {study}: Asking,
+  item: string,
+  team: 'us' | 'them' | null,
+  holders: number[],
+): ChatFact {
+  const owners = holders.map(player => ({
+    player,
+    timeSec: inventoryOf(study, player).get(item) ?? null,
+  }));
+  return {kind: 'owners', item, team, owners};
+}
+
 /** An item in the other team's hands: what it did to the player, and what to do about it. */
 export function enemyItem(
   asking: Asking,
   key: string,
   holders: number[],
 ): Answer {
-  const {study} = asking;
-  const owners: ChatFact = {
-    kind: 'owners',
-    item: key,
-    team: 'them',
-    owners: holders.map(player => ({
-      player,
-      timeSec: inventoryOf(study, player).get(key) ?? null,
-    })),
-  };
+  const owners = ownersOf(asking, key, 'them', holders);
   const wound =
     holders.length > 0
       ? woundFrom(asking, holders, {key, kind: 'item'})

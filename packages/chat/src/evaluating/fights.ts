@@ -5,7 +5,6 @@ import {
   fightsOf,
   findingsOf,
   isDeadAt,
-  matchupOf,
   maxBy,
   otherSide,
   sumBy,
@@ -28,7 +27,7 @@ import {
 } from './answer';
 import {fightMeant, fightRecordOf, pressedIn} from './fightMeant';
 import {figureOf} from './measures';
-import {sparedOf} from './oneDeath';
+import {findingOf, sparedOf} from './oneDeath';
 
 /** Of the fights that a player was alive for. */
 const OFTEN_ABSENT = 1 / 3;
@@ -120,12 +119,7 @@ export function fights(asking: Asking): Answer {
         (death ? sparedOf(asking, view, death.timeSec) : note('cannotPrice')),
       isAdvised &&
         (finding
-          ? {
-              kind: 'finding',
-              finding,
-              matchup: matchupOf(finding, me),
-              part: asking.want === 'advice' ? 'advice' : 'tip',
-            }
+          ? findingOf(finding, me, asking.want === 'advice' ? 'advice' : 'tip')
           : heroLines(asking, me.player, ['playing', 'fight'])),
       isAdvised &&
         asking.want === 'advice' &&

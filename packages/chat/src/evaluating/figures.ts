@@ -38,6 +38,8 @@ const REMEDIES: Partial<Record<Measure, [Note, habits: string[]]>> = {
 
 /** These have no usual figure, so their rate is judged. */
 const PACE: Partial<Record<Measure, Measure>> = {level: 'xpm', netWorth: 'gpm'};
+/** Of a figure: a smaller gap to the other side makes it neither good nor bad. */
+const NOTABLE_GAP = 0.15;
 const MOST_RANKED = 3;
 
 export function figure(asking: Asking): Answer {
@@ -108,15 +110,11 @@ export function figure(asking: Asking): Answer {
     measure === 'killShare' &&
     typeof party === 'number' &&
     fightRecordOf(view, fightsOf(view));
+  // With no usual figure there is no verdict.
+  const isLow = own.usual ? own.usual.band === 'below' : undefined;
   return {
     truths: has('passive')
-      ? {
-          happened: own.usual?.band === 'below',
-          low: own.usual?.band === 'below',
-          high: own.usual?.band === 'below',
-          should: own.usual?.band === 'below',
-          fault: own.usual?.band === 'below',
-        }
+      ? {happened: isLow, low: isLow, high: isLow, should: isLow, fault: isLow}
       : truthsOf(
           (!span && PACE[measure] && figureOf(asking, party, PACE[measure])) ||
             own,
@@ -212,6 +210,7 @@ function compared(asking: Asking, own: Figure, rivals: Party[]): Answer {
   ].map(row => ({party: row.party, value: row.value}));
   const gap = value - (rows[1]?.value ?? value);
   const lead = measure === 'deaths' ? -gap : gap;
+  const isShort = lead < -NOTABLE_GAP * value;
   return {
     truths: {
       more: gap > 0,
@@ -220,8 +219,8 @@ function compared(asking: Asking, own: Figure, rivals: Party[]): Answer {
       low: gap < 0,
       better: lead > 0,
       worse: lead < 0,
-      good: lead >= 0,
-      bad: lead < 0,
+      good: !isShort,
+      bad: isShort,
       won: lead > 0,
       lost: lead < 0,
     },
@@ -271,7 +270,7 @@ export function ranked(asking: Asking, named: Measure): Answer {
     above === 0,
     rows.every(({value}) => value >= (own?.value ?? 0)),
   ];
-  const shown = rows.slice(0, MOST_RANKED);
+  const shown = rows.slice(0, scope === 'all' ? MOST_RANKED : undefined);
   return {
     truths: own && {
       most: isTop,

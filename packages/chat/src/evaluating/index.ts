@@ -37,7 +37,15 @@ export interface Evaluation extends AnswerFacts {
 }
 
 type Part =
-  'time' | 'hero' | 'absentHero' | 'item' | 'spell' | 'comparison' | 'negation';
+  | 'time'
+  | 'hero'
+  | 'absentHero'
+  | 'item'
+  | 'spell'
+  | 'comparison'
+  | 'negation'
+  | 'amount'
+  | 'ranking';
 
 /** Each topic's evaluator, and the parts of a query that it can use. */
 const TOPICS: Record<Topic, [(asking: Asking) => Answer | null, Part[]]> = {
@@ -78,6 +86,25 @@ const LISTS: Topic[] = [
   'buybacks',
 ];
 
+const AMOUNTS: Topic[] = [
+  'figure',
+  'damageTaken',
+  'spell',
+  'item',
+  'fights',
+  'chance',
+  'unrecorded',
+];
+const UNRANKED: Topic[] = [
+  'item',
+  'build',
+  'buybacks',
+  'objectives',
+  'result',
+  'habit',
+  'lobby',
+];
+
 function partsOf(query: Query): Part[] {
   const has: Record<Part, boolean> = {
     time: query.span !== null,
@@ -86,6 +113,14 @@ function partsOf(query: Query): Part[] {
     item: query.items.length > 0,
     spell: query.spells.length > 0,
     comparison: mentions(query, 'than'),
+    amount:
+      query.want === 'count' &&
+      query.measure !== null &&
+      !AMOUNTS.includes(query.topic),
+    ranking:
+      query.want === 'who' &&
+      query.rank !== null &&
+      UNRANKED.includes(query.topic),
     // A reason, a remedy, a ranking and a yes or no all take a negation in their stride; a list does not.
     negation:
       mentions(query, 'not') &&
@@ -113,8 +148,16 @@ export function evaluate(query: Query, game: ChatGame): Evaluation | null {
         fact.kind === 'spared' ||
         (fact.kind === 'note' && fact.note === 'cannotPrice'),
     );
+  // After "was my farm not good", a yes or a no could mean either.
+  const isAmbiguous =
+    mentions(query, 'not') &&
+    query.want === 'fact' &&
+    query.topic !== 'item' &&
+    !['should', 'shouldNot'].includes(query.claim ?? '');
   const holds =
-    query.claim === null || isUnknown ? undefined : truths[query.claim];
+    query.claim === null || isUnknown || isAmbiguous
+      ? undefined
+      : truths[query.claim];
   const [yes, no] =
     query.want === 'whatIf'
       ? (['probably', 'probablyNot'] as const)

@@ -1,13 +1,16 @@
 import {
   caseFor,
+  heroBuildsOf,
   heroKnowledgeOf,
+  itemByKey,
   missingAnswerOf,
   STRONG_CASE,
   usualBuildOf,
   usualItemOf,
   type PlayerView,
 } from '@gma/analysis';
-import {heroIdOf, playersOf, type Asking, type Facts} from './answer';
+import {heroIdOf, note, playersOf, type Asking, type Facts} from './answer';
+import {BIG_ITEM_COST} from './purchases';
 
 /** Of a hero's games in one position: the share that makes an item a staple, and the least that makes it a fair choice. */
 const STAPLE = 0.5;
@@ -40,11 +43,22 @@ export function fitOf(
       ? {kind: 'itemAnswer' as const, answer, heroId, owned: false}
       : [];
   });
+  // With no figures for this patch or position, the hero's usual items can vouch for an item, but not against it.
+  const {heroId} = view.line;
+  const builds = heroBuildsOf(heroId);
+  const usual = [
+    ...new Set([
+      ...(heroKnowledgeOf(heroId)?.keyItems ?? []),
+      ...(builds[0]?.items
+        .filter(each => each.share >= STAPLE)
+        .map(each => each.key) ?? []),
+    ]),
+  ];
   const isRight =
     missingAnswerOf(asking.study, view.player)?.item === key ||
     (share ?? 0) >= STAPLE ||
     (weight >= STRONG_CASE && (share ?? FAIR) >= FAIR) ||
-    (share === null && known !== undefined);
+    (share === null && (known !== undefined || usual.includes(key)));
   return {
     fit:
       ((share ?? FAIR) >= FAIR ? weight : 0) + (share ?? 0) + Number(isRight),
@@ -54,12 +68,15 @@ export function fitOf(
         ? {kind: 'itemCase', itemCase: found}
         : view === asking.me &&
           (known ?? (!isRight && {kind: 'noCase', item: key, enemy: null})),
-      share !== null && {
-        kind: 'itemShare',
-        item: key,
-        share,
-        heroId: view.line.heroId,
-      },
+      share === null &&
+        !isRight &&
+        (itemByKey(key)?.cost ?? 0) > BIG_ITEM_COST &&
+        builds.length > 0 &&
+        builds.every(({items}) => items.every(each => each.key !== key)) &&
+        note('offBuild'),
+      share === null
+        ? usual.length > 0 && {kind: 'usualBuild', heroId, items: usual}
+        : {kind: 'itemShare', item: key, share, heroId},
     ],
   };
 }

@@ -6,6 +6,7 @@ import {
   usualTimeOf,
 } from '@gma/analysis';
 import {
+  deathList,
   heroLines,
   isWithin,
   judged,
@@ -17,7 +18,7 @@ import {
   type Asking,
 } from './answer';
 import {itemsAgainst} from './counters';
-import {enemyItem, piercingOf} from './enemyItems';
+import {enemyItem, ownersOf, piercingOf} from './enemyItems';
 import {FAIR, fitOf, shareOf} from './itemFit';
 import {delaysOf, purchaseOf} from './itemTiming';
 import {usesOf} from './uses';
@@ -31,7 +32,7 @@ const BOUGHT_OFTEN = [
   'enchanted_mango',
 ];
 
-export function item(asking: Asking): Answer {
+export function item(asking: Asking): Answer | null {
   const {study, me, party, items, spells, enemies, has, want, claim, review} =
     asking;
   const key = at(items, 0);
@@ -87,20 +88,25 @@ export function item(asking: Asking): Answer {
     hasWholeLog(me.match, me.player) &&
     want !== 'who'
   ) {
-    const count = playersOf(party, me)
+    const buyer = has('everyone') && !has('them') ? 'us' : party;
+    const count = playersOf(buyer, me)
       .flatMap(player => purchaseLogOf(me.match, player))
       .filter(each => each.item === key).length;
     return {
       truths: {happened: count > 0},
       facts: [
-        {kind: 'boughtOften', party, item: key, count},
+        {kind: 'boughtOften', party: buyer, item: key, count},
         ...(key === 'dust' && claim !== 'happened' && want !== 'count'
           ? fitOf(asking, me, key).facts.slice(0, 1)
           : []),
       ],
     };
   }
+  const isVerdict = has('good', 'bad', 'fault', 'mistake', 'passive');
   if (typeof party !== 'number' || has('who', 'everyone')) {
+    if (isVerdict) {
+      return null;
+    }
     const team = typeof party === 'number' ? null : party;
     const found = owners(
       team ? playersOf(team, me) : study.views.map(({player}) => player),
@@ -109,15 +115,7 @@ export function item(asking: Asking): Answer {
       truths: {happened: found.length > 0},
       focus: {item: key},
       facts: [
-        {
-          kind: 'owners',
-          item: key,
-          team,
-          owners: found.map(player => ({
-            player,
-            timeSec: inventoryOf(study, player).get(key) ?? null,
-          })),
-        },
+        ownersOf(asking, key, team, found),
         ...(team !== 'them' && wantsReasons(asking)
           ? fitOf(asking, me, key).facts
           : []),
@@ -166,9 +164,13 @@ export function item(asking: Asking): Answer {
     return usesOf(asking, view, {key, kind: 'item'}, timeSec ?? 0);
   }
   const moment = momentOf(asking) ?? asking.span?.toSec;
-  const isTimed = has('late', 'early', 'sooner', 'timing') || want === 'when';
+  const isTimed =
+    has('late', 'early', 'sooner', 'timing') ||
+    want === 'when' ||
+    (isVerdict && owned && momentOf(asking) !== null);
   const isPlain =
     !isTimed &&
+    !isVerdict &&
     want !== 'why' &&
     want !== 'advice' &&
     want !== 'whatIf' &&
@@ -182,8 +184,8 @@ export function item(asking: Asking): Answer {
     ? verdict !== 'wrong'
     : isRight || (owned && (shareOf(asking, view, key) ?? 1) >= FAIR / 2);
   // With no usual figure and nothing that it answers, there is nothing to judge it by.
-  const isJudged =
-    !!verdict || isRight || shareOf(asking, view, key) !== null || !owned;
+  const isJudged = !!verdict || isRight || shareOf(asking, view, key) !== null;
+  const isSkipped = !owned && has('not', 'avoid');
   const isLate = usual ? usual.pace === 'late' : undefined;
   const usualSec =
     !owned || timeSec === null
@@ -201,16 +203,20 @@ export function item(asking: Asking): Answer {
             possible: isLate,
             ...(usual && judged(!isLate)),
           }
-        : isJudged && {
-            good: isGood,
-            bad: owned ? !isGood : undefined,
+        : isJudged &&
+          !(isTimed && claim !== 'should') && {
+            good: isGood !== isSkipped,
+            bad: owned ? !isGood : isSkipped ? isGood : undefined,
             should: owned && has('would') ? undefined : isGood,
             shouldNot: !isGood,
             better: isGood,
-            fault: owned ? !isGood : isGood,
+            // A missing item can be a mistake without being why the game was lost.
+            fault: owned ? !isGood : isGood && (has('bad') || undefined),
           }),
       happened: has('help')
-        ? isGood
+        ? isJudged
+          ? isGood
+          : undefined
         : owned &&
           (moment === undefined ||
             isWithin({fromSec: 0, toSec: moment}, timeSec ?? 0)),
@@ -240,21 +246,20 @@ export function item(asking: Asking): Answer {
               fact => !(isGood && fact && fact.kind === 'noCase'),
             ),
           ]),
+      claim === 'fault' && !has('bad') && section('mainCause'),
       view === me &&
         (has('die', 'pierce') || want === 'why') &&
         piercingOf(asking, key),
       has('die') &&
         view.replay &&
-        timeSec !== null && {
-          kind: 'deathList',
-          party: view.player,
-          span: {fromSec: timeSec, toSec: view.match.durationSec},
-          killer: null,
-          setting: null,
-          deaths: at(view.replay.deathsOf, view.player)
-            .filter(death => death.timeSec >= timeSec)
-            .map(death => ({timeSec: death.timeSec, killer: death.killer})),
-        },
+        timeSec !== null &&
+        deathList(
+          view.player,
+          at(view.replay.deathsOf, view.player).filter(
+            death => death.timeSec >= timeSec,
+          ),
+          {fromSec: timeSec, toSec: view.match.durationSec},
+        ),
     ],
   };
 }

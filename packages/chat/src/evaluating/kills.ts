@@ -1,5 +1,6 @@
 import {holds} from '@gma/analysis';
 import {
+  deathList,
   isWithin,
   nth,
   playersOf,
@@ -60,14 +61,7 @@ export function kills(asking: Asking): Answer {
       truths: {happened: own.length > 0},
       focus: {player: victim},
       facts: [
-        {
-          kind: 'deathList',
-          party: victim,
-          killer: typeof party === 'number' ? party : null,
-          span,
-          setting: null,
-          deaths: own.map(({timeSec, killer}) => ({timeSec, killer})),
-        },
+        deathList(victim, own, span, typeof party === 'number' ? party : null),
       ],
     };
   }

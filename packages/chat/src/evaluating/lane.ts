@@ -3,6 +3,7 @@ import {laneOpponentsOf} from '../reading/names';
 import {LANING} from '../reading/times';
 import {termsOf, UNRECORDED} from '../vocabulary';
 import {
+  deathList,
   heroLines,
   judged,
   note,
@@ -19,11 +20,12 @@ import {figureOf} from './measures';
 export function lane(asking: Asking): Answer {
   const {me, study, has, enemies, want} = asking;
   const faced = laneOpponentsOf(me);
+  const isOfAll = has('allLanes') || (has('earlyGame') && asking.who === 'us');
   const isOwnLane =
     (asking.lane === null ||
       asking.lane ===
         (me.replay ? me.own.lane : me.position === 2 && 'middle')) &&
-    !has('allLanes') &&
+    !isOfAll &&
     (asking.who !== 'hero' || has('me') || want === 'advice');
   const advice: Facts =
     isOwnLane && (wantsReasons(asking) || has('hurt'))
@@ -65,7 +67,7 @@ export function lane(asking: Asking): Answer {
     );
   const players = asking.lane
     ? [laner(asking.lane)]
-    : has('allLanes')
+    : isOfAll
       ? ['top', 'middle', 'bottom'].map(laner)
       : [isOwnLane ? me.player : asking.view.player];
   const results = players.flatMap(player => {
@@ -96,7 +98,6 @@ export function lane(asking: Asking): Answer {
             ...judged(!lost),
             won,
             lost,
-            possible: !won,
             better: won,
             worse: lost,
           }
@@ -111,15 +112,7 @@ export function lane(asking: Asking): Answer {
           subject.support ? 'xp' : 'lastHits',
           LANING,
         ),
-      only &&
-        died.length > 0 && {
-          kind: 'deathList',
-          party: subject.player,
-          span: LANING,
-          killer: null,
-          setting: null,
-          deaths: died.map(({timeSec, killer}) => ({timeSec, killer})),
-        },
+      only && died.length > 0 && deathList(subject.player, died, LANING),
       ...advice,
     ],
   };

@@ -100,6 +100,19 @@ export function bandOf(z: number, notable = NOTABLE_Z): Band {
   return z >= notable ? 'above' : z <= -notable ? 'below' : 'usual';
 }
 
+const CLEAR_GAP = {ratio: 1.5, amount: 2};
+
+/** A figure that varies widely can be half the usual with a small z, and no player would call that usual. */
+function bandAgainst(
+  value: number,
+  {expected, z}: {expected: number; z: number},
+): Band {
+  const [low, high] = [Math.min(value, expected), Math.max(value, expected)];
+  return high >= CLEAR_GAP.ratio * low && high - low >= CLEAR_GAP.amount
+    ? bandOf(value - expected, 0)
+    : bandOf(z);
+}
+
 /** Null where the match cannot show it. */
 export function figureOf(
   {study, me}: Asking,
@@ -122,6 +135,7 @@ export function figureOf(
       ? at(study.comparisons, party)[metric]
       : null;
   const isMean = ['kda', 'killShare', 'level'].includes(measure);
+  const value = sumBy(values, each => each) / (isMean ? values.length : 1);
   return values.length === 0
     ? null
     : {
@@ -129,8 +143,10 @@ export function figureOf(
         party,
         measure,
         span,
-        value: sumBy(values, value => value) / (isMean ? values.length : 1),
-        usual: peers ? {value: peers.expected, band: bandOf(peers.z)} : null,
+        value,
+        usual: peers
+          ? {value: peers.expected, band: bandAgainst(value, peers)}
+          : null,
       };
 }
 

@@ -2,7 +2,6 @@ import {
   at,
   findingsOf,
   holds,
-  matchupOf,
   otherSide,
   takenBetween,
   type Objective,
@@ -27,6 +26,7 @@ import {
 import {deaths} from './deaths';
 import {fightMeant} from './fightMeant';
 import {figureOf} from './measures';
+import {findingOf} from './oneDeath';
 
 const UNCONVERTED = [
   'unconverted_fight',
@@ -52,12 +52,7 @@ export function conversionsOf(
       ({kind, timeSec}) => kinds.includes(kind) && isWithin(span, timeSec),
     )
     .slice(-2)
-    .map(finding => ({
-      kind: 'finding',
-      finding,
-      matchup: matchupOf(finding, me),
-      part: 'all',
-    }));
+    .map(finding => findingOf(finding, me, 'all'));
 }
 
 export function objectives(asking: Asking): Answer {
@@ -158,6 +153,14 @@ export function objectives(asking: Asking): Answer {
   const isJudged =
     wantsReasons(asking) ||
     (asking.claim !== null && asking.claim !== 'happened');
+  const pickup =
+    has('aegis') &&
+    isJudged &&
+    pickups.findLast(({player}) => playersOf('us', me).includes(player));
+  const held = pickup && {
+    fromSec: pickup.timeSec + 1,
+    toSec: pickup.timeSec + AEGIS_LIFE_SEC,
+  };
   const hasMissed = missed.length > 0;
   return {
     truths: {
@@ -180,6 +183,13 @@ export function objectives(asking: Asking): Answer {
     facts: [
       ...lists,
       kind === 'roshan' && pickups.length > 0 && {kind: 'aegises', pickups},
+      held && {
+        kind: 'objectives',
+        party: 'us',
+        objective: null,
+        span: held,
+        taken: takenBetween(replay.objectives, side, held.fromSec, held.toSec),
+      },
       ...(isJudged
         ? hasMissed
           ? missed
@@ -251,7 +261,8 @@ export function buybacks(asking: Asking): Answer {
   return {
     truths: {
       happened: has('held') ? undefined : all.length > 0,
-      ...(all.length > 0 && {
+      // One wasted buyback says nothing of the others.
+      ...((all.length === 1 || (all.length > 1 && !isBad)) && {
         ...judged(!isBad),
         should: !isBad,
         shouldNot: isBad,

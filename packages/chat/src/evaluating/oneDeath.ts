@@ -9,6 +9,7 @@ import {
   PRICE_WINDOW_SEC,
   priceOf,
   type DeathScene,
+  type Finding,
   type ReplayView,
 } from '@gma/analysis';
 import type {ChatFact} from '@gma/wording';
@@ -22,23 +23,26 @@ import {
   type Facts,
 } from './answer';
 
+type Part = 'all' | 'advice' | 'tip';
+
 /** Points of win chance: a death that cost the player less was the team's. */
 const OWN_FAULT_POINTS = 2;
+
+export function findingOf(
+  finding: Finding,
+  view: ReplayView,
+  part: Part,
+): ChatFact {
+  return {kind: 'finding', finding, matchup: matchupOf(finding, view), part};
+}
 
 export function adviceOn(
   view: ReplayView,
   {timeSec}: {timeSec: number},
-  part: 'all' | 'advice' | 'tip',
+  part: Part,
 ): Facts {
   const finding = findingsOf(view).find(each => each.timeSec === timeSec);
-  return [
-    finding && {
-      kind: 'finding',
-      finding,
-      matchup: matchupOf(finding, view),
-      part,
-    },
-  ];
+  return [finding && findingOf(finding, view, part)];
 }
 
 export function sparedOf(
@@ -115,7 +119,7 @@ export function oneDeath(
       good: paidOff,
       bad: !paidOff,
       fault: isAtFault,
-      possible: !paidOff || undefined,
+      possible: (!paidOff && finding !== undefined) || undefined,
       shouldNot: !paidOff,
     },
     facts: [

@@ -2,6 +2,7 @@ import {at, METRICS, sideOf, sumBy, type PlayerView} from '@gma/analysis';
 import type {ChatFact, PlayerLine} from '@gma/wording';
 import {
   heroIdOf,
+  heroLines,
   judged,
   playersOf,
   section,
@@ -114,7 +115,10 @@ export function performance(asking: Asking): Answer {
           ? [...playersOf('us', me), ...playersOf('them', me)]
           : playersOf(scope, me);
     const worstFirst =
-      rank === 'worst' || rank === 'least' || has('bad', 'worse', 'fault');
+      rank === 'worst' ||
+      rank === 'least' ||
+      has('bad', 'worse') ||
+      (has('fault') && view.side === me.side);
     const lines = bestFirst(asking, players);
     const judgedLines = lines.filter(line => line.player !== me.player);
     const isBad =
@@ -160,7 +164,12 @@ export function performance(asking: Asking): Answer {
       low: isBad,
       worse: isBad,
       better: imp >= NOTABLE_IMP,
-      ...(!has('everyone') && {best: place === 1, worst: place === 5}),
+      best: has('everyone')
+        ? imp === Math.max(...asking.study.imps)
+        : place === 1,
+      worst: has('everyone')
+        ? imp === Math.min(...asking.study.imps)
+        : place === 5,
     },
     focus: {player: view.player},
     facts: [
@@ -187,6 +196,9 @@ export function performance(asking: Asking): Answer {
               : section('habitEvidence'),
           ]
         : causesAbout(asking, view.player)),
+      want === 'advice' &&
+        view.side === me.side &&
+        heroLines(asking, view.player, ['playing', 'fight']),
       isExplained && imp > 0 && purchasesOf(view, null, 3),
     ],
   };

@@ -22,7 +22,7 @@ import {againstSpell} from './counters';
 import {damageTakenBy, woundFrom} from './damage';
 import {enemy} from './enemies';
 import {fightMeant, pressedIn} from './fightMeant';
-import {usesOf} from './uses';
+import {dealtWith, usesOf} from './uses';
 
 const FIRST_POINTS = 7;
 export function spell(asking: Asking): Answer {
@@ -112,14 +112,7 @@ export function spell(asking: Asking): Answer {
       ? {
           facts: [
             {kind: 'passive', spell: key},
-            dealt > 0 && {
-              kind: 'wound',
-              dealer: owner.player,
-              victim: null,
-              source,
-              amount: dealt,
-              share: null,
-            },
+            dealt > 0 && dealtWith(owner.player, source, dealt),
           ],
         }
       : usesOf(asking, owner, source);

@@ -3,13 +3,12 @@ import {
   findingsOf,
   hadLearnt,
   holds,
-  matchupOf,
   spellNameOf,
   sumBy,
   tookPartInFight,
   type PlayerView,
 } from '@gma/analysis';
-import type {Source} from '@gma/wording';
+import type {ChatFact, Source} from '@gma/wording';
 import {
   heroLines,
   isWithin,
@@ -23,6 +22,7 @@ import {
   type Facts,
 } from './answer';
 import {fightMeant, pressedIn} from './fightMeant';
+import {findingOf} from './oneDeath';
 
 /** A spell cast in this much less of the fights than is usual was held too long. */
 const CAST_SLACK = 0.15;
@@ -33,6 +33,14 @@ const UNUSED = [
   'death_without_bkb',
   'unused_item',
 ];
+
+export function dealtWith(
+  dealer: number,
+  source: Source,
+  amount: number,
+): ChatFact {
+  return {kind: 'wound', dealer, victim: null, source, amount, share: null};
+}
 
 /** How a spell or item was used: in the one fight that is meant, else over the game. */
 export function usesOf(
@@ -140,20 +148,26 @@ export function usesOf(
     .sort((a, b) => b.count - a.count);
   const isOfAim = asking.has('aim');
   const dealt = sumBy(view.own.damageDealt[key] ?? [], amount => amount);
+  const isOfOutcome = asking.has('won', 'lost') && asking.want === 'count';
   return {
+    isUnknown: isOfOutcome,
     truths: {
-      happened: isOfAim
-        ? undefined
-        : (count ?? joined.length - unused.length) > 0,
+      // The replay does not say when in a life a spell was cast.
+      happened:
+        isOfAim || asking.has('die', 'before', 'after')
+          ? undefined
+          : (count ?? joined.length - unused.length) > 0,
       ...(count !== 0 && !isOfAim && judged(!isHeld)),
-      should: isHeld,
+      should: asking.enemies.length > 0 ? undefined : isHeld,
       low: isHeld,
       shouldNot: isHeld,
     },
     facts: [
       ...(asking.want === 'advice' && !asking.claim ? lines : []),
-      asking.has('early', 'late', 'timing') && note('castTimes'),
+      asking.has('early', 'late', 'timing', 'die', 'before') &&
+        note('castTimes'),
       isOfAim && note('aim'),
+      isOfOutcome && note('castOutcomes'),
       targets.length > 0 &&
         (asking.want === 'who' ||
           asking.heroes.some(hero => hero !== player)) && {
@@ -176,20 +190,9 @@ export function usesOf(
         asking.want !== 'count' && {kind: 'castNorm', spell: key, rate: norm},
 
       dealt > 0 &&
-        asking.has('heroDamage', 'aim', 'good', 'bad') && {
-          kind: 'wound',
-          dealer: player,
-          victim: null,
-          source,
-          amount: dealt,
-          share: null,
-        },
-      lapse && {
-        kind: 'finding',
-        finding: lapse,
-        matchup: matchupOf(lapse, view),
-        part: 'all',
-      },
+        asking.has('heroDamage', 'aim', 'good', 'bad') &&
+        dealtWith(player, source, dealt),
+      lapse && findingOf(lapse, view, 'all'),
       ...lines,
     ],
   };

@@ -74,7 +74,7 @@ export function wards(asking: Asking): Answer {
       ],
     };
   }
-  if (isLoss || want === 'where' || has('spots')) {
+  if (isLoss || has('where', 'spots')) {
     const owner =
       isLoss &&
       (party === 'them' ||
@@ -139,6 +139,7 @@ export function wards(asking: Asking): Answer {
   if (
     typeof whose !== 'number' ||
     has('them') ||
+    (heroes.length > 0 && has('than', 'or')) ||
     heroes.some(hero => hero !== whose)
   ) {
     const answer = figure({...asking, party: whose, measure, want: 'fact'});

@@ -94,6 +94,7 @@ export function clausesIn(tokens: Token[]): Clause[] {
             ((SUBJECT.test(next?.text ?? '') ||
               (isPerson(next) &&
                 (is(before, 'and') ||
+                  (!clause.asks && is(next, 'it') && !before?.heroIds.length) ||
                   (!clause.asks && hasVerb && !isPerson(before))))) &&
               (hasVerb || !clause.asks) &&
               !is(before, 'or'))));
@@ -102,7 +103,8 @@ export function clausesIn(tokens: Token[]): Clause[] {
       said.length > 1 &&
       (is(token, 'but') ||
         (isConjunction && isPerson(next)) ||
-        (SUBJECT.test(token.text) &&
+        ((SUBJECT.test(token.text) ||
+          (token.text === 'it' && hasVerb && is(next, 'verb'))) &&
           said.some(isPerson) &&
           !isAuxiliary(before) &&
           !isQuestionWord(before) &&

@@ -129,7 +129,7 @@ export function resolve(
         own.who === last.who &&
         own.heroes.length === 0 &&
         !slots.words.some(({text}) =>
-          /^(keep|kept|deaths|dying)$/.test(text),
+          /^(keep|kept|deaths|dying|stop|do|getting)\b/.test(text),
         )));
   if (
     pointsBack &&

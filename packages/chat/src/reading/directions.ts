@@ -1,21 +1,10 @@
-import {sideOf, type PlayerView} from '@gma/analysis';
-import {mentions, type Topic} from '../query';
+import type {PlayerView} from '@gma/analysis';
+import type {Topic} from '../query';
 import type {Term} from '../vocabulary';
 import type {Slots} from './slots';
-import {is} from './tokens';
+import {wordOrderOf, type WordOrder} from './wordOrder';
 
-/** A clause, with the tests that the rules below make of it. */
-interface Clause extends Slots {
-  hasEnemy: boolean;
-  has(...anyOf: Term[]): boolean;
-  says(pattern: RegExp): boolean;
-  /** The first word with one of these terms, or -1. */
-  indexOf(...anyOf: Term[]): number;
-  /** "Me" is the object of one of these verbs. */
-  hitsMe(...verbs: Term[]): boolean;
-}
-
-type Rule = (clause: Clause) => Topic | false;
+type Rule = (clause: WordOrder) => Topic | false;
 
 const BUILDINGS: Term[] = ['roshan', 'tower', 'barracks'];
 
@@ -64,10 +53,11 @@ const gotHurt: Rule = c => {
 const ranked: Rule = c =>
   (c.rank !== null ||
     c.has('than') ||
+    c.isMeOrHero ||
     (c.want === 'who' && c.has('more', 'less', 'conduct'))) &&
   c.rank !== 'worst' &&
   !c.has('firstBlood', 'what', 'where', 'when', 'fault') &&
-  !(c.want === 'who' && c.who === 'me') &&
+  (c.isMeOrHero || !(c.want === 'who' && c.who === 'me')) &&
   'figure';
 
 /** "Who threw", "did I lose us the game". */
@@ -81,7 +71,17 @@ const blamed: Rule = c =>
       (c.has('throw') ||
         (c.has('lost') && (c.has('us') || c.who === 'hero')))) && 'blame';
 
+/** "How did we lose with more kills". */
+const despite: Rule = c =>
+  c.want === 'why' &&
+  c.has('won', 'lost') &&
+  !c.has('lane', 'fight') &&
+  c.says(/^(with|despite)$/) &&
+  'result';
+
+const UNDER_ATTACK = [hardLane, facingAnEnemy, gotHurt];
 const atATime: Rule = c => c.span !== null && 'moment';
+const target: Rule = c => c.has('who') && c.has('should') && 'enemy';
 const ownPeak: Rule = c =>
   c.has('strong') && (c.who === 'me' || c.namesOwnHero) && 'ownHero';
 
@@ -158,18 +158,14 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
     c => c.has('tower') && c.who === 'me' && c.says(/^hit/) && 'figure',
   ],
   figure: [
+    despite,
     c =>
       c.has('ahead', 'behind') &&
       c.has('gpm', 'netWorth') &&
       c.who !== 'me' &&
       c.who !== 'hero' &&
       'chance',
-    c =>
-      (c.hitsMe('heroDamage') ||
-        (c.has('heroDamage') &&
-          c.has('me') &&
-          c.says(/^(take|took|taking|receive)/))) &&
-      'damageTaken',
+    c => c.hitsMe('heroDamage') && 'damageTaken',
     c => c.has('heroDamage') && c.has('fight') && 'fights',
     // "Should I have kept farming at 30" is about what went on then.
     c =>
@@ -179,13 +175,14 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
       atATime(c),
   ],
   kills: [
+    despite,
     c =>
       c.who === 'me' &&
       !c.hasEnemy &&
       c.want !== 'who' &&
       c.says(/^gank/) &&
       'figure',
-    c => c.has('who') && c.has('should') && 'enemy',
+    target,
     hardLane,
     facingAnEnemy,
     killedMe,
@@ -197,16 +194,28 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
     ranked,
   ],
   fights: [
+    target,
     c =>
       c.has('after') && c.want === 'advice' && !c.has('lost') && 'objectives',
-    hardLane,
-    facingAnEnemy,
-    gotHurt,
+    ...UNDER_ATTACK,
   ],
-  draft: [c => c.want === 'who' && c.who === 'me' && !c.has('ban') && 'enemy'],
+  draft: [
+    c => c.want === 'who' && c.who === 'me' && !c.has('ban') && 'enemy',
+    c =>
+      c.want === 'advice' &&
+      c.has('won', 'counter') &&
+      !c.says(/pick|ban|draft/) &&
+      'enemy',
+  ],
   lobby: [atATime],
   lane: [
     hardLane,
+    // "Was my Marci mid bad" names the role.
+    c =>
+      c.namesOwnHero &&
+      c.has('good', 'bad') &&
+      !c.has('lane', 'against', 'draft') &&
+      'performance',
     c => c.has('throw', 'lost') && c.has('won') && c.want === 'why' && 'result',
   ],
   mistakes: [
@@ -236,19 +245,25 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
     c => c.namesOwnHero && 'ownHero',
   ],
   ownHero: [facingAnEnemy],
-  chance: [facingAnEnemy, blamed],
+  chance: [
+    facingAnEnemy,
+    blamed,
+    c => c.heroes.length > 0 && c.has('ahead', 'behind') && 'figure',
+  ],
   performance: [
     c => c.hasEnemy && c.says(/^(unkillable|tanky)$| to kill$/) && 'enemy',
-    hardLane,
-    facingAnEnemy,
-    gotHurt,
+    ...UNDER_ATTACK,
     c => !c.hasEnemy && atATime(c),
     ownPeak,
+    c =>
+      c.want === 'advice' &&
+      c.claim === null &&
+      c.heroes.length === 0 &&
+      'habit',
   ],
   result: [
-    hardLane,
-    facingAnEnemy,
-    gotHurt,
+    c => c.has('earlyGame') && 'lane',
+    ...UNDER_ATTACK,
     blamed,
     c => c.has('could') && c.has('lost') && c.claim !== null && 'chance',
     c =>
@@ -264,7 +279,7 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
       'chance',
     atATime,
   ],
-  none: [hardLane, facingAnEnemy, gotHurt],
+  none: UNDER_ATTACK,
 };
 
 /** The topic of a clause whose narrowest subject is this one. */
@@ -273,25 +288,7 @@ export function topicOf(
   narrowest: Topic | undefined,
   view: PlayerView,
 ): Topic | undefined {
-  const {words} = slots;
-  const indexOf = (...anyOf: Term[]): number =>
-    words.findIndex(word => is(word, ...anyOf));
-  const clause: Clause = {
-    ...slots,
-    hasEnemy:
-      slots.absentHero !== null ||
-      slots.heroes.some(hero => sideOf(hero) !== view.side),
-    has: (...anyOf) => mentions(slots, ...anyOf),
-    says: pattern => words.some(({text}) => pattern.test(text)),
-    indexOf,
-    hitsMe(...verbs) {
-      const verb = indexOf(...verbs);
-      return (
-        verb >= 0 &&
-        words.slice(verb + 1, verb + 5).some(({text}) => text === 'me')
-      );
-    },
-  };
+  const clause = wordOrderOf(slots, view);
   return (
     RULES[narrowest ?? 'none']
       ?.map(rule => rule(clause))

@@ -82,8 +82,23 @@ export function continued(
     heroes.length === 0 &&
     span === null &&
     place === null;
+  // A whole question that points at nothing goes on from the last only if it brings no matter of its own.
+  const standsAlone =
+    !isFragment &&
+    !has('it', 'he', 'and', 'next') &&
+    (slots.namesOwnHero ||
+      (has('best', 'worst', 'good', 'bad', 'mates', 'than') &&
+        slots.who !== null) ||
+      (want === 'who' && has('best', 'worst')) ||
+      (focus.timeSec === undefined &&
+        (has('avoid') ||
+          words.some(({text}) => /^(different|improve)/.test(text)))) ||
+      (want === 'who' &&
+        slots.rank !== null &&
+        !['figure', 'wards', 'deaths', 'kills'].includes(last.topic)));
   if (
     isEmpty ||
+    standsAlone ||
     slots.unknownWords > spareWords ||
     slots.absentHero !== null ||
     (!isFragment &&

@@ -178,7 +178,7 @@ function phrasesOfGame(heroIds: readonly number[], known: Phrases): Phrases {
     const initials =
       parts.length > 1 ? [parts.map(word => word.charAt(0)).join('')] : [];
     for (const name of new Set([...namesOf(hero), ...parts, ...initials])) {
-      if (isFree(name) || name === 'am' || name === 'bb') {
+      if (isFree(name) || ['am', 'bb', 'troll'].includes(name)) {
         phrases.entry(name).heroIds.push(hero.id);
       }
     }

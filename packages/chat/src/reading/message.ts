@@ -1,6 +1,7 @@
 import {sideOf, type PlayerView} from '@gma/analysis';
 import {mentions, type Context, type Query, type Topic} from '../query';
-import {clausesIn} from './clauses';
+import {GRAMMAR} from '../vocabulary';
+import {clausesIn, isQuestionWord} from './clauses';
 import {resolve} from './context';
 import {lexiconFor} from './lexicon';
 import {slotsOf, type Slots} from './slots';
@@ -46,11 +47,29 @@ function questionOf(
   return {
     slots,
     queries(context) {
+      if (turnsOnUnknownWord(slots)) {
+        return [];
+      }
       const pair = pairIn(tokens, slots, view);
       const query = pair ? null : withRemarks(tokens, remarks, context, view);
       return pair ?? (query ? [query] : []);
     },
   };
+}
+
+/** The thing counted in "how many lotuses did I take" is the question, whatever else is known. So are two unknown words. */
+function turnsOnUnknownWord({words, unknownWords}: Slots): boolean {
+  return (
+    (unknownWords > 1 &&
+      words.some(isQuestionWord) &&
+      words.length < 4 * unknownWords) ||
+    words.some(
+      (word, index) =>
+        !word.isKnown &&
+        is(words[index - 1], 'howMany') &&
+        !words[index + 1]?.terms.some(term => !(term in GRAMMAR)),
+    )
+  );
 }
 
 /** A remark gives a bare question its subject, and a question that has one its enemy or its time. */
@@ -81,6 +100,24 @@ function withRemarks(
     remark.who === null
   ) {
     return {...topicOfRemark, want: 'why'};
+  }
+  // "I never got BKB, was that greedy" judges the item.
+  if (
+    topicOfRemark.topic === 'item' &&
+    slots.claim &&
+    mentions(slots, 'it') &&
+    slots.items.length === 0
+  ) {
+    return {
+      ...topicOfRemark,
+      want: slots.want,
+      claim: mentions(slots, 'passive')
+        ? 'bad'
+        : slots.claim === 'happened'
+          ? null
+          : slots.claim,
+      terms: [...remark.terms, ...slots.terms],
+    };
   }
   if (!own && slots.heroes.length === 0 && slots.span === null) {
     // "55 kills and we still lose, how?"

@@ -167,10 +167,10 @@ function named(
   const isVerb =
     token.text === 'am'
       ? is(before, 'me') || next?.text === 'i'
-      : token.text === 'bb' &&
-        tokens
-          .slice(Math.max(0, index - 2), index)
-          .some(each => is(each, 'me') || each.text === 'have');
+      : token.text === 'bb'
+        ? is(before, 'me', 'use', 'should', 'not') || before?.text === 'have'
+        : token.text.startsWith('troll') &&
+          (!!before?.item || before?.text === 'a');
   if (isVerb) {
     return plain;
   }
@@ -183,7 +183,7 @@ function named(
       (before?.text === 'my' || is(before, 'buy') || players.length === 0)
     )
   ) {
-    return {...plain, players, heroIds: token.heroIds};
+    return {...plain, terms: [], players, heroIds: token.heroIds};
   }
   if (token.item && token.spell) {
     const owner = spellOwnerOf(token.spell);

@@ -126,6 +126,21 @@ function termsInPlace(word: Word, index: number, words: Word[]): Term[] {
         !words.some(each => is(each, 'who', 'fight') || each.players.length > 0)
         ? ['habit']
         : word.terms;
+    case 'give':
+    case 'gave':
+      return words.some(each => is(each, 'firstBlood')) ? ['gave'] : [];
+    case 'take':
+    case 'took':
+    case 'taking':
+      // "Why did it take 53 mins".
+      return before?.text === 'it' && /^\d/.test(next?.text ?? '')
+        ? ['objective']
+        : words.slice(index, index + 5).some(each => is(each, 'heroDamage'))
+          ? ['taken']
+          : [];
+    case 'rank':
+    case 'sort':
+      return index === 0 || is(before, 'request') ? ['most'] : [];
     case 'rate':
       return index > 1 && !is(next, 'me') ? [] : word.terms;
     default:

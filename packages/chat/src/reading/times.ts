@@ -1,9 +1,13 @@
 import {LANING_ENDS_SEC} from '@gma/analysis';
 import type {Span} from '@gma/wording';
+import type {Term} from '../vocabulary';
 import {is, type Token} from './tokens';
 
 export const LANING: Span = {fromSec: 0, toSec: LANING_ENDS_SEC};
 export const LATE_GAME_SEC = 1500;
+
+/** Either side of the time in "twice around 17". */
+const RUN_SEC = 150;
 
 const SPELLED: Record<string, number | undefined> = {
   five: 5,
@@ -17,7 +21,7 @@ const SPELLED: Record<string, number | undefined> = {
 };
 const UNIT = /^(m|mins?|minutes?|ish)$/;
 const BEFORE_A_TIME =
-  /^(at|around|near|about|min|minute|before|after|by|until|till|past|between|from|pre|post|like)$/;
+  /^(at|around|near|about|min|minute|before|after|by|until|till?|past|between|from|pre|post|like)$/;
 
 export function momentAt(timeSec: number): Span {
   return {fromSec: timeSec, toSec: timeSec};
@@ -40,6 +44,16 @@ export function spanIn(
   endSec: number,
 ): {span: Span | null; rest: Token[]} {
   const textAt = (index: number): string => tokens[index]?.text ?? '';
+  const has = (...anyOf: Term[]): boolean =>
+    tokens.some(token => is(token, ...anyOf));
+  // "It took 53 mins", "a 70 min game" and "good for 40 min" give the game's length.
+  const isLength = (each: number): boolean =>
+    (/^(take|took|lasted|for)$/.test(textAt(each - 1)) &&
+      !is(tokens[each + 2], 'fight', 'die') &&
+      !tokens[each + 2]?.item) ||
+    (/^(game|match|stomp|loss|win)$/.test(textAt(each + 2)) &&
+      UNIT.test(textAt(each + 1))) ||
+    (textAt(each - 1) === 'in' && has('won', 'lost'));
   const index = tokens.findIndex(({text}, each) => {
     const next = tokens[each + 1];
     const isAmount =
@@ -48,10 +62,7 @@ export function spanIn(
     return (
       secondsOf(text) !== null &&
       !is(tokens[each - 1], 'level') &&
-      !(
-        textAt(each - 1) === 'in' &&
-        tokens.some(token => is(token, 'won', 'lost'))
-      ) &&
+      !isLength(each) &&
       (text.includes(':') ||
         UNIT.test(textAt(each + 1)) ||
         (/^(th|st|nd|rd)$/.test(textAt(each + 1)) &&
@@ -67,7 +78,7 @@ export function spanIn(
   });
   const timeSec = secondsOf(textAt(index));
   if (timeSec === null) {
-    return {span: phaseIn(tokens, endSec), rest: tokens};
+    return {span: phaseIn(has, endSec), rest: tokens};
   }
   let lead = index - 1;
   while (/^(the|min|minute|like|about|around)$/.test(textAt(lead))) {
@@ -81,27 +92,32 @@ export function spanIn(
         /^(and|to|until|\d+)$/.test(textAt(each - 1)),
     );
   const otherSec = secondsOf(textAt(second ?? -1));
-  const word = textAt(lead);
+  // "I didn't die until 19" is about what came after.
+  const word =
+    /^(until|till?)$/.test(textAt(lead)) && has('not') && has('die')
+      ? 'after'
+      : textAt(lead);
+  const isRun = tokens.some(({text}) => text === 'twice' || text === 'row');
   const [fromSec, toSec] =
     otherSec !== null
       ? [Math.min(timeSec, otherSec), Math.max(timeSec, otherSec)]
-      : /^(before|by|until|till|pre|first|opening)$/.test(word)
+      : /^(before|by|until|till?|pre|first|opening)$/.test(word)
         ? [0, timeSec]
         : /^(after|past|post|from|since)$/.test(word)
           ? [timeSec, Math.max(timeSec, endSec)]
           : /^(last|final)$/.test(word)
             ? [Math.max(0, endSec - timeSec), endSec]
-            : [timeSec, timeSec];
-  const first = fromSec === toSec || otherSec !== null ? index : lead;
+            : isRun
+              ? [Math.max(0, timeSec - RUN_SEC), timeSec + RUN_SEC]
+              : [timeSec, timeSec];
+  const first = fromSec === toSec || isRun || otherSec !== null ? index : lead;
   return {
     span: {fromSec, toSec},
     rest: tokens.filter((_, each) => each < first || each > (second ?? index)),
   };
 }
 
-function phaseIn(tokens: Token[], endSec: number): Span | null {
-  const has = (term: 'earlyGame' | 'midGame' | 'lateGame'): boolean =>
-    tokens.some(token => is(token, term));
+function phaseIn(has: (term: Term) => boolean, endSec: number): Span | null {
   if (has('earlyGame')) {
     return LANING;
   }

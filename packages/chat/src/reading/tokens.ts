@@ -13,7 +13,7 @@ const LONGEST_PHRASE = 5;
 const MOST_CORRECTIONS = 10;
 /** Dropped first, since they turn up in the middle of phrases. */
 const EMPHASIS =
-  /^(tf|fuck|fucking|fuckin|fkn|fking|fckin|freaking|hell|heck|damn|goddamn|actually|literally|really|honestly|ever|just|still|exactly)$/;
+  /^(tf|fuck|fucking|fuckin|fkn|fking|fckin|freaking|hell|heck|damn|goddamn|actually|literally|really|honestly|ever|just|still|exactly|very)$/;
 
 export function is(token: Token | undefined, ...anyOf: Term[]): boolean {
   return anyOf.some(term => token?.terms.includes(term));

@@ -103,7 +103,7 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
   ) {
     query.want = 'advice';
   }
-  if (topic === 'enemy' && has('who') && has('kill')) {
+  if (topic === 'enemy' && has('who') && has('kill', 'fight')) {
     query.terms = [...query.terms, 'focus'];
   }
   if (topic === 'performance' && has('hurt') && slots.heroes.length === 0) {
@@ -124,7 +124,9 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
           ? 'deaths'
           : has('kill')
             ? 'kills'
-            : 'stunSec';
+            : has('ahead', 'behind')
+              ? 'netWorth'
+              : 'stunSec';
   }
   if (topic === 'item' && query.items.length === 0 && has('teleport')) {
     query.items = ['tpscroll'];
@@ -133,14 +135,13 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
     ['deaths', 'kills', 'figure', 'wards', 'fights'].includes(topic) &&
     query.level === null
   ) {
-    const isPhase = !words.some(
-      ({text}) =>
-        text === 'too' ||
-        text === 'fast' ||
-        text === 'quick' ||
-        text === 'slow' ||
-        text === 'so long',
+    const isPhase = words.some(
+      ({text}, index) =>
+        /^(early|late)$/.test(text) && words[index - 1]?.text !== 'too',
     );
+    if (isPhase && (query.claim === 'early' || query.claim === 'late')) {
+      query.claim = 'happened';
+    }
     query.span ??=
       (has('lane') && topic !== 'fights') || (has('early') && isPhase)
         ? LANING

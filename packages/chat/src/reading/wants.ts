@@ -15,14 +15,14 @@ const CLAIMS = [
   'less',
   'better',
   'worse',
-  'late',
-  'early',
   'bad',
   'low',
   'good',
   'high',
   'won',
   'lost',
+  'late',
+  'early',
 ] satisfies (Claim & Term)[];
 
 export type Has = (...anyOf: Term[]) => boolean;
@@ -85,7 +85,11 @@ export function wantOf(words: Word[], has: Has): Want {
 }
 
 export function claimOf(words: Word[], want: Want, has: Has): Claim | null {
-  if (words.some(isQuestionWord) || has('request', 'or')) {
+  if (
+    words.some(isQuestionWord) ||
+    has('request', 'or') ||
+    /^(rank|sort)$/.test(words[0]?.text ?? '')
+  ) {
     return null;
   }
   const opening = words.find(

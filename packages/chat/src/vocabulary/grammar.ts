@@ -58,7 +58,7 @@ herald guardian crusader archon legend divine immortal trench
 somehow somewhere anywhere everything nothing everywhere constantly repeatedly super insane crazy absolute absolutely
 completely totally straight lowkey highkey kind simple simply short brutal brutally blunt like sure guess
  stay start bring set find felt feeling sit stand walk wanted trying tired sick hate annoying pissed mad sad
-yourself tho anymore ago future pub ranked turbo rank bracket one two couple some such these`;
+twice row yourself tho anymore ago future pub ranked turbo rank bracket one two couple some such these`;
 
 /** Texting habits that are too far from the word for spelling to find, with the word. */
 export const SHORTHAND =

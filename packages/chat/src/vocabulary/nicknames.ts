@@ -11,7 +11,7 @@ export const HERO_NICKNAMES: Record<string, string | undefined> = {
   bloodseeker: 'seeker',
   bounty_hunter: 'gondar',
   brewmaster: 'brew, panda',
-  bristleback: 'bristle',
+  bristleback: 'bristle, bb',
   broodmother: 'brood',
   centaur: 'cent',
   crystal_maiden: 'maiden, rylai',

@@ -1,7 +1,7 @@
 /** What a question claims of its subject, or how it narrows it. */
 export const QUALITIES = {
   good: 'do enough, did enough, doing enough, hold my own, held my own, do my part, did my part, valid, viable, solid pick, sensible, wise, worthwhile, sufficient, adequate, anything right, right place, right spot, good spot, good place, fair enough, good, fine, decent, enough, great, solid, acceptable, correct, right, worth, worth it, useful, on time, alright, reasonable, smart, proper, properly, correctly, effective, nice, optimal, on point, legit, on par, normal, justified, necessary, make sense, pay off, paid off, pull my weight, pulled my weight, my job, his job, their job, do anything, doing anything',
-  bad: 'wrong call, bad call, bad decision, wrong decision, bad move, grief item, mistake buy, overkill, invisible this game, non factor, sus, cringe, abysmal, pathetic, subpar, zero space, no space, nothing right, weird, bad spot, wrong spot, wrong place, bad, badly, poorly, trash, garbage, terrible, awful, horrible, suck, sucked, useless, wrong, dogshit, shitty, weak, waste, wasted, noob, bait, troll, pointless, mediocre, did nothing, grief, throw pick, unlucky, rough',
+  bad: 'wrong call, bad call, bad decision, wrong decision, bad move, grief item, mistake buy, overkill, invisible this game, non factor, sus, cringe, abysmal, pathetic, subpar, zero space, no space, nothing right, weird, bad spot, wrong spot, wrong place, bad, badly, poorly, trash, garbage, terrible, awful, horrible, suck, sucked, useless, wrong, dogshit, shitty, weak, waste, wasted, noob, bait, troll, trolling, meme, pointless, mediocre, did nothing, grief, throw pick, unlucky, rough',
   high: 'steal, ks, ksing, hog, high, too much, too many, a lot, alot, so much, so many, too often, much, lots, above average, above',
   low: 'zero, low, too little, too few, few, little, lacking, lack, below average, below, underfarm, underlevel, under level, passive, poor, broke',
   late: 'late, slow, delayed, delay, too long, so long, slowly',
@@ -36,17 +36,17 @@ export const QUALITIES = {
   one: 'the fight, that fight, this fight, the teamfight, that teamfight, the team fight, that team fight, that engage, that wipe',
   several:
     'things, fights, teamfights, team fights, the fights, the teamfights, the team fights',
-  passive: 'greedy, passive, afk farm, afk, afk jungle',
+  passive: 'farm too much, greedy, passive, afk farm, afk, afk jungle',
   megas: 'mega, mega creep',
   spots:
     'right place, right spot, good spot, good place, bad spot, wrong spot, wrong place, placement, ward spot, ward placement',
   nearly: 'nearly, almost',
   hopeless:
-    'auto loss, auto lose, already over, was over, game over, already lost, game already over, unwinnable, doomed, hopeless, lost cause',
+    'auto loss, auto lose, it over, already over, was over, game over, already lost, game already over, unwinnable, doomed, hopeless, lost cause',
   stomp: 'a stomp, one sided',
   gotCarried: 'get carried, got carried, was i carried',
   howLong: 'how long, time dead, time spent dead',
-  gave: 'give first blood, gave first blood, give up first blood, gave up first blood',
+  gave: 'concede',
   without: 'without, no',
   held: 'have buyback, had buyback, have bb, had bb, afford',
   defend: 'defend, defence, defense, hold high ground, hold hg, contest',
@@ -72,8 +72,7 @@ export const QUALITIES = {
   sentry: 'sentry, sentries, sents, my sentries, my sentry',
   talent: 'talent',
   aegis: 'aegis',
-  firstBlood:
-    'give first blood, gave first blood, give up first blood, gave up first blood, first blood, fb',
+  firstBlood: 'first blood, fb',
   starting: 'starting item, start with, started with, starting',
   focus:
     'focus, target, go on first, prioritize, prioritise, priority, kill first, hit first, be hitting',
@@ -84,7 +83,8 @@ export const QUALITIES = {
   offLane: 'offlane, off lane',
   allLanes:
     'lanes, other lanes, side lanes, which lane, every lane, each lane, all lanes',
-  earlyGame: 'early game, earlygame, early on, at the start, in the beginning',
+  earlyGame:
+    'early game, earlygame, early on, at the start, off the bat, at the beginning, in the beginning',
   midGame:
     'mid game, midgame, after lane, after laning, after the lane, after laning phase, after the laning phase, after laning stage, after the laning stage',
   lateGame: 'late game, lategame, later on, endgame, end game',

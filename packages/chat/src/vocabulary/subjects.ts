@@ -9,7 +9,7 @@ export const MEASURES = {
   kda: 'kda, kd, k d a, k d, scoreline, statline, stat line, my score',
   assists: 'assist',
   killShare:
-    'greedy, afk farm, afk, afk jungle, play with my team, help my team, with the team, participation, kill participation, kp, involvement, involved, participate, passive, active, rotate, rotation, roam, gank more, ganked more, gank enough, ganked enough',
+    'farm too much, greedy, afk farm, afk, afk jungle, play with my team, help my team, with the team, participation, kill participation, kp, involvement, involved, participate, passive, active, rotate, rotation, roam, gank more, ganked more, gank enough, ganked enough',
   heroDamage: 'damage, dmg, dps, hero damage, hero dmg, outdamage, out damage',
   towerDamage:
     'tower damage, tower dmg, building damage, building dmg, structure damage, damage to tower, dmg to tower, damage to building, hit tower, hit building, objective damage',
@@ -43,12 +43,16 @@ export const UNRECORDED = {
   waves:
     'pull, equilibrium, wave control, creep aggro, aggro, creep block, wave management',
   talk: 'flame, toxic, tilt, mute, voice, comms, communicate, communication, ping, report, smurf, cheat, hack, script, lag, apm',
+  outside:
+    'how much mmr, how many mmr, mmr did, mmr do i, mmr will, mmr gain, what is my mmr, whats my mmr, patch, meta, tier list, my winrate, my win rate, last game, previous game, other games, last match, behavior score, behaviour score, skin, arcana, cosmetic, dota plus',
+  untracked:
+    'solo kill, courier, neutral item, glyph, scan, outpost, watcher, lotus pool, twin gate, facet, pause, rampage, ultra kill, triple kill, kill streak, killstreak',
   aim: 'hit my, hit any, hit enough of my, land, whiff, connect, accuracy, skillshot, skill shot',
 };
 
 export const SUBJECTS = {
   won: 'the w, the dub, pull it off, pulled it off, ez, win, won, winning, victory, winner, beat, stomp, winnable',
-  lost: 'take the l, the l, go so bad, went so bad, go so wrong, went so wrong, already over, was over, game over, already lost, game already over, lose, lost, loss, losing, loose, loosing, defeat, got stomped, get stomped, got rolled, get rolled, unwinnable, doomed, hopeless, lost cause',
+  lost: 'take the l, the l, go so bad, went so bad, go so wrong, went so wrong, it over, already over, was over, game over, already lost, game already over, lose, lost, loss, losing, loose, loosing, defeat, got stomped, get stomped, got rolled, get rolled, unwinnable, doomed, hopeless, lost cause',
   throw:
     'lose the lead, lost the lead, lose our lead, lost our lead, lose control, lost control, fall off, fell off, go downhill, flip, throw, threw, thrown, choke, blew, blow it, turning point, turn, turnaround, fall apart, fell apart, downhill, go south, went south, slip, swing, momentum, collapse, decided',
   comeback: 'comeback, come back, came back, comebacks',
@@ -70,14 +74,14 @@ export const SUBJECTS = {
     'misposition, did i botch, botch, bungle, fumble, goof, regret, bad decision, wrong decision, bad call, wrong call, bad move, dumbest thing, stupidest thing, worst thing, biggest l, mistake, error, blunder, misplay, mess up, screw up, fuck up, fucked up, fuckup, f up, did wrong, do wrong, doing wrong, done wrong, i go wrong, i went wrong, worst play, worst moment, worst decision, bad play',
   wentWrong: 'go wrong, went wrong, going wrong',
   strength:
-    'best thing, good at, good thing, the good, well played, nail, clutch, bright side, silver lining, do well, did well, done well, doing well, do right, did right, done right, doing right, do good, did good, went well, go well, went right, strength, positive, best play, best moment, good play, highlight, proud, anything good, something good, something nice, keep doing, praise',
+    'good moment, best thing, good at, good thing, the good, well played, nail, clutch, bright side, silver lining, do well, did well, done well, doing well, do right, did right, done right, doing right, do good, did good, went well, go well, went right, strength, positive, best play, best moment, good play, highlight, proud, anything good, something good, something nice, keep doing, praise',
   habit:
-    'get better, getting better, become better, biggest problem, main problem, my problem, biggest issue, my issue, flaw, to fix first, priority for next, what now, now what, what next, pro, immortal player, better player, higher rank, habit, work on, practice, practise, drill, train, next game, next match, takeaway, take away, lesson, learn, weakness, climb, mmr, rank up, one thing, get good, git gud, focus on next, homework, weak spot',
+    'get better, getting better, become better, biggest problem, main problem, my problem, biggest issue, my issue, flaw, to fix first, priority for next, what now, now what, what next, pro, an immortal, high mmr player, immortal player, better player, higher rank, habit, work on, practice, practise, drill, train, next game, next match, takeaway, take away, lesson, learn, weakness, climb, mmr, rank up, one thing, get good, git gud, focus on next, homework, weak spot',
   die: 'getting dove, get dove, get run down, getting run down, get deleted, getting deleted, get melted, getting melted, get blown up, getting blown up, respawn, grey screen, gray screen, suicide, suicidal, face check, facecheck, stay safe, play safe, play safer, position better, position myself, positioned, time dead, time spent dead, die, died, dying, dieing, death, dead, feed, fed, feeder, feeding, int, inting, get killed, got killed, getting killed, get caught, got caught, getting caught, caught, picked off, pick off, pickoff, get picked, got picked, getting picked, get ganked, got ganked, getting ganked, get jumped, got jumped, getting jumped, survive, survival, stay alive, stayed alive, staying alive, live, alive, positioning, out of position, overextend, overstay, dive, dove, aggressive, reckless, safer, too deep, too far up, blown up, blow up, get bursted, getting bursted, got bursted',
-  kill: 'ks, ksing, give first blood, gave first blood, give up first blood, gave up first blood, kill, killer, frag, gank, catch, first blood, fb, solo kill, murder, hunt, jump',
+  kill: 'ks, ksing, kill, killer, frag, gank, catch, first blood, fb, murder, hunt, jump',
   hurt: 'focus me, focused me, focusing me, target me, targeted me, targeting me, go on me, goes on me, went on me, jump me, jumps me, jumping me, jump on me, jumping on me, jumps on me, run at me, runs at me, ran at me, running at me, run me down, ran me down, beat me, beat me up, beat up, farmed me, ran me over, run me over, ran over me, hurt, melt, shred, wreck, rekt, destroy, delete, burst, one shot, oneshot, destroyed, owned, owning, bully, bullied, harass, dumpster, crush, smash, demolish, obliterate, annihilate, clap, chunk, dominate, rape, shit on, zone',
   taken:
-    'hit me for, tanky enough, damage taken, dmg taken, take damage, took damage, damage i took, dmg i took, damage did i take, dmg did i take, damage was i taking, take so much damage, took so much damage, taking so much damage, take so much dmg, take the most damage, took the most damage, damage received, squishy, tanked',
+    'hit me for, tanky enough, damage taken, dmg taken, take damage, took damage, damage i took, dmg i took, damage did i take, dmg did i take, damage was i taking, take so much damage, took so much damage, taking so much damage, take so much dmg, take the most damage, took the most damage, damage received, squishy, tanked, soak, absorb',
   fight:
     'skirmishes, teamfighting, team fighting, frontline, front line, backline, back line, 5 v 5, the fight, that fight, this fight, the teamfight, that teamfight, the team fight, that team fight, that engage, that wipe, fights, teamfights, team fights, the fights, the teamfights, the team fights, fight, fought, teamfight, team fight, brawl, skirmish, engage, engagement, clash, wipe, teamwipe, initiate, initiation, go in, went in, going in, jump in, group, group up',
   lane: 'trade hits, trading, lane, laning, laning phase, laning stage, lane phase, early lane, laner',
@@ -97,7 +101,7 @@ export const SUBJECTS = {
   barracks:
     'hold high ground, hold hg, rax, racks, raxed, barracks, mega, mega creep, high ground, highground, hg, base, throne, siege',
   objective:
-    'waste time, wasted time, waste any time, stall, passive with our lead, press our lead, use our lead, take the base, go high ground, take objective, tempo, take so long, took so long, drag, last so long, go so late, take the game, objective, convert, push, split push, splitpush, rat, close out, close the game, close it, end, finish, capitalize, capitalise',
+    'close games, waste time, wasted time, waste any time, stall, passive with our lead, press our lead, use our lead, take the base, go high ground, take objective, tempo, take so long, took so long, drag, last so long, go so late, take the game, objective, convert, push, split push, splitpush, rat, close out, close the game, close it, end, finish, capitalize, capitalise',
   draft:
     'picked, picks, draft, outdraft, out draft, pick, outpick, counterpick, counter pick, lineup, line up, comp, composition, ban, matchup, match up, hero choice, scale, outscale, countered',
   counter:

@@ -59,5 +59,5 @@ export function sayChatAnswer(
 }
 
 export function sayReadings(readings: readonly Suggestion[]): string {
-  return `I did not follow that, so it is free. Did you mean: ${readings.map(saySuggestion).join(' ')}`;
+  return `I did not follow that, so it does not count as a question. Did you mean: ${readings.map(saySuggestion).join(' ')}`;
 }

@@ -82,7 +82,7 @@ export const ITEM_WORDS = {
   itemCase: ({itemCase}: {itemCase: ItemCase}) =>
     `In this game ${itemName(itemCase.item)} ${sayAnswer(itemCase)}${itemCase.harm ? `, and ${sayHarm(itemCase.harm)}` : ''}.`,
   noCase: ({item, enemy}: {item: string; enemy: number | null}, {you}: Asker) =>
-    `${itemName(item)} is no particular answer to ${enemy === null ? 'this line-up' : heroAt(you, enemy)}.`,
+    `I know of no special use for ${itemName(item)} against ${enemy === null ? 'this line-up' : heroAt(you, enemy)}.`,
   itemShare: ({
     item,
     share,
@@ -96,7 +96,7 @@ export const ITEM_WORDS = {
   betterItem: ({item, over}: {item: string; over: string}) =>
     `${itemName(item)} fits this game better than ${itemName(over)}.`,
   usualBuild: ({heroId, items}: {heroId: number; items: string[]}) =>
-    `The usual ${heroName(heroId)} build in that position runs ${listed(items.map(itemName))}.`,
+    `The usual ${heroName(heroId)} build runs ${listed(items.map(itemName))}.`,
   buildFinding: ({finding}: {finding: BuildFinding}) => sayBuild(finding),
   itemAnswer: ({
     answer,

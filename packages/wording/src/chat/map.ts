@@ -178,7 +178,7 @@ export const MAP_WORDS = {
   ) =>
     buybacks.length === 0
       ? `${who(party, you)} did not buy back${during(span, review)}.`
-      : `${listed(buybacks.map(({player, timeSec, diedSec}) => `${who(player, you)} bought back at ${clock(timeSec)}${diedSec === null ? '' : ` (and died again at ${clock(diedSec)})`}`))}.`,
+      : `${listed(buybacks.map(({player, timeSec, diedSec}, index) => `${player === buybacks[index - 1]?.player ? '' : `${who(player, you)} bought back `}at ${clock(timeSec)}${diedSec === null ? '' : ` (and died again at ${clock(diedSec)})`}`))}.`,
   wardsLost: (
     {
       party,

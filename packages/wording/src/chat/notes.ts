@@ -36,6 +36,7 @@ export const NOTES = {
   costliestDeath: 'I can take back only one death, so take the costliest.',
   mostlyTeam: 'More of this loss lies with your teammates than with you.',
   notTeam: 'Your teammates were not the main reason.',
+  offBuild: 'It is an odd buy: that hero seldom gets it on recent patches.',
   noLeaver: 'Nobody abandoned this game.',
   evenDraft:
     'By the line-ups alone, neither team had a clear edge, early or late.',
@@ -53,6 +54,10 @@ export const NOTES = {
   waves:
     'A replay does not show pulls or where the wave stood, only how the lane came out.',
   talk: 'I see only what happened on the map: nothing of chat, mood, connection or who was at the keyboard.',
+  outside:
+    'I see only this one match: nothing of MMR, other games or the meta.',
+  untracked: 'I do not keep track of that in a match.',
+  castOutcomes: 'I count its casts, but not how each one turned out.',
   aim: 'A replay counts casts and damage, but not what missed.',
   avoidDeaths:
     'Before you show on a wave alone, count their heroes on the map, and leave when two are missing.',

@@ -85,8 +85,8 @@ export const CAUSES: Record<CauseKind, CauseWords> = {
     hero: name => `${name} made the kill`,
   },
   push: {
-    loss: ['they broke your base without winning a fight first'],
-    win: ['your team broke their base without needing a fight'],
+    loss: ['their push broke your base'],
+    win: ['your push broke their base'],
     lessons: [
       'Keep the side waves pushed, and a teleport ready, before you leave your half.',
       'When they group at your base, teleport home before the tower falls, not after.',

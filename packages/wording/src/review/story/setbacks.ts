@@ -68,8 +68,8 @@ export function sayPush(cause: PushCause, you: Viewpoint): CauseWords {
   const pushers = team(you, side);
   return {
     title: 'The base fell',
-    text: `From ${clock(timeSec)} ${pushers} took ${sayPrizes(taken)} without winning a fight for it${hitter === undefined ? '' : `, with ${who(you, hitter)} on the buildings`}.`,
-    headline: `${capitalised(pushers)} broke ${base} base at ${clock(timeSec)} without winning a fight.`,
+    text: `From ${clock(timeSec)} ${pushers} took ${sayPrizes(taken)}${hitter === undefined ? '' : `, with ${who(you, hitter)} on the buildings`}.`,
+    headline: `${capitalised(pushers)} broke ${base} base at ${clock(timeSec)}.`,
   };
 }
 
