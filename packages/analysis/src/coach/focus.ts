@@ -3,7 +3,7 @@ import {habitByKind, type Habit} from '../habits';
 import {asShown, averageAsShown, shortfallOf} from '../habits/targets';
 import {clamp} from '../numbers';
 import {focusGapsOf, pickFocus} from './focusChoice';
-import {planFor, type FocusPlan} from './focusPlan';
+import {calendarWeekOf, isForGap, planFor, type FocusPlan} from './focusPlan';
 import {isScaled, reaches, targetInGame} from './focusTargets';
 import {
   averagesOf,
@@ -46,6 +46,10 @@ export interface FocusProgress extends FocusTally {
   examples: {hits: number; games: number}[];
   /** Games still to play before the week can be graded. */
   gamesShort: number;
+  /** The games on target in a row that would meet the focus from here. Null when more than a week could hold. */
+  hitsShort: number | null;
+  /** By the calendar, from 1. */
+  week: number;
 }
 
 export interface FocusVerdict extends FocusTally {
@@ -53,6 +57,8 @@ export interface FocusVerdict extends FocusTally {
   averages: Averages;
   /** Than before the focus, against the peers. */
   isAverageWorse: boolean;
+  /** A focus on a strength, in which the player stayed ahead of their peers. */
+  isStillAhead: boolean;
   /** The fewest games that get a grade. */
   minGames: number;
   /** The week's games that it did not judge, by the reason. */
@@ -74,6 +80,7 @@ export type GameAgainstFocus = Pick<FocusPlan, 'kind' | 'role'> &
   );
 
 const EXAMPLE_WEEKS = [MIN_WEEK_GAMES, 5, 10];
+const LONG_WEEK = 10;
 
 /** Null until some game shows a habit. */
 export function firstFocus(
@@ -139,8 +146,14 @@ export function focusOf(
     habit,
     playedBetween(games, plan.from, Infinity),
   );
+  const tally = tallyOf(plan, habit, judged, weekFrom);
+  const meetsAfter = (more: number): boolean =>
+    judged.length + more >= MIN_WEEK_GAMES &&
+    tally.hits + more >= neededOf(plan, judged.length + more);
   return {
-    ...tallyOf(plan, habit, judged, weekFrom),
+    ...tally,
+    week: calendarWeekOf(plan),
+    hitsShort: [...Array(LONG_WEEK + 1).keys()].find(meetsAfter) ?? null,
     isScaledAfter: !plan.ownTargets && isScaled(habit),
     examples: EXAMPLE_WEEKS.map(count => ({
       hits: neededOf(plan, count),
@@ -173,12 +186,15 @@ export function gradeFocus(
   } else if (tally.hits >= tally.needed) {
     grade = 'met';
   } else if (
-    // Not only because the week's heroes asked for less.
-    shortfallOf(
-      habit,
-      averageAsShown(habit, averages.own),
-      averageAsShown(habit, plan.baseline),
-    ) < 0 &&
+    // Not only because the week's heroes asked for less, and not after a step back.
+    [plan.baseline, plan.lastAverage ?? plan.baseline].every(
+      earlier =>
+        shortfallOf(
+          habit,
+          averageAsShown(habit, averages.own),
+          averageAsShown(habit, earlier),
+        ) < 0,
+    ) &&
     hasImproved(habit, {own: plan.baseline, peers: plan.peers}, averages)
   ) {
     grade = 'closer';
@@ -194,9 +210,12 @@ export function gradeFocus(
     ...tally,
     grade,
     averages,
+    isStillAhead:
+      !isForGap(plan) && shortfallOf(habit, averages.own, averages.peers) < 0,
     isAverageWorse:
+      shortfallOf(habit, averages.own, plan.baseline) > 0 &&
       shortfallOf(habit, averages.own, averages.peers) >
-      shortfallOf(habit, plan.baseline, plan.peers),
+        shortfallOf(habit, plan.baseline, plan.peers),
     skipped,
     minGames: MIN_WEEK_GAMES,
   };

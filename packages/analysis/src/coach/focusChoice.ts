@@ -1,7 +1,15 @@
 import {FITTED_SPREADS} from '../habits/readings';
 import {isCauseOf} from '../habits/habits';
 import {maxBy} from '../numbers';
-import {isVisiblyBehind, type CoachGame, type FocusScope} from './games';
+import {
+  isVisiblyBehind,
+  RECENT_GAMES,
+  roleIn,
+  winsIn,
+  type CoachGame,
+  type FocusRole,
+  type FocusScope,
+} from './games';
 import {
   gapsOf,
   isFeltGap,
@@ -12,29 +20,46 @@ import {
 
 /** With fewer games, a focus is a first reading, and is chosen again on Monday. */
 export const SETTLED_GAMES = 10;
+const ROLES: readonly FocusRole[] = ['core', 'support'];
 const LATEST_GAMES = 10;
 /** A habit that fewer of the latest games show would take too many weeks to grade. */
 const SHARE_TO_START = 0.4;
+/** For a real weakness, a slow grade is better than a week spent on something else. */
+const SHARE_FOR_WEAKNESS = 0.3;
+/** A role with less of the recent games is not the player's own. */
+const ROLE_SHARE = 1 / 3;
+/** A player who is losing is not set a habit cheaper than this while another costs twice as much. */
+export const MINOR_COST = 0.5;
 /** Cost decides among the weaknesses that are likely to last: about two chances in three. */
 const MIN_CERTAINTY = 0.4;
 /** Of the priority of too many deaths, this share passes to the costliest way of dying. */
 const INHERITED_SHARE = 0.5;
 
-/** Each habit once for each role that the player has played. */
+/** Each habit once for each role that the player has played, and once over both. */
 export function focusGapsOf(
   games: readonly CoachGame[],
   spreads = FITTED_SPREADS,
 ): Gap[] {
-  return gapsOf(games, spreads, ['core', 'support']);
+  const all = gapsOf(games, spreads, [undefined, ...ROLES]);
+  const patterns = all.filter(gap => !gap.role && isWeakness(gap));
+  return all.map(gap =>
+    patterns.some(({habit}) => habit === gap.habit) && isFeltGap(gap)
+      ? {...gap, isPattern: true}
+      : gap,
+  );
 }
 
-/** A plan without a role takes the one that more games show. */
+/** A plan of 0.2.0, which has neither role nor `ownTargets`, takes the role that more games show. */
 export function gapOfPlan(
-  {kind, role}: {kind: string} & FocusScope,
+  {kind, role, ownTargets}: {kind: string; ownTargets?: unknown} & FocusScope,
   gaps: readonly Gap[],
 ): Gap | undefined {
   return maxBy(
-    gaps.filter(gap => gap.habit.kind === kind && (!role || gap.role === role)),
+    gaps.filter(
+      gap =>
+        gap.habit.kind === kind &&
+        ((role ?? ownTargets) ? gap.role === role : gap.role !== undefined),
+    ),
     ({measured}) => measured.length,
   );
 }
@@ -46,26 +71,57 @@ export function latestShareOf(gap: Gap, games: readonly CoachGame[]): number {
   return shown.length / latest.length;
 }
 
-/** The costliest weakness; else the surest gap that can be felt; else the player's clearest strength. */
+/** The costliest weakness in one role; else a pattern over both; else the surest gap that can be felt; else the player's clearest strength. */
 export function pickFocus(
   gaps: readonly Gap[],
   games: readonly CoachGame[],
 ): Gap | undefined {
-  const open = gaps.filter(gap => latestShareOf(gap, games) >= SHARE_TO_START);
+  const recent = games.slice(0, RECENT_GAMES);
+  const isOwnRole = (role: FocusRole): boolean =>
+    recent.filter(game => roleIn(game) === role).length >=
+    ROLE_SHARE * recent.length;
+  const ownRoles = ROLES.filter(isOwnRole);
+  const byRole = gaps.filter(({role}) => role !== undefined);
+  const shownIn = (share: number): Gap[] =>
+    byRole.filter(
+      gap =>
+        ownRoles.some(role => role === gap.role) &&
+        latestShareOf(gap, games) >= share,
+    );
+  const overBoth = gaps.filter(
+    gap =>
+      !gap.role &&
+      isWeakness(gap) &&
+      latestShareOf(gap, games) >= SHARE_TO_START &&
+      gap.measured.some(({game}) => ownRoles.includes(roleIn(game))),
+  );
+  const open = shownIn(SHARE_TO_START);
+  const weaknesses = shownIn(SHARE_FOR_WEAKNESS).filter(isWeakness);
+  const first =
+    costliestWeakness(open, games) ?? maxBy(weaknesses, gap => gap.priority);
+  const isLosing = 2 * winsIn(recent) < recent.length;
+  const costlier =
+    first && isLosing && first.cost < MINOR_COST
+      ? weaknesses.filter(
+          ({cost}) => cost >= Math.max(MINOR_COST, 2 * first.cost),
+        )
+      : [];
   const isBehind = (gap: Gap): boolean =>
     games.length < SETTLED_GAMES
       ? gap.affected > 0 && isVisiblyBehind(gap.habit, gap.measured)
       : isFeltGap(gap);
   const certainty = (gap: Gap): number => gap.certainty;
   return (
-    costliestWeakness(open, games) ??
+    maxBy(costlier, gap => gap.priority) ??
+    first ??
+    maxBy(overBoth, gap => gap.priority) ??
     maxBy(open.filter(isBehind), certainty) ??
     maxBy(
       open.filter(({habit}) => habit.shape === 'amount'),
       gap => -gap.priority,
     ) ??
     maxBy(open, certainty) ??
-    maxBy(gaps, certainty)
+    maxBy(byRole, certainty)
   );
 }
 

@@ -2,6 +2,7 @@ import type {Position} from '@gma/contract';
 import type {HabitKind} from '../habits';
 import {shortfallOf} from '../habits/targets';
 import {clamp} from '../numbers';
+import type {Drill} from './drills';
 import {focusCauseOf, type FocusCause} from './focusCause';
 import {SETTLED_GAMES} from './focusChoice';
 import {
@@ -24,6 +25,7 @@ import {
   type FocusScope,
 } from './games';
 import {hasImproved, type PastFocus} from './pastFocus';
+import {patternGapsOf} from './patterns';
 import {isFeltGap, isWeakness, type Gap} from './weaknesses';
 
 /** Why a habit is the focus. */
@@ -34,20 +36,15 @@ export type FocusReason =
       gamesAffected: number;
       gamesMeasured: number;
       costPerGame: number;
+      averages?: Averages;
     }
-  | ({kind: 'closing'; games: number} & Averages)
-  | {kind: 'smallGap' | 'strength' | 'noClearWeakness'};
-
-/** Which of a habit's drills is this week's. */
-export interface Drill {
-  /** On the habit's ladder, from 0. A good week climbs one. */
-  step: number;
-  /** Weeks that were not met. Each is followed by another approach. */
-  retries: number;
-  isRetry: boolean;
-  /** Mondays since the focus began, graded or not. The hero advice changes with each. */
-  mondays: number;
-}
+  | ({kind: 'closing' | 'narrow'; games: number} & Averages)
+  | {
+      kind: 'smallGap' | 'strength' | 'noClearWeakness';
+      averages?: Averages;
+      /** Some habit is a pattern, so the coach must not say that nothing stands out. */
+      hasPatterns?: boolean;
+    };
 
 /** A focus as it is stored: all that was decided when it was set. Plans stored by 0.1.0 and 0.2.0 lack what is optional. */
 export interface FocusPlan extends FocusScope, Targets {
@@ -70,6 +67,8 @@ export interface FocusPlan extends FocusScope, Targets {
   hitBefore: number;
   aim: number;
   drill?: Drill;
+  /** The average in its last graded week. */
+  lastAverage?: number;
   /** What the games that missed last week's target shared. */
   misses?: FocusCause;
   /** When its first week began, and the averages then. */
@@ -129,7 +128,7 @@ export function planFor(
   return {
     ...targets,
     kind: habit.kind,
-    why: reasonFor(gap, games.length),
+    why: reasonFor(gap, games),
     cause: focusCauseOf(habit, measured),
     from,
     start: {own, peers, at: from},
@@ -159,28 +158,38 @@ export function startOf(plan: FocusPlan): NonNullable<FocusPlan['start']> {
   return plan.start ?? {own: plan.baseline, peers: plan.peers, at: plan.from};
 }
 
+/** By the calendar, from 1. Plans stored by 0.1.0 and 0.2.0 know only their graded weeks. */
+export function calendarWeekOf({week, drill}: FocusPlan): number {
+  return Math.max(week, (drill?.mondays ?? 0) + 1);
+}
+
 /** Why the focus stays. A gap that has closed under it is not called a strength. */
 export function reasonToStay(
   plan: FocusPlan,
   gap: Gap,
-  games: number,
+  games: readonly CoachGame[],
 ): FocusReason {
   const reason = reasonFor(gap, games);
+  if (
+    !isForGap(plan) ||
+    reason.kind === 'weakness' ||
+    reason.kind === 'firstReading'
+  ) {
+    return reason;
+  }
   const measured = inMainMode(gap.measured);
   const now = averagesOf(measured);
-  const isClosing =
-    isForGap(plan) &&
-    reason.kind !== 'weakness' &&
-    reason.kind !== 'firstReading' &&
-    hasImproved(gap.habit, startOf(plan), now);
-  return isClosing ? {kind: 'closing', games: measured.length, ...now} : reason;
+  const kind = hasImproved(gap.habit, startOf(plan), now)
+    ? 'closing'
+    : 'narrow';
+  return {kind, games: measured.length, ...now};
 }
 
-function reasonFor(gap: Gap, games: number): FocusReason {
+function reasonFor(gap: Gap, games: readonly CoachGame[]): FocusReason {
   const {habit, measured, affected, cost} = gap;
-  const {own, peers} = averagesOf(inMainMode(measured));
-  if (games < SETTLED_GAMES) {
-    return {kind: 'firstReading', games, own, peers};
+  const averages = averagesOf(inMainMode(measured));
+  if (games.length < SETTLED_GAMES) {
+    return {kind: 'firstReading', games: games.length, ...averages};
   }
   if (isWeakness(gap)) {
     return {
@@ -188,12 +197,14 @@ function reasonFor(gap: Gap, games: number): FocusReason {
       gamesAffected: affected,
       gamesMeasured: measured.length,
       costPerGame: cost,
+      averages,
     };
   }
-  if (isFeltGap(gap)) {
-    return {kind: 'smallGap'};
-  }
+  const isAhead = shortfallOf(habit, averages.own, averages.peers) < 0;
+  const withoutGap = isAhead ? 'strength' : 'noClearWeakness';
   return {
-    kind: shortfallOf(habit, own, peers) < 0 ? 'strength' : 'noClearWeakness',
+    kind: isFeltGap(gap) ? 'smallGap' : withoutGap,
+    averages,
+    hasPatterns: patternGapsOf(games).length > 0,
   };
 }

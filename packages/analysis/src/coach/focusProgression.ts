@@ -1,15 +1,17 @@
 import type {FocusGrade} from '@gma/contract';
+import {FIRST_DRILL, withNextDrill} from './drills';
 import {focusCauseOf} from './focusCause';
 import {
+  calendarWeekOf,
   planFor,
   raisedTarget,
   reasonToStay,
   startOf,
-  type Drill,
   type FocusPlan,
 } from './focusPlan';
 import {hitsTarget, reaches} from './focusTargets';
 import {
+  averagesOf,
   inMainMode,
   judgedIn,
   playedBetween,
@@ -29,23 +31,6 @@ export type Continuation = {plan: FocusPlan} & (
   | {step: 'kept'; reason: FocusGrade | 'newTarget'; hasNewDrill: boolean}
 );
 
-export const FIRST_DRILL: Drill = {
-  step: 0,
-  retries: 0,
-  isRetry: false,
-  mondays: 0,
-};
-
-/** The next step after a good week, another approach after a bad one, and the same drill after none. */
-function nextDrill(drill: Drill, wentWell: boolean | null): Drill {
-  return {
-    step: drill.step + Number(wentWell === true),
-    retries: drill.retries + Number(wentWell === false),
-    isRetry: wentWell === null ? drill.isRetry : !wentWell,
-    mondays: drill.mondays + 1,
-  };
-}
-
 /** Another week on the same habit. */
 export function continueFocus(
   {plan, grade}: EndedWeek,
@@ -57,21 +42,26 @@ export function continueFocus(
   const isMet = grade === 'met';
   const isGraded = grade !== 'untested';
   const isBehind = isWeakness(current);
-  const since = isGraded ? plan.from : Math.max(plan.from, from - WEEK_MS);
-  const judged = judgedIn(plan, habit, playedBetween(games, since, from));
-  const missed = judged.filter(reading => !hitsTarget(habit, plan, reading));
+  const judged = judgedIn(plan, habit, playedBetween(games, plan.from, from));
+  const lastWeek = judged.filter(({game}) => game.startedAt >= from - WEEK_MS);
+  const missed = lastWeek.filter(reading => !hitsTarget(habit, plan, reading));
+  const {given} = plan.drill ?? FIRST_DRILL;
   // A week too short to grade still says whether the drill was working.
   const wentWell = isGraded
     ? isMet
-    : judged.length > 0
+    : lastWeek.length > 0
       ? missed.length === 0
       : null;
   const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
   const news = {
-    why: reasonToStay(plan, current, games.length),
+    why: reasonToStay(plan, current, games),
     cause: focusCauseOf(habit, inMainMode(current.measured)),
     misses: wentWell === false ? focusCauseOf(habit, missed) : undefined,
-    drill: nextDrill(plan.drill ?? FIRST_DRILL, wentWell),
+    drill: {
+      given: wentWell === null ? given : withNextDrill(given, wentWell),
+      mondays: calendarWeekOf(plan),
+    },
+    lastAverage: isGraded ? averagesOf(judged).own : plan.lastAverage,
     week: plan.week + Number(isGraded),
     start: startOf(plan),
     past: plan.past,

@@ -35,6 +35,14 @@ export interface Measured extends HabitReading {
   game: CoachGame;
 }
 
+/** A Friday, so that Monday falls in the same numbered week in every time zone. */
+const FIRST_WEEK = Date.UTC(1969, 11, 26);
+
+/** A number that rises by one from Monday to Monday, so that advice can take turns. */
+export function weekNumberAt(monday: number): number {
+  return Math.floor((monday - FIRST_WEEK) / WEEK_MS);
+}
+
 export function newestFirst(games: readonly CoachGame[]): CoachGame[] {
   return games.toSorted(
     (a, b) => b.startedAt - a.startedAt || b.matchId - a.matchId,

@@ -9,6 +9,7 @@ import {
   largestGroups,
   meanBy,
   measuredIn,
+  RECENT_GAMES,
   winsIn,
   type Averages,
   type CoachGame,
@@ -21,9 +22,9 @@ export interface PoolHero {
   games: number;
   wins: number;
   imp: number;
-  /** `keep` is clearly above an even record or the player's other heroes, and `rest` clearly below the others. */
+  /** `keep` is clearly above an even record, and `rest` clearly below both that and the player's other heroes. */
   verdict: 'keep' | 'rest' | 'even';
-  /** The costliest habit that is worse on this hero than on the others. */
+  /** The costliest habit that is worse on this hero than on the others. Null too for a hero not played lately. */
   weakness: (Averages & {kind: HabitKind}) | null;
 }
 
@@ -45,6 +46,8 @@ export interface HeroPool {
   /** The most played of the heroes with too few games for a verdict. */
   tooFew: {heroId: number; games: number}[];
   minGames: number;
+  /** Rises by one each week, so that advice can take turns. */
+  week: number;
   enemies: ToughEnemy[];
 }
 
@@ -53,17 +56,22 @@ const MOST_HEROES = 5;
 const MOST_OTHERS = 3;
 /** A hero that none of the latest games had is no longer in the pool. */
 const POOL_GAMES = 50;
-/** An assumption: after this many games, half of a hero's edge over the player's others is real. */
+/** An assumption: after this many games, half of a hero's edge is real. */
 const EVEN_TRUST_GAMES = 10;
 /** In points of the coach score. */
 const CLEAR_EDGE = 4;
+/** Some thirty habits are tried on a few games, so a weak spot must be surer than a pattern. */
+const MIN_CERTAINTY = 0.4;
 /** Half of the games won, with IMP 0. */
 const EVEN_FORM = WEIGHTS.winRate / 2;
 /** Dozens of enemies are tried, so some fall short by luck: one in twenty passes this. */
 const ENEMY_DEVIATIONS = 1.645;
 
 /** Null under five games. */
-export function heroPoolOf(all: readonly CoachGame[]): HeroPool | null {
+export function heroPoolOf(
+  all: readonly CoachGame[],
+  week = 0,
+): HeroPool | null {
   const games = ordinaryGames(all).filter(game => !game.abandoned);
   if (games.length < MIN_GAMES) {
     return null;
@@ -79,18 +87,13 @@ export function heroPoolOf(all: readonly CoachGame[]): HeroPool | null {
     heroes: pool
       .filter(([, own]) => own.length >= MIN_GAMES)
       .slice(0, MOST_HEROES)
-      .map(([heroId, own]) =>
-        poolHero(
-          heroId,
-          own,
-          games.filter(game => game.hero !== heroId),
-        ),
-      ),
+      .map(([heroId, own]) => poolHero(heroId, own, games)),
     tooFew: pool
       .filter(([, own]) => own.length < MIN_GAMES)
       .slice(0, MOST_OTHERS)
       .map(([heroId, own]) => ({heroId, games: own.length})),
     minGames: MIN_GAMES,
+    week,
     enemies: toughEnemiesIn(games),
   };
 }
@@ -107,27 +110,31 @@ function formOf(games: readonly CoachGame[]): number {
 function poolHero(
   heroId: number,
   own: readonly CoachGame[],
-  others: readonly CoachGame[],
+  games: readonly CoachGame[],
 ): PoolHero {
   const wins = winsIn(own);
-  // The smaller side limits what the comparison can show.
-  const compared = Math.min(own.length, others.length);
-  const edge =
-    ((formOf(own) - formOf(others)) * compared) / (compared + EVEN_TRUST_GAMES);
+  const gamesSince = games.findIndex(game => game.hero === heroId);
+  // As they stood at this hero's last game, so that its verdict moves only when it is played.
+  const others = games.slice(gamesSince).filter(game => game.hero !== heroId);
   const overEven =
     ((formOf(own) - EVEN_FORM) * own.length) / (own.length + EVEN_TRUST_GAMES);
   let verdict: PoolHero['verdict'] = 'even';
-  if (Math.max(edge, overEven) >= CLEAR_EDGE && 2 * wins > own.length) {
+  if (overEven >= CLEAR_EDGE && 2 * wins > own.length) {
     verdict = 'keep';
-  } else if (edge <= -CLEAR_EDGE && 2 * wins < own.length) {
+  } else if (
+    overEven <= -CLEAR_EDGE &&
+    formOf(own) < formOf(others) &&
+    2 * wins < own.length
+  ) {
     verdict = 'rest';
   }
   const weakness = maxBy(
     weaknessesIn(
       gapsOf(own).filter(
-        ({habit, measured}) =>
+        ({habit, measured, certainty}) =>
+          certainty >= MIN_CERTAINTY &&
           meanBy(measured, ({cost}) => cost) >
-          meanBy(measuredIn(others, habit), ({cost}) => cost),
+            meanBy(measuredIn(others, habit), ({cost}) => cost),
       ),
     ),
     ({priority}) => priority,
@@ -138,12 +145,13 @@ function poolHero(
     wins,
     imp: meanBy(own, game => game.imp),
     verdict,
-    weakness: weakness
-      ? {
-          kind: weakness.habit.kind,
-          ...averagesOf(inMainMode(weakness.measured)),
-        }
-      : null,
+    weakness:
+      weakness && gamesSince < RECENT_GAMES
+        ? {
+            kind: weakness.habit.kind,
+            ...averagesOf(inMainMode(weakness.measured)),
+          }
+        : null,
   };
 }
 

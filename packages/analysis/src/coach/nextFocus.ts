@@ -1,6 +1,14 @@
 import {isCauseOf, overlaps} from '../habits/habits';
-import {focusGapsOf, gapOfPlan, latestShareOf, pickFocus} from './focusChoice';
+import {FIRST_DRILL, withNextDrill} from './drills';
 import {
+  focusGapsOf,
+  gapOfPlan,
+  latestShareOf,
+  MINOR_COST,
+  pickFocus,
+} from './focusChoice';
+import {
+  calendarWeekOf,
   isForGap,
   planFor,
   raisedTarget,
@@ -9,28 +17,32 @@ import {
 } from './focusPlan';
 import {
   continueFocus,
-  FIRST_DRILL,
   type Continuation,
   type EndedWeek,
 } from './focusProgression';
 import {isTurboPlayer, WEEK_MS, type CoachGame} from './games';
-import {followPastFocus, retire, type PastFocus} from './pastFocus';
+import {followPastFocus, isMended, retire, type PastFocus} from './pastFocus';
 import {isFeltGap, isWeakness, type Gap} from './weaknesses';
 
-/** After this many graded weeks the focus moves to another costly habit, and after the second to any other. */
+/** After this many graded weeks the focus moves to another costly habit, as it does after the second by the calendar. */
 const USUAL_WEEKS = 3;
 const MOST_WEEKS = 5;
-/** Until then, a costly weakness is not given up for one that costs less than this share of it. */
+/** A costly weakness is not given up for one that costs less than this share of it. */
 const MIN_COST_SHARE = 0.4;
 /** A habit for a role that the player has left cannot be practised. */
 const SHARE_TO_KEEP = 0.2;
 const PAST_FOCUSES = 3;
-/** A retired focus does not return sooner unless it slips back, or the plan would swing between two habits. */
+/** A retired focus does not return sooner unless it slips back or nothing else matters, or the plan would swing between two habits. */
 const REST_MS = 2.5 * WEEK_MS;
 
 /** Why a focus is replaced. */
 export type ReplacementReason =
-  'rarelyShown' | 'moreGames' | 'targetMet' | 'newWeakness' | 'timeForAnother';
+  | 'rarelyShown'
+  | 'moreGames'
+  | 'targetMet'
+  | 'metButBehind'
+  | 'newWeakness'
+  | 'timeForAnother';
 
 export type FocusDecision =
   | Continuation
@@ -38,7 +50,8 @@ export type FocusDecision =
   | {
       step: 'replaced';
       plan: FocusPlan;
-      previous: FocusPlan;
+      /** By the calendar. */
+      weeks: number;
       reason: ReplacementReason;
       retired: PastFocus | null;
     };
@@ -50,15 +63,7 @@ export function nextFocus(
   from: number,
 ): FocusDecision | null {
   const gaps = focusGapsOf(games);
-  const isResting = ({habit}: Gap): boolean =>
-    last?.plan.past?.some(
-      past =>
-        past.kind === habit.kind &&
-        from - past.endedAt < REST_MS &&
-        followPastFocus(past, games)?.status !== 'slipped',
-    ) ?? false;
-  const others = gaps.filter(gap => !isResting(gap));
-  const rested = others.some(isFeltGap) ? others : gaps;
+  const rested = withoutResting(gaps, last?.plan.past ?? [], games, from);
   const best = pickFocus(rested, games);
   if (!best || !last) {
     return best ? {step: 'first', plan: planFor(best, games, from)} : null;
@@ -78,22 +83,41 @@ export function nextFocus(
   if (plan.isProvisional && best !== current) {
     return replace(best, 'moreGames');
   }
-  if (grade === 'untested') {
-    return continueFocus(last, current, games, from);
-  }
-  const other = pickFocus(
-    // A habit that is not improving may be replaced by its cause or its symptom.
-    rested.filter(({habit}) =>
-      grade === 'met'
-        ? !overlaps(habit, current.habit)
-        : habit !== current.habit,
-    ),
+  const others = rested.filter(({habit}) => habit !== current.habit);
+  const unrelated = pickFocus(
+    others.filter(({habit}) => !overlaps(habit, current.habit)),
     games,
   );
+  // Its cause or its symptom takes over if it is not improving, or if no other weakness is left.
+  const other =
+    grade === 'met' && unrelated && isWeakness(unrelated)
+      ? unrelated
+      : pickFocus(others, games);
   const reason = other && reasonToSwitch(last, current, other);
   return reason
     ? replace(other, reason)
     : continueFocus(last, current, games, from);
+}
+
+function withoutResting(
+  gaps: readonly Gap[],
+  past: readonly PastFocus[],
+  games: readonly CoachGame[],
+  from: number,
+): Gap[] {
+  const resting = past
+    .filter(({endedAt}) => from - endedAt < REST_MS)
+    .flatMap(each => followPastFocus(each, games) ?? [])
+    .filter(({status}) => status !== 'slipped');
+  const without = (some: readonly PastFocus[]): Gap[] =>
+    gaps.filter(({habit}) => some.every(({kind}) => kind !== habit.kind));
+  const others = without(resting);
+  const next = pickFocus(others, games);
+  if (next && isWeakness(next) && next.cost >= MINOR_COST) {
+    return others;
+  }
+  const unmended = without(resting.filter(isMended));
+  return unmended.length > 0 ? unmended : [...gaps];
 }
 
 function reasonToSwitch(
@@ -106,7 +130,25 @@ function reasonToSwitch(
     isWeakness(other) &&
     (isCauseOf(other.habit, current.habit) ||
       other.cost >= MIN_COST_SHARE * current.cost);
-  const hasRunLong = plan.week >= USUAL_WEEKS;
+  const hasRunLong =
+    plan.week >= USUAL_WEEKS || calendarWeekOf(plan) >= MOST_WEEKS;
+  const isOutweighed =
+    isWeakness(other) &&
+    (!isBehind || current.cost < MINOR_COST) &&
+    other.cost >= 2 * current.cost &&
+    other.cost >= MINOR_COST;
+  // A strength is only for want of a weakness.
+  if (!isForGap(plan) && !isBehind && isWeakness(other)) {
+    return 'newWeakness';
+  }
+  if (grade === 'untested') {
+    if (isOutweighed) {
+      return 'newWeakness';
+    }
+    return calendarWeekOf(plan) >= MOST_WEEKS && (isWorthSwitching || !isBehind)
+      ? 'timeForAnother'
+      : null;
+  }
   // One good week is not a habit yet.
   if (grade === 'met' && plan.week === 1 && isForGap(plan)) {
     return null;
@@ -118,15 +160,17 @@ function reasonToSwitch(
   ) {
     return 'targetMet';
   }
-  if (grade === 'met' && hasRunLong && raisedTarget(plan, current) === null) {
+  if (grade === 'met' && hasRunLong && !isBehind) {
     return 'targetMet';
   }
   // A gap that has only just dipped under the bar is not dropped for one of the same size.
-  if (isWorthSwitching && !isBehind && other.priority > 2 * current.priority) {
+  if (
+    isOutweighed ||
+    (isWorthSwitching && !isBehind && other.priority > 2 * current.priority)
+  ) {
     return 'newWeakness';
   }
-  return plan.week >= MOST_WEEKS ||
-    (hasRunLong && (isWorthSwitching || !isBehind))
+  return hasRunLong && (isWorthSwitching || !isBehind)
     ? 'timeForAnother'
     : null;
 }
@@ -142,17 +186,19 @@ function replaced(
     ? retire(previousGap.habit, previous, startOf(previous), games, next.from)
     : null;
   const earlier = previous.past ?? [];
-  // A habit that returns has had its first drill.
-  const hasReturned = earlier.some(({kind}) => kind === next.kind);
+  const tried = earlier.find(({kind}) => kind === next.kind)?.drills;
   const past = [...(retired ? [retired] : []), ...earlier]
     .filter(({kind}) => kind !== next.kind)
     .slice(0, PAST_FOCUSES);
-  const drill = {...FIRST_DRILL, step: Number(hasReturned)};
+  const drill = tried
+    ? {...FIRST_DRILL, given: withNextDrill(tried, true)}
+    : FIRST_DRILL;
   return {
     step: 'replaced',
     plan: {...next, past, drill},
-    previous,
-    reason,
+    weeks: calendarWeekOf(previous),
+    reason:
+      reason === 'targetMet' && retired?.wasBehind ? 'metButBehind' : reason,
     retired,
   };
 }

@@ -2,8 +2,9 @@ import type {Coach} from '@gma/contract';
 import {habitByKind} from '../habits';
 import {focusOf, type FocusProgress} from './focus';
 import type {FocusPlan} from './focusPlan';
+import {WEEK_MS, weekNumberAt} from './games';
 import {heroPoolOf, type HeroPool} from './heroPool';
-import {followPastFocus, type FollowedFocus} from './pastFocus';
+import {followPastFocus, isMended, type FollowedFocus} from './pastFocus';
 import {patternsOf, type PatternFacts} from './patterns';
 import {MIN_SCORED_GAMES, scoreOf, type PlayerRecord} from './score';
 import {scoreStoryOf, type ScoreStoryFacts} from './scoreStory';
@@ -11,6 +12,8 @@ import {trendsOf, type Trends} from './trends';
 
 /** The history, the routines and the goals look this far back. */
 export const COACHED_GAMES = 100;
+/** A retired focus with no news is shown for two weeks, and again once there is some. */
+const WAIT_MS = 1.5 * WEEK_MS;
 
 export interface CoachOverview extends Pick<
   Coach,
@@ -31,23 +34,46 @@ export function overviewOf(
   weekFrom: number,
 ): CoachOverview {
   const now = scoreOf(record);
-  const focus = plan && focusOf(plan, record.games, weekFrom);
-  const trends = trendsOf(record.games);
+  const {games} = record;
+  const followed = (plan?.past ?? []).flatMap(
+    past => followPastFocus(past, games) ?? [],
+  );
+  const mended = followed.filter(isMended).map(({kind}) => kind);
+  const trends = trendsOf(games, mended);
+  const patterns = patternsOf(
+    games,
+    plan ? habitByKind(plan.kind) : undefined,
+    trends,
+    mended,
+  );
+  const focus =
+    plan && focusOf(besidePatterns(plan, patterns), games, weekFrom);
   return {
     score: now.score,
     parts: now.parts,
     gamesNeeded: Math.max(0, MIN_SCORED_GAMES - now.games.length),
     story: scoreStoryOf(record, now),
     focus,
-    pastFocuses: (plan?.past ?? []).flatMap(
-      past => followPastFocus(past, record.games) ?? [],
+    pastFocuses: followed.filter(
+      ({since, endedAt}) => since !== null || weekFrom - endedAt < WAIT_MS,
     ),
     trends,
-    heroes: heroPoolOf(record.games),
-    patterns: patternsOf(
-      record.games,
-      focus ? habitByKind(focus.plan.kind) : undefined,
-      trends,
-    ),
+    heroes: heroPoolOf(games, weekNumberAt(weekFrom)),
+    patterns,
   };
+}
+
+/** The reason was stored on Monday, and the patterns follow every game. */
+function besidePatterns(
+  plan: FocusPlan,
+  patterns: readonly PatternFacts[],
+): FocusPlan {
+  const {why} = plan;
+  const hasPatterns = patterns.some(({type}) => type === 'habit');
+  return typeof why !== 'string' &&
+    (why.kind === 'smallGap' ||
+      why.kind === 'strength' ||
+      why.kind === 'noClearWeakness')
+    ? {...plan, why: {...why, hasPatterns}}
+    : plan;
 }

@@ -1,5 +1,6 @@
 import {habitByKind, type Habit, type HabitKind} from '../habits';
 import {shortfallOf} from '../habits/targets';
+import type {Drill} from './drills';
 import {
   averagesOf,
   isVisiblyBehind,
@@ -19,14 +20,20 @@ export interface PastFocus extends FocusScope {
   kind: HabitKind;
   endedAt: number;
   before: Averages;
-  /** Over the later half of the games that it judged. */
+  /** Over the games of its last grade, or else the later half of all that it judged. */
   during: Stretch;
   hadImproved: boolean;
+  /** Still visibly behind the peers as it ended. */
+  wasBehind?: boolean;
+  /** Those that it handed out, so that none is new if it returns. */
+  drills?: number[];
 }
 
 export interface FollowedFocus extends PastFocus {
   /** Null with too few games since it ended. */
   since: Stretch | null;
+  /** Games still to count before `since` is known. */
+  gamesShort: number;
   status: 'tooEarly' | 'held' | 'slipped' | 'better' | 'unchanged';
 }
 
@@ -47,13 +54,17 @@ export function hasImproved(
 /** Null when it judged too few games to have a before and after. */
 export function retire(
   habit: Habit,
-  scope: FocusScope,
+  scope: FocusScope & {from: number; drill?: Drill},
   {at, ...before}: Averages & {at: number},
   games: readonly CoachGame[],
   endedAt: number,
 ): PastFocus | null {
   const all = judgedIn(scope, habit, playedBetween(games, at, endedAt));
-  const judged = all.slice(0, Math.max(MIN_GAMES_SINCE, all.length >> 1));
+  const graded = all.filter(({game}) => game.startedAt >= scope.from);
+  const judged =
+    graded.length >= MIN_WEEK_GAMES
+      ? graded
+      : all.slice(0, Math.max(MIN_GAMES_SINCE, all.length >> 1));
   const during = {...averagesOf(judged), games: judged.length};
   return judged.length < MIN_WEEK_GAMES
     ? null
@@ -65,7 +76,18 @@ export function retire(
         before,
         during,
         hadImproved: hasImproved(habit, before, during),
+        wasBehind: isVisiblyBehind(habit, judged),
+        drills: scope.drill?.given,
       };
+}
+
+/** It ended level with the peers, and nothing since says otherwise. */
+export function isMended(past: FollowedFocus): boolean {
+  return (
+    past.hadImproved &&
+    !past.wasBehind &&
+    (!past.since || past.status === 'held')
+  );
 }
 
 /** How the habit has gone since. Null for a habit that a later release has dropped. */
@@ -80,17 +102,24 @@ export function followPastFocus(
   const later = playedBetween(games, past.endedAt, Infinity);
   const judged = judgedIn(past, habit, later.slice(0, RECENT_GAMES));
   if (judged.length < MIN_GAMES_SINCE) {
-    return {...past, since: null, status: 'tooEarly'};
+    const gamesShort = MIN_GAMES_SINCE - judged.length;
+    return {...past, since: null, gamesShort, status: 'tooEarly'};
   }
   const since = {...averagesOf(judged), games: judged.length};
   const isSound =
     hasImproved(habit, past.before, since) || !isVisiblyBehind(habit, judged);
   if (past.hadImproved) {
-    return {...past, since, status: isSound ? 'held' : 'slipped'};
+    return {
+      ...past,
+      since,
+      gamesShort: 0,
+      status: isSound ? 'held' : 'slipped',
+    };
   }
   return {
     ...past,
     since,
+    gamesShort: 0,
     status: hasImproved(habit, past.before, since) ? 'better' : 'unchanged',
   };
 }

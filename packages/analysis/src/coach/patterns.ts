@@ -76,17 +76,29 @@ const MIN_ROUTINE_GAMES = 3;
 const MIN_GAMES_EACH_HALF = 4;
 const TREND_DEVIATIONS = 1.5;
 
-/** Costliest first. None is the symptom or the cause of the week's focus. */
+/** The habits that are weaknesses over both roles. */
+export function patternGapsOf(
+  games: readonly CoachGame[],
+  isShown: (gap: Gap) => boolean = () => true,
+): Gap[] {
+  return weaknessesIn(gapsOf(games).filter(isShown));
+}
+
+/** Costliest first. None is the symptom or the cause of the week's focus, or a habit that an earlier focus has `mended`. */
 export function patternsOf(
   games: readonly CoachGame[],
   focus: Habit | undefined,
   trends: Trends | null,
+  mended: readonly HabitKind[] = [],
 ): PatternFacts[] {
-  const gaps = gapsOf(games).filter(
-    ({habit}) => !focus || habit === focus || !overlaps(habit, focus),
+  const gaps = patternGapsOf(
+    games,
+    ({habit}) =>
+      !mended.includes(habit.kind) &&
+      (!focus || habit === focus || !overlaps(habit, focus)),
   );
   return [
-    ...weaknessesIn(gaps).map(gap => habitPattern(gap, trends)),
+    ...gaps.map(gap => habitPattern(gap, trends)),
     ...ROUTINES.flatMap(routine => routinePattern(routine, games) ?? []),
   ]
     .sort((a, b) => b.costPerGame - a.costPerGame)

@@ -30,6 +30,7 @@ export function rebaseFocus(
         week: plan.week,
         drill: plan.drill,
         past: plan.past,
+        lastAverage: isUnchanged ? plan.lastAverage : undefined,
       };
     }
   }

@@ -50,6 +50,12 @@ export function reviewWeek(
   const weaknesses = weaknessesIn(gapsOf(score.games)).filter(
     ({habit}) => habit.kind !== plan?.kind,
   );
+  // One measure with two averages, over different games, reads as a contradiction.
+  const agreesWithVerdict = (line: WeekChange): boolean =>
+    !verdict ||
+    verdict.grade === 'untested' ||
+    !isAbout(line, verdict.plan.kind) ||
+    (verdict.carriedGames === 0 && line.games === verdict.checks.length);
   const {improved, needsWork} = changesIn(
     week,
     earlier.slice(0, RECENT_GAMES),
@@ -76,10 +82,10 @@ export function reviewWeek(
           imp: best.imp,
         }
       : null,
-    improved,
-    needsWork: needsWork.filter(line =>
-      slipped.every(({kind}) => !isAbout(line, kind)),
-    ),
+    improved: improved.filter(agreesWithVerdict),
+    needsWork: needsWork
+      .filter(agreesWithVerdict)
+      .filter(line => slipped.every(({kind}) => !isAbout(line, kind))),
     score: score.score,
     scoreTrend: trend,
     focusVerdict:

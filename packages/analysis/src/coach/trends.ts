@@ -1,3 +1,4 @@
+import type {HabitKind} from '../habits';
 import type {CoachGame} from './games';
 import {changesBetween, type Move} from './weekChanges';
 
@@ -15,8 +16,11 @@ const MIN_GAMES_EACH = 8;
 const LEAST = {deviations: 2, worth: 0.3, mistakes: 0.2};
 const MOST_LINES = 4;
 
-/** Null with too few games to tell. */
-export function trendsOf(games: readonly CoachGame[]): Trends | null {
+/** Null with too few games to tell. A habit that a focus has just `mended` is not called worse for the games before it. */
+export function trendsOf(
+  games: readonly CoachGame[],
+  mended: readonly HabitKind[] = [],
+): Trends | null {
   const newer = Math.min(NEWER_GAMES, games.length >> 1);
   if (newer < MIN_GAMES_EACH) {
     return null;
@@ -25,6 +29,9 @@ export function trendsOf(games: readonly CoachGame[]): Trends | null {
     games: newer,
     earlierGames: games.length - newer,
     moved: changesBetween(games.slice(0, newer), games.slice(newer), LEAST)
+      .filter(
+        ({size, habit}) => size > 0 || !habit || !mended.includes(habit.kind),
+      )
       .slice(0, MOST_LINES)
       .map(({line, size}) => ({line, isBetter: size > 0})),
   };

@@ -28,6 +28,8 @@ export interface Gap {
   certainty: number;
   /** Ranks it for the focus: cost times certainty, so a costly habit that may be luck ranks below a certain one. */
   priority: number;
+  /** Set on one role's gap when the habit is a weakness over both, and this role shows it. */
+  isPattern?: boolean;
 }
 
 /** Assumed, as there are no recordings to fit it on: near that of the fitted habits which follow a player closely. */
@@ -55,7 +57,7 @@ export function meanCost(measured: readonly Measured[], {cap}: Spread): number {
 export function gapsOf(
   games: readonly CoachGame[],
   spreads = FITTED_SPREADS,
-  roles?: readonly FocusRole[],
+  roles: readonly (FocusRole | undefined)[] = [undefined],
 ): Gap[] {
   const recent = games.slice(0, RECENT_GAMES);
   const older = games.slice(RECENT_GAMES, RECENT_GAMES + OLDER_GAMES);
@@ -78,7 +80,7 @@ export function gapsOf(
     }
     const known = all.concat(measuredIn(older, habit));
     const knownCost = meanCost(known, spread) * known.length;
-    for (const role of roles ?? [undefined]) {
+    for (const role of roles) {
       const measured = role
         ? all.filter(({game}) => roleIn(game) === role)
         : all;
@@ -140,10 +142,11 @@ export function isFeltGap(gap: Gap): boolean {
 
 export function isWeakness(gap: Gap): boolean {
   return (
-    gap.cost >= MIN_COST &&
-    gap.certainty >= MIN_CERTAINTY &&
-    gap.affected / gap.measured.length > peerRateIn(gap) &&
-    isFeltGap(gap)
+    gap.isPattern === true ||
+    (gap.cost >= MIN_COST &&
+      gap.certainty >= MIN_CERTAINTY &&
+      gap.affected / gap.measured.length > peerRateIn(gap) &&
+      isFeltGap(gap))
   );
 }
 

@@ -65,13 +65,10 @@ describe('the coach', () => {
 
   test.each(HABITS)('has whole sentences for $kind', habit => {
     const said = coached(habit);
-    const drills = [
-      ...[0, 1, 2].map(step => ({step})),
-      ...[1, 2].map(retries => ({retries, isRetry: true})),
-    ].map(
-      drill =>
-        coached(habit, {drill: {step: 0, retries: 0, mondays: 0, ...drill}}).tab
-          .focus.drill,
+    const drills = [0, 1, 2, 3, 4].map(
+      index =>
+        coached(habit, {drill: {given: [index], mondays: index}}).tab.focus
+          .drill,
     );
     expect(new Set(drills).size).toBe(5);
     expect(JSON.stringify(said)).not.toMatch(BROKEN);

@@ -4,10 +4,10 @@ interface CauseWords {
   /** Each finishes "In 3 of the 5 losses, …". The second is for a cause that names the player. */
   loss: [team: string, own?: string];
   win: [team: string, own?: string];
-  /** What to do about it after several such losses. They take turns by the week. */
+  /** What to do about it after such losses. They take turns by the week. */
   lessons: string[];
-  /** Takes their place when they came before 30:00. */
-  earlyLesson?: string;
+  /** Take their place when they came before 30:00. */
+  earlyLessons?: string[];
   /** The lines about the enemy hero that say it better, where there are any. */
   against?: 'lane' | 'safety' | 'fight';
   /** The hero that it names in one game. */
@@ -67,9 +67,11 @@ export const CAUSES: Record<CauseKind, CauseWords> = {
       'After 30:00, fight only under your own vision or on your own high ground, with buyback in hand.',
       'Before you contest Roshan or a tower, push the side waves out, so that a lost fight costs no barracks.',
     ],
-    earlyLesson:
+    earlyLessons: [
       'Before 30:00, give up an outer tower rather than defend it a hero or a key item short.',
-    hero: name => `${name} stood out`,
+      'When their big ultimates are ready and yours are not, trade a tower on the far side instead of fighting.',
+    ],
+    hero: name => `${name} led the side that won it`,
   },
   pick_off: {
     loss: [

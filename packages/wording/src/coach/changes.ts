@@ -1,12 +1,8 @@
 import type {Movement, Trends, WeekChange} from '@gma/analysis';
 import type {Coach} from '@gma/contract';
 import {percent} from '../format';
-import {
-  sayHabitAverage,
-  sayHabitMeasure,
-  sayHabitRate,
-  sayPeersOf,
-} from '../habits/figures';
+import {sayHabitAverage, sayHabitRate, sayPeersOf} from '../habits/figures';
+import {sayPlainMeasure} from './focusCause';
 import {signed} from './numbers';
 
 export function sayTrends({
@@ -29,11 +25,11 @@ export function sayChange(change: WeekChange): string {
     case 'habit': {
       const average = (value: number): string =>
         sayHabitAverage(change.kind, value);
-      return `${sayHabitMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. For your peers it is ${sayHabitRate(change.kind, change.peers)}.`;
+      return `${sayPlainMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. For your peers it is ${sayHabitRate(change.kind, change.peers)}.`;
     }
     case 'stillBehind': {
       const {kind, own, peers, games} = change;
-      return `${sayHabitMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind ${sayPeersOf(kind)}' ${sayHabitRate(kind, peers)}.`;
+      return `${sayPlainMeasure(kind)}: you averaged ${sayHabitAverage(kind, own)} over ${games} games, still behind ${sayPeersOf(kind)}' ${sayHabitAverage(kind, peers)}.`;
     }
   }
 }

@@ -3,26 +3,27 @@ import {sayHeroLines, type HeroTopic} from '../heroes';
 import {LADDERS} from './ladders';
 
 /** `label` says where the drill stands on its ladder. */
-export function sayDrill({kind, drill}: FocusPlan): {
+export function sayDrill({kind, role, drill}: FocusPlan): {
   label: string;
   text: string;
 } {
-  const {steps, otherWays} = LADDERS[kind];
-  const step = drill?.step ?? 0;
-  if (drill?.isRetry) {
-    // Not the step that was just tried, nor the one that a met week would bring.
-    const spare = steps.filter((_, index) => index < step || index > step + 1);
-    return {
-      label: 'Another approach',
-      text: inTurn([...otherWays, ...spare], drill.retries - 1),
-    };
-  }
-  return step < steps.length
-    ? {label: `Step ${step + 1} of ${steps.length}`, text: at(steps, step)}
-    : {
-        label: 'Make it stick',
-        text: inTurn(otherWays, (drill?.retries ?? 0) + step - steps.length),
-      };
+  const ladder = LADDERS[kind];
+  const {steps, otherWays} =
+    (role === 'support' ? ladder.asSupport : null) ?? ladder;
+  const index = drill?.given.at(-1) ?? 0;
+  const label =
+    index < steps.length
+      ? `Step ${index + 1} of ${steps.length}`
+      : 'Another approach';
+  return {
+    label: isDrillRepeated(drill) ? 'Back to an earlier drill' : label,
+    text: at([...steps, ...otherWays], index),
+  };
+}
+
+export function isDrillRepeated(drill: FocusPlan['drill']): boolean {
+  const given = drill?.given ?? [];
+  return given.slice(0, -1).some(index => index === given.at(-1));
 }
 
 export function inTurn(lines: readonly string[], turn: number): string {
@@ -30,24 +31,40 @@ export function inTurn(lines: readonly string[], turn: number): string {
 }
 
 /** Each opens with the hero's name. */
-export function sayLinesOn(heroId: number, topic: HeroTopic): string[] {
-  const opening = `${topic[0] === 'against' ? 'Against' : 'On'} ${heroName(heroId)}`;
+export function sayLinesOn(
+  heroId: number,
+  topic: HeroTopic,
+  aside = '',
+): string[] {
+  const opening = `${topic[0] === 'against' ? 'Against' : 'On'} ${heroName(heroId)}${aside}`;
   return (sayHeroLines(heroId, topic) ?? []).map(
     ({text}) => `${opening}: ${text}`,
   );
 }
 
-/** One line about the enemies or the hero behind the focus. Each Monday brings the next. */
-export function sayHeroAdvice({kind, cause, drill}: FocusPlan): string | null {
+/** One line about the main enemy or the hero behind the focus. Each Monday brings the next. */
+export function sayHeroAdvice({
+  kind,
+  cause,
+  misses,
+  drill,
+}: FocusPlan): string | null {
   const {against, playing} = LADDERS[kind];
   if (!cause) {
     return null;
   }
-  const enemies = [...cause.killers, ...cause.laneOpponents];
+  const [enemy, aside] =
+    (
+      [
+        [misses?.killers[0], ", your main killer in last week's misses"],
+        [cause.killers[0], ', your main killer over your recent games'],
+        [cause.laneOpponents[0], ', who has beaten you in lane'],
+      ] as const
+    ).find(([some]) => some) ?? [];
   const heroId = cause.worstHero?.heroId ?? cause.usualHeroId;
   const lines = [
-    ...(against
-      ? enemies.flatMap(enemy => sayLinesOn(enemy.heroId, ['against', against]))
+    ...(against && enemy
+      ? sayLinesOn(enemy.heroId, ['against', against], aside)
       : []),
     ...(playing && heroId ? sayLinesOn(heroId, ['playing', playing]) : []),
   ];
@@ -55,9 +72,13 @@ export function sayHeroAdvice({kind, cause, drill}: FocusPlan): string | null {
   return lines[(drill?.mondays ?? 0) % Math.max(2, lines.length)] ?? null;
 }
 
-/** What to do about a habit on one hero: that hero's own line, or else the habit's first drill. */
-export function sayRemedy(kind: HabitKind, heroId: number): string {
+/** What to do about a habit on one hero: that hero's own lines and the habit's drills, a week each. */
+export function sayRemedy(
+  kind: HabitKind,
+  heroId: number,
+  week: number,
+): string {
   const {playing, steps} = LADDERS[kind];
-  const own = playing && sayHeroLines(heroId, ['playing', playing]);
-  return own?.[0]?.text ?? steps[0];
+  const own = (playing && sayHeroLines(heroId, ['playing', playing])) ?? [];
+  return inTurn([...own.map(({text}) => text), ...steps], week);
 }

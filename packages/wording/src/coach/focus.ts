@@ -1,4 +1,5 @@
 import {
+  habitByKind,
   heroName,
   type FocusCheck,
   type FocusPlan,
@@ -11,28 +12,23 @@ import {
 import type {Focus, GameCheck, GameFollowUp, WeekInReview} from '@gma/contract';
 import {counted, listed, sentences} from '../format';
 import {
-  sayAgainstPeers,
   sayHabitAverage,
   sayHabitFigure,
   sayHabitMeasure,
   sayHabitTarget,
-  sayPeersOf,
   isRecorded,
 } from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
 import {roleName} from '../names';
 import {sayDrill, sayHeroAdvice} from './drills';
-import {sayBesidePeers, sayFocusCause, sayMisses} from './focusCause';
-import {ofGames, points} from './numbers';
+import {sayBesidePeers, sayMisses} from './focusCause';
+import {sayCauseOf, sayFocusReason, sayScope} from './focusReason';
+import {ofGames} from './numbers';
 
-/** `core games`, `Turbo support games`. */
-function sayScope({kind, turbo, role}: FocusPlan): string {
-  return [isRecorded(kind) && 'recorded', turbo && 'Turbo', role, 'games']
-    .filter(Boolean)
-    .join(' ');
-}
+/** The peers' figure follows the heroes and the games' length. Beyond this share, and half a mistake, that needs saying. */
+const PEERS_MOVED = {share: 0.15, least: 0.5};
 
-/** `at least 47`, or `at least 42 to 63, by hero`: never one number that some games are not held to. */
+/** `at least 47`, or `at least your hero's own target (42 to 63)`: never one number that some games are not held to. */
 export function sayTargetRange({
   kind,
   target,
@@ -43,9 +39,8 @@ export function sayTargetRange({
   if (low === high) {
     return sayHabitTarget(kind, target);
   }
-  return low === 0
-    ? `up to ${sayHabitFigure(kind, high)}, by hero`
-    : `${sayHabitTarget(kind, low)} to ${sayHabitFigure(kind, high)}, by hero`;
+  const bound = habitByKind(kind).shape === 'count' ? 'at most' : 'at least';
+  return `${bound} your hero's own target (${sayHabitFigure(kind, low)} to ${sayHabitFigure(kind, high)})`;
 }
 
 /** `Pick-offs in core games: at most 1`. */
@@ -65,7 +60,7 @@ function sayTargets({
     label:
       'heroId' in own
         ? heroName(own.heroId)
-        : `Others as ${roleName(own.position)}`,
+        : `${ownTargets.some(each => 'heroId' in each) ? 'Other heroes as' : 'As'} ${roleName(own.position)}`,
     target: sayHabitTarget(kind, own.target),
   }));
   const rest = {
@@ -75,39 +70,6 @@ function sayTargets({
     target: sayHabitTarget(kind, target),
   };
   return rows.length > 0 ? [...rows, rest] : [];
-}
-
-export function sayFocusReason(plan: FocusPlan): string {
-  const {kind, why} = plan;
-  if (typeof why === 'string') {
-    return why;
-  }
-  switch (why.kind) {
-    case 'firstReading':
-      return `A first reading from ${counted(why.games, 'game')}, to be checked on Monday. ${sayAgainstPeers(kind, why)}`;
-    case 'weakness':
-      return sentences(
-        `${isRecorded(kind) ? 'It showed' : 'You were clearly behind your peers'} in ${why.gamesAffected} of your last ${why.gamesMeasured} ${sayScope(plan)}, which costs about ${points(why.costPerGame)} of win chance a game.`,
-        isRecorded(kind) &&
-          'Only recordings show it, so you are compared with the better half of your own.',
-      );
-    case 'closing':
-      return `The gap is closing: over your last ${why.games} ${sayScope(plan)} you average ${sayBesidePeers(kind, why)}. This week is for making that last.`;
-    case 'smallGap':
-      return `No costly weakness stands out, so the focus is on a smaller gap to ${sayPeersOf(kind)} that keeps showing.`;
-    case 'strength':
-      return `No weakness stands out in your recent ${sayScope(plan)}, so this week builds on a strength: you are already ahead of ${sayPeersOf(kind)} here.`;
-    case 'noClearWeakness':
-      return `No weakness stands out in your recent ${sayScope(plan)}, so the aim is to get a little better at this.`;
-  }
-}
-
-/** Nothing for a strength or a closed gap, which has no fault to trace. */
-export function sayCauseOf({kind, why, cause}: FocusPlan): string | null {
-  const isGap =
-    typeof why === 'string' ||
-    ['firstReading', 'weakness', 'smallGap'].includes(why.kind);
-  return cause && isGap ? sayFocusCause(kind, cause) : null;
 }
 
 function sayCheck(
@@ -142,7 +104,7 @@ function sayStanding({
   plan,
   checks,
   hits,
-  needed,
+  hitsShort,
   gamesShort,
   carriedGames,
 }: FocusProgress): string {
@@ -152,11 +114,12 @@ function sayStanding({
   return sentences(
     `On target in ${ofGames(hits, checks.length)}.`,
     sayCarried(carriedGames, checks.length),
-    gamesShort > 0
-      ? `Monday's grade needs ${counted(gamesShort, 'more game')}.`
-      : hits >= needed
-        ? 'As it stands, you meet the focus.'
-        : `That is ${needed - hits} short of meeting the focus.`,
+    gamesShort > 0 &&
+      `Monday's grade needs ${counted(gamesShort, 'more game')}.`,
+    hitsShort === 0 && 'As it stands, you meet the focus.',
+    hitsShort !== null &&
+      hitsShort > 0 &&
+      `Hit the target in your next ${hitsShort === 1 ? 'game' : `${hitsShort} games`} to meet the focus.`,
   );
 }
 
@@ -173,7 +136,7 @@ export function sayFocus(progress: FocusProgress): Focus {
     cause: sayCauseOf(plan),
     misses: plan.misses ? sayMisses(kind, plan.misses) : null,
     role: plan.role ?? null,
-    week: plan.week,
+    week: progress.week,
     measure: sayHabitMeasure(kind),
     baseline: sayHabitAverage(kind, plan.baseline),
     target: sayTargetRange(plan),
@@ -235,9 +198,18 @@ export function sayFocusVerdict(
       sayCarried(verdict.carriedGames, checks.length),
       grade !== 'untested' &&
         `You averaged ${sayBesidePeers(kind, averages)}; before, it was ${sayHabitAverage(kind, plan.baseline)} against ${sayHabitAverage(kind, plan.peers)}.`,
+      grade !== 'untested' &&
+        !isRecorded(kind) &&
+        Math.abs(averages.peers - plan.peers) >
+          Math.max(PEERS_MOVED.share * plan.peers, PEERS_MOVED.least) &&
+        "The peers' figure moves with the heroes that you play and the length of the games.",
+      grade !== 'met' &&
+        grade !== 'untested' &&
+        verdict.isStillAhead &&
+        'The target was a stretch, and this is still a strength.',
       grade === 'met' &&
         verdict.isAverageWorse &&
-        'The grade counts games on target, so the average can lag behind it.',
+        'The grade counts games on target, but the misses were bad enough to make the average worse.',
       reasons.length > 0 && `Not counted: ${listed(reasons)}.`,
     ),
   };

@@ -14,9 +14,19 @@ const PHASES: Record<Phase, string> = {
   late: 'after 30:00',
 };
 
-/** `pick-offs`, but `XP a minute`. */
+/** Names that would be misread away from the review's moments. */
+const PLAIN_MEASURES: Partial<Record<HabitKind, string>> = {
+  caught_alone: 'Deaths to pick-offs',
+  missing_answer: 'Missing counter items',
+};
+
+export function sayPlainMeasure(kind: HabitKind): string {
+  return PLAIN_MEASURES[kind] ?? sayHabitMeasure(kind);
+}
+
+/** `denies`, but `XP a minute`. */
 export function sayMeasureInSentence(kind: HabitKind): string {
-  const measure = sayHabitMeasure(kind);
+  const measure = sayPlainMeasure(kind);
   return /^[A-Z]{2}/.test(measure) ? measure : uncapitalised(measure);
 }
 
@@ -85,31 +95,34 @@ function sayHeroes(
   );
 }
 
-/** Who, when and on which hero. Null when the games agree on none of them. */
+/** Who, when and on which hero: all of it in the first week, and then a part each Monday. Null when there is nothing new. */
 export function sayFocusCause(
   kind: HabitKind,
   cause: FocusCause,
+  mondays: number,
 ): string | null {
   const {inWins, source} = cause;
+  const parts = [
+    sayKillers(kind, cause) ??
+      (cause.deaths >= MANY_DEATHS &&
+        `${sayDeaths(kind, cause.deaths)}, to many different heroes, so it is the habit and not one matchup.`),
+    sayPhase(cause),
+    sayParts(cause),
+    sayHeroes(kind, cause),
+    sayLanes(cause),
+    cause.deaths === 0 &&
+      !source &&
+      !cause.worstHero &&
+      inWins &&
+      `It shows when you win, too: in ${inWins.games} wins you averaged ${sayBesidePeers(kind, inWins)}.`,
+  ].filter(Boolean);
+  const turn = mondays % Math.max(2, parts.length);
   return (
-    sentences(
-      sayKillers(kind, cause) ??
-        (cause.deaths >= MANY_DEATHS &&
-          `${sayDeaths(kind, cause.deaths)}, to many different heroes, so it is the habit and not one matchup.`),
-      sayPhase(cause),
-      sayParts(cause),
-      sayHeroes(kind, cause),
-      sayLanes(cause),
-      cause.deaths === 0 &&
-        !source &&
-        !cause.worstHero &&
-        inWins &&
-        `It is not only the losses: in ${inWins.games} wins it was ${sayBesidePeers(kind, inWins)}.`,
-    ) || null
+    sentences(...(mondays === 0 ? parts : parts.slice(turn, turn + 1))) || null
   );
 }
 
-/** What the games that missed the target had in common. */
+/** What the games that missed the target had in common, if anything. */
 export function sayMisses(kind: HabitKind, misses: FocusCause): string | null {
   const {games, worstHero, source} = misses;
   if (games < 2) {
@@ -124,8 +137,8 @@ export function sayMisses(kind: HabitKind, misses: FocusCause): string | null {
     source && `In those, the gap was in ${sayPart(source)}.`,
     misses.losses === games &&
       `You lost ${games === 2 ? 'both' : 'all'} of them, so use the drill above all when you are behind.`,
-    misses.losses === 0 &&
-      `You won ${games === 2 ? 'both' : 'all'} of them, but a closer game will punish it.`,
   );
-  return `Last week ${games} games missed the target. ${shared || 'They shared no hero, enemy or result.'}`;
+  return shared
+    ? `Last week ${games} games missed the target. ${shared}`
+    : null;
 }

@@ -1,34 +1,49 @@
-import type {FocusDecision, FocusPlan, ReplacementReason} from '@gma/analysis';
+import type {FocusDecision, ReplacementReason} from '@gma/analysis';
 import type {FocusGrade, NextFocus} from '@gma/contract';
 import {sentences} from '../format';
 import {sayHabitAverage, sayPeersOf} from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
-import {sayDrill, sayHeroAdvice} from './drills';
-import {sayCauseOf, sayFocusReason, sayFocusTarget} from './focus';
+import {inTurn, isDrillRepeated, sayDrill, sayHeroAdvice} from './drills';
+import {sayFocusTarget} from './focus';
 import {sayMisses} from './focusCause';
+import {sayCauseOf, sayFocusReason} from './focusReason';
 import {sayBeforeAndAfter} from './pastFocus';
 
-const REPLACED: Record<ReplacementReason, (previous: FocusPlan) => string> = {
+const REPLACED: Record<ReplacementReason, (weeks: number) => string> = {
   rarelyShown: () => 'Too few of your latest games counted for the old focus.',
   moreGames: () => 'With more games to go on, another habit matters more.',
   targetMet: () => 'You met the old focus, so it is retired.',
+  metButBehind: () =>
+    'You hit the old target, but are still behind on the habit. It makes way for now, and returns if it keeps costing you.',
   newWeakness: () =>
     'Another habit now costs you more, so the old focus makes way.',
-  timeForAnother: ({week}) => `After ${week} weeks, the old focus gets a rest.`,
+  timeForAnother: weeks => `After ${weeks} weeks, the old focus gets a rest.`,
 };
 
+/** They take turns by the week. */
 const KEPT = {
-  met: 'You met the target. Hold it for another week, with a harder drill.',
-  closer:
-    'You are getting closer. The target stays, with another way to reach it.',
-  missed: 'That drill did not move it, so here is another. The target stays.',
-  untested: 'It stays until three games have counted.',
-  newTarget: 'The habit stays, with a new target from your latest games.',
+  met: [
+    'You met the target, and one more week should make it a habit.',
+    'Enough games hit the target. Hold it for another week.',
+    'On target, so it stays where it is while the drill changes.',
+  ],
+  closer: [
+    'Your average moved the right way, so the target stays.',
+    'You are getting closer. The target stays.',
+  ],
+  missed: [
+    'The target was out of reach this time, and it stays.',
+    'That drill was not enough. The target stays.',
+  ],
+  untested: [
+    'Too few games counted for a grade, so it carries over.',
+    'It stays until three games have counted.',
+  ],
+  newTarget: ['The habit stays, with a new target from your latest games.'],
 };
 
 export function sayNextFocus(decision: FocusDecision): NextFocus {
   const {step, plan} = decision;
-  const isWaiting = step === 'kept' && !decision.hasNewDrill;
   return {
     step,
     title: HABIT_WORDS[plan.kind].title,
@@ -37,14 +52,11 @@ export function sayNextFocus(decision: FocusDecision): NextFocus {
     retired:
       step === 'replaced'
         ? sentences(
-            REPLACED[decision.reason](decision.previous),
+            REPLACED[decision.reason](decision.weeks),
             decision.retired && sayBeforeAndAfter(decision.retired),
           )
         : null,
-    // The player has read this drill in the last report.
-    drill: isWaiting
-      ? null
-      : sentences(sayDrill(plan).text, sayHeroAdvice(plan)),
+    drill: sentences(sayDrill(plan).text, sayHeroAdvice(plan)),
   };
 }
 
@@ -59,12 +71,11 @@ function sayReason(decision: FocusDecision): string {
     case 'kept':
       return sentences(
         plan.misses ? sayMisses(plan.kind, plan.misses) : null,
-        KEPT[decision.reason],
-        decision.reason === 'untested' &&
-          decision.hasNewDrill &&
-          (plan.drill?.isRetry
-            ? 'Meanwhile, try another drill.'
-            : 'You are on target so far, so the drill moves on.'),
+        inTurn(KEPT[decision.reason], plan.drill?.mondays ?? 0),
+        decision.hasNewDrill
+          ? isDrillRepeated(plan.drill) &&
+              'You have tried every drill for it, so go back to this one.'
+          : 'No game has tested the drill yet, so keep it.',
       );
   }
 }

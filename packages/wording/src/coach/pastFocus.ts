@@ -1,12 +1,11 @@
 import type {FollowedFocus, PastFocus} from '@gma/analysis';
 import type {Coach} from '@gma/contract';
-import {sentences} from '../format';
+import {counted, sentences} from '../format';
 import {sayHabitAverage, sayHabitMeasure} from '../habits/figures';
 import {HABIT_WORDS} from '../habits/habits';
 import {sayBesidePeers} from './focusCause';
 
-const SINCE: Record<FollowedFocus['status'], string> = {
-  tooEarly: 'Too few games have counted since to say more.',
+const SINCE: Record<Exclude<FollowedFocus['status'], 'tooEarly'>, string> = {
   held: 'It has held',
   slipped: 'It has slipped back',
   better: 'It has improved since',
@@ -17,10 +16,10 @@ export function sayBeforeAndAfter({kind, before, during}: PastFocus): string {
   return `${sayHabitMeasure(kind)}: ${sayBesidePeers(kind, before)} before the focus, and ${sayHabitAverage(kind, during.own)} against ${sayHabitAverage(kind, during.peers)} over its last ${during.games} games.`;
 }
 
-function saySince({kind, since, status}: FollowedFocus): string {
-  return since
+function saySince({kind, since, status, gamesShort}: FollowedFocus): string {
+  return since && status !== 'tooEarly'
     ? `${SINCE[status]}: ${sayBesidePeers(kind, since)} in your last ${since.games} games.`
-    : SINCE[status];
+    : `It is checked again after ${counted(gamesShort, 'more game')} that can show it.`;
 }
 
 export function sayPastFocus(

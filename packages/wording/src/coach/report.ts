@@ -1,4 +1,4 @@
-import type {WeekFacts} from '@gma/analysis';
+import type {FocusVerdict, WeekFacts} from '@gma/analysis';
 import type {FocusGrade, WeekInReview} from '@gma/contract';
 import {counted, sentences} from '../format';
 import {sayChange} from './changes';
@@ -25,15 +25,19 @@ export function sayWeek(week: WeekFacts): WeekInReview {
       games > 0
         ? sentences(
             sayRecord(wins, games),
-            focusVerdict && FOCUS_NEWS[focusVerdict.grade],
+            focusVerdict && sayFocusNews(focusVerdict),
           )
         : 'No games this week.',
     bestMatchId: best?.matchId ?? null,
-    bestGame: best && {
-      heroId: best.hero,
-      result: best.result,
-      text: `${best.kills}/${best.deaths}/${best.assists}, IMP ${signed(best.imp)}`,
-    },
+    // The least bad game of a bad week is nothing to learn from.
+    bestGame:
+      best && Math.round(best.imp) >= 0
+        ? {
+            heroId: best.hero,
+            result: best.result,
+            text: `${best.kills}/${best.deaths}/${best.assists}, IMP ${signed(best.imp)}`,
+          }
+        : null,
     improved: week.improved.map(sayChange),
     needsWork: [...week.slipped.map(saySlip), ...week.needsWork.map(sayChange)],
     lossCauses: sayWeekCauses(week.lossCauses, 'loss'),
@@ -43,6 +47,19 @@ export function sayWeek(week: WeekFacts): WeekInReview {
     scoreNote: scoreTrend && sayScoreTrend(scoreTrend, 'this week'),
     focusVerdict: focusVerdict && sayFocusVerdict(focusVerdict),
   };
+}
+
+function sayFocusNews({
+  grade,
+  isAverageWorse,
+  isStillAhead,
+}: FocusVerdict): string | null {
+  if (grade === 'met' && isAverageWorse) {
+    return 'You hit your focus target, but your average slipped.';
+  }
+  return grade === 'missed' && isStillAhead
+    ? 'You stayed ahead of your peers on your focus.'
+    : FOCUS_NEWS[grade];
 }
 
 function sayRecord(wins: number, games: number): string {

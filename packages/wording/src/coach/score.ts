@@ -23,7 +23,7 @@ const FIGURES: PartWords = {
   imp: ({imp}) => signed(imp),
   // The median follows the heroes played, so the part can rise with more deaths.
   deaths: ({deaths, medianDeaths}) =>
-    `${fixed(deaths, 1)} (median ${fixed(medianDeaths, 1)})`,
+    `${fixed(deaths, 1)} a game (where ${fixed(medianDeaths, 1)} is usual)`,
   goals: ({goals}) => `${goals.met} of ${goals.counted} met`,
 };
 

@@ -6,7 +6,7 @@ import {
 } from '@gma/analysis';
 import type {Result, WeekCause} from '@gma/contract';
 import {clock, listed, sentences} from '../format';
-import {sayHabitAverage, sayHabitFigure} from '../habits/figures';
+import {sayHabitFigure, sayHabitRate} from '../habits/figures';
 import {CAUSES} from './causeWords';
 import {inTurn, sayLinesOn} from './drills';
 import {sayMeasureInSentence} from './focusCause';
@@ -53,7 +53,7 @@ function sayCause(
   return {
     text: sentences(
       `${opening}, ${own ? named : team}${sayWhoOrWhen(cause, result)}.`,
-      result === 'loss' && games.length > 1 && sayLesson(cause),
+      result === 'loss' && sayLesson(cause),
     ),
     games: games.map(({causeHeroId, ...game}) => ({
       ...game,
@@ -90,10 +90,11 @@ function sayLesson({
   isEarly,
   week,
 }: GameCause): string {
-  const {lessons, earlyLesson, against} = CAUSES[kind];
-  const [line] =
+  const {lessons, earlyLessons, against} = CAUSES[kind];
+  const lines =
     against && heroId ? sayLinesOn(heroId, ['against', against]) : [];
-  return line ?? (isEarly ? earlyLesson : null) ?? inTurn(lessons, week);
+  const general = (isEarly ? earlyLessons : null) ?? lessons;
+  return inTurn(lines.length > 0 ? lines : general, week);
 }
 
 function sayHabit(
@@ -112,7 +113,7 @@ function sayHabit(
     ),
     games: games.map(({value, expected, ...game}) => ({
       ...game,
-      figure: `${sayHabitFigure(kind, value)} against your peers' ${sayHabitAverage(kind, expected)}`,
+      figure: `${sayHabitFigure(kind, value)}, where ${sayHabitRate(kind, expected)} is usual`,
     })),
   };
 }

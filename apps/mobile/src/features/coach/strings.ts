@@ -99,6 +99,7 @@ const strings = {
     moments_other: 'See the {{count}} games',
     moment: 'at {{time}}',
     best: 'Best game',
+    noBest: 'No best game this week: none stood out.',
     next: 'Next focus',
     step: {first: 'New', kept: 'Kept', raised: 'Raised', replaced: 'New'},
   },

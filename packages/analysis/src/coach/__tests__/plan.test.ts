@@ -123,10 +123,10 @@ describe('the focus', () => {
       [],
     ]);
     expect(decisions.map(({plan}) => plan.drill)).toMatchObject([
-      {step: 0, retries: 1, isRetry: true},
-      {step: 1, isRetry: false},
-      {step: 1, retries: 2, isRetry: true},
-      {step: 1, retries: 2, isRetry: true},
+      {given: [0, 3]},
+      {given: [0, 3, 1]},
+      {given: [0, 3, 1, 4]},
+      {given: [0, 3, 1, 4], mondays: 4},
     ]);
     expect(decisions[0].plan.misses).toMatchObject({
       games: 4,

@@ -25,6 +25,17 @@ export const DYING_LADDERS = {
       'Trade some greed for safety: start with extra regen, and buy Magic Stick and boots before any damage.',
       'Draw a line level with your ranged creep. Cross it only while your lane partner is beside you, or their main spell is down.',
     ],
+    asSupport: {
+      steps: [
+        'Trade with one of them at a time, from the side of the lane away from the other. Stop at half health, and salve out of sight.',
+        'Before you walk to a pull, a lotus or a rune, find their support. If you cannot see them, go with your core or stay.',
+        'Put your lane ward where their mid will arrive, and be behind your core at 6:00 and 8:00, when the power runes spawn.',
+      ],
+      otherWays: [
+        'Start with boots or Wind Lace and spare regen, so that you can walk away from a trade that turns.',
+        'When your core is caught, cast from your longest range and keep walking. Do not make one death two.',
+      ],
+    },
   },
   first_in: {
     against: 'fight',

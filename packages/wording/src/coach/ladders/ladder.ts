@@ -7,4 +7,6 @@ export interface Ladder {
   steps: [string, string, string];
   /** For the week after one that was not met. */
   otherWays: [string, string];
+  /** Where a support must do something else than a core. */
+  asSupport?: Pick<Ladder, 'steps' | 'otherWays'>;
 }

@@ -110,6 +110,9 @@ export function ReportBody({report}: {report: WeeklyReport}): ReactElement {
           />
         </Card>
       )}
+      {!bestGame && bestMatchId !== null && (
+        <AppText color="textQuiet">{t('report.noBest')}</AppText>
+      )}
     </PageScroll>
   );
 }
