@@ -1,7 +1,11 @@
 import {bestFirstGame} from '@features/matches/services/firstReview';
 import {filterMatches} from '@features/matches/services/filterMatches';
 import {asksForHero} from '@features/meta/services/heroSearch';
-import {sceneAt, standingAt} from '@features/review/services/mapScene';
+import {
+  sceneAt,
+  sharesSpot,
+  standingAt,
+} from '@features/review/services/mapScene';
 
 const tower = (timeSec, tier, lane) => ({
   timeSec,
@@ -77,4 +81,13 @@ it.each([
   expect(
     filterMatches([{id: 8, hero: 1}], {}, search, () => 'Anti-Mage'),
   ).toHaveLength(Number(isFound));
+});
+
+it('knows when one ward hides another', () => {
+  const apart = [
+    {x: 100, y: 100},
+    {x: 104, y: 100},
+  ];
+  expect(sharesSpot(apart)).toBe(false);
+  expect(sharesSpot([...apart, {x: 100.4, y: 101}])).toBe(true);
 });

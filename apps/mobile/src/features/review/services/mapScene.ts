@@ -3,6 +3,7 @@ import type {
   FightPicture,
   ObserverLife,
   Pictures,
+  Place,
   PlacedDeath,
   ReviewContent,
   Side,
@@ -29,6 +30,8 @@ const FIRST_DIRE_SLOT = 128;
 const FIGHT_LEAD_SEC = 15;
 /** A ward that was taken down shows for this long after. */
 const DEWARDED_SHOWN_SEC = 120;
+/** In grid units. Marks nearer than this look like one. */
+const SAME_SPOT = 2;
 
 export function sideOf(player: number): Side {
   return player < TEAM_SIZE ? 'radiant' : 'dire';
@@ -142,6 +145,15 @@ export function sceneOfRecaps(review: ReviewContent): MapScene {
     dewarded: [],
     stays: [],
   };
+}
+
+/** Whether any of the marks hides another. */
+export function sharesSpot(places: Place[]): boolean {
+  return places.some(({x, y}, index) =>
+    places
+      .slice(0, index)
+      .some(other => Math.hypot(other.x - x, other.y - y) < SAME_SPOT),
+  );
 }
 
 /** Anything on the map that is one team's. */

@@ -7,6 +7,7 @@ import {useWidth} from '../../hooks/useWidth';
 import {
   countsOf,
   sceneOfLayer,
+  sharesSpot,
   sideOf,
   type MapLayer,
 } from '../../services/mapScene';
@@ -53,14 +54,16 @@ export function MapCard({
   const {layer, scene} = shown;
   const hasDied =
     unplacedDeaths > 0 || scene.deaths.some(death => death.player === player);
+  const wards = [...scene.observers, ...scene.dewarded];
   const sentence = {
     deaths: `${t('map.deaths', countsOf(pictures, scene.deaths))} ${
       hasDied ? t('map.unplaced', {count: unplacedDeaths}) : t('map.noDeaths')
     }`,
-    wards: t('map.wards', {
-      count: scene.observers.length + scene.dewarded.length,
-      dewarded: scene.dewarded.length,
-    }),
+    wards: [
+      t('map.wards', {count: wards.length}),
+      t('map.dewarded', {count: scene.dewarded.length}),
+      ...(sharesSpot(wards) ? [t('map.sameSpot')] : []),
+    ].join(' '),
     lane: t('map.lane', {percent: scene.stays[0]?.percent ?? 0}),
   }[layer];
   return (

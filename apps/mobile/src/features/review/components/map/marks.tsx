@@ -1,5 +1,6 @@
 import type {Place} from '@gma/contract';
 import isEqual from 'lodash/isEqual';
+import uniqBy from 'lodash/uniqBy';
 import {memo, type ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 import {mapColors} from '@shared/constants';
@@ -12,7 +13,7 @@ import {
   type Building,
 } from '../../services/mapShapes';
 
-// Each draws all its marks as one path, and only when they change, which keeps a drag along the chart smooth.
+// Marks are drawn in few paths, and only when they change, which keeps a drag along the chart smooth.
 
 interface Props {
   places: Place[];
@@ -85,19 +86,27 @@ export const DeathMarks = memo(function DeathMarksView({
   );
 }, isEqual);
 
+const spotOf = ({x, y}: Place): string => `${x},${y}`;
+
+/** Each is a drawing of its own, as the crossing outlines of two on one spot would look dewarded. */
 export const WardMarks = memo(function WardMarksView({
   places,
+  ...look
+}: Props & {isDewarded?: boolean}): ReactElement[] {
+  return uniqBy(places, spotOf).map(place => (
+    <Ward key={spotOf(place)} x={place.x} y={place.y} {...look} />
+  ));
+}, isEqual);
+
+const Ward = memo(function WardView({
   color,
   size,
   isDewarded,
-}: Props & {isDewarded?: boolean}): ReactElement | null {
-  const eyes = drawn(places, place => eye(place, size));
-  if (places.length === 0) {
-    return null;
-  }
+  ...place
+}: Place & Omit<Props, 'places'> & {isDewarded?: boolean}): ReactElement {
   return isDewarded ? (
     <Path
-      d={eyes + drawn(places, place => cross(place, size * 0.75))}
+      d={eye(place, size) + cross(place, size * 0.75)}
       fill={mapColors.outline}
       stroke={color}
       strokeWidth={size / 5}
@@ -105,11 +114,13 @@ export const WardMarks = memo(function WardMarksView({
     />
   ) : (
     <>
-      <Path {...OUTLINE} d={eyes} fill={color} strokeWidth={size / 6} />
       <Path
-        d={drawn(places, place => circle(place, size * 0.3))}
-        fill={mapColors.outline}
+        {...OUTLINE}
+        d={eye(place, size)}
+        fill={color}
+        strokeWidth={size / 6}
       />
+      <Path d={circle(place, size * 0.3)} fill={mapColors.outline} />
     </>
   );
-}, isEqual);
+});

@@ -64,7 +64,10 @@ export function SummaryCard({
         <WalkthroughLink review={review} />
       )}
       {position === null ? (
-        <AppText color="textQuiet">{review.whatLostTheGame}</AppText>
+        <>
+          <AppText color="textQuiet">{review.whatLostTheGame}</AppText>
+          <AppText bold>{review.habitPlan.drill}</AppText>
+        </>
       ) : (
         <>
           <Divider />
