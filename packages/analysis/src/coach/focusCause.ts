@@ -47,6 +47,8 @@ const MIN_MOMENTS = 4;
 const MIN_WINS = 3;
 const MOST_ENEMIES = 2;
 const PHASE_SHARE = 0.6;
+/** One way of dying is not the source of too many deaths unless it is this much of their gap. */
+const SOURCE_SHARE = 0.4;
 const LANING: readonly HabitKind[] = [
   'lane_last_hits',
   'lane_experience',
@@ -168,8 +170,15 @@ function partsOf(
   const parts = HABITS.filter(habit => isCauseOf(habit, symptom))
     .map(habit => ({habit, readings: measuredIn(games, habit)}))
     .filter(({readings}) => readings.length >= MIN_REPEATS);
+  const excessIn = (readings: readonly Measured[]): number =>
+    meanBy(readings, ({value, expected}) => value - expected);
   const source = maxBy(
-    parts.filter(({habit, readings}) => isVisiblyBehind(habit, readings)),
+    parts.filter(
+      ({habit, readings}) =>
+        isVisiblyBehind(habit, readings) &&
+        (symptom.shape !== 'count' ||
+          excessIn(readings) >= SOURCE_SHARE * excessIn(measured)),
+    ),
     ({readings}) => totalCost(readings),
   );
   const sound = parts.find(

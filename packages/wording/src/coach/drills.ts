@@ -1,4 +1,5 @@
 import {at, heroName, type FocusPlan, type HabitKind} from '@gma/analysis';
+import {HABIT_WORDS} from '../habits/habits';
 import {sayHeroLines, type HeroTopic} from '../heroes';
 import {LADDERS} from './ladders';
 
@@ -72,13 +73,16 @@ export function sayHeroAdvice({
   return lines[(drill?.mondays ?? 0) % Math.max(2, lines.length)] ?? null;
 }
 
-/** What to do about a habit on one hero: that hero's own lines and the habit's drills, a week each. */
+/** What to do about a habit on one hero: that hero's own lines and the habit's tips, a week each. */
 export function sayRemedy(
   kind: HabitKind,
   heroId: number,
   week: number,
 ): string {
-  const {playing, steps} = LADDERS[kind];
+  const {playing} = LADDERS[kind];
   const own = (playing && sayHeroLines(heroId, ['playing', playing])) ?? [];
-  return inTurn([...own.map(({text}) => text), ...steps], week);
+  return inTurn(
+    [...own.map(({text}) => text), ...HABIT_WORDS[kind].steps],
+    week,
+  );
 }

@@ -64,6 +64,24 @@ describe('the focus', () => {
     expect(firstFocus(played(games), FROM).kind).toBe('caught_alone');
   });
 
+  it('does not trace many deaths to a way of dying that explains few', () => {
+    const habits = {dying_often: count(12, 6, 4), caught_alone: count(1, 0.7)};
+    expect(firstFocus(played(times(20, {habits})), FROM)).toMatchObject({
+      kind: 'dying_often',
+      cause: {source: null},
+    });
+  });
+
+  it('gives a losing player the costly weakness before a very cheap one', () => {
+    const habits = {
+      dying_often: count(12, 6, 4),
+      few_denies: amount(5, 10, 0.08),
+    };
+    const kindFor = result =>
+      firstFocus(played(times(20, {habits, result, killedBy: []})), FROM).kind;
+    expect(['win', 'loss'].map(kindFor)).toEqual(['few_denies', 'dying_often']);
+  });
+
   it('is plain deaths only for scoreboards', () => {
     const scoreboard = {
       habits: {dying_often: count(12, 6, 4), slow_farm: amount(5, 6, 2)},
