@@ -22,6 +22,8 @@ const GAPS_NAMED = 2;
 const WEIGHTS = {carry: 30, building_damage: 25, outfarmed: 20};
 /** With the kills less the deaths added, the weight leads a replay's chain unless one fight swung the game. */
 const STAR = {kills: 10, killsPerDeath: 3, weight: 15};
+/** In a game with few kills, a share of the team's is enough. */
+const QUIET_STAR = {kills: 6, shareOfKills: 0.3};
 
 /** What the final scoreboard shows of why `side` won. Nothing in it has a time. */
 export function scoreboardCausesOf(
@@ -81,8 +83,12 @@ export function rivalOf(
 /** The winners' best line, where it was so good that no account of the game can leave it out. */
 export function starOf(match: Match, side: Side): CarryCause | null {
   const carry = carryOf(match, side);
+  const leastInQuietGame = Math.max(
+    QUIET_STAR.kills,
+    QUIET_STAR.shareOfKills * teamKillsOf(match, side),
+  );
   return carry &&
-    carry.kills >= STAR.kills &&
+    carry.kills >= Math.min(STAR.kills, leastInQuietGame) &&
     carry.kills >= STAR.killsPerDeath * carry.deaths
     ? {...carry, weight: STAR.weight + carry.kills - carry.deaths}
     : null;

@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {summaryOf} from '../..';
+import {starOf} from '../../causes/scoreboard';
 import {CARRY, ENEMY, HARD, MID, OFFLANE, script, SOFT} from './script';
 
 const PUDGE_AS_SUPPORT = [8, 25, 2, 14, 26, 18, 13, 29, 86, 31];
@@ -208,4 +209,13 @@ test('no enemy with a poor game is called their main threat', () => {
   const game = script();
   ENEMY.forEach(enemy => game.kill(600 + 120 * enemy, enemy));
   expect(game.review(CARRY).fightNotes).not.toContain('main threat');
+});
+
+test('the story of a game with few kills names the hero who took most of them', () => {
+  const game = script().fight(1500, [MID, SOFT, HARD]);
+  for (let kill = 0; kill < 7; kill++) {
+    game.kill(1700 + 90 * kill, SOFT, ENEMY[0]);
+  }
+  expect(starOf(game.study().match, 'dire').players).toEqual([ENEMY[0]]);
+  expect(game.review(CARRY).whatLostTheGame).toContain('Sven had');
 });

@@ -23,6 +23,6 @@ export const deathSpellUncast: FindingWords<'death_spell_uncast'> = {
       ? playing(matchup.own, 'fight', ({spells}) => spells[0] === key)
       : []),
     advise`Go into a fight only with ${spell(key)} ready, and use it before you are too low to act.`,
-    'Cast the spell that matters most first.',
+    'Cast that spell before the others: once the first stun lands, you may get no second chance.',
   ],
 };
