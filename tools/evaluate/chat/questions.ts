@@ -66,5 +66,8 @@ export const QUESTIONS: Record<string, string> = {
   'was my farm bad early': 'figure fact bad',
   'was my bkb late | how bad was i compared to others': 'performance fact',
   'who should i have jumped in fights': 'enemy advice',
+  'was my bkb late | was i a burden': 'blame fact fault',
+  'how many kills did {enemy} get on me': 'deaths count',
+  'why did this game go 70 mins': 'objectives why',
   'what did i do well': 'strengths fact',
 };

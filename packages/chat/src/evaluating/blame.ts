@@ -35,6 +35,7 @@ export function blame(asking: Asking): Answer | null {
       );
     const isTop =
       placeOf(asking, view.player) === 1 ||
+      (leads('kills') && leads('gpm')) ||
       ((leads('kills') || leads('gpm')) &&
         lineOf(asking, view.player).imp >= NOTABLE_IMP);
     const gotCarried =

@@ -43,6 +43,10 @@ export function deaths(asking: Asking): Answer {
     hero => hero !== party && sideOf(hero) === view.side,
   );
   if (isMine && ally !== undefined) {
+    // "Was I dying for my cores" is no question about their deaths.
+    if (asking.claim === 'happened') {
+      return {facts: [note('untracked')], isUnknown: true};
+    }
     return deaths({
       ...asking,
       party: ally,
@@ -96,7 +100,12 @@ export function deaths(asking: Asking): Answer {
     pointsLost(priceOf(view.replay, view.side, scene.timeSec));
   if (
     (timeSec !== null && !isCount) ||
-    (place !== null && !(has('fight') && !has('one') && place === 1)) ||
+    (place !== null &&
+      !(
+        (has('fight', 'high') || want === 'count') &&
+        !has('one') &&
+        place === 1
+      )) ||
     rank === 'worst' ||
     has('biggest') ||
     want === 'whatIf' ||

@@ -23,6 +23,8 @@ import {FAIR, fitOf, shareOf} from './itemFit';
 import {delaysOf, purchaseOf} from './itemTiming';
 import {usesOf} from './uses';
 
+/** An item that this share of a hero's players buy is a matter of taste, so it gets no flat no. */
+const COMMON = 0.25;
 const BOUGHT_OFTEN = [
   'dust',
   'smoke_of_deceit',
@@ -180,11 +182,13 @@ export function item(asking: Asking): Answer | null {
   const {isRight, facts} = fitOf(asking, view, key);
   const verdict =
     view === me ? review.items.find(each => each.key === key)?.verdict : null;
+  const share = shareOf(asking, view, key);
   const isGood = verdict
     ? verdict !== 'wrong'
-    : isRight || (owned && (shareOf(asking, view, key) ?? 1) >= FAIR / 2);
+    : isRight || (owned && (share ?? 1) >= FAIR / 2);
   // With no usual figure and nothing that it answers, there is nothing to judge it by.
-  const isJudged = !!verdict || isRight || shareOf(asking, view, key) !== null;
+  const isJudged =
+    !!verdict || isRight || (share !== null && (owned || share < COMMON));
   const isSkipped = !owned && has('not', 'avoid');
   const isLate = usual ? usual.pace === 'late' : undefined;
   const usualSec =

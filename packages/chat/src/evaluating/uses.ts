@@ -148,7 +148,8 @@ export function usesOf(
     .sort((a, b) => b.count - a.count);
   const isOfAim = asking.has('aim');
   const dealt = sumBy(view.own.damageDealt[key] ?? [], amount => amount);
-  const isOfOutcome = asking.has('won', 'lost') && asking.want === 'count';
+  const isOfOutcome =
+    asking.has('won', 'lost', 'kill') && asking.want === 'count';
   return {
     isUnknown: isOfOutcome,
     truths: {

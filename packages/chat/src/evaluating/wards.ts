@@ -51,7 +51,9 @@ export function wards(asking: Asking): Answer {
     ? fightMeant({...asking, topic: 'fights'}, me)
     : null;
   const timeSec =
-    fight?.firstDeathSec ?? (want === 'count' ? null : momentOf(asking));
+    fight?.firstDeathSec ??
+    (has('roshan') ? timeline.roshanKills.at(-1)?.timeSec : null) ??
+    (want === 'count' ? null : momentOf(asking));
   if (timeSec !== null && !isLoss && holds(timeline, 'wardPlaces')) {
     const team = party === 'them' ? party : 'us';
     const standing = timeline.wards.filter(

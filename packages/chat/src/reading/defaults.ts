@@ -58,6 +58,9 @@ export function byDefault(slots: Slots, view: PlayerView): Query | null {
       ? {...as('fights'), heroes: []}
       : {...as('figure'), measure: 'killShare', heroes: []};
   }
+  if (has('missed') && who === 'me' && slots.unknownWords === 0) {
+    return as('fights');
+  }
   if (
     has('late') &&
     who !== null &&

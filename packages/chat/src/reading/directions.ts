@@ -154,7 +154,7 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
       !c.has('after', 'objective') &&
       c.indexOf('fight') <= c.indexOf('roshan', 'barracks') + 1 &&
       'fights',
-    c => c.has('avoid', 'fault', 'mistake') && atATime(c),
+    c => c.has('avoid', 'fault', 'mistake', 'bad') && atATime(c),
     c => c.has('tower') && c.who === 'me' && c.says(/^hit/) && 'figure',
   ],
   figure: [
@@ -247,7 +247,7 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
   ownHero: [facingAnEnemy],
   chance: [
     facingAnEnemy,
-    blamed,
+    c => !!blamed(c) && (atATime(c) || 'blame'),
     c => c.heroes.length > 0 && c.has('ahead', 'behind') && 'figure',
   ],
   performance: [

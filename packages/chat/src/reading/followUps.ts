@@ -83,19 +83,25 @@ export function continued(
     span === null &&
     place === null;
   // A whole question that points at nothing goes on from the last only if it brings no matter of its own.
+  const isOfMoment = focus.timeSec !== undefined && TIMED.includes(last.topic);
+  const bringsMatter =
+    slots.namesOwnHero ||
+    (slots.unknownWords > 0 && want !== 'why') ||
+    (slots.who !== null &&
+      (has('best', 'worst', 'good', 'bad', 'mates', 'than') ||
+        (want === 'fact' && claim !== null && !isOfMoment))) ||
+    (want === 'who' &&
+      (has('best', 'worst') ||
+        (slots.rank !== null &&
+          !['figure', 'wards', 'deaths', 'kills'].includes(last.topic)))) ||
+    (!isOfMoment &&
+      (has('avoid') ||
+        words.some(({text}) => /^(different|improve)/.test(text))));
   const standsAlone =
     !isFragment &&
-    !has('it', 'he', 'and', 'next') &&
-    (slots.namesOwnHero ||
-      (has('best', 'worst', 'good', 'bad', 'mates', 'than') &&
-        slots.who !== null) ||
-      (want === 'who' && has('best', 'worst')) ||
-      (focus.timeSec === undefined &&
-        (has('avoid') ||
-          words.some(({text}) => /^(different|improve)/.test(text)))) ||
-      (want === 'who' &&
-        slots.rank !== null &&
-        !['figure', 'wards', 'deaths', 'kills'].includes(last.topic)));
+    !has('it', 'he', 'and') &&
+    (!has('next') || has('than')) &&
+    bringsMatter;
   if (
     isEmpty ||
     standsAlone ||

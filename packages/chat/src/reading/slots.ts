@@ -96,6 +96,7 @@ function termsInPlace(word: Word, index: number, words: Word[]): Term[] {
     case 'on me':
       // "Is blink good on me", but "is this loss on me".
       return is(before, 'good', 'bad', 'die', 'use', 'ultimate') ||
+        words.some(each => is(each, 'kill', 'heroDamage')) ||
         before?.item ||
         before?.spell
         ? ['me']
@@ -129,15 +130,24 @@ function termsInPlace(word: Word, index: number, words: Word[]): Term[] {
     case 'give':
     case 'gave':
       return words.some(each => is(each, 'firstBlood')) ? ['gave'] : [];
+    case 'go':
+    case 'went':
     case 'take':
     case 'took':
     case 'taking':
       // "Why did it take 53 mins".
-      return before?.text === 'it' && /^\d/.test(next?.text ?? '')
+      return /^(it|game)$/.test(before?.text ?? '') &&
+        /^\d/.test(next?.text ?? '')
         ? ['objective']
-        : words.slice(index, index + 5).some(each => is(each, 'heroDamage'))
+        : word.text.startsWith('t') &&
+            words.slice(index, index + 5).some(each => is(each, 'heroDamage'))
           ? ['taken']
           : [];
+    case 'miss':
+    case 'missed':
+      return words.slice(index).some(each => each.spell || is(each, 'ultimate'))
+        ? ['aim']
+        : word.terms;
     case 'rank':
     case 'sort':
       return index === 0 || is(before, 'request') ? ['most'] : [];

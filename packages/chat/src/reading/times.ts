@@ -53,6 +53,9 @@ export function spanIn(
       !tokens[each + 2]?.item) ||
     (/^(game|match|stomp|loss|win)$/.test(textAt(each + 2)) &&
       UNIT.test(textAt(each + 1))) ||
+    /^(it|game) (go|went|last)$/.test(
+      `${textAt(each - 2)} ${textAt(each - 1)}`,
+    ) ||
     (textAt(each - 1) === 'in' && has('won', 'lost'));
   const index = tokens.findIndex(({text}, each) => {
     const next = tokens[each + 1];

@@ -71,7 +71,7 @@ export function withTopic(slots: Slots, topic: Topic, view: PlayerView): Query {
   const {match} = view;
   if (
     topic === 'deaths' &&
-    words.some(({text}) => text === 'me') &&
+    words.some(({text}) => /^(on )?me$/.test(text)) &&
     !words.some(word => is(word, 'die') && slots.who === 'hero')
   ) {
     query.who = 'me';

@@ -48,6 +48,7 @@ export function wantOf(words: Word[], has: Has): Want {
     opening >= 0 &&
     ((has('could') && !has('not')) ||
       has('would') ||
+      (verb?.text === 'does' && has('good', 'better')) ||
       (/^(do|am)$/.test(verb?.text ?? '') &&
         isOfSelf &&
         !has('than', 'howMany')) ||

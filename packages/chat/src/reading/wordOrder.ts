@@ -42,7 +42,9 @@ export function wordOrderOf(slots: Slots, view: PlayerView): WordOrder {
       return (
         verb >= 0 &&
         !clause.isMeOrHero &&
-        words.slice(verb + 1, verb + 7).some(({text}) => text === 'me')
+        words
+          .slice(verb + 1, verb + 7)
+          .some(({text}) => /^(on )?me$/.test(text))
       );
     },
   };

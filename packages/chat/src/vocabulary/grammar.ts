@@ -7,7 +7,8 @@ export const GRAMMAR = {
   when: 'the point where, the point when, the moment where, the moment when, when, wen, whens, whend, what time, what minute, what min, what point, which minute, how fast, how early, how soon, how late',
   where:
     'where, wheres, whered, wher, what part of the map, what area, which area, which spot',
-  howMany: 'how many, how much, how often, hw many, number of, how long',
+  howMany:
+    'how many, how much, how often, hw many, number of, how long, how much of the game, how much time',
   verb: 'did, do, does, was, were, is, are, have, has, had, didnt, dont, doesnt, wasnt, werent, isnt, arent, havent, hadnt, aint, wuz, r, am',
   should:
     'should, shouldve, shoulda, shouldnt, shud, shld, shd, supposed to, suppose to, meant to, ought, need, have to, gotta, must',
@@ -58,7 +59,7 @@ herald guardian crusader archon legend divine immortal trench
 somehow somewhere anywhere everything nothing everywhere constantly repeatedly super insane crazy absolute absolutely
 completely totally straight lowkey highkey kind simple simply short brutal brutally blunt like sure guess
  stay start bring set find felt feeling sit stand walk wanted trying tired sick hate annoying pissed mad sad
-twice row yourself tho anymore ago future pub ranked turbo rank bracket one two couple some such these`;
+twice row ppl place between yourself tho anymore ago future pub ranked turbo rank bracket one two couple some such these`;
 
 /** Texting habits that are too far from the word for spelling to find, with the word. */
 export const SHORTHAND =

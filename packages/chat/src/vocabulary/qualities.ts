@@ -45,7 +45,8 @@ export const QUALITIES = {
     'auto loss, auto lose, it over, already over, was over, game over, already lost, game already over, unwinnable, doomed, hopeless, lost cause',
   stomp: 'a stomp, one sided',
   gotCarried: 'get carried, got carried, was i carried',
-  howLong: 'how long, time dead, time spent dead',
+  howLong:
+    'how long, how much of the game, how much time, time dead, time spent dead',
   gave: 'concede',
   without: 'without, no',
   held: 'have buyback, had buyback, have bb, had bb, afford',
@@ -62,7 +63,7 @@ export const QUALITIES = {
   alone:
     'alone, solo, caught, get caught, got caught, getting caught, picked off, pick off, pickoff, get picked, got picked, getting picked, out of position, get ganked, got ganked, getting ganked, for nothing, for free',
   conduct:
-    'feeder, suicide, suicidal, face check, facecheck, position better, position myself, positioned, positioning, out of position, overextend, overstay, dive, dove, aggressive, reckless, too deep, too far up, feed, fed, feeding, int, inting',
+    'my positioning, feeder, suicide, suicidal, face check, facecheck, position better, position myself, positioned, positioning, out of position, overextend, overstay, dive, dove, aggressive, reckless, too deep, too far up, feed, fed, feeding, int, inting',
   survive:
     'stay safe, play safe, play safer, survive, stay alive, stayed alive, staying alive, live, alive, safer',
   timing: 'timing, on time',
