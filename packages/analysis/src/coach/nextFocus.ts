@@ -149,9 +149,9 @@ function reasonToSwitch(
       ? 'timeForAnother'
       : null;
   }
-  // One good week is not a habit yet.
+  // One good week is not a habit yet, but a cheap one must not hold up a costly one.
   if (grade === 'met' && plan.week === 1 && isForGap(plan)) {
-    return null;
+    return isOutweighed && current.seenCost > 0 ? 'newWeakness' : null;
   }
   if (
     grade === 'met' &&

@@ -117,6 +117,14 @@ describe('the focus', () => {
     expect(tab.focus).toMatchObject({kind: tab.patterns[0].kind, role: null});
   });
 
+  test('leaves a cheap habit for a costly one, even after a met week', () => {
+    const [{next}] = coachThrough(
+      times(20, game({...lastHits(42), ...deaths(6)})),
+      [times(6, game({...lastHits(44), ...deaths(14)}))],
+    );
+    expect(next.retired).toContain('Another habit now costs you more');
+  });
+
   test('is not for a role that was only played lately', () => {
     const history = [
       ...times(15, game(laneDeaths(2), {position: 5})),

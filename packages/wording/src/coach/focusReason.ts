@@ -1,4 +1,9 @@
-import {roundTo, type FocusPlan, type FocusReason} from '@gma/analysis';
+import {
+  habitByKind,
+  roundTo,
+  type FocusPlan,
+  type FocusReason,
+} from '@gma/analysis';
 import {counted, sentences} from '../format';
 import {isRecorded, sayAgainstPeers, sayPeersOf} from '../habits/figures';
 import {inTurn} from './drills';
@@ -26,16 +31,24 @@ export function sayFocusReason(plan: FocusPlan): string {
     case 'closing':
     case 'narrow': {
       const standing = `over your last ${why.games} ${sayScope(plan)} you average ${sayBesidePeers(kind, why)}`;
+      const lead = why.own - why.peers;
+      const isLevel =
+        habitByKind(kind).shape === 'count' ? lead <= 0 : lead >= 0;
       return inTurn(
-        why.kind === 'closing'
+        isLevel
           ? [
-              `You have made ground: ${standing}. Keep it up for another week.`,
-              `The gap is closing: ${standing}. This week is for making that last.`,
+              `You are level with ${sayPeersOf(kind)} or better: ${standing}. Hold that.`,
+              `The gap has closed: ${standing}. This week is for making that last.`,
             ]
-          : [
-              `It costs you little now, but is not settled: ${standing}.`,
-              `The gap is less clear than when this began: ${standing}. Another week will show whether it is real.`,
-            ],
+          : why.kind === 'closing'
+            ? [
+                `You have made ground: ${standing}. Keep it up for another week.`,
+                `The gap is closing: ${standing}. This week is for making that last.`,
+              ]
+            : [
+                `It costs you little now, but is not settled: ${standing}.`,
+                `The gap is less clear than when this began: ${standing}. Another week will show whether it is real.`,
+              ],
         mondays,
       );
     }
