@@ -103,7 +103,7 @@ test('every tick agrees with the target that was on screen before that game', ()
             gameAgainstFocus(plan, game, true),
           );
           expect(passed === null).toBe(
-            before.role !== (game.position > 3 ? 'support' : 'core'),
+            before.role === (game.position > 3 ? 'core' : 'support'),
           );
           expect(
             passed === null || text.includes(shown.get(game.matchId)),
