@@ -1,7 +1,6 @@
+import {BKB} from '../game/items';
 // Model-labelled, as the hero entries are.
 import type {AnswerReason, ItemAnswer} from '../heroes';
-
-export const BKB = 'black_king_bar';
 
 /** What an answer is for. Those for a damage type only count where that type did the harm. */
 export type Purpose = 'magical' | 'physical' | 'survival' | 'attack';

@@ -1,3 +1,4 @@
+import {BKB} from '../game/items';
 import {isSupport} from '../game/roles';
 import {
   HARD_DISABLES,
@@ -13,7 +14,7 @@ import {
 } from '../heroes';
 import {memoised} from '../memo';
 import {at} from '../numbers';
-import {ANSWERS_TO_ITEMS, BKB, PURPOSES, REWORKED} from './answerTables';
+import {ANSWERS_TO_ITEMS, PURPOSES, REWORKED} from './answerTables';
 import type {BuildStudy, EnemyDanger} from './findings';
 import {harmOf} from './harm';
 import {inventoryOf, perPlayer} from './inventory';

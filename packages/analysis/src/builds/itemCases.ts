@@ -1,7 +1,8 @@
+import {BKB} from '../game/items';
 import {DISABLES, spellDoesAny, type AnswerReason} from '../heroes';
 import {spellWeightOf} from '../heroes/spellWeight';
 import {at, sumBy} from '../numbers';
-import {BKB, COUNTERS, PURPOSES} from './answerTables';
+import {COUNTERS, PURPOSES} from './answerTables';
 import {answersFor, type Answer} from './enemyAnswers';
 import type {BuildStudy, EnemyDanger, HarmDone, ItemCase} from './findings';
 import {harmOf, type EnemyHarm, type Harm} from './harm';

@@ -1,4 +1,4 @@
-import {itemByKey} from '../game/items';
+import {BKB, itemByKey} from '../game/items';
 import {isSupport} from '../game/roles';
 import {
   heroKnowledgeOf,
@@ -11,7 +11,6 @@ import {resultOf, sideOf, teamOf} from '../match/sides';
 import {at} from '../numbers';
 import {expectationOf} from '../peers/norm';
 import {
-  BKB,
   LONG_LIVED,
   PURPOSES,
   SERVES_AS_WELL,

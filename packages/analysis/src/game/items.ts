@@ -45,3 +45,5 @@ export function itemByKey(key: string): Item | undefined {
 export function itemById(id: number): Item | undefined {
   return BY_ID.get(id);
 }
+
+export const BKB = 'black_king_bar';

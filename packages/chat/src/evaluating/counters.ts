@@ -1,4 +1,5 @@
 import {
+  BKB,
   at,
   heroById,
   heroInGameOf,
@@ -17,7 +18,6 @@ import type {ChatFact} from '@gma/wording';
 import {heroIdOf, type Answer, type Asking, type Facts} from './answer';
 import {fitOf} from './itemFit';
 
-export const BKB = 'black_king_bar';
 export const MOST_ITEMS = 2;
 const LOCKDOWN = ['orchid', 'bloodthorn', 'sheepstick', 'abyssal_blade'];
 const LEAST_SPELLS = 3;

@@ -1,4 +1,5 @@
 import {
+  BKB,
   answersFor,
   at,
   caseFor,
@@ -23,7 +24,7 @@ import {
   type Asking,
   type Facts,
 } from './answer';
-import {againstSpell, answersTo, BKB, kitOf, MOST_ITEMS} from './counters';
+import {againstSpell, answersTo, kitOf, MOST_ITEMS} from './counters';
 import {purchasesOf} from './purchases';
 
 const REASONS: Record<keyof typeof THREATS, AnswerReason[]> = {

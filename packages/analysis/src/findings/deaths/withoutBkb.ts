@@ -1,9 +1,9 @@
+import {BKB} from '../../game/items';
 import type {StudiedFight} from '../../study/fights';
 import {wasLeftUnused} from '../../study/recorded';
 import {heldSince} from '../ownedItems';
 import {deathDetector} from './deathDetector';
 
-export const BKB = 'black_king_bar';
 const COOLDOWN_SEC = 100;
 
 export const deathWithoutBkb = deathDetector({

@@ -1,5 +1,6 @@
+import {BKB} from '../../game/items';
 import {missingAnswerOf} from '../../builds';
-import {BKB, deathWithoutBkb} from '../../findings/deaths/withoutBkb';
+import {deathWithoutBkb} from '../../findings/deaths/withoutBkb';
 import {heldSince} from '../../findings/ownedItems';
 import type {Habit} from '../habit';
 import {

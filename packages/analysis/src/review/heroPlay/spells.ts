@@ -1,3 +1,4 @@
+import {BKB} from '../../game/items';
 import {
   heroKnowledgeOf,
   itemAgainstSpell,
@@ -7,8 +8,6 @@ import {
 } from '../../heroes';
 import {isMinorDisable} from '../../heroes/spellWeight';
 import {memoised} from '../../memo';
-
-export const BKB = 'black_king_bar';
 
 /** Disables for one hero, where the choice of that hero is the whole skill. */
 export const SINGLE_LOCKDOWNS = [

@@ -1,3 +1,4 @@
+import {BKB} from '../../game/items';
 import {heroById} from '../../game/heroes';
 import {isSupport} from '../../game/roles';
 import {
@@ -16,7 +17,6 @@ import {
   AREA_ULTIMATES,
   BACKLINE_HEROES,
   BACKLINE_ULTIMATES,
-  BKB,
   BRIEF_STUNS,
   CHANNELS,
   escapeOf,
