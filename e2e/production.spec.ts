@@ -98,7 +98,7 @@ test("in production, Steam sign-in leads to last night's game, its review and it
   await page.getByTestId(`match-${lastNight.id}`).click();
   await button(page, 'Review').click();
   await expect(heading(page, 'Habit to fix')).toBeVisible();
-  await expect(page.getByRole('img', {name: 'win chance'})).toBeVisible();
+  await expect(page.getByRole('button', {name: 'win chance'})).toBeVisible();
 
   const [{title, kind}] = (await readAsApp(page, '/notifications'))
     .notifications;
