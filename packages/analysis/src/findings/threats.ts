@@ -70,6 +70,8 @@ const DANGERS: [Danger, readonly SpellEffect[]][] = [
   ['damage', ['damage', 'damage_over_time', 'returned_damage']],
   ['slow', ['slow']],
 ];
+/** Black King Bar's, rounded up. */
+const ITEM_COOLDOWN_SEC = 100;
 const DISABLING: readonly Danger[] = ['hold', 'silence', 'root', 'displace'];
 
 export const dangerOf = memoised((spell: string): Danger | undefined => {
@@ -127,6 +129,24 @@ export function threatOf(
   };
 }
 
+/** Null where the fight has no log, or where a use in the fight before may have left it on cooldown. */
+function wasItemUsed(
+  {replay}: ReplayView,
+  fight: StudiedFight,
+  player: number,
+  item: string,
+): boolean | null {
+  const usedIn = ({parts}: StudiedFight): boolean | null =>
+    parts?.[player]?.itemsUsed.includes(item) ?? null;
+  const mayBeCoolingDown = replay.fights.some(
+    earlier =>
+      earlier.startSec < fight.startSec &&
+      earlier.endSec >= fight.startSec - ITEM_COOLDOWN_SEC &&
+      usedIn(earlier),
+  );
+  return usedIn(fight) || (mayBeCoolingDown ? null : usedIn(fight));
+}
+
 /** What the player most needs to know: a defence that works and went unused, else one that fails, else one that works. */
 function counterTo(
   {view, own, fight, deathSec}: Standoff,
@@ -151,8 +171,8 @@ function counterTo(
       isItem: true,
       // Linken's Sphere works without being pressed.
       wasUsed:
-        part && result.protection !== 'spell_block'
-          ? part.itemsUsed.includes(result.defence)
+        fight && result.protection !== 'spell_block'
+          ? wasItemUsed(view, fight, own.player, result.defence)
           : null,
       ...result,
     }));

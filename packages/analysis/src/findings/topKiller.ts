@@ -52,6 +52,7 @@ const LEAST_SHARE_OF_DEATHS = 1 / 3;
 /** With fewer deaths, what hurt the player was no problem. */
 const LEAST_DEATHS_FOR_SPELLS = 5;
 const LEAST_SHARE_OF_DAMAGE = 0.25;
+const MOST_SHARE_IN_DOUBT = 0.2;
 const MAX_WOUNDS = 2;
 /** A second source is named only at this share of the first. */
 const SECOND_WOUND_SHARE = 1 / 3;
@@ -92,11 +93,10 @@ export function topKillerOf(view: ReplayView): TopKiller | null {
       )
     : [];
   const total = sumBy(taken, ({amount}) => amount);
-  const wounds = worstWounds(
-    taken.filter(({dealer, source}) =>
-      standsOut ? dealer === first : source !== ATTACKS,
-    ),
-  );
+  const blamed = taken.filter(({dealer}) => !standsOut || dealer === first);
+  const wounds = mayBeOnIllusions(view, blamed)
+    ? []
+    : worstWounds(blamed.filter(({source}) => standsOut || source !== ATTACKS));
   const enemy = standsOut ? first : wounds[0]?.dealer;
   if (
     enemy === undefined ||
@@ -147,6 +147,26 @@ export function topKillerOf(view: ReplayView): TopKiller | null {
           Number(hurt.includes(b.spell)) - Number(hurt.includes(a.spell)),
       ),
   };
+}
+
+/** The log counts hits on illusions as hits on their hero, so what it has above the scoreboard may all be among these. */
+function mayBeOnIllusions(
+  {match, replay, side}: ReplayView,
+  hits: readonly DamageTaken[],
+): boolean {
+  const dealers = [...new Set(hits.map(({dealer}) => dealer))];
+  const logged = sumBy(teamOf(side), ally =>
+    sumBy(damageTaken(replay.timeline, ally), ({dealer, amount}) =>
+      dealers.includes(dealer) ? amount : 0,
+    ),
+  );
+  const counted = sumBy(
+    dealers,
+    dealer => at(match.players, dealer).heroDamage ?? 0,
+  );
+  return (
+    logged - counted > MOST_SHARE_IN_DOUBT * sumBy(hits, ({amount}) => amount)
+  );
 }
 
 function worstWounds(largestFirst: DamageTaken[]): Wound[] {

@@ -24,6 +24,20 @@ const LEAST_OTHER_CASTS = 2;
 /** A cast in a fight this recent may have left it on cooldown. */
 const RECENT_SEC = 30;
 
+/** Cast from afar or lasting long, these can be at work in a fight whose log began after the cast. */
+export const CAST_AHEAD = [
+  'spirit_breaker_charge_of_darkness',
+  'ancient_apparition_ice_blast',
+  'alchemist_chemical_rage',
+  'brewmaster_primal_split',
+  'death_prophet_exorcism',
+  'dragon_knight_elder_dragon_form',
+  'lycan_shapeshift',
+  'night_stalker_darkness',
+  'sven_gods_strength',
+  'undying_flesh_golem',
+];
+
 /** A save, defence or disable that the player had learnt and had time for, and that the hero's players almost always cast. */
 export function uncastSpellIn(
   fight: StudiedFight,
@@ -37,7 +51,8 @@ export function uncastSpellIn(
   }
   for (const spell of decidingCastsOf(line.heroId)) {
     // A survivor who kept an escape did not need it.
-    const wasNeeded = norm === 'died' || helpsTeam(spell);
+    const wasNeeded =
+      norm === 'died' || (helpsTeam(spell) && !CAST_AHEAD.includes(spell));
     const usualRate =
       wasNeeded && casts[spell] === undefined
         ? (castNormOf(spell, match.patch)?.[norm]?.rate ?? 0)

@@ -1,5 +1,6 @@
 import {ability_ids} from 'dotaconstants';
 import {describe, expect, test} from 'vitest';
+import {reviewOf} from '../..';
 import {CARRY, HARD, MID, OFFLANE, script, SOFT} from './script';
 
 // Lifestealer, Lina, Earthshaker, Rubick, Dazzle against Sven, Puck, Axe, Pudge, Lion.
@@ -56,6 +57,21 @@ describe('advice on a death', () => {
     ).mistakes;
     expect(advice).toContain("Axe's Berserker's Call catches");
     expect(advice).not.toContain('Black King Bar');
+  });
+
+  test('does not call an item unused that may have been on cooldown', () => {
+    const scripted = game().own(MID, 1200, 'black_king_bar', 116);
+    const before = HEROES.map(() => ({item_uses: {}, killed: {}}));
+    before[MID].item_uses = {black_king_bar: 1};
+    scripted.fight(1730, [5, 6, 8], before);
+    withFight(scripted, [MID, SOFT, HARD], LION, {[LION]: {lion_voodoo: 1}});
+    const {matchup} = reviewOf(scripted.study(), MID, []).mistakes.find(
+      ({finding}) => finding.timeSec === 1800,
+    );
+    expect(matchup.threats[0].counter).toMatchObject({
+      defence: 'black_king_bar',
+      wasUsed: null,
+    });
   });
 
   test('names no spell that the fight does not show cast', () => {
@@ -146,6 +162,14 @@ describe('the top killer', () => {
         deaths: 3,
         text: 'Axe killed you in 3 of your 4 deaths, and over the whole game dealt 5,000 to you with Counter Helix and 4,000 with Blade Mail. Stop hitting Axe while Blade Mail is on.',
       },
+    );
+  });
+
+  test('has no damage figures where they may be hits on illusions', () => {
+    const scripted = hurt(killedBy(AXE, AXE, LION, AXE));
+    scripted.players[AXE].hero_damage = 6000;
+    expect(scripted.review(CARRY).topKiller.text).toBe(
+      'Axe killed you in 3 of your 4 deaths.',
     );
   });
 

@@ -80,6 +80,30 @@ describe("the note on the player's hero", () => {
     );
   });
 
+  test.each([
+    [97, 'magnataur_reverse_polarity', true],
+    [71, 'spirit_breaker_charge_of_darkness', false],
+  ])(
+    'counts fights without a spell only if it is cast inside them: %i, %s',
+    (heroId, spell, isCounted) => {
+      const scripted = script({heroes: [heroId, ...HEROES.slice(1)]});
+      scripted.payload.start_time = 1_780_000_000;
+      scripted.players[CARRY].ability_upgrades_arr = [idOf(spell)];
+      const parts = HEROES.map(() => ({
+        damage: 1000,
+        ability_uses: {},
+        killed: {},
+      }));
+      parts[HARD].ability_uses = {dazzle_shallow_grave: 1};
+      for (const time of [1000, 1200, 1400, 1600, 1800, 2000]) {
+        scripted.fight(time, [HARD, SOFT, PUCK], parts);
+      }
+      expect(scripted.review(CARRY).heroNotes.includes('in none of')).toBe(
+        isCounted,
+      );
+    },
+  );
+
   test('judges a saving hero who played carry as a damage dealer', () => {
     const omniknight = 57;
     const scripted = script({heroes: [omniknight, ...HEROES.slice(1)]});

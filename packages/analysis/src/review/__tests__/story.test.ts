@@ -60,7 +60,7 @@ describe('what lost the game', () => {
       .kill(1846, MID, SVEN);
     game.players[MID].buyback_log.push({time: 1816});
     expect(game.review(MID).whatLostTheGame).toMatch(
-      /Sven stole the Aegis at 30:06\. You bought back and died again 30 s later, to Sven\./,
+      /Sven stole the Aegis at 30:06\. You bought back at 30:16 and died again 30 s later, to Sven\./,
     );
   });
 
@@ -77,6 +77,10 @@ describe('what lost the game', () => {
   test('has a lead that took no barracks', () => {
     const game = script().gold(CARRY, 12, 16_000).gold(SVEN, 32, 40_000);
     expect(kindsOf(game.review(CARRY))).toContain('unused_lead');
+    // The gold lead began at 12:00: the times are those of the high win chance.
+    expect(game.review(CARRY).whatLostTheGame).toContain(
+      'Your team was well on top from 18:00',
+    );
     game.building(1500, 'badguys_melee_rax_mid');
     expect(kindsOf(game.review(CARRY))).not.toContain('unused_lead');
   });

@@ -1,4 +1,5 @@
 import {spellsAt} from '../../findings/kits';
+import {CAST_AHEAD} from '../../findings/uncastSpell';
 import {
   castNormOf,
   spellDoesAny,
@@ -60,7 +61,8 @@ export function castPoint(
   };
   const cast = recordWhere(true);
   const usual = Math.round(rate * joined.length);
-  return joined.length < LEAST_FIGHTS
+  const isInDoubt = cast.fights < joined.length && CAST_AHEAD.includes(spell);
+  return joined.length < LEAST_FIGHTS || isInDoubt
     ? null
     : {
         kind: 'casts',

@@ -130,7 +130,7 @@ export function sayUnusedLead(
   const lead = gold(cause.goldLead);
   return {
     title: 'A lead left unused',
-    text: `${leaders} led from ${clock(cause.timeSec)} to ${clock(cause.untilSec)}, by up to ${lead}, and took no barracks.`,
+    text: `${leaders} ${leaders === 'They' ? 'were' : 'was'} well on top from ${clock(cause.timeSec)} to ${clock(cause.untilSec)}, up to ${lead} ahead, and took no barracks.`,
     headline: `${leaders} led by ${lead} and took no barracks with it.`,
   };
 }

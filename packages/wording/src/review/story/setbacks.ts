@@ -90,8 +90,8 @@ export function sayBuybackDeath(
     title: 'Died again after buyback',
     text:
       players.length > 1
-        ? `${buyers} bought back and died again.`
-        : `${buyers} bought back and died again ${afterSec} s later${killer === null ? '' : `, to ${who(you, killer)}`}.`,
+        ? `${buyers} died again after buying back.`
+        : `${buyers} bought back at ${clock(timeSec - afterSec)} and died again ${afterSec} s later${killer === null ? '' : `, to ${who(you, killer)}`}.`,
     headline: `${capitalised(who(you, at(players, 0)))} died again after buying back, at ${clock(timeSec)}.`,
   };
 }
