@@ -69,6 +69,11 @@ const PARTLY_PIERCING = new Set([
   'void_spirit_astral_step',
 ]);
 
+/** Spells that hit by applying another, which decides whether they go through debuff immunity. */
+const HITS_WITH: Record<string, string> = {
+  spirit_breaker_charge_of_darkness: 'spirit_breaker_greater_bash',
+};
+
 /** Cast on a unit, but blocking the cast does not reliably save the victim. */
 const PARTLY_BLOCKED = new Set([
   'juggernaut_omni_slash',
@@ -104,6 +109,7 @@ export function damageTypeNamed(name: unknown): DamageType | null {
 
 function readMechanics(spell: string, record: AbilityRecord): SpellMechanics {
   const behavior = [record.behavior].flat();
+  const hit = RECORDS[HITS_WITH[spell] ?? spell];
   ultimates ??= new Set([
     ...Object.values(KITS).map(kit => kit.abilities[ULTIMATE_SLOT]),
     ...MISPLACED_ULTIMATES,
@@ -111,7 +117,7 @@ function readMechanics(spell: string, record: AbilityRecord): SpellMechanics {
   return {
     piercesImmunity: PARTLY_PIERCING.has(spell)
       ? null
-      : (PIERCES[String(record.bkbpierce)] ?? null),
+      : (PIERCES[String(hit?.bkbpierce)] ?? null),
     dispelledBy: DISPELS[String(record.dispellable)] ?? null,
     damageType: damageTypeNamed(record.dmg_type),
     isBlockable: isBlockable(spell, record),

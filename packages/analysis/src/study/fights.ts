@@ -41,6 +41,7 @@ const GOLD_PER_DEATH = 1200;
 const MAX_GOLD_WEIGHT = 1.5;
 const MAX_OBJECTIVE_WEIGHT = 2;
 const WINNING_MARGIN = 1.5;
+const ONE_SIDED_KILLS = 3;
 /** Less than these is lane harass or regeneration somewhere else. */
 const MIN_DAMAGE = 50;
 const MIN_HEALING = 400;
@@ -179,12 +180,26 @@ function studyFight(
     radiantGold,
     present: {radiant: present('radiant'), dire: present('dire')},
     winner:
-      // A side whose chance fell has not won, whatever the count says.
-      Math.abs(margin) < WINNING_MARGIN || margin * (after - before) < 0
+      oneSidedWinnerOf(losses, radiantGold) ??
+      // In a closer fight, a side whose chance fell has not won, whatever the count says.
+      (Math.abs(margin) < WINNING_MARGIN || margin * (after - before) < 0
         ? null
         : margin > 0
           ? 'radiant'
-          : 'dire',
+          : 'dire'),
     chance: {before, after},
   };
+}
+
+/** Three kills for none, with the gold too, is a won fight whatever fell elsewhere on the map. */
+export function oneSidedWinnerOf(
+  losses: Record<Side, number>,
+  radiantGold: number,
+): Side | null {
+  const richer = radiantGold > 0 ? 'radiant' : 'dire';
+  return radiantGold !== 0 &&
+    losses[richer] === 0 &&
+    losses[otherSide(richer)] >= ONE_SIDED_KILLS
+    ? richer
+    : null;
 }

@@ -30,7 +30,7 @@ export function fitOf(
   asking: Asking,
   view: PlayerView,
   key: string,
-): {fit: number; isRight: boolean; facts: Facts} {
+): {fit: number; isRight: boolean; caseWeight: number; facts: Facts} {
   const {weight = 0, ...found} =
     caseFor(asking.study, view.player, key, null) ?? {};
   const share = shareOf(asking, view, key);
@@ -63,6 +63,7 @@ export function fitOf(
     fit:
       ((share ?? FAIR) >= FAIR ? weight : 0) + (share ?? 0) + Number(isRight),
     isRight,
+    caseWeight: weight,
     facts: [
       'item' in found && view === asking.me
         ? {kind: 'itemCase', itemCase: found}

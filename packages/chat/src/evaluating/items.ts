@@ -3,6 +3,7 @@ import {
   hasWholeLog,
   inventoryOf,
   purchaseLogOf,
+  STRONG_CASE,
   usualTimeOf,
 } from '@gma/analysis';
 import {
@@ -179,7 +180,7 @@ export function item(asking: Asking): Answer | null {
     (claim === 'happened' ||
       (claim === null && has('verb') && !has('how', 'or'))) &&
     !has('help');
-  const {isRight, facts} = fitOf(asking, view, key);
+  const {isRight, caseWeight, facts} = fitOf(asking, view, key);
   const verdict =
     view === me ? review.items.find(each => each.key === key)?.verdict : null;
   const share = shareOf(asking, view, key);
@@ -187,8 +188,10 @@ export function item(asking: Asking): Answer | null {
     ? verdict !== 'wrong'
     : isRight || (owned && (share ?? 1) >= FAIR / 2);
   // With no usual figure and nothing that it answers, there is nothing to judge it by.
-  const isJudged =
-    !!verdict || isRight || (share !== null && (owned || share < COMMON));
+  const hasBasis = isRight || (share !== null && (owned || share < COMMON));
+  // Being rare on the hero is no reason for a "no" to an item that answers this enemy.
+  const isAnswer = owned ? caseWeight > 0 : caseWeight >= STRONG_CASE;
+  const isJudged = !!verdict || (hasBasis && (isGood || !isAnswer));
   const isSkipped = !owned && has('not', 'avoid');
   const isLate = usual ? usual.pace === 'late' : undefined;
   const usualSec =

@@ -62,12 +62,13 @@ export function objectives(asking: Asking): Answer {
     isDefence && !has('roshan') ? 'defendBase' : 'takeObjectives',
   );
   if (!me.replay) {
-    return unseen(
-      asking,
+    const damage =
       !has('roshan', 'tormentor') &&
-        figureOf(asking, asking.party, 'towerDamage'),
-      want === 'advice' && tip,
-    );
+      figureOf(asking, asking.party, 'towerDamage');
+    // A scoreboard does show which buildings stood at the end, but a Match does not keep that.
+    return damage !== false && has('tower', 'barracks') && want !== 'advice'
+      ? {facts: [note('buildingsUnread'), damage], isUnknown: true}
+      : unseen(asking, damage, want === 'advice' && tip);
   }
   const {replay, side} = me;
   const kind = KINDS.find(each => has(each)) ?? null;

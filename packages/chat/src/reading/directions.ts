@@ -149,6 +149,8 @@ const RULES: Partial<Record<Topic | 'none', Rule[]>> = {
   ],
   objectives: [
     killedMe,
+    // "What level did I end".
+    c => c.has('level') && c.level === null && c.says(/^end/) && 'figure',
     c =>
       c.has('fight') &&
       !c.has('after', 'objective') &&

@@ -2,6 +2,8 @@
 export const NOTES = {
   noReplay:
     'This game has only its scoreboard, with no replay, so I cannot see that.',
+  buildingsUnread:
+    'I read towers and barracks only from a replay, and this game has none.',
   notLogged: 'This replay did not log that.',
   scoreboardOnly:
     'With no replay I cannot see single moments, only the scoreboard.',

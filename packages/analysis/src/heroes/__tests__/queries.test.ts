@@ -27,6 +27,7 @@ describe('what stops a spell', () => {
     ['black_king_bar', 'lion_voodoo', 'stops'],
     ['black_king_bar', 'lina_laguna_blade', 'reduces'],
     ['black_king_bar', 'axe_berserkers_call', 'fails'],
+    ['black_king_bar', 'spirit_breaker_charge_of_darkness', 'fails'],
     ['black_king_bar', 'treant_overgrowth', 'removes'],
     ['black_king_bar', 'rattletrap_power_cogs', undefined],
     ['black_king_bar', 'riki_smoke_screen', 'stops'],
