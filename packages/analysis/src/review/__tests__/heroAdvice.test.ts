@@ -61,7 +61,7 @@ describe('advice on a death', () => {
 
   test('does not call an item unused that may have been on cooldown', () => {
     const scripted = game().own(MID, 1200, 'black_king_bar', 116);
-    const before = HEROES.map(() => ({item_uses: {}, killed: {}}));
+    const before = HEROES.map(() => ({ability_uses: {}, killed: {}}));
     before[MID].item_uses = {black_king_bar: 1};
     scripted.fight(1730, [5, 6, 8], before);
     withFight(scripted, [MID, SOFT, HARD], LION, {[LION]: {lion_voodoo: 1}});
