@@ -57,6 +57,8 @@ export interface FocusVerdict extends FocusTally {
   averages: Averages;
   /** Than before the focus, against the peers. */
   isAverageWorse: boolean;
+  /** Than the peers, on average over the graded games. */
+  isAverageAhead: boolean;
   /** A focus on a strength, in which the player stayed ahead of their peers. */
   isStillAhead: boolean;
   /** The fewest games that get a grade. */
@@ -206,12 +208,13 @@ export function gradeFocus(
     game =>
       game.startedAt < plan.from ? 'beforeFocus' : skipReasonOf(plan, game),
   ).map(([reason, group]): [SkipReason, number] => [reason, group.length]);
+  const isAverageAhead = shortfallOf(habit, averages.own, averages.peers) < 0;
   return {
     ...tally,
     grade,
     averages,
-    isStillAhead:
-      !isForGap(plan) && shortfallOf(habit, averages.own, averages.peers) < 0,
+    isAverageAhead,
+    isStillAhead: !isForGap(plan) && isAverageAhead,
     isAverageWorse:
       shortfallOf(habit, averages.own, plan.baseline) > 0 &&
       shortfallOf(habit, averages.own, averages.peers) >

@@ -44,13 +44,14 @@ export function continueFocus(
   const isBehind = isWeakness(current);
   const judged = judgedIn(plan, habit, playedBetween(games, plan.from, from));
   const lastWeek = judged.filter(({game}) => game.startedAt >= from - WEEK_MS);
-  const missed = lastWeek.filter(reading => !hitsTarget(habit, plan, reading));
+  // Carried-over games too, so that the count agrees with the report's list.
+  const missed = judged.filter(reading => !hitsTarget(habit, plan, reading));
   const {given} = plan.drill ?? FIRST_DRILL;
   // A week too short to grade still says whether the drill was working.
   const wentWell = isGraded
     ? isMet
     : lastWeek.length > 0
-      ? missed.length === 0
+      ? lastWeek.every(reading => hitsTarget(habit, plan, reading))
       : null;
   const raised = isMet && isBehind ? raisedTarget(plan, current) : null;
   const news = {

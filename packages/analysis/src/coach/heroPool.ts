@@ -59,11 +59,11 @@ const POOL_GAMES = 50;
 /** An assumption: after this many games, half of a hero's edge is real. */
 const EVEN_TRUST_GAMES = 10;
 /** In points of the coach score. */
-const CLEAR_EDGE = 4;
+const CLEAR_EDGE = 3;
+/** The record gives the verdict, unless IMP is this far the other way. */
+const CONTRARY_IMP = 10;
 /** Some thirty habits are tried on a few games, so a weak spot must be surer than a pattern. */
 const MIN_CERTAINTY = 0.4;
-/** Half of the games won, with IMP 0. */
-const EVEN_FORM = WEIGHTS.winRate / 2;
 /** Dozens of enemies are tried, so some fall short by luck: one in twenty passes this. */
 const ENEMY_DEVIATIONS = 1.645;
 
@@ -117,14 +117,16 @@ function poolHero(
   // As they stood at this hero's last game, so that its verdict moves only when it is played.
   const others = games.slice(gamesSince).filter(game => game.hero !== heroId);
   const overEven =
-    ((formOf(own) - EVEN_FORM) * own.length) / (own.length + EVEN_TRUST_GAMES);
+    (WEIGHTS.winRate * (wins - own.length / 2)) /
+    (own.length + EVEN_TRUST_GAMES);
+  const imp = meanBy(own, game => game.imp);
   let verdict: PoolHero['verdict'] = 'even';
-  if (overEven >= CLEAR_EDGE && 2 * wins > own.length) {
+  if (overEven >= CLEAR_EDGE && imp > -CONTRARY_IMP) {
     verdict = 'keep';
   } else if (
     overEven <= -CLEAR_EDGE &&
     formOf(own) < formOf(others) &&
-    2 * wins < own.length
+    imp < CONTRARY_IMP
   ) {
     verdict = 'rest';
   }
@@ -143,7 +145,7 @@ function poolHero(
     heroId,
     games: own.length,
     wins,
-    imp: meanBy(own, game => game.imp),
+    imp,
     verdict,
     weakness:
       weakness && gamesSince < RECENT_GAMES

@@ -20,7 +20,14 @@ import {
   type Continuation,
   type EndedWeek,
 } from './focusProgression';
-import {isTurboPlayer, WEEK_MS, type CoachGame} from './games';
+import {
+  isTurboPlayer,
+  isVisiblyBehind,
+  judgedIn,
+  playedBetween,
+  WEEK_MS,
+  type CoachGame,
+} from './games';
 import {followPastFocus, isMended, retire, type PastFocus} from './pastFocus';
 import {isFeltGap, isWeakness, type Gap} from './weaknesses';
 
@@ -31,6 +38,8 @@ const MOST_WEEKS = 5;
 const MIN_COST_SHARE = 0.4;
 /** A habit for a role that the player has left cannot be practised. */
 const SHARE_TO_KEEP = 0.2;
+/** One good week shows that a gap has closed only over this many games. */
+const CONVINCING_GAMES = 5;
 const PAST_FOCUSES = 3;
 /** A retired focus does not return sooner unless it slips back or nothing else matters, or the plan would swing between two habits. */
 const REST_MS = 2.5 * WEEK_MS;
@@ -94,7 +103,19 @@ export function nextFocus(
       ? unrelated
       : pickFocus(others, games);
   const reason = other && reasonToSwitch(last, current, other);
-  return reason
+  const graded = judgedIn(
+    plan,
+    current.habit,
+    playedBetween(games, plan.from, from),
+  );
+  // Given up for a minor habit, it would only come back.
+  const isUnfinished =
+    isForGap(plan) &&
+    calendarWeekOf(plan) < MOST_WEEKS &&
+    (grade === 'met'
+      ? graded.length < CONVINCING_GAMES
+      : reason === 'timeForAnother' && isVisiblyBehind(current.habit, graded));
+  return reason && !(isUnfinished && other.cost < MINOR_COST)
     ? replace(other, reason)
     : continueFocus(last, current, games, from);
 }

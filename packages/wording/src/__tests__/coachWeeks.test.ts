@@ -90,11 +90,11 @@ describe('a grade', () => {
     expect(report.headline).toContain('You stayed ahead of your peers');
   });
 
-  test('counts only last week as "last week", and says what would meet it', () => {
+  test('counts carried-over misses as its list does, and says what would meet it', () => {
     const bad = times(2, game(lastHits(20), {hero: AXE}));
     const [, second] = coachThrough(behind, [bad, bad]);
     expect(second.tab.focus.standing).toContain('your next 2 games to meet');
-    expect(second.next.reason).toContain('Last week 2 games missed');
+    expect(second.next.reason).toContain('4 games had missed');
   });
 });
 
@@ -179,6 +179,16 @@ describe('week after week', () => {
       [times(12, game({}, {result: 'win', imp: 30})), []],
     ).map(({tab}) => tab.heroes.pool.find(hero => hero.heroId === AXE).verdict);
     expect(verdicts).toEqual(['even', 'even']);
+  });
+
+  test('the same record keeps its verdict when IMP moves a little', () => {
+    const verdicts = [4, 1].map(imp => {
+      const history = [...times(12, 'win'), ...times(7, 'loss')].map(result =>
+        game(lastHits(24), {imp, result}),
+      );
+      return coachThrough(history, [[]])[0].tab.heroes.pool[0].verdict;
+    });
+    expect(verdicts).toEqual(['keep', 'keep']);
   });
 
   test('a bad game is not called the best', () => {

@@ -1,7 +1,7 @@
 import type {Movement, Trends, WeekChange} from '@gma/analysis';
 import type {Coach} from '@gma/contract';
 import {percent} from '../format';
-import {sayHabitAverage, sayHabitRate, sayPeersOf} from '../habits/figures';
+import {sayHabitAverage, sayPeersOf} from '../habits/figures';
 import {sayPlainMeasure} from './focusCause';
 import {signed} from './numbers';
 
@@ -25,7 +25,7 @@ export function sayChange(change: WeekChange): string {
     case 'habit': {
       const average = (value: number): string =>
         sayHabitAverage(change.kind, value);
-      return `${sayPlainMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. For your peers it is ${sayHabitRate(change.kind, change.peers)}.`;
+      return `${sayPlainMeasure(change.kind)}: you averaged ${sayMovement(change, average)}. For your peers it is ${average(change.peers)}.`;
     }
     case 'stillBehind': {
       const {kind, own, peers, games} = change;

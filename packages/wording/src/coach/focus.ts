@@ -1,5 +1,4 @@
 import {
-  habitByKind,
   heroName,
   type FocusCheck,
   type FocusPlan,
@@ -28,7 +27,7 @@ import {ofGames} from './numbers';
 /** The peers' figure follows the heroes and the games' length. Beyond this share, and half a mistake, that needs saying. */
 const PEERS_MOVED = {share: 0.15, least: 0.5};
 
-/** `at least 47`, or `at least your hero's own target (42 to 63)`: never one number that some games are not held to. */
+/** `at least 47`, or `at least 47, adjusted to your hero (42 to 63)`: never one number that some games are not held to. */
 export function sayTargetRange({
   kind,
   target,
@@ -39,8 +38,7 @@ export function sayTargetRange({
   if (low === high) {
     return sayHabitTarget(kind, target);
   }
-  const bound = habitByKind(kind).shape === 'count' ? 'at most' : 'at least';
-  return `${bound} your hero's own target (${sayHabitFigure(kind, low)} to ${sayHabitFigure(kind, high)})`;
+  return `${sayHabitTarget(kind, target)}, adjusted to your hero (${sayHabitFigure(kind, low)} to ${sayHabitFigure(kind, high)})`;
 }
 
 /** `Pick-offs in core games: at most 1`. */
@@ -147,6 +145,8 @@ export function sayFocus(progress: FocusProgress): Focus {
       (plan.role !== undefined || plan.turbo || isRecorded(kind)) &&
         `Only ${sayScope(plan)} count.`,
       `To meet the focus, be on target in ${listed(weeks, 'or')} games.`,
+      (plan.ownTargets?.length ?? 0) > 1 &&
+        'Each game has one target: the first on the list that fits it.',
       isScaledAfter &&
         'The target is adjusted to the hero, position and length of each game.',
     ),
@@ -158,6 +158,12 @@ export function sayFocus(progress: FocusProgress): Focus {
     standing: sayStanding(progress),
   };
 }
+
+/** For a habit whose figure is on the scoreboard even when it is not judged. */
+const NOT_JUDGED: Partial<Record<HabitKind, string>> = {
+  low_involvement:
+    'where kill share is no fair test (such as when you snowball, split-push, need farm or are often dead)',
+};
 
 /** Follows "2 games". */
 function saySkipReason(
@@ -172,7 +178,7 @@ function saySkipReason(
     otherRole: `played as a ${role === 'core' ? 'support' : 'core'}`,
     notShown: isRecorded(kind)
       ? 'not recorded in full'
-      : 'where it could not be measured',
+      : (NOT_JUDGED[kind] ?? 'where it could not be measured'),
   }[reason];
 }
 

@@ -95,12 +95,16 @@ function sayHeroes(
   );
 }
 
-/** Who, when and on which hero: all of it in the first week, and then a part each Monday. Null when there is nothing new. */
+/** Who, when and on which hero: all of it in the first week, and a part each Monday from the third. Null when there is nothing new. */
 export function sayFocusCause(
   kind: HabitKind,
   cause: FocusCause,
   mondays: number,
 ): string | null {
+  // Any part would repeat what the week before said.
+  if (mondays === 1) {
+    return null;
+  }
   const {inWins, source} = cause;
   const parts = [
     sayKillers(kind, cause) ??
@@ -130,7 +134,7 @@ export function sayMisses(kind: HabitKind, misses: FocusCause): string | null {
   }
   const shared = sentences(
     worstHero &&
-      `${worstHero.games === games ? 'All' : worstHero.games} of them were on ${heroName(worstHero.heroId)}.`,
+      `${worstHero.games === games ? (games === 2 ? 'Both' : 'All') : worstHero.games} of them were on ${heroName(worstHero.heroId)}.`,
     sayKillers(kind, misses),
     sayPhase(misses),
     sayLanes(misses),
@@ -139,6 +143,6 @@ export function sayMisses(kind: HabitKind, misses: FocusCause): string | null {
       `You lost ${games === 2 ? 'both' : 'all'} of them, so use the drill above all when you are behind.`,
   );
   return shared
-    ? `Last week ${games} games missed the target. ${shared}`
+    ? `By Monday, ${games} games had missed the target. ${shared}`
     : null;
 }

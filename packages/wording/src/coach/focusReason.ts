@@ -46,8 +46,8 @@ export function sayFocusReason(plan: FocusPlan): string {
                 `The gap is closing: ${standing}. This week is for making that last.`,
               ]
             : [
-                `It costs you little now, but is not settled: ${standing}.`,
-                `The gap is less clear than when this began: ${standing}. Another week will show whether it is real.`,
+                `It costs you little, but is not settled: ${standing}.`,
+                `It is too soon to call this settled: ${standing}. More games will show how much it costs you.`,
               ],
         mondays,
       );
@@ -68,6 +68,9 @@ function sayWeakness(
   if (mondays === 0 || !why.averages) {
     return sentences(
       `${isRecorded(kind) ? 'It showed' : 'You were clearly behind your peers'} in ${why.gamesAffected} of ${games}, which takes ${cost}.`,
+      mondays === 0 &&
+        (plan.drill?.given.length ?? 0) > 1 &&
+        'It was your focus before, so its drills go on from where you stopped.',
       isRecorded(kind) &&
         'Only recordings show it, so you are compared with the better half of your own.',
     );

@@ -6,7 +6,7 @@ import {HABIT_WORDS} from '../habits/habits';
 import {inTurn, isDrillRepeated, sayDrill, sayHeroAdvice} from './drills';
 import {sayFocusTarget} from './focus';
 import {sayMisses} from './focusCause';
-import {sayCauseOf, sayFocusReason} from './focusReason';
+import {sayCauseOf, sayFocusReason, sayScope} from './focusReason';
 import {sayBeforeAndAfter} from './pastFocus';
 
 const REPLACED: Record<ReplacementReason, (weeks: number) => string> = {
@@ -20,19 +20,19 @@ const REPLACED: Record<ReplacementReason, (weeks: number) => string> = {
   timeForAnother: weeks => `After ${weeks} weeks, the old focus gets a rest.`,
 };
 
-/** They take turns by the week. */
+/** They take turns by the week, and `met` by the graded week. */
 const KEPT = {
   met: [
-    'You met the target, and one more week should make it a habit.',
     'Enough games hit the target. Hold it for another week.',
+    'You met the target. A few more games like these will show that it lasts.',
     'On target, so it stays where it is while the drill changes.',
   ],
   closer: [
     'Your average moved the right way, so the target stays.',
-    'You are getting closer. The target stays.',
+    'Your average improved. The target stays until enough games hit it.',
   ],
   missed: [
-    'The target was out of reach this time, and it stays.',
+    'Too few games hit the target this time, so it stays.',
     'That drill was not enough. The target stays.',
   ],
   untested: [
@@ -71,7 +71,16 @@ function sayReason(decision: FocusDecision): string {
     case 'kept':
       return sentences(
         plan.misses ? sayMisses(plan.kind, plan.misses) : null,
-        inTurn(KEPT[decision.reason], plan.drill?.mondays ?? 0),
+        inTurn(
+          KEPT[decision.reason],
+          decision.reason === 'met'
+            ? plan.week + 1
+            : (plan.drill?.mondays ?? 0),
+        ),
+        decision.reason === 'met' &&
+          typeof plan.why !== 'string' &&
+          plan.why.kind === 'weakness' &&
+          `It is not retired yet, because your last ${plan.why.gamesMeasured} ${sayScope(plan)} still show the gap.`,
         decision.hasNewDrill
           ? isDrillRepeated(plan.drill) &&
               'You have tried every drill for it, so go back to this one.'

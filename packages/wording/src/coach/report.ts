@@ -51,11 +51,15 @@ export function sayWeek(week: WeekFacts): WeekInReview {
 
 function sayFocusNews({
   grade,
+  isAverageAhead,
   isAverageWorse,
   isStillAhead,
 }: FocusVerdict): string | null {
   if (grade === 'met' && isAverageWorse) {
     return 'You hit your focus target, but your average slipped.';
+  }
+  if (grade === 'closer' && isAverageAhead) {
+    return 'Your focus average beat your peers, but too few games hit the target.';
   }
   return grade === 'missed' && isStillAhead
     ? 'You stayed ahead of your peers on your focus.'

@@ -6,7 +6,7 @@ import {
 } from '@gma/analysis';
 import type {Result, WeekCause} from '@gma/contract';
 import {clock, listed, sentences} from '../format';
-import {sayHabitFigure, sayHabitRate} from '../habits/figures';
+import {sayHabitAverage, sayHabitFigure} from '../habits/figures';
 import {CAUSES} from './causeWords';
 import {inTurn, sayLinesOn} from './drills';
 import {sayMeasureInSentence} from './focusCause';
@@ -113,7 +113,7 @@ function sayHabit(
     ),
     games: games.map(({value, expected, ...game}) => ({
       ...game,
-      figure: `${sayHabitFigure(kind, value)}, where ${sayHabitRate(kind, expected)} is usual`,
+      figure: `${sayHabitFigure(kind, value)} (your peers average ${sayHabitAverage(kind, expected)})`,
     })),
   };
 }
