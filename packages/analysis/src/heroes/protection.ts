@@ -133,6 +133,20 @@ export function ownDefencesAgainst(
   );
 }
 
+/** Whether the hero's own spell is a defence, but none against this enemy spell. */
+export function isWrongDefence(
+  heroId: number,
+  own: string,
+  enemySpell: string,
+): boolean {
+  return (
+    heroKnowledgeOf(heroId)?.defences[own] !== undefined &&
+    !ownDefencesAgainst(heroId, enemySpell)?.some(
+      ({defence, result}) => defence === own && result !== 'fails',
+    )
+  );
+}
+
 function byResult(a: DefenceResult, b: DefenceResult): number {
   return BEST_FIRST.indexOf(a.result) - BEST_FIRST.indexOf(b.result);
 }

@@ -4,6 +4,7 @@ import {itemById} from '../game/items';
 import type {HabitKind} from '../habits';
 import {wardsLostAgain} from '../habits/kinds/supporting';
 import type {ObservedHabit} from '../habits/readings';
+import {isWrongDefence} from '../heroes';
 import {at} from '../numbers';
 import {LANING_ENDS_SEC} from '../study/lanes';
 import type {PlayerView} from '../study/playerView';
@@ -111,6 +112,14 @@ export function habitHeroesOf(
         kind === 'predictable_wards' ? [] : culprits,
       )
     : null;
+  const uncast =
+    kind === 'spell_uncast' && view.replay
+      ? [...new Set(deathSpellUncast(view).map(({evidence}) => evidence.spell))]
+      : [];
+  // Naming the two together would suggest that one stops the other.
+  const isMisleading = uncast.some(
+    own => other?.spell && isWrongDefence(view.line.heroId, own, other.spell),
+  );
   const held = view.line.items.map(id => itemById(id)?.key);
   return {
     culprits,
@@ -121,17 +130,10 @@ export function habitHeroesOf(
         ).length
       : 0,
     counterpart: metric ? counterpartOf(view, metric, 'better') : null,
-    uncast:
-      kind === 'spell_uncast' && view.replay
-        ? [
-            ...new Set(
-              deathSpellUncast(view).map(({evidence}) => evidence.spell),
-            ),
-          ]
-        : [],
+    uncast,
     saves: unusedSavesOf(view, seen),
     own: heroAndSpell(view, view.player, subjects.own),
-    other,
+    other: isMisleading ? null : other,
     partner:
       kind === 'risky_laning' && subjects.other && other
         ? otherHero(view, subjects.other, culprits, other.player)

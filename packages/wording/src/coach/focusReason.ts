@@ -42,8 +42,8 @@ export function sayFocusReason(plan: FocusPlan): string {
             ]
           : why.kind === 'closing'
             ? [
-                `You have made ground: ${standing}. Keep it up for another week.`,
-                `The gap is closing: ${standing}. This week is for making that last.`,
+                `You are nearer than when this focus began: ${standing}. It stays for another week.`,
+                `The gap is smaller than at the start: ${standing}. This week is for closing it.`,
               ]
             : [
                 `It costs you little, but is not settled: ${standing}.`,

@@ -9,6 +9,7 @@ import {
   fightJobsOf,
   heroInGameOf,
   heroKnowledgeOf,
+  isWrongDefence,
   itemAgainstSpell,
   itemAnswersTo,
   itemsThatStop,
@@ -188,3 +189,15 @@ it('knows nothing of an unknown hero or spell', () => {
     ].filter(known => known !== undefined),
   ).toEqual([]);
 });
+
+it.each([
+  ['antimage', 'antimage_counterspell', 'tidehunter_ravage', true],
+  ['antimage', 'antimage_counterspell', 'lion_voodoo', false],
+  ['life_stealer', 'life_stealer_rage', 'axe_berserkers_call', true],
+  ['earthshaker', 'earthshaker_fissure', 'tidehunter_ravage', false],
+])(
+  "%s's %s as the wrong defence against %s: %s",
+  (hero, own, theirs, wrong) => {
+    expect(isWrongDefence(id(hero), own, theirs)).toBe(wrong);
+  },
+);

@@ -48,7 +48,8 @@ export function sayCounter(
   if (counter.result === 'reduces') {
     return advise`${yours} blunts ${hero}'s ${theirs} only if it is already on: press it while you are still healthy.`;
   }
-  if (counter.protection === 'spell_block') {
+  // Any other block is pressed, and lasts its time.
+  if (counter.defence === 'sphere') {
     return advise`${yours} blocks ${hero}'s ${theirs}: back off whenever a cheaper spell has broken it.`;
   }
   if (wasUnused) {
