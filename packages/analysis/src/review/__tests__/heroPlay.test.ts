@@ -154,3 +154,16 @@ test('disables outweigh sustained damage, even that of an ultimate', () => {
   expect(weights).toEqual([4, 3, 2, 1, 0]);
   expect(isFightUltimate('shredder_chakram')).toBe(false);
 });
+
+test('fights lived through are not counted while a death has no time', () => {
+  const notes = untimed => {
+    const scripted = script({heroes: HEROES});
+    for (let fight = 0; fight < 8; fight++) {
+      scripted.fight(700 + 150 * fight, [fight ? CARRY : HARD, URSA, PUCK]);
+    }
+    scripted.players[HARD].deaths += untimed;
+    return scripted.review(HARD).heroNotes ?? '';
+  };
+  expect(notes(0)).toContain('You lived through 7 of your 8 fights.');
+  expect(notes(1)).not.toContain('You lived through');
+});

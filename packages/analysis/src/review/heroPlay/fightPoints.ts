@@ -11,7 +11,7 @@ import {isFightUltimate} from '../../heroes/spellWeight';
 import {holds} from '../../match';
 import {at, sumBy} from '../../numbers';
 import type {StudiedFight} from '../../study/fights';
-import type {ReplayView} from '../../study/playerView';
+import {untimedDeaths, type ReplayView} from '../../study/playerView';
 import type {FightFacts} from '../fights';
 import {activeSpellsOf} from './spells';
 import type {FightRecord, HeroPoint} from './types';
@@ -81,10 +81,11 @@ export function castPoint(
 
 /** Whether the player lived to do their job, and did the damage where that is the job. */
 export function survivalPoints(
-  {support}: ReplayView,
+  view: ReplayView,
   job: FightJob,
   all: readonly FightFacts[],
 ): HeroPoint[] {
+  const {support} = view;
   const joined = all.filter(({share}) => share.presence === 'present');
   const fights = joined.length;
   const count = (test: (fight: FightFacts) => boolean): number =>
@@ -120,6 +121,8 @@ export function survivalPoints(
         firstIn,
       },
     support &&
+      // With a death of unknown time, some fights' survival is unknown too.
+      untimedDeaths(view) === 0 &&
       survived >= 0.75 * fights && {
         kind: 'outlived',
         weight: survived / fights,
