@@ -159,7 +159,9 @@ test('fights lived through are not counted while a death has no time', () => {
   const notes = untimed => {
     const scripted = script({heroes: HEROES});
     for (let fight = 0; fight < 8; fight++) {
-      scripted.fight(700 + 150 * fight, [fight ? CARRY : HARD, URSA, PUCK]);
+      scripted.fight(700 + 150 * fight, [fight ? CARRY : HARD, URSA, PUCK], {
+        [HARD]: {damage: 300},
+      });
     }
     scripted.players[HARD].deaths += untimed;
     return scripted.review(HARD).heroNotes ?? '';
